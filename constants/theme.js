@@ -1,0 +1,29 @@
+export const FONTS = {
+  regular: "ZenMaruGothic_500Medium",
+  bold: "ZenMaruGothic_700Bold",
+  handwritten: "Caveat_700Bold"
+};
+
+export const TEXT_STYLES = {
+  small: { fontSize: 12, lineHeight: 18 },
+  caption: { fontSize: 13, lineHeight: 19 },
+  body: { fontSize: 15, lineHeight: 22 },
+  heading: { fontSize: 17, lineHeight: 25 },
+  title: { fontSize: 22, lineHeight: 32 }
+};
+
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+
+export const RADIUS = { field: 12, card: 20, dialog: 24, pill: 999 };
+
+export const MIN_TOUCH_SIZE = 44;
+
+/** Limits text in bars and grids, whose size is fixed. Other text scales to 200%. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+export const MAX_FONT_SCALE = 2;
+
+export const SHADOWS = {
+  card: "0 2px 10px rgba(74, 56, 46, 0.06)",
+  floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
+};

@@ -1,0 +1,55 @@
+import { addDays, differenceInCalendarDays, format, parse, parseISO } from "date-fns";
+
+export const WEEKDAY_NAMES = ["日", "月", "火", "水", "木", "金", "土"];
+
+export function toDateString(instant) {
+  return format(instant, "yyyy-MM-dd");
+}
+
+export function toTimeString(instant) {
+  return format(instant, "HH:mm");
+}
+
+/** Returns the local instant of `time` (HH:mm) on `date` (YYYY-MM-DD). */
+export function combineDateAndTime(date, time) {
+  return parse(time, "HH:mm", parseISO(date));
+}
+
+export function addDaysToDate(date, dayCount) {
+  return toDateString(addDays(parseISO(date), dayCount));
+}
+
+/** The result is negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function getWeekdayName(date) {
+  return WEEKDAY_NAMES[parseISO(date).getDay()];
+}
+
+/** Formats the month of `date` as "5月", with the year when it differs from the year of `today`. */
+export function formatMonth(date, today) {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(date), isCurrentYear ? "M月" : "yyyy年M月");
+}
+
+/** Formats `date` as "5月12日(水)", with the year when it differs from the year of `today`. */
+export function formatDate(date, today) {
+  return `${formatMonth(date, today)}${parseISO(date).getDate()}日(${getWeekdayName(date)})`;
+}
+
+/** Like formatDate, but returns 今日 and 明日 for `today` and the next day. */
+export function formatRelativeDate(date, today) {
+  return ["今日", "明日"][countDaysBetween(today, date)] ?? formatDate(date, today);
+}
+
+export function formatTime(time) {
+  return time.replace(/^0/, "");
+}
+
+/** Returns "9:30〜14:00", "9:30" without `endTime`, and "" without `startTime`. */
+export function formatTimeRange({ startTime, endTime }) {
+  if (!startTime) return "";
+  return endTime ? `${formatTime(startTime)}〜${formatTime(endTime)}` : formatTime(startTime);
+}
