@@ -1,0 +1,65 @@
+import { format, parseISO } from "date-fns";
+import { UNCERTAIN_CONFIDENCE } from "../limits.js";
+import { applyLimits } from "./applyLimits.js";
+import { mergeRepeats } from "./mergeRepeats.js";
+import { createDate, getPrintedYear } from "./resolveDate.js";
+import { resolveRange } from "./resolveRange.js";
+import { joinNotes, removeRepeatedTexts } from "./text.js";
+
+const DEFAULT_TITLE = "予定";
+
+function resolveIssueDate({ issueDate }) {
+  const year = issueDate && getPrintedYear(issueDate);
+  return year && issueDate.month ? createDate(year, issueDate.month, issueDate.day) : null;
+}
+
+/** A page without an issue date, such as a back page, takes that of the page before it. */
+function buildPageContexts(pages, scanDate) {
+  let referenceDate = parseISO(scanDate);
+  return pages.map((page) => {
+    referenceDate = resolveIssueDate(page) ?? referenceDate;
+    return { referenceDate, schoolYear: page.annualPlanSchoolYear };
+  });
+}
+
+function expandEntry(entry, pageContext, scanDate) {
+  const { dates, warnings, isUncertain, rangeNote } = resolveRange(entry, pageContext);
+  const { startTime, endTime } = entry;
+  const title = entry.title.trim();
+  const maxConfidence = isUncertain || !title ? UNCERTAIN_CONFIDENCE : 1;
+  return dates.map((day) => {
+    const date = day && format(day, "yyyy-MM-dd");
+    return {
+      date,
+      title: title || DEFAULT_TITLE,
+      items: removeRepeatedTexts(entry.items),
+      confidence: Math.min(entry.confidence, maxConfidence),
+      startTime,
+      endTime: startTime && endTime && endTime > startTime ? endTime : null,
+      note: joinNotes([rangeNote, entry.note]),
+      kind: entry.kind,
+      audience: removeRepeatedTexts(entry.audience),
+      warnings: date && date < scanDate ? [...warnings, "pastDate"] : warnings,
+      source: entry.source
+    };
+  });
+}
+
+function compareByDate(first, second) {
+  if (first.date && second.date) return first.date.localeCompare(second.date);
+  return Number(!first.date) - Number(!second.date);
+}
+
+/**
+ * Turns what an engine found on the pages into the candidates of POST /read, in date order with
+ * undated ones last. `scanDate` is YYYY-MM-DD.
+ *
+ * @param {import("../engines/printedSheet.js").PrintedSheet} printedSheet
+ */
+export function buildCandidates({ pages, entries }, scanDate) {
+  const pageContexts = buildPageContexts(pages, scanDate);
+  const candidates = entries.flatMap((entry) =>
+    expandEntry(entry, pageContexts[entry.source.pageIndex], scanDate)
+  );
+  return mergeRepeats(candidates).map(applyLimits).sort(compareByDate);
+}

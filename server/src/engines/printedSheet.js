@@ -1,0 +1,38 @@
+/**
+ * An engine reports what is printed. buildCandidates resolves the dates for every engine.
+ *
+ * @typedef {object} Engine
+ * @property {(pages: Buffer[], options: { scanDate: string, signal: AbortSignal }) => Promise<PrintedSheet>} readSheet
+ *   `pages` are validated JPEGs as uploaded. An abort stops the work and rejects with `signal.reason`.
+ * @property {() => Promise<void>} close
+ *
+ * @typedef {object} PrintedSheet
+ * @property {PrintedPage[]} pages One for each uploaded page.
+ * @property {PrintedEntry[]} entries
+ *
+ * @typedef {object} PrintedPage
+ * @property {PrintedDate | null} issueDate
+ * @property {number | null} annualPlanSchoolYear The Gregorian 年度, only on an annual plan.
+ *
+ * @typedef {object} PrintedDate
+ * @property {number | null} year
+ * @property {number | null} eraYear The 令和 year; 元年 is 1.
+ * @property {number | null} month Null when the sheet gives no month.
+ * @property {number} day
+ * @property {number | null} weekday 0 is Sunday.
+ *
+ * @typedef {object} PrintedEntry
+ * @property {PrintedDate | null} date
+ * @property {PrintedDate | null} endDate
+ * @property {string} title
+ * @property {string[]} items
+ * @property {string | null} startTime HH:mm.
+ * @property {string | null} endTime HH:mm.
+ * @property {string | null} note
+ * @property {"event" | "deadline" | "rainDate"} kind
+ * @property {string[]} audience
+ * @property {number} confidence 0 to 1.
+ * @property {{ pageIndex: number, text: string, boundingBox: object | null }} source
+ *   `boundingBox` is `{ x, y, width, height }` in fractions of the page as displayed.
+ */
+export {};
