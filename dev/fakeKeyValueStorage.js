@@ -1,0 +1,13 @@
+export function createFakeKeyValueStorage() {
+  const valuesByKey = new Map();
+
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    async setItem(key, value) {
+      valuesByKey.set(key, value);
+    },
+    async removeItem(key) {
+      valuesByKey.delete(key);
+    }
+  };
+}

@@ -1,0 +1,40 @@
+import { parseCandidates } from "../services/parseCandidates";
+import { ReadError } from "../utils/readError";
+import { createStore } from "./createStore";
+
+const DEFAULT_CANDIDATES = [
+  {
+    date: "2027-05-12",
+    title: "遠足",
+    items: ["水筒", "お弁当", "レジャーシート"],
+    confidence: 0.92
+  }
+];
+
+function waitForAbort(signal) {
+  return new Promise((resolve) => signal?.addEventListener("abort", resolve));
+}
+
+/**
+ * Modes: "fixed" returns the candidates, "garbage" parses a malformed body, "pending" waits until
+ * it is cancelled, and a ReadError code ("timeout", "refused", ...) rejects with that code.
+ * Candidates need only `date`, `title`, `items` and `confidence`.
+ */
+export function createFakeReader(candidates = DEFAULT_CANDIDATES) {
+  const store = createStore({ mode: "fixed", candidates });
+
+  return {
+    async read(pagePaths, scanDate, { signal } = {}) {
+      const state = store.get();
+      if (state.mode === "pending" && !signal?.aborted) await waitForAbort(signal);
+      if (signal?.aborted) throw new ReadError("cancelled");
+      if (state.mode === "garbage") return parseCandidates("<html>Bad Gateway");
+      if (state.mode !== "fixed") throw new ReadError(state.mode);
+      return parseCandidates(JSON.stringify({ candidates: state.candidates }));
+    },
+
+    store,
+    setMode: (mode) => store.update({ mode }),
+    setCandidates: (nextCandidates) => store.update({ mode: "fixed", candidates: nextCandidates })
+  };
+}

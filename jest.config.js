@@ -1,0 +1,32 @@
+// These packages publish untranspiled source or only ES modules.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "lucide-react-native",
+  "@dr.pogodin"
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/__tests__/**/*.test.{js,jsx}"],
+    modulePathIgnorePatterns: ["<rootDir>/(server|e2e|build|dist)/"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/"
+    ],
+    setupFiles: ["<rootDir>/test/setUpNativeMocks.js"]
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  // The first screen test of a cold run also transpiles the whole app.
+  testTimeout: 120_000
+};
