@@ -1,0 +1,45 @@
+// A draft is an entry before its dates are completed and its text is corrected and scored.
+
+/** How far the layout rule that produced a draft can be trusted; it caps the entry's confidence. */
+export const CERTAINTY = { high: 0.98, medium: 0.8, low: 0.55 };
+
+/**
+ * Creates one draft for each span of a date mention. `passage` is the printed source, and
+ * `month` is the month in effect for a day printed without one.
+ */
+export function createDrafts(mention, passage, fields) {
+  return mention.spans.map((span) => ({
+    ...span,
+    dateText: mention.text,
+    passage,
+    month: null,
+    items: [],
+    startTime: null,
+    endTime: null,
+    note: null,
+    kind: "event",
+    audience: [],
+    certainty: CERTAINTY.high,
+    ...fields
+  }));
+}
+
+export function createRainDrafts(mention, passage, event) {
+  return createDrafts(mention, passage, {
+    title: `${event.title}(予備日)`,
+    titlePassage: event.titlePassage ?? event.passage,
+    kind: "rainDate",
+    month: event.date.month ?? event.month,
+    audience: event.audience,
+    certainty: event.certainty
+  });
+}
+
+export function appendNote(draft, text) {
+  draft.note = draft.note ? `${draft.note} ${text}` : text;
+}
+
+export function addItems(draft, items, passage) {
+  draft.items = [...draft.items, ...items];
+  draft.itemPassages = [...(draft.itemPassages ?? []), passage];
+}

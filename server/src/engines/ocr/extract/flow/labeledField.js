@@ -1,0 +1,70 @@
+import { createDrafts, createRainDrafts } from "../drafts.js";
+import { findDates } from "../grammar/dates.js";
+import { findAudience } from "../grammar/audience.js";
+import { findRequestedItems, parseItemList } from "../grammar/items.js";
+import { isSentence } from "../grammar/phrases.js";
+import { findTimes } from "../grammar/times.js";
+import { extractDatedLine } from "./datedLine.js";
+import { extractProse } from "./prose.js";
+
+const RAIN_DATE_HINT = /予備日|雨天|順延|延期/;
+
+function extractDateField({ value }, passage, section) {
+  const [mention, ...laterMentions] = findDates(value);
+  const topic = section.getTopic();
+  if (!mention) return [];
+  if (!topic) return extractDatedLine({ ...passage, text: value }, section);
+  const fields = { ...topic, ...findTimes(value), month: section.month };
+  const events = createDrafts(mention, passage, fields);
+  return events.concat(
+    laterMentions.flatMap((laterMention) =>
+      RAIN_DATE_HINT.test(value.slice(mention.end, laterMention.start))
+        ? createRainDrafts(laterMention, passage, events[0])
+        : createDrafts(laterMention, passage, fields)
+    )
+  );
+}
+
+function extractRainDateField({ value }, passage, section) {
+  const event = section.events.at(-1);
+  if (!event) return [];
+  section.addNote(passage.text.replace(/^[※*]/, ""));
+  return findDates(value).flatMap((mention) => createRainDrafts(mention, passage, event));
+}
+
+function extractDeadlineField({ word, value }, passage, section) {
+  const [mention] = findDates(value);
+  if (!mention) return [];
+  const topic = section.getTopic();
+  const title = topic ? `${topic.title} ${word}` : word;
+  return createDrafts(mention, passage, {
+    ...topic,
+    title,
+    kind: "deadline",
+    month: section.month
+  });
+}
+
+function applyDetailField({ name, word, value }, passage, section) {
+  if (name === "items") {
+    const requestedItems = isSentence(value) ? findRequestedItems(value) : [];
+    section.addItems(requestedItems.length > 0 ? requestedItems : parseItemList(value), passage);
+  }
+  if (name === "time") section.setTimes(findTimes(value));
+  if (name === "place" && value) section.addNote(`${word}:${value}`);
+  if (name === "audience") section.setAudience(findAudience(value));
+  return name === "other" && isSentence(value)
+    ? extractProse({ ...passage, text: value }, section)
+    : [];
+}
+
+const FIELD_EXTRACTORS = {
+  date: extractDateField,
+  rainDate: extractRainDateField,
+  deadline: extractDeadlineField
+};
+
+/** Extracts one field of a notice. 日時 creates the event; 持ち物, 時間 and 場所 add to it. */
+export function extractLabeledField(label, passage, section) {
+  return (FIELD_EXTRACTORS[label.name] ?? applyDetailField)(label, passage, section);
+}

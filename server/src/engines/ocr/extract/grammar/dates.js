@@ -1,0 +1,94 @@
+import { parseWeekday } from "./weekdays.js";
+
+const MONTH = String.raw`1[0-2]|0?[1-9]`;
+const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
+// A bare era year starts at 7, because 1年 to 6年 are grades.
+const YEAR = String.raw`(?:(?:[令今合]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?<year>20\d\d)[年./]|(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月))`;
+const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
+const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
+const DATE = new RegExp(
+  String.raw`(?:${YEAR}?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)|(?<![\d:,./-]))` +
+    String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?${WEEKDAY}?`,
+  "g"
+);
+const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
+const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?$/;
+const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および| ?または ?)$/;
+
+export const createDate = (parts) => ({
+  year: null,
+  eraYear: null,
+  month: null,
+  weekday: null,
+  ...parts
+});
+
+const toNumber = (digits) => (digits === undefined ? null : Number(digits.replace("元", "1")));
+
+function createToken(match, text) {
+  const { year, eraYear, bareEraYear, month, separator, day, dayUnit } = match.groups;
+  const weekdayText = match.groups.weekday ?? match.groups.longWeekday ?? match.groups.colonWeekday;
+  const weekday = parseWeekday(weekdayText ?? "");
+  const end = match.index + match[0].length;
+  const hasUnit = dayUnit !== undefined || weekday !== null;
+  const isQuantity = !hasUnit && weekdayText === undefined && QUANTITY_UNIT.test(text.slice(end));
+  const isFraction = separator === "/" && !hasUnit && /\d/.test(text[match.index - 1] ?? "");
+  if (isQuantity || isFraction) return null;
+  return {
+    date: createDate({
+      year: toNumber(year),
+      eraYear: toNumber(eraYear ?? bareEraYear),
+      month: toNumber(month),
+      day: Number(day),
+      weekday
+    }),
+    start: match.index,
+    end,
+    isBareNumber: month === undefined && !hasUnit
+  };
+}
+
+/** Splits tokens into runs joined by range or list connectors: 2・16日, 6/14(月)〜18(金). */
+function groupTokens(tokens, text) {
+  const groups = [];
+  for (const token of tokens) {
+    const previous = groups.at(-1)?.at(-1);
+    const connector = previous ? text.slice(previous.end, token.start) : "";
+    const isRangeEnd = RANGE_CONNECTOR.test(connector);
+    if (isRangeEnd || LIST_CONNECTOR.test(connector)) groups.at(-1).push({ ...token, isRangeEnd });
+    else groups.push([token]);
+  }
+  return groups.filter((group) => group.some((token) => !token.isBareNumber));
+}
+
+function createSpans(tokens) {
+  const spans = [];
+  let month = null;
+  for (const token of tokens) {
+    month = token.date.month ?? month;
+    if (token.isRangeEnd) spans.at(-1).endDate = token.date;
+    else spans.push({ date: { ...token.date, month }, endDate: null });
+  }
+  return spans;
+}
+
+/**
+ * Finds the date expressions in normalized text. Each mention has its position and text, and one
+ * `{ date, endDate }` span for each listed day or range. A month that is not printed is null.
+ */
+export function findDates(text) {
+  const tokens = [...text.matchAll(DATE)].map((match) => createToken(match, text)).filter(Boolean);
+  return groupTokens(tokens, text).map((group) => {
+    const { start } = group[0];
+    const { end } = group.at(-1);
+    return { start, end, text: text.slice(start, end), spans: createSpans(group) };
+  });
+}
+
+/** Replaces each date expression with `replacement`. */
+export function replaceDates(text, replacement) {
+  return findDates(text).reduceRight(
+    (result, { start, end }) => result.slice(0, start) + replacement + result.slice(end),
+    text
+  );
+}

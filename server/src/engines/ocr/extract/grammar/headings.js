@@ -1,0 +1,49 @@
+import { findDates } from "./dates.js";
+import { isSentence, trimSymbols } from "./phrases.js";
+
+const MAX_HEADING_LENGTH = 28;
+const HEADING_MARK = /^[◆◇■□●○〇◎★☆♪▼▽*]|^[【〈<《≪[].*[】〉>》≫\]]$/;
+const TOPIC_SUFFIX =
+  /(?:の?(?:開催|実施))?(?:について|につきまして|に関して|に関する|の(?:お知らせ|おしらせ|ご案内|御案内|案内|お願い|おねがい)).{0,8}$/;
+const GENERIC_TOPIC =
+  /予定|よてい|だより|便り|通信|カレンダー|月号|^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|行事|記$|保護者(?:の皆|各位|様))|(?:学校|[育稚も]園)長?$|^.?$/;
+const MONTH_HEADING =
+  /(?<![\d〜])(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
+const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
+const ANNUAL_PLAN = /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)/;
+const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
+const REIWA_OFFSET = 2018;
+
+/** Tells whether the wording or the decoration of a line makes it a heading. */
+export function isHeadingText(text) {
+  if (text.length > MAX_HEADING_LENGTH || isSentence(text) || findDates(text).length > 0) {
+    return false;
+  }
+  return HEADING_MARK.test(text) || TOPIC_SUFFIX.test(text) || SCHEDULE_WORD.test(text);
+}
+
+/** Returns the event that a heading names (◆遠足について gives 遠足), or null for a generic one. */
+export function getHeadingTopic(text) {
+  const subject = trimSymbols(trimSymbols(text).replace(TOPIC_SUFFIX, ""));
+  const topic = subject.replace(/^(?:令和\d{1,2}年度 ?|\d[. ] ?)|[「」『』]/g, "");
+  return GENERIC_TOPIC.test(topic) ? null : topic;
+}
+
+/** Returns the month of a heading such as 6月号, 7月の予定 or a lone 8月, otherwise null. */
+export function parseMonthHeading(text) {
+  const match = text.match(MONTH_HEADING);
+  if (!match || text.length > MAX_HEADING_LENGTH || isSentence(text)) return null;
+  const otherText = trimSymbols(text.replace(match[0], "").replace(/(?:令和|20)\d{1,2}年度?/, ""));
+  if (otherText !== "" && !SCHEDULE_WORD.test(otherText)) return null;
+  return Number(match.groups.firstMonth ?? match.groups.month);
+}
+
+/** Returns the Gregorian school year of an annual plan, or null for any other sheet. */
+export function findAnnualPlanYear(texts) {
+  const titleText = texts.find((text) => ANNUAL_PLAN.test(text) && !isSentence(text));
+  if (!titleText) return null;
+  const match = [titleText, ...texts].map((text) => text.match(SCHOOL_YEAR)).find(Boolean);
+  if (!match) return null;
+  const { year, eraYear } = match.groups;
+  return year ? Number(year) : Number(eraYear.replace("元", "1")) + REIWA_OFFSET;
+}

@@ -1,0 +1,81 @@
+import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { replaceDates } from "./dates.js";
+import { getLastNounPhrase, isSentence, maskWords } from "./phrases.js";
+import { removeBrackets, trimSymbols } from "./phrases.js";
+
+const MAX_ITEM_LENGTH = 24;
+const ITEM_SEPARATOR = /[、・/ □■○●◎。]|\.(?!\d)/;
+const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
+const NOT_AN_ITEM =
+  /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$|^[ぁ-んァ-ヶーa-zA-Z]$/u;
+const BRING_VERB =
+  /(?:を|も)(?:[^、。を]{0,20}?[にへはで]、?|必ず|各自)?(?:ご|お)?(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)|が必要(?:です|にな|とな)|の(?:ご?用意|ご?準備|ご?持参)を/g;
+const NEGATED_REQUEST =
+  /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)|^(?:し|いたし|致し|してい|しており)ます/;
+const NEGATED_ITEM = /[はも](?:いりません|要りません|不要|必要(?:あり|ござい)ません|持たせないで)/;
+const CONJUNCTION = /[、・]|(?<=[^ぁ-ん])(?:と|や|など|および|及び)/g;
+const AMOUNT = /(?:集金額?|金額|代金|参加費用?)[はが]、?(\d[\d,]{0,6}円)/;
+
+const isItem = (text) => text.length <= MAX_ITEM_LENGTH && !NOT_AN_ITEM.test(text);
+
+/** A bracket that lists known items names a container's contents; any other is an instruction. */
+function expandBrackets(text) {
+  return text.replace(BRACKETED_LIST, (_match, contents) => {
+    const parts = contents.split(ITEM_SEPARATOR);
+    const knownCount = parts.filter((part) => ITEM_WORDS.has(part)).length;
+    return knownCount >= 2 && !/[。はを]/.test(maskWords(contents)) ? `、${contents}、` : "、";
+  });
+}
+
+/** Splits a printed list, such as the value of a 持ち物 label, into items. */
+export function parseItemList(text) {
+  const [listText] = removeBrackets(
+    expandBrackets(text.replace(/(?<=^| )[口ロ](?=[^ー])/g, "□"))
+  ).split("※");
+  return listText
+    .split(ITEM_SEPARATOR)
+    .map((part) => trimSymbols(part).replace(/(?:など|等)$/, ""))
+    .filter((part) => isItem(part) && !isSentence(part));
+}
+
+/** Tells whether unlabeled text is a list of things to bring. */
+export function isItemList(text) {
+  const items = parseItemList(text);
+  const knownCount = items.filter((item) =>
+    findWords(item, ITEM_WORDS).some(({ word }) => item.endsWith(word))
+  ).length;
+  return knownCount > 0 && knownCount * 2 >= items.length;
+}
+
+/** Returns the list of nouns that ends the text: "当日は水筒、帽子とタオル" gives all three. */
+export function getLastNounList(text) {
+  const plainText = removeBrackets(text).replace(/(?:など|等)$/, "");
+  const separators = [...maskWords(plainText).matchAll(CONJUNCTION)];
+  const nouns = [];
+  let end = plainText.length;
+  for (const separator of [...separators.reverse(), { index: 0, 0: "" }]) {
+    const part = plainText.slice(separator.index + separator[0].length, end);
+    const noun = getLastNounPhrase(part);
+    if (noun === "" || /^(?:また|なお|さて|当日|必ず)$|[しりきて]$/.test(maskWords(noun))) break;
+    nouns.unshift(noun);
+    if (noun !== trimSymbols(part)) break;
+    end = separator.index;
+  }
+  return nouns.filter(isItem);
+}
+
+/** Finds what a sentence asks the family to bring: 〜を持たせてください, 〜をご用意ください. */
+export function findRequestedItems(sentence) {
+  const text = replaceDates(sentence, "当日");
+  const requestedItems = [...text.matchAll(BRING_VERB)]
+    .filter((match) => !NEGATED_REQUEST.test(text.slice(match.index + match[0].length)))
+    .flatMap((match) => getLastNounList(text.slice(0, match.index)));
+  const amount = text.match(AMOUNT)?.[1];
+  return amount ? [...requestedItems, amount] : requestedItems;
+}
+
+/** Finds what a sentence says not to bring: 水筒はいりません. */
+export function findNegatedItems(sentence) {
+  const match = sentence.match(NEGATED_ITEM);
+  return match ? getLastNounList(sentence.slice(0, match.index)) : [];
+}

@@ -1,0 +1,43 @@
+const ITEMS_LABEL =
+  "[持特待侍]ち?[物牧]|もちもの|持ちもの|もち物|持参(?:する)?(?:物|品|もの)|(?:準備|用意|じゅんび)(?:する|していただく)?(?:物|品|もの)|(?:持|も)って(?:くる|いく|来る)(?:物|もの)|必要な(?:物|もの)|提出物";
+const LABEL_WORDS = {
+  items: ITEMS_LABEL,
+  rainDate: "予備日|雨天(?:時|の場合|順延|延期)?|再?順延日|延期日",
+  deadline: "(?:申し?込み?|提出|回答|納入|応募)?(?:締め?切り?日?|〆切日?|期限)",
+  date: "(?:開催|実施)?(?:日時|期日|日程|日にち|日付|期間|月日)|開催日|実施日|とき(?=[ :】])",
+  time: "(?:集合|開始|登園|登校)?(?:時間|時刻)|集合",
+  place: "(?:集合|開催)?場所|会場|行き?先|目的地|ところ(?=[ :】])",
+  audience: "対象(?:者|学年|児)?",
+  other: "費用|参加費|会費|内容|服装|その他|備考|目的|ねらい|講師|主催|定員|お?問い?合わ?せ先?"
+};
+// Short labels are often letter-spaced: 日 時, 場 所.
+const SPACED_LABEL = /^(.{0,3}?)([日期場会時対費内服持]) ?(ち)? ([時日程所場間象用容装物])/;
+const LABEL_PREFIX = String.raw`^(?:\(?\d{1,2}[.)、]? ?|[^\p{L}\d]{1,3}|\S )?[【〈<《≪[(]{0,2}`;
+const LABEL_END = String.raw`(?:[】〉>》≫\])]{1,2}:? ?|[:;…・ ]{1,6}|$|(?=\d|令和|[□口]))`;
+const LABELS = Object.entries(LABEL_WORDS).map(([name, words]) => ({
+  name,
+  pattern: new RegExp(`${LABEL_PREFIX}(?<word>${words})${LABEL_END}`, "u")
+}));
+const INLINE_ITEMS_LABEL = new RegExp(
+  String.raw`[【〈<《≪[(]{0,2}(?:${ITEMS_LABEL})(?:[】〉>》≫\]]{1,2}:?|[:;… ]|$)`
+);
+
+/** Parses a line that starts with a field label, such as "3 持ち物 水筒" or "【場所】体育館". */
+export function parseLabel(text) {
+  const compactText = text.replace(SPACED_LABEL, "$1$2$3$4");
+  for (const { name, pattern } of LABELS) {
+    const match = compactText.match(pattern);
+    if (match) return { name, word: match.groups.word, value: compactText.slice(match[0].length) };
+  }
+  return null;
+}
+
+/** Splits text at a 持ち物 label anywhere in it. `itemText` is null when there is no label. */
+export function splitAtItemsLabel(text) {
+  const match = text.match(INLINE_ITEMS_LABEL);
+  if (!match) return { leadingText: text, itemText: null };
+  return {
+    leadingText: text.slice(0, match.index),
+    itemText: text.slice(match.index + match[0].length)
+  };
+}

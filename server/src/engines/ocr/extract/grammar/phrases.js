@@ -1,0 +1,45 @@
+import { EVENT_WORDS, ITEM_WORDS, findWords } from "../vocabulary/words.js";
+
+const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+|^[〇口ロoO](?= )/u;
+const TRAILING_SYMBOL = /[^\p{L}\d)」』]/u;
+const SENTENCE_MARKER =
+  /。|[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|お願い[しい致]/;
+const SENTENCE = /[^。]+。?/g;
+// A particle, a verb ending or a comma: what follows it starts a new noun phrase.
+const PHRASE_BOUNDARY =
+  /[、。 ]|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
+const MASK_CHARACTER = "字";
+
+export const isSentence = (text) => SENTENCE_MARKER.test(text);
+
+export const splitSentences = (text) => text.match(SENTENCE) ?? [];
+
+/** Removes bullets, rules and stray marks from both ends. */
+export function trimSymbols(text) {
+  const trimmedText = text.replace(LEADING_SYMBOLS, "").trimStart();
+  let end = trimmedText.length;
+  while (end > 0 && TRAILING_SYMBOL.test(trimmedText[end - 1])) end--;
+  return trimmedText.slice(0, end);
+}
+
+export const removeBrackets = (text) => text.replace(/\([^()]{0,80}(?:\)|$)/g, "");
+
+export const hasOpenBracket = (text) => text.lastIndexOf("(") > text.lastIndexOf(")");
+
+/** Hides listed words and quotations, so that the が of 着がえ is not taken for a particle. */
+export function maskWords(text) {
+  const characters = text.split("");
+  for (const { word, index } of [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)]) {
+    characters.fill(MASK_CHARACTER, index, index + word.length);
+  }
+  return characters
+    .join("")
+    .replace(/「[^「」]{1,30}」|\([^()]{1,40}\)/g, (match) => MASK_CHARACTER.repeat(match.length));
+}
+
+/** Returns the noun phrase that ends the text: "さて、下記のとおり運動会" gives 運動会. */
+export function getLastNounPhrase(text) {
+  const boundary = [...maskWords(text).matchAll(PHRASE_BOUNDARY)].at(-1);
+  const phrase = boundary ? text.slice(boundary.index + boundary[0].length) : text;
+  return trimSymbols(phrase.replace(/^の|[「」『』]/g, ""));
+}

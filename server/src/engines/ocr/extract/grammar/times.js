@@ -1,0 +1,47 @@
+const CLOCK = String.raw`(?:午[前後]|[AP]M ?)?(?<!\d)(?:2[0-3]|[01]?\d)(?::[0-5]\d|時(?![間限])(?:[0-5]?\d分|半)?)`;
+const CLOCK_PARTS = /(?<period>午[前後]|[AP]M)? ?(?<hour>\d{1,2})[:時](?<minute>\d{1,2}|半)?/;
+const APPROXIMATELY = "(?:頃|ごろ)?";
+// Words that make a clock time something other than the start of an event.
+const OTHER_TIME_WORD =
+  "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";
+const TIME_EXPRESSION = new RegExp(
+  `(?<prefix>${OTHER_TIME_WORD}(?:は、?|[: (])?|〜)?(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}` +
+    `(?:(?:〜|から|より|-)(?:(?<end>${CLOCK})${APPROXIMATELY}(?:まで)?)?)?` +
+    `(?<suffix> ?に?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで|の時点)?(?:集合|開始|開演|開会|出発)?`,
+  "g"
+);
+const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
+const LAST_AFTERNOON_HOUR = 5;
+
+function parseClock(text, isAfternoonImplied = false) {
+  const { period, hour, minute = "0" } = text.match(CLOCK_PARTS).groups;
+  const isAfternoon = period
+    ? period === "午後" || period === "PM"
+    : isAfternoonImplied || Number(hour) <= LAST_AFTERNOON_HOUR;
+  const hours = Number(hour) + (isAfternoon && Number(hour) < 12 ? 12 : 0);
+  return `${String(hours).padStart(2, "0")}:${minute.replace("半", "30").padStart(2, "0")}`;
+}
+
+function isStartTime({ groups }) {
+  return !groups.prefix && (!groups.suffix || groups.end !== undefined);
+}
+
+/** Returns the first start time in the text, with its end. Dismissal times are not start times. */
+export function findTimes(text) {
+  const match = [...text.matchAll(TIME_EXPRESSION)].find(isStartTime);
+  if (!match) return { startTime: null, endTime: null };
+  const startTime = parseClock(match.groups.start);
+  const endTime = match.groups.end && parseClock(match.groups.end, startTime >= "12:00");
+  return { startTime, endTime: endTime > startTime ? endTime : null };
+}
+
+/** Returns the printed times that are not a start time, such as 13:40下校. */
+export function findOtherTimes(text) {
+  return [...text.matchAll(TIME_EXPRESSION)]
+    .filter((match) => !isStartTime(match))
+    .map((match) => match[0]);
+}
+
+export function removeTimes(text) {
+  return text.replace(TIME_EXPRESSION, " ").replace(CLASS_PERIOD, " ");
+}

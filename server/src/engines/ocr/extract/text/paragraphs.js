@@ -1,0 +1,60 @@
+import { findDates } from "../grammar/dates.js";
+import { isHeadingText } from "../grammar/headings.js";
+import { parseLabel } from "../grammar/labels.js";
+import { normalizeText } from "../grammar/normalizeText.js";
+import { hasOpenBracket, isSentence, maskWords } from "../grammar/phrases.js";
+import { getBottom, getRight } from "./boxes.js";
+import { joinPassages } from "./passages.js";
+
+// Distances are in line heights.
+const MAX_LINE_GAP = 1.5;
+const MAX_RAGGED_EDGE = 2.5;
+const MIN_FULL_LINE_WIDTH = 11;
+const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
+const PARTICLE = /[をはがにで]/;
+const UNFINISHED_ENDING = /[、・をはがにの]$/;
+
+function isDirectlyBelow(line, next) {
+  const gap = next.box.y - getBottom(line.box);
+  const overlapsHorizontally = next.box.x < getRight(line.box) && line.box.x < getRight(next.box);
+  return overlapsHorizontally && gap > -line.box.height / 2 && gap < MAX_LINE_GAP * line.box.height;
+}
+
+function isFullLine(line, next) {
+  const { width, height } = line.box;
+  const shortfall = getRight(next.box) - getRight(line.box);
+  return width > MIN_FULL_LINE_WIDTH * height && shortfall < MAX_RAGGED_EDGE * height;
+}
+
+const startsWithDate = (text) => findDates(text)[0]?.start <= 2;
+
+function wrapsInto(paragraph, line, next) {
+  if (!isDirectlyBelow(line, next) || BULLET.test(next.text) || parseLabel(next.text)) return false;
+  if (line.text.endsWith("。")) return false;
+  if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
+    return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);
+  }
+  if (!isFullLine(line, next)) return hasOpenBracket(line.text) && /^[^(]*\)/.test(next.text);
+  if (isSentence(paragraph.text) || hasOpenBracket(line.text)) return true;
+  if (startsWithDate(next.text) && !/[、を]/.test(line.text)) return false;
+  return !isHeadingText(line.text) && PARTICLE.test(maskWords(line.text));
+}
+
+/** Joins wrapped lines, given in reading order. Blocks without text, the tables, pass through. */
+export function joinWrappedLines(blocks) {
+  const groups = [];
+  for (const block of blocks) {
+    const group = groups.at(-1);
+    const isWrapped =
+      block.lines &&
+      group?.[0].lines &&
+      wrapsInto(joinPassages(group.slice(-2), ""), group.at(-1), block);
+    if (isWrapped) group.push(block);
+    else groups.push([block]);
+  }
+  return groups.map((group) => {
+    if (group.length === 1) return group[0];
+    const paragraph = joinPassages(group, "");
+    return { ...paragraph, text: paragraph.text.replace(/[^。]{1,200}/g, normalizeText) };
+  });
+}
