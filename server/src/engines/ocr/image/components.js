@@ -1,0 +1,78 @@
+import { getHeight, getSize, getWidth } from "./bounds.js";
+import { calculateQuantile, createDisjointSets } from "./collections.js";
+
+/**
+ * Ink is held as horizontal runs, because a page is mostly paper: labelling runs is several times
+ * faster than OpenCV's per-pixel labelling and morphology in WebAssembly.
+ * @typedef {{ y: number, left: number, right: number }} Run
+ * @typedef {import("./bounds.js").Bounds & { area: number, runs: Run[] }} Component
+ */
+
+/** A pixel of an evenly lit page is ink below this value. */
+export const INK_THRESHOLD = 185;
+
+const MIN_COMPONENT_AREA = 5;
+const MIN_CHARACTER_SIZE = 10;
+const MAX_CHARACTER_SIZE = 120;
+// Many components are parts of a character, so a whole one is above the median.
+const CHARACTER_SIZE_QUANTILE = 0.75;
+
+export function findInkRuns({ data, width, height }) {
+  const runs = [];
+  for (let y = 0; y < height; y++) {
+    const offset = y * width;
+    for (let x = 0; x < width; x++) {
+      if (data[offset + x] >= INK_THRESHOLD) continue;
+      const left = x;
+      while (x < width && data[offset + x] < INK_THRESHOLD) x++;
+      runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+}
+
+export function createComponent(runs) {
+  const component = { left: Infinity, top: Infinity, right: 0, bottom: 0, area: 0, runs };
+  for (const { y, left, right } of runs) {
+    component.left = Math.min(component.left, left);
+    component.top = Math.min(component.top, y);
+    component.right = Math.max(component.right, right);
+    component.bottom = Math.max(component.bottom, y + 1);
+    component.area += right - left;
+  }
+  return component;
+}
+
+/** Joins `runs`, given in raster order, into 8-connected components. */
+export function connectRuns(runs) {
+  const sets = createDisjointSets(runs);
+  let firstIndex = 0;
+  runs.forEach((run, runIndex) => {
+    const isBefore = ({ y, right }) => y < run.y - 1 || (y === run.y - 1 && right < run.left);
+    while (isBefore(runs[firstIndex])) firstIndex++;
+    for (let index = firstIndex; runs[index].y < run.y && runs[index].left <= run.right; index++) {
+      sets.joinItems(runIndex, index);
+    }
+  });
+  return sets.listSets().map(createComponent);
+}
+
+export function findComponents(image) {
+  return connectRuns(findInkRuns(image)).filter(({ area }) => area >= MIN_COMPONENT_AREA);
+}
+
+/** Returns the share of its bounds that a component covers. */
+export function getDensity(component) {
+  return component.area / (getWidth(component) * getHeight(component));
+}
+
+/** Returns the size of body text in pixels, or null when no component resembles a character. */
+export function estimateCharacterSize(components) {
+  const sizes = components
+    .filter(
+      (component) => Math.min(getWidth(component), getHeight(component)) > getSize(component) / 3
+    )
+    .map(getSize)
+    .filter((size) => size >= MIN_CHARACTER_SIZE && size <= MAX_CHARACTER_SIZE);
+  return sizes.length > 0 ? calculateQuantile(sizes, CHARACTER_SIZE_QUANTILE) : null;
+}

@@ -1,0 +1,39 @@
+import { cv, filterImage } from "./opencv.js";
+
+/** @typedef {{ data: Uint8Array, width: number, height: number }} GrayImage One byte a pixel. */
+
+export const WHITE = 255;
+
+export function createWhiteImage(width, height) {
+  return { data: new Uint8Array(width * height).fill(WHITE), width, height };
+}
+
+export function resizeImage(image, width, height) {
+  const interpolation = height < image.height ? cv.INTER_AREA : cv.INTER_LINEAR;
+  const size = new cv.Size(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
+  return filterImage(image, (source, destination) =>
+    cv.resize(source, destination, size, 0, 0, interpolation)
+  );
+}
+
+export function transposeImage(image) {
+  return filterImage(image, (source, destination) => cv.transpose(source, destination));
+}
+
+/** Removes dark features narrower than `kernelSize` pixels (a morphological close). */
+export function closeImage(image, kernelSize) {
+  return filterImage(image, (source, destination, track) => {
+    const kernel = track(cv.Mat.ones(kernelSize, kernelSize, cv.CV_8UC1));
+    cv.morphologyEx(source, destination, cv.MORPH_CLOSE, kernel);
+  });
+}
+
+/** Returns the `width` × `height` image whose pixel p is the pixel `homography`(p) of `image`. */
+export function warpImage(image, { homography, width, height }) {
+  return filterImage(image, (source, destination, track) => {
+    const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homography));
+    const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
+    const size = new cv.Size(width, height);
+    cv.warpPerspective(source, destination, matrix, size, flags, cv.BORDER_REPLICATE);
+  });
+}
