@@ -1,3 +1,5 @@
 module.exports = {
-  presets: ["babel-preset-expo"]
+  presets: ["babel-preset-expo"],
+  // Bundles only the react-native-paper components that are imported.
+  env: { production: { plugins: ["react-native-paper/babel"] } }
 };

@@ -1,0 +1,17 @@
+import NativeDateTimePicker from "@react-native-community/datetimepicker";
+import { Platform } from "react-native";
+
+import { COLORS } from "../constants/colors";
+
+const PLATFORM_PROPS = Platform.select({
+  ios: { locale: "ja-JP", themeVariant: "light", accentColor: COLORS.primary },
+  android: {
+    is24Hour: true,
+    positiveButton: { label: "決定" },
+    negativeButton: { label: "キャンセル" }
+  }
+});
+
+export default function DateTimePicker(props) {
+  return <NativeDateTimePicker {...PLATFORM_PROPS} {...props} />;
+}

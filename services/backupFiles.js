@@ -1,0 +1,71 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { deleteIfExists } from "./fileSystem";
+
+export const BACKUP_DIRECTORY_NAME = "backup";
+
+/** Android's receiving app reads a shared file after the share sheet closes, so it is kept. */
+function replaceBackupDirectory() {
+  const directory = new Directory(Paths.cache, BACKUP_DIRECTORY_NAME);
+  deleteIfExists(directory);
+  directory.create();
+  return directory;
+}
+
+function withHandle(file, mode, operation) {
+  const handle = file.open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+function readFileRange(file, offset, length) {
+  return withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  });
+}
+
+/**
+ * iOS hands over a temporary copy. Android hands over the user's own document, which a cloud
+ * provider may serve through a pipe that cannot seek.
+ */
+async function importPickedFile(pickedFile) {
+  const destination = new File(replaceBackupDirectory(), "picked.zip");
+  if (pickedFile.uri.startsWith("content:")) await pickedFile.copy(destination);
+  else await pickedFile.move(destination);
+  return destination;
+}
+
+export const backupFiles = {
+  async create(fileName) {
+    const file = new File(replaceBackupDirectory(), fileName);
+    file.create();
+    return {
+      // On iOS a full disk crashes File.write with `append`, whereas a handle throws.
+      write: async (bytes) =>
+        withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
+      finish: async () => file.uri,
+      discard: async () => deleteIfExists(file)
+    };
+  },
+  share: (uri) =>
+    shareAsync(uri, {
+      mimeType: "application/zip",
+      UTI: "public.zip-archive",
+      dialogTitle: "バックアップの保存先"
+    }),
+  async pick() {
+    // Chat and storage apps label ZIP files with several MIME types, so none is filtered out.
+    const { canceled, result } = await File.pickFileAsync({ mimeTypes: ["*/*"] });
+    if (canceled) return null;
+    const file = await importPickedFile(result);
+    return {
+      size: file.size,
+      readRange: async (offset, length) => readFileRange(file, offset, length)
+    };
+  }
+};

@@ -1,0 +1,89 @@
+import { addDays, subDays } from "date-fns";
+import {
+  EntityTypes,
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  getCalendarPermissions,
+  getCalendars,
+  requestCalendarPermissions,
+  SourceType
+} from "expo-calendar";
+import { getEventAsync } from "expo-calendar/legacy";
+import { Platform } from "react-native";
+
+import { toEventDetails } from "./calendarEventDetails";
+
+function findAndroidEvent(entryId) {
+  return ExpoCalendarEvent.get(entryId).catch((error) => {
+    // The native side returns null for a deleted event, and get() fails to set its prototype.
+    if (error instanceof TypeError) return null;
+    throw error;
+  });
+}
+
+/**
+ * On iOS an event's id is its calendarItemIdentifier, but ExpoCalendarEvent.get looks up an
+ * eventIdentifier, and a false "not found" would duplicate the entry. The legacy lookup uses the
+ * right one. Its update is avoided, because it erases alerts and a location added by the family.
+ */
+async function findIosEvent(entryId) {
+  const summary = await getEventAsync(entryId).catch((error) => {
+    if (error.code === "ERR_EVENT_NOT_FOUND") return null;
+    throw error;
+  });
+  if (summary === null) return null;
+
+  const { calendarId, startDate, endDate } = summary;
+  const eventCalendar = await ExpoCalendar.get(calendarId);
+  const events = await eventCalendar.listEvents(subDays(startDate, 1), addDays(endDate, 1));
+  const event = events.find(({ id }) => id === entryId);
+  if (!event) throw new Error(`entryId ${entryId} is not listed in calendarId ${calendarId}`);
+  return event;
+}
+
+const findEvent = Platform.OS === "ios" ? findIosEvent : findAndroidEvent;
+
+/** Android shows no events of a calendar whose sync is switched off. iOS has no isSynced. */
+function isWritable({ allowsModifications, isSynced }) {
+  return allowsModifications && isSynced !== false;
+}
+
+function describeCalendar({ id, title, color, source }) {
+  const isLocal = !source || source.isLocalAccount === true || source.type === SourceType.LOCAL;
+  // A local account's name is a system string such as "Default".
+  return { id, title, accountName: isLocal ? "この端末" : source.name, color, isLocal };
+}
+
+/** Android lets an app ask again after the first refusal. */
+function toPermission({ status, canAskAgain }) {
+  return status === "denied" && canAskAgain ? "undetermined" : status;
+}
+
+export const calendar = {
+  getPermission: async () => toPermission(await getCalendarPermissions()),
+  requestPermission: async () => (await requestCalendarPermissions()).status,
+  async listWritableCalendars() {
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    return calendars.filter(isWritable).map(describeCalendar);
+  },
+  async createEntry(calendarId, entry) {
+    const targetCalendar = await ExpoCalendar.get(calendarId);
+    const event = await targetCalendar.createEvent(toEventDetails(entry));
+    return event.id;
+  },
+  async updateEntry(entryId, entry) {
+    const event = await findEvent(entryId);
+    if (event === null) return false;
+    const details = toEventDetails(entry);
+    // The iOS module sets the dates before allDay, and an all-day event keeps no time of day.
+    if (Platform.OS === "ios" && event.allDay && !details.allDay) {
+      await event.update({ allDay: false });
+    }
+    await event.update(details);
+    return true;
+  },
+  async deleteEntry(entryId) {
+    const event = await findEvent(entryId);
+    await event?.delete();
+  }
+};

@@ -1,0 +1,30 @@
+import { Camera, CameraView } from "expo-camera";
+import { useImperativeHandle, useRef } from "react";
+
+function Preview({ ref, style, isTorchOn, onReady, onError }) {
+  const cameraRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const picture = await cameraRef.current.takePictureAsync({ quality: 0.9 });
+      return picture.uri;
+    }
+  }));
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={style}
+      facing="back"
+      enableTorch={isTorchOn}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}
+
+export const camera = {
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  Preview
+};
