@@ -1,0 +1,69 @@
+import { setHours, setMinutes } from "date-fns";
+import { useRef } from "react";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from "../../constants/theme";
+import PickerCell from "./PickerCell";
+
+const VISIBLE_ROW_COUNT = 5;
+
+function NumberColumn({ unit, limit, step, selected, onSelect }) {
+  const scrollRef = useRef(null);
+  const numbers = Array.from({ length: limit / step }, (_, index) => index * step);
+
+  function centerSelectedRow() {
+    const topRowIndex = selected / step - (VISIBLE_ROW_COUNT - 1) / 2;
+    scrollRef.current.scrollTo({ y: topRowIndex * MIN_TOUCH_SIZE, animated: false });
+  }
+
+  return (
+    <>
+      <ScrollView ref={scrollRef} style={styles.column} onLayout={centerSelectedRow}>
+        {numbers.map((number) => (
+          <PickerCell
+            key={number}
+            text={String(number).padStart(2, "0")}
+            label={`${number}${unit}`}
+            isSelected={number === selected}
+            onPress={() => onSelect(number)}
+          />
+        ))}
+      </ScrollView>
+      <Text style={styles.unit}>{unit}</Text>
+    </>
+  );
+}
+
+export default function PreviewTimePicker({ value, minuteInterval = 1, onSelect }) {
+  return (
+    <View style={styles.row}>
+      <NumberColumn
+        unit="時"
+        limit={24}
+        step={1}
+        selected={value.getHours()}
+        onSelect={(hours) => onSelect(setHours(value, hours))}
+      />
+      <NumberColumn
+        unit="分"
+        limit={60}
+        step={minuteInterval}
+        selected={value.getMinutes()}
+        onSelect={(minutes) => onSelect(setMinutes(value, minutes))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.md },
+  column: {
+    flexGrow: 0,
+    width: 84,
+    height: VISIBLE_ROW_COUNT * MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.mutedSurface
+  },
+  unit: { ...TEXT_STYLES.body, color: COLORS.text, fontFamily: FONTS.bold }
+});

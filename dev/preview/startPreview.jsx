@@ -1,0 +1,61 @@
+import "./preview.css";
+
+import { registerRootComponent } from "expo";
+
+import AppRoot from "../../components/AppRoot";
+import { loadSample } from "../loadSample";
+import { SAMPLE_FACTORIES } from "../samples";
+import { createPreviewFakes, createPreviewServices } from "./createPreviewServices";
+import DevPanel from "./DevPanel";
+import { persistStores } from "./previewState";
+import { getSampleSheetUri } from "./sampleSheet";
+
+/** Removes the parameter, so that neither the router nor a reload sees it. */
+function takeQueryParameter(name) {
+  const url = new URL(location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  history.replaceState(null, "", url);
+  return value;
+}
+
+/** AppState on the web follows this event. */
+function simulateForeground() {
+  document.dispatchEvent(new Event("visibilitychange"));
+}
+
+/** `parameter` is a name in SAMPLE_FACTORIES, or a sample as JSON. */
+async function loadPreviewSample(services, parameter) {
+  const sample = SAMPLE_FACTORIES[parameter]?.() ?? JSON.parse(parameter);
+  let firstPagePath = null;
+
+  await loadSample(services, sample, async () => {
+    if (firstPagePath !== null) return services.photos.copyPage(firstPagePath);
+    firstPagePath = await services.photos.importPage(getSampleSheetUri());
+    return firstPagePath;
+  });
+}
+
+export async function startPreview() {
+  const { fakes, stores } = createPreviewFakes();
+  const { getState, setState } = persistStores(stores);
+  const sampleParameter = takeQueryParameter("sample");
+  // A parent who has data has already answered the notification prompt.
+  if (sampleParameter !== null) {
+    fakes.notifier.setPermission(sampleParameter === "firstLaunch" ? "undetermined" : "granted");
+  }
+  setState(JSON.parse(takeQueryParameter("state") ?? "{}"));
+
+  const services = await createPreviewServices(fakes, stores);
+  if (sampleParameter !== null) await loadPreviewSample(services, sampleParameter);
+
+  const controls = { getState, setState, simulateForeground, services };
+  globalThis.ashitakuDev = controls;
+
+  registerRootComponent(() => (
+    <>
+      <AppRoot services={services} />
+      <DevPanel controls={controls} stores={stores} />
+    </>
+  ));
+}
