@@ -1,0 +1,67 @@
+import { readAllRecords } from "../../database/allData";
+import { toDateString } from "../../utils/dates";
+import { logError } from "../../utils/logError";
+import { isJpeg } from "./isJpeg";
+import { encodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { createZipWriter } from "./zipWriter";
+
+/** Returns a Map from path to entry name. A missing or unusable photo is left out. */
+async function writePhotos({ photos }, zip, paths, onProgress) {
+  const namesByPath = new Map();
+  for (const [index, path] of paths.entries()) {
+    const bytes = await photos.readBytes(path);
+    if (bytes && isJpeg(bytes)) {
+      namesByPath.set(path, `photos/${index + 1}.jpg`);
+      await zip.addEntry(namesByPath.get(path), bytes);
+    }
+    onProgress?.(index + 1, paths.length);
+  }
+  return namesByPath;
+}
+
+/** A scan with no photo left is dropped, and its events are kept. */
+function toManifestRecords({ children, scans, events }, namesByPath) {
+  const keptScans = scans
+    .map((scan) => ({
+      ...scan,
+      pagePaths: scan.pagePaths.flatMap((path) => namesByPath.get(path) ?? []),
+      status: scan.status === "done" ? "done" : "draft"
+    }))
+    .filter((scan) => scan.pagePaths.length > 0);
+  const scanIds = new Set(keptScans.map((scan) => scan.id));
+
+  return {
+    children,
+    scans: keptScans,
+    events: events.map((event) => (scanIds.has(event.scanId) ? event : { ...event, scanId: null }))
+  };
+}
+
+async function writeBackupFile(services, onProgress) {
+  const { database, settings, backupFiles } = services;
+  const now = new Date();
+  const records = await database.transact(readAllRecords, { shouldNotify: false });
+  const file = await backupFiles.create(`ashitaku-backup-${toDateString(now)}.zip`);
+
+  try {
+    const zip = createZipWriter(file);
+    const namesByPath = await writePhotos(services, zip, listPhotoNames(records), onProgress);
+    const manifest = encodeManifest({
+      createdAt: now.toISOString(),
+      settings: settings.get(),
+      ...toManifestRecords(records, namesByPath)
+    });
+    await zip.addEntry(MANIFEST_NAME, manifest);
+    await zip.end();
+    return await file.finish();
+  } catch (error) {
+    await file.discard().catch(logError);
+    throw error;
+  }
+}
+
+/** Writes a backup file and opens the share sheet. `onProgress(done, total)` counts photos. */
+export async function createBackup(services, { onProgress } = {}) {
+  const uri = await services.enqueuePhotoTask(() => writeBackupFile(services, onProgress));
+  await services.backupFiles.share(uri);
+}

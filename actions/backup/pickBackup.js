@@ -1,0 +1,51 @@
+import { MAX_BACKUP_ENTRY_SIZE } from "../../constants/limits";
+import { assertWithinLimit, BackupError } from "./backupError";
+import { isJpeg } from "./isJpeg";
+import { decodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { readZipDirectory, readZipEntry } from "./zipReader";
+
+// JPEGs barely compress, so photos much larger than their file are a decompression bomb.
+const MAX_PHOTO_EXPANSION = 2;
+
+/** Entry names are only looked up, never used as file paths, and other entries are never read. */
+function listPhotoEntries(file, entries, manifest) {
+  const photoEntries = listPhotoNames(manifest).map((name) => {
+    if (!entries.has(name)) throw new BackupError("damaged", `${name} is missing`);
+    return entries.get(name);
+  });
+  const totalSize = photoEntries.reduce(
+    (sum, entry) => sum + Math.max(entry.size, entry.compressedSize),
+    0
+  );
+  const maxTotalSize = file.size * MAX_PHOTO_EXPANSION + MAX_BACKUP_ENTRY_SIZE;
+  assertWithinLimit("total photo size", totalSize, maxTotalSize);
+  return photoEntries;
+}
+
+/**
+ * Lets the parent pick a backup and validates all of it, changing nothing. Returns null when the
+ * picker is cancelled, else the value for restoreBackup. `onProgress(done, total)` counts photos.
+ */
+export async function pickBackup({ backupFiles }, { onProgress } = {}) {
+  const file = await backupFiles.pick();
+  if (!file) return null;
+
+  const entries = await readZipDirectory(file);
+  if (!entries.has(MANIFEST_NAME)) throw new BackupError("foreign", `${MANIFEST_NAME} is missing`);
+  const manifest = decodeManifest(await readZipEntry(file, entries.get(MANIFEST_NAME)));
+
+  const photoEntries = listPhotoEntries(file, entries, manifest);
+  for (const [index, entry] of photoEntries.entries()) {
+    const bytes = await readZipEntry(file, entry);
+    if (!isJpeg(bytes)) throw new BackupError("damaged", `${entry.name} is not a JPEG`);
+    onProgress?.(index + 1, photoEntries.length);
+  }
+
+  const summary = {
+    createdAt: manifest.createdAt,
+    childCount: manifest.children.length,
+    eventCount: manifest.events.length,
+    photoCount: photoEntries.length
+  };
+  return { summary, file, manifest, photoEntries };
+}

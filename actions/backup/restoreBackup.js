@@ -1,0 +1,60 @@
+import { deleteAllRecords, writeAllRecords } from "../../database/allData";
+import { NO_CALENDAR_LINK } from "../../utils/eventChanges";
+import { logError } from "../../utils/logError";
+import { deleteWithEntries } from "../calendarEntries";
+import { resetStaleFilter } from "../eventFilter";
+import { discardPhotos, removeOrphanedPhotos } from "../photos";
+import { syncReminders } from "../reminders";
+import { readZipEntry } from "./zipReader";
+
+function toRecords({ children, scans, events }, pathsByName) {
+  return {
+    children,
+    scans: scans.map((scan) => ({
+      ...scan,
+      pagePaths: scan.pagePaths.map((name) => pathsByName.get(name)),
+      errorCode: null
+    })),
+    events: events.map((event) => ({ ...event, ...NO_CALENDAR_LINK, notificationId: null }))
+  };
+}
+
+/** Photos get new paths, so the current data is untouched until the one transaction commits. */
+async function replaceData(services, picked, { onProgress, shouldRemoveEntries }) {
+  const { photos, settings } = services;
+  const { file, manifest, photoEntries } = picked;
+  const { reminderTime } = settings.get();
+  const pathsByName = new Map();
+
+  async function replaceRecords(transaction) {
+    const entryIds = await deleteAllRecords(transaction);
+    await writeAllRecords(transaction, toRecords(manifest, pathsByName));
+    // Settings are stored outside SQLite. Writing them last lets a failure roll back the rows.
+    await settings.update(manifest.settings);
+    return entryIds;
+  }
+
+  try {
+    for (const entry of photoEntries) {
+      pathsByName.set(entry.name, await photos.writeBytes(await readZipEntry(file, entry)));
+      onProgress?.(pathsByName.size, photoEntries.length);
+    }
+    return await deleteWithEntries(services, replaceRecords, shouldRemoveEntries);
+  } catch (error) {
+    await discardPhotos(services, [...pathsByName.values()]);
+    await settings.update({ reminderTime }).catch(logError);
+    throw error;
+  }
+}
+
+/**
+ * Replaces all data with the result of pickBackup, or rejects and changes nothing.
+ * `shouldRemoveEntries` removes the calendar entries of the events that are replaced.
+ */
+export async function restoreBackup(services, picked, options = {}) {
+  const result = await services.enqueuePhotoTask(() => replaceData(services, picked, options));
+  await resetStaleFilter(services);
+  await removeOrphanedPhotos(services).catch(logError);
+  await syncReminders(services);
+  return result;
+}

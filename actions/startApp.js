@@ -1,0 +1,51 @@
+import { prepareDatabase } from "../database/prepareDatabase";
+import { hasScansInProgress, resetScansInProgress } from "../database/scans";
+import { loadSettings } from "../database/settings";
+import { logError } from "../utils/logError";
+import { createStore } from "../utils/store";
+import { coalesceRuns, createTaskQueue } from "../utils/taskQueue";
+import { refreshOutdatedEntries } from "./calendarEntries";
+import { resetStaleFilter } from "./eventFilter";
+import { removeOrphanedPhotos } from "./photos";
+import { reconcileReminders } from "./reconcileReminders";
+
+/** Candidates live in memory only, so a scan that was being read or reviewed starts over. */
+async function recoverScans({ database }) {
+  if (await hasScansInProgress(database)) await database.transact(resetScansInProgress);
+}
+
+function watchReminderInputs({ database, settings, requestReminderSync }) {
+  let { reminderTime } = settings.get();
+  database.subscribe(requestReminderSync);
+  settings.subscribe(() => {
+    if (settings.get().reminderTime === reminderTime) return;
+    reminderTime = settings.get().reminderTime;
+    requestReminderSync();
+  });
+}
+
+/** Opens the stored data, and returns the services object that every action takes. */
+export async function startApp(deviceServices) {
+  const settings = await loadSettings(deviceServices.keyValueStorage);
+  const database = await prepareDatabase(await deviceServices.openDatabase());
+  const services = {
+    ...deviceServices,
+    database,
+    settings,
+    reminderStatus: createStore({ permission: null, hasFailed: false }),
+    requestReminderSync: coalesceRuns(() => reconcileReminders(services)),
+    // To avoid deadlock, queues nest only in this order: photos, calendar, database.
+    enqueuePhotoTask: createTaskQueue(),
+    enqueueCalendarTask: createTaskQueue()
+  };
+
+  // A full disk must not keep the parent from reading the events.
+  await recoverScans(services).catch(logError);
+  await resetStaleFilter(services);
+
+  watchReminderInputs(services);
+  services.requestReminderSync();
+  removeOrphanedPhotos(services).catch(logError);
+  refreshOutdatedEntries(services);
+  return services;
+}

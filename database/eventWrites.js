@@ -1,0 +1,34 @@
+import { buildScopeCondition, toEventRow, toItemRows } from "./eventRows";
+import { upsertRows } from "./upsertRows";
+
+/** Inserts or replaces `events` with their items. */
+export async function writeEvents(transaction, events) {
+  await upsertRows(transaction, "events", events.map(toEventRow));
+  await transaction.run("DELETE FROM items WHERE event_id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(events.map((event) => event.id))
+  ]);
+  await upsertRows(transaction, "items", events.flatMap(toItemRows));
+}
+
+/** Deletes the events in `scope`, and returns the ids of their calendar entries. */
+export async function deleteEventRows(transaction, scope) {
+  const { sql, parameters } = buildScopeCondition(scope);
+  const rows = await transaction.getAll(
+    `SELECT calendar_event_id AS entryId FROM events
+    WHERE ${sql} AND calendar_event_id IS NOT NULL`,
+    parameters
+  );
+  await transaction.run(`DELETE FROM events WHERE ${sql}`, parameters);
+  return rows.map((row) => row.entryId);
+}
+
+export function updateItemPacked(transaction, itemId, isPacked) {
+  return transaction.run("UPDATE items SET is_packed = ? WHERE id = ?", [Number(isPacked), itemId]);
+}
+
+export function updateDeadlineSubmitted(transaction, id, isSubmitted, updatedAt) {
+  return transaction.run(
+    "UPDATE events SET is_submitted = ?, updated_at = ? WHERE id = ? AND kind = 'deadline'",
+    [Number(isSubmitted), updatedAt, id]
+  );
+}

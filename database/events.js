@@ -1,0 +1,137 @@
+import { OVERDUE_DEADLINE_DAY_COUNT, RAIN_DATE_DAY_COUNT } from "../constants/limits";
+import { addDaysToDate } from "../utils/dates";
+import { selectRainDate } from "../utils/rainDate";
+import { cleanSingleLineText, normalizeForSearch, normalizeLabel } from "../utils/text";
+import {
+  buildScopeCondition,
+  EARLIEST_FIRST,
+  LATEST_DAY_FIRST,
+  parseEventRow,
+  SELECT_EVENTS,
+  selectEvents
+} from "./eventRows";
+
+/** `filter` is "all", "none" or a child id. */
+function buildFilterCondition(filter = "all") {
+  if (filter === "all") return buildScopeCondition({});
+  return buildScopeCondition({ childId: filter === "none" ? null : filter });
+}
+
+function selectFilteredEvents(database, filter, clauses, parameters) {
+  const condition = buildFilterCondition(filter);
+  return selectEvents(database, `WHERE ${condition.sql} AND ${clauses}`, [
+    ...condition.parameters,
+    ...parameters
+  ]);
+}
+
+export async function getEvent(database, id) {
+  const [event] = await selectEvents(database, "WHERE id = ?", [id]);
+  return event ?? null;
+}
+
+export function listEventsByIds(database, ids) {
+  const clauses = `WHERE id IN (SELECT value FROM json_each(?)) ${EARLIEST_FIRST}`;
+  return selectEvents(database, clauses, [JSON.stringify(ids)]);
+}
+
+/** Lists events from `today` on, led by recently overdue deadlines that are not submitted. */
+export function listUpcomingEvents(database, { today, filter, limit }) {
+  return selectFilteredEvents(
+    database,
+    filter,
+    `date >= ? AND (date >= ? OR (kind = 'deadline' AND is_submitted = 0))
+    ${EARLIEST_FIRST} LIMIT ?`,
+    [addDaysToDate(today, -OVERDUE_DEADLINE_DAY_COUNT), today, limit]
+  );
+}
+
+export function listPastEvents(database, { today, filter, limit }) {
+  const clauses = `date < ? ${LATEST_DAY_FIRST} LIMIT ?`;
+  return selectFilteredEvents(database, filter, clauses, [today, limit]);
+}
+
+/** Both dates are inclusive. */
+export function listEventsBetween(database, { startDate, endDate, filter }) {
+  const clauses = `date BETWEEN ? AND ? ${EARLIEST_FIRST}`;
+  return selectFilteredEvents(database, filter, clauses, [startDate, endDate]);
+}
+
+/** Lists one { date, childId } for each child that has an event on a day. */
+export async function listDayMarkers(database, { startDate, endDate, filter }) {
+  const { sql, parameters } = buildFilterCondition(filter);
+  return database.getAll(
+    `SELECT DISTINCT date, child_id AS childId FROM events
+    WHERE ${sql} AND date BETWEEN ? AND ? ORDER BY date`,
+    [...parameters, startDate, endDate]
+  );
+}
+
+/** Finds events whose title, items or note contain every word of `query`, upcoming ones first. */
+export async function searchEvents(database, { query, today, limit }) {
+  const terms = cleanSingleLineText(query).split(/\s+/).map(normalizeForSearch).filter(Boolean);
+  if (terms.length === 0) return [];
+
+  const hasAllTerms = "NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)";
+  const parameters = [today, JSON.stringify(terms), limit];
+  const rows = await database.getAll(
+    `SELECT * FROM (${SELECT_EVENTS} WHERE date >= ? AND ${hasAllTerms} ${EARLIEST_FIRST} LIMIT ?)
+    UNION ALL
+    SELECT * FROM (${SELECT_EVENTS} WHERE date < ? AND ${hasAllTerms} ${LATEST_DAY_FIRST} LIMIT ?)
+    LIMIT ?`,
+    [...parameters, ...parameters, limit]
+  );
+  return rows.map(parseEventRow);
+}
+
+export function listEventsByScan(database, scanId) {
+  return selectEvents(database, `WHERE scan_id = ? ${EARLIEST_FIRST}`, [scanId]);
+}
+
+export function listAllEvents(database) {
+  return selectEvents(database, "ORDER BY rowid");
+}
+
+/** Lists events that match one of `ranges`, each { title, startDate, endDate }. */
+export function listEventsByTitle(database, ranges) {
+  const keys = ranges.map((range) => [normalizeLabel(range.title), range.startDate, range.endDate]);
+  return selectEvents(
+    database,
+    `WHERE rowid IN (
+      SELECT titled.rowid FROM json_each(?) CROSS JOIN events AS titled
+      WHERE title_key = value ->> 0 AND titled.date BETWEEN value ->> 1 AND value ->> 2
+    ) ORDER BY rowid`,
+    [JSON.stringify(keys)]
+  );
+}
+
+export async function listUpcomingEventIds(database, { today }) {
+  const rows = await database.getAll(`SELECT id FROM events WHERE date >= ? ${EARLIEST_FIRST}`, [
+    today
+  ]);
+  return rows.map((row) => row.id);
+}
+
+/** Counts the events of { childId } or { scanId }, or all events. */
+export function countEvents(database, scope = {}) {
+  const { sql, parameters } = buildScopeCondition(scope);
+  return database.getFirst(
+    `SELECT count(*) AS eventCount, count(calendar_event_id) AS exportedCount
+    FROM events WHERE ${sql}`,
+    parameters
+  );
+}
+
+export async function hasEvents(database) {
+  return (await database.getFirst("SELECT 1 FROM events LIMIT 1")) !== null;
+}
+
+/** Finds the rain date that is registered for `event`, after it and for the same child. */
+export async function findRainDateEvent(database, event) {
+  const rainDates = await selectEvents(
+    database,
+    `WHERE child_id IS ? AND date > ? AND date <= ? AND kind = 'rainDate' ${EARLIEST_FIRST}`,
+    [event.childId, event.date, addDaysToDate(event.date, RAIN_DATE_DAY_COUNT)]
+  );
+  return selectRainDate(event, rainDates);
+}

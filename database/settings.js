@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { logError } from "../utils/logError";
+import { createStore } from "../utils/store";
+import { createTaskQueue } from "../utils/taskQueue";
+import { timeSchema } from "../utils/validation";
+
+const STORAGE_KEY = "settings";
+
+// A missing or invalid field takes its default, and the other fields keep their values.
+const settingsSchema = z.object({
+  reminderTime: timeSchema.catch("19:00"),
+  exportCalendarId: z.string().nullable().catch(null),
+  eventFilter: z.string().catch("all"),
+  onboarded: z.boolean().catch(false),
+  hasReadConsent: z.boolean().catch(false)
+});
+const DEFAULT_SETTINGS = settingsSchema.parse({});
+
+function parseSettings(json) {
+  try {
+    return settingsSchema.parse(JSON.parse(json ?? "{}"));
+  } catch (error) {
+    logError(error);
+    return DEFAULT_SETTINGS;
+  }
+}
+
+/** Loads the settings. A change is visible only once it is stored, and a failed one rejects. */
+export async function loadSettings(keyValueStorage) {
+  const store = createStore(parseSettings(await keyValueStorage.getItem(STORAGE_KEY)));
+  const enqueue = createTaskQueue();
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    update: (patch) =>
+      enqueue(async () => {
+        await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify({ ...store.get(), ...patch }));
+        store.update(patch);
+      }),
+    reset: () =>
+      enqueue(async () => {
+        await keyValueStorage.removeItem(STORAGE_KEY);
+        store.update(DEFAULT_SETTINGS);
+      })
+  };
+}

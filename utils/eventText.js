@@ -1,0 +1,43 @@
+import { formatDate, formatTimeRange } from "./dates";
+
+/** Returns the title to show, which names a rain date as one exactly once. */
+export function formatEventTitle({ title, kind }) {
+  return kind === "rainDate" && !title.includes("予備日") ? `${title}（予備日）` : title;
+}
+
+export function formatItemList(items) {
+  return `持ち物：${items.map((item) => item.label).join("・")}`;
+}
+
+export function addChildPrefix(text, child) {
+  return child ? `${child.name}：${text}` : text;
+}
+
+/** Returns what the device calendar stores for `event`. `child` is null when it has none. */
+export function formatCalendarEntry(event, child) {
+  const itemList = event.items.length > 0 ? formatItemList(event.items) : "";
+  return {
+    title: addChildPrefix(formatEventTitle(event), child),
+    notes: [itemList, event.note].filter(Boolean).join("\n\n"),
+    date: event.date,
+    startTime: event.startTime,
+    endTime: event.endTime
+  };
+}
+
+function formatPackingSection(event, child) {
+  const title = addChildPrefix(formatEventTitle(event), child);
+  const heading = `■ ${title} ${formatTimeRange(event)}`.trim();
+  const itemLines = event.items.map((item) => `${item.isPacked ? "☑" : "□"} ${item.label}`);
+  return [heading, ...(itemLines.length > 0 ? itemLines : ["持ち物の登録はありません"])].join("\n");
+}
+
+/** Returns one day's checklist as plain text, in the order of `children`, unassigned events last. */
+export function formatPackingList({ date, events, children }) {
+  const sections = [...children, null].flatMap((child) =>
+    events
+      .filter((event) => event.childId === (child?.id ?? null))
+      .map((event) => formatPackingSection(event, child))
+  );
+  return [`${formatDate(date, date)}の持ち物`, ...sections].join("\n\n");
+}

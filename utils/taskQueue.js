@@ -1,0 +1,27 @@
+/**
+ * Returns `enqueue(task)`, which runs tasks one at a time in call order and settles as its task
+ * does. A task that awaits another task of the same queue deadlocks.
+ */
+export function createTaskQueue() {
+  let tail = Promise.resolve();
+
+  return function enqueue(task) {
+    const result = tail.then(task);
+    tail = result.catch(() => {});
+    return result;
+  };
+}
+
+/** Serialises runs of `task`. Calls made while a run is still waiting to start share that run. */
+export function coalesceRuns(task) {
+  const enqueue = createTaskQueue();
+  let waitingRun = null;
+
+  return function requestRun() {
+    waitingRun ??= enqueue(() => {
+      waitingRun = null;
+      return task();
+    });
+    return waitingRun;
+  };
+}
