@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
-import { createStore } from "./createStore";
+import { createStore } from "../utils/store";
 import { createFakePermission, GRANTED_PERMISSION_STATE } from "./fakePermission";
 
 /** A camera that shows, and photographs, the image at `getPictureUri()`. */

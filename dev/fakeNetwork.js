@@ -1,4 +1,4 @@
-import { createStore } from "./createStore";
+import { createStore } from "../utils/store";
 
 export function createFakeNetwork() {
   const store = createStore({ isOffline: false });
@@ -6,7 +6,7 @@ export function createFakeNetwork() {
   return {
     subscribe(listener) {
       listener(store.get().isOffline);
-      return store.subscribe((state) => listener(state.isOffline));
+      return store.subscribe(() => listener(store.get().isOffline));
     },
 
     store,

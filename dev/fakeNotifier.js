@@ -1,4 +1,4 @@
-import { createStore } from "./createStore";
+import { createStore } from "../utils/store";
 import { createFakePermission, GRANTED_PERMISSION_STATE } from "./fakePermission";
 
 const MAX_PENDING_COUNT = 64;

@@ -1,6 +1,6 @@
 import { parseCandidates } from "../services/parseCandidates";
 import { ReadError } from "../utils/readError";
-import { createStore } from "./createStore";
+import { createStore } from "../utils/store";
 
 const DEFAULT_CANDIDATES = [
   {

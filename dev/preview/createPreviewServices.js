@@ -6,7 +6,7 @@ import { photoLibrary } from "../../services/photoLibrary";
 import { createReader } from "../../services/reader";
 import { system } from "../../services/system";
 import { ReadError } from "../../utils/readError";
-import { createStore } from "../createStore";
+import { createStore } from "../../utils/store";
 import { createFakeCalendar } from "../fakeCalendar";
 import { createFakeCamera } from "../fakeCamera";
 import { createFakeNetwork } from "../fakeNetwork";

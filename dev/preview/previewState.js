@@ -6,8 +6,8 @@ export function persistStores(storesByName) {
 
   for (const [name, store] of stores) {
     const key = STORAGE_KEY_PREFIX + name;
-    store.update(JSON.parse(localStorage.getItem(key)));
-    store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+    store.update(JSON.parse(localStorage.getItem(key) ?? "{}"));
+    store.subscribe(() => localStorage.setItem(key, JSON.stringify(store.get())));
   }
 
   return {
