@@ -1,0 +1,4 @@
+import { runCommand } from "../src/runCommand.js";
+import { verifyDatabaseUrl } from "./database.js";
+
+await runCommand(verifyDatabaseUrl);

@@ -1,0 +1,37 @@
+import { createPool } from "./database/connection.js";
+import { createApp } from "./http/createApp.js";
+import { startHttpServer } from "./http/startHttpServer.js";
+import { TIMEOUTS } from "./limits.js";
+import { createQuotas } from "./quotas/createQuotas.js";
+import { createReadQueue } from "./reading/createReadQueue.js";
+import { createReadService } from "./reading/createReadService.js";
+
+/**
+ * Wires the layers and listens. Resolves to `{ port, close }`; `close()` drains open requests and
+ * leaves `engine` to the caller. `middleware` runs before the routes.
+ */
+export async function startServer({
+  config,
+  engine,
+  logger,
+  middleware = [],
+  timeouts = TIMEOUTS
+}) {
+  const { port, host, trustProxy } = config;
+  const pool = createPool(config.databaseUrl, logger);
+  const readService = createReadService({
+    engine,
+    quotas: createQuotas(pool, config),
+    queue: createReadQueue({ ...config.capacity, queueTimeoutMs: timeouts.queueTimeoutMs })
+  });
+  const app = createApp({ readService, logger, trustProxy, timeouts, middleware });
+  const httpServer = await startHttpServer(app, { port, host, deadlineMs: timeouts.deadlineMs });
+
+  return {
+    port: httpServer.port,
+    async close() {
+      await httpServer.drain();
+      await pool.end();
+    }
+  };
+}
