@@ -1,40 +1,31 @@
+import { parseISO } from "date-fns";
+import { createEntry } from "./createEntry.js";
 import { extractPage } from "./extractPage.js";
-import { findAnnualPlanYear } from "./grammar/headings.js";
-import { parseIssueDate } from "./issueDate.js";
-import { createPassage } from "./text/passages.js";
+import { readMasthead } from "./masthead.js";
 
-export function extractSheet(recognizedPages) {
-  const pages = recognizedPages.map((page) => {
-    const passages = page.lines.map(createPassage);
-    return {
-      issueDate:
-        passages.map((passage) => parseIssueDate(passage, page.height)).find(Boolean) ?? null,
-      annualPlanSchoolYear: findAnnualPlanYear(passages.map((passage) => passage.text))
+/**
+ * Turns the recognized pages of one scan into a PrintedSheet. Bounding boxes are in pixels of the
+ * normalized page. `scanDate` is YYYY-MM-DD.
+ */
+export function extractSheet(recognizedPages, { scanDate }) {
+  const pages = [];
+  const entries = [];
+  let context = { referenceDate: parseISO(scanDate), schoolYear: null, month: null };
+  recognizedPages.forEach((page, pageIndex) => {
+    const { issue, schoolYear, month } = readMasthead(page, parseISO(scanDate));
+    // A page with an issue date starts a new sheet; a back page continues the one before it.
+    const inherited = issue
+      ? { referenceDate: issue.date, schoolYear: null, month: null }
+      : context;
+    context = {
+      referenceDate: inherited.referenceDate,
+      schoolYear: schoolYear ?? inherited.schoolYear,
+      month: month ?? inherited.month
     };
+    pages.push({ issueDate: issue?.issueDate ?? null, annualPlanSchoolYear: context.schoolYear });
+    entries.push(
+      ...extractPage(page, context).flatMap((draft) => createEntry(draft, pageIndex) ?? [])
+    );
   });
-  const entries = recognizedPages.flatMap((page, pageIndex) =>
-    extractPage(page, { month: null }).map((draft) => {
-      const { title, items, startTime, endTime, note, kind, audience, passage } = draft;
-      const date = { ...draft.date, month: draft.date.month ?? draft.month };
-      const endDate = draft.endDate && {
-        ...draft.endDate,
-        month: draft.endDate.month ?? date.month
-      };
-      const source = { pageIndex, text: passage.text, boundingBox: passage.box };
-      return {
-        date,
-        endDate,
-        title,
-        items,
-        startTime,
-        endTime,
-        note,
-        kind,
-        audience,
-        confidence: draft.certainty,
-        source
-      };
-    })
-  );
   return { pages, entries };
 }

@@ -1,6 +1,9 @@
 import { normalizeText } from "../grammar/normalizeText.js";
 import { isOnSameRow, uniteBoxes } from "./boxes.js";
 
+const MAX_NOISE_LENGTH = 3;
+const MAX_NOISE_CONFIDENCE = 0.5;
+
 // A passage is normalized text with its box and the recognized lines that it came from.
 
 export function createPassage(line) {
@@ -46,4 +49,11 @@ export function getCharacterConfidences(text, passage, defaultConfidence) {
     if (index === searchIndex || index === searchIndex + 1) searchIndex = index + 1;
     return confidences[index] ?? defaultConfidence;
   });
+}
+
+/** Tells whether the passage is probably an illustration or a speck read as characters. */
+export function isNoise(passage) {
+  const confidences = passage.lines.flatMap((line) => line.characterConfidences);
+  const isShort = passage.text.length <= MAX_NOISE_LENGTH;
+  return passage.text === "" || (isShort && Math.max(...confidences) < MAX_NOISE_CONFIDENCE);
 }

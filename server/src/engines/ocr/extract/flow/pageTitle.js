@@ -1,0 +1,48 @@
+import { CERTAINTY } from "../drafts.js";
+import { findDates } from "../grammar/dates.js";
+import { getHeadingTopic, isHeadingText } from "../grammar/headings.js";
+import { parseLabel } from "../grammar/labels.js";
+import { isSentence } from "../grammar/phrases.js";
+import { findAnnouncedEvent } from "../grammar/sentences.js";
+import { getMedian } from "../text/boxes.js";
+import { isNoise } from "../text/passages.js";
+import { EVENT_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
+
+const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
+const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内)|について/;
+const ANNOUNCEMENT = /(?:下記|以下|次|左記)の(?:とおり|通り|ように|日程で|要領で)([^。]{2,60})/;
+
+const getLineHeight = (passage) => passage.lines[0].box.height;
+
+function findDisplayTitle(passages) {
+  const minHeight = MIN_DISPLAY_HEIGHT_RATIO * getMedian(passages.map(getLineHeight));
+  const namesEvent = ({ text }) =>
+    NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || endsLikeEvent(text);
+  const titlePassage = passages
+    .filter(
+      (passage) =>
+        getLineHeight(passage) >= minHeight ||
+        (isHeadingText(passage.text) && NOTICE_TITLE.test(passage.text))
+    )
+    .filter(({ text }) => !isSentence(text) && !parseLabel(text) && findDates(text).length === 0)
+    .filter((passage) => namesEvent(passage) && getHeadingTopic(passage.text))
+    .sort((a, b) => getLineHeight(b) - getLineHeight(a))[0];
+  return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
+}
+
+function findAnnouncedTitle(passages) {
+  const titlePassage = passages.find(({ text }) => ANNOUNCEMENT.test(text));
+  const title = titlePassage && findAnnouncedEvent("", titlePassage.text.match(ANNOUNCEMENT)[1]);
+  return title && { title, titlePassage };
+}
+
+/** Returns the draft fields of the one event that a notice or a poster is about, or null. */
+export function findPageTitle(allPassages) {
+  const passages = allPassages.filter((passage) => !isNoise(passage));
+  const topic = findDisplayTitle(passages) ?? findAnnouncedTitle(passages);
+  if (!topic) return null;
+  const isNewsletter = passages.some(
+    ({ text }) => /だより|通信|月号/.test(text) && !isSentence(text)
+  );
+  return { ...topic, certainty: isNewsletter ? CERTAINTY.low : CERTAINTY.medium };
+}

@@ -1,0 +1,56 @@
+import { differenceInCalendarDays } from "date-fns";
+import { createDate, getPrintedYear } from "../../../candidates/resolveDate.js";
+import { findDates } from "./grammar/dates.js";
+import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
+import { trimSymbols } from "./grammar/phrases.js";
+import { createPassage, getCharacterConfidences, groupByRow, joinRow } from "./text/passages.js";
+
+const MASTHEAD_HEIGHT_RATIO = 0.25;
+const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様|^.{0,2}$/;
+const DATE_LABEL = /日時|期日|締|〆/;
+const MAX_ISSUE_DAYS_AHEAD = 45;
+const MAX_RECENT_ISSUE_DAYS = 90;
+const MIN_OLD_ISSUE_CONFIDENCE = 0.9;
+
+/** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
+export function parseIssueDate(passage, pageHeight) {
+  const mentions = findDates(passage.text);
+  if (mentions.length !== 1) return null;
+  const [{ start, end, spans }] = mentions;
+  const [{ date, endDate }] = spans;
+  const otherText = trimSymbols(passage.text.slice(0, start) + passage.text.slice(end));
+  const hasYear = getPrintedYear(date) !== null || /\d年$/.test(passage.text.slice(0, start));
+  if (!hasYear || endDate || !MASTHEAD_TEXT.test(otherText) || DATE_LABEL.test(otherText))
+    return null;
+  return date.weekday === null || passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO ? date : null;
+}
+
+/** One misread digit here would move every event by a year, so a distant date must be legible. */
+function readIssue(passage, pageHeight, scanDate) {
+  const issueDate = parseIssueDate(passage, pageHeight);
+  const year = issueDate && getPrintedYear(issueDate);
+  const date = year && createDate(year, issueDate.month, issueDate.day);
+  if (!date) return null;
+  const age = differenceInCalendarDays(scanDate, date);
+  const digits = passage.text.replace(/\D/g, "");
+  const isLegible =
+    Math.min(...getCharacterConfidences(digits, passage, 0)) >= MIN_OLD_ISSUE_CONFIDENCE;
+  const isPlausible = age >= -MAX_ISSUE_DAYS_AHEAD && (age <= MAX_RECENT_ISSUE_DAYS || isLegible);
+  return isPlausible ? { issueDate, date } : null;
+}
+
+/** Returns `{ issue, schoolYear, month }` of a page; each is null when the page does not print it. */
+export function readMasthead(page, scanDate) {
+  const cellLines = page.tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines));
+  const passages = [...page.lines, ...cellLines]
+    .map(createPassage)
+    .sort((a, b) => a.box.y - b.box.y);
+  const topPassages = passages.filter(({ box }) => box.y < page.height * MASTHEAD_HEIGHT_RATIO);
+  const texts = [...passages, ...groupByRow(topPassages).map(joinRow)].map(({ text }) => text);
+  return {
+    issue:
+      passages.map((passage) => readIssue(passage, page.height, scanDate)).find(Boolean) ?? null,
+    schoolYear: findAnnualPlanYear(texts),
+    month: topPassages.map(({ text }) => parseMonthHeading(text)).find(Boolean) ?? null
+  };
+}

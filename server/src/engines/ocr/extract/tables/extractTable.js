@@ -1,0 +1,28 @@
+import { parseMonthHeading } from "../grammar/headings.js";
+import { extractCalendarGrid } from "./calendarGrid.js";
+import { prepareCells } from "./cells.js";
+import { extractDayTable } from "./dayTable.js";
+import { flattenCells } from "./textCells.js";
+import { extractWeeklyPlan } from "./weeklyPlan.js";
+
+// Each returns `{ drafts, usedCells }`, or null when the table is not of its layout.
+const TABLE_EXTRACTORS = [extractWeeklyPlan, extractCalendarGrid, extractDayTable];
+
+/** Returns the drafts of a ruled table, and as `passages` the text that no layout accounts for. */
+export function extractTable(table, context) {
+  const cells = prepareCells(table);
+  const titleMonths = cells
+    .filter((cell) => cell.rowIndex === 0)
+    .flatMap((cell) => parseMonthHeading(cell.text) ?? []);
+  const tableContext = titleMonths.length === 1 ? { ...context, month: titleMonths[0] } : context;
+  for (const extractLayout of TABLE_EXTRACTORS) {
+    const result = extractLayout(cells, tableContext);
+    if (!result) continue;
+    const usedCells = new Set(result.usedCells);
+    return {
+      drafts: result.drafts,
+      passages: flattenCells(cells.filter((cell) => !usedCells.has(cell)))
+    };
+  }
+  return { drafts: [], passages: flattenCells(cells) };
+}

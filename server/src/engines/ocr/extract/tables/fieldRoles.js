@@ -1,0 +1,67 @@
+import { findAudience } from "../grammar/audience.js";
+import { findRequestedItems, isItemList, parseItemList } from "../grammar/items.js";
+import { isSentence } from "../grammar/phrases.js";
+import { findTimes } from "../grammar/times.js";
+import { getLegibleRows } from "./cells.js";
+import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
+
+// The role of a table column or row, by its header. The first match wins.
+const ROLE_HEADERS = [
+  [
+    "ignored",
+    /下校|げこう|降園|時数|時間数|校時|時間目|宿題|しゅくだい|担当|献立|^\d$|^\d年$|^曜日?$/
+  ],
+  ["items", /[持特待]ち?物|も.もの|持ちもの|準備|じゅんび|用意|持参|提出物|[持も]ってくる[物も]/],
+  ["lunchBox", /^お?(?:弁当|べんとう)$/],
+  ["ignored", /^(?:給食|きゅうしょく|バス|部活動?|清掃)$/],
+  ["title", /行事|ぎょうじ|予定|よてい|内容|活動|事業|イベント|項目/],
+  ["time", /時間|時刻|集合/],
+  ["audience", /対象|学年|クラス/],
+  ["note", /場所|会場|備考|連絡|れんらく|その他|お知らせ|メモ/]
+];
+const CIRCLE = /^[○〇◯Oo0要]$/;
+const DITTO = /^(?:〃|″|′′|"|同上|\/\/)$/;
+
+export function getHeaderRole(text) {
+  return ROLE_HEADERS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+export const isDitto = (cell) => DITTO.test(cell.text);
+
+function readItems(cell) {
+  const text = joinItemRows(getLegibleRows(cell.rows), cell.box);
+  const requestedItems = isSentence(text) ? findRequestedItems(text) : [];
+  return requestedItems.length > 0 ? requestedItems : parseItemList(text);
+}
+
+function readDetail({ cell, role }) {
+  const text = cell.rows.map((row) => row.text).join(" ");
+  if (role === "items" || (role === null && isItemList(text))) return { items: readItems(cell) };
+  if (role === "lunchBox") return CIRCLE.test(cell.text) ? { items: ["お弁当"] } : {};
+  if (role === "audience") return { audience: findAudience(cell.text) };
+  const times = findTimes(text);
+  if (times.startTime && role !== null) return times;
+  if (role === null) return times.endTime || /〜/.test(text) ? times : {};
+  return {
+    items: findRequestedItems(cell.text),
+    note: getLegibleRows(cell.rows).length > 0 ? cell.text : null
+  };
+}
+
+/** Reads the `{ cell, role }` fields of one day into the arguments of createDayDrafts. */
+export function readFields(allFields) {
+  const fields = allFields.filter(({ cell, role }) => cell.text !== "" && role !== "ignored");
+  const titleTexts = fields
+    .filter(({ role }) => role === "title")
+    .flatMap(({ cell }) => joinTitleRows(getLegibleRows(cell.rows), cell.box));
+  const details = fields.filter(({ role }) => role !== "title").map(readDetail);
+  return {
+    titleTexts,
+    details: {
+      ...Object.assign({}, ...details),
+      items: details.flatMap((detail) => detail.items ?? []),
+      note: details.flatMap((detail) => detail.note ?? []).join(" ")
+    },
+    passages: fields.flatMap(({ cell }) => cell.rows)
+  };
+}

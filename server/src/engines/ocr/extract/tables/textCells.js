@@ -1,0 +1,39 @@
+import { findDates } from "../grammar/dates.js";
+import { parseLabel } from "../grammar/labels.js";
+import { joinWrappedLines } from "../text/paragraphs.js";
+import { createPassage, joinRow } from "../text/passages.js";
+import { sortInReadingOrder } from "../text/readingOrder.js";
+import { joinRowFragments } from "../text/rows.js";
+import { containsCenterX, sharesRow } from "./cells.js";
+import { parseMonthCell } from "./dayCell.js";
+
+/** In an annual plan, the month is in the cell to the left of its dated lines, or above them. */
+function findMonthCell(cell, monthCells) {
+  return (
+    monthCells.findLast((other) => sharesRow(other, cell) && other.box.x < cell.box.x) ??
+    monthCells.findLast(
+      (other) => other.rowIndex < cell.rowIndex && containsCenterX(other.box, cell.box)
+    )
+  );
+}
+
+/**
+ * Returns the text of cells that hold no schedule of their own, as passages in reading order.
+ * A month cell is repeated before each cell that it governs, and a label joins its value.
+ */
+export function flattenCells(cells) {
+  const monthCells = cells.filter(parseMonthCell);
+  const filledCells = cells.filter((cell) => cell.text !== "" && !monthCells.includes(cell));
+  const passages = [];
+  let label = null;
+  for (const cell of filledCells) {
+    const rows = sortInReadingOrder(joinRowFragments(cell.lines.map(createPassage)));
+    if (label && sharesRow(label, cell))
+      rows[0] = { ...joinRow([label, rows[0]]), box: rows[0].box };
+    label = parseLabel(cell.text)?.value === "" ? cell : null;
+    const monthCell = findDates(cell.text).length > 0 && findMonthCell(cell, monthCells);
+    if (monthCell) passages.push(monthCell);
+    passages.push(...(label ? [cell] : rows));
+  }
+  return joinWrappedLines(passages);
+}

@@ -1,0 +1,73 @@
+import { isTitleSuffix } from "../grammar/activities.js";
+import { isAudienceOnly } from "../grammar/audience.js";
+import { parseItemList } from "../grammar/items.js";
+import { splitAtItemsLabel } from "../grammar/labels.js";
+import { hasOpenBracket, isSentence } from "../grammar/phrases.js";
+import { findTimes, removeTimes } from "../grammar/times.js";
+import { getRight } from "../text/boxes.js";
+import { EVENT_WORDS, ITEM_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
+
+// In line heights: a line that ends this close to the border had no room for another character.
+const MAX_WRAP_MARGIN = 1.8;
+const UNFINISHED_TITLE = /[・、のを&]$/;
+const BULLET = /^[□■○〇●◎・※*☆★]|^[口ロ][^ー]/;
+
+function reachesBorder(row, cellBox) {
+  return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
+}
+
+function splitsWord(first, second, words) {
+  return findWords(first + second, words).some(
+    ({ word, index }) => index < first.length && index + word.length > first.length
+  );
+}
+
+function continuesTitle(previous, row, cellBox) {
+  if (hasOpenBracket(previous.text) || UNFINISHED_TITLE.test(previous.text)) return true;
+  if (BULLET.test(row.text) || splitAtItemsLabel(row.text).leadingText === "") return false;
+  if (removeTimes(row.text).trim() === "" || removeTimes(previous.text).trim() === "") return false;
+  if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text))
+    return true;
+  if (!reachesBorder(previous, cellBox)) return false;
+  if (splitsWord(previous.text, row.text, EVENT_WORDS) || isSentence(row.text)) return true;
+  return (
+    !endsLikeEvent(previous.text) && !previous.text.endsWith(")") && !EVENT_WORDS.has(row.text)
+  );
+}
+
+function continuesItem(previous, row, cellBox) {
+  if (hasOpenBracket(previous.text) || row.text.startsWith("(")) return true;
+  if (BULLET.test(row.text) || !reachesBorder(previous, cellBox)) return false;
+  const isComplete =
+    ITEM_WORDS.has(parseItemList(previous.text).at(-1)) &&
+    ITEM_WORDS.has(parseItemList(row.text)[0]);
+  return !isComplete || splitsWord(previous.text, row.text, ITEM_WORDS);
+}
+
+/** Returns the text of an item cell as one list, with wrapped items rejoined. */
+export function joinItemRows(rows, cellBox) {
+  let text = "";
+  rows.forEach((row, index) => {
+    if (/^[※*]/.test(row.text) && index > 0) return;
+    const isWrapped = index === 0 || continuesItem({ ...rows[index - 1], text }, row, cellBox);
+    text += isWrapped ? row.text : ` ${row.text}`;
+  });
+  return text;
+}
+
+/** Returns one text for each event of a cell. A line break alone is not an event boundary. */
+export function joinTitleRows(rows, cellBox) {
+  const labelIndex = rows.findIndex((row) => splitAtItemsLabel(row.text).itemText !== null);
+  const titleRows = labelIndex === -1 ? rows : rows.slice(0, labelIndex);
+  const texts = [];
+  titleRows.forEach((row, index) => {
+    const previous = index > 0 && { ...rows[index - 1], text: texts.at(-1) };
+    if (previous && continuesTitle(previous, row, cellBox)) texts.push(texts.pop() + row.text);
+    else if (previous && isLeadingTime(previous.text)) texts.push(`${texts.pop()} ${row.text}`);
+    else texts.push(row.text);
+  });
+  return labelIndex === -1 ? texts : [...texts, joinItemRows(rows.slice(labelIndex), cellBox)];
+}
+
+const isLeadingTime = (text) =>
+  findTimes(text).startTime !== null && removeTimes(text).trim() === "";
