@@ -1,0 +1,65 @@
+import { createPickedImage, encodeImage, resetNativeFiles } from "../../../test/native/fileModules";
+
+import { createFakePhotos } from "../../../dev/fakePhotos";
+import { photos as adapter } from "../../photos";
+
+describe.each([
+  ["fake", createFakePhotos],
+  ["adapter", () => adapter]
+])("photos %s", (_, createPhotos) => {
+  let photos;
+  const importPage = () => photos.importPage(createPickedImage(600, 800));
+
+  beforeEach(() => {
+    resetNativeFiles();
+    photos = createPhotos();
+  });
+
+  test("lists nothing at first", async () => {
+    expect(await photos.list()).toEqual([]);
+  });
+
+  test("lists each imported page and no thumbnail", async () => {
+    const paths = [await importPage(), await importPage()];
+
+    expect((await photos.list()).sort()).toEqual(paths.sort());
+  });
+
+  test("reads back the written bytes", async () => {
+    const path = await photos.writeBytes(encodeImage(600, 800));
+
+    expect(new TextDecoder().decode(await photos.readBytes(path))).toBe(
+      '{"width":600,"height":800}'
+    );
+  });
+
+  test("reads null for a missing page", async () => {
+    expect(await photos.readBytes("photos/missing.jpg")).toBeNull();
+  });
+
+  test("removes only the given page", async () => {
+    const keptPath = await importPage();
+
+    await photos.remove(await importPage());
+    await photos.remove("photos/missing.jpg");
+
+    expect(await photos.list()).toEqual([keptPath]);
+  });
+
+  test("imports again after removing all pages", async () => {
+    await importPage();
+    await photos.removeAll();
+
+    const path = await importPage();
+
+    expect(await photos.list()).toEqual([path]);
+  });
+
+  test("keeps pages when the cache is cleared", async () => {
+    const path = await importPage();
+
+    await photos.clearCache();
+
+    expect(await photos.list()).toEqual([path]);
+  });
+});
