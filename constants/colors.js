@@ -10,6 +10,8 @@ export const COLORS = {
   primaryOutline: "#E3A6AE",
   onPrimary: "#FFFFFF",
   header: "#F0C5C9",
+  mascotBackdrop: "#F8DFE2",
+  track: "#F0E9E0",
   divider: "#E5DBD2",
   outline: "#9A8574",
   warning: "#7D5200",
@@ -18,13 +20,17 @@ export const COLORS = {
   warningOutline: "#E9BC55",
   success: "#2C6B3A",
   successTint: "#E1F1E3",
+  info: "#27608A",
+  infoTint: "#DEEDF8",
   danger: "#B3261E",
   saturday: "#27608A",
   holiday: "#B04F5C",
   scrim: "rgba(42, 31, 25, 0.45)",
   overlay: "rgba(30, 22, 18, 0.72)",
-  viewer: "#1E1612",
-  transparent: "transparent"
+  scanBand: "rgba(229, 127, 154, 0.18)",
+  cameraBar: "rgba(30, 22, 18, 0.5)",
+  cameraButton: "rgba(255, 255, 255, 0.22)",
+  viewer: "#1E1612"
 };
 
 export const MASCOT_COLORS = {

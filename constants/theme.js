@@ -1,3 +1,5 @@
+import { COLORS } from "./colors";
+
 export const FONTS = {
   regular: "ZenMaruGothic_500Medium",
   bold: "ZenMaruGothic_700Bold",
@@ -26,4 +28,12 @@ export const MAX_FONT_SCALE = 2;
 export const SHADOWS = {
   card: "0 2px 10px rgba(74, 56, 46, 0.06)",
   floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
+};
+
+/** Space kept between the keyboard and a focused field, for the footer that sits on the keyboard. */
+export const FOOTER_CLEARANCE = 110;
+
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: COLORS.background }
 };

@@ -1,0 +1,33 @@
+import { StyleSheet, Text } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/theme";
+
+export default function AppText({
+  size = "body",
+  color = COLORS.text,
+  isBold = false,
+  isCentered = false,
+  style,
+  ...textProps
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles[size],
+        isBold ? styles.bold : styles.regular,
+        isCentered && styles.centered,
+        { color },
+        style
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  regular: { fontFamily: FONTS.regular },
+  bold: { fontFamily: FONTS.bold },
+  centered: { textAlign: "center" }
+});

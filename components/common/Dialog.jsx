@@ -1,0 +1,92 @@
+import { useEffect, useRef } from "react";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View
+} from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS } from "../../constants/colors";
+import { RADIUS, SPACING } from "../../constants/theme";
+import AppText from "./AppText";
+
+/**
+ * Without `onDismiss` the dialog cannot be closed. It is a view, not a native modal: iOS drops a
+ * modal, share sheet or picker that is presented while another modal is closing.
+ */
+export default function Dialog({ title, message, onDismiss, children }) {
+  const insets = useSafeAreaInsets();
+  const titleRef = useRef(null);
+
+  useEffect(() => {
+    titleRef.current.focus();
+    AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, "focus");
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onDismiss?.();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(120)}
+      style={[
+        styles.overlay,
+        { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg }
+      ]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        style={styles.dialog}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <View ref={titleRef} accessible tabIndex={-1} role="heading" style={styles.title}>
+            <AppText size="heading" isBold isCentered>
+              {title}
+            </AppText>
+          </View>
+          {message && (
+            <AppText isCentered color={COLORS.secondaryText}>
+              {message}
+            </AppText>
+          )}
+          <View style={styles.body}>{children}</View>
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.md,
+    backgroundColor: COLORS.scrim
+  },
+  dialog: {
+    width: "100%",
+    maxWidth: 360,
+    maxHeight: "100%",
+    overflow: "hidden",
+    borderRadius: RADIUS.dialog,
+    backgroundColor: COLORS.surface
+  },
+  content: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
+  title: { outlineWidth: 0 },
+  body: { gap: SPACING.sm, marginTop: SPACING.sm }
+});

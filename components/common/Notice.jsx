@@ -1,0 +1,78 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+const TONES = {
+  warning: { backgroundColor: COLORS.warningTint, color: COLORS.warning },
+  success: { backgroundColor: COLORS.successTint, color: COLORS.success }
+};
+
+export default function Notice({
+  icon: Icon,
+  tone = "warning",
+  message,
+  detail,
+  actionLabel,
+  onAction,
+  trailing
+}) {
+  useAnnouncement(message);
+  const { backgroundColor, color } = TONES[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <Icon size={19} color={color} />
+      <View style={styles.body}>
+        <View role="status" style={styles.texts}>
+          <AppText isBold color={color}>
+            {message}
+          </AppText>
+          {detail && (
+            <AppText size="caption" color={color}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {onAction && (
+          <Touchable label={actionLabel} onPress={onAction} style={styles.action}>
+            <AppText size="caption" isBold color={color} style={styles.actionLabel}>
+              {actionLabel}
+            </AppText>
+            <ChevronRight size={15} color={color} />
+          </Touchable>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: 16
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm
+  },
+  texts: { flexShrink: 1, paddingVertical: SPACING.md },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2
+  },
+  actionLabel: { flexShrink: 1 }
+});

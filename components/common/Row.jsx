@@ -1,0 +1,81 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { SPACING } from "../../constants/theme";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+const TONE_COLORS = { primary: COLORS.primary, danger: COLORS.danger };
+
+/**
+ * A labelled line in a Section. `children` replace the display of `value`, which screen readers
+ * still announce. A `tone` marks an action that has no screen of its own, and so no chevron.
+ */
+export default function Row({
+  icon: Icon,
+  leading,
+  label,
+  detail,
+  value,
+  tone,
+  hasChevron = !tone,
+  children,
+  ...touchableProps
+}) {
+  const color = TONE_COLORS[tone];
+  const content = (
+    <>
+      {Icon ? <Icon size={19} color={color ?? COLORS.secondaryText} /> : leading}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <AppText color={color} isBold={tone === "primary"}>
+            {label}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText size="small" color={COLORS.secondaryText}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {children ??
+          (value && (
+            <AppText isBold style={styles.value}>
+              {value}
+            </AppText>
+          ))}
+      </View>
+    </>
+  );
+
+  if (!touchableProps.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={[label, detail, value].filter(Boolean).join("、")}
+      style={styles.row}
+      {...touchableProps}
+    >
+      {content}
+      {hasChevron && <ChevronRight size={17} color={COLORS.secondaryText} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm
+  },
+  labels: { flexShrink: 1, paddingVertical: SPACING.xs },
+  value: { flexShrink: 1 }
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../constants/theme";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+export default function TabBar({ tabs, state, navigation, insets }) {
+  const activeName = state.routes[state.index].name;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, label, icon: Icon }) => {
+        const isActive = name === activeName;
+        const color = isActive ? COLORS.primary : COLORS.secondaryText;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+              <Icon size={22} color={color} />
+            </View>
+            <AppText
+              size="small"
+              isBold={isActive}
+              color={color}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: COLORS.divider,
+    backgroundColor: COLORS.surface
+  },
+  tab: { flex: 1, alignItems: "center", paddingTop: SPACING.sm, paddingBottom: 6 },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill
+  },
+  activeIndicator: { backgroundColor: COLORS.primaryTint }
+});

@@ -1,0 +1,28 @@
+import { addHours, startOfHour } from "date-fns";
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from "react";
+import { useForegroundListener } from "../hooks/useForegroundListener";
+import { toDateString } from "../utils/dates";
+
+const NOON_HOUR = 12;
+
+const ClockContext = createContext(null);
+
+export function ClockProvider({ children }) {
+  const [now, setNow] = useState(() => new Date());
+  const refreshNow = useCallback(() => setNow(new Date()), []);
+
+  useForegroundListener(refreshNow);
+  useEffect(() => {
+    const timer = setTimeout(refreshNow, addHours(startOfHour(now), 1) - now);
+    return () => clearTimeout(timer);
+  }, [now, refreshNow]);
+
+  const today = toDateString(now);
+  const isMorning = now.getHours() < NOON_HOUR;
+  const clock = useMemo(() => ({ today, isMorning }), [today, isMorning]);
+  return <ClockContext value={clock}>{children}</ClockContext>;
+}
+
+export function useClock() {
+  return useContext(ClockContext);
+}

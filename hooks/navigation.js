@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+
+/** A screen opened by a link has no history, so it returns to the Events tab. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function openEvent(eventId) {
+  router.navigate(`/event/${eventId}`);
+}
+
+export function openNewEvent({ date, childId }) {
+  router.navigate({ pathname: "/event/new", params: { date, childId: childId ?? undefined } });
+}
+
+export function openPhoto(scanId, pageIndex = 0) {
+  router.navigate({ pathname: "/photo", params: { scanId, pageIndex } });
+}
+
+export function openPackingList(date) {
+  router.navigate({ pathname: "/packing", params: { date } });
+}

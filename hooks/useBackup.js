@@ -1,0 +1,82 @@
+import { format } from "date-fns";
+import { router } from "expo-router";
+import { BackupError } from "../actions/backup/backupError";
+import { createBackup } from "../actions/backup/createBackup";
+import { pickBackup } from "../actions/backup/pickBackup";
+import { restoreBackup } from "../actions/backup/restoreBackup";
+import { useDialogs } from "../contexts/DialogContext";
+import { useEventsView } from "../contexts/EventsViewContext";
+import { useServices } from "../contexts/ServicesContext";
+import { countEvents } from "../database/events";
+import { useDeletionDialogs } from "./useDeletionDialogs";
+import { useTask } from "./useTask";
+
+const REFUSAL_TEXTS = {
+  damaged: "ファイルが壊れています。前の端末でバックアップを作り直してください。",
+  foreign: "あしたくのバックアップではありません。別のファイルを選んでください。",
+  newer: "新しいバージョンで作られたファイルです。アプリを更新してからお試しください。",
+  oversized: "データが大きすぎます。古いおたよりを削除してから、バックアップを作り直してください。"
+};
+
+function describeBackup({ createdAt, childCount, eventCount, photoCount }) {
+  return [
+    `${format(new Date(createdAt), "yyyy年M月d日 H:mm")}に作成`,
+    `お子さま${childCount}人・予定${eventCount}件・写真${photoCount}枚`,
+    "",
+    "この端末のデータは、すべてこの内容に置き換わります。"
+  ].join("\n");
+}
+
+export function useBackup() {
+  const services = useServices();
+  const { askQuestion, showAlert, showProgress } = useDialogs();
+  const { askAboutEntries, reportDeletion } = useDeletionDialogs();
+  const { resetView } = useEventsView();
+
+  function explainRefusal(title, error) {
+    if (!(error instanceof BackupError)) throw error;
+    showAlert({
+      title,
+      message: `${REFUSAL_TEXTS[error.code]}この端末のデータは変わっていません。`
+    });
+  }
+
+  async function restoreFromFile() {
+    const picked = await showProgress("ファイルを確認しています", (onProgress) =>
+      pickBackup(services, { onProgress })
+    );
+    if (!picked) return;
+    const isConfirmed = await askQuestion({
+      title: "このバックアップから復元しますか？",
+      message: describeBackup(picked.summary),
+      answers: [{ label: "復元する" }]
+    });
+    if (!isConfirmed) return;
+    const { exportedCount } = await countEvents(services.database);
+    const shouldRemoveEntries = await askAboutEntries(exportedCount);
+    if (shouldRemoveEntries === undefined) return;
+
+    const result = await showProgress("復元しています", (onProgress) =>
+      restoreBackup(services, picked, { onProgress, shouldRemoveEntries })
+    );
+    resetView();
+    router.dismissTo("/");
+    reportDeletion("バックアップから復元しました", result);
+  }
+
+  const [startBackup] = useTask(
+    () =>
+      showProgress("バックアップを作っています", (onProgress) =>
+        createBackup(services, { onProgress })
+      ).catch((error) => explainRefusal("バックアップを作れません", error)),
+    "バックアップを作れませんでした"
+  );
+
+  const [startRestore] = useTask(
+    () => restoreFromFile().catch((error) => explainRefusal("このファイルは復元できません", error)),
+    "復元できませんでした",
+    "この端末のデータは変わっていません。空き容量を確認して、もう一度お試しください。"
+  );
+
+  return { startBackup, startRestore };
+}

@@ -1,0 +1,18 @@
+import { countDaysBetween } from "./dates";
+
+export const KIND_OPTIONS = [
+  { value: "event", label: "行事" },
+  { value: "deadline", label: "しめきり" },
+  { value: "rainDate", label: "予備日" }
+];
+
+/** Returns the badge text of an event, or "" for an ordinary one. `date` may be null in Review. */
+export function formatKindLabel({ kind, date, isSubmitted }, today) {
+  if (kind === "event") return "";
+  if (kind === "rainDate") return "予備日";
+  if (isSubmitted) return "提出済み";
+  if (!date) return "しめきり";
+  const remainingDayCount = countDaysBetween(today, date);
+  if (remainingDayCount < 0) return `しめきり ${-remainingDayCount}日すぎ`;
+  return remainingDayCount === 0 ? "しめきり 今日" : `しめきり あと${remainingDayCount}日`;
+}

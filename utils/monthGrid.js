@@ -1,0 +1,29 @@
+import { addMonths, eachDayOfInterval, endOfMonth, parseISO, startOfMonth } from "date-fns";
+import { toDateString } from "./dates";
+
+const DAYS_PER_WEEK = 7;
+
+export function getMonthRange(date) {
+  return {
+    startDate: toDateString(startOfMonth(parseISO(date))),
+    endDate: toDateString(endOfMonth(parseISO(date)))
+  };
+}
+
+/** Returns the first day of the month `monthCount` months from the month of `date`. */
+export function shiftMonth(date, monthCount) {
+  return toDateString(addMonths(startOfMonth(parseISO(date)), monthCount));
+}
+
+/** Returns the weeks of the month of `date`, from Sunday, with null for days of other months. */
+export function listMonthWeeks(date) {
+  const start = startOfMonth(parseISO(date));
+  const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(toDateString);
+  const cells = [...Array(start.getDay()).fill(null), ...dates];
+  return Array.from({ length: Math.ceil(cells.length / DAYS_PER_WEEK) }, (_, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_, day) => cells[weekIndex * DAYS_PER_WEEK + day] ?? null
+    )
+  );
+}
