@@ -1,0 +1,22 @@
+import { StyleSheet, View } from "react-native";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { getChildColor } from "../../constants/colors";
+import { RADIUS } from "../../constants/theme";
+import AppText from "../common/AppText";
+
+export default function ChildAvatar({ name, color, isLarge = false }) {
+  const { tint, text } = getChildColor(color);
+  const [initial = "？"] = splitGraphemes(name.trim());
+  const size = isLarge ? 60 : 36;
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
+      <AppText size={isLarge ? "title" : "body"} isBold color={text} maxFontSizeMultiplier={1}>
+        {initial}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill }
+});

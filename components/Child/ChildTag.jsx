@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { getChildColor } from "../../constants/colors";
+import { useChild } from "../../contexts/ChildrenContext";
+import Tag from "../common/Tag";
+
+export default function ChildTag({ childId, shouldShowNone = false }) {
+  const child = useChild(childId);
+  if (!child) return shouldShowNone ? <Tag label="未設定" /> : null;
+  return <Tag label={child.name} palette={getChildColor(child.color)} style={styles.tag} />;
+}
+
+const styles = StyleSheet.create({
+  tag: { maxWidth: 120, flexShrink: 0 }
+});

@@ -1,0 +1,36 @@
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import { promoteChildren } from "../../actions/children";
+import { useChildren } from "../../contexts/ChildrenContext";
+import { useClock } from "../../contexts/ClockContext";
+import { useDialogs } from "../../contexts/DialogContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import { useTask } from "../../hooks/useTask";
+import { listPromotions } from "../../utils/grades";
+import Notice from "../common/Notice";
+import PromotionDialog from "./PromotionDialog";
+
+export default function PromotionNotice() {
+  const services = useServices();
+  const { showDialog } = useDialogs();
+  const showSnackbar = useShowSnackbar();
+  const promotions = listPromotions(useChildren(), useClock().today);
+
+  const [offerPromotion] = useTask(async () => {
+    const childIds = await showDialog(PromotionDialog, { promotions });
+    if (!childIds) return;
+    await promoteChildren(services, childIds);
+    if (childIds.length > 0) showSnackbar("ご進級おめでとうございます");
+  }, "保存できませんでした");
+
+  if (promotions.length === 0) return null;
+  return (
+    <Notice
+      icon={GraduationCap}
+      tone="success"
+      message="新年度になりました"
+      actionLabel="学年を更新"
+      onAction={offerPromotion}
+    />
+  );
+}

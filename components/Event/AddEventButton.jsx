@@ -1,0 +1,41 @@
+import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { SHADOWS, SPACING } from "../../constants/theme";
+import { useEventsView } from "../../contexts/EventsViewContext";
+import { openNewEvent } from "../../hooks/navigation";
+import { useEventFilter } from "../../hooks/useEventFilter";
+import IconButton from "../common/IconButton";
+
+const BUTTON_SIZE = 56;
+
+/** The padding that lets a list's last row scroll clear of the button. */
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.xl;
+
+export default function AddEventButton() {
+  const { mode, selectedDate } = useEventsView();
+  const { filteredChild } = useEventFilter();
+  const date = mode === "month" ? selectedDate : undefined;
+  return (
+    <IconButton
+      icon={Plus}
+      size={26}
+      label="予定を追加"
+      color={COLORS.onPrimary}
+      backgroundColor={COLORS.primary}
+      onPress={() => openNewEvent({ date, childId: filteredChild?.id })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: "absolute",
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    boxShadow: SHADOWS.floating
+  }
+});

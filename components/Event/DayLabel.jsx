@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
+import { useClock } from "../../contexts/ClockContext";
+import { countDaysBetween, getWeekdayName } from "../../utils/dates";
+import { getDayColor } from "../../utils/holidays";
+import AppText from "../common/AppText";
+
+export default function DayLabel({ date }) {
+  const { today } = useClock();
+  const relativeName = ["今日", "明日"][countDaysBetween(today, date)];
+  const textProps = { color: getDayColor(date), maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <View aria-hidden style={styles.label}>
+      <AppText size="title" isBold style={styles.day} {...textProps}>
+        {Number(date.slice(8))}
+      </AppText>
+      <AppText size="small" {...textProps}>
+        {getWeekdayName(date)}
+      </AppText>
+      {relativeName && (
+        <AppText size="small" isBold {...textProps} color={COLORS.primary}>
+          {relativeName}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: "center", paddingTop: SPACING.xs },
+  day: { lineHeight: 26 }
+});

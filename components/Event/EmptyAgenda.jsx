@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import Camera from "lucide-react-native/icons/camera";
+import { useEventFilter } from "../../hooks/useEventFilter";
+import Button from "../common/Button";
+import MascotMessage from "../common/MascotMessage";
+
+export default function EmptyAgenda({ period, hasAnyEvent }) {
+  const { filter, filteredChild, changeFilter } = useEventFilter();
+
+  if (hasAnyEvent && filter !== "all") {
+    const periodName = period === "past" ? "過去" : "これから";
+    return (
+      <MascotMessage
+        expression="sleeping"
+        title={`「${filteredChild?.name ?? "未設定"}」の\n${periodName}の予定はありません`}
+      >
+        <Button label="すべての予定を見る" variant="outline" onPress={() => changeFilter("all")} />
+      </MascotMessage>
+    );
+  }
+  if (hasAnyEvent && period === "past") {
+    return (
+      <MascotMessage
+        expression="sleeping"
+        title="過去の予定はありません"
+        detail="終わった予定は、ここで見返せます。"
+      />
+    );
+  }
+  return (
+    <MascotMessage title="おたよりを撮影して予定を追加しましょう" charactersPerLine={9}>
+      <Button label="おたよりを撮影" icon={Camera} onPress={() => router.navigate("/scan")} />
+    </MascotMessage>
+  );
+}

@@ -1,0 +1,90 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
+import { COLORS } from "../../constants/colors";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { moveItem } from "../../utils/eventForm";
+import IconButton from "../common/IconButton";
+import TextField from "../common/TextField";
+import ItemRow, { getItemError } from "./ItemRow";
+
+// Only the handles take the drag gesture, so the rest of the list still scrolls the screen.
+const HANDLE_COLUMN = { left: 0, width: MIN_TOUCH_SIZE };
+
+export default function ItemEditor({ form: { items, newItemLabel }, onChange }) {
+  const { createId } = useServices();
+  const inputRef = useRef(null);
+  const changeItems = (changedItems) => onChange({ items: changedItems });
+
+  function addItem() {
+    inputRef.current.focus();
+    if (!newItemLabel.trim()) return;
+    onChange({ items: [...items, { key: createId(), label: newItemLabel }], newItemLabel: "" });
+  }
+
+  function renderItem({ item, drag, isActive }) {
+    const index = items.findIndex(({ key }) => key === item.key);
+    return (
+      <ItemRow
+        label={item.label}
+        index={index}
+        isLast={index === items.length - 1}
+        isDragging={isActive}
+        onDragStart={drag}
+        onMove={(offset) => changeItems(moveItem(items, index, offset))}
+        onRename={(label) =>
+          changeItems(items.map((other) => (other.key === item.key ? { ...other, label } : other)))
+        }
+        onRemove={() => changeItems(items.filter(({ key }) => key !== item.key))}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.editor}>
+      <DraggableFlatList
+        data={items}
+        keyExtractor={(item) => item.key}
+        renderItem={renderItem}
+        onDragEnd={({ data }) => changeItems(data)}
+        activationDistance={5}
+        dragHitSlop={HANDLE_COLUMN}
+        scrollEnabled={false}
+        initialNumToRender={items.length + 1}
+        keyboardShouldPersistTaps="handled"
+      />
+      <View style={styles.addRow}>
+        <IconButton
+          icon={Plus}
+          size={19}
+          label="持ち物を追加"
+          color={COLORS.primary}
+          onPress={addItem}
+        />
+        <TextField
+          inputRef={inputRef}
+          label="新しい持ち物"
+          isLabelHidden
+          placeholder="持ち物を追加"
+          placeholderTextColor={COLORS.primary}
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={newItemLabel}
+          error={getItemError(newItemLabel)}
+          onChangeText={(text) => onChange({ newItemLabel: text })}
+          onSubmitEditing={addItem}
+          style={styles.field}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the icons, not their larger touch targets, with the card's padding.
+  editor: { marginHorizontal: -SPACING.md },
+  addRow: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.xs },
+  field: { flex: 1, marginRight: SPACING.md }
+});

@@ -1,0 +1,71 @@
+import GripVertical from "lucide-react-native/icons/grip-vertical";
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { SHADOWS, SPACING } from "../../constants/theme";
+import { validateItemLabel } from "../../utils/validation";
+import IconButton from "../common/IconButton";
+import TextField from "../common/TextField";
+
+const MOVE_UP = { name: "moveUp", label: "上へ移動" };
+const MOVE_DOWN = { name: "moveDown", label: "下へ移動" };
+
+/** A blank label is not an error: saving drops the item. */
+export function getItemError(label) {
+  return label.trim() ? validateItemLabel(label) : null;
+}
+
+export default function ItemRow({
+  label,
+  index,
+  isLast,
+  isDragging,
+  onDragStart,
+  onMove,
+  onRename,
+  onRemove
+}) {
+  return (
+    <View style={[styles.row, isDragging && styles.dragging]}>
+      <IconButton
+        icon={GripVertical}
+        size={18}
+        label={`${label}を並べ替え`}
+        color={COLORS.outline}
+        onPressIn={onDragStart}
+        accessibilityActions={[index > 0 && MOVE_UP, !isLast && MOVE_DOWN].filter(Boolean)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(nativeEvent.actionName === MOVE_UP.name ? -1 : 1)
+        }
+      />
+      <TextField
+        label={`持ち物${index + 1}`}
+        isLabelHidden
+        multiline
+        value={label}
+        error={getItemError(label)}
+        onChangeText={onRename}
+        style={styles.field}
+      />
+      <IconButton
+        icon={X}
+        size={17}
+        label={`${label}を削除`}
+        color={COLORS.secondaryText}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: COLORS.divider
+  },
+  dragging: { backgroundColor: COLORS.mutedSurface, boxShadow: SHADOWS.card },
+  field: { flex: 1 }
+});
