@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { registerCandidates } from "../../actions/registerCandidates";
+import { deleteScan } from "../../actions/scans";
+import { useClock } from "../../contexts/ClockContext";
+import { useDialogs } from "../../contexts/DialogContext";
+import { useEventsView } from "../../contexts/EventsViewContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import { goBack } from "../../hooks/navigation";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useReview } from "../../hooks/useReview";
+import { MISSED_REMINDER_TEXT } from "../../hooks/useSaveFeedback";
+import { useTask } from "../../hooks/useTask";
+import { formatDate } from "../../utils/dates";
+import { validateReviewForm } from "../../utils/reviewForm";
+import Button from "../common/Button";
+import Footer from "../common/Footer";
+import Screen from "../common/Screen";
+import CandidateList from "./CandidateList";
+import ReviewHeader from "./ReviewHeader";
+
+const DISCARD_QUESTION = {
+  title: "このおたよりを破棄しますか？",
+  message: "読み取った内容と、撮影した写真を削除します。",
+  answers: [{ label: "破棄する", variant: "danger" }]
+};
+
+/** Returns the first problem that blocks Register, or undefined. */
+function findProblem(cards, today) {
+  for (const { form, isChecked } of cards) {
+    // Registering the others would silently drop what the parent typed.
+    if (form.isAddedByParent && !form.date && form.title.trim()) {
+      return `「${form.title}」の日付を選んでください`;
+    }
+    const [error] = isChecked ? Object.values(validateReviewForm(form)) : [];
+    const message = typeof error === "object" ? Object.values(error)[0] : error;
+    if (message) return `${formatDate(form.date, today)}の予定：${message}`;
+  }
+  return undefined;
+}
+
+export default function CandidateReview({ result }) {
+  const { scan, candidates } = result;
+  const services = useServices();
+  const { today } = useClock();
+  const { askQuestion, showAlert } = useDialogs();
+  const showSnackbar = useShowSnackbar();
+  const { revealEvents, updateView } = useEventsView();
+  const [isClosing, setIsClosing] = useState(false);
+  const review = useReview(result, { isClosing });
+  const leaveScreen = useDiscardGuard(review.hasEdits);
+  const checkedCount = review.checkedRows.length;
+
+  const [registerAndClose, isRegistering] = useTask(async () => {
+    const problem = findProblem(review.cards, today);
+    if (problem) return showAlert({ title: "入力内容を確認してください", message: problem });
+
+    setIsClosing(true);
+    const { events, hasMissedReminder } = await registerCandidates(
+      services,
+      scan.id,
+      review.checkedRows
+    ).catch((error) => {
+      setIsClosing(false);
+      throw error;
+    });
+    services.haptics.notifySuccess();
+    revealEvents(events);
+    updateView({ registeredIds: events.map((event) => event.id) });
+    if (hasMissedReminder) showSnackbar(MISSED_REMINDER_TEXT);
+    return leaveScreen(() => router.dismissTo("/"));
+  }, "登録できませんでした");
+
+  const [discardAndClose] = useTask(async () => {
+    if (!(await askQuestion(DISCARD_QUESTION))) return;
+    await deleteScan(services, scan.id);
+    leaveScreen(goBack);
+  }, "破棄できませんでした");
+
+  return (
+    <Screen>
+      <ReviewHeader scan={scan} />
+      <CandidateList scan={scan} candidates={candidates} review={review} />
+      <Footer isRow>
+        <Button label="破棄" variant="plain" onPress={discardAndClose} />
+        <Button
+          label={checkedCount > 0 ? `${checkedCount}件を登録する` : "予定を選んでください"}
+          isDisabled={checkedCount === 0}
+          isBusy={isRegistering}
+          onPress={registerAndClose}
+          style={styles.register}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  register: { flex: 1 }
+});

@@ -1,0 +1,72 @@
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { RADIUS, SPACING } from "../../constants/theme";
+import AppText from "../common/AppText";
+import CheckMark from "../common/CheckMark";
+
+const STEP_NAMES = ["撮影", "読み取り", "確認"];
+
+export default function ScanSteps({ activeIndex }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${STEP_NAMES.length}ステップ中${activeIndex + 1}番目、${STEP_NAMES[activeIndex]}`}
+      style={styles.steps}
+    >
+      {STEP_NAMES.map((name, index) => {
+        const isActive = index === activeIndex;
+        return (
+          <Fragment key={name}>
+            {index > 0 && <View style={styles.line} />}
+            {index < activeIndex ? (
+              <CheckMark isChecked />
+            ) : (
+              <View style={[styles.number, isActive && styles.activeNumber]}>
+                <AppText
+                  size="small"
+                  isBold
+                  color={isActive ? COLORS.onPrimary : COLORS.secondaryText}
+                  maxFontSizeMultiplier={1}
+                >
+                  {index + 1}
+                </AppText>
+              </View>
+            )}
+            <AppText
+              size="small"
+              isBold={isActive}
+              color={isActive ? COLORS.text : COLORS.secondaryText}
+              maxFontSizeMultiplier={1.2}
+            >
+              {name}
+            </AppText>
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm
+  },
+  line: { width: 26, flexShrink: 1, height: 2, backgroundColor: COLORS.divider },
+  number: {
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderColor: COLORS.outline,
+    borderRadius: RADIUS.pill
+  },
+  activeNumber: { borderColor: COLORS.primary, backgroundColor: COLORS.primary }
+});
