@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { widenFilterToShow } from "../../../actions/eventFilter";
+import Button from "../../../components/common/Button";
+import Footer from "../../../components/common/Footer";
+import Page from "../../../components/common/Page";
+import EventFields from "../../../components/Event/EventFields";
+import { useChildren } from "../../../contexts/ChildrenContext";
+import { useClock } from "../../../contexts/ClockContext";
+import { useServices } from "../../../contexts/ServicesContext";
+import { useEventForm } from "../../../hooks/useEventForm";
+import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
+import { useTask } from "../../../hooks/useTask";
+import { addDaysToDate } from "../../../utils/dates";
+import { createBlankEventForm } from "../../../utils/eventForm";
+import { eventFields } from "../../../utils/validation";
+
+export default function NewEventScreen() {
+  const services = useServices();
+  const params = useLocalSearchParams();
+  const { today } = useClock();
+  const children = useChildren();
+  const reportSave = useSaveFeedback();
+  const { form, errors, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm(() => {
+    const child =
+      children.length === 1 ? children[0] : children.find(({ id }) => id === params.childId);
+    const date = eventFields.date.catch(addDaysToDate(today, 1)).parse(params.date);
+    return createBlankEventForm({ date, childId: child?.id ?? null });
+  });
+
+  const [saveAndClose, isSaving] = useTask(async () => {
+    const result = await saveForm();
+    if (!result) return;
+    await widenFilterToShow(services, [result.event]);
+    reportSave("予定を追加しました", result);
+    leaveScreen(() => router.dismissTo("/"));
+  }, "保存できませんでした");
+
+  return (
+    <Page
+      title="予定を追加"
+      scrollRef={scrollRef}
+      footer={
+        <Footer>
+          <Button label="保存" isBusy={isSaving} onPress={saveAndClose} />
+        </Footer>
+      }
+    >
+      <EventFields form={form} errors={errors} onChange={changeForm} />
+    </Page>
+  );
+}
