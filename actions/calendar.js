@@ -1,7 +1,7 @@
 import { markEntriesOutdated } from "../database/calendarLinks";
 import { listEventsByIds } from "../database/events";
 import { logError } from "../utils/logError";
-import { linkEntry, loadEntry } from "./calendarEntries";
+import { linkEntry, loadEntry, refreshEntries } from "./calendarEntries";
 
 /** Asks for permission if it was never asked, and checks that the export calendar still exists. */
 export async function prepareExport({ calendar, settings }) {
@@ -17,7 +17,7 @@ export async function prepareExport({ calendar, settings }) {
 async function createEntry(services, id, calendarId, entry) {
   const calendarEventId = await services.calendar.createEntry(calendarId, entry);
   try {
-    await linkEntry(services, id, { calendarEventId, calendarId }, entry);
+    return await linkEntry(services, id, { calendarEventId, calendarId }, entry);
   } catch (error) {
     // Without the link, a retry would add a second entry.
     await services.calendar.deleteEntry(calendarEventId).catch(logError);
@@ -25,6 +25,7 @@ async function createEntry(services, id, calendarId, entry) {
   }
 }
 
+/** Returns whether the event was edited while its entry was being written. */
 async function writeEntry(services, id) {
   const { database, calendar, settings } = services;
   const { event, entry } = (await loadEntry(database, id)) ?? {};
@@ -44,8 +45,9 @@ async function writeEntry(services, id) {
 }
 
 /** In the queue, the second tap of a double tap finds the first one's entry and updates it. */
-function enqueueExport(services, id) {
-  return services.enqueueCalendarTask(() => writeEntry(services, id));
+async function enqueueExport(services, id) {
+  const isOutdated = await services.enqueueCalendarTask(() => writeEntry(services, id));
+  if (isOutdated) await refreshEntries(services, [id]);
 }
 
 export async function exportEvent(services, id) {

@@ -13,12 +13,13 @@ export async function loadEntry(database, id) {
   return { event, entry: formatCalendarEntry(event, child) };
 }
 
-/** Links the event to the entry just written, as out of date if it was edited in the meantime. */
+/** Links the event to the entry just written. Returns whether an edit has already outdated it. */
 export function linkEntry({ database }, id, { calendarEventId, calendarId }, writtenEntry) {
   return database.transact(async (transaction) => {
     const { entry } = await loadEntry(transaction, id);
     const isCalendarOutdated = JSON.stringify(entry) !== JSON.stringify(writtenEntry);
     await updateCalendarLink(transaction, id, { calendarEventId, calendarId, isCalendarOutdated });
+    return isCalendarOutdated;
   });
 }
 

@@ -6,7 +6,8 @@ const NUMBER_LIST = "\\d(?:[・、,.~〜-]\\d)*";
 const AGE_PATTERN = new RegExp(`^(${NUMBER_LIST})[歳才]児?$`);
 const SCHOOL_YEAR_PATTERN = new RegExp(`^(小|中)?(?:学校?)?第?(${NUMBER_LIST})(学?年生?)?$`);
 const YEAR_AND_CLASS_PATTERN = /^(.*\d年)(.+)$/;
-const SPORTS_TEAM_PATTERN = /^(?:赤|紅|白|あか|しろ)$/;
+// Sports-day teams and groups of classes (全クラス, 幼児組) are written like a class.
+const GROUP_PATTERN = /^(?:赤|紅|白|あか|しろ)$|[全各両他児年]/;
 const CLASS_SCRIPTS = [/^\d+$/, /^[a-z]$/, /^[ぁ-ゖー]+$/, /^[一-鿿]+$/];
 
 // Schools that use only two bands count year 3 as 低学年 and year 4 as 高学年.
@@ -79,9 +80,7 @@ function isOtherClass(printedClass, childClass) {
     (script) => script.test(printedClass) && script.test(childClass)
   );
   return (
-    isComparable &&
-    !SPORTS_TEAM_PATTERN.test(printedClass) &&
-    !areSimilarNames(printedClass, childClass)
+    isComparable && !GROUP_PATTERN.test(printedClass) && !areSimilarNames(printedClass, childClass)
   );
 }
 

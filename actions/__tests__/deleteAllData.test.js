@@ -1,0 +1,69 @@
+import { readAllRecords } from "../../database/allData";
+import {
+  addDraft,
+  describeEntries,
+  describeReminders,
+  restartApp,
+  setUpActionTests,
+  startTestApp
+} from "../../test/coreHelpers";
+import { createTestDatabase } from "../../test/createTestDatabase";
+import { createChild, createEvent, createEventInput } from "../../test/factories";
+import { exportEvent } from "../calendar";
+import { deleteAllData } from "../deleteAllData";
+import { saveEvent } from "../events";
+
+setUpActionTests();
+
+async function startWithData() {
+  const event = createEvent({ labels: ["水筒"] });
+  const services = await startTestApp({ children: [createChild()], events: [event] });
+  await addDraft(services);
+  await exportEvent(services, event.id);
+  await services.notifier.showNow("明日は遠足", "持ち物：水筒");
+  return services;
+}
+
+test("removes rows, photos, settings, and pending and delivered notifications", async () => {
+  const services = await startWithData();
+
+  await deleteAllData(services);
+
+  expect(await readAllRecords(services.database)).toEqual({ children: [], scans: [], events: [] });
+  expect(await services.photos.list()).toEqual([]);
+  expect(await services.keyValueStorage.getItem("settings")).toBeNull();
+  expect(await describeReminders(services)).toEqual([]);
+  expect(services.notifier.getDelivered()).toEqual([]);
+});
+
+test.each([
+  [true, []],
+  [false, ["2027-05-12 遠足"]]
+])("with shouldRemoveEntries %s leaves the entries %j", async (shouldRemoveEntries, expected) => {
+  const services = await startWithData();
+
+  await deleteAllData(services, { shouldRemoveEntries });
+
+  expect(await describeEntries(services)).toEqual(expected);
+});
+
+test("leaves no deleted text in the database file", async () => {
+  const { openDatabase, getFileBytes } = await createTestDatabase();
+  const services = await restartApp({ ...(await startTestApp()), openDatabase });
+  for (let index = 0; index < 30; index++) {
+    await saveEvent(services, createEventInput({ note: "secret".repeat(80) }));
+  }
+
+  await deleteAllData(services);
+
+  expect(new TextDecoder().decode(getFileBytes())).not.toContain("secret");
+});
+
+test("runs the remaining steps and rejects when the photos cannot be removed", async () => {
+  const services = await startWithData();
+  jest.spyOn(services.photos, "removeAll").mockRejectedValue(new Error("injected"));
+
+  await expect(deleteAllData(services)).rejects.toThrow("injected");
+
+  expect(services.notifier.getDelivered()).toEqual([]);
+});

@@ -1,0 +1,164 @@
+import { getEvent } from "../../database/events";
+import {
+  describeEntries,
+  describeEvents,
+  describeReminders,
+  setLocalTime,
+  setUpActionTests,
+  startTestApp
+} from "../../test/coreHelpers";
+import { createEvent, createEventInput } from "../../test/factories";
+import { exportEvent } from "../calendar";
+import { postponeEvent, saveEvent, setDeadlineSubmitted, setItemPacked } from "../events";
+
+setUpActionTests();
+
+function createPackedEvent() {
+  return createEvent({ items: [{ label: "水筒", isPacked: true }, { label: "帽子" }] });
+}
+
+async function describeItems({ database }, eventId) {
+  const { items } = await getEvent(database, eventId);
+  return items.map((item) => `${item.isPacked ? "☑" : "□"}${item.label}`);
+}
+
+describe("saveEvent", () => {
+  test("returns the event as it is stored", async () => {
+    const services = await startTestApp();
+    const input = createEventInput({ startTime: "09:30", labels: ["水筒"], remindEnabled: false });
+
+    const { event } = await saveEvent(services, input);
+
+    expect(await getEvent(services.database, event.id)).toEqual(event);
+  });
+
+  test.each(["'); DROP TABLE events; --", '["1"]', "123", "null", "𠮷野家👨‍👩‍👧\\"])(
+    "stores the text %s unchanged",
+    async (text) => {
+      const services = await startTestApp();
+
+      const input = createEventInput({ title: text, note: text, labels: [text] });
+      const { event } = await saveEvent(services, input);
+
+      expect(await getEvent(services.database, event.id)).toMatchObject({
+        title: text,
+        note: text,
+        items: [{ label: text }]
+      });
+    }
+  );
+
+  test("rejects invalid input and stores nothing", async () => {
+    const services = await startTestApp();
+
+    await expect(saveEvent(services, createEventInput({ title: "　" }))).rejects.toThrow();
+
+    expect(await describeEvents(services)).toEqual([]);
+  });
+
+  test("does not bring back a deleted event", async () => {
+    const services = await startTestApp();
+
+    await expect(saveEvent(services, createEventInput({ id: "gone" }))).rejects.toThrow(
+      "event gone does not exist"
+    );
+  });
+
+  test("keeps ticks when items are renamed, reordered and added", async () => {
+    const event = createPackedEvent();
+    const services = await startTestApp({ events: [event] });
+    const [bottle, hat] = event.items;
+
+    const items = [hat, { id: "form-key", label: "タオル" }, { id: bottle.id, label: "すいとう" }];
+    await saveEvent(services, { ...event, title: "親子遠足", items });
+
+    expect(await describeItems(services, event.id)).toEqual(["□帽子", "□タオル", "☑すいとう"]);
+  });
+
+  test("keeps a tick that was set while the form was open", async () => {
+    const event = createEvent({ labels: ["水筒"] });
+    const services = await startTestApp({ events: [event] });
+
+    await setItemPacked(services, event.items[0].id, true);
+    await saveEvent(services, event);
+
+    expect(await describeItems(services, event.id)).toEqual(["☑水筒"]);
+  });
+
+  test("clears ticks when the date changes", async () => {
+    const event = createPackedEvent();
+    const services = await startTestApp({ events: [event] });
+
+    await saveEvent(services, { ...event, date: "2027-05-13" });
+
+    expect(await describeItems(services, event.id)).toEqual(["□水筒", "□帽子"]);
+  });
+
+  test("restores the reminder when a submitted deadline becomes an ordinary event", async () => {
+    const event = createEvent({ kind: "deadline" });
+    const services = await startTestApp({ events: [event] });
+    await setDeadlineSubmitted(services, event.id, true);
+
+    await saveEvent(services, { ...event, kind: "event" });
+
+    expect(await describeReminders(services)).toEqual(["2027-05-11 19:00 明日は遠足"]);
+  });
+
+  test.each([
+    ["2027-05-11T18:59", false],
+    ["2027-05-11T19:00", true]
+  ])("at %s, hasMissedReminder for the next day is %s", async (dateTime, expected) => {
+    const services = await startTestApp();
+    setLocalTime(dateTime);
+
+    expect((await saveEvent(services, createEventInput())).hasMissedReminder).toBe(expected);
+  });
+});
+
+describe("postponeEvent", () => {
+  async function startWithRainDate() {
+    const event = createPackedEvent();
+    const rainDate = createEvent({ date: "2027-05-19", kind: "rainDate", labels: ["水筒", "傘"] });
+    return { event, rainDate, services: await startTestApp({ events: [event, rainDate] }) };
+  }
+
+  test.each([
+    ["2027-05-19", ["2027-05-19 遠足"]],
+    ["2027-05-26", ["2027-05-26 遠足"]],
+    ["2027-05-14", ["2027-05-14 遠足", "2027-05-19 遠足"]]
+  ])("to %s, with a rain date on 2027-05-19, leaves %j", async (newDate, expected) => {
+    const { services, event } = await startWithRainDate();
+
+    await postponeEvent(services, event.id, newDate);
+
+    expect(await describeEvents(services)).toEqual(expected);
+  });
+
+  test("moves the reminder, without the rain date's label", async () => {
+    const { services, event } = await startWithRainDate();
+
+    await postponeEvent(services, event.id, "2027-05-19");
+
+    expect(await describeReminders(services)).toEqual(["2027-05-18 19:00 明日は遠足"]);
+  });
+
+  test("clears the ticks and keeps the rain date's own items", async () => {
+    const { services, event } = await startWithRainDate();
+
+    await postponeEvent(services, event.id, "2027-05-19");
+
+    expect(await describeItems(services, event.id)).toEqual(["□水筒", "□帽子", "□傘"]);
+  });
+
+  test.each([[["event"]], [["rainDate"]], [["event", "rainDate"]]])(
+    "leaves one calendar entry when %j were exported",
+    async (exportedNames) => {
+      const { services, ...events } = await startWithRainDate();
+      for (const name of exportedNames) await exportEvent(services, events[name].id);
+
+      await postponeEvent(services, events.event.id, "2027-05-19");
+
+      expect(await describeEntries(services)).toEqual(["2027-05-19 遠足"]);
+    }
+  );
+});
