@@ -22,7 +22,9 @@ function withHandle(file, mode, operation) {
   }
 }
 
-function readFileRange(file, offset, length) {
+async function readFileRange(file, offset, length) {
+  // Handles are synchronous, so checking a large backup would otherwise freeze the screen.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   return withHandle(file, FileMode.ReadOnly, (handle) => {
     handle.offset = offset;
     return handle.readBytes(length);
@@ -65,7 +67,7 @@ export const backupFiles = {
     const file = await importPickedFile(result);
     return {
       size: file.size,
-      readRange: async (offset, length) => readFileRange(file, offset, length)
+      readRange: (offset, length) => readFileRange(file, offset, length)
     };
   }
 };
