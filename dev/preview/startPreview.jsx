@@ -10,15 +10,6 @@ import DevPanel from "./DevPanel";
 import { persistStores } from "./previewState";
 import { getSampleSheetUri } from "./sampleSheet";
 
-/** Removes the parameter, so that neither the router nor a reload sees it. */
-function takeQueryParameter(name) {
-  const url = new URL(location.href);
-  const value = url.searchParams.get(name);
-  url.searchParams.delete(name);
-  history.replaceState(null, "", url);
-  return value;
-}
-
 /** AppState on the web follows this event. */
 function simulateForeground() {
   document.dispatchEvent(new Event("visibilitychange"));
@@ -36,15 +27,14 @@ async function loadPreviewSample(services, parameter) {
   });
 }
 
-export async function startPreview() {
+export async function startPreview({ sampleParameter, statePatches }) {
   const { fakes, stores } = createPreviewFakes();
   const { getState, setState } = persistStores(stores);
-  const sampleParameter = takeQueryParameter("sample");
   // A parent who has data has already answered the notification prompt.
   if (sampleParameter !== null) {
     fakes.notifier.setPermission(sampleParameter === "firstLaunch" ? "undetermined" : "granted");
   }
-  setState(JSON.parse(takeQueryParameter("state") ?? "{}"));
+  setState(statePatches);
 
   const services = await createPreviewServices(fakes, stores);
   if (sampleParameter !== null) await loadPreviewSample(services, sampleParameter);
