@@ -63,7 +63,11 @@ export function createEntry(draft, pageIndex) {
     kind,
     audience,
     confidence: Number(
-      Math.min(draft.certainty, getTitleConfidence(title, legibleShare)).toFixed(2)
+      Math.min(
+        draft.certainty,
+        draft.isSecondary && !EVENT_WORDS.has(title.text) ? CERTAINTY.low : 1,
+        getTitleConfidence(title, legibleShare)
+      ).toFixed(2)
     ),
     source: { pageIndex, text: passage.text, boundingBox: passage.box }
   };

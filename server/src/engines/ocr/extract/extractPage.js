@@ -4,6 +4,7 @@ import { extractParagraph } from "./flow/extractParagraph.js";
 import { findPageTitle } from "./flow/pageTitle.js";
 import { Section } from "./flow/section.js";
 import { getHeadingTopic, isHeadingText, parseMonthHeading } from "./grammar/headings.js";
+import { isItemList } from "./grammar/items.js";
 import { parseLabel } from "./grammar/labels.js";
 import { parseIssueDate } from "./masthead.js";
 import { extractTable } from "./tables/extractTable.js";
@@ -20,21 +21,25 @@ function listBlocks(page) {
 }
 
 /** Returns the section that the passage opens when it is a heading, otherwise null. */
-function openSection(passage, previous) {
+function openSection(passage, previous, context) {
   const month = parseMonthHeading(passage.text);
   if (!month && (!isHeadingText(passage.text) || parseLabel(passage.text))) return null;
   const title = month ? null : getHeadingTopic(passage.text);
+  const isListedItem = previous.previous.label?.name === "items" && isItemList(passage.text);
+  if (isListedItem) return null;
   return new Section({
     heading: title ? { title, titlePassage: passage } : null,
-    pageTitle: previous.pageTitle,
-    month: month ?? previous.month
+    pageTitle: context.pageTitle,
+    // An article returns from a later month's list to the month of the sheet.
+    month: month ?? (title && context.month) ?? previous.month
   });
 }
 
 /** Items under a heading such as 遠足について belong to that event, wherever its date is printed. */
-function attachPendingItems({ heading, pendingItems }, drafts) {
+function attachPendingItems({ heading, pageTitle, pendingItems }, drafts) {
+  const topic = heading ?? pageTitle;
   const namedEvents = drafts.filter(
-    (draft) => draft.kind === "event" && heading && draft.title.includes(heading.title)
+    (draft) => draft.kind === "event" && topic && draft.title.includes(topic.title)
   );
   for (const { items, passage } of pendingItems) {
     for (const event of namedEvents) addItems(event, items, passage);
@@ -52,7 +57,7 @@ export function extractPage(page, context) {
   const drafts = [];
   const readPassage = (passage) => {
     if (parseIssueDate(passage, page.height)) return;
-    const section = openSection(passage, sections.at(-1));
+    const section = openSection(passage, sections.at(-1), { ...context, pageTitle });
     if (section) sections.push(section);
     else drafts.push(...extractParagraph(passage, sections.at(-1)));
   };

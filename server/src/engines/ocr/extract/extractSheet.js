@@ -2,6 +2,7 @@ import { parseISO } from "date-fns";
 import { createEntry } from "./createEntry.js";
 import { extractPage } from "./extractPage.js";
 import { readMasthead } from "./masthead.js";
+import { unifyTitles } from "./unifyTitles.js";
 
 /**
  * Turns the recognized pages of one scan into a PrintedSheet. Bounding boxes are in pixels of the
@@ -27,5 +28,5 @@ export function extractSheet(recognizedPages, { scanDate }) {
       ...extractPage(page, context).flatMap((draft) => createEntry(draft, pageIndex) ?? [])
     );
   });
-  return { pages, entries };
+  return { pages, entries: unifyTitles(entries) };
 }

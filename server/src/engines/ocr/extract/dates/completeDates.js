@@ -15,7 +15,7 @@ function fitsWeekday(printedDate, context) {
 }
 
 /** Overrules a heading's month, misread or missed, when several weekdays fit only a nearby one. */
-function chooseMonth(drafts, context) {
+function chooseMonth(drafts, previousMonth, context) {
   const headingMonth = drafts[0].month;
   const dates = drafts.map((draft) => draft.date).filter((date) => date.month === null);
   const countFits = (month) =>
@@ -24,17 +24,17 @@ function chooseMonth(drafts, context) {
   if (headingMonth === null || countFits(headingMonth) > 0) return headingMonth;
   const referenceMonth = context.referenceDate.getMonth() + 1;
   const nearbyMonths = [
+    addMonths(previousMonth ?? referenceMonth, 1),
     addMonths(headingMonth, 1),
     addMonths(headingMonth, 2),
-    addMonths(referenceMonth, 1),
     referenceMonth
   ];
   return nearbyMonths.find((month) => countFits(month) >= 2) ?? headingMonth;
 }
 
 /** A list that runs 28, 30, 2 has entered the next month if the weekday says so. */
-function applyMonth(drafts, context) {
-  let month = chooseMonth(drafts, context);
+function applyMonth(drafts, previousMonth, context) {
+  let month = chooseMonth(drafts, previousMonth, context);
   let previousDay = 0;
   return drafts.map((draft) => {
     const { date, endDate } = draft;
@@ -77,6 +77,12 @@ function repairDate(draft, context) {
   if (date.weekday === null)
     return digitConfidence < MIN_UNCHECKED_DIGIT_CONFIDENCE ? flagged : draft;
   if (date.month === null || fitsWeekday(date, context)) return draft;
+  const adjacentDates =
+    draft.isMonthImplied && !/[月/]\d/.test(draft.dateText)
+      ? [1, -1].map((count) => ({ ...date, month: addMonths(date.month, count) }))
+      : [];
+  const adjacentDate = adjacentDates.find((other) => fitsWeekday(other, context));
+  if (adjacentDate) return { ...flagged, date: adjacentDate };
   if (digitConfidence >= MIN_LEGIBLE_CONFIDENCE) {
     const isWeekdayLegible = getMinConfidence(draft, isWeekday) >= MIN_LEGIBLE_CONFIDENCE;
     return isWeekdayLegible ? draft : { ...flagged, date: { ...date, weekday: null } };
@@ -96,5 +102,7 @@ export function completeDates(drafts, context) {
     if (runs.at(-1)?.[0].month === draft.month) runs.at(-1).push(draft);
     else runs.push([draft]);
   }
-  return runs.flatMap((run) => applyMonth(run, context)).map((draft) => repairDate(draft, context));
+  return runs
+    .flatMap((run, index) => applyMonth(run, runs[index - 1]?.[0].month, context))
+    .map((draft) => repairDate(draft, context));
 }

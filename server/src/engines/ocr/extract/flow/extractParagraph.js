@@ -1,50 +1,44 @@
 import { findDates } from "../grammar/dates.js";
-import { isItemList, parseItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
-import { isSentence, removeBrackets, trimSymbols } from "../grammar/phrases.js";
-import { findTimes } from "../grammar/times.js";
-import { endsLikeEvent } from "../vocabulary/words.js";
+import { isSentence, removeBrackets } from "../grammar/phrases.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractLabeledField } from "./labeledField.js";
 import { extractProse } from "./prose.js";
+import { extractUndatedLine } from "./undatedLine.js";
 
-const MAX_CAPTION_LENGTH = 20;
+const REMARK_MARK = /(?<=.{4})[※*]/;
+// "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
+const ROW_WITH_SENTENCE =
+  /^.{0,2}[\d月日/]{2,6}(?:\(.\))? ?[^ 、。はをにがのか〜ま][^ 、。をは]{1,14} /;
 
-/** A dated row stays a row when only its ※ remark or its brackets hold a sentence. */
+/** A dated row stays a row when only a remark after its title holds a sentence. */
 function isProse(text) {
-  const [mainText] = removeBrackets(text).split(/(?<=.{4})※/);
-  return isSentence(mainText);
+  const [mainText] = removeBrackets(text).split(REMARK_MARK);
+  return isSentence(mainText) && !(ROW_WITH_SENTENCE.test(text) && findDates(text).length === 1);
 }
 
-function applyUndatedLine(passage, section, openLabel) {
-  const text = trimSymbols(passage.text);
-  if (openLabel?.name === "items" && (openLabel.value === "" || isItemList(text))) {
-    section.addItems(parseItemList(passage.text), passage);
-    section.openLabel = openLabel;
-  } else if (findTimes(text).startTime) {
-    section.setTimes(findTimes(text));
-  } else if (text.length <= MAX_CAPTION_LENGTH && endsLikeEvent(removeBrackets(text))) {
-    section.caption = { title: text, titlePassage: passage };
-  }
-  return [];
-}
-
-function selectAndExtract(passage, section, openLabel) {
+function selectAndExtract(passage, section) {
   const label = parseLabel(passage.text);
   if (label) {
-    section.openLabel = label;
-    return extractLabeledField(label, passage, section);
+    const caption = label.value === "" ? section.previous.caption : undefined;
+    return { drafts: extractLabeledField(label, passage, section), open: { label, caption } };
   }
-  if (isProse(passage.text)) return extractProse(passage, section);
-  if (findDates(passage.text).length === 0) return applyUndatedLine(passage, section, openLabel);
-  return extractDatedLine(passage, section);
+  if (isProse(passage.text)) return { drafts: extractProse(passage, section), open: {} };
+  const [mention] = findDates(passage.text);
+  if (!mention) return extractUndatedLine(passage, section);
+  const drafts = extractDatedLine(passage, section);
+  const datedLine = { mention, passage, lastBox: passage.box, hasTitle: drafts.length > 0 };
+  const usesCaption = drafts[0]?.titlePassage === section.previous.caption;
+  return {
+    drafts,
+    open: { datedLine, caption: usesCaption ? section.previous.caption : undefined }
+  };
 }
 
 /** Extracts the drafts of one paragraph or list row, and updates the section with them. */
 export function extractParagraph(passage, section) {
-  const { openLabel } = section;
-  section.openLabel = null;
-  const drafts = selectAndExtract(passage, section, openLabel);
+  const { drafts, open } = selectAndExtract(passage, section);
+  section.previous = open;
   section.setEvents(drafts);
   return drafts;
 }

@@ -5,7 +5,7 @@ import { parseLabel } from "../grammar/labels.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
 import { getMedian } from "../text/boxes.js";
-import { isNoise } from "../text/passages.js";
+
 import { EVENT_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
 
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
@@ -37,12 +37,11 @@ function findAnnouncedTitle(passages) {
 }
 
 /** Returns the draft fields of the one event that a notice or a poster is about, or null. */
-export function findPageTitle(allPassages) {
-  const passages = allPassages.filter((passage) => !isNoise(passage));
+export function findPageTitle(passages) {
   const topic = findDisplayTitle(passages) ?? findAnnouncedTitle(passages);
-  if (!topic) return null;
+
   const isNewsletter = passages.some(
-    ({ text }) => /だより|通信|月号/.test(text) && !isSentence(text)
+    ({ text }) => /だより|通信|月号|行事予定|月の予定/.test(text) && !isSentence(text)
   );
-  return { ...topic, certainty: isNewsletter ? CERTAINTY.low : CERTAINTY.medium };
+  return topic && !isNewsletter ? { ...topic, certainty: CERTAINTY.medium } : null;
 }

@@ -1,67 +1,87 @@
 import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates } from "../grammar/dates.js";
+import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
 import { findNegatedItems, findRequestedItems } from "../grammar/items.js";
 import { splitSentences } from "../grammar/phrases.js";
-import { findAnnouncedEvent, findListedEvent, isDeadline } from "../grammar/sentences.js";
-import { isIgnoredDate, isRainDate, parseDeadline } from "../grammar/sentences.js";
+import { findAnnouncedEvent, findListedEvent } from "../grammar/sentences.js";
+import { isIgnoredDate, isRainDate } from "../grammar/sentences.js";
 import { findTimes } from "../grammar/times.js";
+import { isIndentedBelow } from "../text/boxes.js";
 import { endsLikeEvent } from "../vocabulary/words.js";
 
-function describeDeadline(before, after, section) {
-  const { title, items, action } = parseDeadline(before, after);
-  if (title) return { title, items, kind: "deadline", certainty: CERTAINTY.medium };
-  const topic = section.events.at(-1) ?? section.getTopic();
-  const suffix = action ?? "締め切り";
-  return {
-    title: topic ? `${topic.title}の${suffix}` : suffix,
-    kind: "deadline",
-    certainty: CERTAINTY.low
-  };
+const STANDING_REQUEST = /毎[日週朝]|のある日|いつも|日頃/;
+const REMARK = /^[※*(]|^当日/;
+const MEETING_TIME = /集合|開始|開演|から|までに(?:登[園校]|お越し)/;
+
+function describeDeadline({ before, after, paragraph }, section) {
+  const { subject, items, action } = parseDeadline(before, after);
+  const topic =
+    section.heading?.title ?? section.pageTitle?.title ?? findParagraphSubject(paragraph);
+  const name = subject ?? topic ?? items[0];
+  const title = name ? [name, action].filter(Boolean).join("の") : (action ?? "締め切り");
+  const certainty = subject || (section.heading && action) ? CERTAINTY.medium : CERTAINTY.low;
+  return { title, items, kind: "deadline", certainty };
 }
 
-function describeEvent(before, after, section) {
-  const { heading } = section;
+function describeEvent({ before, after }, section) {
+  const topic = section.heading ?? section.pageTitle;
   const title = findAnnouncedEvent(before, after);
-  if (heading && (title ?? before + after).includes(heading.title)) {
-    return { ...heading, certainty: CERTAINTY.high };
-  }
-  if (title && (endsLikeEvent(title) || !heading)) {
-    return { title, certainty: endsLikeEvent(title) ? CERTAINTY.medium : CERTAINTY.low };
-  }
-  if (heading) return { ...heading, certainty: title ? CERTAINTY.medium : CERTAINTY.low };
+  const isNamedEvent = title !== null && endsLikeEvent(title);
+  if (topic && (isNamedEvent ? title : before + after).includes(topic.title)) return topic;
+  if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
   const [item] = findRequestedItems(`${before}当日${after}`);
-  const fallbackTitle = findListedEvent(before + after) ?? item;
+  if (section.heading) {
+    const isAboutHeading = title !== null || item !== undefined || /行い|実施|開催/.test(after);
+    return { ...section.heading, certainty: isAboutHeading ? CERTAINTY.medium : CERTAINTY.low };
+  }
+  const fallbackTitle = title ?? findListedEvent(before + after) ?? item;
   return fallbackTitle ? { title: fallbackTitle, certainty: CERTAINTY.low } : null;
 }
 
 function extractMention(mention, sentence, section, month) {
   const before = sentence.text.slice(0, mention.start);
   const after = sentence.text.slice(mention.end);
-  const { date } = mention.spans[0];
-  const isWeakDate = date.month === null && date.weekday === null;
-  if (isIgnoredDate(after) || (isWeakDate && date.day === 1 && !/^(?:に|まで)/.test(after)))
-    return [];
+  const clause = { before, after, paragraph: sentence.precedingText };
+  const { date, endDate } = mention.spans[0];
+  if (isIgnoredDate(before, after)) return [];
   if (isRainDate(before)) {
     const event = section.events.at(-1);
     return event ? createRainDrafts(mention, sentence, event) : [];
   }
-  const isRange = mention.spans[0].endDate !== null;
-  if (!isRange && isDeadline(before, after)) {
-    return createDrafts(mention, sentence, { month, ...describeDeadline(before, after, section) });
+  const shared = { month, isMonthImplied: true };
+  if (!endDate && isDeadline(before, after)) {
+    return createDrafts(mention, sentence, { ...shared, ...describeDeadline(clause, section) });
   }
-  const event = describeEvent(before, after, section);
-  if (!event) return [];
-  const details = { month, audience: findAudience(event.title), ...findTimes(after) };
-  return createDrafts(mention, sentence, { ...details, ...event });
+  const event = describeEvent(clause, section);
+  // 1日 and 3日 are also durations, so a bare day needs a sentence that clearly names an event.
+  const isBareDay = date.month === null && date.weekday === null;
+  if (!event || (isBareDay && event.certainty === CERTAINTY.low)) return [];
+  const details = { audience: findAudience(event.title), ...findTimes(after) };
+  return createDrafts(mention, sentence, { ...shared, ...details, ...event });
 }
 
-/** Extracts events and deadlines from sentences, and gives later sentences' items to them. */
+function applyDetails(sentence, section) {
+  const { text } = sentence;
+  if (!STANDING_REQUEST.test(text)) section.addItems(findRequestedItems(text), sentence);
+  if (MEETING_TIME.test(text)) section.setTimes(findTimes(text));
+  section.removeItems(findNegatedItems(text));
+}
+
+/** Extracts events and deadlines from sentences, and gives later sentences' details to them. */
 export function extractProse(passage, section) {
+  // Without a common heading, a new paragraph is about something else than the dates above it.
+  const hasTopic = section.heading ?? section.pageTitle;
+  const { datedLine } = section.previous;
+  const followsEvent =
+    REMARK.test(passage.text) || (datedLine && isIndentedBelow(datedLine.passage.box, passage.box));
+  if (!hasTopic && !followsEvent) section.events = [];
   const drafts = [];
   let month = section.month;
+  let precedingText = "";
   for (const text of splitSentences(passage.text)) {
-    const sentence = { ...passage, text };
+    precedingText += text;
+    const sentence = { ...passage, text, precedingText };
     const mentions = findDates(text);
     const sentenceDrafts = mentions.flatMap((mention) => {
       month = mention.spans.at(-1).date.month ?? month;
@@ -69,11 +89,8 @@ export function extractProse(passage, section) {
       section.setEvents(mentionDrafts);
       return mentionDrafts;
     });
-    const isAboutEvent =
-      mentions.length === 0 || sentenceDrafts.some(({ kind }) => kind === "event");
-    if (isAboutEvent && !/毎日|毎週|毎朝/.test(text))
-      section.addItems(findRequestedItems(text), sentence);
-    section.removeItems(findNegatedItems(text));
+    const hasEvent = sentenceDrafts.some(({ kind }) => kind === "event");
+    if (mentions.length === 0 || hasEvent) applyDetails(sentence, section);
     drafts.push(...sentenceDrafts);
   }
   return drafts;

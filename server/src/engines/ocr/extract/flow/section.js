@@ -4,14 +4,12 @@ import { CERTAINTY, addItems, appendNote } from "../drafts.js";
 export class Section {
   /** The events that a following time, item list or rain date belongs to. */
   events = [];
-  /** Items printed before any event of the section. */
+  /** `{ items, passage }` lists printed before any event of the section. */
   pendingItems = [];
-  /** The label of the previous line, whose value may continue on this one. */
-  openLabel = null;
-  /** A short line above a date, which names the event when no heading does. */
-  caption = null;
+  /** What the previous paragraph left open for this one: a `label`, a `caption` or a `datedLine`. */
+  previous = {};
 
-  /** `heading` and `pageTitle` are `{ title, titlePassage }` or null. */
+  /** `heading` and `pageTitle` are draft fields, `{ title, titlePassage }`, or null. */
   constructor({ heading, pageTitle, month }) {
     this.heading = heading;
     this.pageTitle = pageTitle;
@@ -20,15 +18,17 @@ export class Section {
 
   /** Returns the draft fields for a date printed without a title, or null. */
   getTopic() {
-    if (this.caption) return { ...this.caption, certainty: CERTAINTY.medium };
+    const { caption } = this.previous;
+    if (caption) return { title: caption.text, titlePassage: caption, certainty: CERTAINTY.medium };
     return this.heading ?? this.pageTitle;
   }
 
+  /** Makes the drafts' events current. Further dates of the current event join it. */
   setEvents(drafts) {
     const events = drafts.filter((draft) => draft.kind === "event");
     if (events.length === 0) return;
     const isSameEvent = events[0].title === this.events[0]?.title;
-    this.events = isSameEvent ? [...this.events, ...events] : events;
+    this.events = isSameEvent ? [...new Set([...this.events, ...events])] : events;
   }
 
   addItems(items, passage) {

@@ -1,22 +1,27 @@
 import { endsLikeEvent } from "../vocabulary/words.js";
-import { findAudience, isAudienceOnly } from "./audience.js";
-import { isItemList, parseItemList } from "./items.js";
+import { findAudience, isAudienceOnly, removeAudience } from "./audience.js";
+import { DEADLINE_WORD } from "./deadlines.js";
+import { findRequestedItems, isItemList, parseItemList } from "./items.js";
 import { splitAtItemsLabel } from "./labels.js";
 import { hasOpenBracket, isSentence, removeBrackets, trimSymbols } from "./phrases.js";
 import { findOtherTimes, findTimes, removeTimes } from "./times.js";
 
-export const DEADLINE_WORD = /締め?切|〆切|しめ[切き]|期限/;
-export const RAIN_DATE_WORD = /予備日|順延日|延期日/;
+const RAIN_DATE_WORD = /予備日|順延日|延期日/;
 const CANCELLED =
   /(?<!雨天|雨天時|荒天|荒天時)(?:中止|延期)\)?$|(?:教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // The shape of the school day: a note when the day also has an event.
 const TIMETABLE =
-  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^\d時間(?:授業)?$/;
+  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$/;
 const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|\d学期|[前後]期|PTA|.)$/;
 const TITLE_SUFFIX =
   /^(?:\(|(?:締め?切り?|〆切|申し?込み?|予備日|開始|終了|最終日|配[布付]|提出|週間|まで|.)$)/;
 const FILLER =
   /^(?:午[前後]中?|[AP]M|終日|毎[朝日]|両日|全日程|予定|より|から|まで|頃|下校|降園|\d.{0,4}目)$|^[^\p{L}]*$/u;
+const REMARK_WORD =
+  /^[雨荒]天|^於|にて$|^(?:場所|会場)|(?:体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|[^教]室)$|参照$/;
+const BRACKETED_TEXT = /\(([^()]{2,40})\)/g;
+const BRING_SUFFIX = /を?(?:持参|着用|必要)$/;
+const GLUED_TIMETABLE = /(?<=[式会定診査練])(?=\d時間)/;
 const REMARK_MARK = /[※*]/;
 
 function splitOutsideBrackets(text, separator) {
@@ -30,9 +35,17 @@ function splitOutsideBrackets(text, separator) {
 
 /** ・ and 、 also join the parts of one title, so they split only between complete events. */
 function splitEventList(text) {
-  const isEvent = (part) => part.length > 2 && endsLikeEvent(removeBrackets(part));
-  const lists = ["、", "・", "/"].map((separator) => splitOutsideBrackets(text, separator));
-  return lists.find((parts) => parts.length > 1 && parts.every(isEvent)) ?? [text];
+  const isEvent = (part) => endsLikeEvent(removeBrackets(part));
+  const isPhrase = (part) => part.length > 2 && !isAudienceOnly(part) && !/\d$/.test(part);
+  const commaParts = splitOutsideBrackets(text, "、");
+  if (commaParts.length > 1 && commaParts.every((part) => isPhrase(part) || isEvent(part)))
+    return commaParts;
+  const lists = ["・", "/"].map((separator) => splitOutsideBrackets(text, separator));
+  return (
+    lists.find(
+      (parts) => parts.length > 1 && parts.every((part) => isPhrase(part) && isEvent(part))
+    ) ?? [text]
+  );
 }
 
 /** Splits at spaces, keeping a grade, a prefix or a suffix with the title that it qualifies. */
@@ -59,9 +72,15 @@ function classifySegments(segments) {
   const result = { titles: [], items: [], remarks: [] };
   for (const segment of segments) {
     const hasTitle = result.titles.length > 0;
-    if (hasTitle && !endsLikeEvent(segment) && isItemList(segment)) {
+    if (isSentence(removeBrackets(segment))) {
+      result.remarks.push(segment);
+    } else if (hasTitle && !endsLikeEvent(segment) && isItemList(segment)) {
       result.items.push(...parseItemList(segment));
-    } else if (isSentence(segment) || isAudienceOnly(segment) || removeBrackets(segment) === "") {
+    } else if (
+      isAudienceOnly(segment) ||
+      removeBrackets(segment) === "" ||
+      REMARK_WORD.test(segment)
+    ) {
       result.remarks.push(segment);
     } else {
       result.titles.push(...splitEventList(segment));
@@ -70,16 +89,30 @@ function classifySegments(segments) {
   return result;
 }
 
+/** A title can carry its own items: 体操教室(体操服持参), 図工(空き箱・のり). */
+function findBracketedItems(text) {
+  return [...text.matchAll(BRACKETED_TEXT)]
+    .map(([, contents]) => removeAudience(contents).replace(BRING_SUFFIX, ""))
+    .filter((contents) => isItemList(contents) && !/なし|不要|配[布付]|回収/.test(contents))
+    .flatMap(parseItemList);
+}
+
 function parseRow(text) {
   const { leadingText, itemText } = splitAtItemsLabel(text);
   const [mainText, ...remarks] = leadingText.split(REMARK_MARK);
   const titleText = removeTimes(mainText)
+    .replace(GLUED_TIMETABLE, " ")
     .replace(/\([ 、・〜]*\)/g, " ")
     .replace(/[…:]|・{2,}/g, " ");
   const row = classifySegments(splitSegments(titleText));
   return {
     titles: row.titles,
-    items: [...row.items, ...parseItemList(itemText ?? "")],
+    items: [
+      ...row.items,
+      ...findBracketedItems(mainText),
+      ...findRequestedItems(leadingText),
+      ...parseItemList(itemText ?? "")
+    ],
     remarks: [...findOtherTimes(mainText), ...row.remarks, ...remarks],
     times: findTimes(leadingText)
   };
@@ -107,6 +140,8 @@ export function parseActivities(rowTexts) {
     .map(({ title, row }, index, all) => ({
       title,
       kind: getKind(title),
+      // Text after a day's first title is often a remark about it.
+      isSecondary: index > 0 && !endsLikeEvent(removeAudience(removeBrackets(title))),
       audience: findAudience(title),
       note: details.note,
       items: [...row.items, ...(index === 0 ? details.items : [])],

@@ -23,6 +23,12 @@ export function findAudience(text) {
   return [...new Set([...grades, ...(text.match(NAMED_GROUP) ?? []), ...abbreviated])];
 }
 
+export const removeAudience = (text) =>
+  text
+    .replace(GRADES, "")
+    .replace(/年[少中長][組児]?/g, "")
+    .replace(NAMED_GROUP, "");
+
 export function isAudienceOnly(text) {
-  return text.replace(GRADES, "").replace(NAMED_GROUP, "").replace(AUDIENCE_FILLER, "") === "";
+  return removeAudience(text).replace(AUDIENCE_FILLER, "") === "";
 }

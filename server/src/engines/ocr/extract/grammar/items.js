@@ -5,6 +5,7 @@ import { removeBrackets, trimSymbols } from "./phrases.js";
 
 const MAX_ITEM_LENGTH = 24;
 const ITEM_SEPARATOR = /[、・/ □■○●◎。]|\.(?!\d)/;
+const CHECK_BOX = /(?<=^| )[口ロ](?![ーッ拭ふ])/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
 const NOT_AN_ITEM =
   /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$|^[ぁ-んァ-ヶーa-zA-Z]$/u;
@@ -14,6 +15,8 @@ const NEGATED_REQUEST =
   /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)|^(?:し|いたし|致し|してい|しており)ます/;
 const NEGATED_ITEM = /[はも](?:いりません|要りません|不要|必要(?:あり|ござい)ません|持たせないで)/;
 const CONJUNCTION = /[、・]|(?<=[^ぁ-ん])(?:と|や|など|および|及び)/g;
+const VERB_ENDING = /[しりきいて]$/;
+const ADVERB = /^(?:また|なお|さて|当日|必ず|各自|.*(?:うえ|ます|ですが|場合))$/;
 const AMOUNT = /(?:集金額?|金額|代金|参加費用?)[はが]、?(\d[\d,]{0,6}円)/;
 
 const isItem = (text) => text.length <= MAX_ITEM_LENGTH && !NOT_AN_ITEM.test(text);
@@ -29,9 +32,7 @@ function expandBrackets(text) {
 
 /** Splits a printed list, such as the value of a 持ち物 label, into items. */
 export function parseItemList(text) {
-  const [listText] = removeBrackets(
-    expandBrackets(text.replace(/(?<=^| )[口ロ](?=[^ー])/g, "□"))
-  ).split("※");
+  const [listText] = removeBrackets(expandBrackets(text.replace(CHECK_BOX, "□"))).split("※");
   return listText
     .split(ITEM_SEPARATOR)
     .map((part) => trimSymbols(part).replace(/(?:など|等)$/, ""))
@@ -56,7 +57,8 @@ export function getLastNounList(text) {
   for (const separator of [...separators.reverse(), { index: 0, 0: "" }]) {
     const part = plainText.slice(separator.index + separator[0].length, end);
     const noun = getLastNounPhrase(part);
-    if (noun === "" || /^(?:また|なお|さて|当日|必ず)$|[しりきて]$/.test(maskWords(noun))) break;
+    const isClause = nouns.length > 0 && noun !== part && VERB_ENDING.test(maskWords(noun));
+    if (noun === "" || isClause || ADVERB.test(noun)) break;
     nouns.unshift(noun);
     if (noun !== trimSymbols(part)) break;
     end = separator.index;

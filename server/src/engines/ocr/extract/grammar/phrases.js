@@ -1,6 +1,6 @@
 import { EVENT_WORDS, ITEM_WORDS, findWords } from "../vocabulary/words.js";
 
-const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+|^[〇口ロoO](?= )/u;
+const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』]/u;
 const SENTENCE_MARKER =
   /。|[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|お願い[しい致]/;
@@ -9,6 +9,8 @@ const SENTENCE = /[^。]+。?/g;
 const PHRASE_BOUNDARY =
   /[、。 ]|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
 const MASK_CHARACTER = "字";
+
+export const OBJECT_PARTICLE = /[はをが]、? ?$/;
 
 export const isSentence = (text) => SENTENCE_MARKER.test(text);
 
@@ -42,4 +44,9 @@ export function getLastNounPhrase(text) {
   const boundary = [...maskWords(text).matchAll(PHRASE_BOUNDARY)].at(-1);
   const phrase = boundary ? text.slice(boundary.index + boundary[0].length) : text;
   return trimSymbols(phrase.replace(/^の|[「」『』]/g, ""));
+}
+
+/** Returns the text before the first match of `pattern`, or "" when there is none. */
+export function getTextBefore(text, pattern) {
+  return text.slice(0, text.match(pattern)?.index ?? 0);
 }

@@ -42,6 +42,20 @@ function readDayRows(rows) {
   };
 }
 
+/** A header printed white on black is unread, but weeks of consecutive numbers still show a grid. */
+function findUnlabeledColumns(rows) {
+  const weekRows = rows.filter((row) => {
+    const days = row.map((cell) => readDayRows(cell.rows).reading.day);
+    const consecutiveCount = days.filter(
+      (day, index) => days[index - 1] && day === days[index - 1] + 1
+    ).length;
+    return row.length >= MIN_COLUMN_COUNT && row.length <= 7 && consecutiveCount >= 3;
+  });
+  return weekRows.length >= 2
+    ? weekRows.reduce((best, row) => (row.length > best.length ? row : best))
+    : null;
+}
+
 /** A line that crosses a column border belongs to a callout, not to a day. */
 function getColumnLines(cells, column) {
   const tolerance = column.box.width / 10;
@@ -72,8 +86,9 @@ function groupWeeks(rows, columns) {
 export function extractCalendarGrid(cells, context) {
   const rows = groupCells(cells, "rowIndex");
   const headerIndex = rows.findIndex(readWeekdayHeader);
-  if (headerIndex === -1) return null;
-  const columns = readWeekdayHeader(rows[headerIndex]);
+  const columns =
+    headerIndex === -1 ? findUnlabeledColumns(rows) : readWeekdayHeader(rows[headerIndex]);
+  if (!columns) return null;
   const maxWidth = MAX_DAY_CELL_COLUMNS * getMedian(columns.map((column) => column.box.width));
   const isNoteCell = (cell) => cell.box.width > maxWidth && isSentence(cell.text);
   const bodyRows = rows
@@ -85,7 +100,7 @@ export function extractCalendarGrid(cells, context) {
       const dayRows = createRows(getColumnLines(week, column));
       const { reading, titleRows } = readDayRows(dayRows);
       const step = index === 0 ? Math.max(1, 8 - columns.length) : 1;
-      const { weekday } = column;
+      const weekday = column.weekday ?? reading.weekday;
       return {
         column,
         dayRows,
@@ -106,5 +121,5 @@ export function extractCalendarGrid(cells, context) {
       passages: dayRows
     })
   );
-  return { drafts, usedCells: [...rows[headerIndex], ...bodyRows.flat()] };
+  return { drafts, usedCells: [...(rows[headerIndex] ?? []), ...bodyRows.flat()] };
 }

@@ -1,6 +1,6 @@
 import { alignDays } from "../dates/alignDays.js";
 import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
-import { DEADLINE_WORD } from "../grammar/activities.js";
+import { DEADLINE_WORD } from "../grammar/deadlines.js";
 import { findDates } from "../grammar/dates.js";
 import { parseMonthHeading } from "../grammar/headings.js";
 import { findTimes } from "../grammar/times.js";

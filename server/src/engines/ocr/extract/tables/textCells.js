@@ -5,7 +5,28 @@ import { createPassage, joinRow } from "../text/passages.js";
 import { sortInReadingOrder } from "../text/readingOrder.js";
 import { joinRowFragments } from "../text/rows.js";
 import { containsCenterX, sharesRow } from "./cells.js";
-import { parseMonthCell } from "./dayCell.js";
+import { parseMonthCell, readDay } from "./dayCell.js";
+
+const MIN_DAY_LIST_LENGTH = 3;
+
+function isDayList({ rows }) {
+  const dayCount = rows.filter((row) => readDay(row)?.remainder === "").length;
+  return dayCount >= MIN_DAY_LIST_LENGTH && dayCount * 2 > rows.length;
+}
+
+/** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */
+function mergeDayLists(cells) {
+  const mergedCells = [];
+  for (const cell of cells) {
+    const previous = mergedCells.at(-1);
+    if (previous && isDayList(previous) && sharesRow(previous, cell) && !isDayList(cell)) {
+      mergedCells.push({ ...mergedCells.pop(), lines: [...previous.lines, ...cell.lines] });
+    } else {
+      mergedCells.push(cell);
+    }
+  }
+  return mergedCells;
+}
 
 /** In an annual plan, the month is in the cell to the left of its dated lines, or above them. */
 function findMonthCell(cell, monthCells) {
@@ -23,12 +44,14 @@ function findMonthCell(cell, monthCells) {
  */
 export function flattenCells(cells) {
   const monthCells = cells.filter(parseMonthCell);
-  const filledCells = cells.filter((cell) => cell.text !== "" && !monthCells.includes(cell));
+  const filledCells = mergeDayLists(
+    cells.filter((cell) => cell.text !== "" && !monthCells.includes(cell))
+  );
   const passages = [];
   let label = null;
   for (const cell of filledCells) {
     const rows = sortInReadingOrder(joinRowFragments(cell.lines.map(createPassage)));
-    if (label && sharesRow(label, cell))
+    if (label && rows.length > 0 && sharesRow(label, cell))
       rows[0] = { ...joinRow([label, rows[0]]), box: rows[0].box };
     label = parseLabel(cell.text)?.value === "" ? cell : null;
     const monthCell = findDates(cell.text).length > 0 && findMonthCell(cell, monthCells);

@@ -79,7 +79,8 @@ export function extractWeeklyPlan(cells, context) {
   const rows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_DAY_COUNT);
   const dateIndexes = rows.flatMap((row, index) => (isDateRow(row, index, rows) ? [index] : []));
   const hasLabels = rows.some(([cell]) => getHeaderRole(cell.text) !== null && !readDay(cell));
-  if (dateIndexes.length === 0 || (!hasLabels && isWeekdayRow(rows[0]))) return null;
+  if (dateIndexes.length === 0 || (!hasLabels && (isWeekdayRow(rows[0]) || dateIndexes.length > 2)))
+    return null;
   const drafts = dateIndexes.flatMap((rowIndex, weekIndex) => {
     const weekdayRow = [rows[rowIndex + 1], rows[rowIndex - 1]].find(isWeekdayRow);
     return extractWeek(rows.slice(rowIndex, dateIndexes[weekIndex + 1]), weekdayRow, context);

@@ -10,7 +10,7 @@ import { EVENT_WORDS, ITEM_WORDS, endsLikeEvent, findWords } from "../vocabulary
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 1.8;
 const UNFINISHED_TITLE = /[・、のを&]$/;
-const BULLET = /^[□■○〇●◎・※*☆★]|^[口ロ][^ー]/;
+const BULLET = /^[□■○〇●◎・※*☆★]/;
 
 function reachesBorder(row, cellBox) {
   return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;

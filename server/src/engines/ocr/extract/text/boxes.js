@@ -1,6 +1,8 @@
+const MAX_HEIGHT_RATIO = 3;
+const MAX_LINE_GAP_RATIO = 1.6;
+
 export const getRight = (box) => box.x + box.width;
 export const getBottom = (box) => box.y + box.height;
-export const getCenterY = (box) => box.y + box.height / 2;
 
 export function uniteBoxes(boxes) {
   const x = Math.min(...boxes.map((box) => box.x));
@@ -15,9 +17,21 @@ export function uniteBoxes(boxes) {
 
 export function isOnSameRow(first, second) {
   const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
-  return overlap > Math.min(first.height, second.height) / 2;
+  const [minHeight, maxHeight] = [first.height, second.height].sort((a, b) => a - b);
+  return overlap > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
 }
 
 export function getMedian(values) {
   return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
+export function isDirectlyBelow(upper, lower) {
+  const gap = lower.y - getBottom(upper);
+  const lineHeight = Math.min(upper.height, lower.height);
+  const overlapsHorizontally = lower.x < getRight(upper) && upper.x < getRight(lower);
+  return overlapsHorizontally && gap > -lineHeight / 2 && gap < MAX_LINE_GAP_RATIO * lineHeight;
+}
+
+export function isIndentedBelow(upper, lower) {
+  return isDirectlyBelow(upper, lower) && lower.x - upper.x > lower.height;
 }

@@ -3,22 +3,15 @@ import { isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { normalizeText } from "../grammar/normalizeText.js";
 import { hasOpenBracket, isSentence, maskWords } from "../grammar/phrases.js";
-import { getBottom, getRight } from "./boxes.js";
+import { getRight, isDirectlyBelow } from "./boxes.js";
 import { joinPassages } from "./passages.js";
 
 // Distances are in line heights.
-const MAX_LINE_GAP = 1.5;
 const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /[、・をはがにの]$/;
-
-function isDirectlyBelow(line, next) {
-  const gap = next.box.y - getBottom(line.box);
-  const overlapsHorizontally = next.box.x < getRight(line.box) && line.box.x < getRight(next.box);
-  return overlapsHorizontally && gap > -line.box.height / 2 && gap < MAX_LINE_GAP * line.box.height;
-}
 
 function isFullLine(line, next) {
   const { width, height } = line.box;
@@ -29,7 +22,8 @@ function isFullLine(line, next) {
 const startsWithDate = (text) => findDates(text)[0]?.start <= 2;
 
 function wrapsInto(paragraph, line, next) {
-  if (!isDirectlyBelow(line, next) || BULLET.test(next.text) || parseLabel(next.text)) return false;
+  if (!isDirectlyBelow(line.box, next.box) || BULLET.test(next.text) || parseLabel(next.text))
+    return false;
   if (line.text.endsWith("。")) return false;
   if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
     return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);

@@ -1,13 +1,15 @@
 import { normalizeText } from "../grammar/normalizeText.js";
+import { EVENT_WORDS, ITEM_WORDS } from "../vocabulary/words.js";
 import { isOnSameRow, uniteBoxes } from "./boxes.js";
+import { restoreBullet } from "./bullets.js";
 
-const MAX_NOISE_LENGTH = 3;
+const MAX_NOISE_LENGTH = 2;
 const MAX_NOISE_CONFIDENCE = 0.5;
 
 // A passage is normalized text with its box and the recognized lines that it came from.
 
 export function createPassage(line) {
-  return { text: normalizeText(line.text), box: line.box, lines: [line] };
+  return { text: normalizeText(restoreBullet(line)), box: line.box, lines: [line] };
 }
 
 export function joinPassages(passages, separator) {
@@ -28,8 +30,8 @@ export function joinRow(passages) {
 export function groupByRow(passages) {
   const rows = [];
   for (const passage of passages.toSorted((a, b) => a.box.y - b.box.y)) {
-    const row = rows.at(-1);
-    if (row && isOnSameRow(row[0].box, passage.box)) row.push(passage);
+    const row = rows.slice(-2).findLast(([first]) => isOnSameRow(first.box, passage.box));
+    if (row) row.push(passage);
     else rows.push([passage]);
   }
   return rows.map((row) => row.sort((a, b) => a.box.x - b.box.x));
@@ -54,6 +56,12 @@ export function getCharacterConfidences(text, passage, defaultConfidence) {
 /** Tells whether the passage is probably an illustration or a speck read as characters. */
 export function isNoise(passage) {
   const confidences = passage.lines.flatMap((line) => line.characterConfidences);
-  const isShort = passage.text.length <= MAX_NOISE_LENGTH;
-  return passage.text === "" || (isShort && Math.max(...confidences) < MAX_NOISE_CONFIDENCE);
+  const { text } = passage;
+  if (!/[\p{L}\d〜○〇〃]/u.test(text)) return true;
+  const isMeaningful = EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || /\d[月日/:]|切/.test(text);
+  return (
+    !isMeaningful &&
+    text.length <= MAX_NOISE_LENGTH &&
+    Math.max(...confidences) < MAX_NOISE_CONFIDENCE
+  );
 }

@@ -6,7 +6,7 @@ import { parseLabel } from "../grammar/labels.js";
 import { isSentence, trimSymbols } from "../grammar/phrases.js";
 import { removeTimes } from "../grammar/times.js";
 import { getRight } from "./boxes.js";
-import { groupByRow, joinRow } from "./passages.js";
+import { groupByRow, isNoise, joinRow } from "./passages.js";
 
 // Gaps are in line heights.
 const MAX_WORD_GAP = 2;
@@ -45,7 +45,7 @@ function continuesRow(left, right) {
 
 /** Joins the fragments of a row that tab stops separate, but not the rows of adjacent columns. */
 export function joinRowFragments(passages) {
-  return groupByRow(passages).flatMap((fragments) => {
+  return groupByRow(passages.filter((passage) => !isNoise(passage))).flatMap((fragments) => {
     const rows = [];
     for (const fragment of fragments) {
       const isContinuation = rows.length > 0 && continuesRow(rows.at(-1), fragment);

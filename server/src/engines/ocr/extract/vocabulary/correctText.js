@@ -7,8 +7,7 @@ const COST = { lookalike: 0.3, duplicate: 0.3, doubtful: 1, missing: 1.1 };
 const MAX_COST_PER_CHARACTER = 0.41;
 const MAX_PART_COST_PER_CHARACTER = 0.25;
 const MIN_COST_MARGIN = 0.2;
-const LEGIBLE_CONFIDENCE = 0.95;
-const ILLEGIBLE_CONFIDENCE = 0.3;
+const LEGIBLE_CONFIDENCE = 0.8;
 const MIN_PART_LENGTH = 3;
 const MAX_RUN_LENGTH = 30;
 // Digits, brackets and separators stay as read; the runs between them are corrected one by one.
@@ -21,8 +20,7 @@ function createCharacters(text, confidences) {
     const isDuplicate = [text[index - 1], text[index + 1]].some(
       (other) => other && looksAlike(value, other)
     );
-    const isDoubtful =
-      confidence < (isInDictionary[index] ? ILLEGIBLE_CONFIDENCE : LEGIBLE_CONFIDENCE);
+    const isDoubtful = !isInDictionary[index] && confidence < LEGIBLE_CONFIDENCE;
     const isRealWord =
       isInDictionary[index] && /[一-龠]/.test(value) && confidence >= LEGIBLE_CONFIDENCE;
     return { value, isDuplicate, isDoubtful, isRealWord };
@@ -43,7 +41,9 @@ function getDeletionCost({ isDuplicate, isDoubtful }) {
 /** Returns the weighted edit distance. A character can be missing only beside a doubtful one. */
 function getEditCost(characters, word) {
   const getInsertionCost = (index) =>
-    characters[index - 1]?.isDoubtful || characters[index]?.isDoubtful ? COST.missing : Infinity;
+    characters[index - 1]?.isDoubtful && characters[index]?.isDoubtful !== false
+      ? COST.missing
+      : Infinity;
   let costs = [0];
   for (let column = 1; column <= word.length; column++)
     costs.push(costs.at(-1) + getInsertionCost(0));

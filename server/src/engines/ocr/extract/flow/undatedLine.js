@@ -1,0 +1,61 @@
+import { CERTAINTY, createDrafts } from "../drafts.js";
+import { parseActivities } from "../grammar/activities.js";
+import { isItemList, parseItemList } from "../grammar/items.js";
+import { removeBrackets, trimSymbols } from "../grammar/phrases.js";
+import { findTimes } from "../grammar/times.js";
+import { isDirectlyBelow } from "../text/boxes.js";
+import { joinPassages } from "../text/passages.js";
+import { endsLikeEvent } from "../vocabulary/words.js";
+
+const MAX_CAPTION_LENGTH = 20;
+const MIN_INDENT_IN_LINE_HEIGHTS = 2;
+
+const namesEvent = (text) => endsLikeEvent(removeBrackets(text));
+
+function continuesItemList(passage, { label, datedLine }) {
+  if (label?.name === "items" && label.value === "") return true;
+  const isAfterDate = datedLine?.hasTitle && isDirectlyBelow(datedLine.lastBox, passage.box);
+  return (label?.name === "items" || isAfterDate) && isItemList(passage.text);
+}
+
+/** A list prints a day's title under a lone date, or its second event under its first. */
+function extractFollowingEvents(passage, section) {
+  const { datedLine } = section.previous;
+  if (!datedLine || !isDirectlyBelow(datedLine.lastBox, passage.box)) return [];
+  const indent = passage.box.x - datedLine.passage.box.x;
+  const isIndented = indent > MIN_INDENT_IN_LINE_HEIGHTS * passage.box.height;
+  const source = joinPassages([datedLine.passage, passage], " ");
+  return parseActivities([passage.text])
+    .activities.filter(({ title }) => !datedLine.hasTitle || (isIndented && namesEvent(title)))
+    .flatMap((activity) =>
+      createDrafts(datedLine.mention, source, {
+        ...activity,
+        month: section.month,
+        certainty: CERTAINTY.medium
+      })
+    );
+}
+
+/** Reads a line with no date, label or sentence. Returns its `drafts` and what it leaves `open`. */
+export function extractUndatedLine(passage, section) {
+  const { label, datedLine } = section.previous;
+  const stillOpen = { label, datedLine: datedLine && { ...datedLine, lastBox: passage.box } };
+  if (continuesItemList(passage, section.previous)) {
+    section.addItems(parseItemList(passage.text), passage);
+    return { drafts: [], open: stillOpen };
+  }
+  const drafts = label ? [] : extractFollowingEvents(passage, section);
+  if (drafts.length > 0)
+    return { drafts, open: { datedLine: { ...stillOpen.datedLine, hasTitle: true } } };
+  const times = findTimes(passage.text);
+  if (times.startTime) {
+    if (datedLine || label || section.heading || section.pageTitle) section.setTimes(times);
+    return { drafts, open: stillOpen };
+  }
+  const text = trimSymbols(passage.text);
+  const isCaption =
+    text.length <= MAX_CAPTION_LENGTH &&
+    namesEvent(text) &&
+    !/(?:子[供ども]+|[治町]内?)会$/.test(text);
+  return { drafts, open: isCaption ? { caption: { ...passage, text } } : {} };
+}

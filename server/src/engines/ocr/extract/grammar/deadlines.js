@@ -1,0 +1,77 @@
+import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { findRequestedItems, getLastNounList } from "./items.js";
+import { OBJECT_PARTICLE, getLastNounPhrase, getTextBefore } from "./phrases.js";
+
+// `before` and `after` are the parts of a sentence on each side of one date.
+
+export const DEADLINE_WORD = /締め?切|〆切|しめ[切き]|期限/;
+const DEADLINE_SUFFIX =
+  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で|、)|迄|必着)|^ ?[がをは]?(?:提出|申し?込み?)?(?:締め?切|〆切|期限)/;
+const ARRIVAL_TIME = /^[^。]{0,8}\d(?:時|分|半|:\d\d)までに(?:登[園校]|集合|お越し|来)/;
+const ACTIONS = [
+  [/提出|お出し|出して/, "提出"],
+  [/申し?込/, "申し込み"],
+  [/返却|返して|お返し/, "返却"],
+  [/入金|納入|振り?込|支払/, "支払い"],
+  [/回答|入力/, "回答"]
+];
+const NOT_AN_OBJECT = /(?:方|かた|場合|際|人|家庭|者|今月|提出|^申し?込み?)は、?$/;
+const DEADLINE_SUBJECT = /の?(?:提出|申し?込み?|回答)?の?(?:締め?切り?|〆切|期限)日?は、?$/;
+const ACTION_ON_OBJECT =
+  /を(?:[^を、]{0,10}(?:[にへで]|まで)、?)?[ごお]?(?:提出|出し|返|申|納|回答|入金)/;
+const ENCLOSURE = /を(?:入れ|添え|そえ)て/;
+const MONEY = /^(?:お金|代金|[\d,]+円)$/;
+const SUBJECT_MARKER =
+  /[にへ](?:出品|応募|参加)|の(?:申し?込|注文|購入|販売)|を(?:配[布付]|お?配り|お渡し|購入|注文)/;
+
+export function isDeadline(before, after) {
+  if (ARRIVAL_TIME.test(after)) return false;
+  return DEADLINE_SUFFIX.test(after) || DEADLINE_WORD.test(before.slice(-8));
+}
+
+function findObjects(before, after) {
+  if (DEADLINE_SUBJECT.test(before)) return getLastNounList(before.replace(DEADLINE_SUBJECT, ""));
+  const followingObjects = getLastNounList(getTextBefore(after, ACTION_ON_OBJECT));
+  if (followingObjects.length > 0 && !ENCLOSURE.test(after)) return followingObjects;
+  const subject = after.match(/^(?:締め?切り?|〆切)の(.{2,20}?)[はを]/)?.[1];
+  if (subject) return [subject];
+  if (NOT_AN_OBJECT.test(before)) return [];
+  return getLastNounList(
+    getTextBefore(before, OBJECT_PARTICLE) || getTextBefore(before, /は、|に(?:必要事項を)?ご?記入/)
+  );
+}
+
+/** "封筒に300円を入れて提出" asks for both the envelope and the money. */
+function findEnclosedItems(sentence) {
+  const text = getTextBefore(sentence, ENCLOSURE);
+  const contents = getLastNounPhrase(text);
+  if (contents === "") return [];
+  return [
+    getLastNounPhrase(getTextBefore(text.slice(0, -contents.length), /に$/)),
+    contents
+  ].filter(Boolean);
+}
+
+/** Returns the `subject` (or null), the `items` to bring and the `action` (or null) of a deadline. */
+export function parseDeadline(before, after) {
+  const findAction = (text) => ACTIONS.find(([pattern]) => pattern.test(text.slice(-20)))?.[1];
+  const action = findAction(after) ?? findAction(before) ?? null;
+  const requestedItems = findRequestedItems(`${before}当日${after}`);
+  const objects = requestedItems.length > 0 ? requestedItems : findObjects(before, after);
+  const subject = objects.filter((object) => !MONEY.test(object)).join("・") || null;
+  if (requestedItems.length > 0) return { subject, items: requestedItems, action: null };
+  const isHandedIn = action === "提出" || action === "返却";
+  return {
+    subject,
+    items: isHandedIn ? [...objects, ...findEnclosedItems(before + after)] : [],
+    action
+  };
+}
+
+/** Returns what a paragraph is about, for a deadline whose own sentence does not say, or null. */
+export function findParagraphSubject(text) {
+  const subject = getLastNounPhrase(getTextBefore(text, SUBJECT_MARKER));
+  return (
+    subject || (text.match(/「(.{2,20}?)」/)?.[1] ?? findWords(text, ITEM_WORDS)[0]?.word ?? null)
+  );
+}
