@@ -6,6 +6,12 @@ export function goBack() {
   else router.replace("/");
 }
 
+/** Closes every stack screen and selects the tab at `path`, which dismissTo alone does not do. */
+export function returnToTab(path) {
+  router.dismissTo(path);
+  router.navigate(path);
+}
+
 export function openEvent(eventId) {
   router.navigate(`/event/${eventId}`);
 }

@@ -1,5 +1,4 @@
 import { format } from "date-fns";
-import { router } from "expo-router";
 import { BackupError } from "../actions/backup/backupError";
 import { createBackup } from "../actions/backup/createBackup";
 import { pickBackup } from "../actions/backup/pickBackup";
@@ -8,6 +7,7 @@ import { useDialogs } from "../contexts/DialogContext";
 import { useEventsView } from "../contexts/EventsViewContext";
 import { useServices } from "../contexts/ServicesContext";
 import { countEvents } from "../database/events";
+import { returnToTab } from "./navigation";
 import { useDeletionDialogs } from "./useDeletionDialogs";
 import { useTask } from "./useTask";
 
@@ -60,7 +60,7 @@ export function useBackup() {
       restoreBackup(services, picked, { onProgress, shouldRemoveEntries })
     );
     resetView();
-    router.dismissTo("/");
+    returnToTab("/");
     reportDeletion("バックアップから復元しました", result);
   }
 

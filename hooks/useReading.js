@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useDialogs } from "../contexts/DialogContext";
 import { useScanSession } from "../contexts/ScanSessionContext";
 import { useServices } from "../contexts/ServicesContext";
+import { returnToTab } from "./navigation";
 import { useTask } from "./useTask";
 
 const CONSENT_QUESTION = {
@@ -24,7 +25,7 @@ export function useReading() {
     }
     const outcome = await startReading(scan);
     if (outcome === "read") router.navigate("/review");
-    if (outcome === "failed" && router.canDismiss()) router.dismissTo("/scan");
+    if (outcome === "failed" && router.canDismiss()) returnToTab("/scan");
   }, "読み取りを始められませんでした");
 
   return readAndReview;

@@ -30,8 +30,8 @@ export default function NotificationsScreen() {
       <MascotMessage
         expression="cheering"
         titleSize="title"
-        title={"前の晩に、\n持ち物をお知らせします"}
-        detail={`予定の前日${formatTime(reminderTime)}に届きます。時刻は設定で変えられます。次の画面で通知を許可してください。`}
+        title={["前の晩に、", "持ち物をお知らせします"]}
+        detail={`予定の前日${formatTime(reminderTime)}に届きます。\n時刻は設定で変えられます。\n次の画面で通知を許可してください。`}
       />
     </Page>
   );

@@ -26,7 +26,10 @@ export default function WelcomeScreen() {
   return (
     <Screen>
       <ScrollBody>
-        <MascotMessage titleSize="title" title={"おたよりを撮るだけ。\n明日の支度を忘れない。"} />
+        <MascotMessage
+          titleSize="title"
+          title={["おたよりを撮るだけ。", "あしたの支度を忘れない。"]}
+        />
         <FeatureList features={FEATURES} />
       </ScrollBody>
       <Footer>

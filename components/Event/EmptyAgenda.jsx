@@ -12,7 +12,7 @@ export default function EmptyAgenda({ period, hasAnyEvent }) {
     return (
       <MascotMessage
         expression="sleeping"
-        title={`「${filteredChild?.name ?? "未設定"}」の\n${periodName}の予定はありません`}
+        title={[`「${filteredChild?.name ?? "未設定"}」の`, `${periodName}の予定はありません`]}
       >
         <Button label="すべての予定を見る" variant="outline" onPress={() => changeFilter("all")} />
       </MascotMessage>
@@ -28,7 +28,7 @@ export default function EmptyAgenda({ period, hasAnyEvent }) {
     );
   }
   return (
-    <MascotMessage title="おたよりを撮影して予定を追加しましょう" charactersPerLine={9}>
+    <MascotMessage title={["おたよりを撮影して", "予定を追加しましょう"]}>
       <Button label="おたよりを撮影" icon={Camera} onPress={() => router.navigate("/scan")} />
     </MascotMessage>
   );

@@ -54,6 +54,7 @@ export default function ItemRow({
         color={COLORS.secondaryText}
         onPress={onRemove}
       />
+      <View style={styles.divider} />
     </View>
   );
 }
@@ -62,9 +63,15 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: SPACING.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: COLORS.divider
+    paddingVertical: 2
+  },
+  divider: {
+    position: "absolute",
+    right: SPACING.md,
+    bottom: 0,
+    left: SPACING.md,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: COLORS.divider
   },
   dragging: { backgroundColor: COLORS.mutedSurface, boxShadow: SHADOWS.card },
   field: { flex: 1 }

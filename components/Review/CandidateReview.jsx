@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { registerCandidates } from "../../actions/registerCandidates";
@@ -8,7 +7,7 @@ import { useDialogs } from "../../contexts/DialogContext";
 import { useEventsView } from "../../contexts/EventsViewContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
-import { goBack } from "../../hooks/navigation";
+import { goBack, returnToTab } from "../../hooks/navigation";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useReview } from "../../hooks/useReview";
 import { MISSED_REMINDER_TEXT } from "../../hooks/useSaveFeedback";
@@ -70,7 +69,7 @@ export default function CandidateReview({ result }) {
     revealEvents(events);
     updateView({ registeredIds: events.map((event) => event.id) });
     if (hasMissedReminder) showSnackbar(MISSED_REMINDER_TEXT);
-    return leaveScreen(() => router.dismissTo("/"));
+    return leaveScreen(() => returnToTab("/"));
   }, "登録できませんでした");
 
   const [discardAndClose] = useTask(async () => {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import { useScanSession } from "../../contexts/ScanSessionContext";
+import { returnToTab } from "../../hooks/navigation";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useReading } from "../../hooks/useReading";
 import Button from "../common/Button";
@@ -18,7 +19,7 @@ export default function NothingFound({ scan }) {
   // The camera starts empty. The pages that were just read stay in the list as a draft.
   function retakePages() {
     selectDraft(null);
-    router.dismissTo("/scan");
+    returnToTab("/scan");
   }
 
   function addManually() {

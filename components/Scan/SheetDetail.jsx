@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
 import { deleteScan } from "../../actions/scans";
@@ -8,7 +7,7 @@ import { useClock } from "../../contexts/ClockContext";
 import { useScanSession } from "../../contexts/ScanSessionContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { countEvents, listEventsByScan } from "../../database/events";
-import { goBack, openPhoto } from "../../hooks/navigation";
+import { goBack, openPhoto, returnToTab } from "../../hooks/navigation";
 import { useDeletionDialogs } from "../../hooks/useDeletionDialogs";
 import { useStoredQuery } from "../../hooks/useStoredQuery";
 import { useTask } from "../../hooks/useTask";
@@ -54,7 +53,7 @@ export default function SheetDetail({ scan }) {
 
   function resumeDraft() {
     selectDraft(scan.id);
-    router.dismissTo("/scan");
+    returnToTab("/scan");
   }
 
   const header = (

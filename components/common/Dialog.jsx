@@ -14,6 +14,9 @@ import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
 import AppText from "./AppText";
 
+// Longer messages are paragraphs, which read better aligned to the left.
+const MAX_CENTERED_LENGTH = 30;
+
 /**
  * Without `onDismiss` the dialog cannot be closed. It is a view, not a native modal: iOS drops a
  * modal, share sheet or picker that is presented while another modal is closing.
@@ -59,7 +62,10 @@ export default function Dialog({ title, message, onDismiss, children }) {
             </AppText>
           </View>
           {message && (
-            <AppText isCentered color={COLORS.secondaryText}>
+            <AppText
+              isCentered={message.length <= MAX_CENTERED_LENGTH}
+              color={COLORS.secondaryText}
+            >
               {message}
             </AppText>
           )}

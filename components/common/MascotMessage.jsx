@@ -1,38 +1,40 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { RADIUS, SPACING, TEXT_STYLES } from "../../constants/theme";
+import { RADIUS, SPACING } from "../../constants/theme";
 import AppText from "./AppText";
 import Mascot from "./Mascot";
 
 const DIAMETER_PER_WINDOW_HEIGHT = 0.2;
 
 /**
- * The layout of empty, error and introductory states. `children` are its buttons.
- * `charactersPerLine` wraps a title that must not contain a line break.
+ * The layout of empty, error and introductory states. `children` are its buttons. `title` may be an
+ * array of phrases, one for each line.
  */
 export default function MascotMessage({
   expression,
   isCompact = false,
   title,
   titleSize = "heading",
-  charactersPerLine,
   detail,
   children
 }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const diameter = height * DIAMETER_PER_WINDOW_HEIGHT * (isCompact ? 0.6 : 1);
-  const maxWidth =
-    charactersPerLine && (charactersPerLine + 0.5) * TEXT_STYLES[titleSize].fontSize * fontScale;
+  const phrases = [title].flat();
   return (
     <View style={styles.container}>
       <View style={[styles.circle, { width: diameter, height: diameter }]}>
         <Mascot size={diameter * 0.76} expression={expression} />
       </View>
-      <AppText role="heading" size={titleSize} isBold isCentered style={{ maxWidth }}>
-        {title}
-      </AppText>
+      <View accessible role="heading" aria-label={phrases.join("")}>
+        {phrases.map((phrase) => (
+          <AppText key={phrase} size={titleSize} isBold isCentered>
+            {phrase}
+          </AppText>
+        ))}
+      </View>
       {detail && (
-        <AppText isCentered color={COLORS.secondaryText}>
+        <AppText isCentered color={COLORS.secondaryText} style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: COLORS.mascotBackdrop
   },
+  detail: { maxWidth: 320 },
   actions: { minWidth: 220, maxWidth: "100%", gap: SPACING.sm, marginTop: SPACING.sm }
 });

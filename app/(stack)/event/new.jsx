@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { widenFilterToShow } from "../../../actions/eventFilter";
 import Button from "../../../components/common/Button";
 import Footer from "../../../components/common/Footer";
@@ -7,6 +7,7 @@ import EventFields from "../../../components/Event/EventFields";
 import { useChildren } from "../../../contexts/ChildrenContext";
 import { useClock } from "../../../contexts/ClockContext";
 import { useServices } from "../../../contexts/ServicesContext";
+import { returnToTab } from "../../../hooks/navigation";
 import { useEventForm } from "../../../hooks/useEventForm";
 import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
 import { useTask } from "../../../hooks/useTask";
@@ -32,7 +33,7 @@ export default function NewEventScreen() {
     if (!result) return;
     await widenFilterToShow(services, [result.event]);
     reportSave("予定を追加しました", result);
-    leaveScreen(() => router.dismissTo("/"));
+    leaveScreen(() => returnToTab("/"));
   }, "保存できませんでした");
 
   return (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Button from "../../../components/common/Button";
 import Footer from "../../../components/common/Footer";
@@ -11,6 +10,7 @@ import SheetRow from "../../../components/Scan/SheetRow";
 import { SPACING } from "../../../constants/theme";
 import { useScanSession } from "../../../contexts/ScanSessionContext";
 import { listScans } from "../../../database/scans";
+import { returnToTab } from "../../../hooks/navigation";
 import { usePagedQuery } from "../../../hooks/useStoredQuery";
 
 export default function SheetsScreen() {
@@ -19,7 +19,7 @@ export default function SheetsScreen() {
 
   function startNewScan() {
     selectDraft(null);
-    router.dismissTo("/scan");
+    returnToTab("/scan");
   }
 
   return (
