@@ -1,6 +1,5 @@
 import { useCallback, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import Button from "./Button";
@@ -18,12 +17,7 @@ export default function PickerDialog({ title, mode, initialValue, minuteInterval
   // Android's picker is a dialog of its own, with its own buttons.
   if (Platform.OS === "android") {
     return (
-      <DateTimePicker
-        {...pickerProps}
-        is24Hour
-        onValueChange={confirmValue}
-        onDismiss={dismissPicker}
-      />
+      <DateTimePicker {...pickerProps} onValueChange={confirmValue} onDismiss={dismissPicker} />
     );
   }
 
@@ -33,9 +27,6 @@ export default function PickerDialog({ title, mode, initialValue, minuteInterval
         <DateTimePicker
           {...pickerProps}
           display={mode === "date" ? "inline" : "spinner"}
-          locale="ja-JP"
-          themeVariant="light"
-          accentColor={COLORS.primary}
           onValueChange={(event, date) => setValue(date)}
         />
       </View>
