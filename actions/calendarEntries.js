@@ -26,8 +26,9 @@ export function linkEntry({ database }, id, { calendarEventId, calendarId }, wri
 /** Rewrites an outdated entry in place. One that was deleted outside the app is not recreated. */
 async function refreshEntry(services, id) {
   const { database, calendar } = services;
+  if ((await calendar.getPermission()) !== "granted") return;
   const { event, entry } = (await loadEntry(database, id)) ?? {};
-  if (!event?.isCalendarOutdated || (await calendar.getPermission()) !== "granted") return;
+  if (!event?.isCalendarOutdated) return;
 
   if (await calendar.updateEntry(event.calendarEventId, entry)) {
     await linkEntry(services, id, event, entry);

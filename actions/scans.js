@@ -4,8 +4,8 @@ import { deleteEventRows } from "../database/eventWrites";
 import {
   deleteScanRow,
   getScan,
+  resetReviewedScan,
   updateScanChild,
-  updateScanStatus,
   writeScans
 } from "../database/scans";
 import { logError } from "../utils/logError";
@@ -89,9 +89,9 @@ export async function setScanChild({ database }, scanId, childId) {
   await database.transact((transaction) => updateScanChild(transaction, scanId, childId));
 }
 
-/** Has no effect on a scan that is registered or deleted. */
+/** Has no effect unless the scan is in review, so a registered or failed scan stays as it is. */
 export async function returnScanToDraft({ database }, id) {
-  await database.transact((transaction) => updateScanStatus(transaction, id, "draft"));
+  await database.transact((transaction) => resetReviewedScan(transaction, id));
 }
 
 export function deleteScan(

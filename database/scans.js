@@ -4,7 +4,6 @@ const SELECT_SCANS = `
   SELECT id, child_id AS childId, page_paths AS pagePaths, status, error_code AS errorCode,
     created_at AS createdAt, (SELECT count(*) FROM events WHERE scan_id = scans.id) AS eventCount
   FROM scans`;
-const NEWEST_FIRST = "ORDER BY created_at DESC, rowid DESC";
 const IS_IN_PROGRESS = "status IN ('reading', 'review')";
 
 async function selectScans(database, clauses, parameters) {
@@ -18,17 +17,11 @@ export async function getScan(database, id) {
 }
 
 export function listScans(database, { limit }) {
-  return selectScans(database, `${NEWEST_FIRST} LIMIT ?`, [limit]);
+  return selectScans(database, "ORDER BY created_at DESC, rowid DESC LIMIT ?", [limit]);
 }
 
 export function listAllScans(database) {
   return selectScans(database, "ORDER BY rowid");
-}
-
-export async function getLatestDraft(database) {
-  const clauses = `WHERE status IN ('draft', 'failed') ${NEWEST_FIRST} LIMIT 1`;
-  const [scan] = await selectScans(database, clauses);
-  return scan ?? null;
 }
 
 export async function listPagePaths(database) {
@@ -60,6 +53,11 @@ export function updateScanStatus(transaction, id, status, errorCode = null) {
     "UPDATE scans SET status = ?, error_code = ? WHERE id = ? AND status != 'done'",
     [status, errorCode, id]
   );
+}
+
+export function resetReviewedScan(transaction, id) {
+  const sql = "UPDATE scans SET status = 'draft' WHERE id = ? AND status = 'review'";
+  return transaction.run(sql, [id]);
 }
 
 export async function hasScansInProgress(database) {

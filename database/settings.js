@@ -31,18 +31,17 @@ export async function loadSettings(keyValueStorage) {
   const store = createStore(parseSettings(await keyValueStorage.getItem(STORAGE_KEY)));
   const enqueue = createTaskQueue();
 
-  return {
-    get: store.get,
-    subscribe: store.subscribe,
-    update: (patch) =>
-      enqueue(async () => {
-        await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify({ ...store.get(), ...patch }));
-        store.update(patch);
-      }),
-    reset: () =>
-      enqueue(async () => {
-        await keyValueStorage.removeItem(STORAGE_KEY);
-        store.update(DEFAULT_SETTINGS);
-      })
-  };
+  function update(patch) {
+    return enqueue(async () => {
+      await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify({ ...store.get(), ...patch }));
+      store.update(patch);
+    });
+  }
+
+  /** Restores every default but `onboarded`, so that the parent stays on the emptied tabs. */
+  function reset() {
+    return update({ ...DEFAULT_SETTINGS, onboarded: store.get().onboarded });
+  }
+
+  return { get: store.get, subscribe: store.subscribe, update, reset };
 }

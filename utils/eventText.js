@@ -1,4 +1,5 @@
 import { formatDate, formatTimeRange } from "./dates";
+import { sortEventsByChild } from "./packing";
 
 /** Returns the title to show, which names a rain date as one exactly once. */
 export function formatEventTitle({ title, kind }) {
@@ -34,10 +35,9 @@ function formatPackingSection(event, child) {
 
 /** Returns one day's checklist as plain text, in the order of `children`, unassigned events last. */
 export function formatPackingList({ date, events, children }) {
-  const sections = [...children, null].flatMap((child) =>
-    events
-      .filter((event) => event.childId === (child?.id ?? null))
-      .map((event) => formatPackingSection(event, child))
-  );
+  const sections = sortEventsByChild(events, children).map((event) => {
+    const child = children.find(({ id }) => id === event.childId);
+    return formatPackingSection(event, child);
+  });
   return [`${formatDate(date, date)}の持ち物`, ...sections].join("\n\n");
 }

@@ -149,6 +149,18 @@ describe("reading", () => {
     expect((await getStoredScan()).status).toBe("draft");
   });
 
+  test.each([
+    ["fixed", "draft"],
+    ["timeout", "failed"]
+  ])("closing Review after a read in mode %s leaves the status %s", async (mode, expected) => {
+    services.reader.setMode(mode);
+    await Promise.allSettled([readScan(services, scan.id)]);
+
+    await returnScanToDraft(services, scan.id);
+
+    expect((await getStoredScan()).status).toBe(expected);
+  });
+
   test("never reopens a registered scan", async () => {
     await registerCandidates(services, scan.id, [createReviewRow()]);
 
