@@ -89,5 +89,10 @@ export function extractDatedLine(passage, section) {
     const text = `${lead} ${areTitlesFirst ? "" : ownTail.replace(DATE_TAIL, "")}`;
     drafts.push(...(dependentDrafts ?? createEventDrafts(clause.mention, text, passage, section)));
   });
-  return drafts;
+  // A time printed once after several sessions applies to them all.
+  const last = drafts.at(-1);
+  const times = last && { startTime: last.startTime, endTime: last.endTime };
+  return drafts.map((draft) =>
+    draft.title === last.title && !draft.startTime ? { ...draft, ...times } : draft
+  );
 }

@@ -27,6 +27,7 @@ function selectAndExtract(passage, section) {
   const [mention] = findDates(passage.text);
   if (!mention) return extractUndatedLine(passage, section);
   const drafts = extractDatedLine(passage, section);
+  section.advanceMonth(mention.spans.at(-1).date.month);
   const datedLine = { mention, passage, lastBox: passage.box, hasTitle: drafts.length > 0 };
   const usesCaption = drafts[0]?.titlePassage === section.previous.caption;
   return {

@@ -18,7 +18,12 @@ function findDisplayTitle(passages) {
   const minHeight = MIN_DISPLAY_HEIGHT_RATIO * getMedian(passages.map(getLineHeight));
   const namesEvent = ({ text }) =>
     NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || endsLikeEvent(text);
+  const firstDated = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
+  // The heading of a later article is not the title of the page.
+  const isAboveArticles = ({ box }) => !firstDated || box.y < firstDated.box.y;
   const titlePassage = passages
+    .filter(isAboveArticles)
+
     .filter(
       (passage) =>
         getLineHeight(passage) >= minHeight ||

@@ -23,6 +23,11 @@ export class Section {
     return this.heading ?? this.pageTitle;
   }
 
+  /** A list may print a month only when it changes. An earlier month is a stray row. */
+  advanceMonth(printedMonth) {
+    if (this.month === null || printedMonth === (this.month % 12) + 1) this.month = printedMonth;
+  }
+
   /** Makes the drafts' events current. Further dates of the current event join it. */
   setEvents(drafts) {
     const events = drafts.filter((draft) => draft.kind === "event");

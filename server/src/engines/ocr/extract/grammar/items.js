@@ -26,7 +26,11 @@ function expandBrackets(text) {
   return text.replace(BRACKETED_LIST, (_match, contents) => {
     const parts = contents.split(ITEM_SEPARATOR);
     const knownCount = parts.filter((part) => ITEM_WORDS.has(part)).length;
-    return knownCount >= 2 && !/[。はを]/.test(maskWords(contents)) ? `、${contents}、` : "、";
+    return parts.length >= 2 &&
+      knownCount * 2 >= parts.length &&
+      !/[。はを]/.test(maskWords(contents))
+      ? `、${contents}、`
+      : "、";
   });
 }
 

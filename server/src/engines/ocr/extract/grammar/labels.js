@@ -13,13 +13,13 @@ const LABEL_WORDS = {
 // Short labels are often letter-spaced: 日 時, 場 所.
 const SPACED_LABEL = /^(.{0,3}?)([日期場会時対費内服持]) ?(ち)? ([時日程所場間象用容装物])/;
 const LABEL_PREFIX = String.raw`^(?:\(?\d{1,2}[.)、]? ?|[^\p{L}\d]{1,3}|\S )?[【〈<《≪[(]{0,2}`;
-const LABEL_END = String.raw`(?:[】〉>》≫\])]{1,2}:? ?|[:;…・ ]{1,6}|$|(?=\d|令和|[□口]))`;
+const LABEL_END = String.raw`(?:[】〉>》≫\])]{1,2}:? ?|[:;.…・ ]{1,6}|$|(?=\d|令和|[□口]))`;
 const LABELS = Object.entries(LABEL_WORDS).map(([name, words]) => ({
   name,
   pattern: new RegExp(`${LABEL_PREFIX}(?<word>${words})${LABEL_END}`, "u")
 }));
 const INLINE_ITEMS_LABEL = new RegExp(
-  String.raw`[【〈<《≪[(]{0,2}(?:${ITEMS_LABEL})(?:[】〉>》≫\]]{1,2}:?|[:;… ]|$)`
+  String.raw`[【〈<《≪[(]{0,2}(?:${ITEMS_LABEL})(?:[】〉>》≫\]]{1,2}:?|[:;.… ]|$|(?<=[持も]ち(?:物|もの))(?![にはのをがもとや、。検]))`
 );
 
 /** Parses a line that starts with a field label, such as "3 持ち物 水筒" or "【場所】体育館". */

@@ -7,7 +7,7 @@ const SENTENCE_MARKER =
 const SENTENCE = /[^。]+。?/g;
 // A particle, a verb ending or a comma: what follows it starts a new noun phrase.
 const PHRASE_BOUNDARY =
-  /[、。 ]|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
+  /[、。 ]|の?できる|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
 const MASK_CHARACTER = "字";
 
 export const OBJECT_PARTICLE = /[はをが]、? ?$/;

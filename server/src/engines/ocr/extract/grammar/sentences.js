@@ -19,6 +19,8 @@ const NOUN_VERB = /を(配[布付]|回収|販売|撮影|集金|返却)(?:し|い
 const COPULA = /です|となります|になります|となって|とします|の予定です/;
 const LEADING_PARTICLE = /^(?:には|に|から|まで|より)?[はが]?/;
 const DATE_ATTRIBUTE = /^の([^、。はをにでがの]{2,16})/;
+// The first of "9日に内科検診、11日に歯科検診を…", after the second date has become a comma.
+const LISTED_EVENT = /^、?([^、。をはにで]{2,16})を?、、/;
 const NOT_A_TITLE =
   /^(?:[今来本先][月週日年]度?|予定|日程|次回|当日|予備日|.*(?:方|場合|こと|もの))$/;
 const MAX_TITLE_LENGTH = 24;
@@ -42,6 +44,7 @@ export function findAnnouncedEvent(before, after) {
   const phrases = [
     nounVerb ? getLastNounPhrase(clause.slice(0, nounVerb.index)) + nounVerb[1] : "",
     endsLikeEvent(attribute) ? attribute : "",
+    clause.match(LISTED_EVENT)?.[1] ?? "",
     getLastNounPhrase(getTextBefore(clause, HOLD_VERB)),
     getLastNounPhrase(getTextBefore(clause, COPULA)),
     getLastNounPhrase(getTextBefore(replaceDates(before, "、"), OBJECT_PARTICLE))

@@ -22,7 +22,7 @@ function readWeekdayHeader(row) {
   });
   const firstWeekday = getMedian(firstWeekdays);
   const agreeingCount = firstWeekdays.filter((weekday) => weekday === firstWeekday).length;
-  if (cells.length < MIN_COLUMN_COUNT || cells.length > 8 || agreeingCount < MIN_WEEKDAY_COUNT)
+  if (cells.length < MIN_COLUMN_COUNT || cells.length > 8 || agreeingCount * 2 <= cells.length)
     return null;
   return cells.map((cell, index) => ({ ...cell, weekday: (firstWeekday + index) % 7 }));
 }

@@ -1,5 +1,5 @@
 import { getRight } from "../text/boxes.js";
-import { createPassage, groupByRow, isNoise, joinPassages, joinRow } from "../text/passages.js";
+import { createPassage, groupByRow, isNoise, joinRow } from "../text/passages.js";
 
 /** Returns the printed rows of the lines, each as one passage. */
 export function createRows(lines) {
@@ -43,5 +43,3 @@ export function sharesRow(first, second) {
 }
 
 export const getLegibleRows = (rows) => rows.filter((row) => !isNoise(row));
-
-export const joinRows = (rows) => joinPassages(rows, " ");

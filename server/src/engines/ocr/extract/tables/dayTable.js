@@ -12,6 +12,7 @@ import { createDayDrafts } from "./dayDrafts.js";
 import { getHeaderRole, isDitto, readFields } from "./fieldRoles.js";
 
 const MAX_MERGED_ROW_COUNT = 5;
+const MIN_TITLE_WIDTH_IN_LINE_HEIGHTS = 4;
 const MAX_HEADER_LENGTH = 12;
 const RAIN_DATE_HINT = /予備|雨天|順延/;
 
@@ -94,7 +95,9 @@ function assignRoles(contentCells, dayCell, findRole) {
     ({ cell, role }) =>
       role === null &&
       cell.box.x > dayCell.box.x &&
-      cell.box.width > 2 * Math.min(cell.box.height, dayCell.box.width / 2)
+      cell.box.width >
+        MIN_TITLE_WIDTH_IN_LINE_HEIGHTS *
+          (cell.lines[0]?.box.height ?? dayCell.lines[0]?.box.height ?? 0)
   );
   return fields.map((field) =>
     field.cell.columnIndex === titleField?.cell.columnIndex ? { ...field, role: "title" } : field

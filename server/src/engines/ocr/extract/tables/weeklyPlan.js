@@ -1,41 +1,47 @@
 import { alignDays } from "../dates/alignDays.js";
 import { isItemList } from "../grammar/items.js";
 import { parseWeekday } from "../grammar/weekdays.js";
+import { joinPassages } from "../text/passages.js";
 import { endsLikeEvent } from "../vocabulary/words.js";
 import { containsCenterX, groupCells } from "./cells.js";
-import { UNREAD_DAY, readDay, readWeekday } from "./dayCell.js";
+import { UNREAD_DAY, parseMonthCell, readDay, readWeekday } from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
 import { getHeaderRole, readFields } from "./fieldRoles.js";
 
 const MIN_DAY_COUNT = 3;
-const MAX_REMAINDER_LENGTH = 2;
+const MAX_UNLABELED_WEEK_COUNT = 2;
 
-function isDayHeader(cell) {
-  const reading = readDay(cell);
-  return reading !== null && reading.remainder.length <= MAX_REMAINDER_LENGTH;
+/** Splits a header cell into its day, on the first one or two rows, and the rows after it. */
+function readHeader(cell) {
+  const dayRowCount = cell.rows[1] && parseWeekday(cell.rows[1].text) !== null ? 2 : 1;
+  const dayRows = cell.rows.slice(0, dayRowCount);
+  const reading = dayRows.length > 0 ? readDay(joinPassages(dayRows, "")) : null;
+  return { reading, titleRows: reading ? cell.rows.slice(dayRowCount) : [] };
 }
 
-const isWeekdayRow = (row) =>
-  row?.filter((cell) => parseWeekday(cell.text) !== null).length >= MIN_DAY_COUNT;
+function isWeekdayRow(row = []) {
+  const weekdayCount = row.filter((cell) => parseWeekday(cell.text) !== null).length;
+  return weekdayCount >= MIN_DAY_COUNT && weekdayCount * 2 > row.length;
+}
 
 function isDateRow(row, index, rows) {
-  const dayCells = row.filter(isDayHeader);
-  const hasDates =
-    dayCells.filter((cell) => readDay(cell).mention || readDay(cell).weekday).length >= 2;
+  const readings = row.flatMap((cell) => readHeader(cell).reading ?? []);
+  if (readings.length < MIN_DAY_COUNT || row.filter(parseMonthCell).length > 1) return false;
+  const hasDates = readings.filter(({ mention, weekday }) => mention || weekday).length >= 2;
   const isBesideWeekdays = isWeekdayRow(rows[index - 1]) || isWeekdayRow(rows[index + 1]);
-  const days = dayCells.map((cell) => readDay(cell).day);
-  const isAscending = days.filter((day, dayIndex) => day - days[dayIndex - 1] === 1).length >= 1;
-  return dayCells.length >= MIN_DAY_COUNT && isAscending && (hasDates || isBesideWeekdays);
+  const isConsecutive = readings.some(({ day }, at) => day - readings[at - 1]?.day === 1);
+  return isConsecutive && (hasDates || isBesideWeekdays);
 }
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */
 function inferRole(cells, isFirstRow) {
-  const texts = cells.map((cell) => cell.rows.map((row) => row.text).join(" ")).filter(Boolean);
+  const texts = cells
+    .filter((cell) => cell.text !== "")
+    .map((cell) => joinPassages(cell.rows, " ").text);
   const holdsMostly = (predicate) => texts.filter(predicate).length * 2 > texts.length;
   if (holdsMostly(isItemList)) return "items";
-  return isFirstRow && holdsMostly((text) => text.length > 2 && endsLikeEvent(text))
-    ? "title"
-    : "ignored";
+  const namesEvent = (text) => text.length > 2 && endsLikeEvent(text);
+  return isFirstRow && holdsMostly(namesEvent) ? "title" : "ignored";
 }
 
 function assignRoles(bodyRows, columns) {
@@ -51,14 +57,16 @@ function assignRoles(bodyRows, columns) {
 }
 
 function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
-  const hasLabelColumn = !isDayHeader(dateRow[0]);
-  const columns = dateRow.slice(hasLabelColumn ? 1 : 0);
-  const readings = columns.map((column) => {
+  // Leading cells without a day are row labels, unless the week would then be short of Monday.
+  const labelCount = dateRow.findIndex((cell) => readHeader(cell).reading && !parseMonthCell(cell));
+  const columns = dateRow.slice(Math.min(labelCount, Math.max(1, dateRow.length - 5)));
+  const headers = columns.map(readHeader);
+  const readings = columns.map((column, index) => {
     const weekdayCell = weekdayRow?.find((cell) => containsCenterX(column.box, cell.box));
-    const reading = readDay(column) ?? UNREAD_DAY;
+    const weekday = weekdayCell && readWeekday(weekdayCell);
     return {
-      ...reading,
-      ...(weekdayCell && readWeekday(weekdayCell)),
+      ...(headers[index].reading ?? UNREAD_DAY),
+      ...weekday,
       step: 1,
       headingMonth: context.month
     };
@@ -69,18 +77,33 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
   );
   return alignDays(readings, context).flatMap((day, index) => {
     const column = columns[index];
-    const content = readFields(fields.filter(({ cell }) => containsCenterX(cell.box, column.box)));
-    return createDayDrafts({ day, ...content, passages: [...column.rows, ...content.passages] });
+    const headerField = { cell: { ...column, rows: headers[index].titleRows }, role: "title" };
+    const content = readFields([
+      headerField,
+      ...fields.filter(({ cell }) => containsCenterX(cell.box, column.box))
+    ]);
+    return createDayDrafts({
+      day,
+      ...content,
+      passages: [column.rows[0], ...content.passages].filter(Boolean)
+    });
   });
+}
+
+/** A month calendar also has rows of dates, but no column of labels before its weekdays. */
+function isMonthCalendar(rows, dateIndexes) {
+  const weekdayRow = rows.slice(0, dateIndexes[0]).find(isWeekdayRow);
+  if (weekdayRow && parseWeekday(weekdayRow[0].text) !== null) return true;
+  const isLabel = (cell) =>
+    !/\d/.test(cell.text) && ["title", "items"].includes(getHeaderRole(cell.text));
+  return dateIndexes.length > MAX_UNLABELED_WEEK_COUNT && !rows.some(([cell]) => isLabel(cell));
 }
 
 /** Extracts a timetable with one column a day, and labeled rows such as 行事 and 持ち物. */
 export function extractWeeklyPlan(cells, context) {
   const rows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_DAY_COUNT);
   const dateIndexes = rows.flatMap((row, index) => (isDateRow(row, index, rows) ? [index] : []));
-  const hasLabels = rows.some(([cell]) => getHeaderRole(cell.text) !== null && !readDay(cell));
-  if (dateIndexes.length === 0 || (!hasLabels && (isWeekdayRow(rows[0]) || dateIndexes.length > 2)))
-    return null;
+  if (dateIndexes.length === 0 || isMonthCalendar(rows, dateIndexes)) return null;
   const drafts = dateIndexes.flatMap((rowIndex, weekIndex) => {
     const weekdayRow = [rows[rowIndex + 1], rows[rowIndex - 1]].find(isWeekdayRow);
     return extractWeek(rows.slice(rowIndex, dateIndexes[weekIndex + 1]), weekdayRow, context);

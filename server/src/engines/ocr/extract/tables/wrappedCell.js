@@ -8,7 +8,7 @@ import { getRight } from "../text/boxes.js";
 import { EVENT_WORDS, ITEM_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
-const MAX_WRAP_MARGIN = 1.8;
+const MAX_WRAP_MARGIN = 2;
 const UNFINISHED_TITLE = /[・、のを&]$/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
 
@@ -36,12 +36,15 @@ function continuesTitle(previous, row, cellBox) {
 }
 
 function continuesItem(previous, row, cellBox) {
-  if (hasOpenBracket(previous.text) || row.text.startsWith("(")) return true;
-  if (BULLET.test(row.text) || !reachesBorder(previous, cellBox)) return false;
-  const isComplete =
-    ITEM_WORDS.has(parseItemList(previous.text).at(-1)) &&
-    ITEM_WORDS.has(parseItemList(row.text)[0]);
-  return !isComplete || splitsWord(previous.text, row.text, ITEM_WORDS);
+  if (BULLET.test(row.text)) return false;
+  if (row.text.startsWith("(") || /^[ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/.test(row.text))
+    return true;
+  const lastWord = findWords(previous.text, ITEM_WORDS).at(-1)?.word;
+  const isLastComplete = lastWord !== undefined && previous.text.endsWith(lastWord);
+  const isFull = reachesBorder(previous, cellBox);
+  if (splitsWord(previous.text, row.text, ITEM_WORDS)) return isFull || !isLastComplete;
+  const isNextComplete = ITEM_WORDS.has(parseItemList(row.text)[0]);
+  return !isLastComplete && !isNextComplete && (isFull || hasOpenBracket(previous.text));
 }
 
 /** Returns the text of an item cell as one list, with wrapped items rejoined. */
