@@ -20,7 +20,8 @@ export function usePostponement() {
 
     const answer = await askQuestion({
       title: "予備日に延期しますか？",
-      message: "持ち物・通知・カレンダーの予定も移動し、登録してある予備日と置き換えます。",
+      message:
+        "持ち物・通知・カレンダーの予定も移動します。予備日に延期すると、予備日の予定はこの予定に置き換わります。",
       answers: [
         { label: `${formatDate(rainDate.date, today)}に延期する`, value: "rainDate" },
         { label: "ほかの日を選ぶ", value: "otherDate", variant: "outline" }
