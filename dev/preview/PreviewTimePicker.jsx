@@ -13,13 +13,17 @@ function NumberColumn({ unit, limit, step, selected, onSelect }) {
   const numbers = Array.from({ length: limit / step }, (_, index) => index * step);
 
   function centerSelectedRow() {
-    const topRowIndex = selected / step - (VISIBLE_ROW_COUNT - 1) / 2;
-    scrollRef.current.scrollTo({ y: topRowIndex * MIN_TOUCH_SIZE, animated: false });
+    scrollRef.current.scrollTo({ y: (selected / step) * MIN_TOUCH_SIZE, animated: false });
   }
 
   return (
     <>
-      <ScrollView ref={scrollRef} style={styles.column} onLayout={centerSelectedRow}>
+      <ScrollView
+        ref={scrollRef}
+        style={styles.column}
+        contentContainerStyle={styles.columnContent}
+        onLayout={centerSelectedRow}
+      >
         {numbers.map((number) => (
           <PickerCell
             key={number}
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.mutedSurface
   },
+  columnContent: { paddingVertical: ((VISIBLE_ROW_COUNT - 1) / 2) * MIN_TOUCH_SIZE },
   unit: { ...TEXT_STYLES.body, color: COLORS.text, fontFamily: FONTS.bold }
 });
