@@ -5,9 +5,6 @@ export function createFakeKeyValueStorage() {
     getItem: async (key) => valuesByKey.get(key) ?? null,
     async setItem(key, value) {
       valuesByKey.set(key, value);
-    },
-    async removeItem(key) {
-      valuesByKey.delete(key);
     }
   };
 }

@@ -1,24 +1,23 @@
-import * as z from "zod/mini";
+import { z } from "zod";
+
+function createNullFallback(schema) {
+  return schema.nullable().catch(null);
+}
 
 /** Keeps the elements that match `elementSchema`, so that one bad element loses no other. */
 function createLenientArray(elementSchema) {
-  const elementsSchema = z.array(z.catch(z.nullable(elementSchema), null));
-  return z.pipe(
-    z.catch(elementsSchema, []),
-    z.transform((elements) => elements.filter((element) => element !== null))
-  );
+  return z
+    .array(createNullFallback(elementSchema))
+    .catch([])
+    .transform((elements) => elements.filter((element) => element !== null));
 }
 
-function createNullFallback(schema) {
-  return z.catch(z.nullable(schema), null);
-}
-
-const fractionSchema = z.number().check(z.gte(0), z.lte(1));
+const fractionSchema = z.number().min(0).max(1);
 const timeSchema = z.iso.time({ precision: -1 });
 
 const sourceSchema = z.object({
-  pageIndex: z.int().check(z.gte(0)),
-  text: z.catch(z.string(), ""),
+  pageIndex: z.int().min(0),
+  text: z.string().catch(""),
   boundingBox: createNullFallback(
     z.object({
       x: fractionSchema,
@@ -34,11 +33,11 @@ const candidateSchema = z.object({
   date: createNullFallback(z.iso.date()),
   title: z.string(),
   items: createLenientArray(z.string()),
-  confidence: z.catch(fractionSchema, 0),
+  confidence: fractionSchema.catch(0),
   startTime: createNullFallback(timeSchema),
   endTime: createNullFallback(timeSchema),
   note: createNullFallback(z.string()),
-  kind: z.catch(z.enum(["event", "deadline", "rainDate"]), "event"),
+  kind: z.enum(["event", "deadline", "rainDate"]).catch("event"),
   audience: createLenientArray(z.string()),
   warnings: createLenientArray(z.string()),
   source: createNullFallback(sourceSchema)
