@@ -117,6 +117,15 @@ describe("day tables", () => {
     expect(read("6月行事予定", rows, [6, 8])).toEqual(["06-08 朝会", "06-09 遠足", "06-11 誕生会"]);
   });
 
+  test("titles a table of sessions after its heading", () => {
+    const rows = ["日にち|時間|対象", "6月8日(火)|14:00〜|年少", "6月10日(木)|15:00〜|年長"];
+
+    expect(read("個人面談について", rows, [9, 7, 4])).toEqual([
+      "06-08 個人面談 14:00",
+      "06-10 個人面談 15:00"
+    ]);
+  });
+
   test("finds no days in a numbered timetable", () => {
     expect(read("6月の時間割", ["1|国語|算数", "2|体育|音楽", "3|図工|生活"], [2, 4, 4])).toEqual(
       []

@@ -1,74 +1,75 @@
 import { CERTAINTY } from "./drafts.js";
-import { getCharacterConfidences, joinPassages } from "./text/passages.js";
+import {
+  ILLEGIBLE_CONFIDENCE,
+  LEGIBLE_CONFIDENCE,
+  getCharacterConfidences
+} from "./text/legibility.js";
+import { joinPassages } from "./text/passages.js";
 import { correctText } from "./vocabulary/correctText.js";
 import { markDictionaryCharacters } from "./vocabulary/similarity.js";
 import { EVENT_WORDS, ITEM_WORDS, findWords } from "./vocabulary/words.js";
 
 const GENERATED_TEXT_CONFIDENCE = 0.9;
-const MIN_DICTIONARY_CONFIDENCE = 0.3;
-const MIN_UNKNOWN_CONFIDENCE = 0.8;
 const MAX_PLAUSIBLE_TITLE_LENGTH = 25;
+const MAX_SPECK_LENGTH = 3;
 const MIN_LEGIBLE_SHARE = 0.5;
-const JAPANESE_LETTER = /[ぁ-ヶ一-龠]/g;
+const MIN_CHECKED_LEGIBLE_SHARE = 0.8;
+const LETTER = /\p{L}/gu;
+const WORD = /[ぁ-ヶ一-龠].*[ぁ-ヶー一-龠]|[A-Z]{3}/;
+// Titles that no sheet prints: cut off at a particle, or with an unclosed bracket or a stray symbol.
+const MALFORMED_TITLE =
+  /[^ぁ-ん][のをはがに]$|^[をんー々ぁぃぅぇぉっゃゅょ(]|[|[\]<>=_@#$;.。]|\([^)]*$/;
 const STAFF_ONLY = /職員|教員|^(?:校内|園内)研|月末統計|運営協議会|評議員/;
 
 const readConfidences = (text, passage) =>
   getCharacterConfidences(text, passage, GENERATED_TEXT_CONFIDENCE);
 
-/** Returns the share of letters vouched for by the word list, the dictionary or the recognizer. */
+const correctPrintedText = (text, passage, words) =>
+  correctText(text, readConfidences(text, passage), words);
+
+/** Returns the share of letters vouched for by the word lists, the dictionary or the recognizer. */
 function getLegibleShare(title, passage) {
   const confidences = readConfidences(title, passage);
   const isInDictionary = markDictionaryCharacters(title);
   const listedWords = [...findWords(title, EVENT_WORDS), ...findWords(title, ITEM_WORDS)];
-  const letters = [...title.matchAll(/\p{L}/gu)];
-  const legibleLetters = letters.filter(
-    ({ index }) =>
-      listedWords.some(
-        (match) => index >= match.index && index < match.index + match.word.length
-      ) ||
-      confidences[index] >=
-        (isInDictionary[index] ? MIN_DICTIONARY_CONFIDENCE : MIN_UNKNOWN_CONFIDENCE)
-  );
-  return legibleLetters.length / letters.length;
+  const isLegible = ({ index }) =>
+    listedWords.some((match) => index >= match.index && index < match.index + match.word.length) ||
+    confidences[index] >= (isInDictionary[index] ? ILLEGIBLE_CONFIDENCE / 2 : LEGIBLE_CONFIDENCE);
+  const letters = [...title.matchAll(LETTER)];
+  return letters.filter(isLegible).length / letters.length;
 }
 
-function getTitleConfidence({ text, isGuess }, legibleShare) {
-  if (isGuess || text.length > MAX_PLAUSIBLE_TITLE_LENGTH || STAFF_ONLY.test(text))
-    return CERTAINTY.low;
+function getTitleConfidence({ text, isGuess }, legibleShare, isPossibleRemark) {
+  if (isGuess || STAFF_ONLY.test(text)) return CERTAINTY.low;
   if (EVENT_WORDS.has(text)) return CERTAINTY.high;
-  if (legibleShare === 1) return 0.9;
-  return legibleShare > 0.8 ? CERTAINTY.medium : CERTAINTY.low * legibleShare;
+  if (legibleShare < MIN_CHECKED_LEGIBLE_SHARE) return CERTAINTY.low * legibleShare;
+  const isImplausible =
+    isPossibleRemark || text.length > MAX_PLAUSIBLE_TITLE_LENGTH || MALFORMED_TITLE.test(text);
+  return isImplausible ? CERTAINTY.low : CERTAINTY.medium;
 }
 
-/** Corrects and scores a draft. Returns a PrintedEntry, or null when the title is only noise. */
+/** Corrects and scores a draft. Returns a PrintedEntry, or null when its title is only noise. */
 export function createEntry(draft, pageIndex) {
   const { date, endDate, startTime, endTime, note, kind, audience, passage } = draft;
   const titlePassage = draft.titlePassage ?? passage;
-  const title = correctText(draft.title, readConfidences(draft.title, titlePassage), EVENT_WORDS);
+  const title = correctPrintedText(draft.title, titlePassage, EVENT_WORDS);
   const legibleShare = getLegibleShare(title.text, titlePassage);
-  const letterCount = title.text.match(JAPANESE_LETTER)?.length ?? 0;
-  const isWord = letterCount >= 2 || /[A-Z]{3}/.test(title.text);
-  if (!isWord || (legibleShare < MIN_LEGIBLE_SHARE && letterCount <= 3)) return null;
+  // A long illegible title is kept, flagged, because it tells the parent that a row needs typing.
+  const isSpeck = legibleShare < MIN_LEGIBLE_SHARE && title.text.length <= MAX_SPECK_LENGTH;
+  if (!WORD.test(title.text) || isSpeck) return null;
   const itemPassage = joinPassages([...(draft.itemPassages ?? []), passage], " ");
+  const titleConfidence = getTitleConfidence(title, legibleShare, draft.isPossibleRemark);
   return {
     date,
     endDate,
     title: title.text,
-    items: draft.items.map(
-      (item) => correctText(item, readConfidences(item, itemPassage), ITEM_WORDS).text
-    ),
+    items: draft.items.map((item) => correctPrintedText(item, itemPassage, ITEM_WORDS).text),
     startTime,
     endTime,
     note,
     kind,
     audience,
-    confidence: Number(
-      Math.min(
-        draft.certainty,
-        draft.isSecondary && !EVENT_WORDS.has(title.text) ? CERTAINTY.low : 1,
-        getTitleConfidence(title, legibleShare)
-      ).toFixed(2)
-    ),
+    confidence: Number(Math.min(draft.certainty, titleConfidence).toFixed(2)),
     source: { pageIndex, text: passage.text, boundingBox: passage.box }
   };
 }

@@ -9,9 +9,6 @@ export const CERTAINTY = { high: 0.98, medium: 0.8, low: 0.55 };
  */
 export function createDrafts(mention, passage, fields) {
   return mention.spans.map((span) => ({
-    ...span,
-    dateText: mention.text,
-    passage,
     month: null,
     items: [],
     startTime: null,
@@ -20,7 +17,10 @@ export function createDrafts(mention, passage, fields) {
     kind: "event",
     audience: [],
     certainty: CERTAINTY.high,
-    ...fields
+    ...fields,
+    ...span,
+    dateText: mention.text,
+    passage
   }));
 }
 

@@ -3,14 +3,14 @@ import { createDate, getPrintedYear } from "../../../candidates/resolveDate.js";
 import { findDates } from "./grammar/dates.js";
 import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
 import { trimSymbols } from "./grammar/phrases.js";
-import { createPassage, getCharacterConfidences, groupByRow, joinRow } from "./text/passages.js";
+import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
+import { createPassage, groupByRow, joinRow } from "./text/passages.js";
 
 const MASTHEAD_HEIGHT_RATIO = 0.25;
 const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様|^.{0,2}$/;
 const DATE_LABEL = /日時|期日|締|〆/;
 const MAX_ISSUE_DAYS_AHEAD = 45;
 const MAX_RECENT_ISSUE_DAYS = 90;
-const MIN_OLD_ISSUE_CONFIDENCE = 0.9;
 
 /** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
 export function parseIssueDate(passage, pageHeight) {
@@ -33,8 +33,7 @@ function readIssue(passage, pageHeight, scanDate) {
   if (!date) return null;
   const age = differenceInCalendarDays(scanDate, date);
   const digits = passage.text.replace(/\D/g, "");
-  const isLegible =
-    Math.min(...getCharacterConfidences(digits, passage, 0)) >= MIN_OLD_ISSUE_CONFIDENCE;
+  const isLegible = getMinConfidence(digits, passage, 0) >= LEGIBLE_CONFIDENCE;
   const isPlausible = age >= -MAX_ISSUE_DAYS_AHEAD && (age <= MAX_RECENT_ISSUE_DAYS || isLegible);
   return isPlausible ? { issueDate, date } : null;
 }

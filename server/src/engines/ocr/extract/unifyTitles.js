@@ -1,17 +1,21 @@
-const DEADLINE_SUFFIX = /の?(?:申し?込み?)?(?:締め?切り?|〆切|提出|回答|申し込み)$/;
-const VARIANT_WORD = /予備|練習|準備|予行|代休|振替|説明|前|\d/;
+import { VARIANT_WORD } from "./grammar/titles.js";
 
+const DEADLINE_SUFFIX = /の?(?:申し?込み?)?(?:締め?切り?|〆切|提出|回答|申し込み)$/;
+
+const TERM = /第?\d学期|第\d+回/;
+
+const MAX_COMPARED_ENTRY_COUNT = 20;
+
+const getDayKey = ({ date }) => `${date.month}/${date.day}`;
 const getCore = (entry) => entry.title.replace(DEADLINE_SUFFIX, "");
 
 function isSameOccasion(first, second) {
-  const isSameDay = first.date.day === second.date.day && first.date.month === second.date.month;
-  if (!isSameDay || first.kind !== second.kind || first.source.text === second.source.text)
-    return false;
+  if (first.kind !== second.kind || first.source.text === second.source.text) return false;
   const [shorter, longer] = [getCore(first), getCore(second)].sort((a, b) => a.length - b.length);
   return (
     shorter.length >= 2 &&
     longer.includes(shorter) &&
-    !VARIANT_WORD.test(longer.replace(shorter, ""))
+    !VARIANT_WORD.test(longer.replace(shorter, "").replace(TERM, ""))
   );
 }
 
@@ -20,11 +24,16 @@ function isSameOccasion(first, second) {
  * and 遠足 in an article, so that the shared steps merge the two. The more confident title wins.
  */
 export function unifyTitles(entries) {
-  const byConfidence = entries.toSorted((a, b) => b.confidence - a.confidence);
+  const entriesByDay = new Map();
+  for (const entry of entries.toSorted((a, b) => b.confidence - a.confidence)) {
+    const dayEntries = entriesByDay.get(getDayKey(entry)) ?? [];
+    if (dayEntries.length < MAX_COMPARED_ENTRY_COUNT)
+      entriesByDay.set(getDayKey(entry), [...dayEntries, entry]);
+  }
   return entries.map((entry) => {
-    const twin = entry.endDate
-      ? null
-      : byConfidence.find((other) => other === entry || isSameOccasion(other, entry));
-    return twin ? { ...entry, title: twin.title } : entry;
+    const twin = entriesByDay
+      .get(getDayKey(entry))
+      .find((other) => other === entry || isSameOccasion(other, entry));
+    return twin && !entry.endDate ? { ...entry, title: twin.title } : entry;
   });
 }

@@ -2,6 +2,7 @@ import { getDay } from "date-fns";
 import { resolveDate } from "../../../../candidates/resolveDate.js";
 import { CERTAINTY } from "../drafts.js";
 import { createDate } from "../grammar/dates.js";
+import { LEGIBLE_CONFIDENCE } from "../text/legibility.js";
 
 // Costs of the Viterbi search. Overruling a legible day number costs more than two skips, so a
 // sparse table is never pulled into a sequence.
@@ -17,7 +18,8 @@ const COST = {
   perDayFromReference: 0.02
 };
 const MAX_NEARBY_DAYS = 45;
-const MIN_LEGIBLE_CONFIDENCE = 0.9;
+// One character has no context to help the recognizer, so a weekday needs more than usual.
+const MIN_WEEKDAY_CONFIDENCE = 0.85;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Lists each month and day once, in the year that the shared date rules would give it. */
@@ -53,25 +55,21 @@ function getStartCost(reading, calendarDay) {
   return distance * COST.perDayFromReference;
 }
 
+const findCheapest = (paths) => paths.reduce((best, path) => (path.cost < best.cost ? path : best));
+
 /** Extends the cheapest path to each calendar day by one reading, `step` days after the last. */
 function extendPaths(paths, step) {
-  const cheapestPath = paths.reduce((best, path) => (path.cost < best.cost ? path : best));
-  let skipOption = { cost: Infinity };
+  const cheapestPath = findCheapest(paths);
+  let skipOrigin = paths[0];
+  const getSkipCost = (origin, index) =>
+    origin.cost + Math.abs(index - origin.index) * COST.perSkippedDay;
   return paths.map((path, index) => {
-    skipOption = { ...skipOption, cost: skipOption.cost + COST.perSkippedDay };
-    if (path.cost + COST.skip < skipOption.cost) {
-      skipOption = { previous: path, cost: path.cost + COST.skip };
-    }
-    const backCost = COST.goBack + Math.abs(cheapestPath.index - index) * COST.perSkippedDay;
-    const options = [
-      { previous: paths[index - step], cost: paths[index - step]?.cost ?? Infinity },
-      skipOption,
-      { previous: cheapestPath, cost: cheapestPath.cost + backCost }
-    ];
-    return {
-      ...options.reduce((best, option) => (option.cost < best.cost ? option : best)),
-      index
-    };
+    if (path.cost < getSkipCost(skipOrigin, index)) skipOrigin = path;
+    return findCheapest([
+      { index, previous: paths[index - step], cost: paths[index - step]?.cost ?? Infinity },
+      { index, previous: skipOrigin, cost: getSkipCost(skipOrigin, index) + COST.skip },
+      { index, previous: cheapestPath, cost: getSkipCost(cheapestPath, index) + COST.goBack }
+    ]);
   });
 }
 
@@ -82,7 +80,7 @@ function findCheapestDays(readings, calendarDays) {
     for (const path of paths) path.cost += getReadingCost(reading, calendarDays[path.index]);
   });
   const days = [];
-  let path = paths.reduce((best, other) => (other.cost < best.cost ? other : best));
+  let path = findCheapest(paths);
   for (; path; path = path.previous) days.unshift(calendarDays[path.index]);
   return days;
 }
@@ -105,7 +103,9 @@ function isDayConfirmed(readings, days, index) {
   if (disagrees(reading.month, days[index].month)) return neighborCount === 2;
   if (reading.day !== days[index].day) return neighborCount + isWeekdayRight >= 2;
   return (
-    isWeekdayRight || neighborCount > 0 || (reading.weekday === null && reading.confidence > 0.7)
+    isWeekdayRight ||
+    neighborCount > 0 ||
+    (reading.weekday === null && reading.confidence >= LEGIBLE_CONFIDENCE)
   );
 }
 
@@ -122,7 +122,7 @@ export function alignDays(readings, context) {
   return readings.map((reading, index) => {
     const { month, day } = days[index];
     // A legible weekday is passed on, so that a misprint on the sheet is flagged.
-    const isLegible = reading.day === day && reading.weekdayConfidence >= MIN_LEGIBLE_CONFIDENCE;
+    const isLegible = reading.day === day && reading.weekdayConfidence >= MIN_WEEKDAY_CONFIDENCE;
     const isCertain = isMonthCertain && isDayConfirmed(readings, days, index);
     return {
       date: createDate({ month, day, weekday: isLegible ? reading.weekday : null }),

@@ -12,8 +12,7 @@ const EXCEPTION_LEAD = /[※(][^※()]{0,12}$/;
 const DATE_TAIL = /^(?:〜|から|より|まで|[にへ](?:延期|順延))?[)】\]]?/;
 const BARE_RAIN_TITLE = /^ ?\(?予備日\)?$/;
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
-const NOT_AN_EVENT =
-  /生まれ|現在$|発行$|^付け?$|予定$|よてい$|^No|号$|(?:さん|くん|ちゃん)$|[応対]{2}時間/;
+const NOT_AN_EVENT = /生まれ|現在$|発行$|^付け?$|予定$|よてい$|^No|号$|(?:さん|くん|ちゃん)$/;
 const SESSION_NAME = /^(?:第?\d回目?|\d日目|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
 const MIN_TITLE_LENGTH = 2;
 

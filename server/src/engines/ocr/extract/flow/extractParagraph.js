@@ -1,11 +1,13 @@
 import { findDates } from "../grammar/dates.js";
 import { parseLabel } from "../grammar/labels.js";
-import { isSentence, removeBrackets } from "../grammar/phrases.js";
+import { isSentence, maskWords } from "../grammar/phrases.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractLabeledField } from "./labeledField.js";
 import { extractProse } from "./prose.js";
 import { extractUndatedLine } from "./undatedLine.js";
 
+const BRACKETED_TEXT = /\([^()]{0,80}\)/g;
+const PARTICLE_AFTER_DATE = /^(?:の|を|[には][^ぁ-ん]|までに)/;
 const REMARK_MARK = /(?<=.{4})[※*]/;
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_WITH_SENTENCE =
@@ -13,8 +15,11 @@ const ROW_WITH_SENTENCE =
 
 /** A dated row stays a row when only a remark after its title holds a sentence. */
 function isProse(text) {
-  const [mainText] = removeBrackets(text).split(REMARK_MARK);
-  return isSentence(mainText) && !(ROW_WITH_SENTENCE.test(text) && findDates(text).length === 1);
+  const mentions = findDates(text);
+  if (mentions.length === 1 && ROW_WITH_SENTENCE.test(text)) return false;
+  const [mainText] = text.replace(BRACKETED_TEXT, "").split(REMARK_MARK);
+  const isInClause = (mention) => PARTICLE_AFTER_DATE.test(maskWords(text.slice(mention.end)));
+  return isSentence(mainText) || (mentions.length > 0 && isInClause(mentions[0]));
 }
 
 function selectAndExtract(passage, section) {

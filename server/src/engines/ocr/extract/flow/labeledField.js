@@ -1,13 +1,11 @@
 import { createDrafts, createRainDrafts } from "../drafts.js";
-import { findDates } from "../grammar/dates.js";
+import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
 import { findAudience } from "../grammar/audience.js";
 import { findRequestedItems, parseItemList } from "../grammar/items.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractProse } from "./prose.js";
-
-const RAIN_DATE_HINT = /予備日|雨天|順延|延期/;
 
 function extractDateField({ value }, passage, section) {
   const [mention, ...laterMentions] = findDates(value);

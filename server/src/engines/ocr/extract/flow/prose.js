@@ -4,14 +4,20 @@ import { findDates } from "../grammar/dates.js";
 import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
 import { findNegatedItems, findRequestedItems } from "../grammar/items.js";
 import { splitSentences } from "../grammar/phrases.js";
-import { findAnnouncedEvent, findListedEvent } from "../grammar/sentences.js";
-import { isIgnoredDate, isRainDate } from "../grammar/sentences.js";
+import {
+  findAnnouncedEvent,
+  findListedEvent,
+  isIgnoredDate,
+  isRainDate
+} from "../grammar/sentences.js";
 import { findTimes } from "../grammar/times.js";
 import { isIndentedBelow } from "../text/boxes.js";
 import { endsLikeEvent } from "../vocabulary/words.js";
 
+const MAX_CONTEXT_LENGTH = 300;
 const STANDING_REQUEST = /毎[日週朝]|のある日|いつも|日頃/;
 const REMARK = /^[※*(]|^当日/;
+const BARE_DAY_PARTICLE = /^(?:[にはが、]|から|より|まで|の[^ぁ-ん]|\d|午[前後])/;
 const MEETING_TIME = /集合|開始|開演|から|までに(?:登[園校]|お越し)/;
 
 function describeDeadline({ before, after, paragraph }, section) {
@@ -32,7 +38,10 @@ function describeEvent({ before, after }, section) {
   if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
   const [item] = findRequestedItems(`${before}当日${after}`);
   if (section.heading) {
-    const isAboutHeading = title !== null || item !== undefined || /行い|実施|開催/.test(after);
+    const isAboutHeading =
+      (title !== null && !after.startsWith("の")) ||
+      item !== undefined ||
+      /行い|実施|開催/.test(after);
     return { ...section.heading, certainty: isAboutHeading ? CERTAINTY.medium : CERTAINTY.low };
   }
   const fallbackTitle = title ?? findListedEvent(before + after) ?? item;
@@ -56,7 +65,8 @@ function extractMention(mention, sentence, section, month) {
   const event = describeEvent(clause, section);
   // 1日 and 3日 are also durations, so a bare day needs a sentence that clearly names an event.
   const isBareDay = date.month === null && date.weekday === null;
-  if (!event || (isBareDay && event.certainty === CERTAINTY.low)) return [];
+  if (!event || (isBareDay && !BARE_DAY_PARTICLE.test(after))) return [];
+  if (event.certainty === CERTAINTY.low && (isBareDay || after.startsWith("の"))) return [];
   const details = { audience: findAudience(event.title), ...findTimes(after) };
   return createDrafts(mention, sentence, { ...shared, ...details, ...event });
 }
@@ -80,7 +90,7 @@ export function extractProse(passage, section) {
   let month = section.month;
   let precedingText = "";
   for (const text of splitSentences(passage.text)) {
-    precedingText += text;
+    precedingText = (precedingText + text).slice(-MAX_CONTEXT_LENGTH);
     const sentence = { ...passage, text, precedingText };
     const mentions = findDates(text);
     const sentenceDrafts = mentions.flatMap((mention) => {

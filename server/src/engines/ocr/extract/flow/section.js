@@ -1,5 +1,7 @@
 import { CERTAINTY, addItems, appendNote } from "../drafts.js";
 
+const MAX_EVENT_COUNT = 31;
+
 /** The state of reading one section of text: its heading, its month and its latest events. */
 export class Section {
   /** The events that a following time, item list or rain date belongs to. */
@@ -33,13 +35,27 @@ export class Section {
     const events = drafts.filter((draft) => draft.kind === "event");
     if (events.length === 0) return;
     const isSameEvent = events[0].title === this.events[0]?.title;
-    this.events = isSameEvent ? [...new Set([...this.events, ...events])] : events;
+    this.events = isSameEvent
+      ? [...new Set([...this.events, ...events])].slice(-MAX_EVENT_COUNT)
+      : events;
   }
 
   addItems(items, passage) {
     if (items.length === 0) return;
     if (this.events.length === 0) this.pendingItems.push({ items, passage });
     for (const event of this.events) addItems(event, items, passage);
+  }
+
+  /** Items under a heading such as 遠足について belong to that event, wherever its date is. */
+  attachPendingItems(drafts) {
+    const topic = this.heading ?? this.pageTitle;
+    if (!topic) return;
+    const events = drafts.filter(
+      ({ kind, title }) => kind === "event" && title.includes(topic.title)
+    );
+    for (const { items, passage } of this.pendingItems) {
+      for (const event of events) addItems(event, items, passage);
+    }
   }
 
   removeItems(items) {

@@ -1,16 +1,15 @@
 import { CERTAINTY, createDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { isItemList, parseItemList } from "../grammar/items.js";
-import { removeBrackets, trimSymbols } from "../grammar/phrases.js";
+import { trimSymbols } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
+import { namesEvent } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
-import { endsLikeEvent } from "../vocabulary/words.js";
 
+const ORGANIZATION = /(?:子供|[子こ]ども|自治|町内?|育成)会$/;
 const MAX_CAPTION_LENGTH = 20;
 const MIN_INDENT_IN_LINE_HEIGHTS = 2;
-
-const namesEvent = (text) => endsLikeEvent(removeBrackets(text));
 
 function continuesItemList(passage, { label, datedLine }) {
   if (label?.name === "items" && label.value === "") return true;
@@ -54,8 +53,6 @@ export function extractUndatedLine(passage, section) {
   }
   const text = trimSymbols(passage.text);
   const isCaption =
-    text.length <= MAX_CAPTION_LENGTH &&
-    namesEvent(text) &&
-    !/(?:子[供ども]+|[治町]内?)会$/.test(text);
+    text.length <= MAX_CAPTION_LENGTH && namesEvent(text) && !ORGANIZATION.test(text);
   return { drafts, open: isCaption ? { caption: { ...passage, text } } : {} };
 }

@@ -15,6 +15,8 @@ const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?$/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および| ?または ?)$/;
 
+export const RAIN_DATE_HINT = /予備|[雨荒]天|順延|延期/;
+
 export const createDate = (parts) => ({
   year: null,
   eraYear: null,

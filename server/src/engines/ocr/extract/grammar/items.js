@@ -1,12 +1,18 @@
 import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
 import { replaceDates } from "./dates.js";
-import { getLastNounPhrase, isSentence, maskWords } from "./phrases.js";
-import { removeBrackets, trimSymbols } from "./phrases.js";
+import {
+  getLastNounPhrase,
+  isSentence,
+  maskWords,
+  removeBrackets,
+  trimSymbols
+} from "./phrases.js";
 
 const MAX_ITEM_LENGTH = 24;
 const ITEM_SEPARATOR = /[、・/ □■○●◎。]|\.(?!\d)/;
 const CHECK_BOX = /(?<=^| )[口ロ](?![ーッ拭ふ])/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
+const INSTRUCTION = /[。はを]|ため|場合/;
 const NOT_AN_ITEM =
   /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$|^[ぁ-んァ-ヶーa-zA-Z]$/u;
 const BRING_VERB =
@@ -28,9 +34,9 @@ function expandBrackets(text) {
     const knownCount = parts.filter((part) => ITEM_WORDS.has(part)).length;
     return parts.length >= 2 &&
       knownCount * 2 >= parts.length &&
-      !/[。はを]/.test(maskWords(contents))
+      !INSTRUCTION.test(maskWords(contents))
       ? `、${contents}、`
-      : "、";
+      : "";
   });
 }
 

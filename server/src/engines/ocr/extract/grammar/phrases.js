@@ -4,7 +4,8 @@ const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』]/u;
 const SENTENCE_MARKER =
   /。|[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|お願い[しい致]/;
-const SENTENCE = /[^。]+。?/g;
+// The bound keeps the work per sentence constant when garbage has no full stop.
+const SENTENCE = /[^。]{1,200}。?/g;
 // A particle, a verb ending or a comma: what follows it starts a new noun phrase.
 const PHRASE_BOUNDARY =
   /[、。 ]|の?できる|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;

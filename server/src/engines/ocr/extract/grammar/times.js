@@ -13,6 +13,8 @@ const TIME_EXPRESSION = new RegExp(
 const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
 const LAST_AFTERNOON_HOUR = 5;
 
+export const NO_TIMES = { startTime: null, endTime: null };
+
 function parseClock(text, isAfternoonImplied = false) {
   const { period, hour, minute = "0" } = text.match(CLOCK_PARTS).groups;
   const isAfternoon = period
@@ -29,7 +31,7 @@ function isStartTime({ groups }) {
 /** Returns the first start time in the text, with its end. Dismissal times are not start times. */
 export function findTimes(text) {
   const match = [...text.matchAll(TIME_EXPRESSION)].find(isStartTime);
-  if (!match) return { startTime: null, endTime: null };
+  if (!match) return NO_TIMES;
   const startTime = parseClock(match.groups.start);
   const endTime = match.groups.end && parseClock(match.groups.end, startTime >= "12:00");
   return { startTime, endTime: endTime > startTime ? endTime : null };

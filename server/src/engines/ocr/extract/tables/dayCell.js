@@ -1,6 +1,6 @@
 import { findDates } from "../grammar/dates.js";
 import { parseWeekday } from "../grammar/weekdays.js";
-import { getCharacterConfidences } from "../text/passages.js";
+import { getMinConfidence } from "../text/legibility.js";
 
 const DAY_NUMBER =
   /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土])?[^\p{L}\d]?$/u;
@@ -22,12 +22,12 @@ export function parseMonthCell(cell) {
 /** Reads the weekday of a passage or cell, with a confidence of 0 for a repaired character. */
 export function readWeekday(passage, weekday = parseWeekday(passage.text)) {
   if (weekday === null) return {};
-  const [weekdayConfidence] = getCharacterConfidences("日月火水木金土"[weekday], passage, 0);
+  const weekdayConfidence = getMinConfidence("日月火水木金土"[weekday], passage, 0);
   return { weekday, weekdayConfidence };
 }
 
 function createReading({ day, month = null, weekday }, passage) {
-  const confidence = Math.min(...getCharacterConfidences(String(day), passage, 0.5));
+  const confidence = getMinConfidence(String(day), passage, 0.5);
   return { ...UNREAD_DAY, day, month, confidence, ...readWeekday(passage, weekday) };
 }
 

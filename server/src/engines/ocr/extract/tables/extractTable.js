@@ -5,11 +5,14 @@ import { extractDayTable } from "./dayTable.js";
 import { flattenCells } from "./textCells.js";
 import { extractWeeklyPlan } from "./weeklyPlan.js";
 
+// A year planner has about 1,500 cells. Anything larger is graph paper or a pattern.
+const MAX_CELL_COUNT = 2000;
 // Each returns `{ drafts, usedCells }`, or null when the table is not of its layout.
 const TABLE_EXTRACTORS = [extractWeeklyPlan, extractCalendarGrid, extractDayTable];
 
 /** Returns the drafts of a ruled table, and as `passages` the text that no layout accounts for. */
 export function extractTable(table, context) {
+  if (table.cells.length > MAX_CELL_COUNT) return { drafts: [], passages: [] };
   const cells = prepareCells(table);
   const titleMonths = cells
     .filter((cell) => cell.rowIndex === 0)

@@ -7,6 +7,7 @@ import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 // The role of a table column or row, by its header. The first match wins.
 const ROLE_HEADERS = [
+  ["title", /行事|ぎょうじ/],
   [
     "ignored",
     /下校|げこう|降園|時数|時間数|校時|時間目|宿題|しゅくだい|担当|献立|^\d$|^\d年$|^曜日?$/
@@ -14,19 +15,16 @@ const ROLE_HEADERS = [
   ["items", /[持特待]ち?物|も.もの|持ちもの|準備|じゅんび|用意|持参|提出物|[持も]ってくる[物も]/],
   ["lunchBox", /^お?(?:弁当|べんとう)$/],
   ["ignored", /^(?:給食|きゅうしょく|バス|部活動?|清掃)$/],
-  ["title", /行事|ぎょうじ|予定|よてい|内容|活動|事業|イベント|項目/],
+  ["title", /予定|よてい|内容|活動|事業|イベント|項目/],
   ["time", /時間|時刻|集合/],
   ["audience", /対象|学年|クラス/],
   ["note", /場所|会場|備考|連絡|れんらく|その他|お知らせ|メモ/]
 ];
 const CIRCLE = /^[○〇◯Oo0要]$/;
-const DITTO = /^(?:〃|″|′′|"|同上|\/\/)$/;
 
 export function getHeaderRole(text) {
   return ROLE_HEADERS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
-
-export const isDitto = (cell) => DITTO.test(cell.text);
 
 function readItems(cell) {
   const text = joinItemRows(getLegibleRows(cell.rows), cell.box);

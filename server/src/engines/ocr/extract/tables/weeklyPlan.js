@@ -34,14 +34,22 @@ function isDateRow(row, index, rows) {
 }
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */
-function inferRole(cells, isFirstRow) {
+function inferRole(cells, canBeTitle) {
   const texts = cells
     .filter((cell) => cell.text !== "")
     .map((cell) => joinPassages(cell.rows, " ").text);
   const holdsMostly = (predicate) => texts.filter(predicate).length * 2 > texts.length;
   if (holdsMostly(isItemList)) return "items";
   const namesEvent = (text) => text.length > 2 && endsLikeEvent(text);
-  return isFirstRow && holdsMostly(namesEvent) ? "title" : "ignored";
+  return canBeTitle && holdsMostly(namesEvent) ? "title" : null;
+}
+
+function getRowRole(label, cells, index) {
+  const role = getHeaderRole(label);
+  if (role === null) return inferRole(cells, index === 0) ?? "ignored";
+  // A 連絡 row often holds the events or the items; a 時刻 row holds dismissal times.
+  if (role === "note") return inferRole(cells, true) ?? role;
+  return role === "time" ? "ignored" : role;
 }
 
 function assignRoles(bodyRows, columns) {
@@ -51,8 +59,8 @@ function assignRoles(bodyRows, columns) {
       .filter((cell) => !dayCells.includes(cell))
       .map((cell) => cell.text)
       .join("");
-    const role = getHeaderRole(label) ?? inferRole(dayCells, index === 0);
-    return dayCells.map((cell) => ({ cell, role: role === "time" ? "ignored" : role }));
+    const role = getRowRole(label, dayCells, index);
+    return dayCells.map((cell) => ({ cell, role }));
   });
 }
 

@@ -1,4 +1,4 @@
-import { isTitleSuffix } from "../grammar/activities.js";
+import { isTitleSuffix } from "../grammar/titles.js";
 import { isAudienceOnly } from "../grammar/audience.js";
 import { parseItemList } from "../grammar/items.js";
 import { splitAtItemsLabel } from "../grammar/labels.js";
@@ -51,7 +51,9 @@ function continuesItem(previous, row, cellBox) {
 export function joinItemRows(rows, cellBox) {
   let text = "";
   rows.forEach((row, index) => {
-    if (/^[※*]/.test(row.text) && index > 0) return;
+    // Under check boxes, a row with any other mark is a remark about the item above it.
+    const remarkMark = text.startsWith("□") ? /^[※*●・]/ : /^[※*]/;
+    if (index > 0 && remarkMark.test(row.text)) return;
     const isWrapped = index === 0 || continuesItem({ ...rows[index - 1], text }, row, cellBox);
     text += isWrapped ? row.text : ` ${row.text}`;
   });

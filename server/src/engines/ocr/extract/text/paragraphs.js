@@ -9,6 +9,7 @@ import { joinPassages } from "./passages.js";
 // Distances are in line heights.
 const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
+const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /[、・をはがにの]$/;
@@ -41,7 +42,8 @@ export function joinWrappedLines(blocks) {
     const group = groups.at(-1);
     const isWrapped =
       block.lines &&
-      group?.[0].lines &&
+      group?.length < MAX_PARAGRAPH_LINE_COUNT &&
+      group[0].lines &&
       wrapsInto(joinPassages(group.slice(-2), ""), group.at(-1), block);
     if (isWrapped) group.push(block);
     else groups.push([block]);

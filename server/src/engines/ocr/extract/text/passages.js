@@ -2,11 +2,14 @@ import { normalizeText } from "../grammar/normalizeText.js";
 import { EVENT_WORDS, ITEM_WORDS } from "../vocabulary/words.js";
 import { isOnSameRow, uniteBoxes } from "./boxes.js";
 import { restoreBullet } from "./bullets.js";
+import { ILLEGIBLE_CONFIDENCE } from "./legibility.js";
 
-const MAX_NOISE_LENGTH = 2;
-const MAX_NOISE_CONFIDENCE = 0.5;
+// A passage is `{ text, box, lines }`: normalized text, with the recognized lines it came from.
 
-// A passage is normalized text with its box and the recognized lines that it came from.
+const MEANINGFUL_CHARACTER = /[\p{L}\d〜○〇〃]/u;
+const DATE_OR_DEADLINE = /\d[月日/:]|切/;
+const MAX_SPECK_LENGTH = 2;
+const MAX_SPECK_CONFIDENCE = 0.5;
 
 export function createPassage(line) {
   return { text: normalizeText(restoreBullet(line)), box: line.box, lines: [line] };
@@ -37,31 +40,12 @@ export function groupByRow(passages) {
   return rows.map((row) => row.sort((a, b) => a.box.x - b.box.x));
 }
 
-/**
- * Returns the recognizer's confidence in each character of `text`, which was derived from the
- * passage. A character that normalization rewrote takes `defaultConfidence`.
- */
-export function getCharacterConfidences(text, passage, defaultConfidence) {
-  const sourceText = passage.lines.map((line) => line.text).join("");
-  const confidences = passage.lines.flatMap((line) => line.characterConfidences);
-  let searchIndex = Math.max(0, sourceText.indexOf(text), sourceText.indexOf(text.slice(0, 3)));
-  return text.split("").map((character) => {
-    const nextIndex = sourceText.indexOf(character, searchIndex);
-    const index = nextIndex === -1 ? sourceText.indexOf(character) : nextIndex;
-    if (index === searchIndex || index === searchIndex + 1) searchIndex = index + 1;
-    return confidences[index] ?? defaultConfidence;
-  });
-}
-
 /** Tells whether the passage is probably an illustration or a speck read as characters. */
-export function isNoise(passage) {
-  const confidences = passage.lines.flatMap((line) => line.characterConfidences);
-  const { text } = passage;
-  if (!/[\p{L}\d〜○〇〃]/u.test(text)) return true;
-  const isMeaningful = EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || /\d[月日/:]|切/.test(text);
-  return (
-    !isMeaningful &&
-    text.length <= MAX_NOISE_LENGTH &&
-    Math.max(...confidences) < MAX_NOISE_CONFIDENCE
-  );
+export function isNoise({ text, lines }) {
+  if (!MEANINGFUL_CHARACTER.test(text)) return true;
+  if (EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || DATE_OR_DEADLINE.test(text)) return false;
+  const confidences = lines.flatMap((line) => line.characterConfidences);
+  if (text.length <= MAX_SPECK_LENGTH) return Math.max(...confidences) < MAX_SPECK_CONFIDENCE;
+  const meanConfidence = confidences.reduce((sum, value) => sum + value, 0) / confidences.length;
+  return meanConfidence < ILLEGIBLE_CONFIDENCE && !/^[ぁ-ヶー一-龠]+$/.test(text);
 }

@@ -1,3 +1,4 @@
+import { LEGIBLE_CONFIDENCE } from "../text/legibility.js";
 import { looksAlike, markDictionaryCharacters } from "./similarity.js";
 import { findWords } from "./words.js";
 
@@ -7,7 +8,7 @@ const COST = { lookalike: 0.3, duplicate: 0.3, doubtful: 1, missing: 1.1 };
 const MAX_COST_PER_CHARACTER = 0.41;
 const MAX_PART_COST_PER_CHARACTER = 0.25;
 const MIN_COST_MARGIN = 0.2;
-const LEGIBLE_CONFIDENCE = 0.8;
+
 const MIN_PART_LENGTH = 3;
 const MAX_RUN_LENGTH = 30;
 // Digits, brackets and separators stay as read; the runs between them are corrected one by one.

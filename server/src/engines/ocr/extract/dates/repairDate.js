@@ -1,0 +1,74 @@
+import { getDay } from "date-fns";
+import { resolveDate } from "../../../../candidates/resolveDate.js";
+import { CERTAINTY } from "../drafts.js";
+import {
+  ILLEGIBLE_CONFIDENCE,
+  LEGIBLE_CONFIDENCE,
+  getCharacterConfidences
+} from "../text/legibility.js";
+
+const SIMILAR_DIGITS = ["17", "38", "56", "68", "08", "09", "89", "35", "06", "23", "14", "27"];
+const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
+const PRINTED_MONTH = /[月/]\d/;
+
+export const addMonths = (month, count) => ((month + count + 11) % 12) + 1;
+
+export function fitsWeekday(printedDate, context) {
+  const { date } = resolveDate(printedDate, context);
+  return date !== null && getDay(date) === printedDate.weekday;
+}
+
+function listSimilarDays(day) {
+  const digits = String(day).split("");
+  const replacements = digits.flatMap((digit, index) =>
+    SIMILAR_DIGITS.filter((pair) => pair.includes(digit)).map((pair) =>
+      Number(digits.with(index, pair.replace(digit, "")).join(""))
+    )
+  );
+  // A bullet is often read as a leading digit, and a thin leading 1 is often lost.
+  return [...replacements, day < 10 ? day + 10 : day % 10].filter((value) => value > 0);
+}
+
+function readDateConfidences({ dateText, passage }) {
+  const confidences = getCharacterConfidences(dateText, passage, REWRITTEN_CHARACTER_CONFIDENCE);
+  const getMinimum = (isSelected) =>
+    Math.min(1, ...confidences.filter((_, index) => isSelected(index)));
+  return {
+    digitConfidence: getMinimum((index) => /\d/.test(dateText[index])),
+    weekdayConfidence: getMinimum((index) => dateText[index - 1] === "(")
+  };
+}
+
+/** Lists other readings of a date whose weekday disagrees, the likeliest first. */
+function listAlternatives(draft, digitConfidence) {
+  const { date, month, isMonthImplied, dateText } = draft;
+  const isMonthGuessed = isMonthImplied && !PRINTED_MONTH.test(dateText);
+  const months = isMonthGuessed ? [addMonths(date.month, 1), addMonths(date.month, -1)] : [];
+  const areDigitsDoubtful = digitConfidence < LEGIBLE_CONFIDENCE;
+  if (areDigitsDoubtful && month) months.push(month);
+  const days = areDigitsDoubtful ? listSimilarDays(date.day) : [];
+  return [
+    ...months.map((other) => ({ ...date, month: other })),
+    ...days.map((day) => ({ ...date, day }))
+  ];
+}
+
+/**
+ * Checks a draft's date against its weekday. A disagreement is settled by doubting whichever part
+ * was not legible, and the result is flagged. When every part is legible the date stays as printed,
+ * and the shared steps warn of the mismatch.
+ */
+export function repairDate(draft, context) {
+  const { date } = draft;
+  const flagged = { ...draft, certainty: Math.min(draft.certainty, CERTAINTY.low) };
+  const { digitConfidence, weekdayConfidence } = readDateConfidences(draft);
+  if (date.weekday === null) return digitConfidence < ILLEGIBLE_CONFIDENCE ? flagged : draft;
+  if (date.month === null || fitsWeekday(date, context)) return draft;
+  if (weekdayConfidence < Math.min(digitConfidence, LEGIBLE_CONFIDENCE)) {
+    return { ...flagged, date: { ...date, weekday: null } };
+  }
+  const repairedDate = listAlternatives(draft, digitConfidence).find((other) =>
+    fitsWeekday(other, context)
+  );
+  return repairedDate ? { ...flagged, date: repairedDate } : draft;
+}

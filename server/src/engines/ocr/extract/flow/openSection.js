@@ -1,0 +1,60 @@
+import { findDates } from "../grammar/dates.js";
+import { getHeadingTopic, isHeadingText, parseMonthHeading } from "../grammar/headings.js";
+import { isItemList } from "../grammar/items.js";
+import { parseLabel } from "../grammar/labels.js";
+import { isSentence, trimSymbols } from "../grammar/phrases.js";
+import { findTimes } from "../grammar/times.js";
+import { namesEvent } from "../grammar/titles.js";
+import { isDirectlyBelow } from "../text/boxes.js";
+import { isIllegible } from "../text/legibility.js";
+import { Section } from "./section.js";
+
+const MAX_PLAIN_HEADING_LENGTH = 16;
+const RUN_IN_HEADING =
+  /^(?:【[^】]{2,20}】|[^、。 \d]{2,20}について(?=[ :….・\d]))[ :….・]*(?=.{6})/;
+
+/** Splits a paragraph that starts with its heading: "【遠足】6月9日に…", "☆遠足について …". */
+export function splitRunInHeading(passage) {
+  const [heading] = passage.text.match(RUN_IN_HEADING) ?? [];
+  if (!heading || parseLabel(passage.text) || findDates(heading).length > 0) return [passage];
+  return [heading.replace(/[ :….・]+$/, ""), passage.text.slice(heading.length)].map((text) => ({
+    ...passage,
+    text
+  }));
+}
+
+/** Bold type is invisible to the recognizer, but an event's name above a paragraph is a heading. */
+function isPlainHeading({ text, box }, next, section) {
+  if (!next?.text || section.previous.datedLine || !isDirectlyBelow(box, next.box)) return false;
+  const isName = text.length <= MAX_PLAIN_HEADING_LENGTH && namesEvent(trimSymbols(text));
+  const isPlain = findDates(text).length === 0 && findTimes(text).startTime === null;
+  return (
+    isName &&
+    isPlain &&
+    !section.previous.label &&
+    (isSentence(next.text) || parseLabel(next.text) !== null)
+  );
+}
+
+function isHeading(passage, next, section) {
+  const isListedItem = section.previous.label?.name === "items" && isItemList(passage.text);
+  if (isListedItem || parseLabel(passage.text)) return false;
+  return isHeadingText(passage.text) || isPlainHeading(passage, next, section);
+}
+
+/**
+ * Returns the section that the passage opens when it is a heading, otherwise null. `next` is the
+ * block after it, `section` is the current section, and `sheetMonth` is the masthead's month.
+ */
+export function openSection(passage, next, section, sheetMonth) {
+  const { pageTitle } = section;
+  const month = parseMonthHeading(passage.text);
+  if (month) return new Section({ heading: null, pageTitle, month });
+  if (!isHeading(passage, next, section)) return null;
+  const title = getHeadingTopic(passage.text);
+  if (!title || isIllegible(title, passage))
+    return new Section({ heading: null, pageTitle, month: section.month });
+  // An article after next month's list is about the sheet's own month again.
+  const heading = { title, titlePassage: passage };
+  return new Section({ heading, pageTitle, month: sheetMonth ?? section.month });
+}

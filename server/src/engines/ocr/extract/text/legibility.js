@@ -1,0 +1,34 @@
+// Thresholds on the recognizer's confidence in one character.
+
+/** At or above this, a character is taken as printed and is not overruled. */
+export const LEGIBLE_CONFIDENCE = 0.6;
+/** Below this, a character is more often wrong than right. */
+export const ILLEGIBLE_CONFIDENCE = 0.35;
+
+/**
+ * Returns the recognizer's confidence in each character of `text`, which was derived from the
+ * passage. A character that normalization rewrote takes `defaultConfidence`.
+ */
+export function getCharacterConfidences(text, passage, defaultConfidence) {
+  const sourceText = passage.lines.map((line) => line.text).join("");
+  const confidences = passage.lines.flatMap((line) => line.characterConfidences);
+  const prefixIndexes = [text, text.slice(0, 3)].map((prefix) => sourceText.indexOf(prefix));
+  let searchIndex = prefixIndexes.find((index) => index !== -1) ?? 0;
+  return text.split("").map((character) => {
+    const nextIndex = sourceText.indexOf(character, searchIndex);
+    const index = nextIndex === -1 ? sourceText.indexOf(character) : nextIndex;
+    if (index === searchIndex || index === searchIndex + 1) searchIndex = index + 1;
+    return confidences[index] ?? defaultConfidence;
+  });
+}
+
+export function getMinConfidence(text, passage, defaultConfidence) {
+  return Math.min(1, ...getCharacterConfidences(text, passage, defaultConfidence));
+}
+
+export function isIllegible(text, passage) {
+  const confidences = getCharacterConfidences(text, passage, 1);
+  return (
+    confidences.filter((confidence) => confidence < ILLEGIBLE_CONFIDENCE).length * 2 >= text.length
+  );
+}
