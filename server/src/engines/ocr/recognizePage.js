@@ -1,51 +1,93 @@
-import { calculateSum, findMaximum } from "./image/collections.js";
+import { calculateSum, findMaximum, splitSequence } from "./image/collections.js";
 
-const PROBE_LINE_COUNT = 4;
-const UPRIGHT_CONFIDENCE = 0.75;
-const MIN_PAGE_CONFIDENCE = 0.5;
+// Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
+const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
+const PROBE_LINE_COUNT = 6;
+// Lengths are in line heights, which is about a character each.
+const IDEAL_PROBE_LENGTH = 8;
+const MAX_BATCH_LENGTH = 12;
+const UPRIGHT_LEGIBILITY = 0.6;
+const MIN_SHEET_LEGIBILITY = 0.3;
+const LEGIBLE_CONFIDENCE = 0.85;
+const MIN_LINE_CONFIDENCE = 0.45;
 
-const listLines = (page) => [
-  ...page.lines,
-  ...page.tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines))
-];
+const getLength = ({ box }) => box.width / box.height;
 
-export async function recognizePage(jpeg, runTask) {
-  const attempts = [];
-  for (const quarterTurnCount of [0, 2, 1, 3]) {
-    const layout = await runTask("analyzePage", { jpeg, quarterTurnCount });
-    const results = new Map();
-    const recognizeLines = (lines) =>
-      Promise.all(
-        lines
-          .filter((line) => !results.has(line))
-          .map(async (line) => results.set(line, await runTask("recognizeLine", line)))
-      );
-    const getDistance = ({ box }) => Math.abs(Math.log(box.width / box.height / 10));
-    await recognizeLines(
-      listLines(layout)
-        .sort((a, b) => getDistance(a) - getDistance(b))
-        .slice(0, PROBE_LINE_COUNT)
-    );
-    const confidences = [...results.values()].flatMap((result) => result.characterConfidences);
-    const confidence = calculateSum(confidences, Number) / (confidences.length || 1);
-    attempts.push({ layout, results, recognizeLines, confidence });
-    if (process.env.DBG) console.log(quarterTurnCount, confidence);
-    if (confidence >= UPRIGHT_CONFIDENCE || results.size === 0) break;
-  }
-  const { layout, results, recognizeLines, confidence } = findMaximum(
-    attempts,
-    (attempt) => attempt.confidence
+function listLines({ lines, tables }) {
+  return [...lines, ...tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines))];
+}
+
+function mapLineLists(page, mapLines) {
+  const mapCell = (cell) => ({ ...cell, lines: mapLines(cell.lines) });
+  const tables = page.tables.map((table) => ({ ...table, cells: table.cells.map(mapCell) }));
+  return { ...page, lines: mapLines(page.lines), tables };
+}
+
+/** Spreads `lines` over the workers, longest first so that they finish together. */
+async function recognizeLines(lines, runTask) {
+  const batches = splitSequence(
+    lines.toSorted((a, b) => getLength(b) - getLength(a)),
+    (batch, next) =>
+      calculateSum([...batch, next], (line) => getLength(line) + 1) > MAX_BATCH_LENGTH
   );
-  if (confidence < MIN_PAGE_CONFIDENCE) return { ...layout, lines: [], tables: [] };
-  await recognizeLines(listLines(layout).sort((a, b) => b.box.width - a.box.width));
-  const getTextLines = (lines) =>
-    lines.map((line) => ({ box: line.box, ...results.get(line) })).filter((line) => line.text);
-  return {
-    ...layout,
-    lines: getTextLines(layout.lines),
-    tables: layout.tables.map((table) => ({
-      ...table,
-      cells: table.cells.map((cell) => ({ ...cell, lines: getTextLines(cell.lines) }))
-    }))
-  };
+  const results = await Promise.all(batches.map((batch) => runTask("recognizeLines", batch)));
+  return new Map(
+    batches.flatMap((batch, batchIndex) =>
+      batch.map((line, index) => [line, results[batchIndex][index]])
+    )
+  );
+}
+
+/** Returns the share of characters that are confidently Japanese; digits read upside down too. */
+function measureLegibility(results) {
+  const characters = results
+    .flatMap(({ text, characterConfidences }) =>
+      characterConfidences.map((confidence, index) => ({ text: text[index], confidence }))
+    )
+    .filter(({ text }) => /\p{L}/u.test(text));
+  const legible = characters.filter(({ confidence }) => confidence >= LEGIBLE_CONFIDENCE);
+  return legible.length / Math.max(1, characters.length);
+}
+
+/** Analyzes the page in one orientation, and reads a few of its lines to score that orientation. */
+async function probeOrientation(jpeg, quarterTurnCount, runTask) {
+  const page = await runTask("analyzePage", { jpeg, quarterTurnCount });
+  const getUnsuitability = (line) => Math.abs(Math.log(getLength(line) / IDEAL_PROBE_LENGTH));
+  const lines = listLines(page).sort((a, b) => getUnsuitability(a) - getUnsuitability(b));
+  const results = await recognizeLines(lines.slice(0, PROBE_LINE_COUNT), runTask);
+  const legibility = measureLegibility([...results.values()]);
+  if (process.env.DBG) console.log("legibility", quarterTurnCount, legibility.toFixed(2));
+  return { page, results, remainingLines: lines.slice(PROBE_LINE_COUNT), legibility };
+}
+
+async function findUprightPage(jpeg, runTask) {
+  const probes = [];
+  for (const quarterTurnCount of QUARTER_TURN_COUNTS) {
+    const probe = await probeOrientation(jpeg, quarterTurnCount, runTask);
+    probes.push(probe);
+    if (probe.legibility >= UPRIGHT_LEGIBILITY || probe.results.size === 0) break;
+  }
+  return findMaximum(probes, ({ legibility }) => legibility);
+}
+
+/** Pieces of pictures are read as a few characters, none with any confidence. */
+function isText({ text, characterConfidences }) {
+  return (
+    text.trim() !== "" &&
+    calculateSum(characterConfidences, Number) / text.length >= MIN_LINE_CONFIDENCE
+  );
+}
+
+/**
+ * Returns the text of an uploaded page: its `tables` and the `lines` outside them, with boxes in
+ * pixels of the normalized page. `runTask(name, input)` runs an export of worker.js.
+ */
+export async function recognizePage(jpeg, runTask) {
+  const { page, results, remainingLines, legibility } = await findUprightPage(jpeg, runTask);
+  if (legibility < MIN_SHEET_LEGIBILITY) return { ...page, lines: [], tables: [] };
+
+  const allResults = new Map([...results, ...(await recognizeLines(remainingLines, runTask))]);
+  return mapLineLists(page, (lines) =>
+    lines.map((line) => ({ box: line.box, ...allResults.get(line) })).filter(isText)
+  );
 }

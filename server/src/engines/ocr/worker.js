@@ -1,49 +1,15 @@
-import { convertToBox } from "./image/bounds.js";
-import { findLayout } from "./layout/findLayout.js";
-import { normalizePage } from "./normalize/normalizePage.js";
-import { createRecognizer } from "./recognize/createRecognizer.js";
-import { renderLine } from "./recognize/renderLine.js";
+// The entry of a worker thread: each export is a task of the pool.
+import { recognizeLine } from "./recognize/recognizeLine.js";
+import { createSymbolReader } from "./recognize/tesseract.js";
 
-const recognizeImage = await createRecognizer();
+const readSymbols = await createSymbolReader();
 
-export async function analyzePage({ jpeg, quarterTurnCount }) {
-  const { image, homography } = await normalizePage(jpeg, quarterTurnCount);
-  const layout = findLayout(image);
-  const renderLines = (lines) =>
-    lines.map((line) => ({ box: convertToBox(line), images: renderLine(layout.image, line) }));
-  return {
-    homography,
-    width: image.width,
-    height: image.height,
-    lines: renderLines(layout.lines),
-    tables: layout.tables.map((table) => ({
-      box: convertToBox(table),
-      rowCount: table.rowCount,
-      columnCount: table.columnCount,
-      cells: table.cells.map(({ rowIndex, columnIndex, rowSpan, columnSpan, ...cell }) => ({
-        rowIndex,
-        columnIndex,
-        rowSpan,
-        columnSpan,
-        box: convertToBox(cell),
-        lines: renderLines(cell.lines)
-      }))
-    }))
-  };
-}
+export { analyzePage } from "./analyzePage.js";
 
-export async function recognizeLine({ images }) {
-  const phrases = [];
-  for (const image of images) phrases.push(await recognizeImage(image));
-  const read = phrases.filter((phrase) => phrase.text);
-  const characterConfidences = read
-    .flatMap((phrase) => [1, ...phrase.characterConfidences])
-    .slice(1);
-  return {
-    text: read.map((phrase) => phrase.text).join(" "),
-    confidence: read.length ? Math.min(...characterConfidences) : 0,
-    characterConfidences
-  };
+export async function recognizeLines(lines) {
+  const results = [];
+  for (const { parts } of lines) results.push(await recognizeLine(parts, readSymbols));
+  return results;
 }
 
 export default function confirmReady() {}

@@ -8,23 +8,20 @@ import { calculateQuantile, createDisjointSets } from "./collections.js";
  * @typedef {import("./bounds.js").Bounds & { area: number, runs: Run[] }} Component
  */
 
-/** A pixel of an evenly lit page is ink below this value. */
-export const INK_THRESHOLD = 185;
-
 const MIN_COMPONENT_AREA = 5;
 const MIN_CHARACTER_SIZE = 10;
 const MAX_CHARACTER_SIZE = 120;
 // Many components are parts of a character, so a whole one is above the median.
 const CHARACTER_SIZE_QUANTILE = 0.75;
 
-export function findInkRuns({ data, width, height }) {
+function findInkRuns({ data, width, height }, inkThreshold) {
   const runs = [];
   for (let y = 0; y < height; y++) {
     const offset = y * width;
     for (let x = 0; x < width; x++) {
-      if (data[offset + x] >= INK_THRESHOLD) continue;
+      if (data[offset + x] >= inkThreshold) continue;
       const left = x;
-      while (x < width && data[offset + x] < INK_THRESHOLD) x++;
+      while (x < width && data[offset + x] < inkThreshold) x++;
       runs.push({ y, left, right: x });
     }
   }
@@ -57,8 +54,10 @@ export function connectRuns(runs) {
   return sets.listSets().map(createComponent);
 }
 
-export function findComponents(image) {
-  return connectRuns(findInkRuns(image)).filter(({ area }) => area >= MIN_COMPONENT_AREA);
+export function findComponents(image, inkThreshold) {
+  return connectRuns(findInkRuns(image, inkThreshold)).filter(
+    ({ area }) => area >= MIN_COMPONENT_AREA
+  );
 }
 
 /** Returns the share of its bounds that a component covers. */

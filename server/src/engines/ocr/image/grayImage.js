@@ -34,6 +34,14 @@ export function warpImage(image, { homography, width, height }) {
     const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homography));
     const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
     const size = new cv.Size(width, height);
-    cv.warpPerspective(source, destination, matrix, size, flags, cv.BORDER_REPLICATE);
+    cv.warpPerspective(
+      source,
+      destination,
+      matrix,
+      size,
+      flags,
+      cv.BORDER_CONSTANT,
+      new cv.Scalar(WHITE)
+    );
   });
 }

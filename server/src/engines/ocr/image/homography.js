@@ -4,6 +4,19 @@ export function createScaling(scaleX, scaleY) {
   return [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
 }
 
+export function createTranslation(x, y) {
+  return [1, 0, x, 0, 1, y, 0, 0, 1];
+}
+
+/** Returns the adjugate, which is the inverse because a homography's scale does not matter. */
+export function invertHomography([a, b, c, d, e, f, g, h, i]) {
+  return [
+    ...[e * i - f * h, c * h - b * i, b * f - c * e],
+    ...[f * g - d * i, a * i - c * g, c * d - a * f],
+    ...[d * h - e * g, b * g - a * h, a * e - b * d]
+  ];
+}
+
 /** Returns the homography that applies `inner` and then `outer`. */
 export function composeHomographies(outer, inner) {
   return outer.map((_, index) => {

@@ -18,50 +18,50 @@ function findGridLines(rules, bounds, characterSize) {
   }));
 }
 
-/** Tells whether `gridLine` is drawn between the crossing grid lines `start` and `end`. */
-function isRuled(gridLine, start, end) {
-  const coveredLength = calculateSum(gridLine.rules, ({ left, right }) =>
-    Math.max(0, Math.min(right, end.position) - Math.max(left, start.position))
-  );
-  return coveredLength >= MIN_SIDE_COVERAGE * (end.position - start.position);
+/** `edges[i]` tells whether the grid line is drawn between crossing lines i and i + 1. */
+function addEdges(gridLines, crossingLines) {
+  return gridLines.map(({ position, rules }) => {
+    const edges = crossingLines.slice(1).map(({ position: end }, index) => {
+      const start = crossingLines[index].position;
+      const coveredLength = calculateSum(rules, ({ left, right }) =>
+        Math.max(0, Math.min(right, end) - Math.max(left, start))
+      );
+      return coveredLength >= MIN_SIDE_COVERAGE * (end - start);
+    });
+    return { position, edges };
+  });
 }
 
-/** An underline or an arrow that touches the table closes no cell, and is not a grid line. */
-function keepRuledLines(gridLines, crossingLines) {
-  return gridLines.filter((gridLine) =>
-    crossingLines.slice(1).some((end, index) => isRuled(gridLine, crossingLines[index], end))
-  );
-}
-
-/** Grows each free grid position rightwards and downwards until rules close it. */
-function findCells(rows, columns) {
-  const isTaken = rows.map(() => columns.map(() => false));
-  const cells = [];
-  for (let rowIndex = 0; rowIndex < rows.length - 1; rowIndex++) {
-    for (let columnIndex = 0; columnIndex < columns.length - 1; columnIndex++) {
-      if (isTaken[rowIndex][columnIndex]) continue;
-      const endColumn = columns.findIndex(
-        (column, index) =>
-          index > columnIndex &&
-          (isTaken[rowIndex][index] || isRuled(column, rows[rowIndex], rows[rowIndex + 1]))
-      );
-      const endRow = rows.findIndex(
-        (row, index) => index > rowIndex && isRuled(row, columns[columnIndex], columns[endColumn])
-      );
-      isTaken.slice(rowIndex, endRow).forEach((row) => row.fill(true, columnIndex, endColumn));
-      cells.push({
-        rowIndex,
-        columnIndex,
-        rowSpan: endRow - rowIndex,
-        columnSpan: endColumn - columnIndex,
-        left: columns[columnIndex].position,
-        top: rows[rowIndex].position,
-        right: columns[endColumn].position,
-        bottom: rows[endRow].position
-      });
+/**
+ * Inside a table, rules meet only in a T or a cross. An edge that ends freely or in a corner is an
+ * underline, a callout or a box around a label; without those, every cell is a rectangle.
+ */
+function removeLooseEdges(rows, columns) {
+  let hasRemovedEdge = false;
+  for (let rowIndex = 1; rowIndex < rows.length - 1; rowIndex++) {
+    for (let columnIndex = 1; columnIndex < columns.length - 1; columnIndex++) {
+      const [left, right] = rows[rowIndex].edges.slice(columnIndex - 1, columnIndex + 1);
+      const [above, below] = columns[columnIndex].edges.slice(rowIndex - 1, rowIndex + 1);
+      if ((left && right) || (above && below) || !(left || right || above || below)) continue;
+      rows[rowIndex].edges.fill(false, columnIndex - 1, columnIndex + 1);
+      columns[columnIndex].edges.fill(false, rowIndex - 1, rowIndex + 1);
+      hasRemovedEdge = true;
     }
   }
-  return cells;
+  if (hasRemovedEdge) removeLooseEdges(rows, columns);
+}
+
+/** Returns the bounds of each rectangle that the edges enclose, row by row. */
+function findCellBounds(rows, columns) {
+  return rows.slice(0, -1).flatMap((row, rowIndex) =>
+    columns.slice(0, -1).flatMap((column, columnIndex) => {
+      const isTopLeftCorner = row.edges[columnIndex] && column.edges[rowIndex];
+      if (!isTopLeftCorner) return [];
+      const right = columns.slice(columnIndex + 1).find(({ edges }) => edges[rowIndex]).position;
+      const bottom = rows.slice(rowIndex + 1).find(({ edges }) => edges[columnIndex]).position;
+      return [{ left: column.position, top: row.position, right, bottom }];
+    })
+  );
 }
 
 /** Returns the table that a group of touching rules draws, or null for a frame or an underline. */
@@ -69,12 +69,24 @@ export function buildTable(rules, characterSize) {
   const bounds = uniteBounds(rules);
   const horizontals = rules.filter((rule) => !rule.isVertical);
   const verticals = rules.filter((rule) => rule.isVertical).map(transposeBounds);
-  const allRows = findGridLines(horizontals, bounds, characterSize);
-  const allColumns = findGridLines(verticals, transposeBounds(bounds), characterSize);
-  const rows = keepRuledLines(allRows, allColumns);
-  const columns = keepRuledLines(allColumns, allRows);
-  const rowCount = rows.length - 1;
-  const columnCount = columns.length - 1;
-  if (rowCount < 2 || columnCount < 2) return null;
-  return { ...bounds, rowCount, columnCount, cells: findCells(rows, columns) };
+  const rowLines = findGridLines(horizontals, bounds, characterSize);
+  const columnLines = findGridLines(verticals, transposeBounds(bounds), characterSize);
+  const rows = addEdges(rowLines, columnLines);
+  const columns = addEdges(columnLines, rowLines);
+  removeLooseEdges(rows, columns);
+
+  const listPositions = (lines) =>
+    lines.filter(({ edges }) => edges.includes(true)).map(({ position }) => position);
+  const ys = listPositions(rows);
+  const xs = listPositions(columns);
+  if (ys.length < 3 || xs.length < 3) return null;
+
+  const cells = findCellBounds(rows, columns).map((cell) => ({
+    ...cell,
+    rowIndex: ys.indexOf(cell.top),
+    columnIndex: xs.indexOf(cell.left),
+    rowSpan: ys.indexOf(cell.bottom) - ys.indexOf(cell.top),
+    columnSpan: xs.indexOf(cell.right) - xs.indexOf(cell.left)
+  }));
+  return { ...bounds, rowCount: ys.length - 1, columnCount: xs.length - 1, cells };
 }

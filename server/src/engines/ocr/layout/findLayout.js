@@ -4,38 +4,52 @@ import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 
+// In character sizes. Display type is larger, but much denser than a frame or a line drawing.
+const MAX_SPARSE_GLYPH_SIZE = 3;
+const MIN_DISPLAY_TYPE_DENSITY = 0.25;
+const MAX_DISPLAY_TYPE_SIZE = 240;
+
 const getArea = (bounds) => getWidth(bounds) * getHeight(bounds);
 
-export function findLayout(pageImage) {
-  const characterSize = estimateCharacterSize(findComponents(pageImage));
-  if (characterSize === null) return { image: pageImage, lines: [], tables: [] };
+function isDrawing(component, characterSize) {
+  return (
+    getSize(component) > MAX_SPARSE_GLYPH_SIZE * characterSize &&
+    (getDensity(component) < MIN_DISPLAY_TYPE_DENSITY ||
+      getHeight(component) > MAX_DISPLAY_TYPE_SIZE)
+  );
+}
 
-  const ruleGroups = findRuleGroups(pageImage, characterSize);
+/**
+ * Finds the ruled `tables` of a normalized page, the lines of text in each cell, and the `lines`
+ * outside tables. The returned `image` has its rules erased.
+ */
+export function findLayout(page) {
+  const pageComponents = findComponents(page.image, page.inkThreshold);
+  const characterSize = estimateCharacterSize(pageComponents);
+  if (characterSize === null) return { image: page.image, lines: [], tables: [] };
+
+  const ruleGroups = findRuleGroups(page, pageComponents, characterSize);
   const tables = ruleGroups.map((rules) => buildTable(rules, characterSize)).filter(Boolean);
-  const image = eraseRules(pageImage, ruleGroups.flat());
-  const barriers = ruleGroups.flat().filter((rule) => rule.isVertical);
+  const image = eraseRules(page.image, ruleGroups.flat());
 
+  // Smallest first, so that a table inside a cell keeps its own text.
   const cells = tables.flatMap((table) => table.cells).sort((a, b) => getArea(a) - getArea(b));
-  const componentsByCell = new Map([undefined, ...cells].map((cell) => [cell, []]));
-  for (const component of findComponents(image)) {
-    if (
-      getSize(component) > 3 * characterSize &&
-      (getDensity(component) < 0.2 || getHeight(component) > 220)
-    )
-      continue;
-    componentsByCell.get(cells.find((cell) => containsCenter(cell, component))).push(component);
+  const looseComponents = [];
+  const componentsByCell = new Map(cells.map((cell) => [cell, []]));
+  for (const component of findComponents(image, page.inkThreshold)) {
+    if (isDrawing(component, characterSize)) continue;
+    const cell = cells.find((candidate) => containsCenter(candidate, component));
+    (cell ? componentsByCell.get(cell) : looseComponents).push(component);
   }
-  const findCellLines = (cell) =>
-    findLines(componentsByCell.get(cell), characterSize, cell ? [] : barriers).sort(
-      (a, b) => a.top - b.top
-    );
+
+  const verticalRules = ruleGroups.flat().filter((rule) => rule.isVertical);
+  const addLines = (cell) => ({
+    ...cell,
+    lines: findLines(componentsByCell.get(cell), characterSize, verticalRules)
+  });
   return {
     image,
-    characterSize,
-    lines: findCellLines(undefined),
-    tables: tables.map((table) => ({
-      ...table,
-      cells: table.cells.map((cell) => ({ ...cell, lines: findCellLines(cell) }))
-    }))
+    lines: findLines(looseComponents, characterSize, verticalRules),
+    tables: tables.map((table) => ({ ...table, cells: table.cells.map(addLines) }))
   };
 }

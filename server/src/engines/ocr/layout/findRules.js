@@ -1,4 +1,5 @@
 import {
+  getHeight,
   getHorizontalGap,
   getSize,
   getVerticalGap,
@@ -6,28 +7,35 @@ import {
   transposeBounds
 } from "../image/bounds.js";
 import { groupBounds } from "../image/collections.js";
-import { connectRuns, INK_THRESHOLD } from "../image/components.js";
+import { connectRuns, createComponent } from "../image/components.js";
 import { transposeImage, WHITE } from "../image/grayImage.js";
 
-/** @typedef {import("../image/bounds.js").Bounds & { isVertical: boolean }} Rule */
+/**
+ * The `runs` of a vertical rule are in transposed coordinates.
+ * @typedef {import("../image/components.js").Component & { isVertical: boolean }} Rule
+ */
 
 // A hairline is lighter than ink, but darker than the paper on both of its sides.
 const HAIRLINE_THRESHOLD = 230;
 const HAIRLINE_CONTRAST = 20;
 const HAIRLINE_SIDE_DISTANCE = 3;
 const MAX_RULE_THICKNESS = 9;
-const JUNCTION_TOLERANCE = 6;
-// In character sizes. Shorter strokes belong to characters unless they join a long rule.
-const MIN_SEGMENT_LENGTH = 1.4;
-const MIN_FREE_RULE_LENGTH = 6;
+const JUNCTION_TOLERANCE = 4;
+const MAX_BREAK_LENGTH = 5;
+const MAX_DASH_THICKNESS = 6;
+const MIN_DASH_COUNT = 8;
+// In character sizes. A shorter stroke is part of a character unless it joins two rules.
+const MIN_SEGMENT_LENGTH = 1.3;
+const MIN_FREE_RULE_LENGTH = 5;
+const MIN_UNBROKEN_LENGTH = 3.5;
+const MAX_DASH_GAP = 0.5;
 
-function findLongRuns({ data, width, height }, minLength) {
+function findLongRuns({ data, width, height }, inkThreshold, minLength) {
   const sideOffset = HAIRLINE_SIDE_DISTANCE * width;
+  const isHairline = (index) =>
+    Math.min(data[index - sideOffset], data[index + sideOffset]) - data[index] > HAIRLINE_CONTRAST;
   const isRulePixel = (index) =>
-    data[index] < HAIRLINE_THRESHOLD &&
-    (data[index] < INK_THRESHOLD ||
-      Math.min(data[index - sideOffset], data[index + sideOffset]) - data[index] >
-        HAIRLINE_CONTRAST);
+    data[index] < HAIRLINE_THRESHOLD && (data[index] < inkThreshold || isHairline(index));
   const runs = [];
   for (let y = HAIRLINE_SIDE_DISTANCE; y < height - HAIRLINE_SIDE_DISTANCE; y++) {
     const offset = y * width;
@@ -43,32 +51,69 @@ function findLongRuns({ data, width, height }, minLength) {
   return runs;
 }
 
-function findSegments(image, characterSize) {
-  const runs = findLongRuns(image, Math.round(MIN_SEGMENT_LENGTH * characterSize));
-  return connectRuns(runs).filter(
+function chainSegments(segments, maxGap) {
+  const areCollinear = (a, b) => getHorizontalGap(a, b) <= maxGap && getVerticalGap(a, b) < 0;
+  return groupBounds(segments, areCollinear);
+}
+
+const joinChain = (chain) => createComponent(chain.flatMap(({ runs }) => runs));
+
+function findSolidRules(image, inkThreshold, characterSize) {
+  const runs = findLongRuns(image, inkThreshold, Math.round(MIN_SEGMENT_LENGTH * characterSize));
+  const segments = connectRuns(runs).filter(
     (segment) => segment.area / getWidth(segment) <= MAX_RULE_THICKNESS
   );
-}
-
-export function areTouching(a, b) {
-  return Math.max(getHorizontalGap(a, b), getVerticalGap(a, b)) <= JUNCTION_TOLERANCE;
-}
-
-/** Returns the page's ruled lines, in groups that touch each other: a table, a frame, an underline. */
-export function findRuleGroups(image, characterSize) {
-  const horizontals = findSegments(image, characterSize).map((segment) => ({
-    ...segment,
-    isVertical: false
-  }));
-  const verticals = findSegments(transposeImage(image), characterSize).map((segment) => ({
-    ...segment,
-    ...transposeBounds(segment),
-    isVertical: true
-  }));
-  const areJoined = (a, b) => a.isVertical !== b.isVertical && areTouching(a, b);
-  return groupBounds([...horizontals, ...verticals], areJoined, JUNCTION_TOLERANCE).filter(
-    (rules) => rules.some((rule) => getSize(rule) >= MIN_FREE_RULE_LENGTH * characterSize)
+  // The strokes of a headline also line up, but none of them is long.
+  const isBrokenRule = (chain) =>
+    chain.some((segment) => getWidth(segment) >= MIN_UNBROKEN_LENGTH * characterSize);
+  return chainSegments(segments, MAX_BREAK_LENGTH).flatMap((chain) =>
+    isBrokenRule(chain) ? [joinChain(chain)] : chain
   );
+}
+
+function findDashedRules(components, characterSize) {
+  const dashes = components.filter((component) => getHeight(component) <= MAX_DASH_THICKNESS);
+  return chainSegments(dashes, MAX_DASH_GAP * characterSize)
+    .filter((chain) => chain.length >= MIN_DASH_COUNT)
+    .map(joinChain);
+}
+
+function transposeComponent(component) {
+  const bounds = transposeBounds(component);
+  const runs = Array.from({ length: getHeight(bounds) }, (_, index) => ({
+    ...bounds,
+    y: bounds.top + index
+  }));
+  return { ...bounds, runs };
+}
+
+/** Returns the solid and dashed ruled lines in groups that touch: a table, a frame, an underline. */
+export function findRuleGroups({ image, inkThreshold }, components, characterSize) {
+  const horizontals = [
+    ...findSolidRules(image, inkThreshold, characterSize),
+    ...findDashedRules(components, characterSize)
+  ];
+  const narrowComponents = components.filter(
+    (component) => getWidth(component) <= MAX_DASH_THICKNESS
+  );
+  const verticals = [
+    ...findSolidRules(transposeImage(image), inkThreshold, characterSize),
+    ...findDashedRules(narrowComponents.map(transposeComponent), characterSize)
+  ];
+  const segments = [
+    ...horizontals.map((rule) => ({ ...rule, isVertical: false })),
+    ...verticals.map((rule) => ({ ...rule, ...transposeBounds(rule), isVertical: true }))
+  ];
+
+  const areJoined = (a, b) =>
+    a.isVertical !== b.isVertical &&
+    Math.max(getHorizontalGap(a, b), getVerticalGap(a, b)) <= JUNCTION_TOLERANCE;
+  const isLong = (segment) => getSize(segment) >= MIN_FREE_RULE_LENGTH * characterSize;
+  const rules = segments.filter(
+    (segment) =>
+      isLong(segment) || segments.filter((other) => areJoined(segment, other)).length >= 2
+  );
+  return groupBounds(rules, areJoined, JUNCTION_TOLERANCE).filter((group) => group.some(isLong));
 }
 
 /** Returns `image` with `rules` and their blurred edges painted white. */

@@ -12,6 +12,8 @@ const EDGE_SAMPLE_COUNT = 24;
 const EDGE_SAMPLE_DISTANCE = 4;
 const MAX_BACKGROUND_BRIGHTNESS_RATIO = 0.85;
 const MIN_EDGE_SUPPORT = 0.85;
+// Keeps slivers of the desk out of the page.
+const EDGE_INSET_RATIO = 0.005;
 
 function findLargestQuadrilateral(mask, track) {
   const contours = track(new cv.MatVector());
@@ -88,10 +90,14 @@ export function findPageOutline(image) {
     .filter(({ support }) => support >= MIN_EDGE_SUPPORT);
   if (outlines.length === 0) return null;
 
-  return findMaximum(outlines, ({ support }) => support).corners.map(({ x, y }) => ({
-    x: (x + 0.5) * THUMBNAIL_SCALE,
-    y: (y + 0.5) * THUMBNAIL_SCALE
-  }));
+  const { corners } = findMaximum(outlines, ({ support }) => support);
+  return corners.map(({ x, y }, index) => {
+    const opposite = corners[(index + 2) % 4];
+    return {
+      x: (x + 0.5 + (opposite.x - x) * EDGE_INSET_RATIO) * THUMBNAIL_SCALE,
+      y: (y + 0.5 + (opposite.y - y) * EDGE_INSET_RATIO) * THUMBNAIL_SCALE
+    };
+  });
 }
 
 /** Returns the warp that turns the quadrilateral `corners` into a rectangle at the same scale. */

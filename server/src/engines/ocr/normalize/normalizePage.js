@@ -3,7 +3,8 @@ import { warpImage } from "../image/grayImage.js";
 import { composeHomographies, createScaling } from "../image/homography.js";
 import { decodePage } from "./decodePage.js";
 import { createOutlineWarp, findPageOutline } from "./findPageOutline.js";
-import { findSkewWarp } from "./findSkew.js";
+import { findLevelingWarp } from "./findLevelingWarp.js";
+import { estimateInkThreshold } from "./estimateInkThreshold.js";
 import { isSideways, turnImage } from "./quarterTurns.js";
 import { removeShadow } from "./removeShadow.js";
 
@@ -22,11 +23,17 @@ export async function normalizePage(jpeg, quarterTurnCount = 0) {
   const outline = findPageOutline(image);
   if (outline) applyWarp(createOutlineWarp(outline));
   image = removeShadow(image);
-  const skewWarp = findSkewWarp(image);
-  if (skewWarp) applyWarp(skewWarp);
+  const inkThreshold = estimateInkThreshold(image);
+  const levelingWarp = findLevelingWarp(image, inkThreshold);
+  if (levelingWarp) applyWarp(levelingWarp);
 
-  const turnCount = (quarterTurnCount + (isSideways(findComponents(image)) ? 3 : 0)) % 4;
-  if (turnCount === 0) return { image, homography };
+  const turnCount =
+    (quarterTurnCount + (isSideways(findComponents(image, inkThreshold)) ? 3 : 0)) % 4;
+  if (turnCount === 0) return { image, inkThreshold, homography };
   const turned = turnImage(image, turnCount);
-  return { image: turned.image, homography: composeHomographies(homography, turned.homography) };
+  return {
+    image: turned.image,
+    inkThreshold,
+    homography: composeHomographies(homography, turned.homography)
+  };
 }

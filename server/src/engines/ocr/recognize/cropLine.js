@@ -1,0 +1,107 @@
+import { getCenterX, getCenterY, getHeight, getWidth, uniteBounds } from "../image/bounds.js";
+import { calculateQuantile, splitSequence } from "../image/collections.js";
+import { createWhiteImage } from "../image/grayImage.js";
+import { classifyBullet, isSlash, isWaveDash } from "./marks.js";
+
+/**
+ * A stretch of a line that Tesseract reads in one call.
+ * @typedef {{ image: object, textHeight: number, slashPositions: number[] }} Phrase
+ */
+
+const INK_MARGIN = 2;
+// In text heights. Narrowing wide gaps saves time, and joins full-width digits into one number.
+const MAX_CROPPED_GAP = 0.35;
+const MIN_SPACE_WIDTH = 0.42;
+const MAX_PUNCTUATION_WIDTH = 0.42;
+const PUNCTUATION_BEARING = 0.7;
+const MIN_BULLETED_LINE_WIDTH = 2;
+const TRACKING_RADIUS = 5;
+const MAX_STRAIGHT_LINE_HEIGHT = 1.15;
+
+/** Groups components that share pixel columns: a character, or a vertical part of one. */
+function findGlyphs(components) {
+  const sorted = components.toSorted((a, b) => a.left - b.left);
+  const isNextGlyph = (group, next) => group.every(({ right }) => right <= next.left);
+  return splitSequence(sorted, isNextGlyph).map((group) => ({
+    ...uniteBounds(group),
+    components: group
+  }));
+}
+
+/** Follows a line that curves with the paper: returns its text height and its top at each glyph. */
+function trackLine(line, glyphs) {
+  const radius = TRACKING_RADIUS * getHeight(line);
+  const windows = glyphs.map((glyph) =>
+    uniteBounds(glyphs.filter((other) => Math.abs(other.left - glyph.left) < radius))
+  );
+  const textHeight = calculateQuantile(windows.map(getHeight), 0.5);
+  if (getHeight(line) < MAX_STRAIGHT_LINE_HEIGHT * textHeight) {
+    return { textHeight: getHeight(line), tops: glyphs.map(() => line.top) };
+  }
+  return {
+    textHeight,
+    tops: windows.map((window) => Math.round(getCenterY(window) - textHeight / 2))
+  };
+}
+
+/** A narrow glyph sits in a full-width cell, so the gap beside it is not yet a space. */
+function isSpaceBetween(previous, next, textHeight) {
+  const getBearing = (glyph) => {
+    const width = getWidth(glyph) / textHeight;
+    return width < MAX_PUNCTUATION_WIDTH ? PUNCTUATION_BEARING : Math.max(0, (1 - width) / 2);
+  };
+  const gap = (next.left - previous.right) / textHeight;
+  return gap - getBearing(previous) - getBearing(next) > MIN_SPACE_WIDTH;
+}
+
+function cropPhrase(page, glyphs, textHeight) {
+  const maxGap = Math.round(MAX_CROPPED_GAP * textHeight);
+  const shifts = [glyphs[0].left - INK_MARGIN];
+  glyphs.slice(1).forEach((glyph, index) => {
+    shifts.push(shifts[index] + Math.max(0, glyph.left - glyphs[index].right - maxGap));
+  });
+  const image = createWhiteImage(
+    glyphs.at(-1).right + INK_MARGIN - shifts.at(-1),
+    textHeight + 2 * INK_MARGIN
+  );
+
+  glyphs.forEach((glyph, index) => {
+    // Copying up to the next glyph keeps thin strokes that are too faint to count as ink.
+    const nextLeft = glyphs[index + 1]?.left ?? glyph.right + INK_MARGIN;
+    const left = Math.max(0, glyph.left - INK_MARGIN);
+    const right = Math.min(glyph.right + maxGap, nextLeft, page.width);
+    const top = glyph.lineTop - INK_MARGIN;
+    for (let y = Math.max(0, top); y < top + image.height; y++) {
+      const row = page.data.subarray(y * page.width + left, y * page.width + right);
+      image.data.set(row, (y - top) * image.width + left - shifts[index]);
+    }
+  });
+  const slashPositions = glyphs.flatMap(({ components }, index) =>
+    components
+      .filter((component) => isSlash(component, textHeight))
+      .map((slash) => getCenterX(slash) - shifts[index])
+  );
+  return { image, textHeight, slashPositions };
+}
+
+/** Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between. */
+export function cropLine(page, line) {
+  const glyphs = findGlyphs(line.components);
+  const { textHeight, tops } = trackLine(line, glyphs);
+  const canHaveBullet = getWidth(line) > MIN_BULLETED_LINE_WIDTH * textHeight;
+  function classifyMark({ components }, startsPhrase) {
+    if (components.length > 1) return null;
+    if (isWaveDash(components[0], textHeight)) return "~";
+    return startsPhrase && canHaveBullet ? classifyBullet(components[0], textHeight, page) : null;
+  }
+
+  const tokens = glyphs.flatMap((glyph, index) => {
+    const followsSpace = index > 0 && isSpaceBetween(glyphs[index - 1], glyph, textHeight);
+    const text = classifyMark(glyph, index === 0 || followsSpace);
+    const token = text ? { text } : { ...glyph, lineTop: tops[index] };
+    return followsSpace ? [{ text: " " }, token] : [token];
+  });
+  return splitSequence(tokens, (group, next) => group[0].text || next.text).map((group) =>
+    group[0].text ? group[0] : cropPhrase(page, group, textHeight)
+  );
+}
