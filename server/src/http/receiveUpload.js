@@ -4,10 +4,7 @@ import { ProblemError } from "../problems.js";
 
 // There is no fileSize limit: MAX_REQUEST_BYTES bounds memory, and validatePage can then name the
 // page and its size.
-const parseMultipart = multer({
-  storage: multer.memoryStorage(),
-  limits: { files: MAX_PAGE_COUNT, fields: 10, fieldSize: 100, fieldNestingDepth: 0 }
-}).array("pages");
+const PARSER_LIMITS = { files: MAX_PAGE_COUNT, fields: 10, fieldSize: 100, fieldNestingDepth: 0 };
 
 function mapParserError(error) {
   if (!(error instanceof MulterError)) {
@@ -17,6 +14,25 @@ function mapParserError(error) {
     return new ProblemError("tooManyPages", `pages has more than ${MAX_PAGE_COUNT} files`);
   }
   return new ProblemError("invalidField", `${error.field ?? "body"}: ${error.message}`);
+}
+
+function parseMultipart(request, response) {
+  return new Promise((resolve, reject) => {
+    // multer skips a file part that has no filename, which would lose a page silently.
+    function streamHandler(source, parser) {
+      source.pipe(parser).on("file", (field, stream, { filename }) => {
+        if (!filename) reject(new ProblemError("invalidField", `${field}: filename is missing`));
+      });
+    }
+    const upload = multer({
+      storage: multer.memoryStorage(),
+      limits: PARSER_LIMITS,
+      streamHandler
+    });
+    upload.array("pages")(request, response, (error) =>
+      error ? reject(mapParserError(error)) : resolve()
+    );
+  });
 }
 
 function createTooLargeError(byteCount) {
@@ -40,9 +56,7 @@ export async function receiveUpload(request, response, { signal, idleTimeoutMs }
         reject(new ProblemError("uploadStalled", `no data arrived for ${idleTimeoutMs} ms`));
       }, idleTimeoutMs);
       signal.addEventListener("abort", () => reject(signal.reason));
-      parseMultipart(request, response, (error) =>
-        error ? reject(mapParserError(error)) : resolve()
-      );
+      parseMultipart(request, response).then(resolve, reject);
 
       // A chunked body declares no length.
       let byteCount = 0;

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { postRead, sendRequest } from "../support/client.js";
+import { createForm, postRead, sendRequest } from "../support/client.js";
 import { BLANK_PAGE, createBlankImage, OUTING_SHEET, padPage } from "../support/images.js";
 import { createEntry } from "../support/printedSheets.js";
 import { createFixedEngine, startTestServer } from "../support/testServer.js";
@@ -71,6 +71,15 @@ describe("fields", () => {
     const { body } = await postRead(await startTestServer(), fields);
 
     expect(body).toMatchObject({ code: "invalidField", detail: expect.stringContaining(detail) });
+  });
+
+  test("a page without a filename is refused, not skipped", async () => {
+    const form = createForm();
+    form.append("pages", new Blob([BLANK_PAGE]), "");
+
+    const { body } = await postRead(await startTestServer(), {}, { body: form });
+
+    expect(body).toMatchObject({ code: "invalidField", detail: "pages: filename is missing" });
   });
 
   test("a file under another name is refused", async () => {

@@ -1,5 +1,5 @@
 import { addDays, differenceInCalendarDays, format, parseISO } from "date-fns";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { buildCandidates } from "../../src/candidates/buildCandidates.js";
 import { createEntry, createPrintedDate, createSheet } from "../support/printedSheets.js";
