@@ -16,7 +16,6 @@ export const COLORS = {
   outline: "#9A8574",
   warning: "#7D5200",
   warningTint: "#FFF0CC",
-  warningSurface: "#FFF9E8",
   warningOutline: "#E9BC55",
   success: "#2C6B3A",
   successTint: "#E1F1E3",

@@ -1,7 +1,14 @@
 import { createContext, useCallback, useContext, useMemo, useState } from "react";
+import { OVERDUE_DEADLINE_DAY_COUNT } from "../constants/limits";
+import { countDaysBetween } from "../utils/dates";
 import { useClock } from "./ClockContext";
 
 const INITIAL_VIEW = { mode: "list", period: "upcoming", selectedDate: null, registeredIds: [] };
+
+function isUpcoming({ kind, date }, today) {
+  const overdueDayCount = kind === "deadline" ? OVERDUE_DEADLINE_DAY_COUNT : 0;
+  return countDaysBetween(date, today) <= overdueDayCount;
+}
 
 const EventsViewContext = createContext(null);
 
@@ -16,7 +23,7 @@ export function EventsViewProvider({ children }) {
       const dates = events.map((event) => event.date).sort();
       const upcomingDate = dates.find((date) => date >= today);
       updateView({
-        period: upcomingDate ? "upcoming" : "past",
+        period: events.some((event) => isUpcoming(event, today)) ? "upcoming" : "past",
         selectedDate: upcomingDate ?? dates.at(-1)
       });
     }

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { useForegroundListener } from "../hooks/useForegroundListener";
 import { useServices } from "./ServicesContext";
 
 // Queries read SQLite: they run offline, and only a write makes them stale. Unused results are
@@ -10,7 +11,11 @@ export function StoredDataProvider({ children }) {
   const { database } = useServices();
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
 
-  useEffect(() => database.subscribe(() => client.invalidateQueries()), [database, client]);
+  const refetchAll = useCallback(() => client.invalidateQueries(), [client]);
+
+  useEffect(() => database.subscribe(refetchAll), [database, refetchAll]);
+  // Permissions, calendars and the next reminder can change while the app is in the background.
+  useForegroundListener(refetchAll);
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

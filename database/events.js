@@ -35,6 +35,15 @@ export function listEventsByIds(database, ids) {
   return selectEvents(database, clauses, [JSON.stringify(ids)]);
 }
 
+export async function listExistingEventIds(database, ids) {
+  if (ids.length === 0) return [];
+  const rows = await database.getAll(
+    `SELECT id FROM events WHERE id IN (SELECT value FROM json_each(?)) ${EARLIEST_FIRST}`,
+    [JSON.stringify(ids)]
+  );
+  return rows.map((row) => row.id);
+}
+
 /** Lists events from `today` on, led by recently overdue deadlines that are not submitted. */
 export function listUpcomingEvents(database, { today, filter, limit }) {
   return selectFilteredEvents(

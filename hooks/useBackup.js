@@ -47,7 +47,7 @@ export function useBackup() {
     );
     if (!picked) return;
     const isConfirmed = await askQuestion({
-      title: "このバックアップから復元しますか？",
+      title: "この内容で復元しますか？",
       message: describeBackup(picked.summary),
       answers: [{ label: "復元する" }]
     });

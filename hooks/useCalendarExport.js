@@ -6,14 +6,29 @@ import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { formatDate } from "../utils/dates";
 
+const MAX_LISTED_FAILURE_COUNT = 10;
+
 export const EXPORT_FAILURE = [
-  "カレンダーに書き出せませんでした",
+  "書き出せませんでした",
   "書き出し先のカレンダーを確認して、もう一度お試しください。"
 ];
 
 function toCalendarOption({ id, title, accountName, color, isLocal }) {
   const detail = isLocal ? "この端末のみ・家族とは共有されません" : accountName;
   return { value: id, label: title, detail, dotColor: color };
+}
+
+function describeFailures(exportedCount, failedEvents, today) {
+  const unlistedCount = failedEvents.length - MAX_LISTED_FAILURE_COUNT;
+  return [
+    exportedCount > 0
+      ? `${exportedCount}件は書き出し済みです。残りは次の予定です。`
+      : "書き出し先のカレンダーを確認して、再試行してください。",
+    ...failedEvents
+      .slice(0, MAX_LISTED_FAILURE_COUNT)
+      .map(({ date, title }) => `${formatDate(date, today)} ${title}`),
+    ...(unlistedCount > 0 ? [`ほか${unlistedCount}件`] : [])
+  ].join("\n");
 }
 
 /** The dialogs around an export: permission, choice of calendar, progress and failures. */
@@ -37,7 +52,7 @@ export function useCalendarExport() {
     const calendars = await services.calendar.listWritableCalendars();
     if (calendars.length === 0) {
       await showAlert({
-        title: "書き出せるカレンダーがありません",
+        title: "書き出し先がありません",
         message: "端末のカレンダーアプリでカレンダーを追加してから、もう一度お試しください。"
       });
       return false;
@@ -85,14 +100,9 @@ export function useCalendarExport() {
       showSnackbar(`${exportedCount}件をカレンダーに書き出しました`);
       return true;
     }
-    const failedLines = failedEvents.map(
-      ({ date, title }) => `${formatDate(date, today)} ${title}`
-    );
     const shouldRetry = await showAlert({
       title: `${failedEvents.length}件を書き出せませんでした`,
-      message: [`${exportedCount}件は書き出し済みです。残りは次の予定です。`, ...failedLines].join(
-        "\n"
-      ),
+      message: describeFailures(exportedCount, failedEvents, today),
       answers: [{ label: "再試行" }]
     });
     return shouldRetry ? exportManyEvents(failedEvents.map(({ id }) => id)) : false;

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { addPages, removePage, setScanChild } from "../actions/scans";
 import { MAX_PAGE_COUNT } from "../constants/limits";
 import { useChildren } from "../contexts/ChildrenContext";
@@ -25,6 +25,7 @@ export function useDraft() {
   const { data: draft = null } = useStoredQuery(getDraft, draftId);
   const children = useChildren();
   const [chosenChildId, setChosenChildId] = useState(undefined);
+  const choiceDuringImportRef = useRef(undefined);
   const pageCount = draft?.pagePaths.length ?? 0;
 
   const isChoiceValid = chosenChildId === null || children.some(({ id }) => id === chosenChildId);
@@ -33,14 +34,19 @@ export function useDraft() {
   const childId = draft ? draft.childId : nextChildId;
 
   const [importImages, isImporting] = useTask(async (getSourceUris) => {
+    choiceDuringImportRef.current = undefined;
     const sourceUris = await getSourceUris();
     if (sourceUris.length === 0) return;
     const params = { scanId: draft?.id ?? null, childId, sourceUris };
     const { scan, failedCount, skippedCount } = await addPages(services, params);
     if (scan) selectDraft(scan.id);
+    // A child can be chosen while the first page imports, before the draft exists.
+    if (scan && choiceDuringImportRef.current !== undefined) {
+      await setScanChild(services, scan.id, choiceDuringImportRef.current);
+    }
     if (failedCount > 0) {
       showAlert({
-        title: `${failedCount}枚の写真を取り込めませんでした`,
+        title: `${failedCount}枚を取り込めませんでした`,
         message: "端末の空き容量を確認するか、別の写真でお試しください。"
       });
     } else if (skippedCount > 0) {
@@ -61,6 +67,7 @@ export function useDraft() {
 
   const [changeChild] = useTask(async (id) => {
     setChosenChildId(id);
+    choiceDuringImportRef.current = id;
     if (draft) await setScanChild(services, draft.id, id);
   }, "保存できませんでした");
 

@@ -14,10 +14,10 @@ const FEATURES = [
   { icon: BellRing, title: "前の晩にお知らせ", detail: "持ち物をまとめて通知します" },
   {
     icon: Smartphone,
-    title: "写真と予定はこの端末の中だけ",
-    detail: "アカウント登録も広告もありません"
+    title: "写真と予定は端末の中だけ",
+    detail: "アカウントも広告もありません"
   },
-  { icon: ScanText, title: "AIに送るのは読み取りの間だけ", detail: "保存する前に必ず確認できます" }
+  { icon: ScanText, title: "AIに送るのは読み取り時だけ", detail: "保存する前に必ず確認できます" }
 ];
 
 export default function WelcomeScreen() {

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import Files from "lucide-react-native/icons/files";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ScanText from "lucide-react-native/icons/scan-text";
@@ -26,6 +26,8 @@ export default function ScanScreen() {
   const readAndReview = useReading();
   const isOffline = useIsOffline();
   const hasChildren = useChildren().length > 0;
+  // A notice announces itself, which it must not do from another tab.
+  const isFocused = useIsFocused();
   const hasFailed = draft?.status === "failed";
 
   return (
@@ -59,7 +61,7 @@ export default function ScanScreen() {
         )}
       </ScrollView>
       <View style={styles.actions}>
-        <ReadNotice draft={draft} isOffline={isOffline} />
+        {isFocused && <ReadNotice draft={draft} isOffline={isOffline} />}
         <Button
           label={hasFailed ? "再試行" : "読み取る"}
           icon={hasFailed ? RotateCw : ScanText}

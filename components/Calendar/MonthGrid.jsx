@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useChildren } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
 import { listDayMarkers } from "../../database/events";
@@ -66,7 +66,14 @@ export default function MonthGrid({ selectedDate, filter, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  // On the narrowest phones the card grows into the margins, to keep each day a full touch target.
+  card: {
+    alignSelf: "center",
+    width: "100%",
+    minWidth: WEEKDAY_NAMES.length * MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.xs
+  },
   week: { flexDirection: "row" },
   weekdays: { marginBottom: SPACING.xs },
   column: { flex: 1 }

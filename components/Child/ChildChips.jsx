@@ -1,13 +1,29 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { getChildColor } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useChildren } from "../../contexts/ChildrenContext";
 import Chip from "../common/Chip";
 
+// A chip that starts within this distance is already visible on the narrowest phone.
+const VISIBLE_OFFSET = 200;
+
 /** A chip for each child and one for 未設定, whose value is `noneValue`. `children` come first. */
 export default function ChildChips({ label, value, noneValue = null, onChange, children }) {
+  const scrollRef = useRef(null);
+  const options = [
+    ...useChildren().map(({ id, name, color }) => ({ id, name, palette: getChildColor(color) })),
+    { id: noneValue, name: "未設定" }
+  ];
+
+  function scrollIntoView({ nativeEvent }) {
+    const x = nativeEvent.layout.x - VISIBLE_OFFSET;
+    if (x > 0) scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -16,16 +32,16 @@ export default function ChildChips({ label, value, noneValue = null, onChange, c
       contentContainerStyle={styles.chips}
     >
       {children}
-      {useChildren().map((child) => (
+      {options.map(({ id, name, palette }) => (
         <Chip
-          key={child.id}
-          label={child.name}
-          palette={getChildColor(child.color)}
-          isSelected={value === child.id}
-          onPress={() => onChange(child.id)}
+          key={id}
+          label={name}
+          palette={palette}
+          isSelected={id === value}
+          onPress={() => onChange(id)}
+          onLayout={(event) => id === value && scrollIntoView(event)}
         />
       ))}
-      <Chip label="未設定" isSelected={value === noneValue} onPress={() => onChange(noneValue)} />
     </ScrollView>
   );
 }

@@ -116,8 +116,8 @@ export default function EventDetail({ event }) {
       {event.isCalendarOutdated && (
         <Notice
           icon={CalendarX}
-          message="カレンダーが古いままです"
-          actionLabel="更新する"
+          message="カレンダーが未更新です"
+          actionLabel="更新"
           onAction={exportToCalendar}
         />
       )}
@@ -138,7 +138,7 @@ export default function EventDetail({ event }) {
           <Row
             icon={Umbrella}
             label="延期する"
-            detail="持ち物や通知ごと、別の日へ移します"
+            detail="持ち物ごと別の日へ移します"
             onPress={postponeAndClose}
           />
         </Section>

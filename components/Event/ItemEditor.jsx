@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
@@ -24,6 +24,11 @@ export default function ItemEditor({ form: { items, newItemLabel }, onChange }) 
     onChange({ items: [...items, { key: createId(), label: newItemLabel }], newItemLabel: "" });
   }
 
+  function moveAndAnnounce(index, offset) {
+    changeItems(moveItem(items, index, offset));
+    AccessibilityInfo.announceForAccessibility(`${index + offset + 1}番目に移動しました`);
+  }
+
   function renderItem({ item, drag, isActive }) {
     const index = items.findIndex(({ key }) => key === item.key);
     return (
@@ -33,7 +38,7 @@ export default function ItemEditor({ form: { items, newItemLabel }, onChange }) 
         isLast={index === items.length - 1}
         isDragging={isActive}
         onDragStart={drag}
-        onMove={(offset) => changeItems(moveItem(items, index, offset))}
+        onMove={(offset) => moveAndAnnounce(index, offset)}
         onRename={(label) =>
           changeItems(items.map((other) => (other.key === item.key ? { ...other, label } : other)))
         }

@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useEventsView } from "../../contexts/EventsViewContext";
+import { listExistingEventIds } from "../../database/events";
 import { EXPORT_FAILURE, useCalendarExport } from "../../hooks/useCalendarExport";
+import { useStoredQuery } from "../../hooks/useStoredQuery";
 import { useTask } from "../../hooks/useTask";
 import IconButton from "../common/IconButton";
 import Notice from "../common/Notice";
@@ -13,20 +15,22 @@ import Notice from "../common/Notice";
 export default function RegisteredNotice() {
   const { registeredIds, updateView } = useEventsView();
   const { exportManyEvents } = useCalendarExport();
+  // Some of the events may have been deleted since.
+  const { data: eventIds = [] } = useStoredQuery(listExistingEventIds, registeredIds);
   const dismissNotice = () => updateView({ registeredIds: [] });
   const [exportRegistered] = useTask(
     async () => {
-      if (await exportManyEvents(registeredIds)) dismissNotice();
+      if (await exportManyEvents(eventIds)) dismissNotice();
     },
     ...EXPORT_FAILURE
   );
 
-  if (registeredIds.length === 0) return null;
+  if (registeredIds.length === 0 || eventIds.length === 0) return null;
   return (
     <Notice
       icon={CircleCheck}
       tone="success"
-      message={`${registeredIds.length}件を登録しました`}
+      message={`${eventIds.length}件を登録しました`}
       actionLabel="カレンダーへ"
       onAction={exportRegistered}
       trailing={

@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: SPACING.sm
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm
   },
   share: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
   more: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" }

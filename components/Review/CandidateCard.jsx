@@ -69,6 +69,7 @@ export default memo(function CandidateCard({
             size="heading"
             isBold
             multiline
+            autoFocus={form.isAddedByParent && form.title === ""}
             value={form.title}
             error={isChecked ? errors.title : undefined}
             onChangeText={(title) => onChange({ title })}
@@ -122,7 +123,7 @@ export default memo(function CandidateCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: 10, paddingTop: SPACING.xs, borderWidth: 1, borderColor: COLORS.surface },
-  flaggedCard: { borderColor: COLORS.warningOutline, backgroundColor: COLORS.warningSurface },
+  flaggedCard: { borderColor: COLORS.warningOutline },
   line: { flexDirection: "row", alignItems: "flex-start" },
   checkbox: { justifyContent: "center", marginLeft: -10 },
   indented: { marginLeft: 34, marginTop: -SPACING.xs },

@@ -54,7 +54,10 @@ export default function CandidateReview({ result }) {
 
   const [registerAndClose, isRegistering] = useTask(async () => {
     const problem = findProblem(review.cards, today);
-    if (problem) return showAlert({ title: "入力内容を確認してください", message: problem });
+    if (problem) {
+      showAlert({ title: "入力内容を確認してください", message: problem });
+      return;
+    }
 
     setIsClosing(true);
     const { events, hasMissedReminder } = await registerCandidates(
@@ -69,7 +72,7 @@ export default function CandidateReview({ result }) {
     revealEvents(events);
     updateView({ registeredIds: events.map((event) => event.id) });
     if (hasMissedReminder) showSnackbar(MISSED_REMINDER_TEXT);
-    return leaveScreen(() => returnToTab("/"));
+    leaveScreen(() => returnToTab("/"));
   }, "登録できませんでした");
 
   const [discardAndClose] = useTask(async () => {

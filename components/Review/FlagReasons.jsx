@@ -1,6 +1,7 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
+import { RADIUS, SPACING } from "../../constants/theme";
 import AppText from "../common/AppText";
 
 export default function FlagReasons({ reasons }) {
@@ -15,7 +16,13 @@ export default function FlagReasons({ reasons }) {
 }
 
 const styles = StyleSheet.create({
-  reason: { flexDirection: "row", gap: 6 },
+  reason: {
+    flexDirection: "row",
+    gap: 6,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: COLORS.warningTint
+  },
   icon: { marginTop: 2 },
   text: { flex: 1 }
 });

@@ -1,22 +1,18 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import Card from "../common/Card";
 import Row from "../common/Row";
 
 export default function OtherAudienceToggle({ count, isOpen, onToggle }) {
-  const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
     <Card style={styles.card}>
       <Row
         label={`ほかの学年・クラスの予定 ${count}件`}
         aria-expanded={isOpen}
-        hasChevron={false}
+        trailingIcon={isOpen ? ChevronUp : ChevronDown}
         onPress={onToggle}
-      >
-        <Chevron size={20} color={COLORS.text} />
-      </Row>
+      />
     </Card>
   );
 }

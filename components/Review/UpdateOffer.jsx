@@ -18,6 +18,11 @@ export default function UpdateOffer({ matchType, difference, isAccepted, onChang
       </AppText>
       <AppText size="caption">{difference}</AppText>
       <Checkbox label={label} isChecked={isAccepted} onChange={onChange} />
+      {matchType === "moved" && !isAccepted && (
+        <AppText size="small" style={styles.remark}>
+          移動しない場合は、別の予定として追加します。
+        </AppText>
+      )}
     </View>
   );
 }
@@ -28,5 +33,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     borderRadius: RADIUS.field,
     backgroundColor: COLORS.infoTint
-  }
+  },
+  remark: { paddingBottom: SPACING.sm }
 });

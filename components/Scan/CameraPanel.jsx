@@ -19,13 +19,15 @@ export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, o
 
   return (
     <View style={styles.panel}>
-      <camera.Preview
-        ref={cameraRef}
-        isTorchOn={isTorchOn}
-        onReady={() => setIsReady(true)}
-        onError={onError}
-        style={StyleSheet.absoluteFill}
-      />
+      <View style={styles.previewArea}>
+        <camera.Preview
+          ref={cameraRef}
+          isTorchOn={isTorchOn}
+          onReady={() => setIsReady(true)}
+          onError={onError}
+          style={styles.preview}
+        />
+      </View>
       <View style={styles.hint}>
         <AppText
           size="caption"
@@ -75,6 +77,9 @@ export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, o
 
 const styles = StyleSheet.create({
   panel: { flex: 1, justifyContent: "space-between" },
+  previewArea: { ...StyleSheet.absoluteFill, alignItems: "center" },
+  // The sensor's shape, so that the preview shows all that the photo will hold.
+  preview: { height: "100%", maxWidth: "100%", aspectRatio: 3 / 4 },
   hint: {
     alignSelf: "center",
     margin: SPACING.md,

@@ -13,6 +13,12 @@ export default function PageImage({ uri, fallback, onError, ...imageProps }) {
   if (failedUri === uri) return fallback;
   // No cache: a cached copy would outlive the photo's deletion.
   return (
-    <Image source={{ uri }} alt="" cachePolicy="none" onError={showFallback} {...imageProps} />
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      cachePolicy="none"
+      onError={showFallback}
+      {...imageProps}
+    />
   );
 }

@@ -51,23 +51,25 @@ export default function PhotoViewer({ pagePaths, initialIndex }) {
           />
         )}
       </View>
-      <View style={[styles.pager, { paddingBottom }]}>
-        <IconButton
-          icon={ChevronLeft}
-          label="前のページ"
-          color={COLORS.onPrimary}
-          isDisabled={pageIndex === 0}
-          onPress={() => showPage(pageIndex - 1)}
-        />
-        <AppText color={COLORS.onPrimary}>{`${pageIndex + 1} / ${pagePaths.length}`}</AppText>
-        <IconButton
-          icon={ChevronRight}
-          label="次のページ"
-          color={COLORS.onPrimary}
-          isDisabled={pageIndex === pagePaths.length - 1}
-          onPress={() => showPage(pageIndex + 1)}
-        />
-      </View>
+      {pagePaths.length > 1 && (
+        <View style={[styles.pager, { paddingBottom }]}>
+          <IconButton
+            icon={ChevronLeft}
+            label="前のページ"
+            color={COLORS.onPrimary}
+            isDisabled={pageIndex === 0}
+            onPress={() => showPage(pageIndex - 1)}
+          />
+          <AppText color={COLORS.onPrimary}>{`${pageIndex + 1} / ${pagePaths.length}`}</AppText>
+          <IconButton
+            icon={ChevronRight}
+            label="次のページ"
+            color={COLORS.onPrimary}
+            isDisabled={pageIndex === pagePaths.length - 1}
+            onPress={() => showPage(pageIndex + 1)}
+          />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -15,13 +15,13 @@ const FAILURE_TEXTS = {
   server: { message: "サーバーで問題が起きています", detail: "時間をおいて再試行してください。" },
   imageRejected: {
     message: "読み取れない画像がありました",
-    detail: "ページを削除して、撮り直してください。"
+    detail: "削除して撮り直してください。"
   },
   imageTooLarge: {
     message: "画像が大きすぎます",
-    detail: "ページを削除して、撮り直してください。"
+    detail: "削除して撮り直してください。"
   },
-  pageMissing: { message: "写真が見つかりません", detail: "ページを削除して、撮り直してください。" }
+  pageMissing: { message: "写真が見つかりません", detail: "削除して撮り直してください。" }
 };
 
 /** Says why reading is impossible, or why it failed. */

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
+import { useChild } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
 import { describeScan } from "../../utils/scanText";
 import ChildTag from "../Child/ChildTag";
@@ -12,6 +13,7 @@ import PageThumbnail from "./PageThumbnail";
 export default function SheetRow({ scan }) {
   const { today } = useClock();
   const { title, detail } = describeScan(scan, today);
+  const child = useChild(scan.childId);
   const isDraft = scan.status !== "done";
   return (
     <Card style={styles.card}>
@@ -19,7 +21,7 @@ export default function SheetRow({ scan }) {
         leading={<PageThumbnail path={scan.pagePaths[0]} />}
         label={title}
         detail={detail}
-        value={isDraft ? "下書き" : undefined}
+        value={[isDraft && "下書き", child?.name].filter(Boolean).join("、")}
         onPress={() => router.navigate(`/sheets/${scan.id}`)}
       >
         <View style={styles.tags}>

@@ -18,7 +18,8 @@ export default function ZoomablePage({ path, pageNumber, containerSize }) {
   return (
     <PageImage
       uri={photos.getUri(path)}
-      alt={`おたよりの${pageNumber}ページ目`}
+      accessible
+      accessibilityLabel={`おたよりの${pageNumber}ページ目`}
       contentFit="contain"
       allowDownscaling={false}
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}

@@ -72,7 +72,7 @@ export default function CalendarSection() {
       <Row
         icon={CalendarArrowUp}
         label="これからの予定をすべて書き出す"
-        hasChevron={false}
+        trailingIcon={null}
         onPress={exportUpcoming}
       />
     </Section>

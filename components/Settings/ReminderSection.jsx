@@ -72,7 +72,7 @@ export default function ReminderSection() {
           onPress={() => services.notifier.openExactAlarmSettings()}
         />
       )}
-      <Row icon={Send} label="テスト通知を送る" hasChevron={false} onPress={sendTest} />
+      <Row icon={Send} label="テスト通知を送る" trailingIcon={null} onPress={sendTest} />
     </Section>
   );
 }

@@ -13,6 +13,8 @@ export default function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isCentered ? "balanced" : "highQuality"}
       style={[
         styles[size],
         isBold ? styles.bold : styles.regular,

@@ -8,7 +8,7 @@ import Touchable from "./Touchable";
 const NEUTRAL_PALETTE = { dot: COLORS.text, tint: COLORS.text, text: COLORS.onPrimary };
 
 /** One option of a radio group. `palette` is an entry of CHILD_COLORS. */
-export default function Chip({ label, palette, isSelected, onPress }) {
+export default function Chip({ label, palette, isSelected, onPress, onLayout }) {
   const { dot, tint, text } = palette ?? NEUTRAL_PALETTE;
   return (
     <Touchable
@@ -16,11 +16,18 @@ export default function Chip({ label, palette, isSelected, onPress }) {
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { borderColor: dot, backgroundColor: tint }]}>
         {palette && <ColorDot color={dot} />}
-        <AppText size="caption" isBold={isSelected} color={isSelected ? text : COLORS.text}>
+        <AppText
+          size="caption"
+          isBold={isSelected}
+          color={isSelected ? text : COLORS.text}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -30,6 +37,7 @@ export default function Chip({ label, palette, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  label: { maxWidth: 140 },
   chip: {
     minHeight: 36,
     flexDirection: "row",

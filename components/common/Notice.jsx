@@ -24,7 +24,7 @@ export default function Notice({
   const { backgroundColor, color } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon size={19} color={color} />
+      <Icon size={19} color={color} style={styles.icon} />
       <View style={styles.body}>
         <View role="status" style={styles.texts}>
           <AppText isBold color={color}>
@@ -53,11 +53,12 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: 16
   },
+  icon: { marginTop: 13 },
   body: {
     flex: 1,
     flexDirection: "row",
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.sm
   },
-  texts: { flexShrink: 1, paddingVertical: SPACING.md },
+  texts: { flexShrink: 1, paddingVertical: 11 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,

@@ -18,7 +18,7 @@ export default function Row({
   detail,
   value,
   tone,
-  hasChevron = !tone,
+  trailingIcon: TrailingIcon = tone ? null : ChevronRight,
   children,
   ...touchableProps
 }) {
@@ -55,7 +55,7 @@ export default function Row({
       {...touchableProps}
     >
       {content}
-      {hasChevron && <ChevronRight size={17} color={COLORS.secondaryText} />}
+      {TrailingIcon && <TrailingIcon size={17} color={COLORS.secondaryText} />}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from "../../constants/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   segment: {
     height: 28,
     justifyContent: "center",
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill
   },
   selectedSegment: { backgroundColor: COLORS.surface }

@@ -8,7 +8,7 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
     <Row
       role="switch"
       aria-checked={isOn}
-      hasChevron={false}
+      trailingIcon={null}
       onPress={() => onChange(!isOn)}
       {...rowProps}
     >

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../constants/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
+
+// VoiceOver has no trait for "tab", and would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function TabBar({ tabs, state, navigation, insets }) {
   const activeName = state.routes[state.index].name;
@@ -14,7 +17,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}
