@@ -84,7 +84,8 @@ export function extractDatedLine(passage, section) {
     const hasNext = index < clauses.length - 1;
     const lead =
       areTitlesFirst || (index === 0 && hasLeadingTitle) ? clause.lead.replace(/\($/, "") : "";
-    const ownTail = hasNext ? removeLead(clause.tail).replace(EXCEPTION_LEAD, "") : clause.tail;
+    const tail = clause.lead.endsWith("(") ? clause.tail.replace(/^([^()]*)\)/, "$1") : clause.tail;
+    const ownTail = hasNext ? removeLead(tail).replace(EXCEPTION_LEAD, "") : tail;
     const text = `${lead} ${areTitlesFirst ? "" : ownTail.replace(DATE_TAIL, "")}`;
     drafts.push(...(dependentDrafts ?? createEventDrafts(clause.mention, text, passage, section)));
   });

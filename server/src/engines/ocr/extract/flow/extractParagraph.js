@@ -1,13 +1,14 @@
 import { findDates } from "../grammar/dates.js";
 import { parseLabel } from "../grammar/labels.js";
-import { isSentence, maskWords } from "../grammar/phrases.js";
+import { isSentence, startsWithParticle } from "../grammar/phrases.js";
+import { namesEvent } from "../grammar/titles.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractLabeledField } from "./labeledField.js";
 import { extractProse } from "./prose.js";
 import { extractUndatedLine } from "./undatedLine.js";
 
 const BRACKETED_TEXT = /\([^()]{0,80}\)/g;
-const PARTICLE_AFTER_DATE = /^(?:の|を|[には][^ぁ-ん]|までに)/;
+
 const REMARK_MARK = /(?<=.{4})[※*]/;
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_WITH_SENTENCE =
@@ -18,12 +19,20 @@ function isProse(text) {
   const mentions = findDates(text);
   if (mentions.length === 1 && ROW_WITH_SENTENCE.test(text)) return false;
   const [mainText] = text.replace(BRACKETED_TEXT, "").split(REMARK_MARK);
-  const isInClause = (mention) => PARTICLE_AFTER_DATE.test(maskWords(text.slice(mention.end)));
-  return isSentence(mainText) || (mentions.length > 0 && isInClause(mentions[0]));
+
+  return (
+    isSentence(mainText) || (mentions.length > 0 && startsWithParticle(text.slice(mentions[0].end)))
+  );
+}
+
+/** A label alone on its line has its value on the next. Item lists can run longer, see undatedLine. */
+function continueLabel({ text }, { label }) {
+  const awaitsValue = label?.value === "" && !["items", "other"].includes(label.name);
+  return awaitsValue && !isProse(text) ? { ...label, value: text } : null;
 }
 
 function selectAndExtract(passage, section) {
-  const label = parseLabel(passage.text);
+  const label = parseLabel(passage.text) ?? continueLabel(passage, section.previous);
   if (label) {
     const caption = label.value === "" ? section.previous.caption : undefined;
     return { drafts: extractLabeledField(label, passage, section), open: { label, caption } };
@@ -31,7 +40,9 @@ function selectAndExtract(passage, section) {
   if (isProse(passage.text)) return { drafts: extractProse(passage, section), open: {} };
   const [mention] = findDates(passage.text);
   if (!mention) return extractUndatedLine(passage, section);
-  const drafts = extractDatedLine(passage, section);
+  const drafts = extractDatedLine(passage, section).filter(
+    ({ title }) => !section.listsBirthdays || namesEvent(title)
+  );
   section.advanceMonth(mention.spans.at(-1).date.month);
   const datedLine = { mention, passage, lastBox: passage.box, hasTitle: drafts.length > 0 };
   const usesCaption = drafts[0]?.titlePassage === section.previous.caption;

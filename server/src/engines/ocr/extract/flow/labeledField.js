@@ -1,9 +1,11 @@
 import { createDrafts, createRainDrafts } from "../drafts.js";
-import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
+import { parseActivities } from "../grammar/activities.js";
+import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { findAudience } from "../grammar/audience.js";
 import { findRequestedItems, parseItemList } from "../grammar/items.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
+import { EVENT_WORDS } from "../vocabulary/words.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractProse } from "./prose.js";
 
@@ -11,7 +13,10 @@ function extractDateField({ value }, passage, section) {
   const [mention, ...laterMentions] = findDates(value);
   const topic = section.getTopic();
   if (!mention) return [];
-  if (!topic) return extractDatedLine({ ...passage, text: value }, section);
+  // Under a label such as 日程, each row may name its own event.
+  const { activities } = parseActivities([replaceDates(value, " ")]);
+  if (!topic || activities.some(({ title, kind }) => kind === "event" && EVENT_WORDS.has(title)))
+    return extractDatedLine({ ...passage, text: value }, section);
   const fields = { ...topic, ...findTimes(value), month: section.month };
   const events = createDrafts(mention, passage, fields);
   return events.concat(

@@ -1,5 +1,10 @@
 import { findDates } from "../grammar/dates.js";
-import { getHeadingTopic, isHeadingText, parseMonthHeading } from "../grammar/headings.js";
+import {
+  getHeadingTopic,
+  isBirthdayHeading,
+  isHeadingText,
+  parseMonthHeading
+} from "../grammar/headings.js";
 import { isItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, trimSymbols } from "../grammar/phrases.js";
@@ -48,6 +53,9 @@ function isHeading(passage, next, section) {
  */
 export function openSection(passage, next, section, sheetMonth) {
   const { pageTitle } = section;
+  if (isBirthdayHeading(passage.text)) {
+    return new Section({ heading: null, pageTitle, month: section.month, listsBirthdays: true });
+  }
   const month = parseMonthHeading(passage.text);
   if (month) return new Section({ heading: null, pageTitle, month });
   if (!isHeading(passage, next, section)) return null;

@@ -4,9 +4,10 @@ import { getHeadingTopic, isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
+import { namesEvent } from "../grammar/titles.js";
 import { getMedian } from "../text/boxes.js";
 
-import { EVENT_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
+import { EVENT_WORDS, findWords } from "../vocabulary/words.js";
 
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
 const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内)|について/;
@@ -14,10 +15,18 @@ const ANNOUNCEMENT = /(?:下記|以下|次|左記)の(?:とおり|通り|よう�
 
 const getLineHeight = (passage) => passage.lines[0].box.height;
 
+function isTitleText(text) {
+  const isOtherText = isSentence(text) || parseLabel(text) || findDates(text).length > 0;
+  return !isOtherText && getHeadingTopic(text) !== null;
+}
+
+function mentionsEvent(text) {
+  return NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || namesEvent(text);
+}
+
 function findDisplayTitle(passages) {
   const minHeight = MIN_DISPLAY_HEIGHT_RATIO * getMedian(passages.map(getLineHeight));
-  const namesEvent = ({ text }) =>
-    NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || endsLikeEvent(text);
+
   const firstDated = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
   // The heading of a later article is not the title of the page.
   const isAboveArticles = ({ box }) => !firstDated || box.y < firstDated.box.y;
@@ -29,8 +38,7 @@ function findDisplayTitle(passages) {
         getLineHeight(passage) >= minHeight ||
         (isHeadingText(passage.text) && NOTICE_TITLE.test(passage.text))
     )
-    .filter(({ text }) => !isSentence(text) && !parseLabel(text) && findDates(text).length === 0)
-    .filter((passage) => namesEvent(passage) && getHeadingTopic(passage.text))
+    .filter(({ text }) => isTitleText(text) && mentionsEvent(text))
     .sort((a, b) => getLineHeight(b) - getLineHeight(a))[0];
   return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
 }
@@ -41,9 +49,19 @@ function findAnnouncedTitle(passages) {
   return title && { title, titlePassage };
 }
 
+/** On a flyer with a 日時 field and no larger type, the title is the first name of an event. */
+function findFirstEventName(passages) {
+  const fieldIndex = passages.findIndex(({ text }) => parseLabel(text)?.name === "date");
+  const titlePassage = passages
+    .slice(0, Math.max(0, fieldIndex))
+    .find(({ text }) => isTitleText(text) && namesEvent(text));
+  return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
+}
+
 /** Returns the draft fields of the one event that a notice or a poster is about, or null. */
 export function findPageTitle(passages) {
-  const topic = findDisplayTitle(passages) ?? findAnnouncedTitle(passages);
+  const topic =
+    findDisplayTitle(passages) ?? findAnnouncedTitle(passages) ?? findFirstEventName(passages);
 
   const isNewsletter = passages.some(
     ({ text }) => /だより|通信|月号|行事予定|月の予定/.test(text) && !isSentence(text)

@@ -11,17 +11,20 @@ import {
   isRainDate
 } from "../grammar/sentences.js";
 import { findTimes } from "../grammar/times.js";
+import { namesEvent } from "../grammar/titles.js";
 import { isIndentedBelow } from "../text/boxes.js";
-import { endsLikeEvent } from "../vocabulary/words.js";
 
 const MAX_CONTEXT_LENGTH = 300;
 const STANDING_REQUEST = /毎[日週朝]|のある日|いつも|日頃/;
 const REMARK = /^[※*(]|^当日/;
 const BARE_DAY_PARTICLE = /^(?:[にはが、]|から|より|まで|の[^ぁ-ん]|\d|午[前後])/;
+// In "9日の給食停止について", the date only modifies a noun.
+const NOUN_MODIFIER = /^の(?!\d|午[前後]|朝|昼|放課後|予定)/;
+const STATEMENT = /(?:ます|です)。?$/;
 const MEETING_TIME = /集合|開始|開演|から|までに(?:登[園校]|お越し)/;
 
 function describeDeadline({ before, after, paragraph }, section) {
-  const { subject, items, action } = parseDeadline(before, after);
+  const { subject, items, action } = parseDeadline(before, after, paragraph);
   const topic =
     section.heading?.title ?? section.pageTitle?.title ?? findParagraphSubject(paragraph);
   const name = subject ?? topic ?? items[0];
@@ -33,18 +36,19 @@ function describeDeadline({ before, after, paragraph }, section) {
 function describeEvent({ before, after }, section) {
   const topic = section.heading ?? section.pageTitle;
   const title = findAnnouncedEvent(before, after);
-  const isNamedEvent = title !== null && endsLikeEvent(title);
+  const isNamedEvent = title !== null && namesEvent(title);
   if (topic && (isNamedEvent ? title : before + after).includes(topic.title)) return topic;
   if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
-  const [item] = findRequestedItems(`${before}当日${after}`);
+  const items = findRequestedItems(`${before}当日${after}`);
+  if (items.length > 0)
+    return { title: items.join("・"), ...section.heading, certainty: CERTAINTY.medium };
+  if (NOUN_MODIFIER.test(after)) return null;
   if (section.heading) {
     const isAboutHeading =
-      (title !== null && !after.startsWith("の")) ||
-      item !== undefined ||
-      /行い|実施|開催/.test(after);
+      STATEMENT.test(after) && (title === null || findListedEvent(section.heading.title));
     return { ...section.heading, certainty: isAboutHeading ? CERTAINTY.medium : CERTAINTY.low };
   }
-  const fallbackTitle = title ?? findListedEvent(before + after) ?? item;
+  const fallbackTitle = title ?? findListedEvent(before + after);
   return fallbackTitle ? { title: fallbackTitle, certainty: CERTAINTY.low } : null;
 }
 
@@ -66,7 +70,7 @@ function extractMention(mention, sentence, section, month) {
   // 1日 and 3日 are also durations, so a bare day needs a sentence that clearly names an event.
   const isBareDay = date.month === null && date.weekday === null;
   if (!event || (isBareDay && !BARE_DAY_PARTICLE.test(after))) return [];
-  if (event.certainty === CERTAINTY.low && (isBareDay || after.startsWith("の"))) return [];
+  if (event.certainty === CERTAINTY.low && isBareDay) return [];
   const details = { audience: findAudience(event.title), ...findTimes(after) };
   return createDrafts(mention, sentence, { ...shared, ...details, ...event });
 }

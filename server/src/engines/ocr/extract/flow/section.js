@@ -12,7 +12,8 @@ export class Section {
   previous = {};
 
   /** `heading` and `pageTitle` are draft fields, `{ title, titlePassage }`, or null. */
-  constructor({ heading, pageTitle, month }) {
+  constructor({ heading, pageTitle, month, listsBirthdays = false }) {
+    this.listsBirthdays = listsBirthdays;
     this.heading = heading;
     this.pageTitle = pageTitle;
     this.month = month;

@@ -1,5 +1,6 @@
 import { CERTAINTY, createDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
+import { getHeadingTopic } from "../grammar/headings.js";
 import { isItemList, parseItemList } from "../grammar/items.js";
 import { trimSymbols } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
@@ -7,7 +8,6 @@ import { namesEvent } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
 
-const ORGANIZATION = /(?:子供|[子こ]ども|自治|町内?|育成)会$/;
 const MAX_CAPTION_LENGTH = 20;
 const MIN_INDENT_IN_LINE_HEIGHTS = 2;
 
@@ -53,6 +53,6 @@ export function extractUndatedLine(passage, section) {
   }
   const text = trimSymbols(passage.text);
   const isCaption =
-    text.length <= MAX_CAPTION_LENGTH && namesEvent(text) && !ORGANIZATION.test(text);
+    text.length <= MAX_CAPTION_LENGTH && namesEvent(text) && getHeadingTopic(text) !== null;
   return { drafts, open: isCaption ? { caption: { ...passage, text } } : {} };
 }

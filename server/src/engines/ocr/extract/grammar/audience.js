@@ -2,7 +2,8 @@ const GRADES = /(?<![\d和])((?:[0-6][・、,.〜-]?){0,5}[0-6])(年(?![度間])
 const NAMED_GROUP =
   /年少々|年[少中長]|[乳幼]児[組部]|[低中高]学年|(?<=^|[(・、 ])[ぁ-んァ-ヶー]{2,5}(?:組|ぐみ)(?![みむ立体])/g;
 const ABBREVIATED_GROUP = /\(([少中長](?:・[少中長]){0,2})\)/g;
-const AUDIENCE_FILLER = /全(?:校|学年|園児|員|クラス)|希望者|保護者|のみ|対象|[組児生]|[()・、 ]/g;
+const AUDIENCE_FILLER =
+  /全(?:校|学年|園児|員|クラス)|希望者|該当者|保護者|のみ|対象|[組児生]|[()・、 ]/g;
 
 function expandNumbers(text) {
   const listText = text.replace(/(\d)[〜-](\d)/g, (_match, first, last) =>

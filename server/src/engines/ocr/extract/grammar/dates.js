@@ -7,7 +7,7 @@ const YEAR = String.raw`(?:(?:[令今合]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?
 const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
 const DATE = new RegExp(
-  String.raw`(?:${YEAR}?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)|(?<![\d:,./-]))` +
+  String.raw`(?:${YEAR}?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)|(?<![\d:,./泊第-]))` +
     String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?${WEEKDAY}?`,
   "g"
 );

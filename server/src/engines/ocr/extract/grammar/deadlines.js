@@ -19,6 +19,8 @@ const NOT_AN_OBJECT = /(?:方|かた|場合|際|人|家庭|者|今月|提出|^�
 const DEADLINE_SUBJECT = /の?(?:提出|申し?込み?|回答)?の?(?:締め?切り?|〆切|期限)日?は、?$/;
 const ACTION_ON_OBJECT =
   /を(?:[^を、]{0,10}(?:[にへで]|まで)、?)?[ごお]?(?:提出|出し|返|申|納|回答|入金)/;
+const BRING_REQUEST = /持たせ|持参|持って|用意|準備/;
+const USE_VERB = /を使|が必要/;
 const ENCLOSURE = /を(?:入れ|添え|そえ)て/;
 const MONEY = /^(?:お金|代金|[\d,]+円)$/;
 const SUBJECT_MARKER =
@@ -53,10 +55,15 @@ function findEnclosedItems(sentence) {
 }
 
 /** Returns the `subject` (or null), the `items` to bring and the `action` (or null) of a deadline. */
-export function parseDeadline(before, after) {
+export function parseDeadline(before, after, paragraph) {
   const findAction = (text) => ACTIONS.find(([pattern]) => pattern.test(text.slice(-20)))?.[1];
   const action = findAction(after) ?? findAction(before) ?? null;
-  const requestedItems = findRequestedItems(`${before}当日${after}`);
+  const statedItems = findRequestedItems(`${before}当日${after}`);
+  // "空き箱を使います。11日までに持たせてください。" names its items in the sentence before.
+  const refersBack = statedItems.length === 0 && BRING_REQUEST.test(after);
+  const requestedItems = refersBack
+    ? getLastNounList(getTextBefore(paragraph, USE_VERB))
+    : statedItems;
   const objects = requestedItems.length > 0 ? requestedItems : findObjects(before, after);
   const subject = objects.filter((object) => !MONEY.test(object)).join("・") || null;
   if (requestedItems.length > 0) return { subject, items: requestedItems, action: null };

@@ -6,10 +6,12 @@ const HEADING_MARK = /^[◆◇■□●○〇◎★☆♪▼▽*]|^[【〈<《�
 const TOPIC_SUFFIX =
   /(?:の?(?:開催|実施))?(?:について|につきまして|に関して|に関する|の(?:お知らせ|おしらせ|ご案内|御案内|案内|お願い|おねがい)).{0,8}$/;
 const GENERIC_TOPIC =
-  /予定|よてい|だより|便り|通信|カレンダー|月号|^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|行事|記$|保護者(?:の皆|各位|様))|(?:学校|[育稚も]園)長?$|^.?$/;
+  /予定|よてい|だより|便り|通信|カレンダー|月号|^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|行事|記$|保護者(?:の皆|各位|様))|(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$|^.?$/;
 const MONTH_HEADING =
   /(?<![\d〜])(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
 const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
+const BIRTHDAY_HEADING =
+  /(?:誕生日|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)/;
 const ANNUAL_PLAN = /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)/;
 const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
 const REIWA_OFFSET = 2018;
@@ -21,6 +23,8 @@ export function isHeadingText(text) {
   }
   return HEADING_MARK.test(text) || TOPIC_SUFFIX.test(text) || SCHEDULE_WORD.test(text);
 }
+
+export const isBirthdayHeading = (text) => BIRTHDAY_HEADING.test(text) && !isSentence(text);
 
 /** Returns the event that a heading names (◆遠足について gives 遠足), or null for a generic one. */
 export function getHeadingTopic(text) {

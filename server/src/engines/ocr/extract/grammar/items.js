@@ -16,13 +16,14 @@ const INSTRUCTION = /[。はを]|ため|場合/;
 const NOT_AN_ITEM =
   /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$|^[ぁ-んァ-ヶーa-zA-Z]$/u;
 const BRING_VERB =
-  /(?:を|も)(?:[^、。を]{0,20}?[にへはで]、?|必ず|各自)?(?:ご|お)?(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)|が必要(?:です|にな|とな)|の(?:ご?用意|ご?準備|ご?持参)を/g;
+  /(?:を|も)(?:[^、。を]{0,20}?(?:[にへはで]|入れて)、?|必ず|各自)?(?:ご|お)?(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)|が必要(?:です|にな|とな)|の(?:ご?用意|ご?準備|ご?持参)を/g;
 const NEGATED_REQUEST =
   /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)|^(?:し|いたし|致し|してい|しており)ます/;
 const NEGATED_ITEM = /[はも](?:いりません|要りません|不要|必要(?:あり|ござい)ません|持たせないで)/;
 const CONJUNCTION = /[、・]|(?<=[^ぁ-ん])(?:と|や|など|および|及び)/g;
 const VERB_ENDING = /[しりきいて]$/;
 const ADVERB = /^(?:また|なお|さて|当日|必ず|各自|.*(?:うえ|ます|ですが|場合))$/;
+const STATED_ITEMS = /(?:持ち物|準備物|必要な(?:物|もの))は、?(.{2,80}?)(?:です|となり|になり)/;
 const AMOUNT = /(?:集金額?|金額|代金|参加費用?)[はが]、?(\d[\d,]{0,6}円)/;
 
 const isItem = (text) => text.length <= MAX_ITEM_LENGTH && !NOT_AN_ITEM.test(text);
@@ -82,8 +83,8 @@ export function findRequestedItems(sentence) {
   const requestedItems = [...text.matchAll(BRING_VERB)]
     .filter((match) => !NEGATED_REQUEST.test(text.slice(match.index + match[0].length)))
     .flatMap((match) => getLastNounList(text.slice(0, match.index)));
-  const amount = text.match(AMOUNT)?.[1];
-  return amount ? [...requestedItems, amount] : requestedItems;
+  const statedItems = getLastNounList(text.match(STATED_ITEMS)?.[1] ?? "");
+  return [...requestedItems, ...statedItems, ...(text.match(AMOUNT)?.slice(1) ?? [])];
 }
 
 /** Finds what a sentence says not to bring: 水筒はいりません. */

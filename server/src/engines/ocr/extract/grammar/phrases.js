@@ -8,7 +8,9 @@ const SENTENCE_MARKER =
 const SENTENCE = /[^。]{1,200}。?/g;
 // A particle, a verb ending or a comma: what follows it starts a new noun phrase.
 const PHRASE_BOUNDARY =
-  /[、。 ]|の?できる|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
+  /[、。 ]|の?できる|し?てい[たる]|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
+const LEADING_PARTICLE = /^(?:の|を|[には][^ぁ-ん]|[には]お|までに|(?:から|より)[は、])/;
+const DETERMINER = /^(?:(?:[今来]月|次回|下記?|別紙|添付|同封|[こそ])?の)|[「」『』]/g;
 const MASK_CHARACTER = "字";
 
 export const OBJECT_PARTICLE = /[はをが]、? ?$/;
@@ -40,11 +42,13 @@ export function maskWords(text) {
     .replace(/「[^「」]{1,30}」|\([^()]{1,40}\)/g, (match) => MASK_CHARACTER.repeat(match.length));
 }
 
+export const startsWithParticle = (text) => LEADING_PARTICLE.test(maskWords(text));
+
 /** Returns the noun phrase that ends the text: "さて、下記のとおり運動会" gives 運動会. */
 export function getLastNounPhrase(text) {
   const boundary = [...maskWords(text).matchAll(PHRASE_BOUNDARY)].at(-1);
   const phrase = boundary ? text.slice(boundary.index + boundary[0].length) : text;
-  return trimSymbols(phrase.replace(/^の|[「」『』]/g, ""));
+  return trimSymbols(phrase.replace(DETERMINER, ""));
 }
 
 /** Returns the text before the first match of `pattern`, or "" when there is none. */

@@ -17,12 +17,13 @@ const HOLD_VERB =
   /を、?(?:[^を、。]{0,10}(?:で|にて))?(?:行[いうわな]|おこな|実施|開催|予定|計画|開き|ひらき|します|いたします|致します)|[がも](?:あり|ござい|行われ|おこなわれ|開催|実施|開かれ|始まり|はじまり|予定)|[にへ](?:行き|いき|出かけ|でかけ|参加)/;
 const NOUN_VERB = /を(配[布付]|回収|販売|撮影|集金|返却)(?:し|いたし|致し)/;
 const COPULA = /です|となります|になります|となって|とします|の予定です/;
-const LEADING_PARTICLE = /^(?:には|に|から|まで|より)?[はが]?/;
+const LEADING_PARTICLE = /^(?:には|に|から|まで|より|で)?[はが]?/;
+const MILESTONE = /^(?:開始|終了|再開|最終日)/;
 const DATE_ATTRIBUTE = /^の([^、。はをにでがの]{2,16})/;
 // The first of "9日に内科検診、11日に歯科検診を…", after the second date has become a comma.
 const LISTED_EVENT = /^、?([^、。をはにで]{2,16})を?、、/;
 const NOT_A_TITLE =
-  /^(?:[今来本先][月週日年]度?|予定|日程|次回|当日|予備日|.*(?:方|場合|こと|もの))$/;
+  /^(?:[今来本先][月週日年]度?|予定|日程|次回|当日|予備日|必要|.*(?:方|場合|こと|もの))$/;
 const MAX_TITLE_LENGTH = 24;
 
 /** Tells whether the date is a report of the past, a reference point or a cancelled date. */
@@ -41,13 +42,16 @@ export function findAnnouncedEvent(before, after) {
   const clause = replaceDates(removeTimes(after).trimStart(), "、").replace(LEADING_PARTICLE, "");
   const nounVerb = clause.match(NOUN_VERB);
   const attribute = clause.match(DATE_ATTRIBUTE)?.[1] ?? "";
+  const subject = getLastNounPhrase(getTextBefore(replaceDates(before, "、"), OBJECT_PARTICLE));
+  const milestone = clause.match(MILESTONE)?.[0];
   const phrases = [
+    subject && milestone ? subject + milestone : "",
     nounVerb ? getLastNounPhrase(clause.slice(0, nounVerb.index)) + nounVerb[1] : "",
     endsLikeEvent(attribute) ? attribute : "",
     clause.match(LISTED_EVENT)?.[1] ?? "",
     getLastNounPhrase(getTextBefore(clause, HOLD_VERB)),
     getLastNounPhrase(getTextBefore(clause, COPULA)),
-    getLastNounPhrase(getTextBefore(replaceDates(before, "、"), OBJECT_PARTICLE))
+    subject
   ].filter((phrase) => {
     const { length } = removeBrackets(phrase);
     return length >= 2 && length <= MAX_TITLE_LENGTH && !NOT_A_TITLE.test(phrase);

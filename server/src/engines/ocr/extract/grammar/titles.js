@@ -3,7 +3,7 @@ import { isAudienceOnly, removeAudience } from "./audience.js";
 import { hasOpenBracket, removeBrackets, trimSymbols } from "./phrases.js";
 import { removeTimes } from "./times.js";
 
-const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA|.)$/;
+const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;
 const TITLE_SUFFIX =
   /^(?:\(|(?:締め?切り?|〆切|申し?込み?|予備日|開始|終了|最終日|配[布付]|提出|週間|まで|.)$)/;
 const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|全日程";
@@ -25,7 +25,8 @@ export const VARIANT_WORD = /予備|練習|準備|予行|リハーサル|代休|
 export const isTitleSuffix = (text) => TITLE_SUFFIX.test(text);
 
 /** Tells whether a title, without its brackets and grades, ends as the names of events do. */
-export const namesEvent = (title) => endsLikeEvent(removeAudience(removeBrackets(title)).trim());
+export const namesEvent = (title) =>
+  endsLikeEvent(trimSymbols(removeAudience(removeBrackets(title))));
 
 function splitOutsideBrackets(text, separator) {
   const parts = [];
@@ -47,8 +48,10 @@ export function splitSegments(text) {
     if (FILLER.test(word) && !GRADE_DIGITS.test(word)) continue;
     const previous = segments.at(-1);
     const isPreviousPartial = previous && (TITLE_PREFIX.test(previous) || isAudienceOnly(previous));
-    const isQualifier = previous && (isTitleSuffix(word) || isAudienceOnly(word));
-    if (isPreviousPartial || isQualifier) segments[segments.length - 1] += word;
+    if (previous && (isTitleSuffix(word) || previous.length === 1))
+      segments.push(segments.pop() + word);
+    else if (isPreviousPartial || (previous && isAudienceOnly(word)))
+      segments.push(`${segments.pop()} ${word}`);
     else segments.push(word);
   }
   return segments.map(trimSymbols).filter((segment) => !FILLER.test(segment));

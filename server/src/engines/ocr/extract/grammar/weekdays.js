@@ -6,7 +6,7 @@ const WEEKDAY_CHARACTERS = [
   "水氷永求",
   "木本未末森",
   "金全侖釜",
-  "土士圭上二+±"
+  "土士寺圭上二+±"
 ];
 const WEEKDAY_READINGS = ["にち", "げつ", "か", "すい", "もく", "きん", "ど"];
 const WEEKDAY_DECORATION = /[()\s・、:]|曜日?|ようび|祝日?|振?休/g;

@@ -1,9 +1,9 @@
 // Thresholds on the recognizer's confidence in one character.
 
 /** At or above this, a character is taken as printed and is not overruled. */
-export const LEGIBLE_CONFIDENCE = 0.6;
+export const LEGIBLE_CONFIDENCE = 0.8;
 /** Below this, a character is more often wrong than right. */
-export const ILLEGIBLE_CONFIDENCE = 0.35;
+export const ILLEGIBLE_CONFIDENCE = 0.5;
 
 /**
  * Returns the recognizer's confidence in each character of `text`, which was derived from the

@@ -2,7 +2,7 @@ import { findDates } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { normalizeText } from "../grammar/normalizeText.js";
-import { hasOpenBracket, isSentence, maskWords } from "../grammar/phrases.js";
+import { hasOpenBracket, isSentence, maskWords, startsWithParticle } from "../grammar/phrases.js";
 import { getRight, isDirectlyBelow } from "./boxes.js";
 import { joinPassages } from "./passages.js";
 
@@ -22,10 +22,14 @@ function isFullLine(line, next) {
 
 const startsWithDate = (text) => findDates(text)[0]?.start <= 2;
 
+/** In a list, a date is followed by a title; in a sentence, by a particle. */
+const isListRow = (text) =>
+  startsWithDate(text) && !startsWithParticle(text.slice(findDates(text)[0].end));
+
 function wrapsInto(paragraph, line, next) {
   if (!isDirectlyBelow(line.box, next.box) || BULLET.test(next.text) || parseLabel(next.text))
     return false;
-  if (line.text.endsWith("。")) return false;
+  if (line.text.endsWith("。") || (isListRow(line.text) && startsWithDate(next.text))) return false;
   if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
     return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);
   }
