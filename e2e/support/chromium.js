@@ -13,13 +13,13 @@ export const CHROMIUM_FLAGS = [
 
 /** Returns the path of the installed Chromium. The tests never download a browser. */
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH } = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH is ${CHROMIUM_PATH}, which does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`CHROMIUM_PATH is ${configuredPath}, which does not exist.`);
   }
 
-  const executablePath = PATH.split(path.delimiter)
+  const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
   if (executablePath) return executablePath;

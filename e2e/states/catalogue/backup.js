@@ -1,0 +1,68 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { strToU8, zipSync } from "fflate";
+
+import { suspendService } from "../faults";
+import { chooseFile, press } from "./steps";
+
+const VALID_BACKUP = readFileSync(path.join(__dirname, "../../../test/fixtures/backup-v1.zip"));
+
+function createBackup(manifestText) {
+  return Buffer.from(zipSync({ "manifest.json": strToU8(manifestText) }, { level: 1 }));
+}
+
+/** Rewrites the manifest's size in the central directory, to declare 1 GB without storing it. */
+function createOversizedBackup() {
+  const DIRECTORY_SIGNATURE = "PK\x01\x02";
+  const SIZE_OFFSET = 24;
+  const backup = createBackup("{}");
+  backup.writeUInt32LE(2 ** 30, backup.indexOf(DIRECTORY_SIGNATURE) + SIZE_OFFSET);
+  return backup;
+}
+
+function restoreFrom(buffer) {
+  return chooseFile("ファイルから復元する", "backup.zip", buffer);
+}
+
+export const BACKUP_STATES = [
+  {
+    name: "backup",
+    launch: { path: "/backup", sample: { scans: [{ pageCount: 3 }] } },
+    text: "ファイル1つでお引っ越し",
+    isLong: true
+  },
+  {
+    name: "backup-damaged",
+    steps: [restoreFrom(VALID_BACKUP.subarray(0, 300))],
+    text: "ファイルが壊れています"
+  },
+  {
+    name: "backup-foreign",
+    steps: [press("閉じる"), restoreFrom(createBackup('{"format":"other"}'))],
+    text: "あしたくのバックアップではありません"
+  },
+  {
+    name: "backup-newer",
+    steps: [
+      press("閉じる"),
+      restoreFrom(createBackup('{"format":"ashitaku-backup","version":99}'))
+    ],
+    text: "新しいバージョンで作られたファイルです"
+  },
+  {
+    name: "backup-oversized",
+    steps: [press("閉じる"), restoreFrom(createOversizedBackup())],
+    text: "データが大きすぎます"
+  },
+  {
+    name: "backup-restore",
+    steps: [press("閉じる"), restoreFrom(VALID_BACKUP)],
+    text: "このバックアップから復元しますか？"
+  },
+  {
+    name: "backup-progress",
+    steps: [suspendService("photos", "readBytes", 1), press("キャンセル", "バックアップを作る")],
+    text: "バックアップを作っています"
+  }
+];

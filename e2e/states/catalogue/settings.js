@@ -1,0 +1,80 @@
+import { suspendService } from "../faults";
+import { patchFakes, press, select } from "./steps";
+
+const EXPORT_ALL = "これからの予定をすべて書き出す";
+
+export const SETTINGS_STATES = [
+  {
+    name: "settings",
+    launch: {
+      path: "/settings",
+      sample: "family",
+      state: { preview: { hasExactAlarmSettings: true } }
+    },
+    text: "はな：明日は遠足",
+    isLong: true
+  },
+  { name: "settings-reminder-time", steps: [press(/^前日のお知らせ/)], text: "お知らせの時刻" },
+  { name: "child", steps: [press("キャンセル", /^はな/)], text: "お子さまの情報" },
+  { name: "child-delete", steps: [press("お子さまを削除")], text: "「はな」を削除しますか？" },
+  {
+    name: "privacy",
+    steps: [press("キャンセル", "戻る", "プライバシーについて")],
+    text: "データはこの端末の中だけ",
+    isLong: true
+  },
+  {
+    name: "licenses",
+    steps: [press("戻る", "ライセンス")],
+    text: "オープンソースソフトウェア",
+    allowsEnglish: true
+  },
+  {
+    name: "settings-delete-all",
+    steps: [press("戻る", "すべてのデータを削除")],
+    text: "すべてのデータを削除しますか？"
+  },
+  {
+    name: "settings-deleted-all",
+    steps: [press("削除する")],
+    text: "すべてのデータを削除しました"
+  },
+
+  {
+    name: "settings-export-all",
+    launch: { path: "/settings", sample: "family", state: { calendar: { isFailing: true } } },
+    steps: [press(EXPORT_ALL)],
+    text: "11件を書き出しますか？"
+  },
+  {
+    name: "settings-export-failed",
+    steps: [press("書き出す"), select("radio", /^カレンダー/)],
+    text: "11件を書き出せませんでした",
+    isLong: true
+  },
+  { name: "settings-local-calendar", steps: [press("閉じる")], text: "家族とは共有されません" },
+  {
+    name: "settings-no-calendar",
+    steps: [patchFakes({ calendar: { calendars: [], isFailing: false } }), press(/^書き出し先/)],
+    text: "書き出せるカレンダーがありません"
+  },
+  {
+    name: "settings-calendar-gone",
+    steps: [
+      patchFakes({
+        calendar: {
+          calendars: [
+            { id: "shared", title: "ファミリー", accountName: "Google", color: "#62AE74" }
+          ]
+        }
+      }),
+      press("閉じる", EXPORT_ALL, "書き出す")
+    ],
+    text: "前に選んだカレンダーが見つかりません"
+  },
+  {
+    name: "settings-export-progress",
+    steps: [suspendService("calendar", "createEntry", 4), select("radio", /^ファミリー/)],
+    text: "4 / 11"
+  }
+];

@@ -1,0 +1,73 @@
+import path from "node:path";
+
+import { openPreview } from "../support/preview";
+import { expect, test } from "../support/test";
+import { CATALOGUE } from "./catalogue";
+import { findAxeProblems } from "./checks/axe";
+import { findProblems } from "./checks/findProblems";
+import { applyDisplay, DISPLAYS, waitForStableLayout } from "./display";
+import { installDatabaseFaults } from "./faults";
+import { revealElement, scrollDown, scrollToTop } from "./scrolling";
+import { expireSnackbar, extendSnackbarDuration } from "./snackbar";
+
+const MAX_SCROLL_COUNT = 3;
+
+/** A state without `launch` continues from the previous one, which saves a page load. */
+function groupByLaunch(states) {
+  const groups = [];
+  for (const state of states) {
+    if (state.launch) groups.push([]);
+    groups.at(-1).push(state);
+  }
+  return groups;
+}
+
+function getExpectedContent(page, { text }) {
+  return page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
+}
+
+async function checkDisplay(page, state, display, screenshotDirectory) {
+  const problems = [];
+  await applyDisplay(page, display);
+  await scrollToTop(page);
+  if (!state.isLong) await revealElement(getExpectedContent(page, state));
+
+  for (let scrollCount = 0; scrollCount <= (state.isLong ? MAX_SCROLL_COUNT : 0); scrollCount++) {
+    if (scrollCount > 0 && !(await scrollDown(page))) break;
+    await waitForStableLayout(page);
+    problems.push(...(await findProblems(page, state)));
+    if (screenshotDirectory) {
+      const fileName = `${state.name}${scrollCount > 0 ? `-scrolled-${scrollCount}` : ""}.png`;
+      await page.screenshot({ path: path.join(screenshotDirectory, display.name, fileName) });
+    }
+  }
+  return [...new Set(problems)].map((problem) => `${display.name}: ${problem}`);
+}
+
+async function checkState(page, state, screenshotDirectory) {
+  await expireSnackbar(page);
+  for (const runStep of state.steps ?? []) await runStep(page);
+  await expect(getExpectedContent(page, state)).toBeVisible();
+  await waitForStableLayout(page);
+
+  const problems = await findAxeProblems(page);
+  for (const display of DISPLAYS) {
+    problems.push(...(await checkDisplay(page, state, display, screenshotDirectory)));
+  }
+  expect.soft(problems, state.name).toEqual([]);
+  await applyDisplay(page, DISPLAYS[0]);
+}
+
+for (const states of groupByLaunch(CATALOGUE)) {
+  const [{ name, launch }] = states;
+  const title = states.length === 1 ? name : `${name} to ${states.at(-1).name}`;
+
+  test(`is accessible and fits every display: ${title}`, async ({ page, screenshotDirectory }) => {
+    await installDatabaseFaults(page);
+    await openPreview(page, launch);
+    await extendSnackbarDuration(page);
+    for (const state of states) {
+      await test.step(state.name, () => checkState(page, state, screenshotDirectory));
+    }
+  });
+}
