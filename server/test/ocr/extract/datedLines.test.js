@@ -21,7 +21,10 @@ describe("printed forms of a date", () => {
     "六月九日",
     "明日(6月9日)",
     "9日(水)",
-    "9 水"
+    "9 水",
+    "6.9(水)",
+    "6/9 WED",
+    "6/9㊌"
   ])("reads %s as 9 June", (text) => {
     expect(summarize(readTexts(`${text} 歯科健診`))).toEqual(["06-09 歯科健診"]);
   });

@@ -2,7 +2,8 @@ import { differenceInCalendarDays } from "date-fns";
 import { createDate, getPrintedYear } from "../../../candidates/resolveDate.js";
 import { findDates } from "./grammar/dates.js";
 import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
-import { trimSymbols } from "./grammar/phrases.js";
+import { isSentence, trimSymbols } from "./grammar/phrases.js";
+import { namesEvent } from "./grammar/titles.js";
 import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
 import { createPassage, groupByRow, joinRow } from "./text/passages.js";
 
@@ -15,14 +16,17 @@ const MAX_RECENT_ISSUE_DAYS = 90;
 /** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
 export function parseIssueDate(passage, pageHeight) {
   const mentions = findDates(passage.text);
-  if (mentions.length !== 1) return null;
+  if (mentions.length !== 1 || isSentence(passage.text)) return null;
   const [{ start, end, spans }] = mentions;
   const [{ date, endDate }] = spans;
   const otherText = trimSymbols(passage.text.slice(0, start) + passage.text.slice(end));
   const hasYear = getPrintedYear(date) !== null || /\d年$/.test(passage.text.slice(0, start));
-  if (!hasYear || endDate || !MASTHEAD_TEXT.test(otherText) || DATE_LABEL.test(otherText))
-    return null;
-  return date.weekday === null || passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO ? date : null;
+  if (!hasYear || endDate || DATE_LABEL.test(otherText)) return null;
+  const isAtTop = passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO;
+  if (MASTHEAD_TEXT.test(otherText)) return isAtTop || date.weekday === null ? date : null;
+  // Display type and logos to the left of the date are often read as garbage.
+  const endsRow = end === passage.text.length && !namesEvent(otherText);
+  return isAtTop && date.weekday === null && endsRow ? date : null;
 }
 
 /** One misread digit here would move every event by a year, so a distant date must be legible. */

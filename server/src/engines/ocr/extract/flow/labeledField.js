@@ -2,7 +2,7 @@ import { createDrafts, createRainDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { findAudience } from "../grammar/audience.js";
-import { findRequestedItems, parseItemList } from "../grammar/items.js";
+import { parseItemField } from "../grammar/items.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
@@ -49,10 +49,7 @@ function extractDeadlineField({ word, value }, passage, section) {
 }
 
 function applyDetailField({ name, word, value }, passage, section) {
-  if (name === "items") {
-    const requestedItems = isSentence(value) ? findRequestedItems(value) : [];
-    section.addItems(requestedItems.length > 0 ? requestedItems : parseItemList(value), passage);
-  }
+  if (name === "items") section.addItems(parseItemField(value), passage);
   if (name === "time") section.setTimes(findTimes(value));
   if (name === "place" && value) section.addNote(`${word}:${value}`);
   if (name === "audience") section.setAudience(findAudience(value));

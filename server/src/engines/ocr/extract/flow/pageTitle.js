@@ -7,9 +7,13 @@ import { findAnnouncedEvent } from "../grammar/sentences.js";
 import { namesEvent } from "../grammar/titles.js";
 import { getMedian } from "../text/boxes.js";
 
+import { isIllegible } from "../text/legibility.js";
 import { EVENT_WORDS, findWords } from "../vocabulary/words.js";
 
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
+const MIN_POSTER_HEIGHT_RATIO = 2;
+const MIN_POSTER_TITLE_LENGTH = 3;
+const NEWSLETTER_TITLE = /だより|通信|月号|行事予定|月の予定/;
 const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内)|について/;
 const ANNOUNCEMENT = /(?:下記|以下|次|左記)の(?:とおり|通り|ように|日程で|要領で)([^。]{2,60})/;
 
@@ -24,22 +28,26 @@ function mentionsEvent(text) {
   return NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || namesEvent(text);
 }
 
+function isDisplayTitle(passage, bodyHeight) {
+  const { text } = passage;
+  if (!isTitleText(text) || isIllegible(text, passage)) return false;
+  const heightRatio = getLineHeight(passage) / bodyHeight;
+  if (heightRatio >= MIN_POSTER_HEIGHT_RATIO) return text.length >= MIN_POSTER_TITLE_LENGTH;
+  return (
+    NOTICE_TITLE.test(text) || (heightRatio >= MIN_DISPLAY_HEIGHT_RATIO && mentionsEvent(text))
+  );
+}
+
 function findDisplayTitle(passages) {
-  const minHeight = MIN_DISPLAY_HEIGHT_RATIO * getMedian(passages.map(getLineHeight));
-
-  const firstDated = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
+  const bodyHeight = getMedian(passages.map(getLineHeight));
   // The heading of a later article is not the title of the page.
-  const isAboveArticles = ({ box }) => !firstDated || box.y < firstDated.box.y;
-  const titlePassage = passages
-    .filter(isAboveArticles)
-
-    .filter(
-      (passage) =>
-        getLineHeight(passage) >= minHeight ||
-        (isHeadingText(passage.text) && NOTICE_TITLE.test(passage.text))
-    )
-    .filter(({ text }) => isTitleText(text) && mentionsEvent(text))
-    .sort((a, b) => getLineHeight(b) - getLineHeight(a))[0];
+  const firstArticle = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
+  const [titlePassage] = passages
+    .filter(({ box }) => !firstArticle || box.y < firstArticle.box.y)
+    .filter((passage) => isDisplayTitle(passage, bodyHeight))
+    .sort(
+      (a, b) => mentionsEvent(b.text) - mentionsEvent(a.text) || getLineHeight(b) - getLineHeight(a)
+    );
   return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
 }
 
@@ -64,7 +72,10 @@ export function findPageTitle(passages) {
     findDisplayTitle(passages) ?? findAnnouncedTitle(passages) ?? findFirstEventName(passages);
 
   const isNewsletter = passages.some(
-    ({ text }) => /だより|通信|月号|行事予定|月の予定/.test(text) && !isSentence(text)
+    ({ text }) => NEWSLETTER_TITLE.test(text) && !isSentence(text)
   );
-  return topic && !isNewsletter ? { ...topic, certainty: CERTAINTY.medium } : null;
+  if (!topic || isNewsletter) return null;
+  // Large type that names no event may be a slogan or the name of a newsletter.
+  const isSure = mentionsEvent(topic.titlePassage.text) || isSentence(topic.titlePassage.text);
+  return { ...topic, certainty: isSure ? CERTAINTY.medium : CERTAINTY.low };
 }

@@ -3,7 +3,7 @@ import { parseWeekday } from "./weekdays.js";
 const MONTH = String.raw`1[0-2]|0?[1-9]`;
 const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
 // A bare era year starts at 7, because 1年 to 6年 are grades.
-const YEAR = String.raw`(?:(?:[令今合]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?<year>20\d\d)[年./]|(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月))`;
+const YEAR = String.raw`(?:(?:[令今合念信]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?<year>20\d\d)[年./]|(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月))`;
 const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
 const DATE = new RegExp(

@@ -2,7 +2,7 @@ import { findDates } from "./dates.js";
 import { isSentence, trimSymbols } from "./phrases.js";
 
 const MAX_HEADING_LENGTH = 28;
-const HEADING_MARK = /^[◆◇■□●○〇◎★☆♪▼▽*]|^[【〈<《≪[].*[】〉>》≫\]]$/;
+const HEADING_MARK = /^[◆◇■□●○〇◎★☆♪▼▽*]|^【[^】]*$|^[【〈<《≪[].*[】〉>》≫\]]$/;
 const TOPIC_SUFFIX =
   /(?:の?(?:開催|実施))?(?:について|につきまして|に関して|に関する|の(?:お知らせ|おしらせ|ご案内|御案内|案内|お願い|おねがい)).{0,8}$/;
 const GENERIC_TOPIC =

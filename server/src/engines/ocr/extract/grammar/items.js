@@ -13,8 +13,7 @@ const ITEM_SEPARATOR = /[、・/ □■○●◎。]|\.(?!\d)/;
 const CHECK_BOX = /(?<=^| )[口ロ](?![ーッ拭ふ])/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
 const INSTRUCTION = /[。はを]|ため|場合/;
-const NOT_AN_ITEM =
-  /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$|^[ぁ-んァ-ヶーa-zA-Z]$/u;
+const NOT_AN_ITEM = /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$/u;
 const BRING_VERB =
   /(?:を|も)(?:[^、。を]{0,20}?(?:[にへはで]|入れて)、?|必ず|各自)?(?:ご|お)?(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)|が必要(?:です|にな|とな)|の(?:ご?用意|ご?準備|ご?持参)を/g;
 const NEGATED_REQUEST =
@@ -26,7 +25,9 @@ const ADVERB = /^(?:また|なお|さて|当日|必ず|各自|.*(?:うえ|ます
 const STATED_ITEMS = /(?:持ち物|準備物|必要な(?:物|もの))は、?(.{2,80}?)(?:です|となり|になり)/;
 const AMOUNT = /(?:集金額?|金額|代金|参加費用?)[はが]、?(\d[\d,]{0,6}円)/;
 
-const isItem = (text) => text.length <= MAX_ITEM_LENGTH && !NOT_AN_ITEM.test(text);
+const isItem = (text) =>
+  ITEM_WORDS.has(text) ||
+  (text.length >= 2 && text.length <= MAX_ITEM_LENGTH && !NOT_AN_ITEM.test(text));
 
 /** A bracket that lists known items names a container's contents; any other is an instruction. */
 function expandBrackets(text) {
@@ -85,6 +86,12 @@ export function findRequestedItems(sentence) {
     .flatMap((match) => getLastNounList(text.slice(0, match.index)));
   const statedItems = getLastNounList(text.match(STATED_ITEMS)?.[1] ?? "");
   return [...requestedItems, ...statedItems, ...(text.match(AMOUNT)?.slice(1) ?? [])];
+}
+
+/** Reads the value of an item label or column, which is a list or a request. */
+export function parseItemField(text) {
+  const requestedItems = isSentence(removeBrackets(text)) ? findRequestedItems(text) : [];
+  return requestedItems.length > 0 ? requestedItems : parseItemList(text);
 }
 
 /** Finds what a sentence says not to bring: 水筒はいりません. */

@@ -1,72 +1,108 @@
-const MAX_LINE_LENGTH = 300;
+import { WEEKDAY_NAMES } from "./weekdays.js";
 
-// Applied in order. Each rule rewrites a printed variant or an OCR confusion as one standard form.
-const REWRITE_RULES = [
+const MAX_LINE_LENGTH = 300;
+const ENGLISH_WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
+const KANJI_DIGITS = "一二三四五六七八九";
+
+// Each rule is a pattern and its replacement. The groups, and the rules in them, apply in order.
+
+const PUNCTUATION_RULES = [
   [/\s+/g, " "],
   [/[~∼〰]+/g, "〜"],
   [/[･·•]/g, "・"],
   [/(?<!\d),|,(?!\d{3})/g, "、"],
-  [/(?<=\d)@(?=[月日])/g, ""],
-  [/(?<=\d)[ノンプメ/]{1,3}(?=\d)/g, "/"],
-  // A slash that was lost or read as 7: 1119(金), 1/712(水)
-  [/(?<![\d/月:])(1[0-2]|[1-9])(?:\/?7)?([12]\d|3[01])(?= ?\([月火水木金土日]\))/g, "$1/$2"],
-  [/〔|\{/g, "("],
-  [/〕|\}/g, ")"],
+  [/[〔{]/g, "("],
+  [/[〕}]|(?<=\([^()〈《<]{1,40})[〉》](?![^(]{0,40}\))/g, ")"],
   [/ ?\( ?/g, "("],
   [/ \)/g, ")"],
-  [/ ?([〜、・:]) ?/g, "$1"],
-  // Letters and strokes in place of digits
-  [/(?<![A-Za-z])[lI|!](?= ?[lI|!\dOo]? ?(?:[月日]|[:/] ?[\dlI|]|\([月火水木金土日]))/g, "1"],
-  [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])/g, "1"],
-  [/(?<=\d:?)[Oo〇]{2}|(?<=\d:)[Oo〇]{2}/g, "00"],
-  [/(?<=\d:?)[Oo〇](?![A-Za-z])/g, "0"],
-  [/(?<=\d ?)[曰目白](?=\(.\))|(?<=\d ?)曰/g, "日"],
-  [/(?<=\d);(?=\d\d)/g, ":"],
-  [
-    /[メ〆しルンヌXx×/ゞ乄]切(?![れっら手符])り?|締め?切り?|しめ切り?|しめきり/g,
-    normalizeDeadlineWord
-  ],
-  [/(?<!\d)(1\d)['.・]?([0-5]\d)(?= ?下校)/g, "$1:$2"],
-  [/[!|](?=\d{1,2}年)/g, "1"],
-  [/(?<![ァ-ヶー])[ー―-](?=斉|輪車|年生)/g, "一"],
-  // A circled number before a date, which NFKC has turned into a digit: ①6月3日
-  [/(?<=^| )(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d))/g, ""],
-  // Alignment padding inside dates and times
-  [/(?<![\d/:])([123]) (\d)(?= ?(?:[月日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
-  [/(?<=\d ?[月/] ?[123]|:\d) (?=\d(?![\d:]))/g, ""],
-  [/^(\d{1,2})日? ([火水木金土]|月(?! ?(?:\d{1,2} ?日|の|行事|予定|号)))(?= )/, "$1日($2)"],
-  [/(?<=\d) (?=[年月時分円/]|日(?![時程])|がつ)/g, ""],
-  [/(?<=\d[月/]|\dがつ|令和|午[前後]) (?=\d)|(?<=\d年) (?=\d{1,2}月)|(?<=\d時) (?=\d{1,2}分)/g, ""],
-  // Brackets of a weekday
-  [/(?<=\d日?) ?[[<〈【C]([月火水木金土日])[)\]>〉】]/g, "($1)"],
-  [/(?<=\d日?)\(([月火水木金土日])[\]>】}」]/g, "($1)"],
-  [/(?<=\d日?)\(([月火水木金土日])(?![^(]{0,4}\))/g, "($1)"],
-  [/(?<=\d日) ?([月火水木金土日])\)/g, "($1)"],
-  // The wave dash of a range
-  [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー一へ―−.〜-]{1,4} ?(?=\d|午[前後])(?<!\d\.)/g, "〜"],
-  [/(?<=:\d\d)(?:[ー一へ]|\.{2,4})(?= |$)|(?<=:\d\d)(?=\d{1,2}:\d\d)|(?<=\d)\.{3}(?=\d)/g, "〜"],
-  [/(?<=\([月火水木金土日]\))(?=\d{1,2}日?\([月火水木金土日]\))/g, "〜"],
-  [/([一二三四五六七八九十]{1,2})月([一二三四五六七八九十]{1,3})日/g, convertKanjiDate]
+  [/ ?([〜、・:]) ?/g, "$1"]
 ];
 
-function normalizeDeadlineWord(word) {
-  return /^(?:締|しめ|し切り)/.test(word) ? word : "〆切";
+const MISREAD_WORD_RULES = [
+  [/(?:[メルンヌXx×/ゞ乄]切|〆切り)(?![れっら手符])/g, "〆切"],
+  [/(?<![ァ-ヶー])[ー―-](?=斉|輪車|年生)/g, "一"]
+];
+
+const MISREAD_DIGIT_RULES = [
+  // A stroke before a unit or another digit of a date, or after a digit
+  [
+    /(?<![A-Za-z])[lI|!](?= ?[lI|!\dOo]{0,2} ?(?:[月日年]|学[期年]|[:/] ?[\dlI|]|\([月火水木金土日]))/g,
+    "1"
+  ],
+  [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])/g, "1"],
+  [/(?<=\d:?)[Oo〇]{1,2}(?![A-Za-z])/g, (letters) => "0".repeat(letters.length)],
+  [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
+  [/(?<=\d);(?=\d\d)/g, ":"],
+  // A slash read as kana, read as 7, or lost: 9ノ13, 1/712(水), 1119(金)
+  [/(?<=\d)[ノンプメ/]{1,3}(?=\d)/g, "/"],
+  [/(?<![\d/月:])(1[0-2]|[1-9])(?:\/?7)?([12]\d|3[01])(?=\([月火水木金土日]\))/g, "$1/$2"],
+  // A dismissal time without its colon, or with a digit lost
+  [/(?<!\d)(1\d)['.・]?([0-5]\d)(?= ?下校)/g, "$1:$2"],
+  [/(?<![\d:])(?!\d{1,2}:\d\d ?下校)\d[\d:'.]{2,5} ?下校/g, " 下校 "],
+  // A circled number before a date, which NFKC has turned into a digit: ①6月3日
+  [/(?<=^| )(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d))/g, ""]
+];
+
+const PADDING_RULES = [
+  // Between the two digits of a full-width number
+  [/(?<![\d/:])([123]) (\d)(?= ?(?:[月日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
+  [/(?<=\d ?[月/] ?[123]|:\d) (?=\d(?![\d:]))/g, ""],
+  // Day and weekday columns without rules: "9 水 歯科健診"
+  [/^(\d{1,2})日? ([火水木金土]|月(?! ?(?:\d{1,2} ?日|の|行事|予定|号)))(?= )/, "$1日($2)"],
+  // Between a number and its unit
+  [/(?<=\d) (?=[年月時分円/]|日(?![時程])|がつ)/g, ""],
+  [/(?<=\d[月/]|\dがつ|令和|午[前後]) (?=\d)/g, ""],
+  [/(?<=\d年) (?=\d{1,2}月)|(?<=\d時) (?=\d{1,2}分)/g, ""]
+];
+
+const WEEKDAY_BRACKET_RULES = [
+  // Posters: 7/24 SAT, 7/24土, 7.24(土)
+  [/(?<=\d日?)[ (]?(sun|mon|tue|wed|thu|fri|sat)\b\.?\)?/gi, convertEnglishWeekday],
+  [/(?<=\d日|\d[/.]\d\d?) ?([月火水木金土日])(?= |$|〜|\d{1,2}[:時])/g, "($1)"],
+  [/(?<![\d.])(1[0-2]|[1-9])\.(\d{1,2})(?=\([月火水木金土日]\))/g, "$1/$2"],
+  [/(?<=\d日?) ?[([<〈【C]([月火水木金土日])[)\]>〉】」]/g, "($1)"],
+  // The closing bracket is lost, then the opening one
+  [/(?<=\d日?)\(([月火水木金土日](?![^(]{0,4}\))|[^\d()](?=〜))/g, "($1)"],
+  [/(?<=\d日) ?([月火水木金土日]|(?<=月\d\d?日)[^\d()迄頃〜])\)/g, "($1)"]
+];
+
+const RANGE_RULES = [
+  // A wave dash read as a dash, a kana or dots, or lost between two times or two dates
+  [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー一へ―−.〜-]{1,4} ?(?=\d|午[前後])(?<!\d\.)/g, "〜"],
+  [/(?<=:\d\d)(?:[ー一へ]|\.{2,4})(?= |$)|(?<=\d)\.{3}(?=\d)/g, "〜"],
+  [/(?<=:\d\d)(?=\d{1,2}:\d\d)/g, "〜"],
+  [/(?<=\([月火水木金土日]\))(?=\d{1,2}日?\([月火水木金土日]\))/g, "〜"]
+];
+
+function convertEnglishWeekday(_match, name) {
+  return `(${WEEKDAY_NAMES[ENGLISH_WEEKDAYS.indexOf(name.toLowerCase())]})`;
 }
 
 function convertKanjiNumber(text) {
   const [tens, ones] = text.includes("十") ? text.split("十") : [null, text];
-  const toDigit = (character) => (character ? "一二三四五六七八九".indexOf(character) + 1 : 0);
+  const toDigit = (character) => (character ? KANJI_DIGITS.indexOf(character) + 1 : 0);
   return (tens === null ? 0 : toDigit(tens) || 1) * 10 + toDigit(ones);
 }
 
-function convertKanjiDate(_match, month, day) {
-  return `${convertKanjiNumber(month)}月${convertKanjiNumber(day)}日`;
-}
+const KANJI_DATE_RULE = [
+  new RegExp(`([${KANJI_DIGITS}十]{1,2})月([${KANJI_DIGITS}十]{1,3})日`, "g"),
+  (_match, month, day) => `${convertKanjiNumber(month)}月${convertKanjiNumber(day)}日`
+];
 
-/** Rewrites a recognized line so that the rest of the grammar needs one spelling of each form. */
+const RULES = [
+  ...PUNCTUATION_RULES,
+  ...MISREAD_WORD_RULES,
+  ...MISREAD_DIGIT_RULES,
+  ...PADDING_RULES,
+  ...WEEKDAY_BRACKET_RULES,
+  ...RANGE_RULES,
+  KANJI_DATE_RULE
+];
+
+/** Rewrites printed variants and OCR confusions, so that the grammar needs one spelling of each. */
 export function normalizeText(text) {
   const boundedText = text.normalize("NFKC").slice(0, MAX_LINE_LENGTH).trim();
-  return REWRITE_RULES.reduce(
+  return RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     boundedText
   );

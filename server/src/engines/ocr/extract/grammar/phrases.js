@@ -27,7 +27,7 @@ export function trimSymbols(text) {
   return trimmedText.slice(0, end);
 }
 
-export const removeBrackets = (text) => text.replace(/\([^()]{0,80}(?:\)|$)/g, "");
+export const removeBrackets = (text) => text.replace(/\([^()□]{0,80}(?:\)|$|(?=□))/g, "");
 
 export const hasOpenBracket = (text) => text.lastIndexOf("(") > text.lastIndexOf(")");
 

@@ -9,10 +9,10 @@ const TITLE_SUFFIX =
 const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|全日程";
 const DISMISSAL = "(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?";
 const FILLER = new RegExp(
-  `^(?:${TIME_OF_DAY}|${DISMISSAL}|予定|より|から|まで|頃|\\d.{0,4}目|\\P{L}*)$`,
+  `^(?:${TIME_OF_DAY}|${DISMISSAL}|予定|より|から|まで|頃|\\d.{0,4}目|\\P{L}*|.)$`,
   "u"
 );
-const GRADE_DIGITS = /^[1-6]+$/;
+const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 const EMPTY_BRACKETS = /\([ 、・〜]*\)/g;
 const LEADER_DOTS = /[…:]|[・.]{2,}/g;
 const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
@@ -45,7 +45,8 @@ export function splitSegments(text) {
     .replace(LEADER_DOTS, " ");
   const segments = [];
   for (const word of splitOutsideBrackets(spacedText, " ")) {
-    if (FILLER.test(word) && !GRADE_DIGITS.test(word)) continue;
+    // One letter may be the first of a letter-spaced title, and digits may be grades.
+    if (FILLER.test(word) && !TITLE_FRAGMENT.test(word)) continue;
     const previous = segments.at(-1);
     const isPreviousPartial = previous && (TITLE_PREFIX.test(previous) || isAudienceOnly(previous));
     if (previous && (isTitleSuffix(word) || previous.length === 1))

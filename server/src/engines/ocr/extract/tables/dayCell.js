@@ -1,5 +1,5 @@
 import { findDates } from "../grammar/dates.js";
-import { parseWeekday } from "../grammar/weekdays.js";
+import { WEEKDAY_NAMES, parseWeekday } from "../grammar/weekdays.js";
 import { getMinConfidence } from "../text/legibility.js";
 
 const DAY_NUMBER =
@@ -22,7 +22,7 @@ export function parseMonthCell(cell) {
 /** Reads the weekday of a passage or cell, with a confidence of 0 for a repaired character. */
 export function readWeekday(passage, weekday = parseWeekday(passage.text)) {
   if (weekday === null) return {};
-  const weekdayConfidence = getMinConfidence("日月火水木金土"[weekday], passage, 0);
+  const weekdayConfidence = getMinConfidence(WEEKDAY_NAMES[weekday], passage, 0);
   return { weekday, weekdayConfidence };
 }
 

@@ -1,6 +1,6 @@
 import { findAudience } from "../grammar/audience.js";
-import { findRequestedItems, isItemList, parseItemList } from "../grammar/items.js";
-import { isSentence } from "../grammar/phrases.js";
+import { findRequestedItems, isItemList, parseItemField } from "../grammar/items.js";
+
 import { findTimes } from "../grammar/times.js";
 import { getLegibleRows } from "./cells.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
@@ -26,11 +26,7 @@ export function getHeaderRole(text) {
   return ROLE_HEADERS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-function readItems(cell) {
-  const text = joinItemRows(getLegibleRows(cell.rows), cell.box);
-  const requestedItems = isSentence(text) ? findRequestedItems(text) : [];
-  return requestedItems.length > 0 ? requestedItems : parseItemList(text);
-}
+const readItems = (cell) => parseItemField(joinItemRows(getLegibleRows(cell.rows), cell.box));
 
 function readDetail({ cell, role }) {
   const text = cell.rows.map((row) => row.text).join(" ");

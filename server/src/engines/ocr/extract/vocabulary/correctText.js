@@ -1,12 +1,13 @@
-import { LEGIBLE_CONFIDENCE } from "../text/legibility.js";
+import { ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../text/legibility.js";
 import { looksAlike, markDictionaryCharacters } from "./similarity.js";
 import { findWords } from "./words.js";
 
 // Edit costs. A character that is legible, or part of a dictionary word, can only be exchanged
 // for a lookalike, so a correctly read word that is not listed stays as it is.
-const COST = { lookalike: 0.3, duplicate: 0.3, doubtful: 1, missing: 1.1 };
+const COST = { lookalike: 0.3, duplicate: 0.3, illegible: 0.7, doubtful: 1, missing: 1.1 };
 const MAX_COST_PER_CHARACTER = 0.41;
 const MAX_PART_COST_PER_CHARACTER = 0.25;
+const MAX_SURE_COST_PER_CHARACTER = 0.2;
 const MIN_COST_MARGIN = 0.2;
 
 const MIN_PART_LENGTH = 3;
@@ -24,20 +25,23 @@ function createCharacters(text, confidences) {
     const isDoubtful = !isInDictionary[index] && confidence < LEGIBLE_CONFIDENCE;
     const isRealWord =
       isInDictionary[index] && /[一-龠]/.test(value) && confidence >= LEGIBLE_CONFIDENCE;
-    return { value, isDuplicate, isDoubtful, isRealWord };
+    return { value, isDuplicate, isDoubtful, isRealWord, confidence };
   });
 }
 
-function getReplacementCost({ value, isDoubtful, isRealWord }, replacement) {
-  if (value === replacement) return 0;
-  if (!isRealWord && looksAlike(value, replacement)) return COST.lookalike;
-  return isDoubtful ? COST.doubtful : Infinity;
+function getDiscardCost({ isDoubtful, confidence }) {
+  if (!isDoubtful) return Infinity;
+  return confidence < ILLEGIBLE_CONFIDENCE ? COST.illegible : COST.doubtful;
 }
 
-function getDeletionCost({ isDuplicate, isDoubtful }) {
-  if (isDuplicate) return COST.duplicate;
-  return isDoubtful ? COST.doubtful : Infinity;
+function getReplacementCost(character, replacement) {
+  if (character.value === replacement) return 0;
+  const isLookalike = !character.isRealWord && looksAlike(character.value, replacement);
+  return isLookalike ? COST.lookalike : getDiscardCost(character);
 }
+
+const getDeletionCost = (character) =>
+  character.isDuplicate ? COST.duplicate : getDiscardCost(character);
 
 /** Returns the weighted edit distance. A character can be missing only beside a doubtful one. */
 function getEditCost(characters, word) {
@@ -120,10 +124,9 @@ export function correctText(text, confidences, words) {
   let isGuess = false;
   const correctedText = text.replace(RUN, (run, index) => {
     const match = correctRun(run, confidences.slice(index, index + run.length), words);
-    if (!match) return run;
-    isGuess ||=
-      match.isAmbiguous ||
-      match.cost > match.word.length * MAX_PART_COST_PER_CHARACTER + COST.lookalike;
+    // Half of a two-character word cannot choose between 水筒 and 水着.
+    if (!match || (match.isAmbiguous && match.word.length <= 2)) return run;
+    isGuess ||= match.isAmbiguous || match.cost > match.word.length * MAX_SURE_COST_PER_CHARACTER;
     return match.word;
   });
   return { text: correctedText, isGuess };
