@@ -27,6 +27,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
   // The first screen test of a cold run also transpiles the whole app.
   testTimeout: 120_000
 };

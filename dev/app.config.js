@@ -7,5 +7,5 @@ module.exports = {
   version,
   platforms: ["ios", "android", "web"],
   android: { package: android.package },
-  web: { output: "single", lang: "ja", favicon: "../assets/icon.png" }
+  web: { output: "single", lang: "ja" }
 };
