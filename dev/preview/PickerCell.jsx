@@ -12,7 +12,12 @@ export default function PickerCell({ text, label, color = COLORS.text, isSelecte
       onPress={onPress}
       style={styles.cell}
     >
-      <Text style={[styles.text, isSelected ? styles.selected : { color }]}>{text}</Text>
+      <Text
+        maxFontSizeMultiplier={1}
+        style={[styles.text, isSelected ? styles.selected : { color }]}
+      >
+        {text}
+      </Text>
     </Pressable>
   );
 }

@@ -31,12 +31,14 @@ export default function PreviewDatePicker({ value, onSelect }) {
     <>
       <View style={styles.header}>
         <MonthButton label="前の月" Icon={ChevronLeft} onPress={() => moveMonth(-1)} />
-        <Text style={styles.month}>{format(firstDay, "yyyy年M月")}</Text>
+        <Text maxFontSizeMultiplier={1} style={styles.month}>
+          {format(firstDay, "yyyy年M月")}
+        </Text>
         <MonthButton label="次の月" Icon={ChevronRight} onPress={() => moveMonth(1)} />
       </View>
       <View style={styles.header}>
         {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} style={[styles.column, styles.weekday]}>
+          <Text maxFontSizeMultiplier={1} key={name} style={[styles.column, styles.weekday]}>
             {name}
           </Text>
         ))}

@@ -34,7 +34,9 @@ function NumberColumn({ unit, limit, step, selected, onSelect }) {
           />
         ))}
       </ScrollView>
-      <Text style={styles.unit}>{unit}</Text>
+      <Text maxFontSizeMultiplier={1} style={styles.unit}>
+        {unit}
+      </Text>
     </>
   );
 }
