@@ -35,6 +35,19 @@ describe("reading order", () => {
     ]);
   });
 
+  test("reads a table without vertical rules by its tab stops", () => {
+    const dates = createLines(["6/6(日)", "6/20(日)", "7/17(土)"]);
+    const titles = createLines(["公園清掃", "バザー", "夏祭り"], { x: 900 });
+
+    expect(readLines(dates, titles)).toEqual(["06-06 公園清掃", "06-20 バザー", "07-17 夏祭り"]);
+  });
+
+  test("gives a centered date both of the lines beside it", () => {
+    const titles = createLines(["誕生会", "避難訓練"], { x: 400, y: 582 });
+
+    expect(readLines(createLine("6月9日(水)"), titles)).toEqual(["06-09 誕生会", "06-09 避難訓練"]);
+  });
+
   test("joins a date that wraps inside a sentence", () => {
     const candidates = readTexts(
       "かねてよりお伝えしておりましたとおり、来る6月1",

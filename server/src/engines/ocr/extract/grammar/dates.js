@@ -4,7 +4,7 @@ const MONTH = String.raw`1[0-2]|0?[1-9]`;
 const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
 // A bare era year starts at 7, because 1年 to 6年 are grades.
 const YEAR = String.raw`(?:(?:[令今合念信]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?<year>20\d\d)[年./]|(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月))`;
-const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
+const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[月火水木金土日][〜・][月火水木金土日]|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
 const DATE = new RegExp(
   String.raw`(?:${YEAR}?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)|(?<![\d:,./泊第-]))` +
@@ -12,6 +12,7 @@ const DATE = new RegExp(
   "g"
 );
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
+const LEADING_WEEKDAY = /^.[〜・](?=[月火水木金土日]$)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?$/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および| ?または ?)$/;
 
@@ -30,7 +31,8 @@ const toNumber = (digits) => (digits === undefined ? null : Number(digits.replac
 function createToken(match, text) {
   const { year, eraYear, bareEraYear, month, separator, day, dayUnit } = match.groups;
   const weekdayText = match.groups.weekday ?? match.groups.longWeekday ?? match.groups.colonWeekday;
-  const weekday = parseWeekday(weekdayText ?? "");
+  // After a range, (月〜金) ends with the weekday of its last day.
+  const weekday = parseWeekday(weekdayText?.replace(LEADING_WEEKDAY, "") ?? "");
   const end = match.index + match[0].length;
   const hasUnit = dayUnit !== undefined || weekday !== null;
   const isQuantity = !hasUnit && weekdayText === undefined && QUANTITY_UNIT.test(text.slice(end));

@@ -24,7 +24,7 @@ const USE_VERB = /を使|が必要/;
 const ENCLOSURE = /を(?:入れ|添え|そえ)て/;
 const MONEY = /^(?:お金|代金|[\d,]+円)$/;
 const SUBJECT_MARKER =
-  /[にへ](?:出品|応募|参加)|の(?:申し?込|注文|購入|販売)|を(?:配[布付]|お?配り|お渡し|購入|注文)/;
+  /[にへ](?:出品|応募|参加)|の(?:申し?込|参加|注文|購入|販売)|を(?:配[布付]|お?配り|お渡し|購入|注文)/;
 
 export function isDeadline(before, after) {
   if (ARRIVAL_TIME.test(after)) return false;

@@ -5,7 +5,7 @@ import { removeTimes } from "./times.js";
 
 const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;
 const TITLE_SUFFIX =
-  /^(?:\(|(?:締め?切り?|〆切|申し?込み?|予備日|開始|終了|最終日|配[布付]|提出|週間|まで|.)$)/;
+  /^(?:\(|(?:(?:申し?込み?|提出)?(?:締め?切り?|〆切)日?|申し?込み?|予備日|教室|訓練|検査|[検健]診|大会|練習|開始|終了|最終日|配[布付]|提出|週間|まで|.)$)/;
 const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|全日程";
 const DISMISSAL = "(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?";
 const FILLER = new RegExp(
@@ -16,7 +16,7 @@ const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 const EMPTY_BRACKETS = /\([ 、・〜]*\)/g;
 const LEADER_DOTS = /[…:]|[・.]{2,}/g;
 const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
-const COMPLETE_EVENT = /.[式会査定練診]$/;
+const COMPLETE_EVENT = /.[式会査定練診観]$/;
 const MIN_GLUED_EVENT_LENGTH = 4;
 
 /** Words that make a variant of an event: 運動会練習 is not 運動会. */

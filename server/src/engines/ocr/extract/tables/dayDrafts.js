@@ -4,6 +4,7 @@ import { findDates, replaceDates } from "../grammar/dates.js";
 import { removeBrackets } from "../grammar/phrases.js";
 import { joinPassages } from "../text/passages.js";
 
+const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 const DEFAULT_ITEMS_TITLE = "持ち物";
 
 /** A title cell can extend its own day: "宿泊学習 〜6/18", "閉庁日 8/10〜8/16". */
@@ -13,7 +14,7 @@ function findEndDate(text, date) {
   const [span] = mention.spans;
   if (span.endDate) return span.date.day === date.day ? span.endDate : null;
   const isEnd = text[mention.start - 1] === "〜" || text.startsWith("まで", mention.end);
-  return isEnd && !/締|〆|提出/.test(text) ? span.date : null;
+  return isEnd && !NOT_A_PERIOD.test(text) ? span.date : null;
 }
 
 function removeDates(text) {

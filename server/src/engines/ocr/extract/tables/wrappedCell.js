@@ -28,8 +28,11 @@ function continuesTitle(previous, row, cellBox) {
   if (removeTimes(row.text).trim() === "" || removeTimes(previous.text).trim() === "") return false;
   if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text))
     return true;
-  if (!reachesBorder(previous, cellBox)) return false;
-  if (splitsWord(previous.text, row.text, EVENT_WORDS) || isSentence(row.text)) return true;
+  const isFull = reachesBorder(previous, cellBox);
+  if (splitsWord(previous.text, row.text, EVENT_WORDS))
+    return isFull || !EVENT_WORDS.has(previous.text);
+  if (!isFull) return false;
+  if (isSentence(row.text)) return true;
   return (
     !endsLikeEvent(previous.text) && !previous.text.endsWith(")") && !EVENT_WORDS.has(row.text)
   );

@@ -13,7 +13,8 @@ const MAX_BULLET_CONFIDENCE = 0.8;
 function startsWithWord(text) {
   const listedWords = [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)];
   const isKanjiWord = markDictionaryCharacters(text.slice(0, 6))[0] && !/^.[ぁ-ん]/.test(text);
-  return isKanjiWord || listedWords.some(({ index }) => index === 0);
+  const startsAt = (position) => listedWords.some(({ index }) => index === position);
+  return startsAt(0) || (isKanjiWord && !startsAt(1));
 }
 
 /** Returns the text of a recognized line, with a bullet that was read as a character restored. */

@@ -5,19 +5,29 @@ import { isItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, trimSymbols } from "../grammar/phrases.js";
 import { removeTimes } from "../grammar/times.js";
-import { getRight } from "./boxes.js";
+import { getBottom, getRight } from "./boxes.js";
 import { groupByRow, isNoise, joinRow } from "./passages.js";
 
-// Gaps are in line heights.
+// Distances are in line heights.
 const MAX_WORD_GAP = 2;
 const MAX_FIELD_GAP = 12;
+const MAX_TITLE_GAP = 24;
+const MAX_CENTERING_OFFSET = 0.3;
+const MIN_TAB_STOP_ROW_COUNT = 3;
+const MAX_FIELD_LENGTH = 20;
+const ROW_NUMBER = /^\d{1,2}(?: .)?$/;
+const DATE_CONTINUATION = /^[〜(※【]/;
 
-const isDateOnly = (text) =>
-  findDates(text).length > 0 && trimSymbols(replaceDates(text, "")) === "";
+const isDated = (text) => findDates(text).length > 0;
+const isDateOnly = (text) => isDated(text) && trimSymbols(replaceDates(text, "")) === "";
+
+function getGap(left, right) {
+  return (right.box.x - getRight(left.box)) / Math.max(left.box.height, right.box.height);
+}
 
 /** A date, a label, a number or a bullet says nothing without the text to its right. */
 function needsValue(text) {
-  const isMarker = trimSymbols(text).length <= 1 || /^\d{1,2}(?: .)?$/.test(text);
+  const isMarker = trimSymbols(text).length <= 1 || ROW_NUMBER.test(text);
   return isMarker || isDateOnly(text) || parseLabel(text)?.value === "";
 }
 
@@ -30,27 +40,64 @@ function isDetail(text) {
   );
 }
 
-function continuesRow(left, right) {
-  const gap = (right.box.x - getRight(left.box)) / Math.max(left.box.height, right.box.height);
-  if (gap > MAX_FIELD_GAP || isSentence(left.text)) return false;
-  const isLeftDated = findDates(left.text).length > 0;
-  const isRightDated = findDates(right.text).length > 0;
-  if (isLeftDated && isRightDated) return /〜$/.test(left.text) || /^[〜(※【]/.test(right.text);
+/** In a table without vertical rules, several dated rows have a short field at the same x. */
+function isAtTabStop({ box }, laterFields) {
+  const alignedFields = laterFields.filter((field) => Math.abs(field.box.x - box.x) < box.height);
+  const isField = ({ text }) =>
+    text.length <= MAX_FIELD_LENGTH && !isSentence(text) && !isHeadingText(text);
+  return alignedFields.length >= MIN_TAB_STOP_ROW_COUNT && alignedFields.every(isField);
+}
+
+function continuesRow(left, right, laterFields) {
+  if (isSentence(left.text)) return false;
+  const gap = getGap(left, right);
+  if (isDated(left.text) && isDated(right.text)) {
+    return gap <= MAX_FIELD_GAP && (left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text));
+  }
+  if (isDated(left.text) && isAtTabStop(right, laterFields)) return true;
+  if (gap > MAX_FIELD_GAP) return false;
   if (needsValue(left.text)) return true;
   if (isHeadingText(left.text) || isHeadingText(right.text)) return false;
-  if (isDateOnly(right.text)) return left.text.length <= MAX_FIELD_GAP;
-  if (!isLeftDated && !parseLabel(left.text)) return false;
+  if (isDateOnly(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
+  if (!isDated(left.text) && !parseLabel(left.text)) return false;
   return isDetail(right.text) || (gap <= MAX_WORD_GAP && !isSentence(right.text));
+}
+
+/** A date centered beside two lines of titles is on neither's row, and takes both. */
+function joinCenteredDates(rows) {
+  const joinedRows = new Set(rows);
+  for (const date of rows.filter(({ text }) => isDateOnly(text))) {
+    const offset = MAX_CENTERING_OFFSET * date.box.height;
+    const titles = [...joinedRows].filter((row) => {
+      const touches =
+        row.box.y < getBottom(date.box) + offset && getBottom(row.box) > date.box.y - offset;
+      const gap = getGap(date, row);
+      return (
+        touches && gap > 0 && gap <= MAX_TITLE_GAP && !isDated(row.text) && !isSentence(row.text)
+      );
+    });
+    if (titles.length !== 2 || Math.abs(titles[0].box.x - titles[1].box.x) > date.box.height)
+      continue;
+    for (const row of [date, ...titles]) joinedRows.delete(row);
+    joinedRows.add(joinRow([date, ...titles]));
+  }
+  return [...joinedRows];
 }
 
 /** Joins the fragments of a row that tab stops separate, but not the rows of adjacent columns. */
 export function joinRowFragments(passages) {
-  return groupByRow(passages.filter((passage) => !isNoise(passage))).flatMap((fragments) => {
-    const rows = [];
+  const printedRows = groupByRow(passages.filter((passage) => !isNoise(passage)));
+  const laterFields = printedRows
+    .filter((fragments) => findDates(joinRow(fragments.slice(0, 2)).text)[0]?.start <= 2)
+    .flatMap((fragments) => fragments.slice(1));
+  const rows = printedRows.flatMap((fragments) => {
+    const joined = [];
     for (const fragment of fragments) {
-      const isContinuation = rows.length > 0 && continuesRow(rows.at(-1), fragment);
-      rows.push(isContinuation ? joinRow([rows.pop(), fragment]) : fragment);
+      const isContinuation =
+        joined.length > 0 && continuesRow(joined.at(-1), fragment, laterFields);
+      joined.push(isContinuation ? joinRow([joined.pop(), fragment]) : fragment);
     }
-    return rows;
+    return joined;
   });
+  return joinCenteredDates(rows);
 }
