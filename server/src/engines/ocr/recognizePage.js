@@ -56,7 +56,6 @@ async function probeOrientation(jpeg, quarterTurnCount, runTask) {
   const lines = listLines(page).sort((a, b) => getUnsuitability(a) - getUnsuitability(b));
   const results = await recognizeLines(lines.slice(0, PROBE_LINE_COUNT), runTask);
   const legibility = measureLegibility([...results.values()]);
-  if (process.env.DBG) console.log("legibility", quarterTurnCount, legibility.toFixed(2));
   return { page, results, remainingLines: lines.slice(PROBE_LINE_COUNT), legibility };
 }
 

@@ -9,7 +9,7 @@ export function calculateQuantile(values, fraction) {
 
 export function findMaximum(items, getValue) {
   const values = items.map(getValue);
-  return items[values.indexOf(Math.max(...values))];
+  return items[values.indexOf(values.reduce((a, b) => Math.max(a, b)))];
 }
 
 /** Splits `items` wherever `isBoundary(currentGroup, nextItem)` holds. */

@@ -8,7 +8,9 @@ import { calculateQuantile, createDisjointSets } from "./collections.js";
  * @typedef {import("./bounds.js").Bounds & { area: number, runs: Run[] }} Component
  */
 
-const MIN_COMPONENT_AREA = 5;
+const MIN_COMPONENT_AREA = 2;
+// A dense sheet has about 2,000. The limit drops halftone dots, and bounds the time of grouping.
+const MAX_COMPONENT_COUNT = 8000;
 const MIN_CHARACTER_SIZE = 10;
 const MAX_CHARACTER_SIZE = 120;
 // Many components are parts of a character, so a whole one is above the median.
@@ -55,9 +57,10 @@ export function connectRuns(runs) {
 }
 
 export function findComponents(image, inkThreshold) {
-  return connectRuns(findInkRuns(image, inkThreshold)).filter(
-    ({ area }) => area >= MIN_COMPONENT_AREA
-  );
+  return connectRuns(findInkRuns(image, inkThreshold))
+    .filter(({ area }) => area >= MIN_COMPONENT_AREA)
+    .sort((a, b) => b.area - a.area)
+    .slice(0, MAX_COMPONENT_COUNT);
 }
 
 /** Returns the share of its bounds that a component covers. */

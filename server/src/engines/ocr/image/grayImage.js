@@ -3,16 +3,22 @@ import { cv, filterImage } from "./opencv.js";
 /** @typedef {{ data: Uint8Array, width: number, height: number }} GrayImage One byte a pixel. */
 
 export const WHITE = 255;
+export const THUMBNAIL_SCALE = 4;
 
 export function createWhiteImage(width, height) {
   return { data: new Uint8Array(width * height).fill(WHITE), width, height };
 }
 
-export function resizeImage(image, width, height) {
-  const interpolation = height < image.height ? cv.INTER_AREA : cv.INTER_LINEAR;
-  const size = new cv.Size(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
+export function createThumbnail(image) {
+  const scale = 1 / THUMBNAIL_SCALE;
   return filterImage(image, (source, destination) =>
-    cv.resize(source, destination, size, 0, 0, interpolation)
+    cv.resize(source, destination, new cv.Size(0, 0), scale, scale, cv.INTER_AREA)
+  );
+}
+
+export function resizeImage(image, { width, height }) {
+  return filterImage(image, (source, destination) =>
+    cv.resize(source, destination, new cv.Size(width, height))
   );
 }
 

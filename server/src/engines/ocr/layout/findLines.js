@@ -15,6 +15,7 @@ const MAX_CHARACTER_GAP = 0.5;
 const MAX_WORD_GAP = 1.15;
 const MAX_RUBY_GAP = 0.3;
 const MIN_VERTICAL_OVERLAP = 0.5;
+const MIN_STROKE_OVERLAP = 0.9;
 const MAX_HEIGHT_RATIO = 2;
 const MAX_RUBY_HEIGHT_RATIO = 0.58;
 const MAX_RUBY_BASE_HEIGHT = 45;
@@ -45,6 +46,7 @@ function haveMatchingSizes(a, b, characterSize) {
   const [shorter, taller] = getHeight(a) < getHeight(b) ? [a, b] : [b, a];
   const height = getHeight(taller);
   const isStrokeOfHeadline =
+    -getVerticalGap(a, b) >= MIN_STROKE_OVERLAP * getHeight(shorter) &&
     getWidth(shorter) < MAX_CHARACTER_HEIGHT * height &&
     (getWidth(taller) > 2 * height || getHorizontalGap(a, b) < 0);
   return (

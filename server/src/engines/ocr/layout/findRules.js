@@ -6,7 +6,7 @@ import {
   getWidth,
   transposeBounds
 } from "../image/bounds.js";
-import { groupBounds } from "../image/collections.js";
+import { calculateQuantile, groupBounds } from "../image/collections.js";
 import { connectRuns, createComponent } from "../image/components.js";
 import { transposeImage, WHITE } from "../image/grayImage.js";
 
@@ -19,16 +19,20 @@ import { transposeImage, WHITE } from "../image/grayImage.js";
 const HAIRLINE_THRESHOLD = 230;
 const HAIRLINE_CONTRAST = 20;
 const HAIRLINE_SIDE_DISTANCE = 3;
+// Bounds the time spent on a photo of a texture; a dense table has about 100 each way.
+const MAX_RULE_COUNT = 400;
 const MAX_RULE_THICKNESS = 9;
 const JUNCTION_TOLERANCE = 4;
 const MAX_BREAK_LENGTH = 5;
 const MAX_DASH_THICKNESS = 6;
 const MIN_DASH_COUNT = 8;
+const MAX_DASH_PITCH_RATIO = 1.3;
 // In character sizes. A shorter stroke is part of a character unless it joins two rules.
+const MIN_RUN_LENGTH = 0.9;
 const MIN_SEGMENT_LENGTH = 1.3;
 const MIN_FREE_RULE_LENGTH = 5;
 const MIN_UNBROKEN_LENGTH = 3.5;
-const MAX_DASH_GAP = 0.5;
+const MAX_DASH_GAP = 0.9;
 
 function findLongRuns({ data, width, height }, inkThreshold, minLength) {
   const sideOffset = HAIRLINE_SIDE_DISTANCE * width;
@@ -59,22 +63,34 @@ function chainSegments(segments, maxGap) {
 const joinChain = (chain) => createComponent(chain.flatMap(({ runs }) => runs));
 
 function findSolidRules(image, inkThreshold, characterSize) {
-  const runs = findLongRuns(image, inkThreshold, Math.round(MIN_SEGMENT_LENGTH * characterSize));
+  const runs = findLongRuns(image, inkThreshold, Math.round(MIN_RUN_LENGTH * characterSize));
   const segments = connectRuns(runs).filter(
-    (segment) => segment.area / getWidth(segment) <= MAX_RULE_THICKNESS
+    (segment) =>
+      getWidth(segment) >= MIN_SEGMENT_LENGTH * characterSize &&
+      segment.area / getWidth(segment) <= MAX_RULE_THICKNESS
   );
   // The strokes of a headline also line up, but none of them is long.
   const isBrokenRule = (chain) =>
     chain.some((segment) => getWidth(segment) >= MIN_UNBROKEN_LENGTH * characterSize);
-  return chainSegments(segments, MAX_BREAK_LENGTH).flatMap((chain) =>
-    isBrokenRule(chain) ? [joinChain(chain)] : chain
+  return chainSegments(segments, MAX_BREAK_LENGTH)
+    .flatMap((chain) => (isBrokenRule(chain) ? [joinChain(chain)] : chain))
+    .sort((a, b) => getWidth(b) - getWidth(a))
+    .slice(0, MAX_RULE_COUNT);
+}
+
+/** The dots of characters can line up by chance, but not at an even pitch. */
+function isEvenlySpaced(dashes) {
+  const lefts = dashes.map(({ left }) => left).sort((a, b) => a - b);
+  const pitches = lefts.slice(1).map((left, index) => left - lefts[index]);
+  return (
+    calculateQuantile(pitches, 0.75) <= MAX_DASH_PITCH_RATIO * calculateQuantile(pitches, 0.25)
   );
 }
 
 function findDashedRules(components, characterSize) {
   const dashes = components.filter((component) => getHeight(component) <= MAX_DASH_THICKNESS);
   return chainSegments(dashes, MAX_DASH_GAP * characterSize)
-    .filter((chain) => chain.length >= MIN_DASH_COUNT)
+    .filter((chain) => chain.length >= MIN_DASH_COUNT && isEvenlySpaced(chain))
     .map(joinChain);
 }
 

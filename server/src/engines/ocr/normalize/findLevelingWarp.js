@@ -1,5 +1,4 @@
 import { findMaximum } from "../image/collections.js";
-
 import {
   composeHomographies,
   createTranslation,
@@ -8,56 +7,74 @@ import {
 } from "../image/homography.js";
 
 const DEGREE = Math.PI / 180;
-const SAMPLE_STEP = 3;
-const MAX_POINT_COUNT = 6000;
-const BIN_SIZE = 4;
-// Coordinates are relative to the center of the page, in units of RADIUS pixels.
+const EDGE_WIDTH = 4;
+// A seeded generator, so that a page always gives the same result.
+const RANDOM_MULTIPLIER = 1_664_525;
+const MAX_POINT_COUNT = 5000;
+// One or two lines of text show their skew, but would fit any perspective.
+const MIN_PERSPECTIVE_POINT_COUNT = 1500;
+// Coordinates are relative to the center of the page, in units of this many pixels.
 const RADIUS = 1000;
-const BIN_COUNT = (4 * RADIUS) / BIN_SIZE;
-const MAX_SKEW_STEP_COUNT = 40;
-const SEARCH_PASSES = [
-  { step: 0.7 * DEGREE, stepCount: 7 },
-  { step: 0.25 * DEGREE, stepCount: 2 },
-  { step: 0.08 * DEGREE, stepCount: 2 }
+const MAX_POSITION = 2;
+const SKEW_SEARCH = { step: DEGREE, stepCount: 30, binCount: 1000 };
+const FIT_SEARCHES = [
+  { step: DEGREE, stepCount: 6, binCount: 600 },
+  { step: 0.5 * DEGREE, stepCount: 3, binCount: 1200 },
+  { step: 0.25 * DEGREE, stepCount: 2, binCount: 2000 },
+  { step: 0.12 * DEGREE, stepCount: 1, binCount: 2000 }
 ];
 // A correction must improve alignment by this factor. Prose has rows but no columns to align.
-const MIN_ALIGNMENT_GAIN = 1.25;
+const MIN_ALIGNMENT_GAIN = 1.4;
+const MIN_WEAKER_AXIS_SHARE = 0.08;
 
+/** Samples the edges of the ink. Any regular sampling grid would add rows of its own. */
 function sampleInk({ data, width, height }, inkThreshold) {
-  const points = [];
-  for (let y = 0; y < height; y++) {
-    for (let x = y % SAMPLE_STEP; x < width; x += SAMPLE_STEP) {
-      if (data[y * width + x] < inkThreshold) points.push(y * width + x);
-    }
+  const diagonalOffset = EDGE_WIDTH * (width + 1);
+  let random = 1;
+  function getRandomStep() {
+    random = Math.imul(random, RANDOM_MULTIPLIER);
+    return 1 + (random >>> 28);
   }
-  const count = Math.min(points.length, MAX_POINT_COUNT);
-  return Array.from({ length: count }, (_, index) => {
-    const offset = points[Math.floor((index * points.length) / count)];
-    return {
-      x: ((offset % width) - width / 2) / RADIUS,
-      y: (offset / width - height / 2) / RADIUS
-    };
-  });
+  const offsets = [];
+  for (let offset = 0; offset < data.length - diagonalOffset; offset += getRandomStep()) {
+    if (data[offset] < inkThreshold && data[offset + diagonalOffset] >= inkThreshold)
+      offsets.push(offset);
+  }
+  const stride = Math.ceil(offsets.length / MAX_POINT_COUNT);
+  const samples = offsets.filter((_, index) => index % stride === 0);
+  return {
+    xs: Float64Array.from(samples, (offset) => ((offset % width) - width / 2) / RADIUS),
+    ys: Float64Array.from(samples, (offset) => (Math.floor(offset / width) - height / 2) / RADIUS)
+  };
 }
 
 /**
  * Scores rows that have `angle` at the center of the page and fan out by `convergence`. Text and
  * rules make the projection of the ink steepest when these match the page.
  */
-function measureAlignment(points, { angle, convergence }) {
-  const bins = new Int32Array(BIN_COUNT);
+function measureAlignment(
+  { xs, ys },
+  { angle, convergence = 0 },
+  { binCount } = FIT_SEARCHES.at(-1)
+) {
+  const bins = new Int16Array(binCount);
+  const binsPerUnit = binCount / (2 * MAX_POSITION);
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
-  for (const { x, y } of points) {
-    const position = (y * cos - x * sin) / (1 + convergence * x);
-    bins[Math.floor(((position + 2) * BIN_COUNT) / 4)]++;
+  for (let index = 0; index < xs.length; index++) {
+    const position = (ys[index] * cos - xs[index] * sin) / (1 + convergence * xs[index]);
+    bins[((position + MAX_POSITION) * binsPerUnit) | 0]++;
   }
   let score = 0;
-  for (let index = 1; index < BIN_COUNT; index++) score += (bins[index] - bins[index - 1]) ** 2;
+  // Overlapping pairs of bins keep the score steady when a rule falls on the border of a bin.
+  for (let index = 3; index < binCount; index++) {
+    const slope = bins[index] + bins[index - 1] - bins[index - 2] - bins[index - 3];
+    score += slope * slope;
+  }
   return score;
 }
 
-function listSteps(center, step, stepCount) {
+function listSteps(center, { step, stepCount }) {
   return Array.from(
     { length: 2 * stepCount + 1 },
     (_, index) => center + (index - stepCount) * step
@@ -65,48 +82,49 @@ function listSteps(center, step, stepCount) {
 }
 
 function fitRows(points, skew) {
+  const showsPerspective = points.xs.length >= MIN_PERSPECTIVE_POINT_COUNT;
   let best = { angle: skew, convergence: 0 };
-  for (const { step, stepCount } of SEARCH_PASSES) {
-    const candidates = listSteps(best.angle, step, stepCount).flatMap((angle) =>
-      listSteps(best.convergence, 2 * step, stepCount).map((convergence) => ({
-        angle,
-        convergence
-      }))
+  for (const search of FIT_SEARCHES) {
+    const convergences = showsPerspective
+      ? listSteps(best.convergence, { ...search, step: 2 * search.step })
+      : [0];
+    const candidates = listSteps(best.angle, search).flatMap((angle) =>
+      convergences.map((convergence) => ({ angle, convergence }))
     );
-    best = findMaximum(candidates, (candidate) => measureAlignment(points, candidate));
+    best = findMaximum(candidates, (candidate) => measureAlignment(points, candidate, search));
   }
-  return best;
+  return { ...best, points, score: measureAlignment(points, best) };
+}
+
+/** Returns the fits of the rows and of the columns, or null when the page is level. */
+function fitAxes(points) {
+  // Columns are the rows of the page turned by a quarter, so both have about the same skew.
+  const axes = [points, { xs: points.ys, ys: points.xs.map((x) => -x) }];
+  const skew = findMaximum(listSteps(0, SKEW_SEARCH), (angle) =>
+    Math.max(...axes.map((axis) => measureAlignment(axis, { angle }, SKEW_SEARCH)))
+  );
+  const fits = axes.map((axis) => fitRows(axis, skew));
+  const stronger = findMaximum(fits, ({ score }) => score);
+  const improvesOn = (fit, angle) =>
+    fit.score > MIN_ALIGNMENT_GAIN * measureAlignment(fit.points, { angle }) &&
+    (fit === stronger || fit.points.xs.length >= MIN_PERSPECTIVE_POINT_COUNT) &&
+    fit.score > MIN_WEAKER_AXIS_SHARE * stronger.score;
+  if (!fits.some((fit) => improvesOn(fit, 0))) return null;
+  const perpendicular = { angle: stronger.angle, convergence: 0 };
+  return fits.map((fit) =>
+    fit === stronger || improvesOn(fit, stronger.angle) ? fit : perpendicular
+  );
 }
 
 /**
  * Returns the warp that removes the skew and perspective which a shadow-free page's own rows and
- * columns show, or null when they are already level.
+ * columns show, or null when there is none. It serves photos with no visible outline.
  */
 export function findLevelingWarp(image, inkThreshold) {
-  const points = sampleInk(image, inkThreshold);
-  if (points.length === 0) return null;
-  // Columns are the rows of the page turned by a quarter, so both have the same skew.
-  const axes = [points, points.map(({ x, y }) => ({ x: y, y: -x }))];
-  const measureAxis = (axisIndex, angle) =>
-    measureAlignment(axes[axisIndex], { angle, convergence: 0 });
-  const skew = findMaximum(
-    listSteps(0, SEARCH_PASSES[0].step, MAX_SKEW_STEP_COUNT),
-    (angle) => measureAxis(0, angle) + measureAxis(1, angle)
-  );
-  const fits = axes.map((axis) => {
-    const fit = fitRows(axis, skew);
-    return { ...fit, score: measureAlignment(axis, fit) };
-  });
-  const strongerFit = findMaximum(fits, ({ score }) => score);
-  if (strongerFit.score < MIN_ALIGNMENT_GAIN * measureAxis(fits.indexOf(strongerFit), 0))
-    return null;
-  const [rows, columns] = fits.map((fit, axisIndex) =>
-    fit === strongerFit ||
-    fit.score > MIN_ALIGNMENT_GAIN * measureAxis(axisIndex, strongerFit.angle)
-      ? fit
-      : { angle: strongerFit.angle, convergence: 0 }
-  );
+  const fits = fitAxes(sampleInk(image, inkThreshold));
+  if (!fits) return null;
 
+  const [rows, columns] = fits;
   const leveling = composeHomographies(
     [
       ...[Math.cos(columns.angle), Math.sin(columns.angle), 0],
@@ -115,7 +133,7 @@ export function findLevelingWarp(image, inkThreshold) {
     ],
     createTranslation(-image.width / 2, -image.height / 2)
   );
-  const { x, y, width, height } = transformBox(leveling, { x: 0, y: 0, ...image });
+  const { x, y, width, height } = transformBox(leveling, { ...image, x: 0, y: 0 });
   return {
     homography: composeHomographies(invertHomography(leveling), createTranslation(x, y)),
     width: Math.round(width),

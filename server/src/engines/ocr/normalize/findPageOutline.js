@@ -1,8 +1,7 @@
 import { calculateSum, findMaximum } from "../image/collections.js";
-import { closeImage, resizeImage } from "../image/grayImage.js";
+import { closeImage, createThumbnail, THUMBNAIL_SCALE } from "../image/grayImage.js";
 import { cv, runOpenCv } from "../image/opencv.js";
 
-const THUMBNAIL_SCALE = 4;
 const TEXT_KERNEL_SIZE = 5;
 const MIN_PAGE_AREA_RATIO = 0.25;
 const CORNER_TOLERANCE_RATIO = 0.02;
@@ -68,10 +67,7 @@ function measureEdgeSupport({ data, width, height }, start, end) {
  * when its four sides are not all visible (a scan, a close-up, a white desk).
  */
 export function findPageOutline(image) {
-  const thumbnail = closeImage(
-    resizeImage(image, image.width / THUMBNAIL_SCALE, image.height / THUMBNAIL_SCALE),
-    TEXT_KERNEL_SIZE
-  );
+  const thumbnail = closeImage(createThumbnail(image), TEXT_KERNEL_SIZE);
   const outlines = runOpenCv(thumbnail, (source, mask, track) => {
     const otsuThreshold = cv.threshold(source, mask, 0, 255, cv.THRESH_OTSU);
     return THRESHOLD_FACTORS.map((factor) => {

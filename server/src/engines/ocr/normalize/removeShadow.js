@@ -1,26 +1,26 @@
-import { closeImage, resizeImage, WHITE } from "../image/grayImage.js";
+import { closeImage, createThumbnail, resizeImage, WHITE } from "../image/grayImage.js";
 
-const THUMBNAIL_SCALE = 4;
-// In thumbnail pixels: wider than a stroke of body text, and wider than a banner or display type.
-const FINE_KERNEL_SIZE = 5;
-const COARSE_KERNEL_SIZE = 25;
+// In thumbnail pixels: wider than a stroke of body text.
+const STROKE_KERNEL_SIZE = 5;
+// In pixels of the thumbnail's thumbnail: wider than a banner or a stroke of display type.
+const BANNER_KERNEL_SIZE = 11;
 // An area darker than this share of its surroundings is ink; a lighter one is shading or shadow.
-const MIN_SHADING_RATIO = 0.55;
+const MIN_SHADING_RATIO = 0.65;
 
 /** Divides by the local paper brightness, so that shadow, tint and shaded cells become white. */
 export function removeShadow(image) {
-  const { width, height } = image;
-  const thumbnail = resizeImage(image, width / THUMBNAIL_SCALE, height / THUMBNAIL_SCALE);
-  const paper = closeImage(thumbnail, FINE_KERNEL_SIZE);
-  const surroundings = closeImage(paper, COARSE_KERNEL_SIZE);
-  surroundings.data.forEach((brightness, index) => {
-    if (paper.data[index] < brightness * MIN_SHADING_RATIO) paper.data[index] = brightness;
+  const thumbnail = createThumbnail(image);
+  const paper = closeImage(thumbnail, STROKE_KERNEL_SIZE);
+  const surroundings = resizeImage(closeImage(createThumbnail(paper), BANNER_KERNEL_SIZE), paper);
+  surroundings.data.forEach((level, index) => {
+    if (thumbnail.data[index] < level * MIN_SHADING_RATIO) paper.data[index] = level;
   });
 
-  const { data } = resizeImage(paper, width, height);
+  const result = resizeImage(paper, image);
+  const { data } = result;
   const pixels = image.data;
   for (let index = 0; index < data.length; index++) {
-    data[index] = pixels[index] >= data[index] ? WHITE : (pixels[index] * WHITE) / data[index];
+    data[index] = Math.min(WHITE, ((pixels[index] * WHITE) / (data[index] + 1)) | 0);
   }
-  return { data, width, height };
+  return result;
 }

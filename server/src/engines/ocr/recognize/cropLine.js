@@ -9,12 +9,17 @@ import { classifyBullet, isSlash, isWaveDash } from "./marks.js";
  */
 
 const INK_MARGIN = 2;
+const MIN_ENLARGED_TEXT_HEIGHT = 42;
 // In text heights. Narrowing wide gaps saves time, and joins full-width digits into one number.
 const MAX_CROPPED_GAP = 0.35;
 const MIN_SPACE_WIDTH = 0.42;
 const MAX_PUNCTUATION_WIDTH = 0.42;
 const PUNCTUATION_BEARING = 0.7;
 const MIN_BULLETED_LINE_WIDTH = 2;
+const MIN_CHARACTER_SIZE = 0.35;
+const MAX_SMALL_GLYPH_HEIGHT = 0.74;
+const MIN_LARGE_DIGIT_HEIGHT = 0.82;
+const MAX_DIGIT_WIDTH = 0.8;
 const TRACKING_RADIUS = 5;
 const MAX_STRAIGHT_LINE_HEIGHT = 1.15;
 
@@ -54,7 +59,35 @@ function isSpaceBetween(previous, next, textHeight) {
   return gap - getBearing(previous) - getBearing(next) > MIN_SPACE_WIDTH;
 }
 
-function cropPhrase(page, glyphs, textHeight) {
+/** Flyers print the digits of a date much larger than its 月 and 日; one scale cannot suit both. */
+function splitAtEnlargedDigits(glyphs, textHeight) {
+  const isSmall = (glyph) => getHeight(glyph) < MAX_SMALL_GLYPH_HEIGHT * textHeight;
+  const isLargeDigit = (glyph) =>
+    getHeight(glyph) > MIN_LARGE_DIGIT_HEIGHT * textHeight &&
+    getWidth(glyph) < MAX_DIGIT_WIDTH * textHeight;
+  const characters = glyphs.filter(
+    (glyph) =>
+      getWidth(glyph) > MIN_CHARACTER_SIZE * textHeight &&
+      getHeight(glyph) > MIN_CHARACTER_SIZE * textHeight
+  );
+  const hasTwoSizes =
+    characters.filter(isSmall).length >= 2 &&
+    characters.some(isLargeDigit) &&
+    glyphs.every((glyph) => isSmall(glyph) || isLargeDigit(glyph)) &&
+    textHeight >= MIN_ENLARGED_TEXT_HEIGHT;
+  if (!hasTwoSizes) return [{ glyphs, textHeight }];
+  return splitSequence(glyphs, (group, next) => isSmall(group[0]) !== isSmall(next)).map(
+    (group) => {
+      const bounds = uniteBounds(group);
+      return {
+        glyphs: group.map((glyph) => ({ ...glyph, lineTop: bounds.top })),
+        textHeight: Math.max(getHeight(bounds), Math.round(MIN_CHARACTER_SIZE * textHeight))
+      };
+    }
+  );
+}
+
+function cropPhrase(page, { glyphs, textHeight }) {
   const maxGap = Math.round(MAX_CROPPED_GAP * textHeight);
   const shifts = [glyphs[0].left - INK_MARGIN];
   glyphs.slice(1).forEach((glyph, index) => {
@@ -101,7 +134,9 @@ export function cropLine(page, line) {
     const token = text ? { text } : { ...glyph, lineTop: tops[index] };
     return followsSpace ? [{ text: " " }, token] : [token];
   });
-  return splitSequence(tokens, (group, next) => group[0].text || next.text).map((group) =>
-    group[0].text ? group[0] : cropPhrase(page, group, textHeight)
+  return splitSequence(tokens, (group, next) => group[0].text || next.text).flatMap((group) =>
+    group[0].text
+      ? group
+      : splitAtEnlargedDigits(group, textHeight).map((phrase) => cropPhrase(page, phrase))
   );
 }

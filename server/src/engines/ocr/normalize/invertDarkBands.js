@@ -1,0 +1,63 @@
+import { getHeight, getWidth } from "../image/bounds.js";
+import { calculateQuantile } from "../image/collections.js";
+import { findComponents } from "../image/components.js";
+import { createThumbnail, THUMBNAIL_SCALE, WHITE } from "../image/grayImage.js";
+import { cv, filterImage } from "../image/opencv.js";
+
+const MIN_BAND_HEIGHT = 20;
+const MAX_BAND_LEVEL = 178;
+// The band's edge stays dark, and serves as a rule when the band is a row of a table.
+const EDGE_WIDTH = 5;
+const MIN_EDGE_COVERAGE = 0.85;
+const MIN_TEXT_SHARE = 0.004;
+const MIN_TEXT_CONTRAST = 50;
+
+/** Returns the inner bounds of the dark areas that are thicker than any rule or body text. */
+function findDarkAreas(image) {
+  // A 2 × 2 dilation also takes one pixel from the top and the left of each area.
+  const areas = filterImage(createThumbnail(image), (source, destination, track) =>
+    cv.dilate(source, destination, track(cv.Mat.ones(2, 2, cv.CV_8UC1)))
+  );
+  return findComponents(areas, MAX_BAND_LEVEL)
+    .map(({ left, top, right, bottom }) => ({
+      left: Math.max(0, left - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
+      top: Math.max(0, top - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
+      right: Math.min(image.width, right * THUMBNAIL_SCALE) - EDGE_WIDTH,
+      bottom: Math.min(image.height, bottom * THUMBNAIL_SCALE) - EDGE_WIDTH
+    }))
+    .filter(
+      (bounds) => getHeight(bounds) >= MIN_BAND_HEIGHT && getWidth(bounds) > getHeight(bounds)
+    );
+}
+
+function listRows({ data, width }, bounds) {
+  return Array.from({ length: getHeight(bounds) }, (_, index) => {
+    const offset = (bounds.top + index) * width + bounds.left;
+    return data.subarray(offset, offset + getWidth(bounds));
+  });
+}
+
+/** Bold text and pictures are dark areas too, but lack two solid, straight edges. */
+function isBand(rows) {
+  const isSolid = (row) => calculateQuantile(row, MIN_EDGE_COVERAGE) < MAX_BAND_LEVEL;
+  return isSolid(rows[0]) && isSolid(rows.at(-1));
+}
+
+/** Repaints banners and table rows with a dark fill as dark text on white, in place. */
+export function invertDarkBands(image) {
+  for (const rows of findDarkAreas(image)
+    .map((bounds) => listRows(image, bounds))
+    .filter(isBand)) {
+    const samples = Buffer.concat(rows.filter((_, index) => index % THUMBNAIL_SCALE === 0));
+    const [darkest, fill, lightest] = [MIN_TEXT_SHARE, 0.5, 1 - MIN_TEXT_SHARE].map((fraction) =>
+      calculateQuantile(samples, fraction)
+    );
+    const textLevel = fill - darkest > MIN_TEXT_CONTRAST ? darkest : WHITE;
+    if (textLevel === WHITE && lightest - fill < MIN_TEXT_CONTRAST) continue;
+    const levels = Uint8ClampedArray.from(
+      { length: 256 },
+      (_, level) => (WHITE * (level - textLevel)) / (fill - textLevel)
+    );
+    for (const row of rows) row.set(row.map((level) => levels[level]));
+  }
+}
