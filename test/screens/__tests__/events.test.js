@@ -1,0 +1,226 @@
+import { screen } from "expo-router/testing-library";
+
+import { createEvent } from "../../factories";
+import { advanceClockTo, openApp, restartApp, returnToForeground, setUpScreenTests } from "../app";
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  listEventRows,
+  press,
+  pressButtons,
+  selectTab,
+  typeText
+} from "../interactions";
+import { DRAFT, HANA, SORA, TRIP, TRIP_LABELS } from "../records";
+
+setUpScreenTests();
+
+describe("first launch", () => {
+  const FIRST_LAUNCH = { settings: { onboarded: false } };
+
+  test("explains where photos go, and asks for notifications only after Add Child", async () => {
+    const { notifier } = await openApp("/", FIRST_LAUNCH, (device) =>
+      device.notifier.setPermission("undetermined")
+    );
+    expect(screen.getByText("AIに送るのは読み取り時だけ")).toBeOnTheScreen();
+
+    await pressButtons("お子さまを登録する");
+    await typeText("名前", "はな");
+    await pressButtons("保存");
+    expect(await notifier.getPermission()).toBe("undetermined");
+    await pressButtons("次へ");
+
+    expect(await notifier.getPermission()).toBe("granted");
+    expect(getRadio("はな")).toBeOnTheScreen();
+  });
+
+  test("is not shown again after a refusal, which leaves a banner", async () => {
+    const device = await openApp("/", FIRST_LAUNCH, ({ notifier }) =>
+      notifier.setPermission("undetermined", "denied")
+    );
+    await pressButtons("あとで登録する", "次へ");
+
+    await restartApp(device);
+
+    expect(screen.getByText("通知がオフです")).toBeOnTheScreen();
+  });
+
+  test("cannot be skipped by a link", async () => {
+    await openApp("/event/new", FIRST_LAUNCH);
+
+    expect(getButton("お子さまを登録する")).toBeOnTheScreen();
+  });
+});
+
+describe("the list", () => {
+  const EVENTS = [
+    createEvent({ date: "2027-06-01", title: "参観" }),
+    createEvent({ date: "2027-05-10", title: "健診", startTime: "09:30" }),
+    createEvent({ date: "2027-05-09", title: "母の日" }),
+    createEvent({ date: "2027-04-07", title: "入園式" })
+  ];
+
+  test("starts today, and 過去 lists earlier events from the latest", async () => {
+    await openApp("/", { events: EVENTS });
+    expect(listEventRows()).toEqual(["5月10日(月)、健診、9:30", "6月1日(火)、参観"]);
+
+    await press("radio", "過去");
+
+    expect(listEventRows()).toEqual(["5月9日(日)、母の日", "4月7日(水)、入園式"]);
+  });
+
+  test("drops yesterday's events at midnight", async () => {
+    await openApp("/", { events: EVENTS, time: "2027-05-10T23:59" });
+
+    await advanceClockTo("2027-05-11T00:00");
+
+    expect(listEventRows()).toEqual(["6月1日(火)、参観"]);
+  });
+
+  test("moves to the new day on return to the foreground", async () => {
+    await openApp("/", { events: EVENTS });
+
+    jest.setSystemTime(new Date("2027-05-11T07:00"));
+    await returnToForeground();
+
+    expect(listEventRows()).toEqual(["6月1日(火)、参観"]);
+  });
+
+  test("shows three items and counts the rest", async () => {
+    await openApp("/", { events: [createEvent({ labels: [...TRIP_LABELS, "帽子", "雨具"] })] });
+
+    expect(screen.getByText("レジャーシート")).toBeOnTheScreen();
+    expect(screen.queryByText("帽子")).toBeNull();
+    expect(screen.getByText("+2")).toBeOnTheScreen();
+  });
+
+  test("filters by 未設定", async () => {
+    const events = [createEvent({ childId: "hana" }), createEvent({ title: "町内会" })];
+    await openApp("/", { children: [HANA], events });
+
+    await press("radio", "未設定");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、町内会"]);
+  });
+
+  test("offers a way out of an empty filter", async () => {
+    await openApp("/", { children: [HANA], events: [TRIP], settings: { eventFilter: "hana" } });
+    expect(getHeading("「はな」のこれからの予定はありません")).toBeOnTheScreen();
+
+    await pressButtons("すべての予定を見る");
+
+    expect(listEventRows()).toHaveLength(1);
+  });
+
+  test("says when there are no past events", async () => {
+    await openApp("/", { events: [TRIP] });
+
+    await press("radio", "過去");
+
+    expect(getHeading("過去の予定はありません")).toBeOnTheScreen();
+  });
+});
+
+describe("month view", () => {
+  const OPTIONS = {
+    children: [HANA, SORA],
+    events: [
+      createEvent({ childId: "hana" }),
+      createEvent({ childId: "sora", title: "参観" }),
+      createEvent({ date: "2027-06-04", title: "歯科検診" })
+    ]
+  };
+
+  test("marks each child's days and the holidays, and lists the chosen day", async () => {
+    await openApp("/", OPTIONS);
+    await pressButtons("月で表示");
+    expect(getRadio("5月5日(水)、こどもの日")).toBeOnTheScreen();
+
+    await press("radio", "5月12日(水)、はな・そらの予定あり");
+
+    expect(listEventRows().sort()).toEqual(["5月12日(水)、参観、そら", "5月12日(水)、遠足、はな"]);
+  });
+
+  test("steps to the next month, where Manual Add starts on the chosen day", async () => {
+    await openApp("/", OPTIONS);
+
+    await pressButtons("月で表示", "次の月");
+    await press("radio", "6月4日(金)、未設定の予定あり");
+    await pressButtons("予定を追加");
+
+    expect(getButton("日付、6月4日(金)")).toBeOnTheScreen();
+  });
+});
+
+test("search covers titles, items and notes, whatever the kana or width", async () => {
+  const events = [
+    createEvent({ title: "プール開き" }),
+    createEvent({ date: "2027-05-13", title: "水泳", labels: ["ﾌﾟｰﾙバッグ"] }),
+    createEvent({ date: "2027-04-20", title: "掃除", note: "ぷーるに集合" }),
+    createEvent({ title: "参観" })
+  ];
+  await openApp("/", { events });
+  await pressButtons("予定を検索");
+
+  await typeText("検索する言葉", "ぷーる");
+
+  expect(listEventRows().map((label) => label.split("、")[1])).toEqual([
+    "プール開き",
+    "水泳",
+    "掃除"
+  ]);
+  await typeText("検索する言葉", "%");
+  expect(getHeading("見つかりませんでした")).toBeOnTheScreen();
+});
+
+describe("failures", () => {
+  test.each([
+    ["/no/such/page", "ページが見つかりません"],
+    ["/event/deleted", "この予定は見つかりません"],
+    ["/packing?date=2027-05-30", "この日の予定はありません"]
+  ])("the link %s says %s and leads to the list", async (url, message) => {
+    await openApp(url, { events: [TRIP] });
+    expect(getHeading(message)).toBeOnTheScreen();
+
+    await pressButtons("予定の一覧へ");
+
+    expect(listEventRows()).toHaveLength(1);
+  });
+
+  test("a database that does not open shows an error, and a retry finds the data", async () => {
+    await openApp("/", { events: [TRIP] }, (device) =>
+      jest.spyOn(device, "openDatabase").mockRejectedValueOnce(new Error("injected open failure"))
+    );
+    expect(getHeading("データを開けませんでした")).toBeOnTheScreen();
+
+    await pressButtons("再試行");
+
+    expect(listEventRows()).toHaveLength(1);
+  });
+
+  test("a failed query says so, and a retry loads the list", async () => {
+    const { connection } = await openApp("/", { events: [{ ...TRIP, date: "2027-04-07" }] });
+    jest.spyOn(connection, "getAllAsync").mockRejectedValueOnce(new Error("injected read failure"));
+
+    await press("radio", "過去");
+    expect(getHeading("読み込めませんでした")).toBeOnTheScreen();
+    await pressButtons("再試行");
+
+    expect(listEventRows()).toHaveLength(1);
+  });
+
+  test("an error while rendering shows the error boundary, which recovers", async () => {
+    const { photos } = await openApp("/", { scans: [DRAFT] });
+    const getThumbnailUri = jest.spyOn(photos, "getThumbnailUri").mockImplementation(() => {
+      throw new Error("injected render failure");
+    });
+    await selectTab("撮影");
+    expect(getHeading("問題が発生しました")).toBeOnTheScreen();
+
+    getThumbnailUri.mockRestore();
+    await pressButtons("再試行");
+
+    expect(screen.getByLabelText("予定")).toBeOnTheScreen();
+  });
+});

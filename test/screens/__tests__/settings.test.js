@@ -1,0 +1,160 @@
+import { screen } from "expo-router/testing-library";
+import { strToU8, zipSync } from "fflate";
+
+import { createChild, createEvent } from "../../factories";
+import { closeApp, openApp, setUpScreenTests } from "../app";
+import { listReminders, listStoredEvents } from "../device";
+import { getButton, getRadio, listEventRows, press, pressButtons, typeText } from "../interactions";
+import { DRAFT, HANA, SHEET, SORA, TRIP } from "../records";
+
+setUpScreenTests();
+
+describe("children", () => {
+  const FAMILY = {
+    children: [HANA, SORA],
+    events: [createEvent({ childId: "hana" })],
+    settings: { eventFilter: "hana" }
+  };
+
+  test("a blank name is refused", async () => {
+    await openApp("/child/new");
+
+    await pressButtons("保存");
+
+    expect(screen.getByRole("alert", { name: "名前を入力してください" })).toBeOnTheScreen();
+  });
+
+  test("an edit shows in Settings and in the reminder", async () => {
+    const device = await openApp("/settings", FAMILY);
+
+    await pressButtons("はな", "学年、未設定");
+    await press("radio", "年中");
+    await typeText("名前", "はなこ");
+    await typeText("クラス", "うさぎ組");
+    await pressButtons("保存");
+
+    expect(getButton("はなこ、年中 うさぎ組")).toBeOnTheScreen();
+    expect(await listReminders(device)).toEqual(["2027-05-11 19:00 はなこ：明日は遠足"]);
+  });
+
+  test("an eleventh cannot be added", async () => {
+    await openApp("/settings", { children: Array.from({ length: 10 }, () => createChild()) });
+
+    expect(getButton("お子さまを追加")).toBeDisabled();
+    expect(screen.getByText("お子さまは10人まで登録できます。")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["予定は「未設定」にして残す", ["5月12日(水)、遠足"]],
+    ["予定も削除する", []]
+  ])("deleting one with %s resets the filter and leaves %j", async (answer, expectedRows) => {
+    await openApp("/child/hana", FAMILY);
+
+    await pressButtons("お子さまを削除", answer);
+
+    expect(getRadio("すべて")).toBeChecked();
+    expect(listEventRows()).toEqual(expectedRows);
+  });
+});
+
+test("cancelling Delete all data deletes nothing", async () => {
+  const device = await openApp("/settings", { events: [TRIP] });
+
+  await pressButtons("すべてのデータを削除", "キャンセル");
+
+  expect(await listStoredEvents(device)).toHaveLength(1);
+});
+
+test("Settings leads to the privacy text and the licences, and shows the version", async () => {
+  await openApp("/settings");
+  expect(screen.getByText("1.0.0")).toBeOnTheScreen();
+
+  await pressButtons("プライバシーについて");
+  expect(screen.getByText(/バックアップのファイルには/)).toBeOnTheScreen();
+  await pressButtons("戻る", "ライセンス");
+
+  expect(screen.getAllByText(/MIT/)[0]).toBeOnTheScreen();
+});
+
+describe("the list of sheets", () => {
+  const OPTIONS = {
+    scans: [DRAFT, { ...SHEET, createdAt: "2027-05-01T00:00:00.000Z" }],
+    events: [{ ...TRIP, scanId: "sheet" }]
+  };
+
+  test("resumes an older draft", async () => {
+    await openApp("/scan", OPTIONS);
+
+    await pressButtons("下書きと過去のおたより", /下書き$/, "続きから再開する");
+
+    expect(screen).toHavePathname("/scan");
+    expect(getButton("読み取る")).toBeEnabled();
+  });
+
+  test("shows a sheet's events", async () => {
+    await openApp("/sheets", OPTIONS);
+
+    await pressButtons(/2ページ・予定1件/);
+
+    expect(listEventRows()).toEqual([expect.stringContaining("5月12日(水)、遠足")]);
+  });
+
+  test.each([
+    ["写真だけ削除する", 1],
+    ["予定も削除する", 0]
+  ])("deleting a sheet with %s leaves %i events", async (answer, eventCount) => {
+    const device = await openApp("/sheets/sheet", OPTIONS);
+
+    await pressButtons("おたよりを削除", answer);
+
+    expect(await listStoredEvents(device)).toHaveLength(eventCount);
+    expect(await device.photos.list()).toEqual(["photos/page-1.jpg"]);
+  });
+});
+
+describe("backup", () => {
+  async function createBackupBytes() {
+    const { backupFiles } = await openApp("/backup", {
+      children: [HANA],
+      scans: [SHEET],
+      events: [createEvent({ scanId: "sheet", childId: "hana" })],
+      settings: { reminderTime: "20:30" }
+    });
+    await pressButtons("バックアップを作る");
+    await closeApp();
+    return backupFiles.getSharedFiles()[0].bytes;
+  }
+
+  async function pickBackup(bytes) {
+    const device = await openApp("/backup", { events: [createEvent({ title: "参観" })] });
+    device.backupFiles.setPickedBytes(bytes);
+    await pressButtons("ファイルから復元する");
+    return device;
+  }
+
+  test("restores on a new phone after showing its contents", async () => {
+    const device = await pickBackup(await createBackupBytes());
+    expect(screen.getByText(/お子さま1人・予定1件・写真2枚/)).toBeOnTheScreen();
+
+    await pressButtons("復元する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、はな"]);
+    expect(await listReminders(device)).toEqual(["2027-05-11 20:30 はな：明日は遠足"]);
+    expect(await device.photos.list()).toHaveLength(2);
+  });
+
+  test.each([
+    ["foreign", { "notes.txt": strToU8("メモ") }, /あしたくのバックアップではありません/],
+    ["damaged", { "manifest.json": strToU8("{") }, /ファイルが壊れています/],
+    [
+      "newer",
+      { "manifest.json": strToU8('{ "format": "ashitaku-backup", "version": 999 }') },
+      /アプリを更新してから/
+    ]
+  ])("a %s file is explained and changes nothing", async (kind, files, message) => {
+    const device = await pickBackup(zipSync(files, { level: 0, mtime: "2027-05-01" }));
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(await listStoredEvents(device)).toMatchObject([{ title: "参観" }]);
+  });
+});
