@@ -228,6 +228,21 @@ describe("annual plans", () => {
     expect(candidates.map(({ date }) => date)).toEqual(["2027-06-09", "2028-03-03"]);
   });
 
+  test("reads months that have one short line each", () => {
+    const rows = [
+      "月|主な行事",
+      "6月|12日(土) 授業参観",
+      "10月|9日(土) 運動会",
+      "1月|11日(火) 始業式"
+    ];
+
+    expect(read(heading, rows, [3, 20])).toEqual([
+      "06-12 授業参観",
+      "10-09 運動会",
+      "01-11 始業式"
+    ]);
+  });
+
   test("overrules a misread month that no weekday fits", () => {
     const rows = ["10月|2日(土) 運動会", "1月|9日(火) 遠足\n12日(金) 誕生会"];
 

@@ -1,4 +1,9 @@
-// A draft is an entry before its dates are completed and its text is corrected and scored.
+// A draft is an entry before its dates are completed and its text is corrected and scored. Besides
+// the fields of a PrintedEntry it has:
+//   passage, titlePassage, itemPassages  where its date, title and items are printed
+//   dateText                             the printed date, or "" when a table has aligned it
+//   month, isMonthImplied                the month for a bare day; implied when no list heading gave it
+//   certainty, isPossibleRemark          the extractor's own doubts
 
 /** How far the layout rule that produced a draft can be trusted; it caps the entry's confidence. */
 export const CERTAINTY = { high: 0.98, medium: 0.8, low: 0.55 };
@@ -24,15 +29,23 @@ export function createDrafts(mention, passage, fields) {
   }));
 }
 
-export function createRainDrafts(mention, passage, event) {
-  return createDrafts(mention, passage, {
-    title: `${event.title}(予備日)`,
+function getInheritedFields(event) {
+  return {
     titlePassage: event.titlePassage ?? event.passage,
-    kind: "rainDate",
     month: event.date.month ?? event.month,
     audience: event.audience,
     certainty: event.certainty
-  });
+  };
+}
+
+export function createRainDrafts(mention, passage, event) {
+  const title = `${event.title}(予備日)`;
+  return createDrafts(mention, passage, { ...getInheritedFields(event), title, kind: "rainDate" });
+}
+
+export function createDeadlineDrafts(mention, passage, event) {
+  const fields = { title: `${event.title}の締め切り`, kind: "deadline", items: event.items };
+  return createDrafts(mention, passage, { ...getInheritedFields(event), ...fields });
 }
 
 export function appendNote(draft, text) {

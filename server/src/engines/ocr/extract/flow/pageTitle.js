@@ -1,6 +1,6 @@
 import { CERTAINTY } from "../drafts.js";
 import { findDates } from "../grammar/dates.js";
-import { getHeadingTopic, isHeadingText } from "../grammar/headings.js";
+import { getHeadingTopic } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";

@@ -1,14 +1,29 @@
 import { parseWeekday } from "./weekdays.js";
+import { combinePatterns } from "./patterns.js";
 
 const MONTH = String.raw`1[0-2]|0?[1-9]`;
 const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
 // A bare era year starts at 7, because 1年 to 6年 are grades.
-const YEAR = String.raw`(?:(?:[令今合念信]和|R)(?<eraYear>\d{1,2}|元)[年./]|(?<year>20\d\d)[年./]|(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月))`;
-const WEEKDAY = String.raw`(?:\((?<weekday>[^()\d]{0,2}|[月火水木金土日][〜・][月火水木金土日]|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?)\)| ?(?<longWeekday>[月火水木金土日]曜日?)|:(?<colonWeekday>[月火水木金土日]))`;
+const YEAR = combinePatterns([
+  /(?:[令今合念信]和|R)(?<eraYear>\d{1,2}|元)[年./]/,
+  /(?<year>20\d\d)[年./]/,
+  /(?<!\d)(?<bareEraYear>[7-9]|1\d)年(?=\d{1,2}月)/
+]).source;
+// Any short text in brackets, because the weekday may be misread: (水), (月・祝), (月〜金).
+const BRACKETED_WEEKDAY =
+  /[^()\d]{0,2}|.[〜・][月火水木金土日]|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?/
+    .source;
+const WEEKDAY = combinePatterns([
+  new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
+  / ?(?<longWeekday>[月火水木金土日]曜日?)/,
+  /:(?<colonWeekday>[月火水木金土日])/
+]).source;
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
+const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)`;
+const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-])`;
+const DAY_AND_UNIT = String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?`;
 const DATE = new RegExp(
-  String.raw`(?:${YEAR}?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)|(?<![\d:,./泊第-]))` +
-    String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?${WEEKDAY}?`,
+  `(?:${YEAR_AND_MONTH}|${NOT_INSIDE_A_NUMBER})${DAY_AND_UNIT}(?:${WEEKDAY})?`,
   "g"
 );
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
@@ -59,7 +74,11 @@ function groupTokens(tokens, text) {
     const previous = groups.at(-1)?.at(-1);
     const connector = previous ? text.slice(previous.end, token.start) : "";
     const isRangeEnd = RANGE_CONNECTOR.test(connector);
-    if (isRangeEnd || LIST_CONNECTOR.test(connector)) groups.at(-1).push({ ...token, isRangeEnd });
+    // In "9日(水)、5・6年", the 5 is a grade: the bare numbers of a list ascend.
+    const isListed =
+      LIST_CONNECTOR.test(connector) &&
+      !(token.isBareNumber && token.date.day <= previous.date.day);
+    if (isRangeEnd || isListed) groups.at(-1).push({ ...token, isRangeEnd });
     else groups.push([token]);
   }
   return groups.filter((group) => group.some((token) => !token.isBareNumber));

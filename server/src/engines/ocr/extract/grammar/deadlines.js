@@ -1,12 +1,16 @@
 import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
 import { findRequestedItems, getLastNounList } from "./items.js";
 import { OBJECT_PARTICLE, getLastNounPhrase, getTextBefore } from "./phrases.js";
+import { combinePatterns } from "./patterns.js";
 
 // `before` and `after` are the parts of a sentence on each side of one date.
 
 export const DEADLINE_WORD = /締め?切|〆切|しめ[切き]|期限/;
-const DEADLINE_SUFFIX =
-  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で|、)|迄|必着)|^[^、。を]{0,3}に(?:担任[へに])?ご?提出|^ ?[がをは]?(?:提出|申し?込み?)?(?:締め?切|〆切|期限)/;
+const DEADLINE_SUFFIX = combinePatterns([
+  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で|、)|迄|必着)/,
+  /^[^、。を]{0,3}に(?:担任[へに])?ご?提出/,
+  /^ ?[がをは]?(?:提出|申し?込み?)?(?:締め?切|〆切|期限)/
+]);
 const ARRIVAL_TIME = /^[^。]{0,8}\d(?:時|分|半|:\d\d)までに(?:登[園校]|集合|お越し|来)/;
 const ACTIONS = [
   [/提出|お出し|出して/, "提出"],

@@ -1,12 +1,18 @@
 import { findDates } from "./dates.js";
 import { isSentence, trimSymbols } from "./phrases.js";
+import { combinePatterns } from "./patterns.js";
 
 const MAX_HEADING_LENGTH = 28;
 const HEADING_MARK = /^[◆◇■□●○〇◎★☆♪▼▽*]|^【[^】]*$|^[【〈<《≪[].*[】〉>》≫\]]$/;
 const TOPIC_SUFFIX =
   /(?:の?(?:開催|実施))?(?:について|につきまして|に関して|に関する|の(?:お知らせ|おしらせ|ご案内|御案内|案内|お願い|おねがい)).{0,8}$/;
-const GENERIC_TOPIC =
-  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$|^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|記$|保護者(?:の皆|各位|様))|(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$|^.?$/;
+const GENERIC_TOPIC = combinePatterns([
+  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$/,
+  /^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|保護者(?:の皆|各位|様))/,
+  // The issuer's name
+  /(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$/,
+  /^.?$/
+]);
 const MONTH_HEADING =
   /(?<![\d〜])(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
 const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り|通信|カレンダー|こよみ|準備|献立/;

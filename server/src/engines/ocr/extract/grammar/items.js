@@ -1,4 +1,4 @@
-import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { ITEM_WORDS, endsWithWord } from "../vocabulary/words.js";
 import { replaceDates } from "./dates.js";
 import {
   getLastNounPhrase,
@@ -7,6 +7,7 @@ import {
   removeBrackets,
   trimSymbols
 } from "./phrases.js";
+import { combinePatterns } from "./patterns.js";
 
 const MAX_ITEM_LENGTH = 24;
 const ITEM_SEPARATOR = /[、・/ □■○●◎。]|\.(?!\d)/;
@@ -14,10 +15,21 @@ const CHECK_BOX = /(?<=^| )[口ロ](?![ーッ拭ふ])/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
 const INSTRUCTION = /[。はを]|ため|場合/;
 const NOT_AN_ITEM = /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^[^\p{L}]*$/u;
-const BRING_VERB =
-  /(?:を|も)(?:[^、。を]{0,20}?(?:[にへはで]|入れて)、?|必ず|各自)?(?:ご|お)?(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)|が必要(?:です|にな|とな)|の(?:ご?用意|ご?準備|ご?持参)を/g;
-const NEGATED_REQUEST =
-  /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)|^(?:し|いたし|致し|してい|しており)ます/;
+const RECIPIENT_OR_TIME = "(?:[^、。を]{0,20}?(?:[にへはで]|入れて)、?|必ず|各自)";
+const BRING = "(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)";
+const BRING_VERB = combinePatterns(
+  [
+    new RegExp(`[をも]${RECIPIENT_OR_TIME}?[ごお]?${BRING}`),
+    /が必要(?:です|にな|とな)/,
+    /のご?(?:用意|準備|持参)を/
+  ],
+  "g"
+);
+const NEGATED_REQUEST = combinePatterns([
+  /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)/,
+  // 用意します: the school supplies it.
+  /^(?:し|いたし|致し|してい|しており)ます/
+]);
 const NEGATED_ITEM = /[はも](?:いりません|要りません|不要|必要(?:あり|ござい)ません|持たせないで)/;
 const CONJUNCTION = /[、・]|(?<=[^ぁ-ん])(?:と|や|など|および|及び)/g;
 const VERB_ENDING = /[しりきいて]$/;
@@ -34,11 +46,8 @@ function expandBrackets(text) {
   return text.replace(BRACKETED_LIST, (_match, contents) => {
     const parts = contents.split(ITEM_SEPARATOR);
     const knownCount = parts.filter((part) => ITEM_WORDS.has(part)).length;
-    return parts.length >= 2 &&
-      knownCount * 2 >= parts.length &&
-      !INSTRUCTION.test(maskWords(contents))
-      ? `、${contents}、`
-      : "";
+    const isList = parts.length >= 2 && knownCount * 2 >= parts.length;
+    return isList && !INSTRUCTION.test(maskWords(contents)) ? `、${contents}、` : "";
   });
 }
 
@@ -54,9 +63,7 @@ export function parseItemList(text) {
 /** Tells whether unlabeled text is a list of things to bring. */
 export function isItemList(text) {
   const items = parseItemList(text);
-  const knownCount = items.filter((item) =>
-    findWords(item, ITEM_WORDS).some(({ word }) => item.endsWith(word))
-  ).length;
+  const knownCount = items.filter((item) => endsWithWord(item, ITEM_WORDS)).length;
   return knownCount > 0 && knownCount * 2 >= items.length;
 }
 
@@ -64,16 +71,15 @@ export function isItemList(text) {
 export function getLastNounList(text) {
   const plainText = removeBrackets(text).replace(/(?:など|等)$/, "");
   const separators = [...maskWords(plainText).matchAll(CONJUNCTION)];
+  const starts = [0, ...separators.map((match) => match.index + match[0].length)];
+  const parts = starts.map((start, index) => plainText.slice(start, separators[index]?.index));
   const nouns = [];
-  let end = plainText.length;
-  for (const separator of [...separators.reverse(), { index: 0, 0: "" }]) {
-    const part = plainText.slice(separator.index + separator[0].length, end);
+  for (const part of parts.reverse()) {
     const noun = getLastNounPhrase(part);
     const isClause = nouns.length > 0 && noun !== part && VERB_ENDING.test(maskWords(noun));
     if (noun === "" || isClause || ADVERB.test(noun)) break;
     nouns.unshift(noun);
     if (noun !== trimSymbols(part)) break;
-    end = separator.index;
   }
   return nouns.filter(isItem);
 }

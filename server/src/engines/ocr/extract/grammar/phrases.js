@@ -1,4 +1,5 @@
 import { EVENT_WORDS, ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { combinePatterns } from "./patterns.js";
 
 const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』]/u;
@@ -7,8 +8,17 @@ const SENTENCE_MARKER =
 // The bound keeps the work per sentence constant when garbage has no full stop.
 const SENTENCE = /[^。]{1,200}。?/g;
 // A particle, a verb ending or a comma: what follows it starts a new noun phrase.
-const PHRASE_BOUNDARY =
-  /[、。 ]|の?できる|し?てい[たる]|ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り|[しっれい]て|(?<=[^ぁ-ん])(?:[はがにでをもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))|[はをが](?=[^ぁ-ん])|を/g;
+const PHRASE_BOUNDARY = combinePatterns(
+  [
+    /[、。 ]/,
+    /の?できる|し?てい[たる]|[しっれい]て/,
+    /ので|ため[にの]?|として|について[はも]?|[にでとへ]は|から|より|まで[にの]?|[とど]おり|通り/,
+    // One kana is a particle or an ending only beside other scripts, or いもほり would be cut.
+    /(?<=[^ぁ-ん])(?:[はがにでもへ]|[いしっれきえ]た|[すきれめえ]?る|[うく](?=[^ぁ-ん]))/,
+    /[はが](?=[^ぁ-ん])|を/
+  ],
+  "g"
+);
 const LEADING_PARTICLE = /^(?:の|を|[には][^ぁ-ん]|[には]お|までに|(?:から|より)[は、])/;
 const DETERMINER = /^(?:(?:[今来]月|次回|下記?|別紙|添付|同封|[こそ])?の)|[「」『』]/g;
 const MASK_CHARACTER = "字";

@@ -2,19 +2,28 @@ import { EVENT_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
 import { replaceDates } from "./dates.js";
 import { OBJECT_PARTICLE, getLastNounPhrase, getTextBefore, removeBrackets } from "./phrases.js";
 import { removeTimes } from "./times.js";
+import { combinePatterns } from "./patterns.js";
 
 // `before` and `after` are the parts of a sentence on each side of one date.
 
 const PAST_REPORT = /^(?:(?!ます|です|ください|予定).){0,120}?(?:ました|でした)/;
 const FUTURE_DECISION =
   /(?:こと|運び|予定|変更|延期)[にと](?:なり|し|いたし)ました|決まりました|決定/;
-const REFERENCE_DATE =
-  /^ ?(?:以[降前後]|現在|時点|付|生まれ|に?(?:配[布付]|お配り)(?:する|した|され|の|予定の)|号|に?\d回|中|あたり|に(?:行われた|行った|実施した))/;
+const REFERENCE_DATE = combinePatterns([
+  /^ ?(?:以[降前後]|現在|時点|付|生まれ|号|中|あたり)/,
+  /^に?\d回/,
+  /^に?(?:配[布付]|お配り)(?:する|した|され|の|予定の)/,
+  /^に(?:行われた|行った|実施した)/
+]);
 const RAIN_LEAD = /予備日|[雨荒]天|雨の場合|順延日/;
 const POSTPONED = /^[^。]{0,30}\d[^。]{0,12}[にへ](?:延期|変更)/;
 const CANCELLED = /^[^、。]{0,24}(?:[はを]中止|は(?:あり|行い|実施し)ません)/;
-const HOLD_VERB =
-  /を、?(?:[^を、。]{0,10}(?:で|にて))?(?:行[いうわな]|おこな|実施|開催|予定|計画|開き|ひらき|します|いたします|致します)|[がも](?:あり|ござい|行われ|おこなわれ|開催|実施|開かれ|始まり|はじまり|予定)|[にへ](?:行き|いき|出かけ|でかけ|参加)/;
+const HOLD_VERB = combinePatterns([
+  /を、?(?:[^を、。]{0,10}(?:で|にて))?(?:行[いうわな]|おこな|実施|開催|予定|計画|開き|ひらき)/,
+  /を、?(?:します|いたします|致します)/,
+  /[がも](?:あり|ござい|行われ|おこなわれ|開催|実施|開かれ|始まり|はじまり|予定)/,
+  /[にへ](?:行き|いき|出かけ|でかけ|参加)/
+]);
 const NOUN_VERB = /を(配[布付]|回収|販売|撮影|集金|返却)(?:し|いたし|致し)/;
 const COPULA = /です|となります|になります|となって|とします|の予定です/;
 const LEADING_PARTICLE = /^(?:には|に|から|まで|より|で)?[はが]?/;

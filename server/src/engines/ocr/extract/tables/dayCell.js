@@ -1,10 +1,13 @@
 import { findDates } from "../grammar/dates.js";
 import { WEEKDAY_NAMES, parseWeekday } from "../grammar/weekdays.js";
 import { getMinConfidence } from "../text/legibility.js";
+import { EVENT_WORDS } from "../vocabulary/words.js";
 
 const DAY_NUMBER =
   /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土])?[^\p{L}\d]?$/u;
 const MONTH_CELL = /^(?:(?:令和|R|20)\d{1,2}年)?[^\p{L}\d]?(1[0-2]|[1-9])(?:月|がつ)[^\p{L}\d]?$/u;
+// A number that shares its row with a title, but is not a grade, a time or a lesson count.
+const NUMBER_AND_TITLE = /^(\d{1,2})(?: |(?=[^\d\s年時:・/〜月日校学歳(.、]{2}))(.+)/;
 const MAX_DATE_OFFSET = 1;
 
 export const UNREAD_DAY = {
@@ -49,4 +52,21 @@ export function readDay(passage) {
   if (!mention || mention.start > MAX_DATE_OFFSET) return null;
   const reading = createReading(mention.spans[0].date, passage);
   return { ...reading, mention, remainder: text.slice(mention.end) };
+}
+
+/** Separates a calendar cell's day `reading` from its `titleRows`. */
+export function readGridCell(rows) {
+  if (rows.length === 0) return { reading: UNREAD_DAY, titleRows: [] };
+  const [firstRow, ...otherRows] = rows;
+  const [, number, title = ""] = firstRow.text.match(NUMBER_AND_TITLE) ?? [];
+  const reading = readDay(firstRow) ?? (number && readDay({ ...firstRow, text: number }));
+  if (!reading) {
+    const isMisreadNumber = firstRow.text.length <= 2 && !EVENT_WORDS.has(firstRow.text);
+    return { reading: UNREAD_DAY, titleRows: isMisreadNumber ? otherRows : rows };
+  }
+  const text = reading.mention ? reading.remainder : title;
+  return {
+    reading,
+    titleRows: /\p{L}/u.test(text) ? [{ ...firstRow, text }, ...otherRows] : otherRows
+  };
 }

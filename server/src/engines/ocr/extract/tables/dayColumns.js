@@ -3,58 +3,64 @@ import { getMedian } from "../text/boxes.js";
 import { groupCells, sharesRow } from "./cells.js";
 import { parseMonthCell, readDay } from "./dayCell.js";
 
-const MAX_REMAINDER_LENGTH = 3;
 const MIN_BARE_DAY_COUNT = 8;
+const MAX_LESSON_NUMBER = 14;
+// Widths are relative to a day cell.
+const MAX_DAY_WIDTH = 1.5;
+const MAX_WEEKDAY_WIDTH = 2.5;
 const DAY_HEADER = /^(?:日|日付|日にち|月日|期日|日\(?曜日?\)?)$/;
-const DATE_QUALIFIER = /予備|雨天|締|〆|まで|\d[:時]|午[前後]/;
+const WORD = /\p{L}{2}/u;
+const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
+/** A day cell holds a day and at most a qualifier. With a title, it is a dated line. */
 function isDayCell(cell) {
   const reading = readDay(cell);
-  if (!reading) return false;
   return (
-    reading.remainder.length <= MAX_REMAINDER_LENGTH ||
-    DATE_QUALIFIER.test(reading.remainder.slice(0, 6))
+    reading !== null && (!WORD.test(reading.remainder) || DATE_QUALIFIER.test(reading.remainder))
   );
 }
 
 export function findWeekdayCell(dayCell, cells) {
   const columnIndex = dayCell.columnIndex + dayCell.columnSpan;
-  return cells.find(
-    (cell) =>
-      cell.columnIndex === columnIndex &&
-      sharesRow(cell, dayCell) &&
-      cell.box.width < 2.5 * dayCell.box.width &&
-      cell.text.length <= 4 &&
-      parseWeekday(cell.text) !== null
+  const cell = cells.find(
+    (other) => other.columnIndex === columnIndex && sharesRow(other, dayCell)
   );
+  const isNarrow = cell?.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
+  return isNarrow && parseWeekday(cell.text) !== null ? cell : undefined;
 }
 
 /** Bare numbers are days only with other evidence, because lists and timetables are numbered too. */
 function isDayColumn(column, cells) {
   const dayCells = column.filter(isDayCell);
-  // "4月" also reads as the 4th, a Monday; it is a month when most of the column looks like that.
-  if (column.filter(parseMonthCell).length * 2 >= dayCells.length) return false;
+  const coversHalf = (list) => list.length * 2 >= dayCells.length;
+  // "4月" also reads as the 4th, a Monday; it is a month when half of the column looks like that.
+  if (coversHalf(column.filter(parseMonthCell)) || column[0].text === "月") return false;
   const filledCount = column.filter((cell) => cell.text !== "" && !parseMonthCell(cell)).length;
   const readings = dayCells.map(readDay);
   const dayCount = new Set(readings.map(({ month, day }) => `${month}/${day}`)).size;
-  if (dayCount < 2 || dayCells.length * 2 < filledCount || column[0].text === "月") return false;
-  const countMost = (list) => list.length * 2 >= dayCells.length;
-  if (countMost(readings.filter((reading) => reading.mention || reading.weekday))) return true;
-  if (countMost(dayCells.filter((cell) => findWeekdayCell(cell, cells)))) return true;
-  const hasHeader = column.some((cell) => DAY_HEADER.test(cell.text));
-  return hasHeader || (dayCount >= MIN_BARE_DAY_COUNT && readings.some(({ day }) => day > 14));
+  if (dayCount < 2 || dayCells.length * 2 < filledCount) return false;
+  return (
+    coversHalf(readings.filter((reading) => reading.mention || reading.weekday)) ||
+    coversHalf(dayCells.filter((cell) => findWeekdayCell(cell, cells))) ||
+    column.some((cell) => DAY_HEADER.test(cell.text)) ||
+    (dayCount >= MIN_BARE_DAY_COUNT && readings.some(({ day }) => day > MAX_LESSON_NUMBER))
+  );
 }
 
-/** Returns, for each column of days, its cells from the first day to the last, unread ones included. */
+/** Returns the cells from the first day to the last, with unread days and without band rows. */
+function selectDayCells(column, cells) {
+  const maxWidth =
+    MAX_DAY_WIDTH * getMedian(column.filter(isDayCell).map((cell) => cell.box.width));
+  const narrowCells = column.filter((cell) => cell.box.width < maxWidth);
+  const hasDay = (cell) =>
+    isDayCell(cell) || (findWeekdayCell(cell, cells) && !DAY_HEADER.test(cell.text));
+  const lastIndex = narrowCells.findLastIndex((cell) => cell.text !== "" || hasDay(cell));
+  return narrowCells.slice(narrowCells.findIndex(hasDay), lastIndex + 1);
+}
+
+/** Returns the day cells of each column that lists days. */
 export function findDayColumns(cells) {
   return groupCells(cells, "columnIndex")
     .filter((column) => isDayColumn(column, cells))
-    .map((column) => {
-      const maxWidth = 1.5 * getMedian(column.filter(isDayCell).map((cell) => cell.box.width));
-      const narrowCells = column.filter((cell) => cell.box.width < maxWidth);
-      const hasDay = (cell) =>
-        isDayCell(cell) || (findWeekdayCell(cell, cells) && !DAY_HEADER.test(cell.text));
-      const lastIndex = narrowCells.findLastIndex((cell) => cell.text !== "" || hasDay(cell));
-      return narrowCells.slice(narrowCells.findIndex(hasDay), lastIndex + 1);
-    });
+    .map((column) => selectDayCells(column, cells));
 }

@@ -1,5 +1,5 @@
 import { alignDays } from "../dates/alignDays.js";
-import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
+import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
 import { DEADLINE_WORD } from "../grammar/deadlines.js";
@@ -56,13 +56,8 @@ function createFurtherDrafts(dayCell, draft) {
   return [listedMention, ...laterMentions].flatMap((mention) => {
     const lead = dayCell.text.slice(firstMention.end, mention.start);
     if (RAIN_DATE_HINT.test(lead)) return createRainDrafts(mention, dayCell, draft);
-    if (!DEADLINE_WORD.test(lead)) return createDrafts(mention, dayCell, fields);
-    const deadline = {
-      title: `${draft.title}の締め切り`,
-      kind: "deadline",
-      certainty: CERTAINTY.medium
-    };
-    return createDrafts(mention, dayCell, { ...fields, ...deadline });
+    if (DEADLINE_WORD.test(lead)) return createDeadlineDrafts(mention, dayCell, draft);
+    return createDrafts(mention, dayCell, fields);
   });
 }
 

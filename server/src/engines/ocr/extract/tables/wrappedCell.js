@@ -5,12 +5,24 @@ import { splitAtItemsLabel } from "../grammar/labels.js";
 import { hasOpenBracket, isSentence } from "../grammar/phrases.js";
 import { findTimes, removeTimes } from "../grammar/times.js";
 import { getRight } from "../text/boxes.js";
-import { EVENT_WORDS, ITEM_WORDS, endsLikeEvent, findWords } from "../vocabulary/words.js";
+import {
+  EVENT_WORDS,
+  ITEM_WORDS,
+  endsLikeEvent,
+  endsWithWord,
+  findWords
+} from "../vocabulary/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
 const UNFINISHED_TITLE = /[・、のを&]$/;
+const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
+const REMARK_MARK = /^[※*]/;
+const SUBORDINATE_MARK = /^[※*●・]/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
+
+const isTimeOnly = (text) => removeTimes(text).trim() === "";
+const isLeadingTime = (text) => findTimes(text).startTime !== null && isTimeOnly(text);
 
 function reachesBorder(row, cellBox) {
   return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
@@ -25,7 +37,7 @@ function splitsWord(first, second, words) {
 function continuesTitle(previous, row, cellBox) {
   if (hasOpenBracket(previous.text) || UNFINISHED_TITLE.test(previous.text)) return true;
   if (BULLET.test(row.text) || splitAtItemsLabel(row.text).leadingText === "") return false;
-  if (removeTimes(row.text).trim() === "" || removeTimes(previous.text).trim() === "") return false;
+  if (isTimeOnly(row.text) || isTimeOnly(previous.text)) return false;
   if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text))
     return true;
   const isFull = reachesBorder(previous, cellBox);
@@ -40,10 +52,8 @@ function continuesTitle(previous, row, cellBox) {
 
 function continuesItem(previous, row, cellBox) {
   if (BULLET.test(row.text)) return false;
-  if (row.text.startsWith("(") || /^[ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/.test(row.text))
-    return true;
-  const lastWord = findWords(previous.text, ITEM_WORDS).at(-1)?.word;
-  const isLastComplete = lastWord !== undefined && previous.text.endsWith(lastWord);
+  if (CANNOT_START_ITEM.test(row.text)) return true;
+  const isLastComplete = endsWithWord(previous.text, ITEM_WORDS);
   const isFull = reachesBorder(previous, cellBox);
   if (splitsWord(previous.text, row.text, ITEM_WORDS)) return isFull || !isLastComplete;
   const isNextComplete = ITEM_WORDS.has(parseItemList(row.text)[0]);
@@ -55,7 +65,7 @@ export function joinItemRows(rows, cellBox) {
   let text = "";
   rows.forEach((row, index) => {
     // Under check boxes, a row with any other mark is a remark about the item above it.
-    const remarkMark = text.startsWith("□") ? /^[※*●・]/ : /^[※*]/;
+    const remarkMark = text.startsWith("□") ? SUBORDINATE_MARK : REMARK_MARK;
     if (index > 0 && remarkMark.test(row.text)) return;
     const isWrapped = index === 0 || continuesItem({ ...rows[index - 1], text }, row, cellBox);
     text += isWrapped ? row.text : ` ${row.text}`;
@@ -76,6 +86,3 @@ export function joinTitleRows(rows, cellBox) {
   });
   return labelIndex === -1 ? texts : [...texts, joinItemRows(rows.slice(labelIndex), cellBox)];
 }
-
-const isLeadingTime = (text) =>
-  findTimes(text).startTime !== null && removeTimes(text).trim() === "";

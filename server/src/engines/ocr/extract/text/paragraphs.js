@@ -2,7 +2,13 @@ import { findDates } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { normalizeText } from "../grammar/normalizeText.js";
-import { hasOpenBracket, isSentence, maskWords, startsWithParticle } from "../grammar/phrases.js";
+import {
+  hasOpenBracket,
+  isSentence,
+  maskWords,
+  splitSentences,
+  startsWithParticle
+} from "../grammar/phrases.js";
 import { getRight, isDirectlyBelow } from "./boxes.js";
 import { joinPassages } from "./passages.js";
 
@@ -11,6 +17,8 @@ const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
+const CLOSING_BRACKET = /^[^(]*\)/;
+const CLAUSE_MARK = /[、を]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /[、・をはがにの]$/;
 
@@ -33,9 +41,9 @@ function wrapsInto(paragraph, line, next) {
   if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
     return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);
   }
-  if (!isFullLine(line, next)) return hasOpenBracket(line.text) && /^[^(]*\)/.test(next.text);
+  if (!isFullLine(line, next)) return hasOpenBracket(line.text) && CLOSING_BRACKET.test(next.text);
   if (isSentence(paragraph.text) || hasOpenBracket(line.text)) return true;
-  if (startsWithDate(next.text) && !/[、を]/.test(line.text)) return false;
+  if (startsWithDate(next.text) && !CLAUSE_MARK.test(line.text)) return false;
   return !isHeadingText(line.text) && PARTICLE.test(maskWords(line.text));
 }
 
@@ -55,6 +63,7 @@ export function joinWrappedLines(blocks) {
   return groups.map((group) => {
     if (group.length === 1) return group[0];
     const paragraph = joinPassages(group, "");
-    return { ...paragraph, text: paragraph.text.replace(/[^。]{1,200}/g, normalizeText) };
+    // A line break can split a date, so the joined sentences are normalized again.
+    return { ...paragraph, text: splitSentences(paragraph.text).map(normalizeText).join("") };
   });
 }

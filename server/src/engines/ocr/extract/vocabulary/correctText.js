@@ -12,6 +12,8 @@ const MIN_COST_MARGIN = 0.2;
 
 const MIN_PART_LENGTH = 3;
 const MAX_RUN_LENGTH = 30;
+// The recognizer tends to insert these beside a character that it finds difficult.
+const PHANTOM_CHARACTERS = "和人";
 // Digits, brackets and separators stay as read; the runs between them are corrected one by one.
 const RUN = /[^\d()・、 ]+/g;
 
@@ -19,9 +21,9 @@ function createCharacters(text, confidences) {
   const isInDictionary = markDictionaryCharacters(text);
   return text.split("").map((value, index) => {
     const confidence = confidences[index];
-    const isDuplicate = [text[index - 1], text[index + 1]].some(
-      (other) => other && looksAlike(value, other)
-    );
+    const neighbors = [text[index - 1], text[index + 1]].filter(Boolean);
+    const isPhantom = neighbors.length === 2 && PHANTOM_CHARACTERS.includes(value);
+    const isDuplicate = isPhantom || neighbors.some((other) => looksAlike(value, other));
     const isDoubtful = !isInDictionary[index] && confidence < LEGIBLE_CONFIDENCE;
     const isRealWord =
       isInDictionary[index] && /[一-龠]/.test(value) && confidence >= LEGIBLE_CONFIDENCE;

@@ -5,12 +5,12 @@ function loadWords(fileName) {
   return new Set(contents.trim().split(/\s+/));
 }
 
+// Of two equally good corrections the earlier word wins, so common words come first.
 export const EVENT_WORDS = loadWords("events.txt");
 export const ITEM_WORDS = loadWords("items.txt");
 
+const EVENT_ENDINGS = [...loadWords("eventEndings.txt")];
 const MAX_WORD_LENGTH = 14;
-const EVENT_ENDING =
-  /(?:式|会|祭|展|日|検査|[検健]診|測定|訓練|教室|学習|授業|活動|指導|体験|見学|参観|面談|相談|練習|週間|会議|テスト|開始|終了|配[布付]|回収|日課|[下登]校|保育|休[み園校業]|代休|体操|フェスタ|フェス|フェスティバル|パーティー|イベント|発表|運動|作業|清掃|交流|講座|撮影|点検|まつり|祭り|あそび|遊び)$/;
 
 /** Returns `{ word, index }` for each listed word in `text`, preferring the longest at each index. */
 export function findWords(text, words) {
@@ -25,7 +25,11 @@ export function findWords(text, words) {
   return matches;
 }
 
+export function endsWithWord(text, words) {
+  const lastMatch = findWords(text, words).at(-1);
+  return lastMatch !== undefined && text.endsWith(lastMatch.word);
+}
+
 export function endsLikeEvent(text) {
-  const lastMatch = findWords(text, EVENT_WORDS).at(-1);
-  return EVENT_ENDING.test(text) || (lastMatch !== undefined && text.endsWith(lastMatch.word));
+  return EVENT_ENDINGS.some((ending) => text.endsWith(ending)) || endsWithWord(text, EVENT_WORDS);
 }
