@@ -9,11 +9,12 @@ import { correctText } from "./vocabulary/correctText.js";
 import { markDictionaryCharacters } from "./vocabulary/similarity.js";
 import { EVENT_WORDS, ITEM_WORDS, findWords } from "./vocabulary/words.js";
 
-const GENERATED_TEXT_CONFIDENCE = 0.9;
 const MAX_PLAUSIBLE_TITLE_LENGTH = 25;
 const MAX_SPECK_LENGTH = 3;
 const MIN_LEGIBLE_SHARE = 0.5;
 const MIN_CHECKED_LEGIBLE_SHARE = 0.8;
+// A deadline is named after an event or after the thing to hand in.
+const DEADLINE_WORDS = new Set([...ITEM_WORDS, ...EVENT_WORDS]);
 const LETTER = /\p{L}/gu;
 const WORD = /[ぁ-ヶ一-龠].*[ぁ-ヶー一-龠]|[A-Z]{3}/;
 // Titles that no sheet prints: cut off at a particle, or with an unclosed bracket or a stray symbol.
@@ -21,15 +22,9 @@ const MALFORMED_TITLE =
   /[^ぁ-ん][のをはがに]$|^[をんー々ぁぃぅぇぉっゃゅょ(]|[|[\]<>=_@#$;.。]|\([^)]*$/;
 const STAFF_ONLY = /職員|教員|^(?:校内|園内)研|月末統計|運営協議会|評議員/;
 
-const readConfidences = (text, passage) =>
-  getCharacterConfidences(text, passage, GENERATED_TEXT_CONFIDENCE);
-
-const correctPrintedText = (text, passage, words) =>
-  correctText(text, readConfidences(text, passage), words);
-
 /** Returns the share of letters vouched for by the word lists, the dictionary or the recognizer. */
 function getLegibleShare(title, passage) {
-  const confidences = readConfidences(title, passage);
+  const confidences = getCharacterConfidences(title, passage);
   const isInDictionary = markDictionaryCharacters(title);
   const listedWords = [...findWords(title, EVENT_WORDS), ...findWords(title, ITEM_WORDS)];
   const isLegible = ({ index }) =>
@@ -52,7 +47,11 @@ function getTitleConfidence({ text, isGuess }, legibleShare, isPossibleRemark) {
 export function createEntry(draft, pageIndex) {
   const { date, endDate, startTime, endTime, note, kind, audience, passage } = draft;
   const titlePassage = draft.titlePassage ?? passage;
-  const title = correctPrintedText(draft.title, titlePassage, EVENT_WORDS);
+  const title = correctText(
+    draft.title,
+    titlePassage,
+    kind === "deadline" ? DEADLINE_WORDS : EVENT_WORDS
+  );
   const legibleShare = getLegibleShare(title.text, titlePassage);
   // A long illegible title is kept, flagged, because it tells the parent that a row needs typing.
   const isSpeck = legibleShare < MIN_LEGIBLE_SHARE && title.text.length <= MAX_SPECK_LENGTH;
@@ -63,7 +62,7 @@ export function createEntry(draft, pageIndex) {
     date,
     endDate,
     title: title.text,
-    items: draft.items.map((item) => correctPrintedText(item, itemPassage, ITEM_WORDS).text),
+    items: draft.items.map((item) => correctText(item, itemPassage, ITEM_WORDS).text),
     startTime,
     endTime,
     note,

@@ -8,6 +8,7 @@ import { namesEvent } from "../grammar/titles.js";
 import { getMedian } from "../text/boxes.js";
 
 import { isIllegible } from "../text/legibility.js";
+import { correctText } from "../vocabulary/correctText.js";
 import { EVENT_WORDS, findWords } from "../vocabulary/words.js";
 
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
@@ -76,6 +77,10 @@ export function findPageTitle(passages) {
   );
   if (!topic || isNewsletter) return null;
   // Large type that names no event may be a slogan or the name of a newsletter.
-  const isSure = mentionsEvent(topic.titlePassage.text) || isSentence(topic.titlePassage.text);
+  const { text: correctedTitle } = correctText(topic.title, topic.titlePassage, EVENT_WORDS);
+  const isSure =
+    mentionsEvent(correctedTitle) ||
+    NOTICE_TITLE.test(topic.titlePassage.text) ||
+    isSentence(topic.titlePassage.text);
   return { ...topic, certainty: isSure ? CERTAINTY.medium : CERTAINTY.low };
 }

@@ -14,6 +14,8 @@ const FILLER = new RegExp(
 );
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 const EMPTY_BRACKETS = /\([ 、・〜]*\)/g;
+// What is left of a weekday whose opening bracket was misread.
+const BRACKET_REMNANT = /^ *[^()]{1,2}\)/;
 const LEADER_DOTS = /[…:]|[・.]{2,}/g;
 const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
 const COMPLETE_EVENT = /.[式会査定練診観]$/;
@@ -40,6 +42,7 @@ function splitOutsideBrackets(text, separator) {
 /** Splits a row at spaces, keeping a grade, a prefix or a suffix with the title it qualifies. */
 export function splitSegments(text) {
   const spacedText = removeTimes(text)
+    .replace(BRACKET_REMNANT, " ")
     .replace(LESSON_COUNT_AFTER_EVENT, " ")
     .replace(EMPTY_BRACKETS, " ")
     .replace(LEADER_DOTS, " ");

@@ -1,7 +1,7 @@
 import { alignDays } from "../dates/alignDays.js";
 import { isSentence } from "../grammar/phrases.js";
 import { getMedian, getRight } from "../text/boxes.js";
-import { createRows, getLegibleRows, groupCells } from "./cells.js";
+import { containsCenterX, createRows, getLegibleRows, groupCells } from "./cells.js";
 import { readGridCell } from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
 import { findGridColumns } from "./gridColumns.js";
@@ -16,7 +16,9 @@ const MIN_LAST_DAY = 28;
 function getColumnRows(cells, column) {
   const tolerance = column.box.width / 10;
   const isInside = ({ box }) =>
-    box.x > column.box.x - tolerance && getRight(box) < getRight(column.box) + tolerance;
+    containsCenterX(column.box, box) &&
+    box.x > column.box.x - tolerance &&
+    getRight(box) < getRight(column.box) + tolerance;
   return createRows(cells.flatMap((cell) => cell.lines).filter(isInside));
 }
 

@@ -9,7 +9,7 @@ export const ILLEGIBLE_CONFIDENCE = 0.5;
  * Returns the recognizer's confidence in each character of `text`, which was derived from the
  * passage. A character that normalization rewrote takes `defaultConfidence`.
  */
-export function getCharacterConfidences(text, passage, defaultConfidence) {
+export function getCharacterConfidences(text, passage, defaultConfidence = LEGIBLE_CONFIDENCE) {
   const sourceText = passage.lines.map((line) => line.text).join("");
   const confidences = passage.lines.flatMap((line) => line.characterConfidences);
   const prefixIndexes = [text, text.slice(0, 3)].map((prefix) => sourceText.indexOf(prefix));
@@ -27,7 +27,7 @@ export function getMinConfidence(text, passage, defaultConfidence) {
 }
 
 export function isIllegible(text, passage) {
-  const confidences = getCharacterConfidences(text, passage, 1);
+  const confidences = getCharacterConfidences(text, passage);
   return (
     confidences.filter((confidence) => confidence < ILLEGIBLE_CONFIDENCE).length * 2 >= text.length
   );

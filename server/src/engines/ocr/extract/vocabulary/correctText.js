@@ -1,4 +1,8 @@
-import { ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../text/legibility.js";
+import {
+  ILLEGIBLE_CONFIDENCE,
+  LEGIBLE_CONFIDENCE,
+  getCharacterConfidences
+} from "../text/legibility.js";
 import { looksAlike, markDictionaryCharacters } from "./similarity.js";
 import { findWords } from "./words.js";
 
@@ -119,10 +123,11 @@ function correctRun(text, confidences, words) {
 }
 
 /**
- * Repairs OCR errors in `text` against a word list, given the confidence of each character.
+ * Repairs OCR errors in `text` against a word list, given the `passage` that it was read from.
  * `isGuess` is true when the repair replaced much of a word, or another word fitted as well.
  */
-export function correctText(text, confidences, words) {
+export function correctText(text, passage, words) {
+  const confidences = getCharacterConfidences(text, passage);
   let isGuess = false;
   const correctedText = text.replace(RUN, (run, index) => {
     const match = correctRun(run, confidences.slice(index, index + run.length), words);
