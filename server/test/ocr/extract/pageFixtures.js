@@ -86,3 +86,5 @@ export function summarize(candidates) {
       .join(" ")
   );
 }
+
+export const summarizeTable = (...parameters) => summarize(readTable(...parameters));
