@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { DefaultTheme, ThemeProvider } from "react-native-paper";
 import { COLORS } from "../constants/colors";
 import { ChildrenProvider } from "./ChildrenContext";
 import { ClockProvider } from "./ClockContext";
@@ -12,8 +12,8 @@ import { SnackbarProvider } from "./SnackbarContext";
 import { StoredDataProvider } from "./StoredDataProvider";
 
 const PAPER_THEME = {
-  ...MD3LightTheme,
-  colors: { ...MD3LightTheme.colors, primary: COLORS.primary }
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.primary }
 };
 
 export default function AppProviders({ children }) {

@@ -6,11 +6,12 @@ import { createEventForm, getFormInput } from "../utils/eventForm";
 import { validateEvent } from "../utils/validation";
 import { useDiscardGuard } from "./useDiscardGuard";
 
-/** The state of the event form. `createForm` gives its first value. */
-export function useEventForm(createForm) {
+/** The state of the form for the saved `event`, or for a new one that starts as `blankForm`. */
+export function useEventForm({ event, blankForm }) {
   const services = useServices();
   const showSnackbar = useShowSnackbar();
-  const [savedForm, setSavedForm] = useState(createForm);
+  const [savedForm, setSavedForm] = useState(() => blankForm ?? createEventForm(event));
+  const [shownEvent, setShownEvent] = useState(event);
   const [form, setForm] = useState(savedForm);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const scrollRef = useRef(null);
@@ -18,6 +19,18 @@ export function useEventForm(createForm) {
   const leaveScreen = useDiscardGuard(hasEdits);
   const errors = validateEvent(getFormInput(form));
   const isTitleUntouched = form.title === "" && !hasTriedSaving;
+
+  function resetForm(savedEvent) {
+    const nextForm = createEventForm(savedEvent);
+    setSavedForm(nextForm);
+    setForm(nextForm);
+  }
+
+  // The event can change on a screen above this one, which a tapped reminder opens.
+  if (event !== shownEvent) {
+    setShownEvent(event);
+    if (!hasEdits) resetForm(event);
+  }
 
   /** Resolves with the result of saveEvent, or null when a field is invalid. */
   async function saveForm() {
@@ -28,9 +41,7 @@ export function useEventForm(createForm) {
       return null;
     }
     const result = await saveEvent(services, getFormInput(form));
-    const nextForm = createEventForm(result.event);
-    setSavedForm(nextForm);
-    setForm(nextForm);
+    resetForm(result.event);
     return result;
   }
 

@@ -17,7 +17,6 @@ import { usePostponement } from "../../hooks/usePostponement";
 import { useSaveFeedback } from "../../hooks/useSaveFeedback";
 import { useTask } from "../../hooks/useTask";
 import { formatDate } from "../../utils/dates";
-import { createEventForm } from "../../utils/eventForm";
 import { formatKindLabel } from "../../utils/eventKinds";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
@@ -32,9 +31,9 @@ import EventFields from "./EventFields";
 export default function EventDetail({ event }) {
   const services = useServices();
   const { today } = useClock();
-  const { form, errors, hasEdits, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm(
-    () => createEventForm(event)
-  );
+  const { form, errors, hasEdits, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm({
+    event
+  });
   const reportSave = useSaveFeedback();
   const postpone = usePostponement();
   const { exportOneEvent } = useCalendarExport();

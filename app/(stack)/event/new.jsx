@@ -21,11 +21,11 @@ export default function NewEventScreen() {
   const { today } = useClock();
   const children = useChildren();
   const reportSave = useSaveFeedback();
-  const { form, errors, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm(() => {
-    const child =
-      children.length === 1 ? children[0] : children.find(({ id }) => id === params.childId);
-    const date = eventFields.date.catch(addDaysToDate(today, 1)).parse(params.date);
-    return createBlankEventForm({ date, childId: child?.id ?? null });
+  const child =
+    children.length === 1 ? children[0] : children.find(({ id }) => id === params.childId);
+  const date = eventFields.date.catch(addDaysToDate(today, 1)).parse(params.date);
+  const { form, errors, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm({
+    blankForm: createBlankEventForm({ date, childId: child?.id ?? null })
   });
 
   const [saveAndClose, isSaving] = useTask(async () => {
