@@ -90,6 +90,13 @@ describe("months of bare days", () => {
     ]);
   });
 
+  test("flags days that it moved out of their heading's month", () => {
+    expect(summarize(readTexts("6月の予定", "2日(金) 七夕会", "20日(火) 終業式"))).toEqual([
+      "07-02 七夕会 ?",
+      "07-20 終業式 ?"
+    ]);
+  });
+
   test("keeps the month for rows out of order", () => {
     expect(readDates("6月の予定", "21日(月) 遠足", "18日(金) 誕生会")).toEqual([
       "2027-06-18",

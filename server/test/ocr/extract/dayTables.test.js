@@ -37,6 +37,14 @@ describe("day tables", () => {
     expect(readDays("27|日|", "23|月|遠足", "29|火|", "30|水|")).toEqual(["06-28 遠足"]);
   });
 
+  test("tells an unread day from a blank cell that continues a day", () => {
+    expect(readDays("8|火|", "||遠足", "10|木|朝会", "||誕生会", "11|金|")).toEqual([
+      "06-09 遠足",
+      "06-10 朝会",
+      "06-10 誕生会"
+    ]);
+  });
+
   test("does not pull skipped days into a sequence", () => {
     expect(readDays("7|月|朝会", "16|水|遠足", "18|金|誕生会")).toEqual([
       "06-07 朝会",

@@ -42,6 +42,13 @@ describe("reading order", () => {
     expect(readLines(dates, titles)).toEqual(["06-06 公園清掃", "06-20 バザー", "07-17 夏祭り"]);
   });
 
+  test("reads a number beside a column of weekdays as a day", () => {
+    const days = createLines(["7", "8", "9", "10"]);
+    const weekdays = createLines(["月", "火", "水", "木"], { x: 200 });
+
+    expect(readLines(days, weekdays, createLine("朝会", { x: 300 }))).toEqual(["06-07 朝会"]);
+  });
+
   test("gives a centered date both of the lines beside it", () => {
     const titles = createLines(["誕生会", "避難訓練"], { x: 400, y: 582 });
 

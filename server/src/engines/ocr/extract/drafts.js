@@ -48,6 +48,8 @@ export function createDeadlineDrafts(mention, passage, event) {
   return createDrafts(mention, passage, { ...getInheritedFields(event), ...fields });
 }
 
+export const flagDraft = (draft) => ({ ...draft, certainty: CERTAINTY.low });
+
 export function appendNote(draft, text) {
   draft.note = draft.note ? `${draft.note} ${text}` : text;
 }

@@ -12,6 +12,8 @@ const COST = {
   wrongMonth: 3,
   wrongWeekday: 1.4,
   outsideHeadingMonth: 0.5,
+  // Slightly negative, so that a blank cell repeats the day unless the next day needs a step.
+  repeat: -0.1,
   skip: 1,
   perSkippedDay: 0.01,
   goBack: 3,
@@ -58,7 +60,7 @@ function getStartCost(reading, calendarDay) {
 const findCheapest = (paths) => paths.reduce((best, path) => (path.cost < best.cost ? path : best));
 
 /** Extends the cheapest path to each calendar day by one reading, `step` days after the last. */
-function extendPaths(paths, step) {
+function extendPaths(paths, { step, mayRepeat }) {
   const cheapestPath = findCheapest(paths);
   let skipOrigin = paths[0];
   const getSkipCost = (origin, index) =>
@@ -66,6 +68,7 @@ function extendPaths(paths, step) {
   return paths.map((path, index) => {
     if (path.cost < getSkipCost(skipOrigin, index)) skipOrigin = path;
     return findCheapest([
+      { index, previous: path, cost: mayRepeat ? path.cost + COST.repeat : Infinity },
       { index, previous: paths[index - step], cost: paths[index - step]?.cost ?? Infinity },
       { index, previous: skipOrigin, cost: getSkipCost(skipOrigin, index) + COST.skip },
       { index, previous: cheapestPath, cost: getSkipCost(cheapestPath, index) + COST.goBack }
@@ -76,7 +79,7 @@ function extendPaths(paths, step) {
 function findCheapestDays(readings, calendarDays) {
   let paths = calendarDays.map((day, index) => ({ index, cost: getStartCost(readings[0], day) }));
   readings.forEach((reading, readingIndex) => {
-    if (readingIndex > 0) paths = extendPaths(paths, reading.step);
+    if (readingIndex > 0) paths = extendPaths(paths, reading);
     for (const path of paths) path.cost += getReadingCost(reading, calendarDays[path.index]);
   });
   const days = [];
@@ -98,6 +101,9 @@ function isMonthConfirmed(readings, days) {
 function isDayConfirmed(readings, days, index) {
   const reading = readings[index];
   const followsPrevious = (at) => days[at]?.offset - days[at - 1]?.offset === readings[at]?.step;
+  if (reading.mayRepeat && days[index] === days[index - 1]) {
+    return isDayConfirmed(readings, days, index - 1);
+  }
   const neighborCount = followsPrevious(index) + followsPrevious(index + 1);
   const isWeekdayRight = reading.weekday === days[index].weekday;
   if (disagrees(reading.month, days[index].month)) return neighborCount === 2;
@@ -113,7 +119,7 @@ function isDayConfirmed(readings, days, index) {
  * Finds the run of calendar days that best explains the day cells of a table, which repairs
  * misread digits and supplies the months. A reading is `{ day, month, weekday, headingMonth, step,
  * confidence, weekdayConfidence }`: unread parts are null, and `step` is the expected number of
- * days since the previous reading. Returns `{ date, certainty }` for each reading.
+ * days since the previous reading (or none, with `mayRepeat`). Returns `{ date, certainty }` for each reading.
  */
 export function alignDays(readings, context) {
   if (readings.length === 0) return [];

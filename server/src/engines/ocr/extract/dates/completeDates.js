@@ -1,3 +1,4 @@
+import { flagDraft } from "../drafts.js";
 import { addMonths, fitsWeekday, repairDate } from "./repairDate.js";
 
 const MIN_OVERRULING_DAY_COUNT = 2;
@@ -9,7 +10,7 @@ function chooseMonth(drafts, previousMonth, context) {
   const countFittingDays = (month) =>
     new Set(dates.filter((date) => fitsWeekday({ ...date, month }, context)).map(({ day }) => day))
       .size;
-  if (headingMonth === null || countFittingDays(headingMonth) > 0) return headingMonth;
+  if (countFittingDays(headingMonth) > 0) return headingMonth;
   const referenceMonth = context.referenceDate.getMonth() + 1;
   const nearbyMonths = [
     addMonths(previousMonth ?? referenceMonth, 1),
@@ -29,7 +30,7 @@ function applyMonth(drafts, firstMonth, context) {
   let previousDay = 0;
   return drafts.map((draft) => {
     const { date, endDate } = draft;
-    if (date.month !== null || month === null || endDate?.month) return draft;
+    if (date.month !== null || endDate?.month) return draft;
     const fitsMonth = (other) => fitsWeekday({ ...date, month: other }, context);
     if (date.day < previousDay && !fitsMonth(month) && fitsMonth(addMonths(month, 1))) {
       month = addMonths(month, 1);
@@ -37,6 +38,28 @@ function applyMonth(drafts, firstMonth, context) {
     previousDay = date.day;
     return { ...draft, date: { ...date, month } };
   });
+}
+
+/** When most weekdays disagree the month is wrong, and the others agree only by chance. */
+function areMostWeekdaysWrong(drafts, context) {
+  const dates = drafts
+    .map(({ date }) => date)
+    .filter(({ month, weekday }) => month !== null && weekday !== null);
+  const wrongCount = dates.filter((date) => !fitsWeekday(date, context)).length;
+  return wrongCount >= MIN_OVERRULING_DAY_COUNT && wrongCount * 2 > dates.length;
+}
+
+function completeRun(drafts, previousMonth, context) {
+  const headingMonth = drafts[0].month;
+  if (headingMonth === null) return drafts;
+  const month = chooseMonth(drafts, previousMonth, context);
+  const datedDrafts = applyMonth(drafts, month, context);
+  // 11月 read as 1月 explains itself; any other change of month is a guess.
+  const isSure =
+    String(month).includes(headingMonth) && !areMostWeekdaysWrong(datedDrafts, context);
+  return datedDrafts.map((draft, index) =>
+    isSure || drafts[index].date.month ? draft : flagDraft(draft)
+  );
 }
 
 /** Gives a page's drafts their months, and checks their digits against the weekdays. */
@@ -47,8 +70,6 @@ export function completeDates(drafts, context) {
     else runs.push([draft]);
   }
   return runs
-    .flatMap((run, index) =>
-      applyMonth(run, chooseMonth(run, runs[index - 1]?.[0].month, context), context)
-    )
+    .flatMap((run, index) => completeRun(run, runs[index - 1]?.[0].month, context))
     .map((draft) => repairDate(draft, context));
 }

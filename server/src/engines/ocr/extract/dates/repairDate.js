@@ -1,6 +1,6 @@
 import { getDay } from "date-fns";
 import { resolveDate } from "../../../../candidates/resolveDate.js";
-import { CERTAINTY } from "../drafts.js";
+import { flagDraft } from "../drafts.js";
 import {
   ILLEGIBLE_CONFIDENCE,
   LEGIBLE_CONFIDENCE,
@@ -60,7 +60,7 @@ function listAlternatives(draft, digitConfidence) {
  */
 export function repairDate(draft, context) {
   const { date } = draft;
-  const flagged = { ...draft, certainty: Math.min(draft.certainty, CERTAINTY.low) };
+  const flagged = flagDraft(draft);
   const { digitConfidence, weekdayConfidence } = readDateConfidences(draft);
   if (date.weekday === null) return digitConfidence < ILLEGIBLE_CONFIDENCE ? flagged : draft;
   if (date.month === null || fitsWeekday(date, context)) return draft;

@@ -1,5 +1,6 @@
 import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
+import { isBareDay } from "../grammar/dates.js";
 import { splitClauses } from "./clauses.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
@@ -50,7 +51,9 @@ export function extractDatedLine(passage, section) {
       drafts.push(...DRAFT_CREATORS_BY_ROLE[role](mention, passage, event));
       continue;
     }
-    for (const fields of listEventFields(text, section.getTopic())) {
+    // A lone "19日" is too weak to be a date of the section's topic.
+    const topic = isBareDay(mention.spans[0].date) ? null : section.getTopic();
+    for (const fields of listEventFields(text, topic)) {
       drafts.push(...createDrafts(mention, passage, { ...fields, month: section.month }));
     }
   }

@@ -1,6 +1,6 @@
 import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
-import { findDates } from "../grammar/dates.js";
+import { findDates, isBareDay } from "../grammar/dates.js";
 import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
 import { findNegatedItems, findRequestedItems } from "../grammar/items.js";
 import { splitSentences } from "../grammar/phrases.js";
@@ -68,9 +68,9 @@ function extractMention(mention, sentence, section, month) {
   }
   const event = describeEvent(clause, section);
   // 1日 and 3日 are also durations, so a bare day needs a sentence that clearly names an event.
-  const isBareDay = date.month === null && date.weekday === null;
-  if (!event || (isBareDay && !BARE_DAY_PARTICLE.test(after))) return [];
-  if (event.certainty === CERTAINTY.low && isBareDay) return [];
+
+  if (!event || (isBareDay(date) && !BARE_DAY_PARTICLE.test(after))) return [];
+  if (event.certainty === CERTAINTY.low && isBareDay(date)) return [];
   const details = { audience: findAudience(event.title), ...findTimes(after) };
   return createDrafts(mention, sentence, { ...shared, ...details, ...event });
 }

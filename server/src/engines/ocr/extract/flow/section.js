@@ -1,5 +1,6 @@
 import { CERTAINTY, addItems, appendNote } from "../drafts.js";
 
+const MAX_MONTH_ADVANCE = 3;
 const MAX_EVENT_COUNT = 31;
 
 /** The state of reading one section of text: its heading, its month and its latest events. */
@@ -28,7 +29,9 @@ export class Section {
 
   /** A list may print a month only when it changes. An earlier month is a stray row. */
   advanceMonth(printedMonth) {
-    if (this.month === null || printedMonth === (this.month % 12) + 1) this.month = printedMonth;
+    if (printedMonth === null) return;
+    const monthsAhead = (printedMonth - this.month + 12) % 12;
+    if (this.month === null || monthsAhead <= MAX_MONTH_ADVANCE) this.month = printedMonth;
   }
 
   /** Makes the drafts' events current. Further dates of the current event join it. */

@@ -41,6 +41,8 @@ export const createDate = (parts) => ({
   ...parts
 });
 
+export const isBareDay = ({ month, weekday }) => month === null && weekday === null;
+
 const toNumber = (digits) => (digits === undefined ? null : Number(digits.replace("元", "1")));
 
 function createToken(match, text) {

@@ -35,8 +35,9 @@ function readRows(panel, context) {
       ...(readDay(dayCell) ?? UNREAD_DAY),
       ...(weekdayCell && readWeekday(weekdayCell)),
       headingMonth: monthMarker?.month ?? context.month,
-      // A blank day cell continues the day above it.
-      step: dayCell.text === "" && !weekdayCell ? 0 : 1
+      step: 1,
+      // A blank day cell either continues the day above it or has a number that was not read.
+      mayRepeat: dayCell.text === "" && !weekdayCell
     };
     const fields = assignRoles(
       contentCells.filter((cell) => cell !== weekdayCell),

@@ -5,7 +5,7 @@ import { readGridCell } from "./dayCell.js";
 const MIN_COLUMN_COUNT = 5;
 // Seven weekdays, and sometimes a column of notes.
 const MAX_COLUMN_COUNT = 8;
-const MIN_CONSECUTIVE_DAY_COUNT = 3;
+const MIN_CONSECUTIVE_DAY_COUNT = 2;
 const MIN_UNLABELED_WEEK_COUNT = 2;
 const ENGLISH_NAME = /[A-Za-z.]{3,}/;
 

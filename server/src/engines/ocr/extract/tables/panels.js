@@ -1,4 +1,5 @@
 import { parseMonthHeading } from "../grammar/headings.js";
+import { getMedian } from "../text/boxes.js";
 import { containsCenterX, sharesRow } from "./cells.js";
 import { parseMonthCell } from "./dayCell.js";
 import { getHeaderRole } from "./fieldRoles.js";
@@ -8,7 +9,7 @@ import { getHeaderRole } from "./fieldRoles.js";
 
 const MAX_MERGED_ROW_COUNT = 5;
 const MAX_HEADER_LENGTH = 12;
-const MIN_TITLE_WIDTH_IN_LINE_HEIGHTS = 4;
+const MIN_TITLE_WIDTH_IN_LINE_HEIGHTS = 4.5;
 const MONTH_NUMBER = /^(?:1[0-2]|[1-9])$/;
 const NUMBER = /^\d{1,2}$/;
 
@@ -71,8 +72,10 @@ export function assignRoles(contentCells, dayCell, panel) {
     return { cell, header, role: header ? getHeaderRole(header.text) : null };
   });
   if (fields.some(({ role }) => role === "title")) return fields;
-  const isWide = ({ box, lines }) =>
-    box.width > MIN_TITLE_WIDTH_IN_LINE_HEIGHTS * ((lines[0] ?? dayCell.lines[0])?.box.height ?? 0);
+  const lineHeight = getMedian(
+    panel.dayCells.flatMap(({ lines }) => lines.map(({ box }) => box.height))
+  );
+  const isWide = ({ box }) => box.width > MIN_TITLE_WIDTH_IN_LINE_HEIGHTS * lineHeight;
   const wideCells = fields
     .filter(({ cell, role }) => role === null && isWide(cell))
     .map(({ cell }) => cell);

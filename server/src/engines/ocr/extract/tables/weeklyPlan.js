@@ -101,7 +101,12 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
 /** A month calendar also has rows of dates, but no column of labels before its weekdays. */
 function isMonthCalendar(rows, dateIndexes) {
   const weekdayRow = rows.slice(0, dateIndexes[0]).find(isWeekdayRow);
-  if (weekdayRow && parseWeekday(weekdayRow[0].text) !== null) return true;
+  const startsWithDay = dateIndexes.some((index) => readHeader(rows[index][0]).reading);
+  if (
+    weekdayRow &&
+    (parseWeekday(weekdayRow[0].text) !== null || (startsWithDay && dateIndexes.length > 1))
+  )
+    return true;
   const isLabel = (cell) =>
     !/\d/.test(cell.text) && ["title", "items"].includes(getHeaderRole(cell.text));
   return dateIndexes.length > MAX_UNLABELED_WEEK_COUNT && !rows.some(([cell]) => isLabel(cell));

@@ -15,6 +15,8 @@ const MAX_TITLE_GAP = 24;
 const MAX_CENTERING_OFFSET = 0.3;
 const MIN_TAB_STOP_ROW_COUNT = 3;
 const MAX_FIELD_LENGTH = 20;
+const DAY_NUMBER = /^\d{1,2}$/;
+const WEEKDAY = /^[月火水木金土日]$/;
 const ROW_NUMBER = /^\d{1,2}(?: .)?$/;
 const DATE_CONTINUATION = /^[〜(※【]/;
 
@@ -84,9 +86,28 @@ function joinCenteredDates(rows) {
   return [...joinedRows];
 }
 
+/** Beside a column of weekdays, "4" and "月" are a Monday and not April. */
+function joinWeekdayColumns(printedRows) {
+  const isPair = (day, weekday) => DAY_NUMBER.test(day?.text) && WEEKDAY.test(weekday?.text);
+  const pairedRows = printedRows.filter((row) =>
+    row.some((day, index) => isPair(day, row[index + 1]) && row[index + 1].text !== "月")
+  );
+  if (pairedRows.length < MIN_TAB_STOP_ROW_COUNT) return printedRows;
+  return printedRows.map((row) =>
+    row.flatMap((fragment, index) => {
+      const next = row[index + 1];
+      if (isPair(fragment, next))
+        return { ...joinRow([fragment, next]), text: `${fragment.text}日(${next.text})` };
+      return isPair(row[index - 1], fragment) ? [] : fragment;
+    })
+  );
+}
+
 /** Joins the fragments of a row that tab stops separate, but not the rows of adjacent columns. */
 export function joinRowFragments(passages) {
-  const printedRows = groupByRow(passages.filter((passage) => !isNoise(passage)));
+  const printedRows = joinWeekdayColumns(
+    groupByRow(passages.filter((passage) => !isNoise(passage)))
+  );
   const laterFields = printedRows
     .filter((fragments) => findDates(joinRow(fragments.slice(0, 2)).text)[0]?.start <= 2)
     .flatMap((fragments) => fragments.slice(1));
