@@ -106,6 +106,16 @@ describe("annual plans", () => {
     expect(candidates.map(({ date }) => date)).toEqual(["2027-06-09", "2028-03-03"]);
   });
 
+  test("recognizes the plan when 年間 is misread as 年問", () => {
+    const candidates = readTable(
+      "令和9年度 年問行事予定",
+      ["6月|9日(水) 遠足", "3月|31日(金) 離任式"],
+      [3, 20]
+    );
+
+    expect(candidates[1].date).toBe("2028-03-31");
+  });
+
   test("reads months that have one short line each", () => {
     const rows = [
       "月|主な行事",

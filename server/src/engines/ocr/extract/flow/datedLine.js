@@ -1,4 +1,10 @@
-import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDrafts } from "../drafts.js";
+import {
+  CERTAINTY,
+  createDeadlineDrafts,
+  createDrafts,
+  createRainDrafts,
+  flagDraft
+} from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { isBareDay } from "../grammar/dates.js";
 import { splitClauses } from "./clauses.js";
@@ -18,6 +24,15 @@ const DRAFT_CREATORS_BY_ROLE = {
   deadline: createDeadlineDrafts,
   exception: createExceptionDrafts
 };
+
+/** A lone "19日" is not a date of the section's topic, and a lone "19日(土)" may be an empty row. */
+function getTopic(mention, text, section) {
+  const { date, endDate } = mention.spans[0];
+  const topic = isBareDay(date) ? null : section.getTopic();
+  const isAlone =
+    date.month === null && !endDate && mention.spans.length === 1 && text.trim() === "";
+  return topic && isAlone ? flagDraft(topic) : topic;
+}
 
 /** Returns the draft fields of a clause's events. The section's topic stands in for a title. */
 function listEventFields(text, topic) {
@@ -51,8 +66,8 @@ export function extractDatedLine(passage, section) {
       drafts.push(...DRAFT_CREATORS_BY_ROLE[role](mention, passage, event));
       continue;
     }
-    // A lone "19日" is too weak to be a date of the section's topic.
-    const topic = isBareDay(mention.spans[0].date) ? null : section.getTopic();
+
+    const topic = getTopic(mention, text, section);
     for (const fields of listEventFields(text, topic)) {
       drafts.push(...createDrafts(mention, passage, { ...fields, month: section.month }));
     }

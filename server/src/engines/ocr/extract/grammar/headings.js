@@ -18,7 +18,8 @@ const MONTH_HEADING =
 const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
 const BIRTHDAY_HEADING =
   /(?:誕生日|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)/;
-const ANNUAL_PLAN = /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)/;
+const ANNUAL_PLAN =
+  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度 ?(?:行事|活動|事業)計画/;
 const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
 const REIWA_OFFSET = 2018;
 

@@ -101,15 +101,13 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
 /** A month calendar also has rows of dates, but no column of labels before its weekdays. */
 function isMonthCalendar(rows, dateIndexes) {
   const weekdayRow = rows.slice(0, dateIndexes[0]).find(isWeekdayRow);
-  const startsWithDay = dateIndexes.some((index) => readHeader(rows[index][0]).reading);
-  if (
-    weekdayRow &&
-    (parseWeekday(weekdayRow[0].text) !== null || (startsWithDay && dateIndexes.length > 1))
-  )
-    return true;
+  if (weekdayRow && parseWeekday(weekdayRow[0].text) !== null) return true;
+  const countDays = (row) =>
+    new Set(row.flatMap((cell) => readHeader(cell).reading?.day ?? [])).size;
+  const weekCount = rows.filter((row) => countDays(row) >= MIN_DAY_COUNT).length;
   const isLabel = (cell) =>
     !/\d/.test(cell.text) && ["title", "items"].includes(getHeaderRole(cell.text));
-  return dateIndexes.length > MAX_UNLABELED_WEEK_COUNT && !rows.some(([cell]) => isLabel(cell));
+  return weekCount > MAX_UNLABELED_WEEK_COUNT && !rows.some(([cell]) => isLabel(cell));
 }
 
 /** Extracts a timetable with one column a day, and labeled rows such as 行事 and 持ち物. */
