@@ -41,6 +41,7 @@ export function createPreviewFakes() {
       hasExactAlarmSettings: false,
       isDatabaseOpenFailing: false,
       isDatabaseWriteFailing: false,
+      databaseReadMode: "working",
       isPanelHidden: false
     })
   };

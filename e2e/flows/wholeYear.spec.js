@@ -28,7 +28,7 @@ const SCHOOL_ROWS = [
   "2028年3月24日(金)、修了式、そら"
 ];
 const REISSUED_ROWS = [
-  "5月19日(水)、遠足、はな、持ち物 水筒・お弁当",
+  "5月19日(水)、遠足(年中)、はな、持ち物 水筒・お弁当",
   "5月25日(火)、保育参観、はな、持ち物 スリッパ・名札",
   "5月28日(金)、誕生会、はな"
 ];
@@ -83,9 +83,9 @@ async function registerMonthlyTable(page) {
   await selectOption(page, "はな");
 
   await expectEventRows(page, [
-    expect.stringMatching(/^5月7日\(金\)、健康調査票.*、はな、しめきり あと9日/),
-    "5月12日(水)、遠足、はな、持ち物 水筒・お弁当",
-    expect.stringMatching(/^5月19日\(水\)、遠足.*、はな、予備日/),
+    "5月7日(金)、健康調査票の提出、はな、しめきり あと9日、持ち物 健康調査票",
+    "5月12日(水)、遠足(年中)、はな、持ち物 水筒・お弁当",
+    "5月19日(水)、遠足予備日(年中)、はな、予備日",
     "5月25日(火)、保育参観、はな、持ち物 スリッパ",
     "5月27日(木)、誕生会、はな"
   ]);
@@ -100,17 +100,17 @@ async function submitDeadline(page) {
   await pressButton(page, "戻る");
 
   await expect(getButton(page, /^5月7日.*提出済み/)).toBeVisible();
-  await expect.poll(getNextReminder).toBe("2027-05-11 19:00 はな：明日は遠足");
+  await expect.poll(getNextReminder).toBe("2027-05-11 19:00 はな：明日は遠足(年中)");
 }
 
 async function postponeToRainDate(page) {
   await returnToAppAt(page, "2027-05-12T06:30");
-  await pressButton(page, "はなの遠足を開く");
+  await pressButton(page, /^5月12日/);
   await pressButton(page, /^延期する/);
   await pressButton(page, "5月19日(水)に延期する");
 
   await expectEventRows(page, [
-    "5月19日(水)、遠足、はな、持ち物 水筒・お弁当",
+    "5月19日(水)、遠足(年中)、はな、持ち物 水筒・お弁当",
     "5月25日(火)、保育参観、はな、持ち物 スリッパ",
     "5月27日(木)、誕生会、はな"
   ]);
@@ -158,7 +158,7 @@ async function restoreBackup(page, backupPath) {
   await expect
     .poll(() => listReminderTitles(page))
     .toEqual([
-      "2027-05-18 19:00 はな：明日は遠足",
+      "2027-05-18 19:00 はな：明日は遠足(年中)",
       "2027-05-24 19:00 はな：明日は保育参観",
       "2027-05-27 19:00 はな：明日は誕生会",
       "2027-06-11 19:00 そら：明日は授業参観",

@@ -6,7 +6,6 @@ import { CATALOGUE } from "./catalogue";
 import { findAxeProblems } from "./checks/axe";
 import { findProblems } from "./checks/findProblems";
 import { applyDisplay, DISPLAYS, waitForStableLayout } from "./display";
-import { installDatabaseFaults } from "./faults";
 import { revealElement, scrollDown, scrollToTop } from "./scrolling";
 import { expireSnackbar, extendSnackbarDuration } from "./snackbar";
 
@@ -23,7 +22,12 @@ function groupByLaunch(states) {
 }
 
 function getExpectedContent(page, { text }) {
-  return page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
+  return page
+    .getByText(text)
+    .or(page.getByLabel(text))
+    .or(page.getByAltText(text))
+    .filter({ visible: true })
+    .first();
 }
 
 async function checkDisplay(page, state, display, screenshotDirectory) {
@@ -63,7 +67,6 @@ for (const states of groupByLaunch(CATALOGUE)) {
   const title = states.length === 1 ? name : `${name} to ${states.at(-1).name}`;
 
   test(`is accessible and fits every display: ${title}`, async ({ page, screenshotDirectory }) => {
-    await installDatabaseFaults(page);
     await openPreview(page, launch);
     await extendSnackbarDuration(page);
     for (const state of states) {

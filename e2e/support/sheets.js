@@ -22,6 +22,7 @@ export function createTableHtml([headerCells, ...rows]) {
 export async function renderSheet(browser, bodyHtml) {
   const page = await browser.newPage({ viewport: { width: 1414, height: 2000 } });
   await page.setContent(`
+    <!doctype html>
     <style>
       @font-face {
         font-family: Sheet;

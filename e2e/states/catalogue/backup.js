@@ -3,8 +3,7 @@ import path from "node:path";
 
 import { strToU8, zipSync } from "fflate";
 
-import { suspendService } from "../faults";
-import { chooseFile, press } from "./steps";
+import { chooseFile, press, suspendService } from "./steps";
 
 const VALID_BACKUP = readFileSync(path.join(__dirname, "../../../test/fixtures/backup-v1.zip"));
 
@@ -58,7 +57,7 @@ export const BACKUP_STATES = [
   {
     name: "backup-restore",
     steps: [press("閉じる"), restoreFrom(VALID_BACKUP)],
-    text: "このバックアップから復元しますか？"
+    text: "復元しますか？"
   },
   {
     name: "backup-progress",

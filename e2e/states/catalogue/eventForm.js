@@ -7,7 +7,7 @@ export const EVENT_FORM_STATES = [
     text: "おたよりの写真を見る",
     isLong: true
   },
-  { name: "event-photo", steps: [press("おたよりの写真を見る")], text: "1 / 1" },
+  { name: "event-photo", steps: [press("おたよりの写真を見る")], text: "おたよりの1ページ目" },
   { name: "event-child-picker", steps: [press("閉じる", /^お子さま/)], text: "だれの予定ですか？" },
   {
     name: "event-postpone",
@@ -58,12 +58,12 @@ export const EVENT_FORM_STATES = [
   {
     name: "event-calendar-outdated",
     steps: [press(/カレンダー未更新$/)],
-    text: "カレンダーが古いままです"
+    text: "カレンダーが未更新です"
   },
   {
     name: "event-export-failed",
-    steps: [press("更新する")],
-    text: "カレンダーに書き出せませんでした"
+    steps: [press("更新")],
+    text: "書き出せませんでした"
   },
   {
     name: "event-deleted-entry-kept",

@@ -1,5 +1,13 @@
-import { setDatabaseReads } from "../faults";
-import { press, select } from "./steps";
+import { getEventRows } from "../../support/controls";
+import { patchFakes, press, select } from "./steps";
+
+function setDatabaseReads(databaseReadMode) {
+  return patchFakes({ preview: { databaseReadMode } });
+}
+
+function waitForEventRow(page) {
+  return getEventRows(page).waitFor();
+}
 
 export const FAILURE_STATES = [
   {
@@ -26,17 +34,12 @@ export const FAILURE_STATES = [
     name: "error-boundary",
     // Formatting this date throws during rendering.
     launch: { sample: { events: [{ title: "遠足", date: "2027-13-45" }] } },
-    steps: [],
     text: "問題が発生しました"
   },
   {
     name: "events-query-failed",
     launch: { sample: { events: [{ title: "遠足", dayOffset: 2 }] } },
-    steps: [
-      (page) => page.getByText("遠足").waitFor(),
-      setDatabaseReads("failing"),
-      select("radio", "過去")
-    ],
+    steps: [waitForEventRow, setDatabaseReads("failing"), select("radio", "過去")],
     text: "読み込めませんでした"
   },
   {
@@ -44,7 +47,7 @@ export const FAILURE_STATES = [
     steps: [
       setDatabaseReads("working"),
       select("radio", "これから"),
-      (page) => page.getByText("遠足").waitFor(),
+      waitForEventRow,
       setDatabaseReads("pending"),
       press(/遠足/)
     ],

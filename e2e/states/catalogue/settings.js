@@ -1,5 +1,4 @@
-import { suspendService } from "../faults";
-import { patchFakes, press, select } from "./steps";
+import { patchFakes, press, select, suspendService } from "./steps";
 
 const EXPORT_ALL = "これからの予定をすべて書き出す";
 
@@ -56,7 +55,7 @@ export const SETTINGS_STATES = [
   {
     name: "settings-no-calendar",
     steps: [patchFakes({ calendar: { calendars: [], isFailing: false } }), press(/^書き出し先/)],
-    text: "書き出せるカレンダーがありません"
+    text: "書き出し先がありません"
   },
   {
     name: "settings-calendar-gone",

@@ -40,3 +40,18 @@ export function readCandidates(candidates, buttonName = "読み取る") {
     await pressButton(page, buttonName);
   };
 }
+
+/** After `callCount` more calls, the method never returns, so progress stays on screen. */
+export function suspendService(serviceName, methodName, callCount) {
+  return (page) =>
+    page.evaluate(
+      ([name, method, count]) => {
+        const service = globalThis.ashitakuDev.services[name];
+        const callMethod = service[method];
+        let remainingCount = count;
+        service[method] = (...parameters) =>
+          remainingCount-- > 0 ? callMethod(...parameters) : new Promise(() => {});
+      },
+      [serviceName, methodName, callCount]
+    );
+}

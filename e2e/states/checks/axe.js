@@ -1,4 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import axe from "axe-core";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 // These concern the preview's HTML page and hardware keyboards, which the phone app does not have.
@@ -9,26 +9,30 @@ const WEB_ONLY_RULES = [
   "scrollable-region-focusable",
   "aria-hidden-focus"
 ];
+// This rule needs a control's texts in one unbroken run. findControlProblems checks each text.
+const LABEL_RULE = "label-content-name-mismatch";
 const CONTRAST_OPTIONS = {
   // By default axe skips one-character text, and accepts 3:1 for large text.
   ignoreLength: true,
   contrastRatio: { normal: { expected: 4.5 }, large: { expected: 4.5 } }
 };
 
+const RUN_OPTIONS = {
+  runOnly: WCAG_TAGS,
+  rules: Object.fromEntries([...WEB_ONLY_RULES, LABEL_RULE].map((id) => [id, { enabled: false }])),
+  checks: { "color-contrast": { options: CONTRAST_OPTIONS } },
+  resultTypes: ["violations"],
+  preload: false
+};
+
 /** Reports wrong names, roles and states, and text contrast under 4.5:1. */
 export async function findAxeProblems(page) {
-  const hasDialog = (await page.locator("[aria-modal=true]").count()) > 0;
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({
-      resultTypes: ["violations"],
-      preload: false,
-      checks: { "color-contrast": { options: CONTRAST_OPTIONS } }
-    })
-    .withTags(WCAG_TAGS)
-    .disableRules(WEB_ONLY_RULES)
-    .include(hasDialog ? "[aria-modal=true]" : "body")
-    .analyze();
+  // Loading axe takes longer than running it, so each page loads it once.
+  if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async (options) => {
+    const root = document.querySelector("[aria-modal=true]") ?? document.body;
+    return (await globalThis.axe.run(root, options)).violations;
+  }, RUN_OPTIONS);
 
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ failureSummary, html }) => {

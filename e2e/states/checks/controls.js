@@ -9,6 +9,15 @@ export function findControlProblems(elements, { allowsEnglish }) {
   const PROPER_NOUNS = /AI|Anthropic|iCloud|Google|LINE/g;
   const problems = [];
 
+  /** An explicit label hides the control's texts from a screen reader, so it must repeat them. */
+  function listUnlabelledTexts(control, name) {
+    return [...control.querySelectorAll("[dir=auto]")]
+      .filter((text) => !control.contains(text.closest("[aria-hidden=true]")))
+      .map((text) => text.textContent.replace(/^「|」$/g, ""))
+      .filter((text) => JAPANESE.test(text) || text.includes(":"))
+      .filter((text) => !name.includes(text));
+  }
+
   const controls = elements.filter(
     (element) => element.isConnected && element.matches(`${ROLE_SELECTOR}, [tabindex="0"]`)
   );
@@ -17,6 +26,9 @@ export function findControlProblems(elements, { allowsEnglish }) {
     const { width, height } = element.getBoundingClientRect();
     if (!element.matches(ROLE_SELECTOR)) problems.push(`control "${name}" has no role`);
     if (!JAPANESE.test(name)) problems.push(`control "${name}" has no Japanese label`);
+    for (const text of listUnlabelledTexts(element, name)) {
+      problems.push(`label "${name}" omits "${text}"`);
+    }
     if (Math.round(Math.min(width, height)) < MIN_TOUCH_SIZE && !element.matches(PICKER_CELL)) {
       problems.push(`control "${name}" is ${Math.round(width)} × ${Math.round(height)} pt`);
     }
@@ -36,6 +48,6 @@ export function findFocusProblems() {
   if (!dialog) return [];
   return [
     dialog.ariaModal !== "true" && "the dialog is not modal",
-    !dialog.parentElement.contains(document.activeElement) && "the focus is outside the dialog"
+    !dialog.contains(document.activeElement) && "the focus is outside the dialog"
   ].filter(Boolean);
 }
