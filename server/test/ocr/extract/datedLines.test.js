@@ -194,6 +194,7 @@ describe("rows", () => {
     ["a list of birthdays", ["☆6月生まれのおともだち☆", "6月3日 やまだ はなこ"], []],
     ["a number of nights", ["6月19日(土) キャンプ(1泊2日)"], ["06-19 キャンプ(1泊2日)"]],
     ["grades after a comma", ["6月9日(水)、5・6年遠足"], ["06-09 5・6年遠足"]],
+    ["a grade after a slash date", ["6/1 5年遠足"], ["06-01 5年遠足"]],
     ["a staff meeting", ["6月9日(水) 職員会議"], ["06-09 職員会議 ?"]],
     [
       "numbered sessions",

@@ -10,7 +10,8 @@ import { isBareDay } from "../grammar/dates.js";
 import { splitClauses } from "./clauses.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
-const NOT_AN_EVENT = /生まれ|現在$|発行$|^付け?$|予定$|よてい$|^No|号$|(?:さん|くん|ちゃん)$/;
+const NOT_AN_EVENT =
+  /生まれ|現在$|発行$|^付け?$|(?:^|の|学習|行事|週間)(?:予定|よてい)$|^No|号$|(?:さん|くん|ちゃん)$/;
 const SESSION_NAME = /^(?:第?\d回目?|\d日目|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
 
 /** "※5年は6/23" moves the event for some children, so the parent must decide. */

@@ -48,7 +48,7 @@ const MISREAD_DIGIT_RULES = [
 const PADDING_RULES = [
   // Between the two digits of a full-width number
   [/(?<![\d/:])([123]) (\d)(?= ?(?:[月日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
-  [/(?<=\d ?[月/] ?[123]|:\d) (?=\d(?![\d:]))/g, ""],
+  [/(?<=\d ?[月/] ?[123]) (?=\d ?(?:[日(〜]|$))|(?<=:\d) (?=\d(?![\d:]))/g, ""],
   // Day and weekday columns without rules: "9 水 歯科健診"
   [/^(\d{1,2})日? ([火水木金土]|月(?! ?(?:\d{1,2} ?日|の|行事|予定|号)))(?= )/, "$1日($2)"],
   // Between a number and its unit
