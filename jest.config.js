@@ -15,6 +15,10 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/__tests__/**/*.test.{js,jsx}"],
     modulePathIgnorePatterns: ["<rootDir>/(server|e2e|build|dist)/"],
+    // Metro loads this package's source; its CommonJS build uses a JSX transform that React warns of.
+    moduleNameMapper: {
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src"
+    },
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,

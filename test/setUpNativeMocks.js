@@ -4,3 +4,11 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest")
 );
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+
+// React captures a stack trace for each element, and jest-expo for each native module. At Jest's
+// limit of 100 frames, that slows the screen tests down.
+Error.stackTraceLimit = 10;

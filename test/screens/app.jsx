@@ -8,16 +8,6 @@ import { prepareDatabase } from "../../database/prepareDatabase";
 import { loadSettings } from "../../database/settings";
 import { createTestServices } from "../createTestServices";
 
-// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
-
-// Metro loads this package's source. Its CommonJS build makes React warn about the JSX transform.
-jest.mock("react-native-draggable-flatlist", () => require("react-native-draggable-flatlist/src"));
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default
-);
-
 // Failures that a test injects are logged, and draggable-flatlist uses a deprecated API.
 const EXPECTED_MESSAGE_PATTERN = /injected|^InteractionManager has been deprecated/;
 // A Monday. The fake reader's default candidate is two days later.
