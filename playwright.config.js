@@ -3,6 +3,8 @@ const { defineConfig } = require("@playwright/test");
 const { findChromium, CHROMIUM_FLAGS } = require("./e2e/support/chromium");
 const { PREVIEW_PORT, PREVIEW_URL, READER_PORT, READER_URL } = require("./e2e/support/addresses");
 
+const SCREENSHOT_DIRECTORY = "screenshots";
+
 module.exports = defineConfig({
   testDir: "e2e",
   fullyParallel: true,
@@ -27,7 +29,10 @@ module.exports = defineConfig({
     {
       name: "screenshots",
       testDir: "e2e/states",
-      use: { deviceScaleFactor: 2, screenshotDirectory: "screenshots" }
+      testMatch: "states.spec.js",
+      // Playwright empties this directory first, so no screenshot of a removed state remains.
+      outputDir: SCREENSHOT_DIRECTORY,
+      use: { deviceScaleFactor: 2, screenshotDirectory: SCREENSHOT_DIRECTORY }
     }
   ],
   webServer: [

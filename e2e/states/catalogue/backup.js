@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { strToU8, zipSync } from "fflate";
 
-import { chooseFile, press, suspendService } from "./steps";
+import { chooseFile, patchFakes, press, suspendService } from "./steps";
 
 const VALID_BACKUP = readFileSync(path.join(__dirname, "../../../test/fixtures/backup-v1.zip"));
 
@@ -60,8 +60,13 @@ export const BACKUP_STATES = [
     text: "復元しますか？"
   },
   {
+    name: "backup-restore-failed",
+    steps: [patchFakes({ preview: { isDatabaseWriteFailing: true } }), press("復元する")],
+    text: "復元できませんでした"
+  },
+  {
     name: "backup-progress",
-    steps: [suspendService("photos", "readBytes", 1), press("キャンセル", "バックアップを作る")],
+    steps: [suspendService("photos", "readBytes", 1), press("閉じる", "バックアップを作る")],
     text: "バックアップを作っています"
   }
 ];

@@ -12,6 +12,9 @@ const NEW_SCHOOL_YEAR_SAMPLE = {
     { dayOffset: 0, title: "始業式", childIndex: 1, items: ["上ばき", "ぞうきん"] },
     { dayOffset: 0, title: "給食費の納入", childIndex: 1, kind: "deadline" },
     { dayOffset: 1, title: "入学式", childIndex: 0, startTime: "10:00", items: ["就学通知書"] },
+    { dayOffset: 1, title: "身体測定", childIndex: 1, items: ["体操服"] },
+    { dayOffset: 1, title: "給食開始", childIndex: 1, items: ["ナフキン"] },
+    { dayOffset: 1, title: "資源回収", items: ["古新聞"] },
     { dayOffset: 3, title: "写真の申し込み", childIndex: 0, kind: "deadline", isSubmitted: true },
     { date: "2028-01-11", title: "書き初め大会", childIndex: 1, items: ["習字セット"] }
   ]
@@ -19,7 +22,16 @@ const NEW_SCHOOL_YEAR_SAMPLE = {
 
 export const EVENTS_STATES = [
   { name: "events-empty", launch: { sample: "empty" }, text: "予定を追加しましょう" },
-  { name: "month-empty", steps: [press("月で表示")], text: "5月11日(火)の予定はありません" },
+  {
+    name: "events-notifications-not-asked",
+    steps: [patchFakes({ notifier: { permission: "undetermined" } })],
+    text: "オンにする"
+  },
+  {
+    name: "month-empty",
+    steps: [patchFakes({ notifier: { permission: "granted" } }), press("月で表示")],
+    text: "5月11日(火)の予定はありません"
+  },
 
   { name: "events", launch: { sample: "family" }, text: "あしたの持ち物", isLong: true },
   {
@@ -66,6 +78,7 @@ export const EVENTS_STATES = [
     text: "きょうの持ち物",
     isLong: true
   },
+  { name: "events-packing-overflow", text: "ほか1件の持ち物を見る" },
   { name: "promotion", steps: [press("学年を更新")], text: "学年を上げますか？" },
   { name: "promotion-done", steps: [press("学年を上げる")], text: "ご進級おめでとうございます" },
   {

@@ -1,5 +1,8 @@
+import { chooseFiles } from "../../support/controls";
+import { getSheetCase } from "../../support/sheets";
 import { chooseFile, patchFakes, press, switchTab } from "./steps";
 
+const SHEET_PATH = getSheetCase("acceptance-3").imagePath;
 const CHILDREN = [{ name: "はな" }, { name: "そら" }];
 
 const TEXTS_BY_READ_ERROR = {
@@ -83,6 +86,11 @@ export const SCAN_STATES = [
     name: "scan-camera-failed",
     steps: [patchFakes({ camera: { permission: "granted", isFailing: true } })],
     text: "カメラを起動できませんでした"
+  },
+  {
+    name: "scan-too-many-photos",
+    steps: [(page) => chooseFiles(page, "写真から選ぶ", Array(4).fill(SHEET_PATH))],
+    text: "残りの1枚は"
   },
 
   {
