@@ -156,7 +156,7 @@ describe("rows", () => {
       ["07-20 終業式", "09-01 始業式"]
     ],
     ["a title under its date", ["6月9日(水)", "かみしばい"], ["06-09 かみしばい"]],
-    ["a title above its date", ["・学校閉庁日", "8月10日(火)"], ["08-10 学校閉庁日"]],
+    ["a title above its date", ["・夏季保育", "8月3日(火)"], ["08-03 夏季保育"]],
     [
       "an indented second event",
       ["6月9日(水) 遠足", "　　　　　誕生会"],

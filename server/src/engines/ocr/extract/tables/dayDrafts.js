@@ -7,7 +7,7 @@ import { joinPassages } from "../text/passages.js";
 const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 const DEFAULT_ITEMS_TITLE = "持ち物";
 
-/** A title cell can extend its own day: "宿泊学習 〜6/18", "閉庁日 8/10〜8/16". */
+/** A title cell can extend its own day: "宿泊学習 〜6/18", "面談週間 6/14〜6/18". */
 function findEndDate(text, date) {
   const [mention] = findDates(text);
   if (!mention) return null;

@@ -48,7 +48,7 @@ function readRows(panel, context) {
   });
 }
 
-/** A date cell can add days, a rain date or a deadline: "10日(金)(締切厳守13日)". */
+/** A date cell can add days, a rain date or a deadline: "9日(水)(締切厳守11日)". */
 function createFurtherDrafts(dayCell, draft) {
   const [firstMention, ...laterMentions] = findDates(dayCell.text);
   if (!firstMention) return [];
