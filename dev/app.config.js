@@ -1,10 +1,11 @@
-const { name, slug, scheme, version, android } = require("../app.json").expo;
+const { name, slug, scheme, version, android, experiments } = require("../app.json").expo;
 
 module.exports = {
   name,
   slug,
   scheme,
   version,
+  experiments,
   platforms: ["ios", "android", "web"],
   android: { package: android.package },
   web: { output: "single", lang: "ja" }

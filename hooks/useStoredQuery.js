@@ -1,7 +1,9 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
 
+// The first page fills one screen, so that a new list appears at once; the rest follows after it.
+const FIRST_PAGE_SIZE = 8;
 const PAGE_SIZE = 30;
 
 // Minifiers rename functions, so a query's name cannot identify it.
@@ -37,13 +39,22 @@ export function useStoredRecord(query, id) {
 /** Like useStoredQuery, for a query with a `limit`, which `loadMore` raises. */
 export function usePagedQuery(query, params = {}) {
   const paramsKey = JSON.stringify(params);
-  const [paging, setPaging] = useState({ paramsKey, limit: PAGE_SIZE });
-  const limit = paging.paramsKey === paramsKey ? paging.limit : PAGE_SIZE;
+  const [paging, setPaging] = useState({ paramsKey, limit: FIRST_PAGE_SIZE });
+  if (paging.paramsKey !== paramsKey) setPaging({ paramsKey, limit: FIRST_PAGE_SIZE });
+  const { limit } = paging;
   const result = useStoredQuery(query, { ...params, limit });
+  const hasMore = !result.isPlaceholderData && result.data?.length >= limit;
 
-  function loadMore() {
-    if (result.data?.length >= limit) setPaging({ paramsKey, limit: limit + PAGE_SIZE });
-  }
+  const loadMore = useCallback(() => {
+    if (hasMore) setPaging({ paramsKey, limit: limit + PAGE_SIZE });
+  }, [hasMore, paramsKey, limit]);
+
+  // A list reports its end once per content height, so it may not report a new first page.
+  useEffect(() => {
+    if (limit !== FIRST_PAGE_SIZE) return undefined;
+    const frame = requestAnimationFrame(loadMore);
+    return () => cancelAnimationFrame(frame);
+  }, [limit, loadMore]);
 
   return { query: result, loadMore };
 }

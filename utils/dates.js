@@ -24,19 +24,24 @@ export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+export function getDayOfMonth(date) {
+  return Number(date.slice(8));
+}
+
 export function getWeekdayName(date) {
-  return WEEKDAY_NAMES[parseISO(date).getDay()];
+  // A date-only string parses as UTC.
+  return WEEKDAY_NAMES[new Date(date).getUTCDay()];
 }
 
 /** Formats the month of `date` as "5月", with the year when it differs from the year of `today`. */
 export function formatMonth(date, today) {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isCurrentYear ? "M月" : "yyyy年M月");
+  const [year, month] = date.split("-").map(Number);
+  return today.startsWith(year) ? `${month}月` : `${year}年${month}月`;
 }
 
 /** Formats `date` as "5月12日(水)", with the year when it differs from the year of `today`. */
 export function formatDate(date, today) {
-  return `${formatMonth(date, today)}${parseISO(date).getDate()}日(${getWeekdayName(date)})`;
+  return `${formatMonth(date, today)}${getDayOfMonth(date)}日(${getWeekdayName(date)})`;
 }
 
 /** Like formatDate, but returns 今日 and 明日 for `today` and the next day. */

@@ -1,6 +1,7 @@
-import { isSaturday, isSunday, parseISO } from "date-fns";
+import { parseISO } from "date-fns";
 import { isHoliday } from "japanese-holidays";
 import { COLORS } from "../constants/colors";
+import { getWeekdayName } from "./dates";
 
 /** Returns the name of the Japanese public holiday on `date`, or undefined. */
 export function getHolidayName(date) {
@@ -8,6 +9,6 @@ export function getHolidayName(date) {
 }
 
 export function getDayColor(date) {
-  if (isSunday(parseISO(date)) || getHolidayName(date)) return COLORS.holiday;
-  return isSaturday(parseISO(date)) ? COLORS.saturday : COLORS.text;
+  if (getWeekdayName(date) === "日" || getHolidayName(date)) return COLORS.holiday;
+  return getWeekdayName(date) === "土" ? COLORS.saturday : COLORS.text;
 }

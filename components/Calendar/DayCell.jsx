@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
-import { formatDate } from "../../utils/dates";
+import { formatDate, getDayOfMonth } from "../../utils/dates";
 import { getDayColor, getHolidayName } from "../../utils/holidays";
 import AppText from "../common/AppText";
 import ColorDot from "../common/ColorDot";
@@ -32,7 +32,7 @@ export default function DayCell({ date, today, owners, isSelected, onSelect }) {
           color={isSelected ? COLORS.onPrimary : restingColor}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {Number(date.slice(8))}
+          {getDayOfMonth(date)}
         </AppText>
       </View>
       <View style={styles.dots}>

@@ -3,10 +3,8 @@ import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useChildren } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
-import { listDayMarkers } from "../../database/events";
-import { useStoredQuery } from "../../hooks/useStoredQuery";
 import { WEEKDAY_NAMES } from "../../utils/dates";
-import { getMonthRange, listMonthWeeks } from "../../utils/monthGrid";
+import { listMonthWeeks } from "../../utils/monthGrid";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import DayCell from "./DayCell";
@@ -14,13 +12,9 @@ import MonthStepper from "./MonthStepper";
 
 const NO_CHILD = { id: null, name: "未設定", color: COLORS.outline };
 
-export default function MonthGrid({ selectedDate, filter, onSelect }) {
+export default function MonthGrid({ selectedDate, markers, onSelect }) {
   const { today } = useClock();
   const owners = [...useChildren(), NO_CHILD];
-  const { data: markers = [] } = useStoredQuery(listDayMarkers, {
-    ...getMonthRange(selectedDate),
-    filter
-  });
 
   function renderCell(date, dayIndex) {
     if (!date) return <View key={dayIndex} style={styles.column} />;

@@ -1,13 +1,15 @@
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { useEventsView } from "../../contexts/EventsViewContext";
-import { listEventsBetween } from "../../database/events";
+import { listDayMarkers, listEventsBetween } from "../../database/events";
 import { useStoredQuery } from "../../hooks/useStoredQuery";
 import { useSetting } from "../../hooks/useStores";
 import { formatDate } from "../../utils/dates";
 import { getHolidayName } from "../../utils/holidays";
+import { getMonthRange } from "../../utils/monthGrid";
 import AppText from "../common/AppText";
 import QueryFallback from "../common/QueryFallback";
 import { ADD_BUTTON_CLEARANCE } from "../Event/AddEventButton";
@@ -15,25 +17,30 @@ import EventList from "../Event/EventList";
 import EventNotices from "../Event/EventNotices";
 import MonthGrid from "./MonthGrid";
 
+/** One result holds the grid and the day, so that both change in the same frame. */
+async function loadMonth(database, { date, filter }) {
+  const [markers, events] = await Promise.all([
+    listDayMarkers(database, { ...getMonthRange(date), filter }),
+    listEventsBetween(database, { startDate: date, endDate: date, filter })
+  ]);
+  return { date, markers, events };
+}
+
 export default function MonthView() {
   const { today } = useClock();
   const { selectedDate, updateView } = useEventsView();
   const filter = useSetting("eventFilter");
-  const query = useStoredQuery(listEventsBetween, {
-    startDate: selectedDate,
-    endDate: selectedDate,
-    filter
-  });
-  const holidayName = getHolidayName(selectedDate);
+  const query = useStoredQuery(loadMonth, { date: selectedDate, filter });
+  const selectDate = useCallback((date) => updateView({ selectedDate: date }), [updateView]);
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { date, markers, events } = query.data;
+  const holidayName = getHolidayName(date);
 
   const header = (
     <View style={styles.header}>
       <EventNotices />
-      <MonthGrid
-        selectedDate={selectedDate}
-        filter={filter}
-        onSelect={(date) => updateView({ selectedDate: date })}
-      />
+      <MonthGrid selectedDate={date} markers={markers} onSelect={selectDate} />
       {holidayName && (
         <AppText size="caption" isBold isCentered color={COLORS.holiday}>
           {holidayName}
@@ -43,17 +50,17 @@ export default function MonthView() {
   );
   const emptyDay = (
     <AppText isCentered color={COLORS.secondaryText} style={styles.empty}>
-      {`${formatDate(selectedDate, today)}の予定はありません`}
+      {`${formatDate(date, today)}の予定はありません`}
     </AppText>
   );
 
   return (
     <EventList
-      events={query.data}
+      events={events}
       hasFirstMonthHeading={false}
       bottomPadding={ADD_BUTTON_CLEARANCE}
       ListHeaderComponent={header}
-      ListEmptyComponent={query.data ? emptyDay : <QueryFallback query={query} />}
+      ListEmptyComponent={emptyDay}
     />
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
-import { countDaysBetween, getWeekdayName } from "../../utils/dates";
+import { countDaysBetween, getDayOfMonth, getWeekdayName } from "../../utils/dates";
 import { getDayColor } from "../../utils/holidays";
 import AppText from "../common/AppText";
 
@@ -13,7 +13,7 @@ export default function DayLabel({ date }) {
   return (
     <View aria-hidden style={styles.label}>
       <AppText size="title" isBold style={styles.day} {...textProps}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
       <AppText size="small" {...textProps}>
         {getWeekdayName(date)}

@@ -2,7 +2,8 @@ import ListBody from "../common/ListBody";
 import EventRow from "./EventRow";
 import MonthHeading from "./MonthHeading";
 
-const getEventId = (event) => event.id;
+// Rows hold no state, so a new result reuses the mounted rows instead of replacing them.
+const getRowKey = (event, index) => String(index);
 
 /** Lists events under their month and day. The list's header may name the first month itself. */
 export default function EventList({ events = [], hasFirstMonthHeading = true, ...listProps }) {
@@ -20,6 +21,6 @@ export default function EventList({ events = [], hasFirstMonthHeading = true, ..
   }
 
   return (
-    <ListBody data={events} keyExtractor={getEventId} renderItem={renderEvent} {...listProps} />
+    <ListBody data={events} keyExtractor={getRowKey} renderItem={renderEvent} {...listProps} />
   );
 }

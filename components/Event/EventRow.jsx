@@ -62,8 +62,8 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
         {hasTags && (
           <View style={styles.tags}>
             <KindTag event={event} />
-            {event.items.slice(0, VISIBLE_ITEM_COUNT).map((item) => (
-              <Tag key={item.id} label={item.label} />
+            {event.items.slice(0, VISIBLE_ITEM_COUNT).map((item, index) => (
+              <Tag key={index} label={item.label} />
             ))}
             {hiddenItemCount > 0 && (
               <AppText size="caption" color={COLORS.secondaryText}>{`+${hiddenItemCount}`}</AppText>

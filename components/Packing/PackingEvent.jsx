@@ -3,10 +3,12 @@ import { setDeadlineSubmitted, setItemPacked } from "../../actions/events";
 import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useChild } from "../../contexts/ChildrenContext";
+import { useClock } from "../../contexts/ClockContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { openEvent } from "../../hooks/navigation";
 import { useFailureAlert } from "../../hooks/useTask";
 import { formatTimeRange } from "../../utils/dates";
+import { formatKindLabel } from "../../utils/eventKinds";
 import ChildTag from "../Child/ChildTag";
 import AppText from "../common/AppText";
 import Checkbox from "../common/Checkbox";
@@ -15,6 +17,7 @@ import KindTag from "../Event/KindTag";
 
 export default function PackingEvent({ event }) {
   const services = useServices();
+  const { today } = useClock();
   const child = useChild(event.childId);
   const showFailure = useFailureAlert();
   const reportFailure = (error) => showFailure(error, "チェックを保存できませんでした");
@@ -22,7 +25,10 @@ export default function PackingEvent({ event }) {
   return (
     <View>
       <Touchable
-        label={`${child ? `${child.name}の` : ""}${event.title}を開く`}
+        label={[child?.name, event.title, formatTimeRange(event), formatKindLabel(event, today)]
+          .filter(Boolean)
+          .join("、")}
+        accessibilityHint="予定を開きます"
         onPress={() => openEvent(event.id)}
         style={styles.heading}
       >

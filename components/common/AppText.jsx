@@ -4,7 +4,7 @@ import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/theme";
 
 export default function AppText({
   size = "body",
-  color = COLORS.text,
+  color,
   isBold = false,
   isCentered = false,
   style,
@@ -19,7 +19,7 @@ export default function AppText({
         styles[size],
         isBold ? styles.bold : styles.regular,
         isCentered && styles.centered,
-        { color },
+        color && { color },
         style
       ]}
       {...textProps}
@@ -29,7 +29,7 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  regular: { fontFamily: FONTS.regular },
-  bold: { fontFamily: FONTS.bold },
+  regular: { fontFamily: FONTS.regular, color: COLORS.text },
+  bold: { fontFamily: FONTS.bold, color: COLORS.text },
   centered: { textAlign: "center" }
 });

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   },
   texts: { flexShrink: 1, paddingVertical: 11 },
   action: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,
     flexDirection: "row",

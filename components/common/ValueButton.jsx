@@ -8,7 +8,11 @@ import Touchable from "./Touchable";
 /** Shows the value of the field `label`, and opens its picker. */
 export default function ValueButton({ label, value, placeholder, hasChevron = false, onPress }) {
   return (
-    <Touchable label={`${label}、${value || "未設定"}`} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={value ? `${label}、${value}` : `${label}を選ぶ`}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={styles.pill}>
         <AppText
           isBold={Boolean(value)}
