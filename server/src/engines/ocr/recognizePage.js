@@ -1,4 +1,4 @@
-import { calculateSum, findMaximum, splitSequence } from "./image/collections.js";
+import { calculateSum, findMaximum, splitSequence } from "./collections.js";
 
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
 const QUARTER_TURN_COUNTS = [0, 2, 1, 3];

@@ -1,5 +1,5 @@
 import { getHeight, getSize, getWidth } from "./bounds.js";
-import { calculateQuantile, createDisjointSets } from "./collections.js";
+import { calculateQuantile, createDisjointSets } from "../collections.js";
 
 /**
  * Ink is held as horizontal runs, because a page is mostly paper: labelling runs is several times

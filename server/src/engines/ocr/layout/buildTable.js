@@ -1,5 +1,5 @@
 import { getCenterY, transposeBounds, uniteBounds } from "../image/bounds.js";
-import { calculateSum, splitSequence } from "../image/collections.js";
+import { calculateSum, splitSequence } from "../collections.js";
 
 // In character sizes: no text fits between closer rules, so they are one (double or broken) line.
 const MIN_CELL_SIZE = 0.7;

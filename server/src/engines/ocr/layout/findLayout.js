@@ -1,33 +1,29 @@
 import { containsCenter, getHeight, getSize, getWidth } from "../image/bounds.js";
-import { calculateSum } from "../image/collections.js";
+import { calculateSum } from "../collections.js";
 import { estimateCharacterSize, findComponents, getDensity } from "../image/components.js";
 import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 
-const MIN_GLYPH_AREA = 5;
-// In character sizes. Display type is larger, but much denser than a frame or a line drawing.
-const MAX_SPARSE_GLYPH_SIZE = 3;
-const MAX_NARROW_GLYPH_HEIGHT = 2;
+// Pixels of area for each pixel of character size: a speck is smaller than the dot of a colon.
+const MIN_GLYPH_AREA_PER_SIZE = 0.16;
+// In character sizes. Display type is larger, but denser than a frame or a line drawing.
+const MAX_BODY_GLYPH_SIZE = 2;
 const MAX_GLYPH_ASPECT_RATIO = 7;
-const MIN_DISPLAY_TYPE_DENSITY = 0.25;
-const MAX_DISPLAY_TYPE_SIZE = 240;
-
+const MIN_DISPLAY_TYPE_DENSITY = 0.14;
+const MAX_DISPLAY_TYPE_HEIGHT = 240;
 // A dense sheet has about 55,000 runs of ink; a photo of gravel or fabric has several times more.
 const MAX_SHEET_RUN_COUNT = 180_000;
 
 const getArea = (bounds) => getWidth(bounds) * getHeight(bounds);
 
-function isDrawing(component, characterSize) {
-  const isBorder =
-    getHeight(component) > MAX_GLYPH_ASPECT_RATIO * getWidth(component) &&
-    getHeight(component) > MAX_NARROW_GLYPH_HEIGHT * characterSize;
-  return (
-    isBorder ||
-    (getSize(component) > MAX_SPARSE_GLYPH_SIZE * characterSize &&
-      (getDensity(component) < MIN_DISPLAY_TYPE_DENSITY ||
-        getHeight(component) > MAX_DISPLAY_TYPE_SIZE))
-  );
+/** Tells a character, or several that touch, from a speck, a border or a picture. */
+function isGlyph(component, characterSize) {
+  if (getSize(component) <= MAX_BODY_GLYPH_SIZE * characterSize) {
+    return component.area >= MIN_GLYPH_AREA_PER_SIZE * characterSize;
+  }
+  const maxHeight = Math.min(MAX_DISPLAY_TYPE_HEIGHT, MAX_GLYPH_ASPECT_RATIO * getWidth(component));
+  return getHeight(component) <= maxHeight && getDensity(component) >= MIN_DISPLAY_TYPE_DENSITY;
 }
 
 /**
@@ -50,7 +46,7 @@ export function findLayout(page) {
   const looseComponents = [];
   const componentsByCell = new Map(cells.map((cell) => [cell, []]));
   for (const component of findComponents(image, page.inkThreshold)) {
-    if (component.area < MIN_GLYPH_AREA || isDrawing(component, characterSize)) continue;
+    if (!isGlyph(component, characterSize)) continue;
     const cell = cells.find((candidate) => containsCenter(candidate, component));
     (cell ? componentsByCell.get(cell) : looseComponents).push(component);
   }

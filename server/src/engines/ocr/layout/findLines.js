@@ -5,54 +5,58 @@ import {
   getWidth,
   uniteBounds
 } from "../image/bounds.js";
-import { calculateQuantile, calculateSum, groupBounds } from "../image/collections.js";
-import { createComponent } from "../image/components.js";
+import { groupBounds } from "../collections.js";
+import { splitTouchingLines } from "./splitTouchingLines.js";
 
 /** @typedef {import("../image/bounds.js").Bounds & { components: object[] }} Line */
 
-// Gaps are in line heights.
+const MAX_MERGE_PASS_COUNT = 6;
+// Pixels. Text just above a taller line is a subtitle.
+const MAX_RUBY_BASE_HEIGHT = 45;
+// In line heights.
 const MAX_CHARACTER_GAP = 0.5;
 const MAX_WORD_GAP = 1.15;
+const MAX_LINE_LENGTH = 100;
 const MAX_RUBY_GAP = 0.3;
 const MIN_VERTICAL_OVERLAP = 0.5;
 const MIN_STROKE_OVERLAP = 0.9;
-const MAX_HEIGHT_RATIO = 2;
+// Over 2, so that characters which touch across two lines join them, and the seam cuts both.
+const MAX_HEIGHT_RATIO = 2.3;
+const MAX_NARROW_LINE_RATIO = 3;
 const MAX_RUBY_HEIGHT_RATIO = 0.58;
-const MAX_RUBY_BASE_HEIGHT = 45;
 // In character sizes.
 const MAX_BODY_TEXT_HEIGHT = 1.4;
 const MAX_STROKE_HEIGHT = 0.55;
 const MAX_CHARACTER_HEIGHT = 1.15;
 const MIN_LINE_HEIGHT = 0.36;
-// A line this much taller than its characters is two lines that touch, if a pixel row is this empty.
-const MIN_DOUBLE_LINE_HEIGHT_RATIO = 1.7;
-const MAX_SEAM_INK_RATIO = 0.2;
-const MAX_SEAM_CROSSING_RATIO = 0.35;
-const SEAM_TOLERANCE = 3;
 
 function createLine(components) {
   return { ...uniteBounds(components), components };
 }
 
-function mergeLines(lines, areLinked, maxVerticalGap) {
-  const groups = groupBounds(lines, areLinked, maxVerticalGap);
-  if (groups.length === lines.length) return lines;
-  const merged = groups.map((group) => createLine(group.flatMap((line) => line.components)));
-  return mergeLines(merged, areLinked, maxVerticalGap);
+/** A merged line is taller and reaches further, so merging repeats until nothing changes. */
+function mergeLines(pieces, areLinked, maxVerticalGap) {
+  let lines = pieces;
+  for (let passIndex = 0; passIndex < MAX_MERGE_PASS_COUNT; passIndex++) {
+    const groups = groupBounds(lines, areLinked, maxVerticalGap);
+    if (groups.length === lines.length) break;
+    lines = groups.map((group) => createLine(group.flatMap((line) => line.components)));
+  }
+  return lines;
 }
 
 /** Keeps a picture or a headline from absorbing the body text beside it. */
 function haveMatchingSizes(a, b, characterSize) {
-  const [shorter, taller] = getHeight(a) < getHeight(b) ? [a, b] : [b, a];
-  const height = getHeight(taller);
-  const isStrokeOfHeadline =
-    -getVerticalGap(a, b) >= MIN_STROKE_OVERLAP * getHeight(shorter) &&
-    getWidth(shorter) < MAX_CHARACTER_HEIGHT * height &&
-    (getWidth(taller) > 2 * height || getHorizontalGap(a, b) < 0);
+  const [shorter, taller] = [getHeight(a), getHeight(b)].sort((first, second) => first - second);
+  return taller < Math.max(MAX_HEIGHT_RATIO * shorter, MAX_BODY_TEXT_HEIGHT * characterSize);
+}
+
+/** Tells whether `piece` is a dot, a dash or a short stroke among the characters of `headline`. */
+function isStrokeOf(headline, piece) {
   return (
-    height < MAX_HEIGHT_RATIO * getHeight(shorter) ||
-    height < MAX_BODY_TEXT_HEIGHT * characterSize ||
-    isStrokeOfHeadline
+    -getVerticalGap(headline, piece) >= MIN_STROKE_OVERLAP * getHeight(piece) &&
+    getWidth(piece) < MAX_CHARACTER_HEIGHT * getHeight(headline) &&
+    (getWidth(headline) > 2 * getHeight(headline) || getHorizontalGap(headline, piece) < 0)
   );
 }
 
@@ -63,40 +67,14 @@ function isRuledBetween(a, b, verticalRules) {
   );
 }
 
-/** Returns the pixel row between two lines that touch, or null when `line` is a single line. */
-function findSeam(line, characterSize) {
-  const height = getHeight(line);
-  const characterHeight = Math.max(
-    characterSize,
-    calculateQuantile(line.components.map(getHeight), 0.8)
+/** Excludes specks and the remains of borders. */
+function hasTextShape(line, characterSize) {
+  const maxHeight = Math.max(
+    MAX_BODY_TEXT_HEIGHT * characterSize,
+    MAX_NARROW_LINE_RATIO * getWidth(line)
   );
-  if (height < MIN_DOUBLE_LINE_HEIGHT_RATIO * characterHeight || getWidth(line) < 2 * height)
-    return null;
-
-  const inkByRow = new Int32Array(height);
-  for (const { y, left, right } of line.components.flatMap(({ runs }) => runs))
-    inkByRow[y - line.top] += right - left;
-  const margin = Math.round(characterHeight * 0.6);
-  const leastInk = Math.min(...inkByRow.slice(margin, -margin));
-  if (leastInk > MAX_SEAM_INK_RATIO * calculateQuantile(inkByRow, 0.75)) return null;
-  const seam = line.top + inkByRow.indexOf(leastInk, margin);
-  const crossing = line.components.filter(
-    ({ top, bottom }) => top < seam - SEAM_TOLERANCE && bottom > seam + SEAM_TOLERANCE
-  );
-  return calculateSum(crossing, getWidth) < MAX_SEAM_CROSSING_RATIO * getWidth(line) ? seam : null;
-}
-
-function splitTouchingLines(line, characterSize) {
-  const seam = findSeam(line, characterSize);
-  if (seam === null) return [line];
-  const sides = [({ y }) => y < seam, ({ y }) => y >= seam];
-  return sides.flatMap((isOnSide) => {
-    const runLists = line.components.map(({ runs }) => runs.filter(isOnSide));
-    return splitTouchingLines(
-      createLine(runLists.filter((runs) => runs.length > 0).map(createComponent)),
-      characterSize
-    );
-  });
+  const minHeight = Math.max(MIN_LINE_HEIGHT * characterSize, getWidth(line) / MAX_LINE_LENGTH);
+  return getHeight(line) >= minHeight && getHeight(line) <= maxHeight;
 }
 
 /** Furigana is set at half size directly above its line. */
@@ -112,11 +90,15 @@ function isRuby(line, lines) {
 
 /** Groups the components of one cell, or of the page outside its tables, into lines of text. */
 export function findLines(components, characterSize, verticalRules) {
-  const areInRow = (maxGap) => (a, b) =>
+  const areInRow = (a, b, maxGap) =>
     getHorizontalGap(a, b) < maxGap * Math.max(getHeight(a), getHeight(b), characterSize) &&
     -getVerticalGap(a, b) >= MIN_VERTICAL_OVERLAP * Math.min(getHeight(a), getHeight(b)) &&
-    haveMatchingSizes(a, b, characterSize) &&
     !isRuledBetween(a, b, verticalRules);
+  const areInWord = (a, b) =>
+    areInRow(a, b, MAX_CHARACTER_GAP) && haveMatchingSizes(a, b, characterSize);
+  const areInLine = (a, b) =>
+    areInRow(a, b, MAX_WORD_GAP) &&
+    (haveMatchingSizes(a, b, characterSize) || isStrokeOf(a, b) || isStrokeOf(b, a));
   // The strokes of 三 or こ have no neighbor in their row when the character stands alone.
   const areStackedStrokes = (a, b) =>
     getHorizontalGap(a, b) < 0 &&
@@ -124,13 +106,13 @@ export function findLines(components, characterSize, verticalRules) {
     getHeight(uniteBounds([a, b])) < MAX_CHARACTER_HEIGHT * characterSize;
 
   let lines = components.map((component) => createLine([component]));
-  lines = mergeLines(lines, areInRow(MAX_CHARACTER_GAP));
+  lines = mergeLines(lines, areInWord);
   lines = mergeLines(lines, areStackedStrokes, characterSize / 2);
-  lines = mergeLines(
-    lines.flatMap((line) => splitTouchingLines(line, characterSize)),
-    areInRow(MAX_WORD_GAP)
-  );
+  lines = lines
+    .flatMap((line) => splitTouchingLines(line.components, characterSize))
+    .map(createLine);
+  lines = mergeLines(lines, areInLine);
   return lines
-    .filter((line) => getHeight(line) >= MIN_LINE_HEIGHT * characterSize && !isRuby(line, lines))
+    .filter((line) => hasTextShape(line, characterSize) && !isRuby(line, lines))
     .sort((a, b) => (getVerticalGap(a, b) < -getHeight(a) / 2 ? a.left - b.left : a.top - b.top));
 }

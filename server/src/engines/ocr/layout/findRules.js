@@ -6,7 +6,7 @@ import {
   getWidth,
   transposeBounds
 } from "../image/bounds.js";
-import { calculateQuantile, groupBounds } from "../image/collections.js";
+import { calculateQuantile, groupBounds } from "../collections.js";
 import { connectRuns, createComponent } from "../image/components.js";
 import { transposeImage, WHITE } from "../image/grayImage.js";
 

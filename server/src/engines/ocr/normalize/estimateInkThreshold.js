@@ -1,4 +1,4 @@
-import { calculateQuantile } from "../image/collections.js";
+import { calculateQuantile } from "../collections.js";
 import { WHITE } from "../image/grayImage.js";
 
 const SAMPLE_ROW_STEP = 5;

@@ -1,4 +1,4 @@
-import { findMaximum } from "../image/collections.js";
+import { findMaximum } from "../collections.js";
 import {
   composeHomographies,
   createTranslation,

@@ -1,4 +1,4 @@
-import { calculateSum, findMaximum } from "../image/collections.js";
+import { calculateSum, findMaximum } from "../collections.js";
 import { closeImage, createThumbnail, THUMBNAIL_SCALE } from "../image/grayImage.js";
 import { cv, runOpenCv } from "../image/opencv.js";
 

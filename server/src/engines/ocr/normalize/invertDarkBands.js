@@ -1,10 +1,12 @@
 import { getHeight, getWidth } from "../image/bounds.js";
-import { calculateQuantile } from "../image/collections.js";
+import { calculateQuantile } from "../collections.js";
 import { findComponents } from "../image/components.js";
 import { createThumbnail, THUMBNAIL_SCALE, WHITE } from "../image/grayImage.js";
 import { cv, filterImage } from "../image/opencv.js";
 
 const MIN_BAND_HEIGHT = 20;
+// A heavy 田 or 口 is also a dark rectangle with light marks in it.
+const MIN_BAND_ASPECT_RATIO = 2.5;
 const MAX_BAND_LEVEL = 178;
 // The band's edge stays dark, and serves as a rule when the band is a row of a table.
 const EDGE_WIDTH = 5;
@@ -26,7 +28,9 @@ function findDarkAreas(image) {
       bottom: Math.min(image.height, bottom * THUMBNAIL_SCALE) - EDGE_WIDTH
     }))
     .filter(
-      (bounds) => getHeight(bounds) >= MIN_BAND_HEIGHT && getWidth(bounds) > getHeight(bounds)
+      (bounds) =>
+        getHeight(bounds) >= MIN_BAND_HEIGHT &&
+        getWidth(bounds) > MIN_BAND_ASPECT_RATIO * getHeight(bounds)
     );
 }
 

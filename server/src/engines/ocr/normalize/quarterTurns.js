@@ -7,7 +7,7 @@ import {
   transposeBounds,
   uniteBounds
 } from "../image/bounds.js";
-import { calculateSum, groupBounds } from "../image/collections.js";
+import { calculateSum, groupBounds } from "../collections.js";
 import { estimateCharacterSize } from "../image/components.js";
 import { cv, filterImage } from "../image/opencv.js";
 

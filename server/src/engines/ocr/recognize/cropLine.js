@@ -1,11 +1,12 @@
-import { getCenterX, getCenterY, getHeight, getWidth, uniteBounds } from "../image/bounds.js";
-import { calculateQuantile, splitSequence } from "../image/collections.js";
+import { getCenterY, getHeight, getWidth, uniteBounds } from "../image/bounds.js";
+import { calculateQuantile, splitSequence } from "../collections.js";
 import { createWhiteImage } from "../image/grayImage.js";
-import { classifyBullet, isSlash, isWaveDash } from "./marks.js";
+import { classifyBullet } from "./classifyBullet.js";
+import { findSeparators, isWaveDash } from "./punctuation.js";
 
 /**
- * A stretch of a line that Tesseract reads in one call.
- * @typedef {{ image: object, textHeight: number, slashPositions: number[] }} Phrase
+ * A stretch of a line that Tesseract reads in one call. A separator's `x` is in text heights.
+ * @typedef {{ image: object, textHeight: number, separators: { text: string, x: number }[] }} Phrase
  */
 
 const INK_MARGIN = 2;
@@ -19,7 +20,7 @@ const MIN_BULLETED_LINE_WIDTH = 2;
 const MIN_CHARACTER_SIZE = 0.35;
 const MAX_SMALL_GLYPH_HEIGHT = 0.74;
 const MIN_LARGE_DIGIT_HEIGHT = 0.82;
-const MAX_DIGIT_WIDTH = 0.8;
+const MAX_DIGIT_WIDTH = 0.83;
 const TRACKING_RADIUS = 5;
 const MAX_STRAIGHT_LINE_HEIGHT = 1.15;
 
@@ -64,7 +65,7 @@ function splitAtEnlargedDigits(glyphs, textHeight) {
   const isSmall = (glyph) => getHeight(glyph) < MAX_SMALL_GLYPH_HEIGHT * textHeight;
   const isLargeDigit = (glyph) =>
     getHeight(glyph) > MIN_LARGE_DIGIT_HEIGHT * textHeight &&
-    getWidth(glyph) < MAX_DIGIT_WIDTH * textHeight;
+    glyph.components.every((component) => getWidth(component) < MAX_DIGIT_WIDTH * textHeight);
   const characters = glyphs.filter(
     (glyph) =>
       getWidth(glyph) > MIN_CHARACTER_SIZE * textHeight &&
@@ -109,12 +110,13 @@ function cropPhrase(page, { glyphs, textHeight }) {
       image.data.set(row, (y - top) * image.width + left - shifts[index]);
     }
   });
-  const slashPositions = glyphs.flatMap(({ components }, index) =>
-    components
-      .filter((component) => isSlash(component, textHeight))
-      .map((slash) => getCenterX(slash) - shifts[index])
+  const separators = glyphs.flatMap((glyph, index) =>
+    findSeparators(glyph, textHeight).map(({ text, x }) => ({
+      text,
+      x: (x - shifts[index]) / textHeight
+    }))
   );
-  return { image, textHeight, slashPositions };
+  return { image, textHeight, separators };
 }
 
 /** Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between. */

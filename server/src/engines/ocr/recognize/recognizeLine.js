@@ -1,5 +1,5 @@
-import { calculateQuantile, calculateSum } from "../image/collections.js";
-import { isWide, removeDoubledSymbols, restoreSlashes } from "./repairSymbols.js";
+import { calculateQuantile, calculateSum } from "../collections.js";
+import { isWide, removeDoubledSymbols, restoreSeparators } from "./repairSymbols.js";
 import { scalePhrase, SIDE_PADDING } from "./scalePhrase.js";
 
 // Pixels. Time is proportional to the height; accuracy falls quickly below the first value.
@@ -19,8 +19,8 @@ async function readPhrase(phrase, readSymbols, { textHeight, pitch }) {
   const symbols = (await readSymbols(scalePhrase(phrase.image, scale / pitch, scale)))
     .filter(({ text }) => text)
     .map((symbol) => ({ ...symbol, x: ((symbol.x - SIDE_PADDING) * pitch) / textHeight }));
-  const slashPositions = phrase.slashPositions.map((x) => x / phrase.textHeight);
-  return restoreSlashes(removeDoubledSymbols(symbols, pitch), slashPositions);
+
+  return restoreSeparators(removeDoubledSymbols(symbols, pitch), phrase.separators);
 }
 
 /** Returns the width of a character of condensed text in text heights, and 1 for ordinary text. */
