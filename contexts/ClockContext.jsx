@@ -1,4 +1,5 @@
-import { addHours, startOfHour } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { startOfHour } from "date-fns/startOfHour";
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from "react";
 import { useForegroundListener } from "../hooks/useForegroundListener";
 import { toDateString } from "../utils/dates";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { BackupError } from "../actions/backup/backupError";
 import { createBackup } from "../actions/backup/createBackup";
 import { pickBackup } from "../actions/backup/pickBackup";

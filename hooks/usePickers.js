@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import OptionDialog from "../components/common/OptionDialog";
 import PickerDialog from "../components/common/PickerDialog";
 import { COLORS } from "../constants/colors";

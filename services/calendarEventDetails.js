@@ -1,4 +1,4 @@
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 import { fromZonedTime } from "date-fns-tz";
 import { Platform } from "react-native";
 

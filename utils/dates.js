@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, format, parse, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 
 export const WEEKDAY_NAMES = ["日", "月", "火", "水", "木", "金", "土"];
 

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { isHoliday } from "japanese-holidays";
 import { COLORS } from "../constants/colors";
 import { getWeekdayName } from "./dates";

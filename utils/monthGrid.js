@@ -1,4 +1,8 @@
-import { addMonths, eachDayOfInterval, endOfMonth, parseISO, startOfMonth } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { toDateString } from "./dates";
 
 const DAYS_PER_WEEK = 7;

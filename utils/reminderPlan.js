@@ -1,4 +1,6 @@
-import { parseISO, set, subDays } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
+import { set } from "date-fns/set";
+import { subDays } from "date-fns/subDays";
 
 import { MAX_REMINDER_COUNT } from "../constants/limits";
 import { addDaysToDate, toDateString } from "./dates";

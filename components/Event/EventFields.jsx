@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import Bell from "lucide-react-native/icons/bell";
 import Calendar from "lucide-react-native/icons/calendar";
 import Smile from "lucide-react-native/icons/face-slightly-smiling";
