@@ -12,7 +12,7 @@ const STEPS = [
   {
     icon: Share,
     title: "いまの端末でバックアップ",
-    detail: "予定と写真を1つのファイルにまとめます。ファイルアプリやドライブに保存してください。"
+    detail: "予定と写真を1つのファイルにまとめます。お好きな場所に保存してください。"
   },
   {
     icon: ArchiveRestore,
@@ -38,7 +38,7 @@ export default function BackupScreen() {
         </Footer>
       }
     >
-      <MascotMessage isCompact title="ファイル1つでお引っ越し" />
+      <MascotMessage title="ファイル1つでお引っ越し" />
       <FeatureList features={STEPS} />
     </Page>
   );

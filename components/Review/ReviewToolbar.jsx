@@ -22,7 +22,7 @@ export default function ReviewToolbar({ candidates, forms, isAllChecked, onCheck
         <Notice
           icon={CalendarClock}
           message="すべて過ぎた日付です"
-          detail="日付を直すか、記録として残す予定を選んでください。"
+          detail="日付を直すか、残す予定を選んでください。"
         />
       )}
       <View style={styles.line}>
