@@ -1,6 +1,6 @@
 import "./devPanel.css";
 
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { useState, useSyncExternalStore } from "react";
 
 import { SAMPLE_FACTORIES } from "../samples";

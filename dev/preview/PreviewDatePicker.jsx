@@ -1,4 +1,8 @@
-import { addMonths, format, getDaysInMonth, isSameDay, setDate } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { format } from "date-fns/format";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { isSameDay } from "date-fns/isSameDay";
+import { setDate } from "date-fns/setDate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";

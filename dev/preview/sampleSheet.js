@@ -1,4 +1,5 @@
-import { addBusinessDays, format } from "date-fns";
+import { addBusinessDays } from "date-fns/addBusinessDays";
+import { format } from "date-fns/format";
 
 import { WEEKDAY_NAMES } from "../../utils/dates";
 

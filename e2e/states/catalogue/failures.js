@@ -9,6 +9,15 @@ function waitForEventRow(page) {
   return getEventRows(page).waitFor();
 }
 
+/** Makes every thumbnail throw while it renders. */
+function breakThumbnails(page) {
+  return page.evaluate(() => {
+    globalThis.ashitakuDev.services.photos.getThumbnailUri = () => {
+      throw new Error("injected render failure");
+    };
+  });
+}
+
 export const FAILURE_STATES = [
   {
     name: "route-not-found",
@@ -32,8 +41,8 @@ export const FAILURE_STATES = [
   },
   {
     name: "error-boundary",
-    // Formatting this date throws during rendering.
-    launch: { sample: { events: [{ title: "遠足", date: "2027-13-45" }] } },
+    launch: { path: "/scan", sample: { scans: [{ pageCount: 1 }] } },
+    steps: [breakThumbnails, press("下書きと過去のおたより")],
     text: "問題が発生しました"
   },
   {
