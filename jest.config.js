@@ -19,7 +19,14 @@ function createProject(platform) {
     moduleNameMapper: {
       "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src"
     },
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      // As in Metro, React Compiler runs on the app's code and not on its packages.
+      "^(?!.*node_modules).*\\.jsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } }
+      ],
+      "\\.mjs$": "babel-jest"
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
       "/node_modules/react-native-reanimated/plugin/",

@@ -37,8 +37,8 @@ test("Manual Add saves every field and shows the event in the list", async () =>
   await typeText("タイトル", "参観");
   await pickDate("日付、5月11日(火)", "2027-05-20");
   await press("switch", "終日");
-  await pickTime("開始時刻、未設定", "09:30");
-  await pickTime("終了時刻、未設定", "11:00");
+  await pickTime("開始時刻を選ぶ", "09:30");
+  await pickTime("終了時刻を選ぶ", "11:00");
   await pressButtons("お子さま、未設定");
   await press("radio", "そら");
   await press("switch", /^前日の通知/);
@@ -97,7 +97,7 @@ describe("validation", () => {
   test("an end before the start blocks Save", async () => {
     const device = await openTrip({ allDay: false, startTime: "10:00" });
 
-    await pickTime("終了時刻、未設定", "09:00");
+    await pickTime("終了時刻を選ぶ", "09:00");
     await pressButtons("保存");
 
     expect(getAlert("終了時刻は開始時刻より後にしてください")).toBeOnTheScreen();

@@ -1,7 +1,15 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
+import { FlatList } from "react-native";
 
 import { createEvent } from "../../factories";
-import { advanceClockTo, openApp, restartApp, returnToForeground, setUpScreenTests } from "../app";
+import {
+  advanceClockTo,
+  openApp,
+  restartApp,
+  returnToForeground,
+  runUntilIdle,
+  setUpScreenTests
+} from "../app";
 import {
   getButton,
   getHeading,
@@ -102,6 +110,18 @@ describe("the list", () => {
     await press("radio", "未設定");
 
     expect(listEventRows()).toEqual(["5月12日(水)、町内会"]);
+  });
+
+  test("keeps loading past its first page after a filter change", async () => {
+    const events = Array.from({ length: 50 }, () => createEvent({ childId: "hana" }));
+    await openApp("/", { children: [HANA], events });
+
+    await press("radio", "はな");
+    const [row] = screen.getAllByLabelText("5月12日(水)、遠足、はな");
+    await runUntilIdle(() => fireEvent(row, "endReached"));
+
+    // Only the first rows are rendered, so the list's data shows what has loaded.
+    expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(50);
   });
 
   test("offers a way out of an empty filter", async () => {

@@ -93,7 +93,7 @@ describe("tapping a reminder", () => {
     const { notifier } = await openApp("/event/trip", { events: [TRIP] });
     await runUntilIdle(() => notifier.tap(REMINDER_ID));
 
-    await pressButtons("遠足を開く");
+    await pressButtons("遠足");
     await typeText("メモ", "8時集合");
     await pressButtons("保存", "戻る");
 
@@ -183,11 +183,11 @@ describe("the packing checklist", () => {
     await openApp("/", { ...EVENING, events });
     await press("checkbox", "水筒");
 
-    await pressButtons("はなの遠足を開く");
+    await pressButtons("はな、遠足");
     await typeText("メモ", "8時集合");
     await pressButtons("保存");
     expect(getCheckbox("水筒")).toBeChecked();
-    await pressButtons("はなの遠足を開く");
+    await pressButtons("はな、遠足");
     await pickDate("日付、5月12日(水)", "2027-05-13");
     await pressButtons("保存");
     await advanceClockTo("2027-05-12T00:00");

@@ -29,7 +29,7 @@ describe("editing", () => {
 
     await pressButtons("遠足の詳細を編集", "お子さま、はな");
     await press("radio", "そら");
-    await pickTime("開始時刻、未設定", "09:30");
+    await pickTime("開始時刻を選ぶ", "09:30");
     await typeText("タイトル", "親子遠足");
     await typeText("新しい持ち物", "帽子");
     await pressButtons("1件を登録する");
@@ -54,7 +54,7 @@ describe("editing", () => {
     await pressButtons("1件を登録する");
     expect(screen.getByText("「参観」の日付を選んでください")).toBeOnTheScreen();
     await pressButtons("閉じる");
-    await pickDate("日付、未設定", "2027-05-20");
+    await pickDate("日付を選ぶ", "2027-05-20");
     await pressButtons("2件を登録する");
 
     expect(listEventRows()).toEqual(["5月12日(水)、遠足", "5月20日(木)、参観"]);
@@ -85,7 +85,7 @@ describe("flagged candidates", () => {
     await openReview([{ date: null }]);
     expect(getCheckbox("遠足を登録する")).toBeDisabled();
 
-    await pickDate("日付、未設定", "2027-05-12");
+    await pickDate("日付を選ぶ", "2027-05-12");
 
     expect(getCheckbox("遠足を登録する")).toBeChecked();
   });
