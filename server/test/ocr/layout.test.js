@@ -49,12 +49,29 @@ describe("tables", () => {
       "light gray row rules",
       [FRAME, drawRectangle(100, 200, 600, 1, "#ccc"), drawRectangle(100, 300, 600, 1, "#ccc")]
     ],
+    ["a gap in a row rule", [FRAME, drawPath("M100 200H700M100 300H420M470 300H700")]],
     ["no rules at its sides", [drawPath("M100 100H700M100 400H700"), ROW_RULES]],
     ["a boxed label in the corner of a cell", [FRAME, ROW_RULES, drawPath("M300 345H450V300")]]
   ])("finds the grid of a table with %s", async (_, shapes) => {
     const { tables } = await findLayoutOf([...shapes, COLUMN_RULE, TEXT_IN_SECOND_ROW]);
 
     expect(tables).toMatchObject([{ rowCount: 3, columnCount: 2 }]);
+  });
+
+  test("keeps the cells of a table whose rules overshoot on two sides", async () => {
+    const overshoots = drawPath("M300 40V100M700 200H780");
+
+    const { tables } = await findLayoutOf([
+      FRAME,
+      COLUMN_RULE,
+      ROW_RULES,
+      overshoots,
+      TEXT_IN_SECOND_ROW
+    ]);
+
+    expect(tables[0].cells.filter(({ lines }) => lines.length > 0)).toMatchObject([
+      { left: 300, top: 200, right: 700, bottom: 300 }
+    ]);
   });
 
   test("does not take a frame for a table", async () => {

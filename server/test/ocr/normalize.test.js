@@ -22,6 +22,7 @@ import {
   INK_THRESHOLD
 } from "./drawing.js";
 
+const TILTED_SHEET = `<path d="M100 50L900 100L850 550L150 500z" fill="white"/>`;
 const PARAGRAPH = drawParagraph(100, 100, 8, 28);
 
 /** Returns the height of the tallest line; a line of PARAGRAPH is 24 pixels high when level. */
@@ -31,8 +32,7 @@ function measureTallestLine(image) {
 
 describe("page outline", () => {
   test("finds the corners of a sheet on a dark desk", async () => {
-    const sheet = `<path d="M100 50L900 100L850 550L150 500z" fill="white"/>`;
-    const image = await createImage([drawRectangle(0, 0, 1000, 600, "#543"), sheet]);
+    const image = await createImage([drawRectangle(0, 0, 1000, 600, "#543"), TILTED_SHEET]);
 
     const corners = findPageOutline(image).map(({ x, y }) =>
       [x, y].map((value) => Math.round(value / 50) * 50)
@@ -44,6 +44,27 @@ describe("page outline", () => {
       [850, 550],
       [150, 500]
     ]);
+  });
+
+  test("finds a sheet whose shadowed side is darker than the lit desk", async () => {
+    const shadow = `<linearGradient id="s"><stop offset="0.4" stop-opacity="0"/><stop offset="0.8" stop-opacity="0.65"/></linearGradient>`;
+    const image = await createImage([
+      drawRectangle(0, 0, 1000, 600, "#999"),
+      TILTED_SHEET,
+      shadow,
+      drawRectangle(0, 0, 1000, 600, "url(#s)")
+    ]);
+
+    expect(findPageOutline(image)[1].x).toBeGreaterThan(880);
+  });
+
+  test("does not take a white panel on a colored page for the sheet", async () => {
+    const image = await createImage([
+      drawRectangle(0, 0, 1000, 600, "#9bd"),
+      drawRectangle(50, 150, 900, 400, "white")
+    ]);
+
+    expect(findPageOutline(image)).toBeNull();
   });
 
   test("does not take a printed frame for the edge of the sheet", async () => {

@@ -1,13 +1,15 @@
-import { calculateSum, findMaximum, splitSequence } from "./collections.js";
+import { calculateQuantile, calculateSum, findMaximum, splitSequence } from "./collections.js";
 
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
 const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
 const PROBE_LINE_COUNT = 6;
+// Fewer characters than this can be legible by chance.
+const MIN_PROBE_CHARACTER_COUNT = 6;
 // Lengths are in line heights, which is about a character each.
 const IDEAL_PROBE_LENGTH = 8;
 const MAX_BATCH_LENGTH = 12;
 const UPRIGHT_LEGIBILITY = 0.6;
-const MIN_SHEET_LEGIBILITY = 0.3;
+const MIN_SHEET_LEGIBILITY = 0.25;
 const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
 
@@ -38,7 +40,7 @@ async function recognizeLines(lines, runTask) {
   );
 }
 
-/** Returns the share of characters that are confidently Japanese; digits read upside down too. */
+/** Returns the share of letters read with confidence. Digits can be read upside down too. */
 function measureLegibility(results) {
   const characters = results
     .flatMap(({ text, characterConfidences }) =>
@@ -46,14 +48,25 @@ function measureLegibility(results) {
     )
     .filter(({ text }) => /\p{L}/u.test(text));
   const legible = characters.filter(({ confidence }) => confidence >= LEGIBLE_CONFIDENCE);
-  return legible.length / Math.max(1, characters.length);
+  return legible.length / Math.max(MIN_PROBE_CHARACTER_COUNT, characters.length);
+}
+
+/** Puts short lines of body text first: a row of clip art has another height. */
+function sortForProbing(lines) {
+  const bodyHeight = calculateQuantile(
+    lines.map(({ box }) => box.height),
+    0.5
+  );
+  const getDeviation = (line) =>
+    Math.abs(Math.log(getLength(line) / IDEAL_PROBE_LENGTH)) +
+    2 * Math.abs(Math.log(line.box.height / bodyHeight));
+  return lines.toSorted((a, b) => getDeviation(a) - getDeviation(b));
 }
 
 /** Analyzes the page in one orientation, and reads a few of its lines to score that orientation. */
 async function probeOrientation(jpeg, quarterTurnCount, runTask) {
   const page = await runTask("analyzePage", { jpeg, quarterTurnCount });
-  const getUnsuitability = (line) => Math.abs(Math.log(getLength(line) / IDEAL_PROBE_LENGTH));
-  const lines = listLines(page).sort((a, b) => getUnsuitability(a) - getUnsuitability(b));
+  const lines = sortForProbing(listLines(page));
   const results = await recognizeLines(lines.slice(0, PROBE_LINE_COUNT), runTask);
   const legibility = measureLegibility([...results.values()]);
   return { page, results, remainingLines: lines.slice(PROBE_LINE_COUNT), legibility };

@@ -1,17 +1,19 @@
-import { getCenterY, transposeBounds, uniteBounds } from "../image/bounds.js";
+import { getCenterY, getVerticalGap, transposeBounds, uniteBounds } from "../image/bounds.js";
 import { calculateSum, splitSequence } from "../collections.js";
 
 // In character sizes: no text fits between closer rules, so they are one (double or broken) line.
 const MIN_CELL_SIZE = 0.7;
-// The share of a cell's side that a rule must cover to close it.
-const MIN_SIDE_COVERAGE = 0.6;
+// The share of a span that rules must cover for it to count as ruled.
+const MIN_COVERAGE = 0.6;
 
-/** Clusters horizontal rules into grid lines. The sides of `bounds` count even when not ruled. */
+/** Clusters horizontal rules into grid lines, and adds each side of `bounds` that is not ruled. */
 function findGridLines(rules, bounds, characterSize) {
-  const sides = [bounds.top, bounds.bottom].map((y) => ({ ...bounds, top: y, bottom: y }));
-  const sorted = [...rules, ...sides].sort((a, b) => getCenterY(a) - getCenterY(b));
-  const isNextLine = (cluster, rule) =>
-    getCenterY(rule) - getCenterY(cluster.at(-1)) > MIN_CELL_SIZE * characterSize;
+  const minDistance = MIN_CELL_SIZE * characterSize;
+  const openSides = [bounds.top, bounds.bottom]
+    .map((y) => ({ ...bounds, top: y, bottom: y }))
+    .filter((side) => rules.every((rule) => getVerticalGap(rule, side) > minDistance));
+  const sorted = [...rules, ...openSides].sort((a, b) => getCenterY(a) - getCenterY(b));
+  const isNextLine = (cluster, rule) => getCenterY(rule) - getCenterY(cluster.at(-1)) > minDistance;
   return splitSequence(sorted, isNextLine).map((cluster) => ({
     position: calculateSum(cluster, getCenterY) / cluster.length,
     rules: cluster
@@ -20,35 +22,42 @@ function findGridLines(rules, bounds, characterSize) {
 
 /** `edges[i]` tells whether the grid line is drawn between crossing lines i and i + 1. */
 function addEdges(gridLines, crossingLines) {
-  return gridLines.map(({ position, rules }) => {
-    const edges = crossingLines.slice(1).map(({ position: end }, index) => {
-      const start = crossingLines[index].position;
-      const coveredLength = calculateSum(rules, ({ left, right }) =>
-        Math.max(0, Math.min(right, end) - Math.max(left, start))
-      );
-      return coveredLength >= MIN_SIDE_COVERAGE * (end - start);
-    });
-    return { position, edges };
+  const isRuled = (rules, start, end) => {
+    const getOverlap = ({ left, right }) =>
+      Math.max(0, Math.min(right, end.position) - Math.max(left, start.position));
+    return calculateSum(rules, getOverlap) >= MIN_COVERAGE * (end.position - start.position);
+  };
+  return gridLines.map(({ position, rules }, lineIndex) => {
+    const isBorder = lineIndex === 0 || lineIndex === gridLines.length - 1;
+    const edges = crossingLines
+      .slice(1)
+      .map((end, index) => isBorder || isRuled(rules, crossingLines[index], end));
+    return { position, edges, isLong: isRuled(rules, crossingLines[0], crossingLines.at(-1)) };
   });
 }
 
 /**
- * Inside a table, rules meet only in a T or a cross. An edge that ends freely or in a corner is an
- * underline, a callout or a box around a label; without those, every cell is a rectangle.
+ * Inside a table, rules meet only in a T or a cross, so that every cell is a rectangle. Where a
+ * long rule ends otherwise, it is broken and gets extended. Other loose edges are an underline, a
+ * callout or a box around a label, and get removed.
  */
-function removeLooseEdges(rows, columns) {
-  let hasRemovedEdge = false;
+function repairJunctions(rows, columns) {
+  let hasChanged = false;
   for (let rowIndex = 1; rowIndex < rows.length - 1; rowIndex++) {
     for (let columnIndex = 1; columnIndex < columns.length - 1; columnIndex++) {
-      const [left, right] = rows[rowIndex].edges.slice(columnIndex - 1, columnIndex + 1);
-      const [above, below] = columns[columnIndex].edges.slice(rowIndex - 1, rowIndex + 1);
-      if ((left && right) || (above && below) || !(left || right || above || below)) continue;
-      rows[rowIndex].edges.fill(false, columnIndex - 1, columnIndex + 1);
-      columns[columnIndex].edges.fill(false, rowIndex - 1, rowIndex + 1);
-      hasRemovedEdge = true;
+      const arms = [
+        { line: rows[rowIndex], index: columnIndex },
+        { line: columns[columnIndex], index: rowIndex }
+      ].filter(({ line, index }) => line.edges[index - 1] || line.edges[index]);
+      const passesThrough = ({ line, index }) => line.edges[index - 1] && line.edges[index];
+      if (arms.length === 0 || arms.some(passesThrough)) continue;
+
+      const { line, index } = arms.find((arm) => arm.line.isLong) ?? arms[0];
+      line.edges.fill(line.isLong, index - 1, index + 1);
+      hasChanged = true;
     }
   }
-  if (hasRemovedEdge) removeLooseEdges(rows, columns);
+  if (hasChanged) repairJunctions(rows, columns);
 }
 
 /** Returns the bounds of each rectangle that the edges enclose, row by row. */
@@ -73,7 +82,7 @@ export function buildTable(rules, characterSize) {
   const columnLines = findGridLines(verticals, transposeBounds(bounds), characterSize);
   const rows = addEdges(rowLines, columnLines);
   const columns = addEdges(columnLines, rowLines);
-  removeLooseEdges(rows, columns);
+  repairJunctions(rows, columns);
 
   const listPositions = (lines) =>
     lines.filter(({ edges }) => edges.includes(true)).map(({ position }) => position);

@@ -5,18 +5,21 @@ import {
   getWidth,
   uniteBounds
 } from "../image/bounds.js";
-import { groupBounds } from "../collections.js";
+import { calculateSum, groupBounds } from "../collections.js";
 import { splitTouchingLines } from "./splitTouchingLines.js";
 
 /** @typedef {import("../image/bounds.js").Bounds & { components: object[] }} Line */
 
 const MAX_MERGE_PASS_COUNT = 6;
+const MAX_STROKE_COUNT = 4;
 // Pixels. Text just above a taller line is a subtitle.
 const MAX_RUBY_BASE_HEIGHT = 45;
 // In line heights.
 const MAX_CHARACTER_GAP = 0.5;
-const MAX_WORD_GAP = 1.15;
+const MAX_WORD_GAP = 1.45;
 const MAX_LINE_LENGTH = 100;
+const MAX_MEAN_RUN_LENGTH = 0.85;
+const MAX_STROKE_GAP = 0.7;
 const MAX_RUBY_GAP = 0.3;
 const MIN_VERTICAL_OVERLAP = 0.5;
 const MIN_STROKE_OVERLAP = 0.9;
@@ -54,6 +57,8 @@ function haveMatchingSizes(a, b, characterSize) {
 /** Tells whether `piece` is a dot, a dash or a short stroke among the characters of `headline`. */
 function isStrokeOf(headline, piece) {
   return (
+    piece.components.length <= MAX_STROKE_COUNT &&
+    getHorizontalGap(headline, piece) < MAX_STROKE_GAP * getHeight(headline) &&
     -getVerticalGap(headline, piece) >= MIN_STROKE_OVERLAP * getHeight(piece) &&
     getWidth(piece) < MAX_CHARACTER_HEIGHT * getHeight(headline) &&
     (getWidth(headline) > 2 * getHeight(headline) || getHorizontalGap(headline, piece) < 0)
@@ -77,6 +82,14 @@ function hasTextShape(line, characterSize) {
   return getHeight(line) >= minHeight && getHeight(line) <= maxHeight;
 }
 
+/** Wood grain and the edge of a desk have long runs of ink, where text has short strokes. */
+function hasStrokes(line) {
+  const meanRunLength =
+    calculateSum(line.components, ({ area }) => area) /
+    calculateSum(line.components, ({ runs }) => runs.length);
+  return meanRunLength < MAX_MEAN_RUN_LENGTH * getHeight(line);
+}
+
 /** Furigana is set at half size directly above its line. */
 function isRuby(line, lines) {
   return lines.some(
@@ -90,15 +103,18 @@ function isRuby(line, lines) {
 
 /** Groups the components of one cell, or of the page outside its tables, into lines of text. */
 export function findLines(components, characterSize, verticalRules) {
-  const areInRow = (a, b, maxGap) =>
-    getHorizontalGap(a, b) < maxGap * Math.max(getHeight(a), getHeight(b), characterSize) &&
-    -getVerticalGap(a, b) >= MIN_VERTICAL_OVERLAP * Math.min(getHeight(a), getHeight(b)) &&
-    !isRuledBetween(a, b, verticalRules);
-  const areInWord = (a, b) =>
-    areInRow(a, b, MAX_CHARACTER_GAP) && haveMatchingSizes(a, b, characterSize);
-  const areInLine = (a, b) =>
-    areInRow(a, b, MAX_WORD_GAP) &&
-    (haveMatchingSizes(a, b, characterSize) || isStrokeOf(a, b) || isStrokeOf(b, a));
+  // Gaps are measured by the shorter piece, so that a picture does not reach the text beside it.
+  const areInRow = (maxGap) => (a, b) => {
+    const height = Math.min(getHeight(a), getHeight(b));
+    return (
+      getHorizontalGap(a, b) < maxGap * Math.max(height, characterSize) &&
+      -getVerticalGap(a, b) >= MIN_VERTICAL_OVERLAP * height &&
+      haveMatchingSizes(a, b, characterSize) &&
+      !isRuledBetween(a, b, verticalRules)
+    );
+  };
+  const areInLine = areInRow(MAX_WORD_GAP);
+  const areInHeadline = (a, b) => areInLine(a, b) || isStrokeOf(a, b) || isStrokeOf(b, a);
   // The strokes of 三 or こ have no neighbor in their row when the character stands alone.
   const areStackedStrokes = (a, b) =>
     getHorizontalGap(a, b) < 0 &&
@@ -106,13 +122,15 @@ export function findLines(components, characterSize, verticalRules) {
     getHeight(uniteBounds([a, b])) < MAX_CHARACTER_HEIGHT * characterSize;
 
   let lines = components.map((component) => createLine([component]));
-  lines = mergeLines(lines, areInWord);
+  lines = mergeLines(lines, areInRow(MAX_CHARACTER_GAP));
   lines = mergeLines(lines, areStackedStrokes, characterSize / 2);
   lines = lines
     .flatMap((line) => splitTouchingLines(line.components, characterSize))
     .map(createLine);
   lines = mergeLines(lines, areInLine);
+  // Last, when body text has formed lines that are too long to be taken for strokes.
+  lines = mergeLines(lines, areInHeadline);
   return lines
-    .filter((line) => hasTextShape(line, characterSize) && !isRuby(line, lines))
+    .filter((line) => hasTextShape(line, characterSize) && hasStrokes(line) && !isRuby(line, lines))
     .sort((a, b) => (getVerticalGap(a, b) < -getHeight(a) / 2 ? a.left - b.left : a.top - b.top));
 }

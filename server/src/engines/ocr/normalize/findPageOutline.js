@@ -2,35 +2,46 @@ import { calculateSum, findMaximum } from "../collections.js";
 import { closeImage, createThumbnail, THUMBNAIL_SCALE } from "../image/grayImage.js";
 import { cv, runOpenCv } from "../image/opencv.js";
 
+// Lengths are in thumbnail pixels.
 const TEXT_KERNEL_SIZE = 5;
 const MIN_PAGE_AREA_RATIO = 0.25;
 const CORNER_TOLERANCE_RATIO = 0.02;
-// Otsu's threshold first; the lower ones keep a shadowed corner with the paper.
-const THRESHOLD_FACTORS = [1, 0.8, 0.6];
 const EDGE_SAMPLE_COUNT = 24;
 const EDGE_SAMPLE_DISTANCE = 4;
 const MAX_BACKGROUND_BRIGHTNESS_RATIO = 0.85;
-const MIN_EDGE_SUPPORT = 0.85;
+const MAX_PAPER_SHARE = 0.15;
+const MIN_GROUND_SHARE = 0.45;
+const MAX_LEVEL_OFFSET = 2;
 // Keeps slivers of the desk out of the page.
-const EDGE_INSET_RATIO = 0.005;
+const EDGE_INSET_RATIO = 0.008;
 
-function findLargestQuadrilateral(mask, track) {
+/** Marks where brightness changes slowly: it does across a shadow, but not at the sheet's edge. */
+function markSmoothAreas(source, mask, track) {
+  const kernel = track(cv.Mat.ones(3, 3, cv.CV_8UC1));
+  const [darkest, lightest] = [track(new cv.Mat()), track(new cv.Mat())];
+  cv.erode(source, darkest, kernel);
+  cv.dilate(source, lightest, kernel);
+  lightest.convertTo(lightest, -1, MAX_BACKGROUND_BRIGHTNESS_RATIO);
+  cv.compare(darkest, lightest, mask, cv.CMP_GT);
+}
+
+/** Returns the corners and area of each large region of `mask` that has four sides. */
+function findQuadrilaterals(mask, track) {
   const contours = track(new cv.MatVector());
-  cv.findContours(mask, contours, track(new cv.Mat()), cv.RETR_EXTERNAL, cv.CHAIN_APPROX_SIMPLE);
-  const largeContours = Array.from({ length: contours.size() }, (_, index) =>
-    track(contours.get(index))
-  ).filter((contour) => cv.contourArea(contour) > MIN_PAGE_AREA_RATIO * mask.rows * mask.cols);
-  // Two large bright regions are the halves of a sheet with a dark band, not a sheet and a desk.
-  if (largeContours.length !== 1) return null;
-
-  const polygon = track(new cv.Mat());
-  cv.convexHull(largeContours[0], polygon);
-  cv.approxPolyDP(polygon, polygon, CORNER_TOLERANCE_RATIO * cv.arcLength(polygon, true), true);
-  if (polygon.rows !== 4) return null;
-  return [0, 2, 4, 6].map((index) => ({
-    x: polygon.data32S[index],
-    y: polygon.data32S[index + 1]
-  }));
+  cv.findContours(mask, contours, track(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+  return Array.from({ length: contours.size() }, (_, index) => track(contours.get(index)))
+    .filter((contour) => cv.contourArea(contour) > MIN_PAGE_AREA_RATIO * mask.rows * mask.cols)
+    .flatMap((contour) => {
+      const polygon = track(new cv.Mat());
+      cv.convexHull(contour, polygon);
+      cv.approxPolyDP(polygon, polygon, CORNER_TOLERANCE_RATIO * cv.arcLength(polygon, true), true);
+      if (polygon.rows !== 4) return [];
+      const corners = [0, 2, 4, 6].map((index) => ({
+        x: polygon.data32S[index],
+        y: polygon.data32S[index + 1]
+      }));
+      return [{ corners: sortCorners(corners), area: cv.contourArea(polygon) }];
+    });
 }
 
 /** Orders corners clockwise from the top left. */
@@ -41,52 +52,64 @@ function sortCorners(corners) {
   return corners.toSorted((a, b) => getAngle(a) - getAngle(b));
 }
 
-/** Returns the share of the side from `start` to `end` that has darker ground outside it. */
-function measureEdgeSupport({ data, width, height }, start, end) {
+/** Returns, for points along a side, whether darker ground, more paper or nothing lies outside. */
+function sampleSide({ data, width, height }, start, end) {
   const length = Math.hypot(end.x - start.x, end.y - start.y);
   const normalX = ((end.y - start.y) / length) * EDGE_SAMPLE_DISTANCE;
   const normalY = ((start.x - end.x) / length) * EDGE_SAMPLE_DISTANCE;
-  const getPixel = (x, y) =>
-    x < 0 || y < 0 || x >= width || y >= height
-      ? null
-      : data[Math.floor(y) * width + Math.floor(x)];
-  let supportCount = 0;
-  for (let index = 0; index < EDGE_SAMPLE_COUNT; index++) {
+  const getPixel = (x, y) => data[Math.floor(y) * width + Math.floor(x)];
+  return Array.from({ length: EDGE_SAMPLE_COUNT }, (_, index) => {
     const fraction = (index + 0.5) / EDGE_SAMPLE_COUNT;
-    const x = start.x + (end.x - start.x) * fraction;
-    const y = start.y + (end.y - start.y) * fraction;
-    const outside = getPixel(x + normalX, y + normalY);
-    const inside = getPixel(x - normalX, y - normalY);
-    if (outside !== null && outside < inside * MAX_BACKGROUND_BRIGHTNESS_RATIO) supportCount++;
-  }
-  return supportCount / EDGE_SAMPLE_COUNT;
+    const x = start.x + (end.x - start.x) * fraction + normalX;
+    const y = start.y + (end.y - start.y) * fraction + normalY;
+    if (x < 0 || y < 0 || x >= width || y >= height) return "nothing";
+    const inside = getPixel(x - 2 * normalX, y - 2 * normalY);
+    return getPixel(x, y) < inside * MAX_BACKGROUND_BRIGHTNESS_RATIO ? "ground" : "paper";
+  });
+}
+
+/** A sheet may run off the photo, but no side may cut through paper. */
+function isSheetEdge(thumbnail, corners) {
+  const sides = corners.map((corner, index) =>
+    sampleSide(thumbnail, corner, corners[(index + 1) % 4])
+  );
+  const getShare = (samples, kind) =>
+    samples.filter((sample) => sample === kind).length / samples.length;
+  return (
+    sides.every((side) => getShare(side, "paper") <= MAX_PAPER_SHARE) &&
+    getShare(sides.flat(), "ground") >= MIN_GROUND_SHARE
+  );
+}
+
+/** A white panel on a colored page is exactly level, and the page has text outside it. */
+function isLevel([topLeft, topRight, bottomRight, bottomLeft]) {
+  const offsets = [
+    topLeft.y - topRight.y,
+    bottomLeft.y - bottomRight.y,
+    topLeft.x - bottomLeft.x,
+    topRight.x - bottomRight.x
+  ];
+  return offsets.every((offset) => Math.abs(offset) <= MAX_LEVEL_OFFSET);
 }
 
 /**
  * Returns the corners of a sheet that lies on darker ground, clockwise from the top left, or null
- * when its four sides are not all visible (a scan, a close-up, a white desk).
+ * when too little of its edge is visible (a scan, a close-up, a white desk).
  */
 export function findPageOutline(image) {
   const thumbnail = closeImage(createThumbnail(image), TEXT_KERNEL_SIZE);
-  const outlines = runOpenCv(thumbnail, (source, mask, track) => {
-    const otsuThreshold = cv.threshold(source, mask, 0, 255, cv.THRESH_OTSU);
-    return THRESHOLD_FACTORS.map((factor) => {
-      cv.threshold(source, mask, otsuThreshold * factor, 255, cv.THRESH_BINARY);
-      return findLargestQuadrilateral(mask, track);
-    });
-  })
-    .filter((corners) => corners !== null)
-    .map(sortCorners)
-    .map((corners) => {
-      const supports = corners.map((corner, index) =>
-        measureEdgeSupport(thumbnail, corner, corners[(index + 1) % 4])
-      );
-      return { corners, support: Math.min(...supports) };
-    })
-    .filter(({ support }) => support >= MIN_EDGE_SUPPORT);
+  const quadrilaterals = runOpenCv(thumbnail, (source, mask, track) => {
+    cv.threshold(source, mask, 0, 255, cv.THRESH_OTSU);
+    const brightRegions = findQuadrilaterals(mask, track);
+    markSmoothAreas(source, mask, track);
+    return [...brightRegions, ...findQuadrilaterals(mask, track)];
+  });
+  const outlines = quadrilaterals.filter(
+    ({ corners }) => isSheetEdge(thumbnail, corners) && !isLevel(corners)
+  );
   if (outlines.length === 0) return null;
 
-  const { corners } = findMaximum(outlines, ({ support }) => support);
+  const { corners } = findMaximum(outlines, ({ area }) => area);
   return corners.map(({ x, y }, index) => {
     const opposite = corners[(index + 2) % 4];
     return {

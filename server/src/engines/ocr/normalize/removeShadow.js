@@ -5,7 +5,7 @@ const STROKE_KERNEL_SIZE = 5;
 // In pixels of the thumbnail's thumbnail: wider than a banner or a stroke of display type.
 const BANNER_KERNEL_SIZE = 11;
 // An area darker than this share of its surroundings is ink; a lighter one is shading or shadow.
-const MIN_SHADING_RATIO = 0.65;
+const MIN_SHADING_RATIO = 0.62;
 
 /** Divides by the local paper brightness, so that shadow, tint and shaded cells become white. */
 export function removeShadow(image) {

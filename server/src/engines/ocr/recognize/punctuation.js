@@ -6,11 +6,11 @@ import { getCenterX, getCenterY, getHeight, getSize, getWidth } from "../image/b
 // In line heights.
 const MIN_WAVE_WIDTH = 0.45;
 const MAX_WAVE_HEIGHT = 0.45;
+const MIN_WAVE_AMPLITUDE = 0.06;
 const MIN_SLASH_HEIGHT = 0.7;
 const MAX_DOT_SIZE = 0.3;
 const MAX_DOT_OFFSET = 0.12;
-// In heights of the mark itself.
-const MIN_WAVE_AMPLITUDE = 0.2;
+// Relative to the slash itself.
 const MIN_SLASH_LEAN = 0.18;
 const MAX_SLASH_BEND = 0.07;
 const MAX_SLASH_WIDTH_VARIATION = 1.5;
@@ -39,7 +39,7 @@ export function isWaveDash(component, lineHeight) {
   )
     return false;
   const [start, crest, , , , trough, end] = traceCenterLine(component, 7);
-  return start > crest && trough > end && trough - crest > MIN_WAVE_AMPLITUDE * height;
+  return start > crest && trough > end && trough - crest > MIN_WAVE_AMPLITUDE * lineHeight;
 }
 
 /** A tall, straight stroke of even width that leans right. */
