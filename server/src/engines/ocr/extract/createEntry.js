@@ -13,6 +13,7 @@ const MAX_PLAUSIBLE_TITLE_LENGTH = 25;
 const MAX_SPECK_LENGTH = 3;
 const MIN_LEGIBLE_SHARE = 0.5;
 const MIN_CHECKED_LEGIBLE_SHARE = 0.8;
+const MIN_LEGIBLE_ITEM_SHARE = 0.6;
 // A deadline is named after an event or after the thing to hand in.
 const DEADLINE_WORDS = new Set([...ITEM_WORDS, ...EVENT_WORDS]);
 const LETTER = /\p{L}/gu;
@@ -58,17 +59,22 @@ export function createEntry(draft, pageIndex) {
   if (!WORD.test(title.text) || isSpeck) return null;
   const itemPassage = joinPassages([...(draft.itemPassages ?? []), passage], " ");
   const titleConfidence = getTitleConfidence(title, legibleShare, draft.isPossibleRemark);
+  const items = draft.items.map((item) => correctText(item, itemPassage, ITEM_WORDS).text);
+  const hasMisreadItem = items.some(
+    (item) => getLegibleShare(item, itemPassage) < MIN_LEGIBLE_ITEM_SHARE
+  );
+  const certainty = hasMisreadItem ? CERTAINTY.low : draft.certainty;
   return {
     date,
     endDate,
     title: title.text,
-    items: draft.items.map((item) => correctText(item, itemPassage, ITEM_WORDS).text),
+    items,
     startTime,
     endTime,
     note,
     kind,
     audience,
-    confidence: Number(Math.min(draft.certainty, titleConfidence).toFixed(2)),
+    confidence: Number(Math.min(certainty, titleConfidence).toFixed(2)),
     source: { pageIndex, text: passage.text, boundingBox: passage.box }
   };
 }

@@ -5,15 +5,22 @@ import { findPageTitle } from "./flow/pageTitle.js";
 import { Section } from "./flow/section.js";
 import { parseIssueDate } from "./masthead.js";
 import { extractTable } from "./tables/extractTable.js";
+import { findUnruledTables } from "./tables/unruledTables.js";
 import { joinWrappedLines } from "./text/paragraphs.js";
 import { createPassage } from "./text/passages.js";
 import { sortInReadingOrder } from "./text/readingOrder.js";
 import { joinRowFragments } from "./text/rows.js";
 
+const PAGE_NUMBER = /^\d ?\/ ?\d$/;
+const FOOTER_TOP_RATIO = 0.9;
+
 /** Returns the page's paragraphs (passages) and tables (`{ table, box }`) in reading order. */
 function listBlocks(page) {
-  const rows = joinRowFragments(page.lines.map(createPassage));
-  const tables = page.tables.map((table) => ({ table, box: table.box }));
+  const isPageNumber = ({ text, box }) =>
+    PAGE_NUMBER.test(text) && box.y > page.height * FOOTER_TOP_RATIO;
+  const unruled = findUnruledTables(page.lines.filter((line) => !isPageNumber(line)));
+  const rows = joinRowFragments(unruled.lines.map(createPassage));
+  const tables = [...page.tables, ...unruled.tables].map((table) => ({ table, box: table.box }));
   return joinWrappedLines(sortInReadingOrder([...rows, ...tables]));
 }
 
@@ -53,6 +60,9 @@ export function extractPage(page, context) {
   }
 
   readBlocks(blocks);
-  for (const section of sections) section.attachPendingItems(drafts);
+  for (const section of sections) {
+    section.attachPendingItems(drafts);
+    section.flagStrayRows();
+  }
   return completeDates(drafts, context);
 }

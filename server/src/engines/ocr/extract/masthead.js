@@ -1,9 +1,9 @@
-import { differenceInCalendarDays } from "date-fns";
+import { differenceInCalendarDays, subMonths } from "date-fns";
 import { createDate, getPrintedYear } from "../../../candidates/resolveDate.js";
 import { findDates } from "./grammar/dates.js";
 import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
 import { isSentence, trimSymbols } from "./grammar/phrases.js";
-import { namesEvent } from "./grammar/titles.js";
+import { mentionsEvent, namesEvent } from "./grammar/titles.js";
 import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
 import { createPassage, groupByRow, joinRow } from "./text/passages.js";
 
@@ -12,6 +12,7 @@ const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|�
 const DATE_LABEL = /日時|期日|締|〆/;
 const MAX_ISSUE_DAYS_AHEAD = 45;
 const MAX_RECENT_ISSUE_DAYS = 90;
+const MAX_PLAN_AGE_YEARS = 5;
 
 /** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
 export function parseIssueDate(passage, pageHeight) {
@@ -22,11 +23,11 @@ export function parseIssueDate(passage, pageHeight) {
   const otherText = trimSymbols(passage.text.slice(0, start) + passage.text.slice(end));
   const hasYear = getPrintedYear(date) !== null || /\d年$/.test(passage.text.slice(0, start));
   if (!hasYear || endDate || DATE_LABEL.test(otherText)) return null;
+  if (date.weekday !== null && mentionsEvent(otherText)) return null;
   const isAtTop = passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO;
   if (MASTHEAD_TEXT.test(otherText)) return isAtTop || date.weekday === null ? date : null;
-  // Display type and logos to the left of the date are often read as garbage.
-  const endsRow = end === passage.text.length && !namesEvent(otherText);
-  return isAtTop && date.weekday === null && endsRow ? date : null;
+  // Any other text beside the date is the issuer's name, or a logo read as garbage.
+  return isAtTop && date.weekday === null && !namesEvent(otherText) ? date : null;
 }
 
 /** One misread digit here would move every event by a year, so a distant date must be legible. */
@@ -42,6 +43,16 @@ function readIssue(passage, pageHeight, scanDate) {
   return isPlausible ? { issueDate, date } : null;
 }
 
+/** A year that no plan in hand can have is misread, and the plan is for the current school year. */
+function readSchoolYear(texts, referenceDate) {
+  const printedYear = findAnnualPlanYear(texts);
+  if (printedYear === null) return null;
+  // A plan that is handed out in March is for the school year that starts in April.
+  const currentYear = subMonths(referenceDate, 2).getFullYear();
+  const age = currentYear - printedYear;
+  return age >= -1 && age <= MAX_PLAN_AGE_YEARS ? printedYear : currentYear;
+}
+
 /** Returns `{ issue, schoolYear, month }` of a page; each is null when the page does not print it. */
 export function readMasthead(page, scanDate) {
   const cellLines = page.tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines));
@@ -50,10 +61,11 @@ export function readMasthead(page, scanDate) {
     .sort((a, b) => a.box.y - b.box.y);
   const topPassages = passages.filter(({ box }) => box.y < page.height * MASTHEAD_HEIGHT_RATIO);
   const texts = [...passages, ...groupByRow(topPassages).map(joinRow)].map(({ text }) => text);
+  const issue =
+    passages.map((passage) => readIssue(passage, page.height, scanDate)).find(Boolean) ?? null;
   return {
-    issue:
-      passages.map((passage) => readIssue(passage, page.height, scanDate)).find(Boolean) ?? null,
-    schoolYear: findAnnualPlanYear(texts),
+    issue,
+    schoolYear: readSchoolYear(texts, issue?.date ?? scanDate),
     month: topPassages.map(({ text }) => parseMonthHeading(text)).find(Boolean) ?? null
   };
 }

@@ -1,3 +1,4 @@
+import { removeAudience } from "./grammar/audience.js";
 import { VARIANT_WORD } from "./grammar/titles.js";
 
 const DEADLINE_SUFFIX = /の?(?:申し?込み?)?(?:締め?切り?|〆切|提出|回答|申し込み)$/;
@@ -15,7 +16,7 @@ function isSameOccasion(first, second) {
   return (
     shorter.length >= 2 &&
     longer.includes(shorter) &&
-    !VARIANT_WORD.test(longer.replace(shorter, "").replace(TERM, ""))
+    !VARIANT_WORD.test(removeAudience(longer.replace(shorter, "")).replace(TERM, ""))
   );
 }
 

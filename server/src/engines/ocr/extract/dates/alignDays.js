@@ -93,9 +93,11 @@ function isMonthConfirmed(readings, days) {
   const countAgreeing = (getPrinted, field) =>
     readings.filter((reading, index) => getPrinted(reading) === days[index][field]).length;
   const getMonth = (reading) => reading.month ?? reading.headingMonth;
+  const fittingCount = countAgreeing((reading) => reading.weekday, "weekday");
+  const wrongCount = readings.filter(({ weekday }) => weekday !== null).length - fittingCount;
+  if (wrongCount > Math.max(1, fittingCount)) return false;
   if (readings.some(getMonth)) return countAgreeing(getMonth, "month") > 0;
-  const hasWeekdays = countAgreeing((reading) => reading.weekday, "weekday") * 2 > readings.length;
-  return hasWeekdays && Math.abs(days[0].offset) <= MAX_NEARBY_DAYS;
+  return fittingCount * 2 > readings.length && Math.abs(days[0].offset) <= MAX_NEARBY_DAYS;
 }
 
 function isDayConfirmed(readings, days, index) {

@@ -10,6 +10,8 @@ const EXCEPTION_LEAD = /[※(][^※()]{0,12}$/;
 const DATE_TAIL = /^(?:〜|から|より|まで|[にへ](?:延期|順延))?[)】\]]?/;
 const UNOPENED_BRACKET = /^([^()]*)\)/;
 const BARE_RAIN_TITLE = /^ ?\(?予備日\)?$/;
+// "※英語 6日、20日" is a row of its own, unlike "※5年は6/23".
+const LIST_MARK = /^[※*](?=.*[^はがに、 ] ?$)|^\d{1,2}[.)] ?/;
 const MIN_TITLE_LENGTH = 2;
 
 const removeRoleLead = (text) => text.replace(RAIN_DATE_LEAD, "").replace(DEADLINE_LEAD, "");
@@ -44,7 +46,7 @@ export function splitClauses(text) {
   const areTitlesFirst = hasLeadingTitle && trimSymbols(parts.at(-1).tail) === "";
   return parts.map((part, index) => {
     const isTitleFirst = areTitlesFirst || (index === 0 && hasLeadingTitle);
-    const lead = isTitleFirst ? removeOpeningBracket(part.lead) : "";
+    const lead = isTitleFirst ? removeOpeningBracket(part.lead).replace(LIST_MARK, "") : "";
     const tail = areTitlesFirst ? "" : cleanTail(part, index < parts.length - 1);
     const role = getRole(part.lead, part.tail);
     // The first date of a line can only qualify an event on an earlier line, as its rain date.

@@ -7,11 +7,13 @@ import {
 } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { isBareDay } from "../grammar/dates.js";
+import { removeBrackets } from "../grammar/phrases.js";
 import { splitClauses } from "./clauses.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
 const NOT_AN_EVENT =
   /生まれ|現在$|発行$|^付け?$|(?:^|の|学習|行事|週間)(?:予定|よてい)$|^No|号$|(?:さん|くん|ちゃん)$/;
+const CONTEST_RESULT = /\d位|[金銀銅入]賞|優勝|優秀賞/;
 const SESSION_NAME = /^(?:第?\d回目?|\d日目|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
 
 /** "※5年は6/23" moves the event for some children, so the parent must decide. */
@@ -60,6 +62,8 @@ function shareLastTime(drafts) {
 
 /** Extracts the events of a line such as "6月5日(土) 運動会 9:00〜 (予備日6月12日)". */
 export function extractDatedLine(passage, section) {
+  if (CONTEST_RESULT.test(passage.text)) return [];
+  const titleAbove = removeBrackets(section.events.at(-1)?.title ?? "");
   const drafts = [];
   for (const { mention, text, role } of splitClauses(passage.text)) {
     const event = drafts.findLast(({ kind }) => kind === "event") ?? section.events.at(-1);
@@ -69,7 +73,7 @@ export function extractDatedLine(passage, section) {
     }
 
     const topic = getTopic(mention, text, section);
-    for (const fields of listEventFields(text, topic)) {
+    for (const fields of listEventFields(text.replace("〃", titleAbove), topic)) {
       drafts.push(...createDrafts(mention, passage, { ...fields, month: section.month }));
     }
   }

@@ -13,13 +13,15 @@ const REMARK_MARK = /(?<=.{4})[※*]/;
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_WITH_SENTENCE =
   /^.{0,2}[\d月日/]{2,6}(?:\(.\))? ?[^ 、。はをにがのか〜ま][^ 、。をは]{1,14} /;
+// "申込は6月9日まで": a sentence without its verb.
+const TERSE_DEADLINE = /は、? ?\d[^〜]{2,12}まで/;
 
 /** A dated row stays a row when only a remark after its title holds a sentence. */
 function isProse(text) {
   const mentions = findDates(text);
   if (mentions.length === 1 && ROW_WITH_SENTENCE.test(text)) return false;
   const [mainText] = text.replace(BRACKETED_TEXT, "").split(REMARK_MARK);
-
+  if (TERSE_DEADLINE.test(mainText) && mentions.length === 1) return true;
   return (
     isSentence(mainText) || (mentions.length > 0 && startsWithParticle(text.slice(mentions[0].end)))
   );
@@ -35,7 +37,10 @@ function selectAndExtract(passage, section) {
   const label = parseLabel(passage.text) ?? continueLabel(passage, section.previous);
   if (label) {
     const caption = label.value === "" ? section.previous.caption : undefined;
-    return { drafts: extractLabeledField(label, passage, section), open: { label, caption } };
+    return {
+      drafts: extractLabeledField(label, passage, section),
+      open: { label: { ...label, box: passage.box }, caption }
+    };
   }
   if (isProse(passage.text)) return { drafts: extractProse(passage, section), open: {} };
   const [mention] = findDates(passage.text);
@@ -43,6 +48,7 @@ function selectAndExtract(passage, section) {
   const drafts = extractDatedLine(passage, section).filter(
     ({ title }) => !section.listsBirthdays || namesEvent(title)
   );
+  section.datedRows.push(drafts);
   section.advanceMonth(mention.spans.at(-1).date.month);
   const datedLine = { mention, passage, lastBox: passage.box, hasTitle: drafts.length > 0 };
   const usesCaption = drafts[0]?.titlePassage === section.previous.caption;

@@ -1,4 +1,4 @@
-import { createDrafts, createRainDrafts } from "../drafts.js";
+import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { findAudience } from "../grammar/audience.js";
@@ -9,15 +9,18 @@ import { EVENT_WORDS } from "../vocabulary/words.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractProse } from "./prose.js";
 
+// Decorative type is often unreadable, but the date and the details still save the parent typing.
+const UNREAD_TOPIC = { title: "行事", certainty: CERTAINTY.low };
+
 function extractDateField({ value }, passage, section) {
   const [mention, ...laterMentions] = findDates(value);
-  const topic = section.getTopic();
   if (!mention) return [];
+  const topic = section.getTopic();
   // Under a label such as 日程, each row may name its own event.
   const { activities } = parseActivities([replaceDates(value, " ")]);
-  if (!topic || activities.some(({ title, kind }) => kind === "event" && EVENT_WORDS.has(title)))
-    return extractDatedLine({ ...passage, text: value }, section);
-  const fields = { ...topic, ...findTimes(value), month: section.month };
+  const isOwnTitle = ({ title, kind }) => !topic || (kind === "event" && EVENT_WORDS.has(title));
+  if (activities.some(isOwnTitle)) return extractDatedLine({ ...passage, text: value }, section);
+  const fields = { ...(topic ?? UNREAD_TOPIC), ...findTimes(value), month: section.month };
   const events = createDrafts(mention, passage, fields);
   return events.concat(
     laterMentions.flatMap((laterMention) =>

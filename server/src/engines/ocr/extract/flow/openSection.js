@@ -1,5 +1,6 @@
 import { findDates } from "../grammar/dates.js";
 import {
+  ANNOUNCING_VERB,
   getHeadingTopic,
   isBirthdayHeading,
   isHeadingText,
@@ -30,8 +31,11 @@ export function splitRunInHeading(passage) {
 
 /** Bold type is invisible to the recognizer, but an event's name above a paragraph is a heading. */
 function isPlainHeading({ text, box }, next, section) {
-  if (!next?.text || section.previous.datedLine || !isDirectlyBelow(box, next.box)) return false;
-  const isName = text.length <= MAX_PLAIN_HEADING_LENGTH && namesEvent(trimSymbols(text));
+  const { datedLine } = section.previous;
+  const continuesList = datedLine && isDirectlyBelow(datedLine.lastBox, box);
+  if (!next?.text || continuesList || !isDirectlyBelow(box, next.box)) return false;
+  const name = trimSymbols(text.replace(ANNOUNCING_VERB, ""));
+  const isName = name.length <= MAX_PLAIN_HEADING_LENGTH && namesEvent(name) && !isSentence(name);
   const isPlain = findDates(text).length === 0 && findTimes(text).startTime === null;
   return (
     isName &&
@@ -42,8 +46,10 @@ function isPlainHeading({ text, box }, next, section) {
 }
 
 function isHeading(passage, next, section) {
-  const isListedItem = section.previous.label?.name === "items" && isItemList(passage.text);
-  if (isListedItem || parseLabel(passage.text)) return false;
+  const isListedItem =
+    section.previous.label?.name === "items" &&
+    (passage.text.startsWith("□") || isItemList(passage.text));
+  if (isListedItem || section.awaitsTitleAt(passage.box) || parseLabel(passage.text)) return false;
   return isHeadingText(passage.text) || isPlainHeading(passage, next, section);
 }
 
@@ -57,7 +63,7 @@ export function openSection(passage, next, section, sheetMonth) {
     return new Section({ heading: null, pageTitle, month: section.month, listsBirthdays: true });
   }
   const month = parseMonthHeading(passage.text);
-  if (month) return new Section({ heading: null, pageTitle, month });
+  if (month) return new Section({ heading: null, pageTitle, month, isSchedule: true });
   if (!isHeading(passage, next, section)) return null;
   const title = getHeadingTopic(passage.text);
   if (!title || isIllegible(title, passage))

@@ -4,50 +4,57 @@ import { getHeadingTopic } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
-import { namesEvent } from "../grammar/titles.js";
+import { mentionsEvent, namesEvent } from "../grammar/titles.js";
 import { getMedian } from "../text/boxes.js";
 
-import { isIllegible } from "../text/legibility.js";
+import { isIllegible, trimIllegibleEnds } from "../text/legibility.js";
 import { correctText } from "../vocabulary/correctText.js";
-import { EVENT_WORDS, findWords } from "../vocabulary/words.js";
+import { EVENT_WORDS } from "../vocabulary/words.js";
 
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
 const MIN_POSTER_HEIGHT_RATIO = 2;
 const MIN_POSTER_TITLE_LENGTH = 3;
 const NEWSLETTER_TITLE = /だより|通信|月号|行事予定|月の予定/;
-const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内)|について/;
+const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内|ご連絡|実施$|開催$)|について/;
+const WORD = /[ぁ-ヶー一-龠]{2}|[A-Za-z]{4}/;
 const ANNOUNCEMENT = /(?:下記|以下|次|左記)の(?:とおり|通り|ように|日程で|要領で)([^。]{2,60})/;
 
 const getLineHeight = (passage) => passage.lines[0].box.height;
 
 function isTitleText(text) {
   const isOtherText = isSentence(text) || parseLabel(text) || findDates(text).length > 0;
-  return !isOtherText && getHeadingTopic(text) !== null;
+  return !isOtherText && WORD.test(text) && getHeadingTopic(text) !== null;
 }
 
-function mentionsEvent(text) {
-  return NOTICE_TITLE.test(text) || findWords(text, EVENT_WORDS).length > 0 || namesEvent(text);
-}
+const isEventTitle = (text) => NOTICE_TITLE.test(text) || mentionsEvent(text);
 
 function isDisplayTitle(passage, bodyHeight) {
   const { text } = passage;
   if (!isTitleText(text) || isIllegible(text, passage)) return false;
   const heightRatio = getLineHeight(passage) / bodyHeight;
   if (heightRatio >= MIN_POSTER_HEIGHT_RATIO) return text.length >= MIN_POSTER_TITLE_LENGTH;
-  return (
-    NOTICE_TITLE.test(text) || (heightRatio >= MIN_DISPLAY_HEIGHT_RATIO && mentionsEvent(text))
-  );
+  return NOTICE_TITLE.test(text) || (heightRatio >= MIN_DISPLAY_HEIGHT_RATIO && isEventTitle(text));
+}
+
+function removeClipArt(passage) {
+  const text = trimIllegibleEnds(passage);
+  return namesEvent(text) && !namesEvent(passage.text) ? { ...passage, text } : passage;
 }
 
 function findDisplayTitle(passages) {
   const bodyHeight = getMedian(passages.map(getLineHeight));
   // The heading of a later article is not the title of the page.
   const firstArticle = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
+  const firstDateLabel = passages.find(({ text }) => parseLabel(text)?.name === "date");
+  const bodyTop = Math.min(
+    ...[firstArticle, firstDateLabel].map((passage) => passage?.box.y ?? Infinity)
+  );
   const [titlePassage] = passages
-    .filter(({ box }) => !firstArticle || box.y < firstArticle.box.y)
+    .filter(({ box }) => box.y < bodyTop)
+    .map(removeClipArt)
     .filter((passage) => isDisplayTitle(passage, bodyHeight))
     .sort(
-      (a, b) => mentionsEvent(b.text) - mentionsEvent(a.text) || getLineHeight(b) - getLineHeight(a)
+      (a, b) => isEventTitle(b.text) - isEventTitle(a.text) || getLineHeight(b) - getLineHeight(a)
     );
   return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
 }

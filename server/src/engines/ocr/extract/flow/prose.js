@@ -1,3 +1,4 @@
+import { addMonths } from "../dates/repairDate.js";
 import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates, isBareDay } from "../grammar/dates.js";
@@ -17,9 +18,10 @@ import { isIndentedBelow } from "../text/boxes.js";
 const MAX_CONTEXT_LENGTH = 300;
 const STANDING_REQUEST = /毎[日週朝]|のある日|いつも|日頃/;
 const REMARK = /^[※*(]|^当日/;
-const BARE_DAY_PARTICLE = /^(?:[にはが、]|から|より|まで|の[^ぁ-ん]|\d|午[前後])/;
+const BARE_DAY_PARTICLE = /^(?:[にはが、]|です|から|より|まで|の[^ぁ-ん]|\d|午[前後])/;
 // In "9日の給食停止について", the date only modifies a noun.
 const NOUN_MODIFIER = /^の(?!\d|午[前後]|朝|昼|放課後|予定)/;
+const NEXT_MONTH = /来月の?$/;
 const STATEMENT = /(?:ます|です)。?$/;
 const MEETING_TIME = /集合|開始|開演|から|までに(?:登[園校]|お越し)/;
 
@@ -62,7 +64,8 @@ function extractMention(mention, sentence, section, month) {
     const event = section.events.at(-1);
     return event ? createRainDrafts(mention, sentence, event) : [];
   }
-  const shared = { month, isMonthImplied: true };
+  const isNextMonth = month !== null && NEXT_MONTH.test(before);
+  const shared = { month: isNextMonth ? addMonths(month, 1) : month, isMonthImplied: true };
   if (!endDate && isDeadline(before, after)) {
     return createDrafts(mention, sentence, { ...shared, ...describeDeadline(clause, section) });
   }

@@ -1,6 +1,11 @@
 import { CERTAINTY, addItems, appendNote } from "../drafts.js";
+import { mentionsEvent } from "../grammar/titles.js";
+import { isDirectlyBelow } from "../text/boxes.js";
 
 const MAX_MONTH_ADVANCE = 3;
+// In line heights
+const MAX_TITLE_GAP = 2.5;
+const MIN_LIST_ROW_COUNT = 3;
 const MAX_EVENT_COUNT = 31;
 
 /** The state of reading one section of text: its heading, its month and its latest events. */
@@ -9,11 +14,14 @@ export class Section {
   events = [];
   /** `{ items, passage }` lists printed before any event of the section. */
   pendingItems = [];
+  /** The drafts of each dated line. */
+  datedRows = [];
   /** What the previous paragraph left open for this one: a `label`, a `caption` or a `datedLine`. */
   previous = {};
 
   /** `heading` and `pageTitle` are draft fields, `{ title, titlePassage }`, or null. */
-  constructor({ heading, pageTitle, month, listsBirthdays = false }) {
+  constructor({ heading, pageTitle, month, isSchedule = false, listsBirthdays = false }) {
+    this.isSchedule = isSchedule;
     this.listsBirthdays = listsBirthdays;
     this.heading = heading;
     this.pageTitle = pageTitle;
@@ -25,6 +33,12 @@ export class Section {
     const { caption } = this.previous;
     if (caption) return { title: caption.text, titlePassage: caption, certainty: CERTAINTY.medium };
     return this.heading ?? this.pageTitle;
+  }
+
+  /** Tells whether the previous line was a date without a title, and `box` is the line under it. */
+  awaitsTitleAt(box) {
+    const { datedLine } = this.previous;
+    return datedLine?.hasTitle === false && isDirectlyBelow(datedLine.lastBox, box, MAX_TITLE_GAP);
   }
 
   /** A list may print a month only when it changes. An earlier month is a stray row. */
@@ -59,6 +73,15 @@ export class Section {
     );
     for (const { items, passage } of this.pendingItems) {
       for (const event of events) addItems(event, items, passage);
+    }
+  }
+
+  /** Outside a list, the words beside a date are as often a remark or a caption as a title. */
+  flagStrayRows() {
+    if (this.isSchedule || this.datedRows.length >= MIN_LIST_ROW_COUNT) return;
+    for (const draft of this.datedRows.flat()) {
+      const hasOwnTitle = draft.kind === "event" && !draft.titlePassage;
+      if (hasOwnTitle && !mentionsEvent(draft.title)) draft.isPossibleRemark = true;
     }
   }
 

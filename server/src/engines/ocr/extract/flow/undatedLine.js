@@ -5,14 +5,21 @@ import { isItemList, parseItemList } from "../grammar/items.js";
 import { trimSymbols } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
 import { namesEvent } from "../grammar/titles.js";
-import { isDirectlyBelow } from "../text/boxes.js";
+import { getBottom, isDirectlyBelow, uniteBoxes } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
 
 const MAX_CAPTION_LENGTH = 20;
+const MAX_LIST_GAP_IN_LINE_HEIGHTS = 3;
 const MIN_INDENT_IN_LINE_HEIGHTS = 2;
 
+/** Tells whether `box` is beside or just under the list that has been read so far. */
+function isNear(listBox, box) {
+  const margin = MAX_LIST_GAP_IN_LINE_HEIGHTS * box.height;
+  return box.y > listBox.y - margin && box.y < getBottom(listBox) + margin;
+}
+
 function continuesItemList(passage, { label, datedLine }) {
-  if (label?.name === "items" && label.value === "") return true;
+  if (label?.name === "items" && label.value === "") return isNear(label.box, passage.box);
   const isAfterDate = datedLine?.hasTitle && isDirectlyBelow(datedLine.lastBox, passage.box);
   return (label?.name === "items" || isAfterDate) && isItemList(passage.text);
 }
@@ -20,12 +27,14 @@ function continuesItemList(passage, { label, datedLine }) {
 /** A list prints a day's title under a lone date, or its second event under its first. */
 function extractFollowingEvents(passage, section) {
   const { datedLine } = section.previous;
-  if (!datedLine || !isDirectlyBelow(datedLine.lastBox, passage.box)) return [];
+  if (!datedLine) return [];
+  const isTitle = section.awaitsTitleAt(passage.box);
+  if (!isTitle && !isDirectlyBelow(datedLine.lastBox, passage.box)) return [];
   const indent = passage.box.x - datedLine.passage.box.x;
   const isIndented = indent > MIN_INDENT_IN_LINE_HEIGHTS * passage.box.height;
   const source = joinPassages([datedLine.passage, passage], " ");
   return parseActivities([passage.text])
-    .activities.filter(({ title }) => !datedLine.hasTitle || (isIndented && namesEvent(title)))
+    .activities.filter(({ title }) => isTitle || (isIndented && namesEvent(title)))
     .flatMap((activity) =>
       createDrafts(datedLine.mention, source, {
         ...activity,
@@ -38,7 +47,10 @@ function extractFollowingEvents(passage, section) {
 /** Reads a line with no date, label or sentence. Returns its `drafts` and what it leaves `open`. */
 export function extractUndatedLine(passage, section) {
   const { label, datedLine } = section.previous;
-  const stillOpen = { label, datedLine: datedLine && { ...datedLine, lastBox: passage.box } };
+  const stillOpen = {
+    label: label && { ...label, box: uniteBoxes([label.box, passage.box]) },
+    datedLine: datedLine && { ...datedLine, lastBox: passage.box }
+  };
   if (continuesItemList(passage, section.previous)) {
     section.addItems(parseItemList(passage.text), passage);
     return { drafts: [], open: stillOpen };

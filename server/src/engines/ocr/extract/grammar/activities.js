@@ -11,11 +11,12 @@ const CANCELLED =
   /(?<![雨荒]天時?)(?:中止|延期)\)?$|(?:教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // The shape of the school day, which becomes a note when the day also has an event.
 const TIMETABLE =
-  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$/;
+  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$/;
 const PLACE =
   /^(?:於|場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[^教]室)$/;
-const REMARK = /^[雨荒]天|参照$|[応対]{2}時間/;
+const REMARK = /^[雨荒]天|決行$|参照$|[応対]{2}時間/;
 const REMARK_MARK = /[※*]/;
+const AGENDA = /^([^:()]+):(?=\D)(.+)/;
 const BRACKETED_TEXT = /\(([^()]{2,40})\)/g;
 const BRING_SUFFIX = /を?(?:持参|着用|必要)$/;
 const NOT_BROUGHT = /なし|不要|配[布付]|回収|持ち帰/;
@@ -31,10 +32,10 @@ function isRemark(segment) {
 }
 
 /** Separates the titles in a row from the items and remarks that follow them. */
-function classifySegments(segments) {
+function classifySegments(segments, isFirstRow) {
   const row = { titles: [], items: [], remarks: [] };
   for (const segment of segments) {
-    const followsTitle = row.titles.length > 0;
+    const followsTitle = !isFirstRow || row.titles.length > 0;
     if (isRemark(segment)) row.remarks.push(segment);
     else if (followsTitle && !namesEvent(segment) && isItemList(segment))
       row.items.push(...parseItemList(segment));
@@ -51,10 +52,16 @@ function findBracketedItems(title) {
     .flatMap(parseItemList);
 }
 
-function parseRow(text) {
+/** In "役員会:会計報告、予算案", what follows the name of the event is its agenda. */
+function markAgenda(text) {
+  const [, title, agenda] = text.match(AGENDA) ?? [];
+  return title && namesEvent(title) && !isItemList(agenda) ? `${title}※${agenda}` : text;
+}
+
+function parseRow(text, rowIndex) {
   const { leadingText, itemText } = splitAtItemsLabel(text);
-  const [mainText, ...markedRemarks] = leadingText.split(REMARK_MARK);
-  const { titles, items, remarks } = classifySegments(splitSegments(mainText));
+  const [mainText, ...markedRemarks] = markAgenda(leadingText).split(REMARK_MARK);
+  const { titles, items, remarks } = classifySegments(splitSegments(mainText), rowIndex === 0);
   return {
     titles,
     items: [...items, ...findRequestedItems(leadingText), ...parseItemList(itemText ?? "")],

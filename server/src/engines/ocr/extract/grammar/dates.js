@@ -1,5 +1,6 @@
 import { parseWeekday } from "./weekdays.js";
 import { combinePatterns } from "./patterns.js";
+import { trimSymbols } from "./phrases.js";
 
 const MONTH = String.raw`1[0-2]|0?[1-9]`;
 const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
@@ -83,7 +84,9 @@ function groupTokens(tokens, text) {
     if (isRangeEnd || isListed) groups.at(-1).push({ ...token, isRangeEnd });
     else groups.push([token]);
   }
-  return groups.filter((group) => group.some((token) => !token.isBareNumber));
+  return groups
+    .filter((group) => group.some((token) => !token.isBareNumber))
+    .filter((group) => !text.startsWith("生まれ", group.at(-1).end));
 }
 
 function createSpans(tokens) {
@@ -109,6 +112,9 @@ export function findDates(text) {
     return { start, end, text: text.slice(start, end), spans: createSpans(group) };
   });
 }
+
+export const isDateOnly = (text) =>
+  findDates(text).length > 0 && trimSymbols(replaceDates(text, "")) === "";
 
 /** Replaces each date expression with `replacement`. */
 export function replaceDates(text, replacement) {

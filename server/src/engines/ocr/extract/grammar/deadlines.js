@@ -7,8 +7,9 @@ import { combinePatterns } from "./patterns.js";
 
 export const DEADLINE_WORD = /締め?切|〆切|しめ[切き]|期限/;
 const DEADLINE_SUFFIX = combinePatterns([
-  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で|、)|迄|必着)/,
+  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で|、|!|$)|迄|必着)/,
   /^[^、。を]{0,3}に(?:担任[へに])?ご?提出/,
+  /^に(?:学校[へに])?(?:持たせ|ご?持参)/,
   /^ ?[がをは]?(?:提出|申し?込み?)?(?:締め?切|〆切|期限)/
 ]);
 const ARRIVAL_TIME = /^[^。]{0,8}\d(?:時|分|半|:\d\d)までに(?:登[園校]|集合|お越し|来)/;
@@ -20,13 +21,14 @@ const ACTIONS = [
   [/回答|入力/, "回答"]
 ];
 const NOT_AN_OBJECT = /(?:方|かた|場合|際|人|家庭|者|今月|提出|^申し?込み?)は、?$/;
-const DEADLINE_SUBJECT = /の?(?:提出|申し?込み?|回答)?の?(?:締め?切り?|〆切|期限)日?は、?$/;
+const DEADLINE_SUBJECT =
+  /(?:の?(?:提出|申し?込み?|回答)?の?(?:締め?切り?|〆切|期限)日?|の(?:提出|申し?込み?|回答))は、?$/;
 const ACTION_ON_OBJECT =
   /を(?:[^を、]{0,10}(?:[にへで]|まで)、?)?[ごお]?(?:提出|出し|返|申|納|回答|入金)/;
-const BRING_REQUEST = /持たせ|持参|持って|用意|準備/;
-const USE_VERB = /を使|が必要/;
+const BRING_REQUEST = /持たせ|持参|持って|お持ち|用意|準備/;
+const USE_VERB = /を使|が必要|を持ち帰/;
 const ENCLOSURE = /を(?:入れ|添え|そえ)て/;
-const MONEY = /^(?:お金|代金|[\d,]+円)$/;
+const MONEY = /^お金$|^代金$|\d円$/;
 const SUBJECT_MARKER =
   /[にへ](?:出品|応募|参加)|の(?:申し?込|参加|注文|購入|販売)|を(?:配[布付]|お?配り|お渡し|購入|注文)/;
 
@@ -71,7 +73,7 @@ export function parseDeadline(before, after, paragraph) {
   const objects = requestedItems.length > 0 ? requestedItems : findObjects(before, after);
   const subject = objects.filter((object) => !MONEY.test(object)).join("・") || null;
   if (requestedItems.length > 0) return { subject, items: requestedItems, action: null };
-  const isHandedIn = action === "提出" || action === "返却";
+  const isHandedIn = action === "提出" || action === "返却" || BRING_REQUEST.test(after);
   return {
     subject,
     items: isHandedIn ? [...objects, ...findEnclosedItems(before + after)] : [],

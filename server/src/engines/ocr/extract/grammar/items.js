@@ -19,7 +19,8 @@ const RECIPIENT_OR_TIME = "(?:[^、。を]{0,20}?(?:[にへはで]|入れて)、
 const BRING = "(?:持たせ|もたせ|持参|持って[きこく来]|もって[きこく]|持ち(?:くだ|下)|用意|準備)";
 const BRING_VERB = combinePatterns(
   [
-    new RegExp(`[をも]${RECIPIENT_OR_TIME}?[ごお]?${BRING}`),
+    new RegExp(`[をも]、?${RECIPIENT_OR_TIME}?[ごお]?${BRING}`),
+    new RegExp(`が(?:ありましたら|あれば)、?ご?${BRING}`),
     /が必要(?:です|にな|とな)/,
     /のご?(?:用意|準備|持参)を/
   ],

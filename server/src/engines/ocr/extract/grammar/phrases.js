@@ -39,7 +39,8 @@ export function trimSymbols(text) {
 
 export const removeBrackets = (text) => text.replace(/\([^()□]{0,80}(?:\)|$|(?=□))/g, "");
 
-export const hasOpenBracket = (text) => text.lastIndexOf("(") > text.lastIndexOf(")");
+export const hasOpenBracket = (text) =>
+  text.lastIndexOf("(") > text.lastIndexOf(")") || text.lastIndexOf("「") > text.lastIndexOf("」");
 
 /** Hides listed words and quotations, so that the が of 着がえ is not taken for a particle. */
 export function maskWords(text) {

@@ -6,7 +6,7 @@ import { combinePatterns } from "./patterns.js";
 
 // `before` and `after` are the parts of a sentence on each side of one date.
 
-const PAST_REPORT = /^(?:(?!ます|です|ください|予定).){0,120}?(?:ました|でした)/;
+const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
 const FUTURE_DECISION =
   /(?:こと|運び|予定|変更|延期)[にと](?:なり|し|いたし)ました|決まりました|決定/;
 const REFERENCE_DATE = combinePatterns([

@@ -16,7 +16,6 @@ const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 const EMPTY_BRACKETS = /\([ 、・〜]*\)/g;
 // What is left of a weekday whose opening bracket was misread.
 const BRACKET_REMNANT = /^ *[^()]{1,2}\)/;
-const LEADER_DOTS = /[…:]|[・.]{2,}/g;
 const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
 const COMPLETE_EVENT = /.[式会査定練診観]$/;
 const MIN_GLUED_EVENT_LENGTH = 4;
@@ -29,6 +28,8 @@ export const isTitleSuffix = (text) => TITLE_SUFFIX.test(text);
 /** Tells whether a title, without its brackets and grades, ends as the names of events do. */
 export const namesEvent = (title) =>
   endsLikeEvent(trimSymbols(removeAudience(removeBrackets(title))));
+
+export const mentionsEvent = (text) => namesEvent(text) || findWords(text, EVENT_WORDS).length > 0;
 
 function splitOutsideBrackets(text, separator) {
   const parts = [];
@@ -45,7 +46,7 @@ export function splitSegments(text) {
     .replace(BRACKET_REMNANT, " ")
     .replace(LESSON_COUNT_AFTER_EVENT, " ")
     .replace(EMPTY_BRACKETS, " ")
-    .replace(LEADER_DOTS, " ");
+    .replaceAll(":", " ");
   const segments = [];
   for (const word of splitOutsideBrackets(spacedText, " ")) {
     // One letter may be the first of a letter-spaced title, and digits may be grades.

@@ -4,11 +4,12 @@ import { groupCells, sharesRow } from "./cells.js";
 import { parseMonthCell, readDay } from "./dayCell.js";
 
 const MIN_BARE_DAY_COUNT = 8;
+const MIN_FULL_DATE_COUNT = 3;
 const MAX_LESSON_NUMBER = 14;
 // Widths are relative to a day cell.
 const MAX_DAY_WIDTH = 1.5;
 const MAX_WEEKDAY_WIDTH = 2.5;
-const DAY_HEADER = /^(?:日|日付|日にち|月日|期日|日\(?曜日?\)?)$/;
+export const DAY_HEADER = /^(?:日|日付|日にち|日時|日程|年?月日|期日|日\(?曜日?\)?)$/;
 const WORD = /\p{L}{2}/u;
 const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
@@ -27,6 +28,12 @@ export function findWeekdayCell(dayCell, cells) {
   );
   const isNarrow = cell?.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
   return isNarrow && parseWeekday(cell.text) !== null ? cell : undefined;
+}
+
+/** Among full dates, a cell such as 6月 is a row whose day is not decided, and not a Monday. */
+function removeUndecidedDays(column) {
+  const dateCount = column.filter((cell) => isDayCell(cell) && readDay(cell).month).length;
+  return dateCount >= MIN_FULL_DATE_COUNT ? column.filter((cell) => !parseMonthCell(cell)) : column;
 }
 
 /** Bare numbers are days only with other evidence, because lists and timetables are numbered too. */
@@ -61,6 +68,7 @@ function selectDayCells(column, cells) {
 /** Returns the day cells of each column that lists days. */
 export function findDayColumns(cells) {
   return groupCells(cells, "columnIndex")
+    .map(removeUndecidedDays)
     .filter((column) => isDayColumn(column, cells))
     .map((column) => selectDayCells(column, cells));
 }

@@ -12,7 +12,7 @@ import { createDayDrafts } from "./dayDrafts.js";
 import { readFields } from "./fieldRoles.js";
 import { assignRoles, findPanels, getContentCells, listMonthMarkers } from "./panels.js";
 
-const DITTO = /^(?:〃|′′|"|同上|\/\/)$/;
+const DITTO = /^[〃"]$/;
 const MAX_MARK_LENGTH = 6;
 
 function resolveDitto(cell, cells) {

@@ -1,6 +1,6 @@
 import { parseWeekday } from "../grammar/weekdays.js";
 import { getMedian } from "../text/boxes.js";
-import { readGridCell } from "./dayCell.js";
+import { parseMonthCell, readGridCell } from "./dayCell.js";
 
 const MIN_COLUMN_COUNT = 5;
 // Seven weekdays, and sometimes a column of notes.
@@ -27,6 +27,7 @@ function readWeekdayHeader(row) {
 }
 
 function isWeekRow(row) {
+  if (row.filter(parseMonthCell).length > 1) return false;
   const days = row.map((cell) => readGridCell(cell.rows).reading.day);
   const consecutiveDays = days.filter(
     (day, index) => days[index - 1] && day === days[index - 1] + 1

@@ -15,7 +15,7 @@ import {
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
-const UNFINISHED_TITLE = /[・、のを&]$/;
+const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
 const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
 const REMARK_MARK = /^[※*]/;
 const SUBORDINATE_MARK = /^[※*●・]/;

@@ -25,11 +25,11 @@ export function getMedian(values) {
   return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
 }
 
-export function isDirectlyBelow(upper, lower) {
+export function isDirectlyBelow(upper, lower, maxGapRatio = MAX_LINE_GAP_RATIO) {
   const gap = lower.y - getBottom(upper);
   const lineHeight = Math.min(upper.height, lower.height);
   const overlapsHorizontally = lower.x < getRight(upper) && upper.x < getRight(lower);
-  return overlapsHorizontally && gap > -lineHeight / 2 && gap < MAX_LINE_GAP_RATIO * lineHeight;
+  return overlapsHorizontally && gap > -lineHeight / 2 && gap < maxGapRatio * lineHeight;
 }
 
 export function isIndentedBelow(upper, lower) {

@@ -9,6 +9,8 @@ const BULLET_LOOKALIKE =
   /^[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置@&%#$eoOQ][^\d和].{2}/;
 const DATE_PREFIX = /^(?:[明本翌前当]日|[今来]月|期間|日時|[至自~〜]|締切|〆切)/;
 const ANGLE_BRACKET = /^[くぐ](?=.{2,14}[>〉》≫]$)/;
+const ENCLOSED_HEADING = /^[●○□][^ ]{2,16}[文支友女央画昌時圏国回量廊]$/;
+const MUSICAL_NOTES = /^[ゅょ]([ァ-ヶ一-龠][^、。]{1,14}?)[ゅょ]?$/;
 const CHECK_BOX = /^(?!ロ[ーッ]|口[座拭ふ])[口ロ]{1,2}/;
 
 function startsWithWord(text) {
@@ -27,9 +29,21 @@ function isBulletBeforeDate(text) {
   );
 }
 
+/** A heading between two marks, such as ■遠足■, often has the second one read as a character. */
+function removeClosingMark({ text, characterConfidences }) {
+  const isMark =
+    ENCLOSED_HEADING.test(text) &&
+    characterConfidences.at(-1) < LEGIBLE_CONFIDENCE &&
+    !markDictionaryCharacters(text).at(-1);
+  return isMark ? text.slice(0, -1) : text;
+}
+
 /** Returns the text of a recognized line, with a bullet that was read as a character restored. */
-export function restoreBullet({ text, characterConfidences }) {
+export function restoreBullet(line) {
+  const { characterConfidences } = line;
+  const text = removeClosingMark(line);
   if (CHECK_BOX.test(text)) return text.replace(CHECK_BOX, "□");
+  if (MUSICAL_NOTES.test(text)) return text.replace(MUSICAL_NOTES, "♪$1");
   if (ANGLE_BRACKET.test(text)) return text.replace(ANGLE_BRACKET, "〈");
   if (characterConfidences[0] >= LEGIBLE_CONFIDENCE) return text;
   if (isBulletBeforeDate(text)) return text.replace(BULLET_BEFORE_DATE, "● ");

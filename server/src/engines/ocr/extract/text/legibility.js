@@ -1,3 +1,5 @@
+import { markDictionaryCharacters } from "../vocabulary/similarity.js";
+
 // Thresholds on the recognizer's confidence in one character.
 
 /** At or above this, a character is taken as printed and is not overruled. */
@@ -24,6 +26,17 @@ export function getCharacterConfidences(text, passage, defaultConfidence = LEGIB
 
 export function getMinConfidence(text, passage, defaultConfidence) {
   return Math.min(1, ...getCharacterConfidences(text, passage, defaultConfidence));
+}
+
+/** Returns the passage's text without the clip art at its ends that was read as characters. */
+export function trimIllegibleEnds(passage) {
+  const isInDictionary = markDictionaryCharacters(passage.text);
+  const areLegible = getCharacterConfidences(passage.text, passage).map(
+    (confidence, index) =>
+      confidence >= ILLEGIBLE_CONFIDENCE &&
+      (isInDictionary[index] || confidence >= LEGIBLE_CONFIDENCE)
+  );
+  return passage.text.slice(areLegible.indexOf(true), areLegible.lastIndexOf(true) + 1);
 }
 
 export function isIllegible(text, passage) {

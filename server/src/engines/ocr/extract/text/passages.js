@@ -7,6 +7,7 @@ import { ILLEGIBLE_CONFIDENCE } from "./legibility.js";
 // A passage is `{ text, box, lines }`: normalized text, with the recognized lines it came from.
 
 const MEANINGFUL_CHARACTER = /[\p{L}\d〜○〇〃]/u;
+const FRAME_DASH = /^[lI]$/;
 const DATE_OR_DEADLINE = /\d[月日/:]|切/;
 const MAX_SPECK_LENGTH = 2;
 const MAX_SPECK_CONFIDENCE = 0.5;
@@ -42,8 +43,9 @@ export function groupByRow(passages) {
 
 /** Tells whether the passage is probably an illustration or a speck read as characters. */
 export function isNoise({ text, lines }) {
-  if (!MEANINGFUL_CHARACTER.test(text)) return true;
-  if (EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || DATE_OR_DEADLINE.test(text)) return false;
+  if (!MEANINGFUL_CHARACTER.test(text) || FRAME_DASH.test(text)) return true;
+  if (text === "〃" || EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || DATE_OR_DEADLINE.test(text))
+    return false;
   const confidences = lines.flatMap((line) => line.characterConfidences);
   if (text.length <= MAX_SPECK_LENGTH) return Math.max(...confidences) < MAX_SPECK_CONFIDENCE;
   const meanConfidence = confidences.reduce((sum, value) => sum + value, 0) / confidences.length;

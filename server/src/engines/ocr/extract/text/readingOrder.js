@@ -1,5 +1,8 @@
 import { getBottom, getMedian, getRight } from "./boxes.js";
 
+// How many lines one column may start above the column beside it.
+const MAX_LEADING_BAND_COUNT = 8;
+
 /** Splits blocks wherever no block covers the axis, in order along that axis. */
 function splitAtGaps(blocks, getStart, getEnd, minGap) {
   const groups = [];
@@ -18,32 +21,46 @@ const splitColumns = (blocks, minGap) => splitAtGaps(blocks, (box) => box.x, get
 const splitBands = (blocks, tolerance) =>
   splitAtGaps(blocks, (box) => box.y, getBottom, -tolerance);
 
-/** Joins consecutive bands that share a gutter, so that two columns are not read across. */
-function joinBandsWithGutter(bands, minGap) {
-  const hasGutter = (blocks) => splitColumns(blocks, minGap).length > 1;
-  const regions = [];
-  for (const band of bands) {
-    let region = band;
-    while (regions.length > 0 && hasGutter([...regions.at(-1), ...region])) {
-      region = [...regions.pop(), ...region];
+/**
+ * Returns the `start` and `end` of the run of bands that a gutter divides best: the one with the
+ * most blocks outside its largest column. A gap in a masthead is a gutter too, but a short one.
+ */
+function findColumnBands(bands, minGap) {
+  let best = null;
+  for (let start = 0; start < bands.length; start++) {
+    let hadGutter = false;
+    for (let end = start + 1; end <= bands.length; end++) {
+      const blocks = bands.slice(start, end).flat();
+      const sizes = splitColumns(blocks, minGap).map((column) => column.length);
+      const score = blocks.length - Math.max(...sizes);
+      if (score === 0 && (hadGutter || end - start > MAX_LEADING_BAND_COUNT)) break;
+      hadGutter = score > 0;
+      const extendsBest = start === best?.start && score === best.score;
+      if (score > (best?.score ?? 0) || extendsBest) best = { start, end, score };
     }
-    regions.push(region);
   }
-  return regions;
+  return best;
 }
 
 function sortRegion(blocks, lineHeight) {
+  if (blocks.length <= 1) return blocks;
   const minGap = lineHeight / 2;
   const columns = splitColumns(blocks, minGap);
   if (columns.length > 1) return columns.flatMap((column) => sortRegion(column, lineHeight));
-  const regions = joinBandsWithGutter(splitBands(blocks, lineHeight / 4), minGap);
-  if (regions.length > 1) return regions.flatMap((region) => sortRegion(region, lineHeight));
-  return blocks.toSorted((a, b) => a.box.y - b.box.y);
+  const bands = splitBands(blocks, lineHeight / 4);
+  const run = findColumnBands(bands, minGap);
+  if (!run) return blocks.toSorted((a, b) => a.box.y - b.box.y);
+  // Lines above the first column stay with the text before them, which they may continue.
+  const [firstColumn] = splitColumns(bands.slice(run.start, run.end).flat(), minGap);
+  const start = bands.findIndex(
+    (band, index) => index >= run.start && band.some((block) => !firstColumn.includes(block))
+  );
+  const regions = [bands.slice(0, start), bands.slice(start, run.end), bands.slice(run.end)];
+  return regions.flatMap((region) => sortRegion(region.flat(), lineHeight));
 }
 
 /** Sorts anything with a `box` into reading order by recursive XY cuts. */
 export function sortInReadingOrder(blocks) {
-  if (blocks.length === 0) return [];
   return sortRegion(
     blocks,
     getMedian(blocks.map((block) => block.lines?.[0].box.height ?? 0)) || 1

@@ -1,5 +1,5 @@
 import { isAudienceOnly } from "../grammar/audience.js";
-import { findDates, replaceDates } from "../grammar/dates.js";
+import { findDates, isDateOnly } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { isItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
@@ -14,14 +14,16 @@ const MAX_FIELD_GAP = 12;
 const MAX_TITLE_GAP = 24;
 const MAX_CENTERING_OFFSET = 0.3;
 const MIN_TAB_STOP_ROW_COUNT = 3;
+const MAX_COLUMN_NEIGHBOR_DISTANCE = 10;
 const MAX_FIELD_LENGTH = 20;
 const DAY_NUMBER = /^\d{1,2}$/;
 const WEEKDAY = /^[月火水木金土日]$/;
-const ROW_NUMBER = /^\d{1,2}(?: .)?$/;
+const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
+const DATE_PARTICLE = /(?:より|から|まで)$/;
 const DATE_CONTINUATION = /^[〜(※【]/;
 
 const isDated = (text) => findDates(text).length > 0;
-const isDateOnly = (text) => isDated(text) && trimSymbols(replaceDates(text, "")) === "";
+const isDateValue = (text) => isDateOnly(removeTimes(text).replace(DATE_PARTICLE, ""));
 
 function getGap(left, right) {
   return (right.box.x - getRight(left.box)) / Math.max(left.box.height, right.box.height);
@@ -50,7 +52,17 @@ function isAtTabStop({ box }, laterFields) {
   return alignedFields.length >= MIN_TAB_STOP_ROW_COUNT && alignedFields.every(isField);
 }
 
-function continuesRow(left, right, laterFields) {
+/** Text that lines up with nearby sentences belongs to their column, and not to the row beside it. */
+function isInProseColumn({ box }, sentences) {
+  const alignedSentences = sentences.filter(
+    (sentence) =>
+      Math.abs(sentence.box.x - box.x) < box.height &&
+      Math.abs(sentence.box.y - box.y) < MAX_COLUMN_NEIGHBOR_DISTANCE * box.height
+  );
+  return alignedSentences.length >= 2;
+}
+
+function continuesRow(left, right, { laterFields, sentences }) {
   if (isSentence(left.text)) return false;
   const gap = getGap(left, right);
   if (isDated(left.text) && isDated(right.text)) {
@@ -60,7 +72,9 @@ function continuesRow(left, right, laterFields) {
   if (gap > MAX_FIELD_GAP) return false;
   if (needsValue(left.text)) return true;
   if (isHeadingText(left.text) || isHeadingText(right.text)) return false;
-  if (isDateOnly(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
+  if (isDateValue(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
+  const startsOwnRow = right.text.startsWith("・") || isInProseColumn(right, sentences);
+  if (gap > MAX_WORD_GAP && startsOwnRow) return false;
   if (!isDated(left.text) && !parseLabel(left.text)) return false;
   return isDetail(right.text) || (gap <= MAX_WORD_GAP && !isSentence(right.text));
 }
@@ -111,11 +125,12 @@ export function joinRowFragments(passages) {
   const laterFields = printedRows
     .filter((fragments) => findDates(joinRow(fragments.slice(0, 2)).text)[0]?.start <= 2)
     .flatMap((fragments) => fragments.slice(1));
+  const sentences = passages.filter(({ text }) => isSentence(text));
   const rows = printedRows.flatMap((fragments) => {
     const joined = [];
     for (const fragment of fragments) {
       const isContinuation =
-        joined.length > 0 && continuesRow(joined.at(-1), fragment, laterFields);
+        joined.length > 0 && continuesRow(joined.at(-1), fragment, { laterFields, sentences });
       joined.push(isContinuation ? joinRow([joined.pop(), fragment]) : fragment);
     }
     return joined;

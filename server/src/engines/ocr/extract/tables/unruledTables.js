@@ -1,0 +1,115 @@
+import { isDateOnly } from "../grammar/dates.js";
+import { isHeadingText } from "../grammar/headings.js";
+import { isSentence } from "../grammar/phrases.js";
+import { parseWeekday } from "../grammar/weekdays.js";
+import { getBottom, getRight, uniteBoxes } from "../text/boxes.js";
+import { createPassage, groupByRow } from "../text/passages.js";
+import { DAY_HEADER } from "./dayColumns.js";
+import { getHeaderRole } from "./fieldRoles.js";
+
+const MIN_WEEK_COLUMN_COUNT = 5;
+const MIN_FIELD_COLUMN_COUNT = 3;
+const MAX_HEADER_LENGTH = 6;
+const MIN_BODY_ROW_COUNT = 2;
+// In line heights. A calendar leaves room for several lines under each day.
+const MAX_ROW_GAP = { week: 8, fields: 3 };
+
+const getCenterX = (box) => box.x + box.width / 2;
+const getRowBox = (row) => uniteBoxes(row.map(({ box }) => box));
+const isDayName = ({ text }) => parseWeekday(text) !== null || isDateOnly(text);
+
+function isFieldName({ text }) {
+  const name = text.replaceAll(" ", "");
+  return name.length <= MAX_HEADER_LENGTH && (DAY_HEADER.test(name) || getHeaderRole(name));
+}
+
+/** Returns the longest run of adjacent fragments that satisfy `predicate`. */
+function findLongestRun(fragments, predicate) {
+  const runs = [[]];
+  for (const fragment of fragments) {
+    if (predicate(fragment)) runs.at(-1).push(fragment);
+    else runs.push([]);
+  }
+  return runs.sort((a, b) => b.length - a.length)[0];
+}
+
+/** A header row names the days of a week, or a date column and other fields. */
+function findHeader(row) {
+  const dayNames = findLongestRun(row, isDayName);
+  if (dayNames.length >= MIN_WEEK_COLUMN_COUNT)
+    return { headers: dayNames, maxRowGap: MAX_ROW_GAP.week };
+  const fieldNames = findLongestRun(row, isFieldName);
+  const hasDateColumn = fieldNames.some(({ text }) => DAY_HEADER.test(text.replaceAll(" ", "")));
+  return hasDateColumn && fieldNames.length >= MIN_FIELD_COLUMN_COUNT
+    ? { headers: fieldNames, maxRowGap: MAX_ROW_GAP.fields }
+    : null;
+}
+
+/** Text is either left-aligned or centered under its header. */
+function findColumnIndex({ box }, headers) {
+  const distances = headers.map((header) =>
+    Math.min(Math.abs(header.box.x - box.x), Math.abs(getCenterX(header.box) - getCenterX(box)))
+  );
+  return distances.indexOf(Math.min(...distances));
+}
+
+/** The table ends at a gap, a heading, a sentence or a line that runs across its columns. */
+function takeBodyRows(rows, { headers, maxRowGap }) {
+  const headerBox = getRowBox(headers);
+  const margin = headerBox.width / headers.length;
+  const isUnderHeader = ({ box }) =>
+    getRight(box) > headerBox.x - margin && box.x < getRight(headerBox) + margin / 2;
+  const spansColumns = ({ box }) =>
+    headers.filter((header) => header.box.x < getRight(box) && box.x < getRight(header.box))
+      .length > 1;
+  const bodyRows = [];
+  for (const row of rows.map((fragments) => fragments.filter(isUnderHeader))) {
+    if (row.length === 0) continue;
+    const gap = getRowBox(row).y - getBottom(getRowBox(bodyRows.at(-1) ?? headers));
+    const isText = row.length === 1 && (isSentence(row[0].text) || isHeadingText(row[0].text));
+    if (gap > maxRowGap * headerBox.height || isText || row.some(spansColumns)) break;
+    bodyRows.push(row);
+  }
+  return bodyRows;
+}
+
+/** Creates a table in the recognizer's format, with one row for each printed row. */
+function createTable(rows) {
+  const [headers] = rows;
+  const box = getRowBox(rows.flat());
+  const selectColumn = (fragments, columnIndex) =>
+    fragments.filter((fragment) => findColumnIndex(fragment, headers) === columnIndex);
+  const edges = headers.map((_, index) => getRowBox(selectColumn(rows.flat(), index)).x);
+  edges.push(getRight(box) + box.width / headers.length / 2);
+  const cells = rows.flatMap((row, rowIndex) =>
+    headers.map((_, columnIndex) => ({
+      rowIndex,
+      columnIndex,
+      rowSpan: 1,
+      columnSpan: 1,
+      box: {
+        ...getRowBox(row),
+        x: edges[columnIndex],
+        width: edges[columnIndex + 1] - edges[columnIndex]
+      },
+      lines: selectColumn(row, columnIndex).flatMap(({ lines }) => lines)
+    }))
+  );
+  return { box, rowCount: rows.length, columnCount: headers.length, cells };
+}
+
+/** Finds tables that are set with tab stops under a header row. Returns them and the other `lines`. */
+export function findUnruledTables(lines) {
+  const rows = groupByRow(lines.map(createPassage));
+  const tables = [];
+  const usedLines = new Set();
+  rows.forEach((row, index) => {
+    const header = findHeader(row.filter((fragment) => !usedLines.has(fragment.lines[0])));
+    const bodyRows = header ? takeBodyRows(rows.slice(index + 1), header) : [];
+    if (bodyRows.length < MIN_BODY_ROW_COUNT) return;
+    const tableRows = [header.headers, ...bodyRows];
+    tables.push(createTable(tableRows));
+    for (const fragment of tableRows.flat()) usedLines.add(fragment.lines[0]);
+  });
+  return { tables, lines: lines.filter((line) => !usedLines.has(line)) };
+}
