@@ -105,6 +105,18 @@ describe("lines", () => {
     expect(lines).toMatchObject([{ left: 100, right: 376, bottom: 124 }]);
   });
 
+  test("does not take a column of 1s for a dashed rule", async () => {
+    const ones = Array.from(
+      { length: 10 },
+      (_, index) =>
+        drawRectangle(90, 102 + index * 34, 3, 20, "black") + drawText(100, 100 + index * 34, 3)
+    );
+
+    const { lines } = await findLayoutOf(ones);
+
+    expect(lines.map(({ left }) => left)).toEqual(Array(10).fill(90));
+  });
+
   test("drops furigana", async () => {
     const { lines } = await findLayoutOf([
       drawText(100, 86, 4, { size: 12 }),

@@ -34,6 +34,14 @@ describe("cropping", () => {
     expect(describeParts(parts)).toEqual(["phrase", "~", "phrase"]);
   });
 
+  test("reads two bare strokes as 11", async () => {
+    const strokes = [100, 116].map((x) => drawRectangle(x, 102, 3, 20, "black"));
+
+    const parts = await cropShapes([...strokes, drawText(128, 100, 2)]);
+
+    expect(describeParts(parts)).toEqual(["1", "1", "phrase"]);
+  });
+
   test("leaves a straight dash to the recognizer", async () => {
     const parts = await cropShapes([
       drawText(100, 100, 2),

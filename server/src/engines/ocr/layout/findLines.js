@@ -22,7 +22,6 @@ const MAX_MEAN_RUN_LENGTH = 0.85;
 const MAX_STROKE_GAP = 0.7;
 const MAX_RUBY_GAP = 0.3;
 const MIN_VERTICAL_OVERLAP = 0.5;
-const MIN_STROKE_OVERLAP = 0.9;
 // Over 2, so that characters which touch across two lines join them, and the seam cuts both.
 const MAX_HEIGHT_RATIO = 2.3;
 const MAX_NARROW_LINE_RATIO = 3;
@@ -59,7 +58,7 @@ function isStrokeOf(headline, piece) {
   return (
     piece.components.length <= MAX_STROKE_COUNT &&
     getHorizontalGap(headline, piece) < MAX_STROKE_GAP * getHeight(headline) &&
-    -getVerticalGap(headline, piece) >= MIN_STROKE_OVERLAP * getHeight(piece) &&
+    -getVerticalGap(headline, piece) >= MIN_VERTICAL_OVERLAP * getHeight(piece) &&
     getWidth(piece) < MAX_CHARACTER_HEIGHT * getHeight(headline) &&
     (getWidth(headline) > 2 * getHeight(headline) || getHorizontalGap(headline, piece) < 0)
   );

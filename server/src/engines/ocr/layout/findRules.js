@@ -7,7 +7,7 @@ import {
   transposeBounds
 } from "../image/bounds.js";
 import { calculateQuantile, groupBounds } from "../collections.js";
-import { connectRuns, createComponent } from "../image/components.js";
+import { connectRuns, createComponent, getDensity } from "../image/components.js";
 import { transposeImage, WHITE } from "../image/grayImage.js";
 
 /**
@@ -22,9 +22,12 @@ const HAIRLINE_SIDE_DISTANCE = 3;
 // Bounds the time spent on a photo of a texture; a dense table has about 100 each way.
 const MAX_RULE_COUNT = 400;
 const MAX_RULE_THICKNESS = 9;
+const MAX_HEAVY_RULE_THICKNESS = 18;
+const MIN_HEAVY_RULE_LENGTH = 300;
 const JUNCTION_TOLERANCE = 4;
 const MAX_BREAK_LENGTH = 5;
-const MAX_DASH_THICKNESS = 6;
+// A column of brackets is evenly spaced too, but is not solid.
+const MIN_DASH_DENSITY = 0.62;
 const MIN_DASH_COUNT = 8;
 const MAX_DASH_PITCH_RATIO = 1.3;
 // In character sizes. A shorter stroke is part of a character unless it joins two rules.
@@ -32,7 +35,9 @@ const MIN_RUN_LENGTH = 0.9;
 const MIN_SEGMENT_LENGTH = 1.3;
 const MIN_FREE_RULE_LENGTH = 5;
 const MIN_UNBROKEN_LENGTH = 3.5;
+const MAX_DASH_THICKNESS = 0.32;
 const MAX_DASH_GAP = 0.9;
+const MAX_DASH_OR_GAP_LENGTH = 0.4;
 
 function findLongRuns({ data, width, height }, inkThreshold, minLength) {
   const sideOffset = HAIRLINE_SIDE_DISTANCE * width;
@@ -62,12 +67,18 @@ function chainSegments(segments, maxGap) {
 
 const joinChain = (chain) => createComponent(chain.flatMap(({ runs }) => runs));
 
+function isThin(segment) {
+  const thickness = segment.area / getWidth(segment);
+  return (
+    thickness <=
+    (getWidth(segment) >= MIN_HEAVY_RULE_LENGTH ? MAX_HEAVY_RULE_THICKNESS : MAX_RULE_THICKNESS)
+  );
+}
+
 function findSolidRules(image, inkThreshold, characterSize) {
   const runs = findLongRuns(image, inkThreshold, Math.round(MIN_RUN_LENGTH * characterSize));
   const segments = connectRuns(runs).filter(
-    (segment) =>
-      getWidth(segment) >= MIN_SEGMENT_LENGTH * characterSize &&
-      segment.area / getWidth(segment) <= MAX_RULE_THICKNESS
+    (segment) => getWidth(segment) >= MIN_SEGMENT_LENGTH * characterSize && isThin(segment)
   );
   // The strokes of a headline also line up, but none of them is long.
   const isBrokenRule = (chain) =>
@@ -78,19 +89,24 @@ function findSolidRules(image, inkThreshold, characterSize) {
     .slice(0, MAX_RULE_COUNT);
 }
 
-/** The dots of characters can line up by chance, but not at an even pitch. */
-function isEvenlySpaced(dashes) {
+/** The dots of characters line up only at an uneven pitch, and a column of 1s has wide gaps. */
+function isDashPattern(dashes, characterSize) {
   const lefts = dashes.map(({ left }) => left).sort((a, b) => a - b);
   const pitches = lefts.slice(1).map((left, index) => left - lefts[index]);
+  const pitch = calculateQuantile(pitches, 0.25);
+  const length = calculateQuantile(dashes.map(getWidth), 0.5);
   return (
-    calculateQuantile(pitches, 0.75) <= MAX_DASH_PITCH_RATIO * calculateQuantile(pitches, 0.25)
+    calculateQuantile(pitches, 0.75) <= MAX_DASH_PITCH_RATIO * pitch &&
+    Math.min(length, pitch - length) < MAX_DASH_OR_GAP_LENGTH * characterSize
   );
 }
 
 function findDashedRules(components, characterSize) {
-  const dashes = components.filter((component) => getHeight(component) <= MAX_DASH_THICKNESS);
+  const dashes = components.filter(
+    (component) => getHeight(component) <= MAX_DASH_THICKNESS * characterSize
+  );
   return chainSegments(dashes, MAX_DASH_GAP * characterSize)
-    .filter((chain) => chain.length >= MIN_DASH_COUNT && isEvenlySpaced(chain))
+    .filter((chain) => chain.length >= MIN_DASH_COUNT && isDashPattern(chain, characterSize))
     .map(joinChain);
 }
 
@@ -105,12 +121,15 @@ function transposeComponent(component) {
 
 /** Returns the solid and dashed ruled lines in groups that touch: a table, a frame, an underline. */
 export function findRuleGroups({ image, inkThreshold }, components, characterSize) {
+  const solidComponents = components.filter(
+    (component) => getDensity(component) >= MIN_DASH_DENSITY
+  );
   const horizontals = [
     ...findSolidRules(image, inkThreshold, characterSize),
-    ...findDashedRules(components, characterSize)
+    ...findDashedRules(solidComponents, characterSize)
   ];
-  const narrowComponents = components.filter(
-    (component) => getWidth(component) <= MAX_DASH_THICKNESS
+  const narrowComponents = solidComponents.filter(
+    (component) => getWidth(component) <= MAX_DASH_THICKNESS * characterSize
   );
   const verticals = [
     ...findSolidRules(transposeImage(image), inkThreshold, characterSize),

@@ -6,7 +6,8 @@ import { cv, filterImage } from "../image/opencv.js";
 
 const MIN_BAND_HEIGHT = 20;
 // A heavy 田 or 口 is also a dark rectangle with light marks in it.
-const MIN_BAND_ASPECT_RATIO = 2.5;
+const MIN_BAND_ASPECT_RATIO = 3.2;
+const MIN_PANEL_WIDTH = 400;
 const MAX_BAND_LEVEL = 178;
 // The band's edge stays dark, and serves as a rule when the band is a row of a table.
 const EDGE_WIDTH = 5;
@@ -30,7 +31,7 @@ function findDarkAreas(image) {
     .filter(
       (bounds) =>
         getHeight(bounds) >= MIN_BAND_HEIGHT &&
-        getWidth(bounds) > MIN_BAND_ASPECT_RATIO * getHeight(bounds)
+        getWidth(bounds) > Math.min(MIN_PANEL_WIDTH, MIN_BAND_ASPECT_RATIO * getHeight(bounds))
     );
 }
 
@@ -41,22 +42,22 @@ function listRows({ data, width }, bounds) {
   });
 }
 
-/** Bold text and pictures are dark areas too, but lack two solid, straight edges. */
-function isBand(rows) {
+/** Returns the rows between the first and last solid one; bold text and pictures have none. */
+function trimToSolidRows(rows) {
   const isSolid = (row) => calculateQuantile(row, MIN_EDGE_COVERAGE) < MAX_BAND_LEVEL;
-  return isSolid(rows[0]) && isSolid(rows.at(-1));
+  return rows.slice(rows.findIndex(isSolid), rows.findLastIndex(isSolid) + 1);
 }
 
-/** Repaints banners and table rows with a dark fill as dark text on white, in place. */
+/** Repaints banners, panels and table rows with a dark fill as dark text on white, in place. */
 export function invertDarkBands(image) {
-  for (const rows of findDarkAreas(image)
-    .map((bounds) => listRows(image, bounds))
-    .filter(isBand)) {
+  const bands = findDarkAreas(image).map((bounds) => trimToSolidRows(listRows(image, bounds)));
+  for (const rows of bands.filter(({ length }) => length >= MIN_BAND_HEIGHT)) {
     const samples = Buffer.concat(rows.filter((_, index) => index % THUMBNAIL_SCALE === 0));
     const [darkest, fill, lightest] = [MIN_TEXT_SHARE, 0.5, 1 - MIN_TEXT_SHARE].map((fraction) =>
       calculateQuantile(samples, fraction)
     );
-    const textLevel = fill - darkest > MIN_TEXT_CONTRAST ? darkest : WHITE;
+    const textLevel =
+      fill - darkest > Math.max(MIN_TEXT_CONTRAST, (lightest - fill) / 2) ? darkest : WHITE;
     if (textLevel === WHITE && lightest - fill < MIN_TEXT_CONTRAST) continue;
     const levels = Uint8ClampedArray.from(
       { length: 256 },

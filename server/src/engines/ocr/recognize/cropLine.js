@@ -2,7 +2,7 @@ import { getCenterY, getHeight, getWidth, uniteBounds } from "../image/bounds.js
 import { calculateQuantile, splitSequence } from "../collections.js";
 import { createWhiteImage } from "../image/grayImage.js";
 import { classifyBullet } from "./classifyBullet.js";
-import { findSeparators, isWaveDash } from "./punctuation.js";
+import { findSeparators, isEleven, isWaveDash } from "./punctuation.js";
 
 /**
  * A stretch of a line that Tesseract reads in one call. A separator's `x` is in text heights.
@@ -11,6 +11,7 @@ import { findSeparators, isWaveDash } from "./punctuation.js";
 
 const INK_MARGIN = 2;
 const MIN_ENLARGED_TEXT_HEIGHT = 42;
+const MAX_OTHER_GLYPH_SHARE = 0.15;
 // In text heights. Narrowing wide gaps saves time, and joins full-width digits into one number.
 const MAX_CROPPED_GAP = 0.35;
 const MIN_SPACE_WIDTH = 0.42;
@@ -71,10 +72,11 @@ function splitAtEnlargedDigits(glyphs, textHeight) {
       getWidth(glyph) > MIN_CHARACTER_SIZE * textHeight &&
       getHeight(glyph) > MIN_CHARACTER_SIZE * textHeight
   );
+  const otherCount = glyphs.filter((glyph) => !isSmall(glyph) && !isLargeDigit(glyph)).length;
   const hasTwoSizes =
     characters.filter(isSmall).length >= 2 &&
     characters.some(isLargeDigit) &&
-    glyphs.every((glyph) => isSmall(glyph) || isLargeDigit(glyph)) &&
+    otherCount <= MAX_OTHER_GLYPH_SHARE * glyphs.length &&
     textHeight >= MIN_ENLARGED_TEXT_HEIGHT;
   if (!hasTwoSizes) return [{ glyphs, textHeight }];
   return splitSequence(glyphs, (group, next) => isSmall(group[0]) !== isSmall(next)).map(
@@ -124,15 +126,18 @@ export function cropLine(page, line) {
   const glyphs = findGlyphs(line.components);
   const { textHeight, tops } = trackLine(line, glyphs);
   const canHaveBullet = getWidth(line) > MIN_BULLETED_LINE_WIDTH * textHeight;
-  function classifyMark({ components }, startsPhrase) {
+  function classifyMark(index, startsPhrase) {
+    const { components } = glyphs[index];
     if (components.length > 1) return null;
+    if ([index - 1, index + 1].some((other) => isEleven(glyphs[index], glyphs[other], textHeight)))
+      return "1";
     if (isWaveDash(components[0], textHeight)) return "~";
     return startsPhrase && canHaveBullet ? classifyBullet(components[0], textHeight, page) : null;
   }
 
   const tokens = glyphs.flatMap((glyph, index) => {
     const followsSpace = index > 0 && isSpaceBetween(glyphs[index - 1], glyph, textHeight);
-    const text = classifyMark(glyph, index === 0 || followsSpace);
+    const text = classifyMark(index, index === 0 || followsSpace);
     const token = text ? { text } : { ...glyph, lineTop: tops[index] };
     return followsSpace ? [{ text: " " }, token] : [token];
   });

@@ -1,4 +1,5 @@
 import { getCenterX, getCenterY, getHeight, getSize, getWidth } from "../image/bounds.js";
+import { getDensity } from "../image/components.js";
 
 // Tesseract's Japanese model has no 〜, confuses / with 7, and drops a small : or ・. These marks
 // decide ranges, dates and times, so they are told by shape.
@@ -8,9 +9,13 @@ const MIN_WAVE_WIDTH = 0.45;
 const MAX_WAVE_HEIGHT = 0.45;
 const MIN_WAVE_AMPLITUDE = 0.06;
 const MIN_SLASH_HEIGHT = 0.7;
+const MIN_BAR_HEIGHT = 0.6;
+const MAX_BAR_WIDTH = 0.25;
+const MAX_BAR_OFFSET = 0.08;
 const MAX_DOT_SIZE = 0.3;
 const MAX_DOT_OFFSET = 0.12;
-// Relative to the slash itself.
+// Relative to the mark itself.
+const MIN_BAR_DENSITY = 0.75;
 const MIN_SLASH_LEAN = 0.18;
 const MAX_SLASH_BEND = 0.07;
 const MAX_SLASH_WIDTH_VARIATION = 1.5;
@@ -53,6 +58,21 @@ function isSlash(component, lineHeight) {
     Math.abs(getCenterX(runs[0]) - (lean * index) / height - getCenterX(run)) <
       MAX_SLASH_BEND * height && getWidth(run) < MAX_SLASH_WIDTH_VARIATION * meanWidth;
   return lean > MIN_SLASH_LEAN * height && runs.every(isOnDiagonal);
+}
+
+/** Textbook fonts print 1 as a bare stroke, and Tesseract reads two of them as 日 or 昌. */
+export function isEleven(first, second, lineHeight) {
+  const isBar = (glyph) =>
+    glyph?.components.length === 1 &&
+    getHeight(glyph) > MIN_BAR_HEIGHT * lineHeight &&
+    getWidth(glyph) < MAX_BAR_WIDTH * lineHeight &&
+    getDensity(glyph.components[0]) > MIN_BAR_DENSITY;
+  return (
+    isBar(first) &&
+    isBar(second) &&
+    Math.abs(first.top - second.top) + Math.abs(first.bottom - second.bottom) <
+      MAX_BAR_OFFSET * lineHeight
+  );
 }
 
 /** Returns the `{ text, x }` of each slash, colon or middle dot in a glyph. */

@@ -7,11 +7,13 @@ const FIRST_TEXT_HEIGHT = 30;
 const SECOND_TEXT_HEIGHT = 35;
 const MIN_ACCEPTED_CONFIDENCE = 0.7;
 // Longer phrases are prose, where a second reading costs much and an error rarely matters.
-const MAX_REREAD_LENGTH = 18;
+const MAX_REREAD_LENGTH = 20;
 const DISAGREEMENT_PENALTY = 0.85;
 // In text heights. Spreadsheets condense text to fit a cell.
 const MAX_CONDENSED_PITCH = 0.88;
 const MIN_CONDENSED_PITCH = 0.6;
+// Below the median, because each character that the first reading dropped widens a pitch.
+const PITCH_QUANTILE = 0.3;
 
 /** Returns the symbols of `phrase`, with `x` in text heights. */
 async function readPhrase(phrase, readSymbols, { textHeight, pitch }) {
@@ -30,7 +32,7 @@ function estimatePitch(symbols) {
     .flatMap((symbol, index) =>
       isWide(symbol) && isWide(symbols[index]) ? [symbol.x - symbols[index].x] : []
     );
-  const pitch = pitches.length >= 2 ? calculateQuantile(pitches, 0.5) : 1;
+  const pitch = pitches.length >= 2 ? calculateQuantile(pitches, PITCH_QUANTILE) : 1;
   return pitch < MAX_CONDENSED_PITCH ? Math.max(MIN_CONDENSED_PITCH, pitch) : 1;
 }
 
