@@ -88,6 +88,33 @@ describe("titles", () => {
     ]);
   });
 
+  test("takes a numbered line above a date field for its title", () => {
+    expect(readNotice("1)倉庫の片づけ(詳細は後日です)", "日時 6月12日(土)")).toEqual([
+      "06-12 倉庫の片づけ"
+    ]);
+  });
+
+  test("takes the title from an announcement that names the event first", () => {
+    expect(readNotice("さて、総会を下記の日程で開催します。", "日時 6月12日(土)")).toEqual([
+      "06-12 総会"
+    ]);
+  });
+
+  test("does not join a heading to the exclamation above it", () => {
+    const texts = ["ぜひご家族みなさんでご参加ください!", "2.草取りについて", "日時 6月12日(土)"];
+
+    expect(readNotice(...texts)).toEqual(["06-12 草取り"]);
+  });
+
+  test.each(["後半 6月12日(土)", "6月12日(土) 10:00〜11:00くらい", "6且12g"])(
+    "takes the heading for the title of %s",
+    (text) => {
+      expect(readTexts("◆ラジオ体操", text)).toMatchObject([
+        { date: "2027-06-12", title: "ラジオ体操" }
+      ]);
+    }
+  );
+
   test("returns a flagged placeholder when the title was not read", () => {
     expect(readNotice("日時 6月12日(土) 10:00〜")).toEqual(["06-12 行事 10:00 ?"]);
   });
@@ -101,6 +128,13 @@ describe("titles", () => {
 
     expect(readLines(createLine("6月9日(水) 遠足"), items)).toEqual(["06-09 遠足 [后呈] ?"]);
   });
+});
+
+test("warns of a wrong weekday that was read with some doubt", () => {
+  const line = createLine("6月9日(金) 遠足");
+  line.characterConfidences[5] = 0.75;
+
+  expect(readPages([createPage([line])])).toMatchObject([{ warnings: ["weekdayMismatch"] }]);
 });
 
 describe("dates that are not events", () => {

@@ -37,6 +37,20 @@ describe("lists", () => {
     expect(readJune("9日(水) 役員会:会計報告、予算審議")).toEqual(["06-09 役員会"]);
   });
 
+  test("keeps 生徒会 with the event that it holds", () => {
+    expect(readJune("9日(水) 生徒会役員選挙")).toEqual(["06-09 生徒会役員選挙"]);
+  });
+
+  test("moves a long bracket from the title to the note", () => {
+    expect(readTexts("6月9日(水) 荷物点検(大きいかばんで登校する)")).toMatchObject([
+      { title: "荷物点検", note: "大きいかばんで登校する" }
+    ]);
+  });
+
+  test("does not take a hiragana class name for a title", () => {
+    expect(readJune("1ねん2くみ 6がつ7にち〜11にち")).toEqual([]);
+  });
+
   test("ignores the dashes of a frame", () => {
     expect(readLines(createLine("l", { x: 20 }), createLine("6月9日(水) 遠足"))).toEqual([
       "06-09 遠足"
@@ -58,6 +72,26 @@ describe("columns", () => {
     ]);
   });
 
+  test("does not give a row the second title of a day in the next list", () => {
+    const days = ["7日(月)", "8日(火)", "9日(水)", "10日(木)"];
+    const left = [
+      createLines(["6月の予定", ...days]),
+      createLines(["朝会", "遠足", "誕生会", "身体測定"], { x: 300, y: 636 })
+    ];
+    const right = [
+      createLines(["7月の予定", "1日(木)", "2日(金)", "5日(月)"], { x: 700 }),
+      createLines(["七夕会", "保育参観", "避難訓練", "内科検診"], { x: 900, y: 636 })
+    ];
+
+    expect(readLines(...left, ...right).slice(3)).toEqual([
+      "06-10 身体測定",
+      "07-01 七夕会",
+      "07-02 保育参観",
+      "07-05 避難訓練",
+      "07-05 内科検診"
+    ]);
+  });
+
   test("does not give a row the bulleted item of the column beside it", () => {
     expect(readLines(createLine("6月9日(水) 朝会"), createLine("・水筒", { x: 550 }))).toEqual([
       "06-09 朝会"
@@ -67,6 +101,8 @@ describe("columns", () => {
 
 describe("sentences", () => {
   test.each([
+    ["9日(水)に牛乳パックを2本使います。", "06-09 牛乳パック [牛乳パック]"],
+    ["9日(水)は遠足です。お弁当がいります。", "06-09 遠足 [お弁当]"],
     ["避難訓練は23日です。", "06-23 避難訓練"],
     ["来月7日(水)には七夕集会があります。", "07-07 七夕集会"],
     ["就労証明書の提出は11日(金)までです。", "06-11 就労証明書の提出 [就労証明書]"],
@@ -100,6 +136,33 @@ describe("tables", () => {
       "09-05 防災訓練",
       "11-07 総会"
     ]);
+  });
+
+  test("reads a bare range and skips a vague day in a plan for the school year", () => {
+    const rows = [
+      "月|日|行事",
+      "7|21〜22|ラジオ体操",
+      "10|中旬|秋祭り",
+      "12|19|大掃除",
+      "3|12|送別会"
+    ];
+
+    const candidates = readTable("2027年度 子ども会 行事予定", rows, [2, 5, 10]);
+
+    expect(candidates.map(({ date }) => date)).toEqual([
+      "2027-07-21",
+      "2027-07-22",
+      "2027-12-19",
+      "2028-03-12"
+    ]);
+  });
+
+  test("flags every day when the weekdays contradict the month", () => {
+    const rows = ["日|曜|行事", "7|木|朝会", "8|金|遠足", "9|土|誕生会"];
+
+    const summaries = summarizeTable("6月の予定", rows, [2, 2, 10]);
+
+    expect(summaries.map((summary) => summary.at(-1))).toEqual(["?", "?", "?"]);
   });
 
   test("does not take rows of month headers for weeks", () => {

@@ -9,6 +9,8 @@ import {
 
 const SIMILAR_DIGITS = ["17", "38", "56", "68", "08", "09", "89", "35", "06", "23", "14", "27"];
 const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
+// Lower than for other text: a misread weekday is rarely another weekday.
+const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
 const PRINTED_MONTH = /[月/]\d/;
 
 export const addMonths = (month, count) => ((month + count + 11) % 12) + 1;
@@ -64,7 +66,7 @@ export function repairDate(draft, context) {
   const { digitConfidence, weekdayConfidence } = readDateConfidences(draft);
   if (date.weekday === null) return digitConfidence < ILLEGIBLE_CONFIDENCE ? flagged : draft;
   if (date.month === null || fitsWeekday(date, context)) return draft;
-  if (weekdayConfidence < Math.min(digitConfidence, LEGIBLE_CONFIDENCE)) {
+  if (weekdayConfidence < Math.min(digitConfidence, MIN_TRUSTED_WEEKDAY_CONFIDENCE)) {
     return { ...flagged, date: { ...date, weekday: null } };
   }
   const repairedDate = listAlternatives(draft, digitConfidence).find((other) =>

@@ -14,7 +14,8 @@ const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?
 const NOT_AN_EVENT =
   /生まれ|現在$|発行$|^付け?$|(?:^|の|学習|行事|週間)(?:予定|よてい)$|^No|号$|(?:さん|くん|ちゃん)$/;
 const CONTEST_RESULT = /\d位|[金銀銅入]賞|優勝|優秀賞/;
-const SESSION_NAME = /^(?:第?\d回目?|\d日目|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
+const SESSION_NAME =
+  /^(?:第?\d回目?|\d日目|[前後][半期]|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
 
 /** "※5年は6/23" moves the event for some children, so the parent must decide. */
 function createExceptionDrafts(mention, passage, event) {

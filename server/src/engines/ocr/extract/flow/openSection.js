@@ -8,7 +8,7 @@ import {
 } from "../grammar/headings.js";
 import { isItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
-import { isSentence, trimSymbols } from "../grammar/phrases.js";
+import { isSentence, removeBrackets, trimSymbols } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
 import { namesEvent } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
@@ -16,6 +16,7 @@ import { isIllegible } from "../text/legibility.js";
 import { Section } from "./section.js";
 
 const MAX_PLAIN_HEADING_LENGTH = 16;
+const NUMBERED_LINE = /^\d{1,2}[.)] ?[^ 、。:]{2,16}$/;
 const RUN_IN_HEADING =
   /^(?:【[^】]{2,20}】|[^、。 \d]{2,20}について(?=[ :….・\d]))[ :….・]*(?=.{6})/;
 
@@ -45,12 +46,22 @@ function isPlainHeading({ text, box }, next, section) {
   );
 }
 
+/** A numbered line above a 日時 field names that field's event. */
+function isNumberedHeading({ text }, next) {
+  const isDateField = next?.text && parseLabel(next.text)?.name === "date";
+  return isDateField && NUMBERED_LINE.test(removeBrackets(text)) && findDates(text).length === 0;
+}
+
 function isHeading(passage, next, section) {
   const isListedItem =
     section.previous.label?.name === "items" &&
     (passage.text.startsWith("□") || isItemList(passage.text));
   if (isListedItem || section.awaitsTitleAt(passage.box) || parseLabel(passage.text)) return false;
-  return isHeadingText(passage.text) || isPlainHeading(passage, next, section);
+  return (
+    isHeadingText(passage.text) ||
+    isNumberedHeading(passage, next) ||
+    isPlainHeading(passage, next, section)
+  );
 }
 
 /**

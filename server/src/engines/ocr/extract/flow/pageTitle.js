@@ -2,7 +2,7 @@ import { CERTAINTY } from "../drafts.js";
 import { findDates } from "../grammar/dates.js";
 import { getHeadingTopic } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
-import { isSentence } from "../grammar/phrases.js";
+import { isSentence, splitSentences } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
 import { mentionsEvent, namesEvent } from "../grammar/titles.js";
 import { getMedian } from "../text/boxes.js";
@@ -17,13 +17,13 @@ const MIN_POSTER_TITLE_LENGTH = 3;
 const NEWSLETTER_TITLE = /だより|通信|月号|行事予定|月の予定/;
 const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内|ご連絡|実施$|開催$)|について/;
 const WORD = /[ぁ-ヶー一-龠]{2}|[A-Za-z]{4}/;
-const ANNOUNCEMENT = /(?:下記|以下|次|左記)の(?:とおり|通り|ように|日程で|要領で)([^。]{2,60})/;
+const AS_FOLLOWS = /(?:下記|以下|次|左記|標記)の?(?:とおり|通り|ように|日程で|要領で)、?/g;
 
 const getLineHeight = (passage) => passage.lines[0].box.height;
 
 function isTitleText(text) {
   const isOtherText = isSentence(text) || parseLabel(text) || findDates(text).length > 0;
-  return !isOtherText && WORD.test(text) && getHeadingTopic(text) !== null;
+  return !isOtherText && WORD.test(getHeadingTopic(text) ?? "");
 }
 
 const isEventTitle = (text) => NOTICE_TITLE.test(text) || mentionsEvent(text);
@@ -60,8 +60,11 @@ function findDisplayTitle(passages) {
 }
 
 function findAnnouncedTitle(passages) {
-  const titlePassage = passages.find(({ text }) => ANNOUNCEMENT.test(text));
-  const title = titlePassage && findAnnouncedEvent("", titlePassage.text.match(ANNOUNCEMENT)[1]);
+  const isAnnouncement = (text) => text.search(AS_FOLLOWS) !== -1;
+  const titlePassage = passages.find(({ text }) => isAnnouncement(text));
+  if (!titlePassage) return null;
+  const sentence = splitSentences(titlePassage.text).find(isAnnouncement) ?? "";
+  const title = findAnnouncedEvent("", sentence.replace(AS_FOLLOWS, ""));
   return title && { title, titlePassage };
 }
 

@@ -3,7 +3,7 @@ import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates, isBareDay } from "../grammar/dates.js";
 import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
-import { findNegatedItems, findRequestedItems } from "../grammar/items.js";
+import { findNegatedItems, findRequestedItems, findUsedItems } from "../grammar/items.js";
 import { splitSentences } from "../grammar/phrases.js";
 import {
   findAnnouncedEvent,
@@ -41,9 +41,10 @@ function describeEvent({ before, after }, section) {
   const isNamedEvent = title !== null && namesEvent(title);
   if (topic && (isNamedEvent ? title : before + after).includes(topic.title)) return topic;
   if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
-  const items = findRequestedItems(`${before}当日${after}`);
+  const requestedItems = findRequestedItems(`${before}当日${after}`);
+  const items = requestedItems.length > 0 ? requestedItems : findUsedItems(`当日${after}`);
   if (items.length > 0)
-    return { title: items.join("・"), ...section.heading, certainty: CERTAINTY.medium };
+    return { title: items.join("・"), items, ...section.heading, certainty: CERTAINTY.medium };
   if (NOUN_MODIFIER.test(after)) return null;
   if (section.heading) {
     const isAboutHeading =

@@ -18,6 +18,7 @@ const REMARK = /^[雨荒]天|決行$|参照$|[応対]{2}時間/;
 const REMARK_MARK = /[※*]/;
 const AGENDA = /^([^:()]+):(?=\D)(.+)/;
 const BRACKETED_TEXT = /\(([^()]{2,40})\)/g;
+const LONG_BRACKET = /^(.{2,})\(([^()]{9,})\)$/;
 const BRING_SUFFIX = /を?(?:持参|着用|必要)$/;
 const NOT_BROUGHT = /なし|不要|配[布付]|回収|持ち帰/;
 
@@ -58,6 +59,13 @@ function markAgenda(text) {
   return title && namesEvent(title) && !isItemList(agenda) ? `${title}※${agenda}` : text;
 }
 
+/** Returns the title without a long bracket at its end, and that bracket's text as the `remark`. */
+function splitLongBracket(text) {
+  const [, title, remark] = text.match(LONG_BRACKET) ?? [];
+  const isQualifier = !title || isAudienceOnly(remark) || RAIN_DATE_WORD.test(remark);
+  return isQualifier ? { title: text, remark: null } : { title, remark };
+}
+
 function parseRow(text, rowIndex) {
   const { leadingText, itemText } = splitAtItemsLabel(text);
   const [mainText, ...markedRemarks] = markAgenda(leadingText).split(REMARK_MARK);
@@ -96,11 +104,11 @@ export function parseActivities(rowTexts) {
     .filter(({ title }) => !timetables.includes(title) && !CANCELLED.test(title));
   const activities = titledRows.map(({ title, items, times }, index) => ({
     ...(titledRows.length === 1 && !times.startTime ? details : times),
-    title,
+    title: splitLongBracket(title).title,
     kind: getKind(title),
     audience: findAudience(title),
     items: [...items, ...findBracketedItems(title), ...(index === 0 ? details.items : [])],
-    note: details.note,
+    note: [splitLongBracket(title).remark, details.note].filter(Boolean).join(" ") || null,
     // Text after a day's first title is often a remark about it.
     isPossibleRemark: index > 0 && !namesEvent(title) && getKind(title) === "event"
   }));

@@ -1,5 +1,5 @@
 import { ITEM_WORDS, findWords } from "../vocabulary/words.js";
-import { findRequestedItems, getLastNounList } from "./items.js";
+import { findRequestedItems, findUsedItems, getLastNounList } from "./items.js";
 import { OBJECT_PARTICLE, getLastNounPhrase, getTextBefore } from "./phrases.js";
 import { combinePatterns } from "./patterns.js";
 
@@ -26,7 +26,6 @@ const DEADLINE_SUBJECT =
 const ACTION_ON_OBJECT =
   /を(?:[^を、]{0,10}(?:[にへで]|まで)、?)?[ごお]?(?:提出|出し|返|申|納|回答|入金)/;
 const BRING_REQUEST = /持たせ|持参|持って|お持ち|用意|準備/;
-const USE_VERB = /を使|が必要|を持ち帰/;
 const ENCLOSURE = /を(?:入れ|添え|そえ)て/;
 const MONEY = /^お金$|^代金$|\d円$/;
 const SUBJECT_MARKER =
@@ -67,9 +66,7 @@ export function parseDeadline(before, after, paragraph) {
   const statedItems = findRequestedItems(`${before}当日${after}`);
   // "空き箱を使います。11日までに持たせてください。" names its items in the sentence before.
   const refersBack = statedItems.length === 0 && BRING_REQUEST.test(after);
-  const requestedItems = refersBack
-    ? getLastNounList(getTextBefore(paragraph, USE_VERB))
-    : statedItems;
+  const requestedItems = refersBack ? findUsedItems(paragraph) : statedItems;
   const objects = requestedItems.length > 0 ? requestedItems : findObjects(before, after);
   const subject = objects.filter((object) => !MONEY.test(object)).join("・") || null;
   if (requestedItems.length > 0) return { subject, items: requestedItems, action: null };

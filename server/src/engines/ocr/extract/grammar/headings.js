@@ -11,8 +11,9 @@ const TOPIC_SUFFIX = combinePatterns([
   /の(?:開催|実施)$|の?(?:参加者|受講生)大?募集$/,
   ANNOUNCING_VERB
 ]);
+const BRACKETED_SENTENCE = /\([^()]+[まで]す\)$/;
 const GENERIC_TOPIC = combinePatterns([
-  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$|計画表/,
+  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$|ぎょうじ|計画表/,
   /^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|[表裏]面|回覧|保護者(?:の皆|各位|様))/,
   // The issuer's name
   /(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$/,
@@ -24,7 +25,7 @@ const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り
 const BIRTHDAY_HEADING =
   /(?:誕生日|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)/;
 const ANNUAL_PLAN =
-  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度 ?(?:行事|活動|事業)計画/;
+  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度\D{0,12}(?:行事|活動|事業)(?:計画|予定)/;
 const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
 const REIWA_OFFSET = 2018;
 
@@ -40,8 +41,10 @@ export const isBirthdayHeading = (text) => BIRTHDAY_HEADING.test(text) && !isSen
 
 /** Returns the event that a heading names (◆遠足について gives 遠足), or null for a generic one. */
 export function getHeadingTopic(text) {
-  const subject = trimSymbols(trimSymbols(text).replace(TOPIC_SUFFIX, ""));
-  const topic = subject.replace(/^(?:令和\d{1,2}年度 ?|\d[. ] ?)|[「」『』]/g, "");
+  const subject = trimSymbols(
+    trimSymbols(text).replace(BRACKETED_SENTENCE, "").replace(TOPIC_SUFFIX, "")
+  );
+  const topic = subject.replace(/^(?:令和\d{1,2}年度 ?|\d{1,2}[.) -] ?)|[「」『』]/g, "");
   return GENERIC_TOPIC.test(topic) ? null : topic;
 }
 

@@ -2,6 +2,7 @@ import { ITEM_WORDS, endsWithWord } from "../vocabulary/words.js";
 import { replaceDates } from "./dates.js";
 import {
   getLastNounPhrase,
+  getTextBefore,
   isSentence,
   maskWords,
   removeBrackets,
@@ -21,11 +22,12 @@ const BRING_VERB = combinePatterns(
   [
     new RegExp(`[をも]、?${RECIPIENT_OR_TIME}?[ごお]?${BRING}`),
     new RegExp(`が(?:ありましたら|あれば)、?ご?${BRING}`),
-    /が必要(?:です|にな|とな)/,
+    /が必要(?:です|にな|とな)|が[い要]ります/,
     /のご?(?:用意|準備|持参)を/
   ],
   "g"
 );
+const USE_VERB = /を(?:\d.{1,2})?使|が必要|を持ち帰/;
 const NEGATED_REQUEST = combinePatterns([
   /^.{0,6}(?:ないで|必要は(?:あり|ござい)ません|不要|なくて)/,
   // 用意します: the school supplies it.
@@ -94,6 +96,9 @@ export function findRequestedItems(sentence) {
   const statedItems = getLastNounList(text.match(STATED_ITEMS)?.[1] ?? "");
   return [...requestedItems, ...statedItems, ...(text.match(AMOUNT)?.slice(1) ?? [])];
 }
+
+/** Finds what a lesson will use or the child brings home: 牛乳パックを2本使います. */
+export const findUsedItems = (text) => getLastNounList(getTextBefore(text, USE_VERB));
 
 /** Reads the value of an item label or column, which is a list or a request. */
 export function parseItemField(text) {

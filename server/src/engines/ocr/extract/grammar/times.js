@@ -1,6 +1,6 @@
 const CLOCK = String.raw`(?:午[前後]|[AP]M ?)?(?<!\d)(?:2[0-3]|[01]?\d)(?::[0-5]\d|時(?![間限])(?:[0-5]?\d分|半)?)`;
 const CLOCK_PARTS = /(?<period>午[前後]|[AP]M)? ?(?<hour>\d{1,2})[:時](?<minute>\d{1,2}|半)?/;
-const APPROXIMATELY = "(?:頃|ごろ)?";
+const APPROXIMATELY = "(?:頃|ごろ|[くぐ]らい)?";
 // Words that make a clock time something other than the start of an event.
 const OTHER_TIME_WORD =
   "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";

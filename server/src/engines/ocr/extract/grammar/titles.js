@@ -6,7 +6,7 @@ import { removeTimes } from "./times.js";
 const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;
 const TITLE_SUFFIX =
   /^(?:\(|(?:(?:申し?込み?|提出)?(?:締め?切り?|〆切)日?|申し?込み?|予備日|教室|訓練|検査|[検健]診|大会|練習|開始|終了|最終日|配[布付]|提出|週間|まで|.)$)/;
-const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|全日程";
+const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|平日|全日程";
 const DISMISSAL = "(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?";
 const FILLER = new RegExp(
   `^(?:${TIME_OF_DAY}|${DISMISSAL}|予定|より|から|まで|頃|\\d.{0,4}目|\\P{L}*|.)$`,
@@ -17,7 +17,7 @@ const EMPTY_BRACKETS = /\([ 、・〜]*\)/g;
 // What is left of a weekday whose opening bracket was misread.
 const BRACKET_REMNANT = /^ *[^()]{1,2}\)/;
 const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
-const COMPLETE_EVENT = /.[式会査定練診観]$/;
+const COMPLETE_EVENT = /.[式査定練診観]$|.(?<!生徒|児童)会$/;
 const MIN_GLUED_EVENT_LENGTH = 4;
 
 /** Words that make a variant of an event: 運動会練習 is not 運動会. */

@@ -8,6 +8,8 @@ const DAY_NUMBER =
 const MONTH_CELL = /^(?:(?:令和|R|20)\d{1,2}年)?[^\p{L}\d]?(1[0-2]|[1-9])(?:月|がつ)[^\p{L}\d]?$/u;
 // A number that shares its row with a title, but is not a grade, a time or a lesson count.
 const NUMBER_AND_TITLE = /^(\d{1,2})(?: |(?=[^\d\s年時:・/〜月日校学歳(.、]{2}))(.+)/;
+// Ranges that end below 7 are more often grades or periods.
+const BARE_RANGE = /^\d{1,2}〜(?:[7-9]|\d\d)$/;
 const MAX_DATE_OFFSET = 1;
 
 export const UNREAD_DAY = {
@@ -48,7 +50,7 @@ export function readDay(passage) {
     const date = { day: Number(number.day), weekday: parseWeekday(number.weekday ?? "") };
     return { ...createReading(date, passage), mention: null, remainder: "" };
   }
-  const [mention] = findDates(text);
+  const [mention] = findDates(text.replace(BARE_RANGE, "$&日"));
   if (!mention || mention.start > MAX_DATE_OFFSET) return null;
   const reading = createReading(mention.spans[0].date, passage);
   return { ...reading, mention, remainder: text.slice(mention.end) };

@@ -10,6 +10,7 @@ const MAX_LESSON_NUMBER = 14;
 const MAX_DAY_WIDTH = 1.5;
 const MAX_WEEKDAY_WIDTH = 2.5;
 export const DAY_HEADER = /^(?:日|日付|日にち|日時|日程|年?月日|期日|日\(?曜日?\)?)$/;
+const VAGUE_DAY = /[上中下初]旬|未定/;
 const WORD = /\p{L}{2}/u;
 const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
@@ -30,10 +31,11 @@ export function findWeekdayCell(dayCell, cells) {
   return isNarrow && parseWeekday(cell.text) !== null ? cell : undefined;
 }
 
-/** Among full dates, a cell such as 6月 is a row whose day is not decided, and not a Monday. */
+/** Removes the rows whose day is not decided: 中旬, or 6月 among full dates, where it is no Monday. */
 function removeUndecidedDays(column) {
   const dateCount = column.filter((cell) => isDayCell(cell) && readDay(cell).month).length;
-  return dateCount >= MIN_FULL_DATE_COUNT ? column.filter((cell) => !parseMonthCell(cell)) : column;
+  const isMonthOnly = (cell) => dateCount >= MIN_FULL_DATE_COUNT && parseMonthCell(cell);
+  return column.filter((cell) => !VAGUE_DAY.test(cell.text) && !isMonthOnly(cell));
 }
 
 /** Bare numbers are days only with other evidence, because lists and timetables are numbered too. */

@@ -31,8 +31,12 @@ function readRows(panel, context) {
       findWeekdayCell(dayCell, panel.cells) ??
       contentCells.slice(0, 1).find(({ text }) => text.length === 1 && parseWeekday(text) !== null);
     const monthMarker = monthMarkers.findLast(({ rowIndex }) => rowIndex <= dayCell.rowIndex);
+    const printedDay = readDay(dayCell) ?? UNREAD_DAY;
+    // A month on the day's own row is as good as one in the day cell.
+    const rowMonth = monthMarker?.rowIndex === dayCell.rowIndex ? monthMarker.month : null;
     const reading = {
-      ...(readDay(dayCell) ?? UNREAD_DAY),
+      ...printedDay,
+      month: printedDay.month ?? rowMonth,
       ...(weekdayCell && readWeekday(weekdayCell)),
       headingMonth: monthMarker?.month ?? context.month,
       step: 1,

@@ -6,10 +6,10 @@ import { LEGIBLE_CONFIDENCE } from "./legibility.js";
 const BULLET_BEFORE_DATE = /^[^\d\s(R【〜]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/;
 const BULLET_BEFORE_SYMBOL = /^[^\d(]{1,2}(?=[〇○●◎◆■★☆] ?[^\d〇○])/;
 const BULLET_LOOKALIKE =
-  /^[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置@&%#$eoOQ][^\d和].{2}/;
+  /^(?!全[学校員園])[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置@&%#$eoOQ][^\d和].{2}/;
 const DATE_PREFIX = /^(?:[明本翌前当]日|[今来]月|期間|日時|[至自~〜]|締切|〆切)/;
 const ANGLE_BRACKET = /^[くぐ](?=.{2,14}[>〉》≫]$)/;
-const ENCLOSED_HEADING = /^[●○□][^ ]{2,16}[文支友女央画昌時圏国回量廊]$/;
+const ENCLOSED_HEADING = /^[●○□][^ ]{2,24}[文支友女央画昌時圏国回量廊金多](?= |$)/;
 const MUSICAL_NOTES = /^[ゅょ]([ァ-ヶ一-龠][^、。]{1,14}?)[ゅょ]?$/;
 const CHECK_BOX = /^(?!ロ[ーッ]|口[座拭ふ])[口ロ]{1,2}/;
 
@@ -31,11 +31,12 @@ function isBulletBeforeDate(text) {
 
 /** A heading between two marks, such as ■遠足■, often has the second one read as a character. */
 function removeClosingMark({ text, characterConfidences }) {
+  const [heading] = text.match(ENCLOSED_HEADING) ?? [];
   const isMark =
-    ENCLOSED_HEADING.test(text) &&
-    characterConfidences.at(-1) < LEGIBLE_CONFIDENCE &&
-    !markDictionaryCharacters(text).at(-1);
-  return isMark ? text.slice(0, -1) : text;
+    heading &&
+    characterConfidences[heading.length - 1] < LEGIBLE_CONFIDENCE &&
+    !markDictionaryCharacters(heading).at(-1);
+  return isMark ? heading.slice(0, -1) : text;
 }
 
 /** Returns the text of a recognized line, with a bullet that was read as a character restored. */

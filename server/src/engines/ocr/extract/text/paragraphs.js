@@ -18,6 +18,7 @@ const MIN_FULL_LINE_WIDTH = 11;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
 const CLOSING_BRACKET = /^[^(]*\)/;
+const SENTENCE_END = /[。!?]$/;
 const CLAUSE_MARK = /[、を]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /[、・をはがにの]$/;
@@ -37,7 +38,8 @@ const isListRow = (text) =>
 function wrapsInto(paragraph, line, next) {
   if (!isDirectlyBelow(line.box, next.box) || BULLET.test(next.text) || parseLabel(next.text))
     return false;
-  if (line.text.endsWith("。") || (isListRow(line.text) && startsWithDate(next.text))) return false;
+  if (SENTENCE_END.test(line.text) || (isListRow(line.text) && startsWithDate(next.text)))
+    return false;
   if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
     return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);
   }

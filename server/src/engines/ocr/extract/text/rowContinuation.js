@@ -1,0 +1,98 @@
+import { isAudienceOnly } from "../grammar/audience.js";
+import { findDates, isDateOnly } from "../grammar/dates.js";
+import { isHeadingText } from "../grammar/headings.js";
+import { isItemList } from "../grammar/items.js";
+import { parseLabel } from "../grammar/labels.js";
+import { isSentence, trimSymbols } from "../grammar/phrases.js";
+import { removeTimes } from "../grammar/times.js";
+import { getRight } from "./boxes.js";
+import { joinRow } from "./passages.js";
+
+// Distances are in line heights.
+const MAX_WORD_GAP = 2;
+const MAX_FIELD_GAP = 12;
+export const MIN_TAB_STOP_ROW_COUNT = 3;
+const MAX_COLUMN_NEIGHBOR_DISTANCE = 10;
+const MAX_FIELD_LENGTH = 20;
+const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
+const DATE_PARTICLE = /(?:より|から|まで)$/;
+const DATE_CONTINUATION = /^[〜(※【]/;
+
+export const isDated = (text) => findDates(text).length > 0;
+const isDateValue = (text) => isDateOnly(removeTimes(text).replace(DATE_PARTICLE, ""));
+
+export function getGap(left, right) {
+  return (right.box.x - getRight(left.box)) / Math.max(left.box.height, right.box.height);
+}
+
+/** A date, a label, a number or a bullet says nothing without the text to its right. */
+function needsValue(text) {
+  const isMarker = trimSymbols(text).length <= 1 || ROW_NUMBER.test(text);
+  return isMarker || isDateOnly(text) || parseLabel(text)?.value === "";
+}
+
+function isDetail(text) {
+  return (
+    trimSymbols(removeTimes(text)) === "" ||
+    isAudienceOnly(text) ||
+    parseLabel(text)?.name === "items" ||
+    (!isSentence(text) && isItemList(text))
+  );
+}
+
+/** In a table without vertical rules, several dated rows have a short field at the same x. */
+function isAtTabStop({ box }, laterFields) {
+  const alignedFields = laterFields.filter((field) => Math.abs(field.box.x - box.x) < box.height);
+  const isField = ({ text }) =>
+    text.length <= MAX_FIELD_LENGTH && !isSentence(text) && !isHeadingText(text);
+  return alignedFields.length >= MIN_TAB_STOP_ROW_COUNT && alignedFields.every(isField);
+}
+
+/** Text that lines up with nearby sentences belongs to their column, and not to the row beside it. */
+function isInProseColumn({ box }, sentences) {
+  const alignedSentences = sentences.filter(
+    (sentence) =>
+      Math.abs(sentence.box.x - box.x) < box.height &&
+      Math.abs(sentence.box.y - box.y) < MAX_COLUMN_NEIGHBOR_DISTANCE * box.height
+  );
+  return alignedSentences.length >= 2;
+}
+
+/** Tells whether the dates of another list lie between the two fragments. */
+function hasDateColumnBetween(left, right, dates) {
+  return (
+    dates.filter(({ box }) => box.x > getRight(left.box) && box.x < right.box.x - box.height)
+      .length >= MIN_TAB_STOP_ROW_COUNT
+  );
+}
+
+/** Collects the fragments of a page that show where its columns are. */
+export function listLandmarks(printedRows) {
+  const passages = printedRows.flat();
+  return {
+    laterFields: printedRows
+      .filter((fragments) => findDates(joinRow(fragments.slice(0, 2)).text)[0]?.start <= 2)
+      .flatMap((fragments) => fragments.slice(1)),
+    sentences: passages.filter(({ text }) => isSentence(text)),
+    dates: passages.filter(({ text }) => findDates(text)[0]?.start === 0)
+  };
+}
+
+/** Tells whether `right` continues the row that `left` ends. The third argument is from listLandmarks. */
+export function continuesRow(left, right, { laterFields, sentences, dates }) {
+  if (isSentence(left.text)) return false;
+  const gap = getGap(left, right);
+  if (isDated(left.text) && isDated(right.text)) {
+    return gap <= MAX_FIELD_GAP && (left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text));
+  }
+  if (isDated(left.text) && isAtTabStop(right, laterFields))
+    return !hasDateColumnBetween(left, right, dates);
+  if (gap > MAX_FIELD_GAP) return false;
+  if (needsValue(left.text)) return true;
+  if (isHeadingText(left.text) || isHeadingText(right.text)) return false;
+  if (isDateValue(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
+  const startsOwnRow = right.text.startsWith("・") || isInProseColumn(right, sentences);
+  if (gap > MAX_WORD_GAP && startsOwnRow) return false;
+  if (!isDated(left.text) && !parseLabel(left.text)) return false;
+  return isDetail(right.text) || (gap <= MAX_WORD_GAP && !isSentence(right.text));
+}
