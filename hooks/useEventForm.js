@@ -40,18 +40,24 @@ export function useEventForm({ event, blankForm }) {
       showSnackbar("入力内容を確認してください");
       return null;
     }
-    const result = await saveEvent(services, getFormInput(form));
-    resetForm(result.event);
-    return result;
+    return saveEvent(services, getFormInput(form));
+  }
+
+  /** Saves pending edits without leaving the form. Resolves with the event, or null if invalid. */
+  async function saveEdits() {
+    if (!hasEdits) return event;
+    const result = await saveForm();
+    if (result) resetForm(result.event);
+    return result?.event ?? null;
   }
 
   return {
     form,
     errors: isTitleUntouched ? { ...errors, title: undefined } : errors,
-    hasEdits,
     scrollRef,
     changeForm: (patch) => setForm((current) => ({ ...current, ...patch })),
     saveForm,
+    saveEdits,
     leaveScreen
   };
 }

@@ -43,18 +43,21 @@ export function usePagedQuery(query, params = {}) {
   if (paging.paramsKey !== paramsKey) setPaging({ paramsKey, limit: FIRST_PAGE_SIZE });
   const { limit } = paging;
   const result = useStoredQuery(query, { ...params, limit });
-  const hasMore = !result.isPlaceholderData && result.data?.length >= limit;
+  const rowCount = result.data?.length ?? 0;
+  const isFirstPageShown = limit === FIRST_PAGE_SIZE && !result.isPlaceholderData;
 
   const loadMore = useCallback(() => {
-    if (hasMore) setPaging({ paramsKey, limit: limit + PAGE_SIZE });
-  }, [hasMore, paramsKey, limit]);
+    setPaging((current) =>
+      rowCount < current.limit ? current : { ...current, limit: rowCount + PAGE_SIZE }
+    );
+  }, [rowCount]);
 
   // A list reports its end once per content height, so it may not report a new first page.
   useEffect(() => {
-    if (limit !== FIRST_PAGE_SIZE) return undefined;
+    if (!isFirstPageShown) return undefined;
     const frame = requestAnimationFrame(loadMore);
     return () => cancelAnimationFrame(frame);
-  }, [limit, loadMore]);
+  }, [isFirstPageShown, loadMore]);
 
   return { query: result, loadMore };
 }

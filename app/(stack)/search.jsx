@@ -8,32 +8,32 @@ import { useClock } from "../../contexts/ClockContext";
 import { searchEvents } from "../../database/events";
 import { usePagedQuery } from "../../hooks/useStoredQuery";
 
+function SearchMessage({ query, text }) {
+  if (query.isError) return <QueryFallback query={query} />;
+  if (!text.trim()) {
+    return (
+      <MascotMessage
+        isCompact
+        expression="reading"
+        title="予定を探す"
+        detail="タイトル・持ち物・メモから探せます。"
+      />
+    );
+  }
+  return (
+    <MascotMessage
+      isCompact
+      expression="puzzled"
+      title="見つかりませんでした"
+      detail="短い言葉や、別の言葉でお試しください。"
+    />
+  );
+}
+
 export default function SearchScreen() {
   const { today } = useClock();
   const [text, setText] = useState("");
   const { query, loadMore } = usePagedQuery(searchEvents, { query: text, today });
-
-  function renderEmptyState() {
-    if (query.isError) return <QueryFallback query={query} />;
-    if (!text.trim()) {
-      return (
-        <MascotMessage
-          isCompact
-          expression="reading"
-          title="予定を探す"
-          detail="タイトル・持ち物・メモから探せます。"
-        />
-      );
-    }
-    return (
-      <MascotMessage
-        isCompact
-        expression="puzzled"
-        title="見つかりませんでした"
-        detail="短い言葉や、別の言葉でお試しください。"
-      />
-    );
-  }
 
   return (
     <Screen hasTopInset={false}>
@@ -42,7 +42,9 @@ export default function SearchScreen() {
         events={query.data}
         keyboardDismissMode="on-drag"
         onEndReached={loadMore}
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={
+          query.data?.length > 0 ? null : <SearchMessage query={query} text={text} />
+        }
       />
     </Screen>
   );

@@ -26,15 +26,15 @@ export default function DayCell({ date, today, owners, isSelected, onSelect }) {
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <View style={[styles.circle, date === today && styles.today, isSelected && styles.selected]}>
-        <AppText
-          isBold={isSelected}
-          color={isSelected ? COLORS.onPrimary : restingColor}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-      </View>
+      <AppText
+        isCentered
+        isBold={isSelected}
+        color={isSelected ? COLORS.onPrimary : restingColor}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.circle, date === today && styles.today, isSelected && styles.selected]}
+      >
+        {getDayOfMonth(date)}
+      </AppText>
       <View style={styles.dots}>
         {owners.slice(0, MAX_DOT_COUNT).map((owner, index) => (
           <ColorDot key={index} color={owner.color} size={6} />
@@ -45,15 +45,9 @@ export default function DayCell({ date, today, owners, isSelected, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: 46, alignItems: "center", gap: 3 },
-  circle: {
-    width: 32,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill
-  },
+  cell: { flex: 1, minHeight: 46, alignItems: "center", gap: 3 },
+  circle: { minWidth: 32, paddingVertical: 5, overflow: "hidden", borderRadius: RADIUS.pill },
   today: { backgroundColor: COLORS.primaryTint },
   selected: { backgroundColor: COLORS.primary },
-  dots: { flexDirection: "row", gap: 2 }
+  dots: { height: 6, flexDirection: "row", gap: 2 }
 });

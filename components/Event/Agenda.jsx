@@ -57,6 +57,11 @@ export default function Agenda() {
     </View>
   );
   const isLoaded = events && hasAnyEvent !== undefined;
+  const emptyState = isLoaded ? (
+    <EmptyAgenda period={period} hasAnyEvent={hasAnyEvent} />
+  ) : (
+    <QueryFallback query={query} />
+  );
 
   return (
     <EventList
@@ -66,13 +71,7 @@ export default function Agenda() {
       bottomPadding={ADD_BUTTON_CLEARANCE}
       onEndReached={loadMore}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        isLoaded ? (
-          <EmptyAgenda period={period} hasAnyEvent={hasAnyEvent} />
-        ) : (
-          <QueryFallback query={query} />
-        )
-      }
+      ListEmptyComponent={events?.length > 0 ? null : emptyState}
     />
   );
 }

@@ -31,7 +31,7 @@ import EventFields from "./EventFields";
 export default function EventDetail({ event }) {
   const services = useServices();
   const { today } = useClock();
-  const { form, errors, hasEdits, scrollRef, changeForm, saveForm, leaveScreen } = useEventForm({
+  const { form, errors, scrollRef, changeForm, saveForm, saveEdits, leaveScreen } = useEventForm({
     event
   });
   const reportSave = useSaveFeedback();
@@ -39,9 +39,6 @@ export default function EventDetail({ event }) {
   const { exportOneEvent } = useCalendarExport();
   const { confirmDeletion, reportDeletion } = useDeletionDialogs();
   const isExported = event.calendarEventId !== null && !event.isCalendarOutdated;
-
-  /** Export and postponement act on the saved event, so they save pending edits first. */
-  const saveEdits = async () => (hasEdits ? (await saveForm())?.event : event);
 
   const [saveAndClose, isSaving] = useTask(async () => {
     const result = await saveForm();
