@@ -88,3 +88,7 @@ export function summarize(candidates) {
 }
 
 export const summarizeTable = (...parameters) => summarize(readTable(...parameters));
+
+export const readLines = (...lines) => summarize(readPages([createPage(lines.flat())]));
+
+export const summarizeTexts = (...texts) => summarize(readTexts(...texts));

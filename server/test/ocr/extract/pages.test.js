@@ -7,12 +7,11 @@ import {
   createLines,
   createPage,
   createTable,
+  readLines,
   readPages,
   readTexts,
   summarize
 } from "./pageFixtures.js";
-
-const readLines = (...lines) => summarize(readPages([createPage(lines.flat())]));
 
 describe("reading order", () => {
   test("reads two columns one after the other", () => {

@@ -2,8 +2,7 @@ import { describe, expect, test } from "vitest";
 import {
   createLine,
   createLines,
-  createPage,
-  readPages,
+  readLines,
   readTable,
   readTexts,
   summarize,
@@ -11,7 +10,6 @@ import {
 } from "./pageFixtures.js";
 
 const readJune = (...texts) => summarize(readTexts("6月の予定", ...texts));
-const readLines = (...lines) => summarize(readPages([createPage(lines.flat())]));
 
 describe("lists", () => {
   test("repeats the title above for a ditto mark", () => {

@@ -30,7 +30,7 @@ function getLegibleShare(title, passage) {
   const listedWords = [...findWords(title, EVENT_WORDS), ...findWords(title, ITEM_WORDS)];
   const isLegible = ({ index }) =>
     listedWords.some((match) => index >= match.index && index < match.index + match.word.length) ||
-    confidences[index] >= (isInDictionary[index] ? ILLEGIBLE_CONFIDENCE / 2 : LEGIBLE_CONFIDENCE);
+    confidences[index] >= (isInDictionary[index] ? ILLEGIBLE_CONFIDENCE : LEGIBLE_CONFIDENCE);
   const letters = [...title.matchAll(LETTER)];
   return letters.filter(isLegible).length / letters.length;
 }

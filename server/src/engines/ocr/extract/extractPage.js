@@ -1,4 +1,5 @@
 import { completeDates } from "./dates/completeDates.js";
+import { flagDraft } from "./drafts.js";
 import { extractParagraph } from "./flow/extractParagraph.js";
 import { openSection, splitRunInHeading } from "./flow/openSection.js";
 import { findPageTitle } from "./flow/pageTitle.js";
@@ -45,6 +46,9 @@ export function extractPage(page, context) {
 
   function readPassage(passage, next) {
     const section = openSection(passage, next, sections.at(-1), context.month);
+    // Once the page's event has its date, a date under a later heading may be another event's.
+    const isTitleSpent = pageTitle && drafts.some(({ title }) => title === pageTitle.title);
+    if (section && isTitleSpent) section.pageTitle = flagDraft(pageTitle);
     if (section) sections.push(section);
     else drafts.push(...extractParagraph(passage, sections.at(-1)));
   }

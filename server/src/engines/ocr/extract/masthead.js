@@ -8,6 +8,7 @@ import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
 import { createPassage, groupByRow, joinRow } from "./text/passages.js";
 
 const MASTHEAD_HEIGHT_RATIO = 0.25;
+const MAX_ISSUE_DATE_HEIGHT_RATIO = 0.035;
 const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様|^.{0,2}$/;
 const DATE_LABEL = /日時|期日|締|〆/;
 const MAX_ISSUE_DAYS_AHEAD = 45;
@@ -16,6 +17,8 @@ const MAX_PLAN_AGE_YEARS = 5;
 
 /** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
 export function parseIssueDate(passage, pageHeight) {
+  // A date in display type is a poster's event.
+  if (passage.lines[0].box.height > pageHeight * MAX_ISSUE_DATE_HEIGHT_RATIO) return null;
   const mentions = findDates(passage.text);
   if (mentions.length !== 1 || isSentence(passage.text)) return null;
   const [{ start, end, spans }] = mentions;

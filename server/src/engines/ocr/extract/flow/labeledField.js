@@ -15,7 +15,7 @@ const UNREAD_TOPIC = { title: "行事", certainty: CERTAINTY.low };
 function extractDateField({ value }, passage, section) {
   const [mention, ...laterMentions] = findDates(value);
   if (!mention) return [];
-  const topic = section.getTopic();
+  const topic = section.takeFieldTopic();
   // Under a label such as 日程, each row may name its own event.
   const { activities } = parseActivities([replaceDates(value, " ")]);
   const isOwnTitle = ({ title, kind }) => !topic || (kind === "event" && EVENT_WORDS.has(title));

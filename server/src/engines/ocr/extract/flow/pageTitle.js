@@ -19,6 +19,8 @@ const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内|ご連
 const WORD = /[ぁ-ヶー一-龠]{2}|[A-Za-z]{4}/;
 const AS_FOLLOWS = /(?:下記|以下|次|左記|標記)の?(?:とおり|通り|ように|日程で|要領で)、?/g;
 
+const HOLDING = /[をが]開催(?:し|いたし|され)ます/;
+
 const getLineHeight = (passage) => passage.lines[0].box.height;
 
 function isTitleText(text) {
@@ -60,7 +62,8 @@ function findDisplayTitle(passages) {
 }
 
 function findAnnouncedTitle(passages) {
-  const isAnnouncement = (text) => text.search(AS_FOLLOWS) !== -1;
+  const isAnnouncement = (text) =>
+    text.search(AS_FOLLOWS) !== -1 || (HOLDING.test(text) && findDates(text).length === 0);
   const titlePassage = passages.find(({ text }) => isAnnouncement(text));
   if (!titlePassage) return null;
   const sentence = splitSentences(titlePassage.text).find(isAnnouncement) ?? "";

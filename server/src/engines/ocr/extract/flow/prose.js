@@ -3,7 +3,12 @@ import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates, isBareDay } from "../grammar/dates.js";
 import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
-import { findNegatedItems, findRequestedItems, findUsedItems } from "../grammar/items.js";
+import {
+  findNegatedItems,
+  findRequestedItems,
+  findUsedItems,
+  isItemList
+} from "../grammar/items.js";
 import { splitSentences } from "../grammar/phrases.js";
 import {
   findAnnouncedEvent,
@@ -43,8 +48,11 @@ function describeEvent({ before, after }, section) {
   if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
   const requestedItems = findRequestedItems(`${before}当日${after}`);
   const items = requestedItems.length > 0 ? requestedItems : findUsedItems(`当日${after}`);
-  if (items.length > 0)
-    return { title: items.join("・"), items, ...section.heading, certainty: CERTAINTY.medium };
+  if (items.length > 0) {
+    const certainty =
+      section.heading || isItemList(items.join("・")) ? CERTAINTY.medium : CERTAINTY.low;
+    return { title: items.join("・"), items, ...section.heading, certainty };
+  }
   if (NOUN_MODIFIER.test(after)) return null;
   if (section.heading) {
     const isAboutHeading =

@@ -1,5 +1,5 @@
-import { CERTAINTY, addItems, appendNote } from "../drafts.js";
-import { mentionsEvent } from "../grammar/titles.js";
+import { CERTAINTY, addItems, appendNote, flagDraft } from "../drafts.js";
+import { mentionsEvent, namesEvent } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 
 const MAX_MONTH_ADVANCE = 3;
@@ -8,12 +8,20 @@ const MAX_TITLE_GAP = 2.5;
 const MIN_LIST_ROW_COUNT = 3;
 const MAX_EVENT_COUNT = 31;
 
+const createTopic = (passage, certainty) => ({
+  title: passage.text,
+  titlePassage: passage,
+  certainty
+});
+
 /** The state of reading one section of text: its heading, its month and its latest events. */
 export class Section {
   /** The events that a following time, item list or rain date belongs to. */
   events = [];
   /** `{ items, passage }` lists printed before any event of the section. */
   pendingItems = [];
+  /** The titles that 日時 fields have taken. */
+  fieldTopics = [];
   /** The drafts of each dated line. */
   datedRows = [];
   /** What the previous paragraph left open for this one: a `label`, a `caption` or a `datedLine`. */
@@ -31,8 +39,19 @@ export class Section {
   /** Returns the draft fields for a date printed without a title, or null. */
   getTopic() {
     const { caption } = this.previous;
-    if (caption) return { title: caption.text, titlePassage: caption, certainty: CERTAINTY.medium };
+    if (caption && namesEvent(caption.text)) return createTopic(caption, CERTAINTY.medium);
     return this.heading ?? this.pageTitle;
+  }
+
+  /** Returns the draft fields for a 日時 field. A second one is probably about another event. */
+  takeFieldTopic() {
+    const { caption } = this.previous;
+    const topic = this.getTopic();
+    const isSpent = this.fieldTopics.includes(topic?.title);
+    this.fieldTopics.push(topic?.title);
+    if (topic && !isSpent) return topic;
+    if (caption) return createTopic(caption, CERTAINTY.low);
+    return topic && flagDraft(topic);
   }
 
   /** Tells whether the previous line was a date without a title, and `box` is the line under it. */

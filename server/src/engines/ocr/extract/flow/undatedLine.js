@@ -64,7 +64,6 @@ export function extractUndatedLine(passage, section) {
     return { drafts, open: stillOpen };
   }
   const text = trimSymbols(passage.text);
-  const isCaption =
-    text.length <= MAX_CAPTION_LENGTH && namesEvent(text) && getHeadingTopic(text) !== null;
+  const isCaption = text.length <= MAX_CAPTION_LENGTH && getHeadingTopic(text) !== null;
   return { drafts, open: isCaption ? { caption: { ...passage, text } } : {} };
 }

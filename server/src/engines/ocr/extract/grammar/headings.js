@@ -1,5 +1,6 @@
 import { findDates } from "./dates.js";
 import { isSentence, trimSymbols } from "./phrases.js";
+import { findTimes } from "./times.js";
 import { combinePatterns } from "./patterns.js";
 
 const MAX_HEADING_LENGTH = 28;
@@ -13,10 +14,10 @@ const TOPIC_SUFFIX = combinePatterns([
 ]);
 const BRACKETED_SENTENCE = /\([^()]+[まで]す\)$/;
 const GENERIC_TOPIC = combinePatterns([
-  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$|ぎょうじ|計画表/,
+  /予定|よてい|だより|便り|通信|カレンダー|月号|行事名?$|ぎょうじ|計画表|注意(?:事項|点)?$/,
   /^(?:お知らせ|おしらせ|お願い|おねがい|連絡|ご案内|その他|注意|[表裏]面|回覧|保護者(?:の皆|各位|様))/,
   // The issuer's name
-  /(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$/,
+  /(?:学校|[育稚も]園)長?$|(?:子供|[子こ]ども|自治|町内?|育成)会$|(?:から|より)$/,
   /^.?$/
 ]);
 const MONTH_HEADING =
@@ -25,15 +26,14 @@ const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り
 const BIRTHDAY_HEADING =
   /(?:誕生日|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)/;
 const ANNUAL_PLAN =
-  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度\D{0,12}(?:行事|活動|事業)(?:計画|予定)/;
+  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度\D{0,12}(?:行事|活動|事業)(?:計画|予定)|年度\D{0,4}スケジュール/;
 const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
 const REIWA_OFFSET = 2018;
 
 /** Tells whether the wording or the decoration of a line makes it a heading. */
 export function isHeadingText(text) {
-  if (text.length > MAX_HEADING_LENGTH || isSentence(text) || findDates(text).length > 0) {
-    return false;
-  }
+  if (text.length > MAX_HEADING_LENGTH || isSentence(text)) return false;
+  if (findDates(text).length > 0 || findTimes(text).startTime) return false;
   return HEADING_MARK.test(text) || TOPIC_SUFFIX.test(text) || SCHEDULE_WORD.test(text);
 }
 

@@ -9,7 +9,7 @@ const TITLE_SUFFIX =
 const TIME_OF_DAY = "午[前後]中?|[AP]M|終日|[明本翌当]日|毎[朝日]|両日|平日|全日程";
 const DISMISSAL = "(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?";
 const FILLER = new RegExp(
-  `^(?:${TIME_OF_DAY}|${DISMISSAL}|予定|より|から|まで|頃|\\d.{0,4}目|\\P{L}*|.)$`,
+  `^(?:${TIME_OF_DAY}|${DISMISSAL}|予定|日時|より|から|まで|頃|\\d.{0,4}目|\\P{L}*|.)$`,
   "u"
 );
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;

@@ -15,11 +15,18 @@ function splitAtGaps(blocks, getStart, getEnd, minGap) {
   return groups;
 }
 
-const splitColumns = (blocks, minGap) => splitAtGaps(blocks, (box) => box.x, getRight, minGap);
-
 // Boxes of tightly set lines touch, so a band ends a little above the bottom of its boxes.
 const splitBands = (blocks, tolerance) =>
   splitAtGaps(blocks, (box) => box.y, getBottom, -tolerance);
+
+/** Blocks that never share a band are an indented outline, and not columns. */
+function splitColumns(blocks, minGap) {
+  const columns = splitAtGaps(blocks, (box) => box.x, getRight, minGap);
+  if (columns.length === 1) return columns;
+  const countBands = (group) => splitBands(group, 0).length;
+  const separateCount = columns.reduce((sum, column) => sum + countBands(column), 0);
+  return separateCount > countBands(blocks) ? columns : [blocks];
+}
 
 /**
  * Returns the `start` and `end` of the run of bands that a gutter divides best: the one with the
