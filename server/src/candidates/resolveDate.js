@@ -1,6 +1,6 @@
 import { addMonths, differenceInCalendarDays, getDay, isExists } from "date-fns";
 
-const REIWA_YEAR_OFFSET = 2018;
+export const REIWA_YEAR_OFFSET = 2018;
 const SCHOOL_YEAR_FIRST_MONTH = 4;
 const MAX_PAST_DAYS = 60;
 const MAX_CERTAIN_FUTURE_DAYS = 305;

@@ -7,6 +7,15 @@ export function calculateQuantile(values, fraction) {
   return sortedValues[Math.min(values.length - 1, Math.floor(values.length * fraction))];
 }
 
+export function calculateMedian(values) {
+  return calculateQuantile(values, 0.5);
+}
+
+export function countMatches(items, predicate) {
+  return items.filter(predicate).length;
+}
+
+/** Returns the first item that has the largest value. */
 export function findMaximum(items, getValue) {
   const values = items.map(getValue);
   return items[values.indexOf(values.reduce((a, b) => Math.max(a, b)))];

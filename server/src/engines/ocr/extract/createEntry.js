@@ -7,7 +7,7 @@ import {
 import { joinPassages } from "./text/passages.js";
 import { correctText } from "./vocabulary/correctText.js";
 import { markDictionaryCharacters } from "./vocabulary/similarity.js";
-import { EVENT_WORDS, ITEM_WORDS, findWords } from "./vocabulary/words.js";
+import { EVENT_WORDS, ITEM_WORDS, findListedWords } from "./vocabulary/words.js";
 
 const MAX_PLAUSIBLE_TITLE_LENGTH = 25;
 const MAX_SPECK_LENGTH = 3;
@@ -27,7 +27,7 @@ const STAFF_ONLY = /職員|教員|^(?:校内|園内)研|月末統計|運営協�
 function getLegibleShare(title, passage) {
   const confidences = getCharacterConfidences(title, passage);
   const isInDictionary = markDictionaryCharacters(title);
-  const listedWords = [...findWords(title, EVENT_WORDS), ...findWords(title, ITEM_WORDS)];
+  const listedWords = findListedWords(title);
   const isLegible = ({ index }) =>
     listedWords.some((match) => index >= match.index && index < match.index + match.word.length) ||
     confidences[index] >= (isInDictionary[index] ? ILLEGIBLE_CONFIDENCE : LEGIBLE_CONFIDENCE);

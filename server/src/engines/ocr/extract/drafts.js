@@ -38,7 +38,7 @@ function getInheritedFields(event) {
   };
 }
 
-export function createRainDrafts(mention, passage, event) {
+export function createRainDateDrafts(mention, passage, event) {
   const title = `${event.title}(予備日)`;
   return createDrafts(mention, passage, { ...getInheritedFields(event), title, kind: "rainDate" });
 }
@@ -48,13 +48,13 @@ export function createDeadlineDrafts(mention, passage, event) {
   return createDrafts(mention, passage, { ...getInheritedFields(event), ...fields });
 }
 
+/** Returns a copy of a draft, or of draft fields, that the app leaves unchecked by default. */
 export const flagDraft = (draft) => ({ ...draft, certainty: CERTAINTY.low });
 
-export function appendNote(draft, text) {
-  draft.note = draft.note ? `${draft.note} ${text}` : text;
-}
+/** Joins the parts that have text. Returns null when none has. */
+export const joinNoteParts = (parts) => parts.filter(Boolean).join(" ") || null;
 
-export function addItems(draft, items, passage) {
+export function addDraftItems(draft, items, passage) {
   draft.items = [...draft.items, ...items];
   draft.itemPassages = [...(draft.itemPassages ?? []), passage];
 }

@@ -66,7 +66,7 @@ export function extractPage(page, context) {
   readBlocks(blocks);
   for (const section of sections) {
     section.attachPendingItems(drafts);
-    section.flagStrayRows();
+    section.flagIsolatedRows();
   }
   return completeDates(drafts, context);
 }

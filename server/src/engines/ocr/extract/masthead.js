@@ -3,7 +3,7 @@ import { createDate, getPrintedYear } from "../../../candidates/resolveDate.js";
 import { findDates } from "./grammar/dates.js";
 import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
 import { isSentence, trimSymbols } from "./grammar/phrases.js";
-import { mentionsEvent, namesEvent } from "./grammar/titles.js";
+import { containsEventName, isEventName } from "./grammar/titles.js";
 import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
 import { createPassage, groupByRow, joinRow } from "./text/passages.js";
 
@@ -26,11 +26,11 @@ export function parseIssueDate(passage, pageHeight) {
   const otherText = trimSymbols(passage.text.slice(0, start) + passage.text.slice(end));
   const hasYear = getPrintedYear(date) !== null || /\d年$/.test(passage.text.slice(0, start));
   if (!hasYear || endDate || DATE_LABEL.test(otherText)) return null;
-  if (date.weekday !== null && mentionsEvent(otherText)) return null;
+  if (date.weekday !== null && containsEventName(otherText)) return null;
   const isAtTop = passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO;
   if (MASTHEAD_TEXT.test(otherText)) return isAtTop || date.weekday === null ? date : null;
   // Any other text beside the date is the issuer's name, or a logo read as garbage.
-  return isAtTop && date.weekday === null && !namesEvent(otherText) ? date : null;
+  return isAtTop && date.weekday === null && !isEventName(otherText) ? date : null;
 }
 
 /** One misread digit here would move every event by a year, so a distant date must be legible. */

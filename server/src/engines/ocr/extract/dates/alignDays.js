@@ -1,7 +1,7 @@
 import { getDay } from "date-fns";
 import { resolveDate } from "../../../../candidates/resolveDate.js";
 import { CERTAINTY } from "../drafts.js";
-import { createDate } from "../grammar/dates.js";
+import { createPrintedDate } from "../grammar/dates.js";
 import { LEGIBLE_CONFIDENCE } from "../text/legibility.js";
 
 // Costs of the Viterbi search. Overruling a legible day number costs more than two skips, so a
@@ -29,7 +29,7 @@ function listCalendarDays(context) {
   const days = [];
   for (let month = 1; month <= 12; month++) {
     for (let day = 1; day <= 31; day++) {
-      const { date } = resolveDate(createDate({ month, day }), context);
+      const { date } = resolveDate(createPrintedDate({ month, day }), context);
       if (!date) continue;
       const offset = Math.round((date - context.referenceDate) / MILLISECONDS_PER_DAY);
       days.push({ month, day, weekday: getDay(date), offset });
@@ -133,7 +133,7 @@ export function alignDays(readings, context) {
     const isLegible = reading.day === day && reading.weekdayConfidence >= MIN_WEEKDAY_CONFIDENCE;
     const isCertain = isMonthCertain && isDayConfirmed(readings, days, index);
     return {
-      date: createDate({ month, day, weekday: isLegible ? reading.weekday : null }),
+      date: createPrintedDate({ month, day, weekday: isLegible ? reading.weekday : null }),
       certainty: isCertain ? CERTAINTY.high : CERTAINTY.low
     };
   });

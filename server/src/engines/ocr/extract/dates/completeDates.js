@@ -1,5 +1,6 @@
 import { flagDraft } from "../drafts.js";
-import { addMonths, fitsWeekday, repairDate } from "./repairDate.js";
+import { matchesWeekday, shiftMonth } from "./calendar.js";
+import { repairDate } from "./repairDate.js";
 
 const MIN_OVERRULING_DAY_COUNT = 2;
 
@@ -8,14 +9,15 @@ function chooseMonth(drafts, previousMonth, context) {
   const headingMonth = drafts[0].month;
   const dates = drafts.map((draft) => draft.date).filter((date) => date.month === null);
   const countFittingDays = (month) =>
-    new Set(dates.filter((date) => fitsWeekday({ ...date, month }, context)).map(({ day }) => day))
-      .size;
+    new Set(
+      dates.filter((date) => matchesWeekday({ ...date, month }, context)).map(({ day }) => day)
+    ).size;
   if (countFittingDays(headingMonth) > 0) return headingMonth;
   const referenceMonth = context.referenceDate.getMonth() + 1;
   const nearbyMonths = [
-    addMonths(previousMonth ?? referenceMonth, 1),
-    addMonths(headingMonth, 1),
-    addMonths(headingMonth, 2),
+    shiftMonth(previousMonth ?? referenceMonth, 1),
+    shiftMonth(headingMonth, 1),
+    shiftMonth(headingMonth, 2),
     referenceMonth
   ];
   return (
@@ -31,9 +33,9 @@ function applyMonth(drafts, firstMonth, context) {
   return drafts.map((draft) => {
     const { date, endDate } = draft;
     if (date.month !== null || endDate?.month) return draft;
-    const fitsMonth = (other) => fitsWeekday({ ...date, month: other }, context);
-    if (date.day < previousDay && !fitsMonth(month) && fitsMonth(addMonths(month, 1))) {
-      month = addMonths(month, 1);
+    const fitsMonth = (other) => matchesWeekday({ ...date, month: other }, context);
+    if (date.day < previousDay && !fitsMonth(month) && fitsMonth(shiftMonth(month, 1))) {
+      month = shiftMonth(month, 1);
     }
     previousDay = date.day;
     return { ...draft, date: { ...date, month } };
@@ -45,7 +47,7 @@ function areMostWeekdaysWrong(drafts, context) {
   const dates = drafts
     .map(({ date }) => date)
     .filter(({ month, weekday }) => month !== null && weekday !== null);
-  const wrongCount = dates.filter((date) => !fitsWeekday(date, context)).length;
+  const wrongCount = dates.filter((date) => !matchesWeekday(date, context)).length;
   return wrongCount >= MIN_OVERRULING_DAY_COUNT && wrongCount * 2 > dates.length;
 }
 

@@ -1,24 +1,16 @@
-import { getDay } from "date-fns";
-import { resolveDate } from "../../../../candidates/resolveDate.js";
 import { flagDraft } from "../drafts.js";
 import {
   ILLEGIBLE_CONFIDENCE,
   LEGIBLE_CONFIDENCE,
   getCharacterConfidences
 } from "../text/legibility.js";
+import { matchesWeekday, shiftMonth } from "./calendar.js";
 
 const SIMILAR_DIGITS = ["17", "38", "56", "68", "08", "09", "89", "35", "06", "23", "14", "27"];
 const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
 // Lower than for other text: a misread weekday is rarely another weekday.
 const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
 const PRINTED_MONTH = /[月/]\d/;
-
-export const addMonths = (month, count) => ((month + count + 11) % 12) + 1;
-
-export function fitsWeekday(printedDate, context) {
-  const { date } = resolveDate(printedDate, context);
-  return date !== null && getDay(date) === printedDate.weekday;
-}
 
 function listSimilarDays(day) {
   const digits = String(day).split("");
@@ -45,7 +37,7 @@ function readDateConfidences({ dateText, passage }) {
 function listAlternatives(draft, digitConfidence) {
   const { date, month, isMonthImplied, dateText } = draft;
   const isMonthGuessed = isMonthImplied && !PRINTED_MONTH.test(dateText);
-  const months = isMonthGuessed ? [addMonths(date.month, 1), addMonths(date.month, -1)] : [];
+  const months = isMonthGuessed ? [shiftMonth(date.month, 1), shiftMonth(date.month, -1)] : [];
   const areDigitsDoubtful = digitConfidence < LEGIBLE_CONFIDENCE;
   if (areDigitsDoubtful && month) months.push(month);
   const days = areDigitsDoubtful ? listSimilarDays(date.day) : [];
@@ -65,12 +57,12 @@ export function repairDate(draft, context) {
   const flagged = flagDraft(draft);
   const { digitConfidence, weekdayConfidence } = readDateConfidences(draft);
   if (date.weekday === null) return digitConfidence < ILLEGIBLE_CONFIDENCE ? flagged : draft;
-  if (date.month === null || fitsWeekday(date, context)) return draft;
+  if (date.month === null || matchesWeekday(date, context)) return draft;
   if (weekdayConfidence < Math.min(digitConfidence, MIN_TRUSTED_WEEKDAY_CONFIDENCE)) {
     return { ...flagged, date: { ...date, weekday: null } };
   }
   const repairedDate = listAlternatives(draft, digitConfidence).find((other) =>
-    fitsWeekday(other, context)
+    matchesWeekday(other, context)
   );
   return repairedDate ? { ...flagged, date: repairedDate } : draft;
 }

@@ -2,7 +2,7 @@ import {
   CERTAINTY,
   createDeadlineDrafts,
   createDrafts,
-  createRainDrafts,
+  createRainDateDrafts,
   flagDraft
 } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
@@ -24,7 +24,7 @@ function createExceptionDrafts(mention, passage, event) {
 }
 
 const DRAFT_CREATORS_BY_ROLE = {
-  rainDate: createRainDrafts,
+  rainDate: createRainDateDrafts,
   deadline: createDeadlineDrafts,
   exception: createExceptionDrafts
 };

@@ -1,7 +1,7 @@
 import { findDates } from "../grammar/dates.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, startsWithParticle } from "../grammar/phrases.js";
-import { namesEvent } from "../grammar/titles.js";
+import { isEventName } from "../grammar/titles.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractLabeledField } from "./labeledField.js";
 import { extractProse } from "./prose.js";
@@ -46,7 +46,7 @@ function selectAndExtract(passage, section) {
   const [mention] = findDates(passage.text);
   if (!mention) return extractUndatedLine(passage, section);
   const drafts = extractDatedLine(passage, section).filter(
-    ({ title }) => !section.listsBirthdays || namesEvent(title)
+    ({ title }) => !section.listsBirthdays || isEventName(title)
   );
   section.datedRows.push(drafts);
   section.advanceMonth(mention.spans.at(-1).date.month);

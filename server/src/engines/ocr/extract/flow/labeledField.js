@@ -1,7 +1,7 @@
-import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
+import { CERTAINTY, createDrafts, createRainDateDrafts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
-import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { findAudience } from "../grammar/audience.js";
+import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { parseItemField } from "../grammar/items.js";
 import { isSentence } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
@@ -25,7 +25,7 @@ function extractDateField({ value }, passage, section) {
   return events.concat(
     laterMentions.flatMap((laterMention) =>
       RAIN_DATE_HINT.test(value.slice(mention.end, laterMention.start))
-        ? createRainDrafts(laterMention, passage, events[0])
+        ? createRainDateDrafts(laterMention, passage, events[0])
         : createDrafts(laterMention, passage, fields)
     )
   );
@@ -35,7 +35,7 @@ function extractRainDateField({ value }, passage, section) {
   const event = section.events.at(-1);
   if (!event) return [];
   section.addNote(passage.text.replace(/^[※*]/, ""));
-  return findDates(value).flatMap((mention) => createRainDrafts(mention, passage, event));
+  return findDates(value).flatMap((mention) => createRainDateDrafts(mention, passage, event));
 }
 
 function extractDeadlineField({ word, value }, passage, section) {
@@ -54,7 +54,7 @@ function extractDeadlineField({ word, value }, passage, section) {
 function applyDetailField({ name, word, value }, passage, section) {
   if (name === "items") section.addItems(parseItemField(value), passage);
   if (name === "time") section.setTimes(findTimes(value));
-  if (name === "place" && value) section.addNote(`${word}:${value}`);
+  if (name === "location" && value) section.addNote(`${word}:${value}`);
   if (name === "audience") section.setAudience(findAudience(value));
   return name === "other" && isSentence(value)
     ? extractProse({ ...passage, text: value }, section)

@@ -1,6 +1,6 @@
-import { findDates } from "../grammar/dates.js";
+import { containsDate } from "../grammar/dates.js";
 import {
-  ANNOUNCING_VERB,
+  ANNOUNCEMENT_VERB,
   getHeadingTopic,
   isBirthdayHeading,
   isHeadingText,
@@ -9,8 +9,8 @@ import {
 import { isItemList } from "../grammar/items.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, removeBrackets, trimSymbols } from "../grammar/phrases.js";
-import { findTimes } from "../grammar/times.js";
-import { namesEvent } from "../grammar/titles.js";
+import { containsStartTime } from "../grammar/times.js";
+import { isEventName } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 import { isIllegible } from "../text/legibility.js";
 import { Section } from "./section.js";
@@ -23,7 +23,7 @@ const RUN_IN_HEADING =
 /** Splits a paragraph that starts with its heading: "【遠足】6月9日に…", "☆遠足について …". */
 export function splitRunInHeading(passage) {
   const [heading] = passage.text.match(RUN_IN_HEADING) ?? [];
-  if (!heading || parseLabel(passage.text) || findDates(heading).length > 0) return [passage];
+  if (!heading || parseLabel(passage.text) || containsDate(heading)) return [passage];
   return [heading.replace(/[ :….・]+$/, ""), passage.text.slice(heading.length)].map((text) => ({
     ...passage,
     text
@@ -35,9 +35,9 @@ function isPlainHeading({ text, box }, next, section) {
   const { datedLine } = section.previous;
   const continuesList = datedLine && isDirectlyBelow(datedLine.lastBox, box);
   if (!next?.text || continuesList || !isDirectlyBelow(box, next.box)) return false;
-  const name = trimSymbols(text.replace(ANNOUNCING_VERB, ""));
-  const isName = name.length <= MAX_PLAIN_HEADING_LENGTH && namesEvent(name) && !isSentence(name);
-  const isPlain = findDates(text).length === 0 && findTimes(text).startTime === null;
+  const name = trimSymbols(text.replace(ANNOUNCEMENT_VERB, ""));
+  const isName = name.length <= MAX_PLAIN_HEADING_LENGTH && isEventName(name) && !isSentence(name);
+  const isPlain = !containsDate(text) && !containsStartTime(text);
   return (
     isName &&
     isPlain &&
@@ -49,7 +49,7 @@ function isPlainHeading({ text, box }, next, section) {
 /** A numbered line above a 日時 field names that field's event. */
 function isNumberedHeading({ text }, next) {
   const isDateField = next?.text && parseLabel(next.text)?.name === "date";
-  return isDateField && NUMBERED_LINE.test(removeBrackets(text)) && findDates(text).length === 0;
+  return isDateField && NUMBERED_LINE.test(removeBrackets(text)) && !containsDate(text);
 }
 
 function isHeading(passage, next, section) {

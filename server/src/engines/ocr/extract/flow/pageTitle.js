@@ -1,12 +1,11 @@
+import { calculateMedian } from "../../collections.js";
 import { CERTAINTY } from "../drafts.js";
-import { findDates } from "../grammar/dates.js";
+import { containsDate } from "../grammar/dates.js";
 import { getHeadingTopic } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, splitSentences } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
-import { mentionsEvent, namesEvent } from "../grammar/titles.js";
-import { getMedian } from "../text/boxes.js";
-
+import { containsEventName, isEventName } from "../grammar/titles.js";
 import { isIllegible, trimIllegibleEnds } from "../text/legibility.js";
 import { correctText } from "../vocabulary/correctText.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
@@ -24,11 +23,11 @@ const HOLDING = /[をが]開催(?:し|いたし|され)ます/;
 const getLineHeight = (passage) => passage.lines[0].box.height;
 
 function isTitleText(text) {
-  const isOtherText = isSentence(text) || parseLabel(text) || findDates(text).length > 0;
+  const isOtherText = isSentence(text) || parseLabel(text) || containsDate(text);
   return !isOtherText && WORD.test(getHeadingTopic(text) ?? "");
 }
 
-const isEventTitle = (text) => NOTICE_TITLE.test(text) || mentionsEvent(text);
+const isEventTitle = (text) => NOTICE_TITLE.test(text) || containsEventName(text);
 
 function isDisplayTitle(passage, bodyHeight) {
   const { text } = passage;
@@ -40,13 +39,13 @@ function isDisplayTitle(passage, bodyHeight) {
 
 function removeClipArt(passage) {
   const text = trimIllegibleEnds(passage);
-  return namesEvent(text) && !namesEvent(passage.text) ? { ...passage, text } : passage;
+  return isEventName(text) && !isEventName(passage.text) ? { ...passage, text } : passage;
 }
 
 function findDisplayTitle(passages) {
-  const bodyHeight = getMedian(passages.map(getLineHeight));
+  const bodyHeight = calculateMedian(passages.map(getLineHeight));
   // The heading of a later article is not the title of the page.
-  const firstArticle = passages.find(({ text }) => isSentence(text) && findDates(text).length > 0);
+  const firstArticle = passages.find(({ text }) => isSentence(text) && containsDate(text));
   const firstDateLabel = passages.find(({ text }) => parseLabel(text)?.name === "date");
   const bodyTop = Math.min(
     ...[firstArticle, firstDateLabel].map((passage) => passage?.box.y ?? Infinity)
@@ -63,7 +62,7 @@ function findDisplayTitle(passages) {
 
 function findAnnouncedTitle(passages) {
   const isAnnouncement = (text) =>
-    text.search(AS_FOLLOWS) !== -1 || (HOLDING.test(text) && findDates(text).length === 0);
+    text.search(AS_FOLLOWS) !== -1 || (HOLDING.test(text) && !containsDate(text));
   const titlePassage = passages.find(({ text }) => isAnnouncement(text));
   if (!titlePassage) return null;
   const sentence = splitSentences(titlePassage.text).find(isAnnouncement) ?? "";
@@ -76,7 +75,7 @@ function findFirstEventName(passages) {
   const fieldIndex = passages.findIndex(({ text }) => parseLabel(text)?.name === "date");
   const titlePassage = passages
     .slice(0, Math.max(0, fieldIndex))
-    .find(({ text }) => isTitleText(text) && namesEvent(text));
+    .find(({ text }) => isTitleText(text) && isEventName(text));
   return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
 }
 
@@ -92,7 +91,7 @@ export function findPageTitle(passages) {
   // Large type that names no event may be a slogan or the name of a newsletter.
   const { text: correctedTitle } = correctText(topic.title, topic.titlePassage, EVENT_WORDS);
   const isSure =
-    mentionsEvent(correctedTitle) ||
+    containsEventName(correctedTitle) ||
     NOTICE_TITLE.test(topic.titlePassage.text) ||
     isSentence(topic.titlePassage.text);
   return { ...topic, certainty: isSure ? CERTAINTY.medium : CERTAINTY.low };

@@ -1,9 +1,10 @@
-import { addMonths } from "../dates/repairDate.js";
-import { CERTAINTY, createDrafts, createRainDrafts } from "../drafts.js";
+import { shiftMonth } from "../dates/calendar.js";
+import { CERTAINTY, createDrafts, createRainDateDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates, isBareDay } from "../grammar/dates.js";
 import { findParagraphSubject, isDeadline, parseDeadline } from "../grammar/deadlines.js";
 import {
+  DATE_PLACEHOLDER,
   findNegatedItems,
   findRequestedItems,
   findUsedItems,
@@ -17,7 +18,7 @@ import {
   isRainDate
 } from "../grammar/sentences.js";
 import { findTimes } from "../grammar/times.js";
-import { namesEvent } from "../grammar/titles.js";
+import { isEventName } from "../grammar/titles.js";
 import { isIndentedBelow } from "../text/boxes.js";
 
 const MAX_CONTEXT_LENGTH = 300;
@@ -43,11 +44,12 @@ function describeDeadline({ before, after, paragraph }, section) {
 function describeEvent({ before, after }, section) {
   const topic = section.heading ?? section.pageTitle;
   const title = findAnnouncedEvent(before, after);
-  const isNamedEvent = title !== null && namesEvent(title);
+  const isNamedEvent = title !== null && isEventName(title);
   if (topic && (isNamedEvent ? title : before + after).includes(topic.title)) return topic;
   if (isNamedEvent) return { title, certainty: CERTAINTY.medium };
-  const requestedItems = findRequestedItems(`${before}当日${after}`);
-  const items = requestedItems.length > 0 ? requestedItems : findUsedItems(`当日${after}`);
+  const requestedItems = findRequestedItems(before + DATE_PLACEHOLDER + after);
+  const items =
+    requestedItems.length > 0 ? requestedItems : findUsedItems(DATE_PLACEHOLDER + after);
   if (items.length > 0) {
     const certainty =
       section.heading || isItemList(items.join("・")) ? CERTAINTY.medium : CERTAINTY.low;
@@ -71,10 +73,10 @@ function extractMention(mention, sentence, section, month) {
   if (isIgnoredDate(before, after)) return [];
   if (isRainDate(before)) {
     const event = section.events.at(-1);
-    return event ? createRainDrafts(mention, sentence, event) : [];
+    return event ? createRainDateDrafts(mention, sentence, event) : [];
   }
   const isNextMonth = month !== null && NEXT_MONTH.test(before);
-  const shared = { month: isNextMonth ? addMonths(month, 1) : month, isMonthImplied: true };
+  const shared = { month: isNextMonth ? shiftMonth(month, 1) : month, isMonthImplied: true };
   if (!endDate && isDeadline(before, after)) {
     return createDrafts(mention, sentence, { ...shared, ...describeDeadline(clause, section) });
   }

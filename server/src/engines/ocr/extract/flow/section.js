@@ -1,5 +1,5 @@
-import { CERTAINTY, addItems, appendNote, flagDraft } from "../drafts.js";
-import { mentionsEvent, namesEvent } from "../grammar/titles.js";
+import { CERTAINTY, addDraftItems, flagDraft, joinNoteParts } from "../drafts.js";
+import { containsEventName, isEventName } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 
 const MAX_MONTH_ADVANCE = 3;
@@ -39,7 +39,7 @@ export class Section {
   /** Returns the draft fields for a date printed without a title, or null. */
   getTopic() {
     const { caption } = this.previous;
-    if (caption && namesEvent(caption.text)) return createTopic(caption, CERTAINTY.medium);
+    if (caption && isEventName(caption.text)) return createTopic(caption, CERTAINTY.medium);
     return this.heading ?? this.pageTitle;
   }
 
@@ -80,7 +80,7 @@ export class Section {
   addItems(items, passage) {
     if (items.length === 0) return;
     if (this.events.length === 0) this.pendingItems.push({ items, passage });
-    for (const event of this.events) addItems(event, items, passage);
+    for (const event of this.events) addDraftItems(event, items, passage);
   }
 
   /** Items under a heading such as 遠足について belong to that event, wherever its date is. */
@@ -91,16 +91,16 @@ export class Section {
       ({ kind, title }) => kind === "event" && title.includes(topic.title)
     );
     for (const { items, passage } of this.pendingItems) {
-      for (const event of events) addItems(event, items, passage);
+      for (const event of events) addDraftItems(event, items, passage);
     }
   }
 
   /** Outside a list, the words beside a date are as often a remark or a caption as a title. */
-  flagStrayRows() {
+  flagIsolatedRows() {
     if (this.isSchedule || this.datedRows.length >= MIN_LIST_ROW_COUNT) return;
     for (const draft of this.datedRows.flat()) {
       const hasOwnTitle = draft.kind === "event" && !draft.titlePassage;
-      if (hasOwnTitle && !mentionsEvent(draft.title)) draft.isPossibleRemark = true;
+      if (hasOwnTitle && !containsEventName(draft.title)) draft.isPossibleRemark = true;
     }
   }
 
@@ -119,6 +119,6 @@ export class Section {
   }
 
   addNote(text) {
-    for (const event of this.events) appendNote(event, text);
+    for (const event of this.events) event.note = joinNoteParts([event.note, text]);
   }
 }

@@ -4,7 +4,7 @@ import { getHeadingTopic } from "../grammar/headings.js";
 import { isItemList, parseItemList } from "../grammar/items.js";
 import { trimSymbols } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
-import { namesEvent } from "../grammar/titles.js";
+import { isEventName } from "../grammar/titles.js";
 import { getBottom, isDirectlyBelow, uniteBoxes } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
 
@@ -34,7 +34,7 @@ function extractFollowingEvents(passage, section) {
   const isIndented = indent > MIN_INDENT_IN_LINE_HEIGHTS * passage.box.height;
   const source = joinPassages([datedLine.passage, passage], " ");
   return parseActivities([passage.text])
-    .activities.filter(({ title }) => isTitle || (isIndented && namesEvent(title)))
+    .activities.filter(({ title }) => isTitle || (isIndented && isEventName(title)))
     .flatMap((activity) =>
       createDrafts(datedLine.mention, source, {
         ...activity,

@@ -1,25 +1,35 @@
+import { joinNoteParts } from "../drafts.js";
 import { findAudience, isAudienceOnly, removeAudience } from "./audience.js";
 import { DEADLINE_WORD } from "./deadlines.js";
 import { findRequestedItems, isItemList, parseItemList } from "./items.js";
 import { splitAtItemsLabel } from "./labels.js";
 import { isSentence, removeBrackets } from "./phrases.js";
+import { splitEventList, splitSegments } from "./segments.js";
 import { NO_TIMES, findOtherTimes, findTimes } from "./times.js";
-import { namesEvent, splitEventList, splitSegments } from "./titles.js";
+import { isEventName } from "./titles.js";
+
+// An activity is the draft fields of one title in a row or a cell, before it has a date.
 
 const RAIN_DATE_WORD = /予備日|順延日|延期日/;
+// "遠足中止", "体操教室(お休み)", but not 雨天中止, which is only a condition.
 const CANCELLED =
   /(?<![雨荒]天時?)(?:中止|延期)\)?$|(?:教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
-// The shape of the school day, which becomes a note when the day also has an event.
+// "短縮日課", "5時間授業", "通常保育": a note, when the day also has an event.
 const TIMETABLE =
   /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$/;
-const PLACE =
+// "於公民館", "体育館", "図書室"
+const LOCATION =
   /^(?:於|場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[^教]室)$/;
+// "雨天決行", "別紙参照", "電話応対時間"
 const REMARK = /^[雨荒]天|決行$|参照$|[応対]{2}時間/;
 const REMARK_MARK = /[※*]/;
+// "役員会:会計報告"
 const AGENDA = /^([^:()]+):(?=\D)(.+)/;
 const BRACKETED_TEXT = /\(([^()]{2,40})\)/g;
-const LONG_BRACKET = /^(.{2,})\(([^()]{9,})\)$/;
+// "懇談会(各教室で担任と話します)"
+const TITLE_WITH_LONG_BRACKET = /^(.{2,})\(([^()]{9,})\)$/;
 const BRING_SUFFIX = /を?(?:持参|着用|必要)$/;
+// "水着不要", "教科書配布"
 const NOT_BROUGHT = /なし|不要|配[布付]|回収|持ち帰/;
 
 function getKind(title) {
@@ -29,7 +39,7 @@ function getKind(title) {
 
 function isRemark(segment) {
   const text = removeBrackets(segment);
-  return isAudienceOnly(text) || isSentence(text) || REMARK.test(text) || PLACE.test(text);
+  return isAudienceOnly(text) || isSentence(text) || REMARK.test(text) || LOCATION.test(text);
 }
 
 /** Separates the titles in a row from the items and remarks that follow them. */
@@ -37,9 +47,9 @@ function classifySegments(segments, isFirstRow) {
   const row = { titles: [], items: [], remarks: [] };
   for (const segment of segments) {
     const followsTitle = !isFirstRow || row.titles.length > 0;
+    const isItems = followsTitle && !isEventName(segment) && isItemList(segment);
     if (isRemark(segment)) row.remarks.push(segment);
-    else if (followsTitle && !namesEvent(segment) && isItemList(segment))
-      row.items.push(...parseItemList(segment));
+    else if (isItems) row.items.push(...parseItemList(segment));
     else row.titles.push(...splitEventList(segment));
   }
   return row;
@@ -56,12 +66,12 @@ function findBracketedItems(title) {
 /** In "役員会:会計報告、予算案", what follows the name of the event is its agenda. */
 function markAgenda(text) {
   const [, title, agenda] = text.match(AGENDA) ?? [];
-  return title && namesEvent(title) && !isItemList(agenda) ? `${title}※${agenda}` : text;
+  return title && isEventName(title) && !isItemList(agenda) ? `${title}※${agenda}` : text;
 }
 
 /** Returns the title without a long bracket at its end, and that bracket's text as the `remark`. */
 function splitLongBracket(text) {
-  const [, title, remark] = text.match(LONG_BRACKET) ?? [];
+  const [, title, remark] = text.match(TITLE_WITH_LONG_BRACKET) ?? [];
   const isQualifier = !title || isAudienceOnly(remark) || RAIN_DATE_WORD.test(remark);
   return isQualifier ? { title: text, remark: null } : { title, remark };
 }
@@ -85,7 +95,7 @@ function collectDetails(rows, timetables) {
   return {
     ...(untitledRows.find((row) => row.times.startTime)?.times ?? NO_TIMES),
     items: untitledRows.flatMap((row) => row.items),
-    note: remarks.filter(Boolean).join(" ") || null
+    note: joinNoteParts(remarks)
   };
 }
 
@@ -102,15 +112,23 @@ export function parseActivities(rowTexts) {
   const titledRows = rows
     .flatMap((row) => row.titles.map((title) => ({ ...row, title })))
     .filter(({ title }) => !timetables.includes(title) && !CANCELLED.test(title));
-  const activities = titledRows.map(({ title, items, times }, index) => ({
-    ...(titledRows.length === 1 && !times.startTime ? details : times),
-    title: splitLongBracket(title).title,
-    kind: getKind(title),
-    audience: findAudience(title),
-    items: [...items, ...findBracketedItems(title), ...(index === 0 ? details.items : [])],
-    note: [splitLongBracket(title).remark, details.note].filter(Boolean).join(" ") || null,
-    // Text after a day's first title is often a remark about it.
-    isPossibleRemark: index > 0 && !namesEvent(title) && getKind(title) === "event"
-  }));
+  const activities = titledRows.map((row, index) => {
+    const { title, remark } = splitLongBracket(row.title);
+    const kind = getKind(row.title);
+    const takesSharedTimes = titledRows.length === 1 && !row.times.startTime;
+    const { startTime, endTime } = takesSharedTimes ? details : row.times;
+    const sharedItems = index === 0 ? details.items : [];
+    return {
+      title,
+      kind,
+      startTime,
+      endTime,
+      audience: findAudience(row.title),
+      items: [...row.items, ...findBracketedItems(row.title), ...sharedItems],
+      note: joinNoteParts([remark, details.note]),
+      // Text after a day's first title is often a remark about it.
+      isPossibleRemark: index > 0 && kind === "event" && !isEventName(row.title)
+    };
+  });
   return { activities, details, isCancelled: titles.some((title) => CANCELLED.test(title)) };
 }

@@ -1,10 +1,11 @@
-import { parseWeekday } from "./weekdays.js";
 import { combinePatterns } from "./patterns.js";
 import { trimSymbols } from "./phrases.js";
+import { parseWeekday } from "./weekdays.js";
 
 const MONTH = String.raw`1[0-2]|0?[1-9]`;
 const DAY = String.raw`3[01]|[12]\d|0?[1-9]`;
-// A bare era year starts at 7, because 1年 to 6年 are grades.
+// "令和9年" (or a misread 令), "R9.", "2027/", "9年6月". A bare era year starts at 7, because 1年 to
+// 6年 are grades.
 const YEAR = combinePatterns([
   /(?:[令今合念信]和|R)(?<eraYear>\d{1,2}|元)[年./]/,
   /(?<year>20\d\d)[年./]/,
@@ -14,27 +15,36 @@ const YEAR = combinePatterns([
 const BRACKETED_WEEKDAY =
   /[^()\d]{0,2}|.[〜・][月火水木金土日]|[^()\d]{1,2}(?:曜日?|ようび)?[・、]?(?:祝日?|振?休)?/
     .source;
+// "(水)", "水曜日", ":水"
 const WEEKDAY = combinePatterns([
   new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
   / ?(?<longWeekday>[月火水木金土日]曜日?)/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
+// Excludes 3日間, 2日目 and 4日分.
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
+// "6月", "6がつ", "6/". A dot separates the month only after a year, as in 2027.6.9.
 const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=\d\.\d{1,2})\.)`;
 const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-])`;
 const DAY_AND_UNIT = String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?`;
+// "6月9日(水)", "6/9", "9日", or a bare "9", which groupTokens keeps only in a list or a range.
 const DATE = new RegExp(
   `(?:${YEAR_AND_MONTH}|${NOT_INSIDE_A_NUMBER})${DAY_AND_UNIT}(?:${WEEKDAY})?`,
   "g"
 );
+// What follows a number that is no day: "円", "校時", "cm".
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
+// The first weekday of "月〜金"
 const LEADING_WEEKDAY = /^.[〜・](?=[月火水木金土日]$)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?$/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および| ?または ?)$/;
 
+// A bullet and a space may precede the date that starts a row.
+const MAX_BULLET_LENGTH = 2;
+
 export const RAIN_DATE_HINT = /予備|[雨荒]天|順延|延期/;
 
-export const createDate = (parts) => ({
+export const createPrintedDate = (parts) => ({
   year: null,
   eraYear: null,
   month: null,
@@ -42,10 +52,14 @@ export const createDate = (parts) => ({
   ...parts
 });
 
+/** Tells whether a PrintedDate has neither a month nor a weekday. */
 export const isBareDay = ({ month, weekday }) => month === null && weekday === null;
 
-const toNumber = (digits) => (digits === undefined ? null : Number(digits.replace("元", "1")));
+/** Returns null for an unmatched group. 元年 is year 1. */
+export const parseDateNumber = (digits) =>
+  digits === undefined ? null : Number(digits.replace("元", "1"));
 
+/** Converts a match of DATE to `{ date, start, end, isBareNumber }`, or to null when it is no date. */
 function createToken(match, text) {
   const { year, eraYear, bareEraYear, month, separator, day, dayUnit } = match.groups;
   const weekdayText = match.groups.weekday ?? match.groups.longWeekday ?? match.groups.colonWeekday;
@@ -57,10 +71,10 @@ function createToken(match, text) {
   const isFraction = separator === "/" && !hasUnit && /\d/.test(text[match.index - 1] ?? "");
   if (isQuantity || isFraction) return null;
   return {
-    date: createDate({
-      year: toNumber(year),
-      eraYear: toNumber(eraYear ?? bareEraYear),
-      month: toNumber(month),
+    date: createPrintedDate({
+      year: parseDateNumber(year),
+      eraYear: parseDateNumber(eraYear ?? bareEraYear),
+      month: parseDateNumber(month),
       day: Number(day),
       weekday
     }),
@@ -89,6 +103,7 @@ function groupTokens(tokens, text) {
     .filter((group) => !text.startsWith("生まれ", group.at(-1).end));
 }
 
+/** A listed day without a month takes that of the day before it: 6月2日・16日. */
 function createSpans(tokens) {
   const spans = [];
   let month = null;
@@ -101,8 +116,8 @@ function createSpans(tokens) {
 }
 
 /**
- * Finds the date expressions in normalized text. Each mention has its position and text, and one
- * `{ date, endDate }` span for each listed day or range. A month that is not printed is null.
+ * Finds the date expressions in normalized text. Each is a mention, `{ start, end, text, spans }`,
+ * with one `{ date, endDate }` span for each listed day or range. An unprinted month is null.
  */
 export function findDates(text) {
   const tokens = [...text.matchAll(DATE)].map((match) => createToken(match, text)).filter(Boolean);
@@ -113,8 +128,15 @@ export function findDates(text) {
   });
 }
 
+export const containsDate = (text) => findDates(text).length > 0;
+
+export function startsWithDate(text) {
+  const [mention] = findDates(text);
+  return mention !== undefined && mention.start <= MAX_BULLET_LENGTH;
+}
+
 export const isDateOnly = (text) =>
-  findDates(text).length > 0 && trimSymbols(replaceDates(text, "")) === "";
+  containsDate(text) && trimSymbols(replaceDates(text, "")) === "";
 
 /** Replaces each date expression with `replacement`. */
 export function replaceDates(text, replacement) {

@@ -1,11 +1,12 @@
-import { EVENT_WORDS, ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { findListedWords } from "../vocabulary/words.js";
 import { combinePatterns } from "./patterns.js";
 
 const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』]/u;
+// A full stop or a polite ending: "行います", "ください", but not the ます of ますく.
 const SENTENCE_MARKER =
   /。|[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|お願い[しい致]/;
-// The bound keeps the work per sentence constant when garbage has no full stop.
+// The bound keeps the work per sentence constant when misread text has no full stop.
 const SENTENCE = /[^。]{1,200}。?/g;
 // A particle, a verb ending or a comma: what follows it starts a new noun phrase.
 const PHRASE_BOUNDARY = combinePatterns(
@@ -19,17 +20,23 @@ const PHRASE_BOUNDARY = combinePatterns(
   ],
   "g"
 );
+// The text after a date that is inside a sentence: "に遠足", "までに"
 const LEADING_PARTICLE = /^(?:の|を|[には][^ぁ-ん]|[には]お|までに|(?:から|より)[は、])/;
+// "今月の", "別紙の", "この", and quotation marks
 const DETERMINER = /^(?:(?:[今来]月|次回|下記?|別紙|添付|同封|[こそ])?の)|[「」『』]/g;
+// A bracket also ends with the text, or at the next check box: "(記名)", "(記名".
+const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
+const QUOTATION_OR_BRACKET = /「[^「」]{1,30}」|\([^()]{1,40}\)/g;
 const MASK_CHARACTER = "字";
 
+// The end of "運動会は、"
 export const OBJECT_PARTICLE = /[はをが]、? ?$/;
 
 export const isSentence = (text) => SENTENCE_MARKER.test(text);
 
 export const splitSentences = (text) => text.match(SENTENCE) ?? [];
 
-/** Removes bullets, rules and stray marks from both ends. */
+/** Removes bullets, rules and other symbols from both ends. */
 export function trimSymbols(text) {
   const trimmedText = text.replace(LEADING_SYMBOLS, "").trimStart();
   let end = trimmedText.length;
@@ -37,20 +44,20 @@ export function trimSymbols(text) {
   return trimmedText.slice(0, end);
 }
 
-export const removeBrackets = (text) => text.replace(/\([^()□]{0,80}(?:\)|$|(?=□))/g, "");
+export const removeBrackets = (text) => text.replace(BRACKETED_TEXT, "");
 
 export const hasOpenBracket = (text) =>
   text.lastIndexOf("(") > text.lastIndexOf(")") || text.lastIndexOf("「") > text.lastIndexOf("」");
 
-/** Hides listed words and quotations, so that the が of 着がえ is not taken for a particle. */
+/** Masks listed words and quotations, so that the が of 着がえ is not taken for a particle. */
 export function maskWords(text) {
   const characters = text.split("");
-  for (const { word, index } of [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)]) {
+  for (const { word, index } of findListedWords(text)) {
     characters.fill(MASK_CHARACTER, index, index + word.length);
   }
   return characters
     .join("")
-    .replace(/「[^「」]{1,30}」|\([^()]{1,40}\)/g, (match) => MASK_CHARACTER.repeat(match.length));
+    .replace(QUOTATION_OR_BRACKET, (match) => MASK_CHARACTER.repeat(match.length));
 }
 
 export const startsWithParticle = (text) => LEADING_PARTICLE.test(maskWords(text));

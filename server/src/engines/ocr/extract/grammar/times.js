@@ -1,20 +1,28 @@
+// "9:30", "午後1時半", but not 5時間.
 const CLOCK = String.raw`(?:午[前後]|[AP]M ?)?(?<!\d)(?:2[0-3]|[01]?\d)(?::[0-5]\d|時(?![間限])(?:[0-5]?\d分|半)?)`;
 const CLOCK_PARTS = /(?<period>午[前後]|[AP]M)? ?(?<hour>\d{1,2})[:時](?<minute>\d{1,2}|半)?/;
 const APPROXIMATELY = "(?:頃|ごろ|[くぐ]らい)?";
-// Words that make a clock time something other than the start of an event.
+// Words that make a clock time something other than the start of an event: "完全下校", "受付開始".
 const OTHER_TIME_WORD =
   "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";
-const TIME_EXPRESSION = new RegExp(
-  `(?<prefix>${OTHER_TIME_WORD}(?:は、?|[: (])?|〜)?(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}` +
-    `(?:(?:〜|から|より|-)(?:(?<end>${CLOCK})${APPROXIMATELY}(?:まで)?)?)?` +
-    `(?<suffix> ?に?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで|の時点)?(?:集合|開始|開演|開会|出発)?`,
-  "g"
-);
+// "下校は", "〜"
+const PREFIX = `(?<prefix>${OTHER_TIME_WORD}(?:は、?|[: (])?|〜)`;
+// In "10:20→10:00", the second time holds.
+const START = `(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}`;
+// "〜11:00頃まで", or an open "から"
+const END = `(?:(?:〜|から|より|-)(?:(?<end>${CLOCK})${APPROXIMATELY}(?:まで)?)?)`;
+// "に下校", "まで". A word that another time follows is the prefix of that time.
+const SUFFIX = `(?<suffix> ?に?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで|の時点)`;
+const START_WORD = "(?:集合|開始|開演|開会|出発)";
+const TIME_EXPRESSION = new RegExp(`${PREFIX}?${START}${END}?${SUFFIX}?${START_WORD}?`, "g");
+// "3・4校時", "5時間目"
 const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
+// Without 午前 or 午後, an hour up to this one is in the afternoon.
 const LAST_AFTERNOON_HOUR = 5;
 
 export const NO_TIMES = { startTime: null, endTime: null };
 
+/** Converts a match of CLOCK to HH:mm. */
 function parseClock(text, isAfternoonImplied = false) {
   const { period, hour, minute = "0" } = text.match(CLOCK_PARTS).groups;
   const isAfternoon = period
@@ -33,9 +41,12 @@ export function findTimes(text) {
   const match = [...text.matchAll(TIME_EXPRESSION)].find(isStartTime);
   if (!match) return NO_TIMES;
   const startTime = parseClock(match.groups.start);
-  const endTime = match.groups.end && parseClock(match.groups.end, startTime >= "12:00");
+  if (!match.groups.end) return { startTime, endTime: null };
+  const endTime = parseClock(match.groups.end, startTime >= "12:00");
   return { startTime, endTime: endTime > startTime ? endTime : null };
 }
+
+export const containsStartTime = (text) => findTimes(text).startTime !== null;
 
 /** Returns the printed times that are not a start time, such as 13:40下校. */
 export function findOtherTimes(text) {

@@ -16,9 +16,10 @@ const WEEKDAY_DECORATION = /[()\s・、:]|曜日?|ようび|祝日?|振?休/g;
 /** Returns 0 (Sunday) to 6 when the whole text is a weekday, such as 水, (月祝) or 金曜日. */
 export function parseWeekday(text) {
   const name = text.replace(WEEKDAY_DECORATION, "");
-  const weekday =
-    name.length === 1 && !WEEKDAY_READINGS.includes(name)
-      ? WEEKDAY_CHARACTERS.findIndex((characters) => characters.includes(name))
-      : WEEKDAY_READINGS.indexOf(name);
+  if (WEEKDAY_READINGS.includes(name)) return WEEKDAY_READINGS.indexOf(name);
+  if (name.length !== 1) return null;
+  const weekday = WEEKDAY_CHARACTERS.findIndex((characters) => characters.includes(name));
   return weekday === -1 ? null : weekday;
 }
+
+export const isWeekday = (text) => parseWeekday(text) !== null;

@@ -1,6 +1,7 @@
+import { calculateMedian } from "../../collections.js";
 import { alignDays } from "../dates/alignDays.js";
 import { isSentence } from "../grammar/phrases.js";
-import { getMedian, getRight } from "../text/boxes.js";
+import { getRight } from "../text/boxes.js";
 import { containsCenterX, createRows, getLegibleRows, groupCells } from "./cells.js";
 import { readGridCell } from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
@@ -60,7 +61,8 @@ export function extractCalendarGrid(cells, context) {
   const rows = groupCells(cells, "rowIndex");
   const { headerIndex, columns } = findGridColumns(rows) ?? {};
   if (!columns) return null;
-  const maxWidth = MAX_DAY_CELL_COLUMNS * getMedian(columns.map((column) => column.box.width));
+  const maxWidth =
+    MAX_DAY_CELL_COLUMNS * calculateMedian(columns.map((column) => column.box.width));
   const isNoteCell = (cell) => cell.box.width > maxWidth && isSentence(cell.text);
   const bodyRows = rows
     .slice(headerIndex + 1)

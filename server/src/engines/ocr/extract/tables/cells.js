@@ -1,4 +1,4 @@
-import { getRight } from "../text/boxes.js";
+import { getCenterX, getRight } from "../text/boxes.js";
 import { createPassage, groupByRow, isNoise, joinRow } from "../text/passages.js";
 
 /** Returns the printed rows of the lines, each as one passage. */
@@ -31,7 +31,7 @@ export function groupCells(cells, key) {
 }
 
 export function containsCenterX(outer, inner) {
-  const centerX = inner.x + inner.width / 2;
+  const centerX = getCenterX(inner);
   return centerX >= outer.x && centerX < getRight(outer);
 }
 

@@ -1,5 +1,5 @@
-import { parseWeekday } from "../grammar/weekdays.js";
-import { getMedian } from "../text/boxes.js";
+import { calculateMedian } from "../../collections.js";
+import { isWeekday } from "../grammar/weekdays.js";
 import { groupCells, sharesRow } from "./cells.js";
 import { parseMonthCell, readDay } from "./dayCell.js";
 
@@ -28,7 +28,7 @@ export function findWeekdayCell(dayCell, cells) {
     (other) => other.columnIndex === columnIndex && sharesRow(other, dayCell)
   );
   const isNarrow = cell?.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
-  return isNarrow && parseWeekday(cell.text) !== null ? cell : undefined;
+  return isNarrow && isWeekday(cell.text) ? cell : undefined;
 }
 
 /** Removes the rows whose day is not decided: 中旬, or 6月 among full dates, where it is no Monday. */
@@ -59,7 +59,7 @@ function isDayColumn(column, cells) {
 /** Returns the cells from the first day to the last, with unread days and without band rows. */
 function selectDayCells(column, cells) {
   const maxWidth =
-    MAX_DAY_WIDTH * getMedian(column.filter(isDayCell).map((cell) => cell.box.width));
+    MAX_DAY_WIDTH * calculateMedian(column.filter(isDayCell).map((cell) => cell.box.width));
   const narrowCells = column.filter((cell) => cell.box.width < maxWidth);
   const hasDay = (cell) =>
     isDayCell(cell) || (findWeekdayCell(cell, cells) && !DAY_HEADER.test(cell.text));

@@ -1,4 +1,4 @@
-import { CERTAINTY, createDrafts } from "../drafts.js";
+import { CERTAINTY, createDrafts, joinNoteParts } from "../drafts.js";
 import { parseActivities } from "../grammar/activities.js";
 import { findDates, replaceDates } from "../grammar/dates.js";
 import { removeBrackets } from "../grammar/phrases.js";
@@ -47,7 +47,7 @@ export function createDayDrafts({ day, titleTexts, details = {}, passages, items
     return createDrafts({ spans: [span], text: "" }, joinPassages(passages, " "), {
       ...activity,
       ...(index === 0 && { ...otherDetails, items: [...activity.items, ...items] }),
-      note: [activity.note, note].filter(Boolean).join(" ") || null,
+      note: joinNoteParts([activity.note, note]),
       certainty: Math.min(day.certainty, activity.certainty ?? 1)
     });
   });

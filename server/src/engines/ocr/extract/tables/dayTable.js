@@ -1,10 +1,10 @@
 import { alignDays } from "../dates/alignDays.js";
-import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDrafts } from "../drafts.js";
+import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDateDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
 import { DEADLINE_WORD } from "../grammar/deadlines.js";
 import { findTimes } from "../grammar/times.js";
-import { parseWeekday } from "../grammar/weekdays.js";
+import { isWeekday } from "../grammar/weekdays.js";
 import { groupCells, sharesRow } from "./cells.js";
 import { UNREAD_DAY, readDay, readWeekday } from "./dayCell.js";
 import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
@@ -29,7 +29,7 @@ function readRows(panel, context) {
     const contentCells = getContentCells(dayCell, panel);
     const weekdayCell =
       findWeekdayCell(dayCell, panel.cells) ??
-      contentCells.slice(0, 1).find(({ text }) => text.length === 1 && parseWeekday(text) !== null);
+      contentCells.slice(0, 1).find(({ text }) => text.length === 1 && isWeekday(text));
     const monthMarker = monthMarkers.findLast(({ rowIndex }) => rowIndex <= dayCell.rowIndex);
     const printedDay = readDay(dayCell) ?? UNREAD_DAY;
     // A month on the day's own row is as good as one in the day cell.
@@ -60,7 +60,7 @@ function createFurtherDrafts(dayCell, draft) {
   const listedMention = { ...firstMention, spans: firstMention.spans.slice(1) };
   return [listedMention, ...laterMentions].flatMap((mention) => {
     const lead = dayCell.text.slice(firstMention.end, mention.start);
-    if (RAIN_DATE_HINT.test(lead)) return createRainDrafts(mention, dayCell, draft);
+    if (RAIN_DATE_HINT.test(lead)) return createRainDateDrafts(mention, dayCell, draft);
     if (DEADLINE_WORD.test(lead)) return createDeadlineDrafts(mention, dayCell, draft);
     return createDrafts(mention, dayCell, fields);
   });
@@ -92,7 +92,7 @@ function extractRow(row, day, cells) {
   const drafts = createRowDrafts(row, day, cells);
   const [mention] = findDates(dayCell.text);
   if (reading.day === null && mention && RAIN_DATE_HINT.test(dayCell.text)) {
-    return drafts.flatMap((draft) => createRainDrafts(mention, dayCell, draft));
+    return drafts.flatMap((draft) => createRainDateDrafts(mention, dayCell, draft));
   }
   return drafts.flatMap((draft) => [draft, ...createFurtherDrafts(dayCell, draft)]);
 }

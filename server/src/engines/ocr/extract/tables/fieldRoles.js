@@ -1,6 +1,5 @@
 import { findAudience } from "../grammar/audience.js";
 import { findRequestedItems, isItemList, parseItemField } from "../grammar/items.js";
-
 import { findTimes } from "../grammar/times.js";
 import { getLegibleRows } from "./cells.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";

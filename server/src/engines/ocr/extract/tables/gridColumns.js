@@ -1,5 +1,5 @@
+import { calculateMedian } from "../../collections.js";
 import { parseWeekday } from "../grammar/weekdays.js";
-import { getMedian } from "../text/boxes.js";
 import { parseMonthCell, readGridCell } from "./dayCell.js";
 
 const MIN_COLUMN_COUNT = 5;
@@ -14,13 +14,13 @@ const hasWeekWidth = (cells) =>
 
 /** Returns the cells of a header row with their weekdays, which most of the cells must confirm. */
 function readWeekdayHeader(row) {
-  const medianWidth = getMedian(row.map((cell) => cell.box.width));
+  const medianWidth = calculateMedian(row.map((cell) => cell.box.width));
   const cells = row.filter((cell) => cell.box.width > medianWidth / 3);
   const firstWeekdays = cells.flatMap((cell, index) => {
     const weekday = parseWeekday(cell.text.replace(ENGLISH_NAME, ""));
     return weekday === null ? [] : [(weekday + 7 - (index % 7)) % 7];
   });
-  const firstWeekday = getMedian(firstWeekdays);
+  const firstWeekday = calculateMedian(firstWeekdays);
   const agreeingCount = firstWeekdays.filter((weekday) => weekday === firstWeekday).length;
   if (!hasWeekWidth(cells) || agreeingCount * 2 <= cells.length) return null;
   return cells.slice(0, 7).map((cell, index) => ({ ...cell, weekday: (firstWeekday + index) % 7 }));

@@ -1,5 +1,5 @@
+import { calculateMedian } from "../../collections.js";
 import { parseMonthHeading } from "../grammar/headings.js";
-import { getMedian } from "../text/boxes.js";
 import { containsCenterX, sharesRow } from "./cells.js";
 import { parseMonthCell } from "./dayCell.js";
 import { getHeaderRole } from "./fieldRoles.js";
@@ -72,7 +72,7 @@ export function assignRoles(contentCells, dayCell, panel) {
     return { cell, header, role: header ? getHeaderRole(header.text) : null };
   });
   if (fields.some(({ role }) => role === "title")) return fields;
-  const lineHeight = getMedian(
+  const lineHeight = calculateMedian(
     panel.dayCells.flatMap(({ lines }) => lines.map(({ box }) => box.height))
   );
   const isWide = ({ box }) => box.width > MIN_TITLE_WIDTH_IN_LINE_HEIGHTS * lineHeight;

@@ -1,5 +1,5 @@
-import { findDates } from "../grammar/dates.js";
-import { parseLabel } from "../grammar/labels.js";
+import { containsDate } from "../grammar/dates.js";
+import { isLabelOnly } from "../grammar/labels.js";
 import { joinWrappedLines } from "../text/paragraphs.js";
 import { createPassage, joinRow } from "../text/passages.js";
 import { sortInReadingOrder } from "../text/readingOrder.js";
@@ -53,8 +53,8 @@ export function flattenCells(cells) {
     const rows = sortInReadingOrder(joinRowFragments(cell.lines.map(createPassage)));
     if (label && rows.length > 0 && sharesRow(label, cell))
       rows[0] = { ...joinRow([label, rows[0]]), box: rows[0].box };
-    label = parseLabel(cell.text)?.value === "" ? cell : null;
-    const monthCell = findDates(cell.text).length > 0 && findMonthCell(cell, monthCells);
+    label = isLabelOnly(cell.text) ? cell : null;
+    const monthCell = containsDate(cell.text) && findMonthCell(cell, monthCells);
     if (monthCell) passages.push(monthCell);
     passages.push(...(label ? [cell] : rows));
   }

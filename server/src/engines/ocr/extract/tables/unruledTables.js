@@ -1,8 +1,8 @@
 import { isDateOnly } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { isSentence } from "../grammar/phrases.js";
-import { parseWeekday } from "../grammar/weekdays.js";
-import { getBottom, getRight, uniteBoxes } from "../text/boxes.js";
+import { isWeekday } from "../grammar/weekdays.js";
+import { getBottom, getCenterX, getRight, uniteBoxes } from "../text/boxes.js";
 import { createPassage, groupByRow } from "../text/passages.js";
 import { DAY_HEADER } from "./dayColumns.js";
 import { getHeaderRole } from "./fieldRoles.js";
@@ -14,9 +14,8 @@ const MIN_BODY_ROW_COUNT = 2;
 // In line heights. A calendar leaves room for several lines under each day.
 const MAX_ROW_GAP = { week: 8, fields: 3 };
 
-const getCenterX = (box) => box.x + box.width / 2;
 const getRowBox = (row) => uniteBoxes(row.map(({ box }) => box));
-const isDayName = ({ text }) => parseWeekday(text) !== null || isDateOnly(text);
+const isDayName = ({ text }) => isWeekday(text) || isDateOnly(text);
 
 function isFieldName({ text }) {
   const name = text.replaceAll(" ", "");

@@ -1,8 +1,9 @@
 import { alignDays } from "../dates/alignDays.js";
 import { isItemList } from "../grammar/items.js";
-import { parseWeekday } from "../grammar/weekdays.js";
+import { isWeekday } from "../grammar/weekdays.js";
+import { getCenterX } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
-import { endsLikeEvent } from "../vocabulary/words.js";
+import { hasEventEnding } from "../vocabulary/words.js";
 import { containsCenterX, groupCells } from "./cells.js";
 import { UNREAD_DAY, parseMonthCell, readDay, readWeekday } from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
@@ -13,14 +14,14 @@ const MAX_UNLABELED_WEEK_COUNT = 2;
 
 /** Splits a header cell into its day, on the first one or two rows, and the rows after it. */
 function readHeader(cell) {
-  const dayRowCount = cell.rows[1] && parseWeekday(cell.rows[1].text) !== null ? 2 : 1;
+  const dayRowCount = cell.rows[1] && isWeekday(cell.rows[1].text) ? 2 : 1;
   const dayRows = cell.rows.slice(0, dayRowCount);
   const reading = dayRows.length > 0 ? readDay(joinPassages(dayRows, "")) : null;
   return { reading, titleRows: reading ? cell.rows.slice(dayRowCount) : [] };
 }
 
 function isWeekdayRow(row = []) {
-  const weekdayCount = row.filter((cell) => parseWeekday(cell.text) !== null).length;
+  const weekdayCount = row.filter((cell) => isWeekday(cell.text)).length;
   return weekdayCount >= MIN_DAY_COUNT && weekdayCount * 2 > row.length;
 }
 
@@ -40,8 +41,8 @@ function inferRole(cells, canBeTitle) {
     .map((cell) => joinPassages(cell.rows, " ").text);
   const holdsMostly = (predicate) => texts.filter(predicate).length * 2 > texts.length;
   if (holdsMostly(isItemList)) return "items";
-  const namesEvent = (text) => text.length > 2 && endsLikeEvent(text);
-  return canBeTitle && holdsMostly(namesEvent) ? "title" : null;
+  const isTitle = (text) => text.length > 2 && hasEventEnding(text);
+  return canBeTitle && holdsMostly(isTitle) ? "title" : null;
 }
 
 function getRowRole(label, cells, index) {
@@ -54,7 +55,7 @@ function getRowRole(label, cells, index) {
 
 function assignRoles(bodyRows, columns) {
   return bodyRows.flatMap((row, index) => {
-    const dayCells = row.filter((cell) => cell.box.x + cell.box.width / 2 > columns[0].box.x);
+    const dayCells = row.filter((cell) => getCenterX(cell.box) > columns[0].box.x);
     const label = row
       .filter((cell) => !dayCells.includes(cell))
       .map((cell) => cell.text)
@@ -101,7 +102,7 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
 /** A month calendar also has rows of dates, but no column of labels before its weekdays. */
 function isMonthCalendar(rows, dateIndexes) {
   const weekdayRow = rows.slice(0, dateIndexes[0]).find(isWeekdayRow);
-  if (weekdayRow && parseWeekday(weekdayRow[0].text) !== null) return true;
+  if (weekdayRow && isWeekday(weekdayRow[0].text)) return true;
   const countDays = (row) =>
     new Set(row.flatMap((cell) => readHeader(cell).reading?.day ?? [])).size;
   const weekCount = rows.filter((row) => countDays(row) >= MIN_DAY_COUNT).length;

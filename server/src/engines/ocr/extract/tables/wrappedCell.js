@@ -1,16 +1,16 @@
-import { isTitleSuffix } from "../grammar/titles.js";
 import { isAudienceOnly } from "../grammar/audience.js";
 import { parseItemList } from "../grammar/items.js";
 import { splitAtItemsLabel } from "../grammar/labels.js";
 import { hasOpenBracket, isSentence } from "../grammar/phrases.js";
-import { findTimes, removeTimes } from "../grammar/times.js";
+import { isTitleSuffix } from "../grammar/segments.js";
+import { containsStartTime, removeTimes } from "../grammar/times.js";
 import { getRight } from "../text/boxes.js";
 import {
   EVENT_WORDS,
   ITEM_WORDS,
-  endsLikeEvent,
   endsWithWord,
-  findWords
+  findWords,
+  hasEventEnding
 } from "../vocabulary/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
@@ -22,7 +22,7 @@ const SUBORDINATE_MARK = /^[※*●・]/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
-const isLeadingTime = (text) => findTimes(text).startTime !== null && isTimeOnly(text);
+const isLeadingTime = (text) => containsStartTime(text) && isTimeOnly(text);
 
 function reachesBorder(row, cellBox) {
   return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
@@ -46,7 +46,7 @@ function continuesTitle(previous, row, cellBox) {
   if (!isFull) return false;
   if (isSentence(row.text)) return true;
   return (
-    !endsLikeEvent(previous.text) && !previous.text.endsWith(")") && !EVENT_WORDS.has(row.text)
+    !hasEventEnding(previous.text) && !previous.text.endsWith(")") && !EVENT_WORDS.has(row.text)
   );
 }
 

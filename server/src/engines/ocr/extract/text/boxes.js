@@ -2,6 +2,7 @@ const MAX_HEIGHT_RATIO = 3;
 const MAX_LINE_GAP_RATIO = 1.6;
 
 export const getRight = (box) => box.x + box.width;
+export const getCenterX = (box) => box.x + box.width / 2;
 export const getBottom = (box) => box.y + box.height;
 
 export function uniteBoxes(boxes) {
@@ -19,10 +20,6 @@ export function isOnSameRow(first, second) {
   const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
   const [minHeight, maxHeight] = [first.height, second.height].sort((a, b) => a - b);
   return overlap > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
-}
-
-export function getMedian(values) {
-  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
 }
 
 export function isDirectlyBelow(upper, lower, maxGapRatio = MAX_LINE_GAP_RATIO) {

@@ -1,5 +1,5 @@
 import { markDictionaryCharacters } from "../vocabulary/similarity.js";
-import { EVENT_WORDS, ITEM_WORDS, findWords } from "../vocabulary/words.js";
+import { findListedWords } from "../vocabulary/words.js";
 import { LEGIBLE_CONFIDENCE } from "./legibility.js";
 
 // The recognizer has no ◆, ★ or □, and reads each as one or two ordinary characters.
@@ -14,7 +14,7 @@ const MUSICAL_NOTES = /^[ゅょ]([ァ-ヶ一-龠][^、。]{1,14}?)[ゅょ]?$/;
 const CHECK_BOX = /^(?!ロ[ーッ]|口[座拭ふ])[口ロ]{1,2}/;
 
 function startsWithWord(text) {
-  const listedWords = [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)];
+  const listedWords = findListedWords(text);
   const isKanjiWord = markDictionaryCharacters(text.slice(0, 6))[0] && !/^.[ぁ-ん]/.test(text);
   const startsAt = (position) => listedWords.some(({ index }) => index === position);
   return startsAt(0) || (isKanjiWord && !startsAt(1));

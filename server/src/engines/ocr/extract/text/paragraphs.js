@@ -1,4 +1,4 @@
-import { findDates } from "../grammar/dates.js";
+import { findDates, startsWithDate } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
 import { normalizeText } from "../grammar/normalizeText.js";
@@ -28,8 +28,6 @@ function isFullLine(line, next) {
   const shortfall = getRight(next.box) - getRight(line.box);
   return width > MIN_FULL_LINE_WIDTH * height && shortfall < MAX_RAGGED_EDGE * height;
 }
-
-const startsWithDate = (text) => findDates(text)[0]?.start <= 2;
 
 /** In a list, a date is followed by a title; in a sentence, by a particle. */
 const isListRow = (text) =>

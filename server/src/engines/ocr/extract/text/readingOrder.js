@@ -1,4 +1,5 @@
-import { getBottom, getMedian, getRight } from "./boxes.js";
+import { calculateMedian } from "../../collections.js";
+import { getBottom, getRight } from "./boxes.js";
 
 // How many lines one column may start above the column beside it.
 const MAX_LEADING_BAND_COUNT = 8;
@@ -70,6 +71,6 @@ function sortRegion(blocks, lineHeight) {
 export function sortInReadingOrder(blocks) {
   return sortRegion(
     blocks,
-    getMedian(blocks.map((block) => block.lines?.[0].box.height ?? 0)) || 1
+    calculateMedian(blocks.map((block) => block.lines?.[0].box.height ?? 0)) || 1
   );
 }

@@ -1,8 +1,8 @@
 import { isAudienceOnly } from "../grammar/audience.js";
-import { findDates, isDateOnly } from "../grammar/dates.js";
+import { containsDate, findDates, isDateOnly, startsWithDate } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { isItemList } from "../grammar/items.js";
-import { parseLabel } from "../grammar/labels.js";
+import { isLabelOnly, parseLabel } from "../grammar/labels.js";
 import { isSentence, trimSymbols } from "../grammar/phrases.js";
 import { removeTimes } from "../grammar/times.js";
 import { getRight } from "./boxes.js";
@@ -18,7 +18,6 @@ const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
 const DATE_PARTICLE = /(?:より|から|まで)$/;
 const DATE_CONTINUATION = /^[〜(※【]/;
 
-export const isDated = (text) => findDates(text).length > 0;
 const isDateValue = (text) => isDateOnly(removeTimes(text).replace(DATE_PARTICLE, ""));
 
 export function getGap(left, right) {
@@ -28,7 +27,7 @@ export function getGap(left, right) {
 /** A date, a label, a number or a bullet says nothing without the text to its right. */
 function needsValue(text) {
   const isMarker = trimSymbols(text).length <= 1 || ROW_NUMBER.test(text);
-  return isMarker || isDateOnly(text) || parseLabel(text)?.value === "";
+  return isMarker || isDateOnly(text) || isLabelOnly(text);
 }
 
 function isDetail(text) {
@@ -67,25 +66,25 @@ function hasDateColumnBetween(left, right, dates) {
 }
 
 /** Collects the fragments of a page that show where its columns are. */
-export function listLandmarks(printedRows) {
+export function listColumnHints(printedRows) {
   const passages = printedRows.flat();
   return {
     laterFields: printedRows
-      .filter((fragments) => findDates(joinRow(fragments.slice(0, 2)).text)[0]?.start <= 2)
+      .filter((fragments) => startsWithDate(joinRow(fragments.slice(0, 2)).text))
       .flatMap((fragments) => fragments.slice(1)),
     sentences: passages.filter(({ text }) => isSentence(text)),
     dates: passages.filter(({ text }) => findDates(text)[0]?.start === 0)
   };
 }
 
-/** Tells whether `right` continues the row that `left` ends. The third argument is from listLandmarks. */
+/** Tells whether `right` continues the row that `left` ends. The third argument is from listColumnHints. */
 export function continuesRow(left, right, { laterFields, sentences, dates }) {
   if (isSentence(left.text)) return false;
   const gap = getGap(left, right);
-  if (isDated(left.text) && isDated(right.text)) {
+  if (containsDate(left.text) && containsDate(right.text)) {
     return gap <= MAX_FIELD_GAP && (left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text));
   }
-  if (isDated(left.text) && isAtTabStop(right, laterFields))
+  if (containsDate(left.text) && isAtTabStop(right, laterFields))
     return !hasDateColumnBetween(left, right, dates);
   if (gap > MAX_FIELD_GAP) return false;
   if (needsValue(left.text)) return true;
@@ -93,6 +92,6 @@ export function continuesRow(left, right, { laterFields, sentences, dates }) {
   if (isDateValue(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
   const startsOwnRow = right.text.startsWith("・") || isInProseColumn(right, sentences);
   if (gap > MAX_WORD_GAP && startsOwnRow) return false;
-  if (!isDated(left.text) && !parseLabel(left.text)) return false;
+  if (!containsDate(left.text) && !parseLabel(left.text)) return false;
   return isDetail(right.text) || (gap <= MAX_WORD_GAP && !isSentence(right.text));
 }

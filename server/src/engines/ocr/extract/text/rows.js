@@ -1,4 +1,4 @@
-import { isDateOnly } from "../grammar/dates.js";
+import { containsDate, isDateOnly } from "../grammar/dates.js";
 import { isSentence } from "../grammar/phrases.js";
 import { getBottom } from "./boxes.js";
 import { groupByRow, isNoise, joinRow } from "./passages.js";
@@ -6,8 +6,7 @@ import {
   MIN_TAB_STOP_ROW_COUNT,
   continuesRow,
   getGap,
-  isDated,
-  listLandmarks
+  listColumnHints
 } from "./rowContinuation.js";
 
 // Distances are in line heights.
@@ -26,7 +25,11 @@ function joinCenteredDates(rows) {
         row.box.y < getBottom(date.box) + offset && getBottom(row.box) > date.box.y - offset;
       const gap = getGap(date, row);
       return (
-        touches && gap > 0 && gap <= MAX_TITLE_GAP && !isDated(row.text) && !isSentence(row.text)
+        touches &&
+        gap > 0 &&
+        gap <= MAX_TITLE_GAP &&
+        !containsDate(row.text) &&
+        !isSentence(row.text)
       );
     });
     if (titles.length !== 2 || Math.abs(titles[0].box.x - titles[1].box.x) > date.box.height)
@@ -59,11 +62,12 @@ export function joinRowFragments(passages) {
   const printedRows = joinWeekdayColumns(
     groupByRow(passages.filter((passage) => !isNoise(passage)))
   );
-  const landmarks = listLandmarks(printedRows);
+  const columnHints = listColumnHints(printedRows);
   const rows = printedRows.flatMap((fragments) => {
     const joined = [];
     for (const fragment of fragments) {
-      const isContinuation = joined.length > 0 && continuesRow(joined.at(-1), fragment, landmarks);
+      const isContinuation =
+        joined.length > 0 && continuesRow(joined.at(-1), fragment, columnHints);
       joined.push(isContinuation ? joinRow([joined.pop(), fragment]) : fragment);
     }
     return joined;

@@ -3,7 +3,7 @@ import {
   LEGIBLE_CONFIDENCE,
   getCharacterConfidences
 } from "../text/legibility.js";
-import { looksAlike, markDictionaryCharacters } from "./similarity.js";
+import { areConfusable, markDictionaryCharacters } from "./similarity.js";
 import { findWords } from "./words.js";
 
 // Edit costs. A character that is legible, or part of a dictionary word, can only be exchanged
@@ -27,7 +27,7 @@ function createCharacters(text, confidences) {
     const confidence = confidences[index];
     const neighbors = [text[index - 1], text[index + 1]].filter(Boolean);
     const isPhantom = neighbors.length === 2 && PHANTOM_CHARACTERS.includes(value);
-    const isDuplicate = isPhantom || neighbors.some((other) => looksAlike(value, other));
+    const isDuplicate = isPhantom || neighbors.some((other) => areConfusable(value, other));
     const isDoubtful = !isInDictionary[index] && confidence < LEGIBLE_CONFIDENCE;
     const isRealWord =
       isInDictionary[index] && /[一-龠]/.test(value) && confidence >= LEGIBLE_CONFIDENCE;
@@ -42,7 +42,7 @@ function getDiscardCost({ isDoubtful, confidence }) {
 
 function getReplacementCost(character, replacement) {
   if (character.value === replacement) return 0;
-  const isLookalike = !character.isRealWord && looksAlike(character.value, replacement);
+  const isLookalike = !character.isRealWord && areConfusable(character.value, replacement);
   return isLookalike ? COST.lookalike : getDiscardCost(character);
 }
 

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 
-const LOOKALIKE_GROUPS = readFileSync(new URL("lookalikes.txt", import.meta.url), "utf8")
+const CONFUSABLE_GROUPS = readFileSync(new URL("confusables.txt", import.meta.url), "utf8")
   .trim()
   .split("\n");
-const LOOKALIKE_PAIRS = new Set(
-  LOOKALIKE_GROUPS.flatMap((group) =>
+const CONFUSABLE_PAIRS = new Set(
+  CONFUSABLE_GROUPS.flatMap((group) =>
     [...group].flatMap((first) => [...group].map((second) => first + second))
   )
 );
@@ -13,9 +13,9 @@ const segmenter = new Intl.Segmenter("ja", { granularity: "word" });
 const removeVoicingMark = (character) => character.normalize("NFD")[0];
 
 /** Tells whether OCR is known to confuse the characters: プ and ブ, ツ and ッ, 工 and エ. */
-export function looksAlike(first, second) {
+export function areConfusable(first, second) {
   const [firstBase, secondBase] = [first, second].map(removeVoicingMark);
-  return firstBase === secondBase || LOOKALIKE_PAIRS.has(firstBase + secondBase);
+  return firstBase === secondBase || CONFUSABLE_PAIRS.has(firstBase + secondBase);
 }
 
 /**

@@ -10,6 +10,7 @@ export const EVENT_WORDS = loadWords("events.txt");
 export const ITEM_WORDS = loadWords("items.txt");
 
 const EVENT_ENDINGS = [...loadWords("eventEndings.txt")];
+const MIN_WORD_LENGTH = 2;
 const MAX_WORD_LENGTH = 14;
 
 /** Returns `{ word, index }` for each listed word in `text`, preferring the longest at each index. */
@@ -17,12 +18,17 @@ export function findWords(text, words) {
   const matches = [];
   for (let index = 0; index < text.length; index++) {
     let length = Math.min(MAX_WORD_LENGTH, text.length - index);
-    while (length > 1 && !words.has(text.slice(index, index + length))) length--;
-    if (length < 2) continue;
+    while (length >= MIN_WORD_LENGTH && !words.has(text.slice(index, index + length))) length--;
+    if (length < MIN_WORD_LENGTH) continue;
     matches.push({ word: text.slice(index, index + length), index });
     index += length - 1;
   }
   return matches;
+}
+
+/** Returns the matches of `findWords` in both the event list and the item list. */
+export function findListedWords(text) {
+  return [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)];
 }
 
 export function endsWithWord(text, words) {
@@ -30,6 +36,7 @@ export function endsWithWord(text, words) {
   return lastMatch !== undefined && text.endsWith(lastMatch.word);
 }
 
-export function endsLikeEvent(text) {
+/** Tells whether `text` ends with a listed event, or with a suffix such as 式 or 訓練. */
+export function hasEventEnding(text) {
   return EVENT_ENDINGS.some((ending) => text.endsWith(ending)) || endsWithWord(text, EVENT_WORDS);
 }
