@@ -3,14 +3,15 @@
 //   passage, titlePassage, itemPassages  where its date, title and items are printed
 //   dateText                             the printed date, or "" when a table has aligned it
 //   month, isMonthImplied                the month for a bare day; implied when no list heading gave it
-//   certainty, isPossibleRemark          the extractor's own doubts
+//   certainty                            a value of CERTAINTY
+//   isPossibleRemark                     true when the title may be a remark about another event
 
 /** How far the layout rule that produced a draft can be trusted; it caps the entry's confidence. */
 export const CERTAINTY = { high: 0.98, medium: 0.8, low: 0.55 };
 
 /**
- * Creates one draft for each span of a date mention. `passage` is the printed source, and
- * `month` is the month in effect for a day printed without one.
+ * Creates one draft for each span of a date `mention` (see findDates). `passage` is the printed
+ * source, and `fields` override the defaults.
  */
 export function createDrafts(mention, passage, fields) {
   return mention.spans.map((span) => ({
@@ -27,6 +28,12 @@ export function createDrafts(mention, passage, fields) {
     dateText: mention.text,
     passage
   }));
+}
+
+/** Creates the draft of a table's day, whose dates come from alignDays and not from a mention. */
+export function createAlignedDraft({ date, endDate = null }, passage, fields) {
+  const [draft] = createDrafts({ text: "", spans: [{ date, endDate }] }, passage, fields);
+  return draft;
 }
 
 function getInheritedFields(event) {

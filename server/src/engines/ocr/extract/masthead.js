@@ -5,20 +5,27 @@ import { findAnnualPlanYear, parseMonthHeading } from "./grammar/headings.js";
 import { isSentence, trimSymbols } from "./grammar/phrases.js";
 import { containsEventName, isEventName } from "./grammar/titles.js";
 import { LEGIBLE_CONFIDENCE, getMinConfidence } from "./text/legibility.js";
-import { createPassage, groupByRow, joinRow } from "./text/passages.js";
+import { createPassage, getLineHeight, groupByRow, joinRow } from "./text/passages.js";
 
+// Shares of the page height.
 const MASTHEAD_HEIGHT_RATIO = 0.25;
 const MAX_ISSUE_DATE_HEIGHT_RATIO = 0.035;
+// The text beside an issue date: "発行", "第3号", "桜小学校", or almost none.
 const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様|^.{0,2}$/;
 const DATE_LABEL = /日時|期日|締|〆/;
 const MAX_ISSUE_DAYS_AHEAD = 45;
 const MAX_RECENT_ISSUE_DAYS = 90;
 const MAX_PLAN_AGE_YEARS = 5;
+const MAX_PLAN_YEARS_AHEAD = 1;
+// A plan that is handed out in March is for the school year that starts in April.
+const MONTHS_BEFORE_MARCH = 2;
 
-/** Returns the date when the passage is only a masthead date, such as "令和9年5月31日発行". */
+const isInMasthead = ({ box }, pageHeight) => box.y < pageHeight * MASTHEAD_HEIGHT_RATIO;
+
+/** Returns the PrintedDate when the passage is only a masthead date, such as "令和9年5月31日発行". */
 export function parseIssueDate(passage, pageHeight) {
   // A date in display type is a poster's event.
-  if (passage.lines[0].box.height > pageHeight * MAX_ISSUE_DATE_HEIGHT_RATIO) return null;
+  if (getLineHeight(passage) > pageHeight * MAX_ISSUE_DATE_HEIGHT_RATIO) return null;
   const mentions = findDates(passage.text);
   if (mentions.length !== 1 || isSentence(passage.text)) return null;
   const [{ start, end, spans }] = mentions;
@@ -27,33 +34,38 @@ export function parseIssueDate(passage, pageHeight) {
   const hasYear = getPrintedYear(date) !== null || /\d年$/.test(passage.text.slice(0, start));
   if (!hasYear || endDate || DATE_LABEL.test(otherText)) return null;
   if (date.weekday !== null && containsEventName(otherText)) return null;
-  const isAtTop = passage.box.y < pageHeight * MASTHEAD_HEIGHT_RATIO;
+  const isAtTop = isInMasthead(passage, pageHeight);
   if (MASTHEAD_TEXT.test(otherText)) return isAtTop || date.weekday === null ? date : null;
-  // Any other text beside the date is the issuer's name, or a logo read as garbage.
+  // Any other text beside the date is the issuer's name, or a misread logo.
   return isAtTop && date.weekday === null && !isEventName(otherText) ? date : null;
 }
 
-/** One misread digit here would move every event by a year, so a distant date must be legible. */
+/**
+ * Returns the issue date as `{ printedDate, date }`, or null. One misread digit here would move
+ * every event by a year, so a distant date must be legible.
+ */
 function readIssue(passage, pageHeight, scanDate) {
-  const issueDate = parseIssueDate(passage, pageHeight);
-  const year = issueDate && getPrintedYear(issueDate);
-  const date = year && createDate(year, issueDate.month, issueDate.day);
+  const printedDate = parseIssueDate(passage, pageHeight);
+  const year = printedDate && getPrintedYear(printedDate);
+  const date = year && createDate(year, printedDate.month, printedDate.day);
   if (!date) return null;
-  const age = differenceInCalendarDays(scanDate, date);
+  const ageInDays = differenceInCalendarDays(scanDate, date);
   const digits = passage.text.replace(/\D/g, "");
   const isLegible = getMinConfidence(digits, passage, 0) >= LEGIBLE_CONFIDENCE;
-  const isPlausible = age >= -MAX_ISSUE_DAYS_AHEAD && (age <= MAX_RECENT_ISSUE_DAYS || isLegible);
-  return isPlausible ? { issueDate, date } : null;
+  const isPlausible =
+    ageInDays >= -MAX_ISSUE_DAYS_AHEAD && (ageInDays <= MAX_RECENT_ISSUE_DAYS || isLegible);
+  return isPlausible ? { printedDate, date } : null;
 }
 
-/** A year that no plan in hand can have is misread, and the plan is for the current school year. */
+/** An implausible year is misread, and is replaced by the current school year. */
 function readSchoolYear(texts, referenceDate) {
   const printedYear = findAnnualPlanYear(texts);
   if (printedYear === null) return null;
-  // A plan that is handed out in March is for the school year that starts in April.
-  const currentYear = subMonths(referenceDate, 2).getFullYear();
-  const age = currentYear - printedYear;
-  return age >= -1 && age <= MAX_PLAN_AGE_YEARS ? printedYear : currentYear;
+  const currentYear = subMonths(referenceDate, MONTHS_BEFORE_MARCH).getFullYear();
+  const ageInYears = currentYear - printedYear;
+  return ageInYears >= -MAX_PLAN_YEARS_AHEAD && ageInYears <= MAX_PLAN_AGE_YEARS
+    ? printedYear
+    : currentYear;
 }
 
 /** Returns `{ issue, schoolYear, month }` of a page; each is null when the page does not print it. */
@@ -62,7 +74,7 @@ export function readMasthead(page, scanDate) {
   const passages = [...page.lines, ...cellLines]
     .map(createPassage)
     .sort((a, b) => a.box.y - b.box.y);
-  const topPassages = passages.filter(({ box }) => box.y < page.height * MASTHEAD_HEIGHT_RATIO);
+  const topPassages = passages.filter((passage) => isInMasthead(passage, page.height));
   const texts = [...passages, ...groupByRow(topPassages).map(joinRow)].map(({ text }) => text);
   const issue =
     passages.map((passage) => readIssue(passage, page.height, scanDate)).find(Boolean) ?? null;

@@ -6,16 +6,30 @@ import {
 } from "../text/legibility.js";
 import { matchesWeekday, shiftMonth } from "./calendar.js";
 
-const SIMILAR_DIGITS = ["17", "38", "56", "68", "08", "09", "89", "35", "06", "23", "14", "27"];
+const CONFUSABLE_DIGIT_PAIRS = [
+  "17",
+  "38",
+  "56",
+  "68",
+  "08",
+  "09",
+  "89",
+  "35",
+  "06",
+  "23",
+  "14",
+  "27"
+];
 const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
 // Lower than for other text: a misread weekday is rarely another weekday.
 const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
 const PRINTED_MONTH = /[月/]\d/;
 
-function listSimilarDays(day) {
+/** Lists the days that may have been misread as `day`. */
+function listConfusableDays(day) {
   const digits = String(day).split("");
   const replacements = digits.flatMap((digit, index) =>
-    SIMILAR_DIGITS.filter((pair) => pair.includes(digit)).map((pair) =>
+    CONFUSABLE_DIGIT_PAIRS.filter((pair) => pair.includes(digit)).map((pair) =>
       Number(digits.with(index, pair.replace(digit, "")).join(""))
     )
   );
@@ -38,9 +52,9 @@ function listAlternatives(draft, digitConfidence) {
   const { date, month, isMonthImplied, dateText } = draft;
   const isMonthGuessed = isMonthImplied && !PRINTED_MONTH.test(dateText);
   const months = isMonthGuessed ? [shiftMonth(date.month, 1), shiftMonth(date.month, -1)] : [];
-  const areDigitsDoubtful = digitConfidence < LEGIBLE_CONFIDENCE;
-  if (areDigitsDoubtful && month) months.push(month);
-  const days = areDigitsDoubtful ? listSimilarDays(date.day) : [];
+  const areDigitsUncertain = digitConfidence < LEGIBLE_CONFIDENCE;
+  if (areDigitsUncertain && month) months.push(month);
+  const days = areDigitsUncertain ? listConfusableDays(date.day) : [];
   return [
     ...months.map((other) => ({ ...date, month: other })),
     ...days.map((day) => ({ ...date, day }))
@@ -48,8 +62,8 @@ function listAlternatives(draft, digitConfidence) {
 }
 
 /**
- * Checks a draft's date against its weekday. A disagreement is settled by doubting whichever part
- * was not legible, and the result is flagged. When every part is legible the date stays as printed,
+ * Checks a draft's date against its weekday. On a mismatch, whichever part was not legible is
+ * changed, and the result is flagged. When every part is legible the date stays as printed,
  * and the shared steps warn of the mismatch.
  */
 export function repairDate(draft, context) {

@@ -71,14 +71,14 @@ function isHeading(passage, next, section) {
 export function openSection(passage, next, section, sheetMonth) {
   const { pageTitle } = section;
   if (isBirthdayHeading(passage.text)) {
-    return new Section({ heading: null, pageTitle, month: section.month, listsBirthdays: true });
+    return new Section({ pageTitle, month: section.month, listsBirthdays: true });
   }
   const month = parseMonthHeading(passage.text);
-  if (month) return new Section({ heading: null, pageTitle, month, isSchedule: true });
+  if (month) return new Section({ pageTitle, month, isSchedule: true });
   if (!isHeading(passage, next, section)) return null;
   const title = getHeadingTopic(passage.text);
   if (!title || isIllegible(title, passage))
-    return new Section({ heading: null, pageTitle, month: section.month });
+    return new Section({ pageTitle, month: section.month });
   // An article after next month's list is about the sheet's own month again.
   const heading = { title, titlePassage: passage };
   return new Section({ heading, pageTitle, month: sheetMonth ?? section.month });

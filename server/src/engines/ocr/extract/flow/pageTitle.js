@@ -7,6 +7,7 @@ import { isSentence, splitSentences } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
 import { containsEventName, isEventName } from "../grammar/titles.js";
 import { isIllegible, trimIllegibleEnds } from "../text/legibility.js";
+import { getLineHeight } from "../text/passages.js";
 import { correctText } from "../vocabulary/correctText.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
 
@@ -19,8 +20,6 @@ const WORD = /[ぁ-ヶー一-龠]{2}|[A-Za-z]{4}/;
 const AS_FOLLOWS = /(?:下記|以下|次|左記|標記)の?(?:とおり|通り|ように|日程で|要領で)、?/g;
 
 const HOLDING = /[をが]開催(?:し|いたし|され)ます/;
-
-const getLineHeight = (passage) => passage.lines[0].box.height;
 
 function isTitleText(text) {
   const isOtherText = isSentence(text) || parseLabel(text) || containsDate(text);

@@ -28,7 +28,7 @@ export class Section {
   previous = {};
 
   /** `heading` and `pageTitle` are draft fields, `{ title, titlePassage }`, or null. */
-  constructor({ heading, pageTitle, month, isSchedule = false, listsBirthdays = false }) {
+  constructor({ heading = null, pageTitle, month, isSchedule = false, listsBirthdays = false }) {
     this.isSchedule = isSchedule;
     this.listsBirthdays = listsBirthdays;
     this.heading = heading;
@@ -36,11 +36,16 @@ export class Section {
     this.month = month;
   }
 
+  /** Returns the event that the whole section is about, or null. */
+  getSectionTopic() {
+    return this.heading ?? this.pageTitle;
+  }
+
   /** Returns the draft fields for a date printed without a title, or null. */
   getTopic() {
     const { caption } = this.previous;
     if (caption && isEventName(caption.text)) return createTopic(caption, CERTAINTY.medium);
-    return this.heading ?? this.pageTitle;
+    return this.getSectionTopic();
   }
 
   /** Returns the draft fields for a 日時 field. A second one is probably about another event. */
@@ -85,7 +90,7 @@ export class Section {
 
   /** Items under a heading such as 遠足について belong to that event, wherever its date is. */
   attachPendingItems(drafts) {
-    const topic = this.heading ?? this.pageTitle;
+    const topic = this.getSectionTopic();
     if (!topic) return;
     const events = drafts.filter(
       ({ kind, title }) => kind === "event" && title.includes(topic.title)

@@ -2,7 +2,8 @@ import { calculateMedian } from "../../collections.js";
 import { alignDays } from "../dates/alignDays.js";
 import { isSentence } from "../grammar/phrases.js";
 import { getRight } from "../text/boxes.js";
-import { containsCenterX, createRows, getLegibleRows, groupCells } from "./cells.js";
+import { removeNoise } from "../text/passages.js";
+import { containsCenterX, createRows, groupCells } from "./cells.js";
 import { readGridCell } from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
 import { findGridColumns } from "./gridColumns.js";
@@ -43,7 +44,7 @@ function readWeek(week, columns, context) {
     const { reading, titleRows } = readGridCell(passages);
     return {
       passages,
-      titleTexts: joinTitleRows(getLegibleRows(titleRows), column.box),
+      titleTexts: joinTitleRows(removeNoise(titleRows), column.box),
       reading: {
         ...reading,
         weekday: column.weekday ?? reading.weekday,

@@ -1,5 +1,5 @@
 import { getCenterX, getRight } from "../text/boxes.js";
-import { createPassage, groupByRow, isNoise, joinRow } from "../text/passages.js";
+import { createPassage, groupByRow, joinRow } from "../text/passages.js";
 
 /** Returns the printed rows of the lines, each as one passage. */
 export function createRows(lines) {
@@ -41,5 +41,3 @@ export function sharesRow(first, second) {
     second.rowIndex < first.rowIndex + first.rowSpan
   );
 }
-
-export const getLegibleRows = (rows) => rows.filter((row) => !isNoise(row));

@@ -1,7 +1,7 @@
 import { findAudience } from "../grammar/audience.js";
 import { findRequestedItems, isItemList, parseItemField } from "../grammar/items.js";
 import { findTimes } from "../grammar/times.js";
-import { getLegibleRows } from "./cells.js";
+import { removeNoise } from "../text/passages.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 // The role of a table column or row, by its header. The first match wins.
@@ -25,7 +25,7 @@ export function getHeaderRole(text) {
   return ROLE_HEADERS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-const readItems = (cell) => parseItemField(joinItemRows(getLegibleRows(cell.rows), cell.box));
+const readItems = (cell) => parseItemField(joinItemRows(removeNoise(cell.rows), cell.box));
 
 function readDetail({ cell, role }) {
   const text = cell.rows.map((row) => row.text).join(" ");
@@ -37,7 +37,7 @@ function readDetail({ cell, role }) {
   if (role === null) return times.endTime || /〜/.test(text) ? times : {};
   return {
     items: findRequestedItems(cell.text),
-    note: getLegibleRows(cell.rows).length > 0 ? cell.text : null
+    note: removeNoise(cell.rows).length > 0 ? cell.text : null
   };
 }
 
@@ -46,7 +46,7 @@ export function readFields(allFields) {
   const fields = allFields.filter(({ cell, role }) => cell.text !== "" && role !== "ignored");
   const titleTexts = fields
     .filter(({ role }) => role === "title")
-    .flatMap(({ cell }) => joinTitleRows(getLegibleRows(cell.rows), cell.box));
+    .flatMap(({ cell }) => joinTitleRows(removeNoise(cell.rows), cell.box));
   const details = fields.filter(({ role }) => role !== "title").map(readDetail);
   return {
     titleTexts,

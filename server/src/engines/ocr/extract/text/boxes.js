@@ -1,5 +1,9 @@
+// A box is `{ x, y, width, height }` in pixels of the normalized page.
+
+// A box this many times as tall as another is on no row with it.
 const MAX_HEIGHT_RATIO = 3;
-const MAX_LINE_GAP_RATIO = 1.6;
+// In line heights.
+const MAX_LINE_GAP = 1.6;
 
 export const getRight = (box) => box.x + box.width;
 export const getCenterX = (box) => box.x + box.width / 2;
@@ -22,11 +26,17 @@ export function isOnSameRow(first, second) {
   return overlap > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
 }
 
-export function isDirectlyBelow(upper, lower, maxGapRatio = MAX_LINE_GAP_RATIO) {
+export const overlapsHorizontally = (first, second) =>
+  second.x < getRight(first) && first.x < getRight(second);
+
+/** Tells whether `other` starts within one line height of the left edge of `box`. */
+export const isLeftAligned = (box, other) => Math.abs(other.x - box.x) < box.height;
+
+/** `maxGap` is in line heights. */
+export function isDirectlyBelow(upper, lower, maxGap = MAX_LINE_GAP) {
   const gap = lower.y - getBottom(upper);
   const lineHeight = Math.min(upper.height, lower.height);
-  const overlapsHorizontally = lower.x < getRight(upper) && upper.x < getRight(lower);
-  return overlapsHorizontally && gap > -lineHeight / 2 && gap < maxGapRatio * lineHeight;
+  return overlapsHorizontally(upper, lower) && gap > -lineHeight / 2 && gap < maxGap * lineHeight;
 }
 
 export function isIndentedBelow(upper, lower) {

@@ -1,3 +1,4 @@
+import { countMatches } from "../../collections.js";
 import { markDictionaryCharacters } from "../vocabulary/similarity.js";
 
 // Thresholds on the recognizer's confidence in one character.
@@ -7,6 +8,9 @@ export const LEGIBLE_CONFIDENCE = 0.8;
 /** Below this, a character is more often wrong than right. */
 export const ILLEGIBLE_CONFIDENCE = 0.5;
 
+// A text that the passage does not contain exactly is located by this many of its characters.
+const SEARCH_PREFIX_LENGTH = 3;
+
 /**
  * Returns the recognizer's confidence in each character of `text`, which was derived from the
  * passage. A character that normalization rewrote takes `defaultConfidence`.
@@ -14,11 +18,14 @@ export const ILLEGIBLE_CONFIDENCE = 0.5;
 export function getCharacterConfidences(text, passage, defaultConfidence = LEGIBLE_CONFIDENCE) {
   const sourceText = passage.lines.map((line) => line.text).join("");
   const confidences = passage.lines.flatMap((line) => line.characterConfidences);
-  const prefixIndexes = [text, text.slice(0, 3)].map((prefix) => sourceText.indexOf(prefix));
+  const prefixIndexes = [text, text.slice(0, SEARCH_PREFIX_LENGTH)].map((prefix) =>
+    sourceText.indexOf(prefix)
+  );
   let searchIndex = prefixIndexes.find((index) => index !== -1) ?? 0;
   return text.split("").map((character) => {
     const nextIndex = sourceText.indexOf(character, searchIndex);
     const index = nextIndex === -1 ? sourceText.indexOf(character) : nextIndex;
+    // A distant match is another occurrence of the character, so the search stays where it is.
     if (index === searchIndex || index === searchIndex + 1) searchIndex = index + 1;
     return confidences[index] ?? defaultConfidence;
   });
@@ -39,9 +46,12 @@ export function trimIllegibleEnds(passage) {
   return passage.text.slice(areLegible.indexOf(true), areLegible.lastIndexOf(true) + 1);
 }
 
+/** Tells whether at least half of the characters of `text` are illegible. */
 export function isIllegible(text, passage) {
   const confidences = getCharacterConfidences(text, passage);
-  return (
-    confidences.filter((confidence) => confidence < ILLEGIBLE_CONFIDENCE).length * 2 >= text.length
+  const illegibleCount = countMatches(
+    confidences,
+    (confidence) => confidence < ILLEGIBLE_CONFIDENCE
   );
+  return illegibleCount >= text.length / 2;
 }

@@ -1,3 +1,4 @@
+import { splitSequence } from "../../collections.js";
 import { findDates, startsWithDate } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { parseLabel } from "../grammar/labels.js";
@@ -15,17 +16,19 @@ import { joinPassages } from "./passages.js";
 // Distances are in line heights.
 const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
+
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^[◆◇■□●○〇◎★☆※*・【]/;
-const CLOSING_BRACKET = /^[^(]*\)/;
+const UNOPENED_BRACKET = /^[^(]*\)/;
 const SENTENCE_END = /[。!?]$/;
 const CLAUSE_MARK = /[、を]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /[、・をはがにの]$/;
 
-function isFullLine(line, next) {
+/** Tells whether the line is long, and reaches as far right as the next one. */
+function isFullLine(line, nextLine) {
   const { width, height } = line.box;
-  const shortfall = getRight(next.box) - getRight(line.box);
+  const shortfall = getRight(nextLine.box) - getRight(line.box);
   return width > MIN_FULL_LINE_WIDTH * height && shortfall < MAX_RAGGED_EDGE * height;
 }
 
@@ -33,37 +36,38 @@ function isFullLine(line, next) {
 const isListRow = (text) =>
   startsWithDate(text) && !startsWithParticle(text.slice(findDates(text)[0].end));
 
-function wrapsInto(paragraph, line, next) {
-  if (!isDirectlyBelow(line.box, next.box) || BULLET.test(next.text) || parseLabel(next.text))
-    return false;
-  if (SENTENCE_END.test(line.text) || (isListRow(line.text) && startsWithDate(next.text)))
-    return false;
+/** Tells whether `nextLine` continues the paragraph whose lines so far are `lines`. */
+function wrapsInto(lines, nextLine) {
+  const line = lines.at(-1);
+  if (!isDirectlyBelow(line.box, nextLine.box) || SENTENCE_END.test(line.text)) return false;
+  if (BULLET.test(nextLine.text) || parseLabel(nextLine.text)) return false;
+  if (isListRow(line.text) && startsWithDate(nextLine.text)) return false;
   if (UNFINISHED_ENDING.test(maskWords(line.text)) && !isHeadingText(line.text)) {
-    return !startsWithDate(next.text) || isSentence(next.text) || isFullLine(line, next);
+    return (
+      !startsWithDate(nextLine.text) || isSentence(nextLine.text) || isFullLine(line, nextLine)
+    );
   }
-  if (!isFullLine(line, next)) return hasOpenBracket(line.text) && CLOSING_BRACKET.test(next.text);
-  if (isSentence(paragraph.text) || hasOpenBracket(line.text)) return true;
-  if (startsWithDate(next.text) && !CLAUSE_MARK.test(line.text)) return false;
+  if (!isFullLine(line, nextLine))
+    return hasOpenBracket(line.text) && UNOPENED_BRACKET.test(nextLine.text);
+  const lastTwoLines = joinPassages(lines.slice(-2), "");
+  if (isSentence(lastTwoLines.text) || hasOpenBracket(line.text)) return true;
+  if (startsWithDate(nextLine.text) && !CLAUSE_MARK.test(line.text)) return false;
   return !isHeadingText(line.text) && PARTICLE.test(maskWords(line.text));
 }
 
-/** Joins wrapped lines, given in reading order. Blocks without text, the tables, pass through. */
+function continuesParagraph(group, block) {
+  if (block.table || group[0].table || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
+  return wrapsInto(group, block);
+}
+
+function createParagraph(lines) {
+  const paragraph = joinPassages(lines, "");
+  // A line break can split a date, so the joined sentences are normalized again.
+  return { ...paragraph, text: splitSentences(paragraph.text).map(normalizeText).join("") };
+}
+
+/** Joins the wrapped lines among `blocks`, which are in reading order. Tables pass through. */
 export function joinWrappedLines(blocks) {
-  const groups = [];
-  for (const block of blocks) {
-    const group = groups.at(-1);
-    const isWrapped =
-      block.lines &&
-      group?.length < MAX_PARAGRAPH_LINE_COUNT &&
-      group[0].lines &&
-      wrapsInto(joinPassages(group.slice(-2), ""), group.at(-1), block);
-    if (isWrapped) group.push(block);
-    else groups.push([block]);
-  }
-  return groups.map((group) => {
-    if (group.length === 1) return group[0];
-    const paragraph = joinPassages(group, "");
-    // A line break can split a date, so the joined sentences are normalized again.
-    return { ...paragraph, text: splitSentences(paragraph.text).map(normalizeText).join("") };
-  });
+  const groups = splitSequence(blocks, (group, block) => !continuesParagraph(group, block));
+  return groups.map((group) => (group.length === 1 ? group[0] : createParagraph(group)));
 }

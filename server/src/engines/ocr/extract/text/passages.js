@@ -1,3 +1,4 @@
+import { calculateSum } from "../../collections.js";
 import { normalizeText } from "../grammar/normalizeText.js";
 import { EVENT_WORDS, ITEM_WORDS } from "../vocabulary/words.js";
 import { isOnSameRow, uniteBoxes } from "./boxes.js";
@@ -7,14 +8,17 @@ import { ILLEGIBLE_CONFIDENCE } from "./legibility.js";
 // A passage is `{ text, box, lines }`: normalized text, with the recognized lines it came from.
 
 const MEANINGFUL_CHARACTER = /[\p{L}\d〜○〇〃]/u;
+// One dash of a dashed frame, read as a letter.
 const FRAME_DASH = /^[lI]$/;
 const DATE_OR_DEADLINE = /\d[月日/:]|切/;
-const MAX_SPECK_LENGTH = 2;
-const MAX_SPECK_CONFIDENCE = 0.5;
+const JAPANESE_TEXT = /^[ぁ-ヶー一-龠]+$/;
+const MAX_SHORT_TEXT_LENGTH = 2;
 
 export function createPassage(line) {
   return { text: normalizeText(restoreBullet(line)), box: line.box, lines: [line] };
 }
+
+export const getLineHeight = (passage) => passage.lines[0].box.height;
 
 export function joinPassages(passages, separator) {
   return {
@@ -34,6 +38,7 @@ export function joinRow(passages) {
 export function groupByRow(passages) {
   const rows = [];
   for (const passage of passages.toSorted((a, b) => a.box.y - b.box.y)) {
+    // A picture or a taller line may have started a row in between.
     const row = rows.slice(-2).findLast(([first]) => isOnSameRow(first.box, passage.box));
     if (row) row.push(passage);
     else rows.push([passage]);
@@ -41,13 +46,15 @@ export function groupByRow(passages) {
   return rows.map((row) => row.sort((a, b) => a.box.x - b.box.x));
 }
 
-/** Tells whether the passage is probably an illustration or a speck read as characters. */
-export function isNoise({ text, lines }) {
+/** Tells whether the passage is probably an illustration or a stain read as characters. */
+function isNoise({ text, lines }) {
   if (!MEANINGFUL_CHARACTER.test(text) || FRAME_DASH.test(text)) return true;
-  if (text === "〃" || EVENT_WORDS.has(text) || ITEM_WORDS.has(text) || DATE_OR_DEADLINE.test(text))
-    return false;
+  const isKnownText = text === "〃" || EVENT_WORDS.has(text) || ITEM_WORDS.has(text);
+  if (isKnownText || DATE_OR_DEADLINE.test(text)) return false;
   const confidences = lines.flatMap((line) => line.characterConfidences);
-  if (text.length <= MAX_SPECK_LENGTH) return Math.max(...confidences) < MAX_SPECK_CONFIDENCE;
-  const meanConfidence = confidences.reduce((sum, value) => sum + value, 0) / confidences.length;
-  return meanConfidence < ILLEGIBLE_CONFIDENCE && !/^[ぁ-ヶー一-龠]+$/.test(text);
+  if (text.length <= MAX_SHORT_TEXT_LENGTH) return Math.max(...confidences) < ILLEGIBLE_CONFIDENCE;
+  const meanConfidence = calculateSum(confidences, Number) / confidences.length;
+  return meanConfidence < ILLEGIBLE_CONFIDENCE && !JAPANESE_TEXT.test(text);
 }
+
+export const removeNoise = (passages) => passages.filter((passage) => !isNoise(passage));

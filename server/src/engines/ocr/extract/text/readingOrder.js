@@ -1,5 +1,8 @@
-import { calculateMedian } from "../../collections.js";
+import { calculateMedian, calculateSum } from "../../collections.js";
 import { getBottom, getRight } from "./boxes.js";
+import { getLineHeight } from "./passages.js";
+
+// A band is a horizontal strip of blocks, and a gutter is the vertical gap between two columns.
 
 // How many lines one column may start above the column beside it.
 const MAX_LEADING_BAND_COUNT = 8;
@@ -25,8 +28,8 @@ function splitColumns(blocks, minGap) {
   const columns = splitAtGaps(blocks, (box) => box.x, getRight, minGap);
   if (columns.length === 1) return columns;
   const countBands = (group) => splitBands(group, 0).length;
-  const separateCount = columns.reduce((sum, column) => sum + countBands(column), 0);
-  return separateCount > countBands(blocks) ? columns : [blocks];
+  const columnBandCount = calculateSum(columns, countBands);
+  return columnBandCount > countBands(blocks) ? columns : [blocks];
 }
 
 /**
@@ -67,10 +70,9 @@ function sortRegion(blocks, lineHeight) {
   return regions.flatMap((region) => sortRegion(region.flat(), lineHeight));
 }
 
-/** Sorts anything with a `box` into reading order by recursive XY cuts. */
+/** Sorts blocks into reading order by recursive XY cuts. */
 export function sortInReadingOrder(blocks) {
-  return sortRegion(
-    blocks,
-    calculateMedian(blocks.map((block) => block.lines?.[0].box.height ?? 0)) || 1
-  );
+  const lineHeights = blocks.map((block) => (block.table ? 0 : getLineHeight(block)));
+  // Where most blocks are tables the median is 0, and a gap must still be positive.
+  return sortRegion(blocks, calculateMedian(lineHeights) || 1);
 }

@@ -1,11 +1,12 @@
+import { countMatches, splitSequence } from "../../collections.js";
 import { containsDate, isDateOnly } from "../grammar/dates.js";
 import { isSentence } from "../grammar/phrases.js";
 import { getBottom } from "./boxes.js";
-import { groupByRow, isNoise, joinRow } from "./passages.js";
+import { groupByRow, joinRow, removeNoise } from "./passages.js";
 import {
-  MIN_TAB_STOP_ROW_COUNT,
+  MIN_COLUMN_ROW_COUNT,
   continuesRow,
-  getGap,
+  getGapInLineHeights,
   listColumnHints
 } from "./rowContinuation.js";
 
@@ -15,62 +16,62 @@ const MAX_CENTERING_OFFSET = 0.3;
 const DAY_NUMBER = /^\d{1,2}$/;
 const WEEKDAY = /^[月火水木金土日]$/;
 
+/** Tells whether `row` could be a title to the right of `date`, on its row or just off it. */
+function isTitleBeside(date, row) {
+  const offset = MAX_CENTERING_OFFSET * date.box.height;
+  const isBeside =
+    row.box.y < getBottom(date.box) + offset && getBottom(row.box) > date.box.y - offset;
+  const gap = getGapInLineHeights(date, row);
+  if (!isBeside || gap <= 0 || gap > MAX_TITLE_GAP) return false;
+  return !containsDate(row.text) && !isSentence(row.text);
+}
+
 /** A date centered beside two lines of titles is on neither's row, and takes both. */
 function joinCenteredDates(rows) {
   const joinedRows = new Set(rows);
   for (const date of rows.filter(({ text }) => isDateOnly(text))) {
-    const offset = MAX_CENTERING_OFFSET * date.box.height;
-    const titles = [...joinedRows].filter((row) => {
-      const touches =
-        row.box.y < getBottom(date.box) + offset && getBottom(row.box) > date.box.y - offset;
-      const gap = getGap(date, row);
-      return (
-        touches &&
-        gap > 0 &&
-        gap <= MAX_TITLE_GAP &&
-        !containsDate(row.text) &&
-        !isSentence(row.text)
-      );
-    });
-    if (titles.length !== 2 || Math.abs(titles[0].box.x - titles[1].box.x) > date.box.height)
-      continue;
+    const titles = [...joinedRows].filter((row) => isTitleBeside(date, row));
+    const isAlignedPair =
+      titles.length === 2 && Math.abs(titles[0].box.x - titles[1].box.x) <= date.box.height;
+    if (!isAlignedPair) continue;
     for (const row of [date, ...titles]) joinedRows.delete(row);
     joinedRows.add(joinRow([date, ...titles]));
   }
   return [...joinedRows];
 }
 
+const isDayAndWeekday = (day, weekday) => DAY_NUMBER.test(day.text) && WEEKDAY.test(weekday.text);
+
+function joinDayAndWeekday([day, weekday]) {
+  return { ...joinRow([day, weekday]), text: `${day.text}日(${weekday.text})` };
+}
+
 /** Beside a column of weekdays, "4" and "月" are a Monday and not April. */
 function joinWeekdayColumns(printedRows) {
-  const isPair = (day, weekday) => DAY_NUMBER.test(day?.text) && WEEKDAY.test(weekday?.text);
-  const pairedRows = printedRows.filter((row) =>
-    row.some((day, index) => isPair(day, row[index + 1]) && row[index + 1].text !== "月")
+  const groupedRows = printedRows.map((row) =>
+    splitSequence(row, (group, fragment) => !isDayAndWeekday(group.at(-1), fragment))
   );
-  if (pairedRows.length < MIN_TAB_STOP_ROW_COUNT) return printedRows;
-  return printedRows.map((row) =>
-    row.flatMap((fragment, index) => {
-      const next = row[index + 1];
-      if (isPair(fragment, next))
-        return { ...joinRow([fragment, next]), text: `${fragment.text}日(${next.text})` };
-      return isPair(row[index - 1], fragment) ? [] : fragment;
-    })
+  const isUnambiguousPair = ([, weekday]) => weekday !== undefined && weekday.text !== "月";
+  const pairedRowCount = countMatches(groupedRows, (groups) => groups.some(isUnambiguousPair));
+  if (pairedRowCount < MIN_COLUMN_ROW_COUNT) return printedRows;
+  return groupedRows.map((groups) =>
+    groups.map((group) => (group.length === 1 ? group[0] : joinDayAndWeekday(group)))
   );
+}
+
+function joinContinuedFragments(fragments, columnHints) {
+  const rows = [];
+  for (const fragment of fragments) {
+    const isContinuation = rows.length > 0 && continuesRow(rows.at(-1), fragment, columnHints);
+    rows.push(isContinuation ? joinRow([rows.pop(), fragment]) : fragment);
+  }
+  return rows;
 }
 
 /** Joins the fragments of a row that tab stops separate, but not the rows of adjacent columns. */
 export function joinRowFragments(passages) {
-  const printedRows = joinWeekdayColumns(
-    groupByRow(passages.filter((passage) => !isNoise(passage)))
-  );
+  const printedRows = joinWeekdayColumns(groupByRow(removeNoise(passages)));
   const columnHints = listColumnHints(printedRows);
-  const rows = printedRows.flatMap((fragments) => {
-    const joined = [];
-    for (const fragment of fragments) {
-      const isContinuation =
-        joined.length > 0 && continuesRow(joined.at(-1), fragment, columnHints);
-      joined.push(isContinuation ? joinRow([joined.pop(), fragment]) : fragment);
-    }
-    return joined;
-  });
+  const rows = printedRows.flatMap((fragments) => joinContinuedFragments(fragments, columnHints));
   return joinCenteredDates(rows);
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+// Each line of the file is a group of characters that OCR mistakes for one another.
 const CONFUSABLE_GROUPS = readFileSync(new URL("confusables.txt", import.meta.url), "utf8")
   .trim()
   .split("\n");
@@ -8,6 +9,11 @@ const CONFUSABLE_PAIRS = new Set(
     [...group].flatMap((first) => [...group].map((second) => first + second))
   )
 );
+const JAPANESE_WORD = /^[ぁ-ヶー一-龠々]+$/;
+const HIRAGANA_WORD = /^[ぁ-ん]+$/;
+const MIN_WORD_LENGTH = 2;
+// Almost any two hiragana are a word.
+const MIN_HIRAGANA_WORD_LENGTH = 3;
 const segmenter = new Intl.Segmenter("ja", { granularity: "word" });
 
 const removeVoicingMark = (character) => character.normalize("NFD")[0];
@@ -20,13 +26,12 @@ export function areConfusable(first, second) {
 
 /**
  * Tells, for each character, whether it is part of a word in the runtime's general Japanese
- * dictionary. A misread character rarely forms a word with its neighbor. Hiragana counts only in
- * longer words, because almost any two of them are one.
+ * dictionary. A misread character rarely forms a word with its neighbor.
  */
 export function markDictionaryCharacters(text) {
   return [...segmenter.segment(text)].flatMap(({ segment }) => {
-    const isWord =
-      segment.length >= (/^[ぁ-ん]+$/.test(segment) ? 3 : 2) && /^[ぁ-ヶー一-龠々]+$/.test(segment);
+    const minLength = HIRAGANA_WORD.test(segment) ? MIN_HIRAGANA_WORD_LENGTH : MIN_WORD_LENGTH;
+    const isWord = segment.length >= minLength && JAPANESE_WORD.test(segment);
     return Array(segment.length).fill(isWord);
   });
 }

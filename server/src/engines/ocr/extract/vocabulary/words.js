@@ -31,6 +31,11 @@ export function findListedWords(text) {
   return [...findWords(text, EVENT_WORDS), ...findWords(text, ITEM_WORDS)];
 }
 
+/** Tells whether a match of `findWords` includes every index from `start` to before `end`. */
+export function coversRange({ word, index }, start, end) {
+  return index <= start && end <= index + word.length;
+}
+
 export function endsWithWord(text, words) {
   const lastMatch = findWords(text, words).at(-1);
   return lastMatch !== undefined && text.endsWith(lastMatch.word);

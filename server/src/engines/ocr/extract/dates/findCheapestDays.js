@@ -1,0 +1,74 @@
+// Costs of the Viterbi search. Overruling a legible day number costs more than two skips, so a
+// sparse table is never pulled into a sequence.
+const COST = {
+  wrongDay: 1.2,
+  wrongLegibleDay: 1.8,
+  wrongMonth: 3,
+  wrongWeekday: 1.4,
+  outsideHeadingMonth: 0.5,
+  // Slightly negative, so that a blank cell repeats the day unless the next day needs a step.
+  repeat: -0.1,
+  skip: 1,
+  perSkippedDay: 0.01,
+  goBack: 3,
+  perDayFromReference: 0.02
+};
+// A sheet looks ahead, so a day in the past is less likely than one equally far in the future.
+const PAST_DISTANCE_FACTOR = 2;
+
+// A path is `{ index, cost, previous }`: the calendar day of the latest reading, the total cost,
+// and the path of the reading before it.
+
+export const disagrees = (printed, actual) => printed !== null && printed !== actual;
+
+export const getExpectedMonth = (reading) => reading.month ?? reading.headingMonth;
+
+function getReadingCost(reading, { month, day, weekday }) {
+  let cost = 0;
+  if (disagrees(reading.day, day))
+    cost += COST.wrongDay + COST.wrongLegibleDay * reading.confidence;
+  if (disagrees(reading.month, month)) cost += COST.wrongMonth;
+  if (disagrees(reading.weekday, weekday)) cost += COST.wrongWeekday;
+  if (disagrees(getExpectedMonth(reading), month)) cost += COST.outsideHeadingMonth;
+  return cost;
+}
+
+function getStartCost(reading, { month, offset }) {
+  if (getExpectedMonth(reading) === month) return 0;
+  const distance = offset < 0 ? -offset * PAST_DISTANCE_FACTOR : offset;
+  return distance * COST.perDayFromReference;
+}
+
+const findCheapest = (paths) => paths.reduce((best, path) => (path.cost < best.cost ? path : best));
+
+/** Extends the cheapest path to each calendar day by one reading, `step` days after the last. */
+function extendPaths(paths, { step, mayRepeat }) {
+  const cheapestPath = findCheapest(paths);
+  // The cheapest earlier day to skip forward from.
+  let skipOrigin = paths[0];
+  const getSkipCost = (origin, index) =>
+    origin.cost + Math.abs(index - origin.index) * COST.perSkippedDay;
+  return paths.map((path, index) => {
+    if (path.cost < getSkipCost(skipOrigin, index)) skipOrigin = path;
+    return findCheapest([
+      { index, previous: path, cost: mayRepeat ? path.cost + COST.repeat : Infinity },
+      { index, previous: paths[index - step], cost: paths[index - step]?.cost ?? Infinity },
+      { index, previous: skipOrigin, cost: getSkipCost(skipOrigin, index) + COST.skip },
+      { index, previous: cheapestPath, cost: getSkipCost(cheapestPath, index) + COST.goBack }
+    ]);
+  });
+}
+
+/** Returns the calendar day of each reading on the cheapest path, by a Viterbi search. */
+export function findCheapestDays(readings, calendarDays) {
+  let paths = calendarDays.map((day, index) => ({ index, cost: getStartCost(readings[0], day) }));
+  for (const [readingIndex, reading] of readings.entries()) {
+    if (readingIndex > 0) paths = extendPaths(paths, reading);
+    for (const path of paths) path.cost += getReadingCost(reading, calendarDays[path.index]);
+  }
+  const days = [];
+  for (let path = findCheapest(paths); path; path = path.previous) {
+    days.unshift(calendarDays[path.index]);
+  }
+  return days;
+}
