@@ -10,10 +10,14 @@ import { isBareDay } from "../grammar/dates.js";
 import { removeBrackets } from "../grammar/phrases.js";
 import { splitClauses } from "./clauses.js";
 
+// "申込締切", "期限厳守"
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
+// "生まれ", "現在", "の予定", "第3号", or a child's name, "はなちゃん"
 const NOT_AN_EVENT =
   /生まれ|現在$|発行$|^付け?$|(?:^|の|学習|行事|週間)(?:予定|よてい)$|^No|号$|(?:さん|くん|ちゃん)$/;
+// "1位", "金賞"
 const CONTEST_RESULT = /\d位|[金銀銅入]賞|優勝|優秀賞/;
+// One of several sessions of an event: "第2回", "後半", "午前の部"
 const SESSION_NAME =
   /^(?:第?\d回目?|\d日目|[前後][半期]|.{0,4}(?:グループ|班|の部|地区|方面).{0,2})$/;
 
@@ -30,7 +34,7 @@ const DRAFT_CREATORS_BY_ROLE = {
 };
 
 /** A lone "19日" is not a date of the section's topic, and a lone "19日(土)" may be an empty row. */
-function getTopic(mention, text, section) {
+function getClauseTopic(mention, text, section) {
   const { date, endDate } = mention.spans[0];
   const topic = isBareDay(date) ? null : section.getTopic();
   const isAlone =
@@ -55,7 +59,8 @@ function listEventFields(text, topic) {
 
 /** A time printed once after several sessions applies to them all. */
 function shareLastTime(drafts) {
-  const { title, startTime, endTime } = drafts.at(-1) ?? {};
+  if (drafts.length === 0) return drafts;
+  const { title, startTime, endTime } = drafts.at(-1);
   return drafts.map((draft) =>
     draft.title === title && !draft.startTime ? { ...draft, startTime, endTime } : draft
   );
@@ -73,7 +78,7 @@ export function extractDatedLine(passage, section) {
       continue;
     }
 
-    const topic = getTopic(mention, text, section);
+    const topic = getClauseTopic(mention, text, section);
     for (const fields of listEventFields(text.replace("〃", titleAbove), topic)) {
       drafts.push(...createDrafts(mention, passage, { ...fields, month: section.month }));
     }

@@ -1,14 +1,14 @@
-import { findDates } from "../grammar/dates.js";
+import { containsDate, findDates } from "../grammar/dates.js";
 import { parseLabel } from "../grammar/labels.js";
 import { isSentence, startsWithParticle } from "../grammar/phrases.js";
 import { isEventName } from "../grammar/titles.js";
 import { extractDatedLine } from "./datedLine.js";
 import { extractLabeledField } from "./labeledField.js";
 import { extractProse } from "./prose.js";
-import { extractUndatedLine } from "./undatedLine.js";
+import { readUndatedLine } from "./undatedLine.js";
 
 const BRACKETED_TEXT = /\([^()]{0,80}\)/g;
-
+// A mark that starts a remark, and is not the bullet of its line: "9日 遠足※"
 const REMARK_MARK = /(?<=.{4})[※*]/;
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_WITH_SENTENCE =
@@ -33,35 +33,42 @@ function continueLabel({ text }, { label }) {
   return awaitsValue && !isProse(text) ? { ...label, value: text } : null;
 }
 
-function selectAndExtract(passage, section) {
-  const label = parseLabel(passage.text) ?? continueLabel(passage, section.previous);
-  if (label) {
-    const caption = label.value === "" ? section.previous.caption : undefined;
-    return {
-      drafts: extractLabeledField(label, passage, section),
-      open: { label: { ...label, box: passage.box }, caption }
-    };
-  }
-  if (isProse(passage.text)) return { drafts: extractProse(passage, section), open: {} };
+// Each reader returns `{ drafts, carryOver }`; see Section for the fields of `carryOver`.
+
+function readLabeledLine(label, passage, section) {
+  const caption = label.value === "" ? section.carryOver.caption : undefined;
+  return {
+    drafts: extractLabeledField(label, passage, section),
+    carryOver: { label: { ...label, box: passage.box }, caption }
+  };
+}
+
+function readDatedLine(passage, section) {
   const [mention] = findDates(passage.text);
-  if (!mention) return extractUndatedLine(passage, section);
   const drafts = extractDatedLine(passage, section).filter(
     ({ title }) => !section.listsBirthdays || isEventName(title)
   );
   section.datedRows.push(drafts);
   section.advanceMonth(mention.spans.at(-1).date.month);
   const datedLine = { mention, passage, lastBox: passage.box, hasTitle: drafts.length > 0 };
-  const usesCaption = drafts[0]?.titlePassage === section.previous.caption;
-  return {
-    drafts,
-    open: { datedLine, caption: usesCaption ? section.previous.caption : undefined }
-  };
+  // A caption that titled this date also titles the dates under it.
+  const { caption } = section.carryOver;
+  const usesCaption = drafts[0]?.titlePassage === caption;
+  return { drafts, carryOver: { datedLine, caption: usesCaption ? caption : undefined } };
+}
+
+function readParagraph(passage, section) {
+  const label = parseLabel(passage.text) ?? continueLabel(passage, section.carryOver);
+  if (label) return readLabeledLine(label, passage, section);
+  if (isProse(passage.text)) return { drafts: extractProse(passage, section), carryOver: {} };
+  if (containsDate(passage.text)) return readDatedLine(passage, section);
+  return readUndatedLine(passage, section);
 }
 
 /** Extracts the drafts of one paragraph or list row, and updates the section with them. */
 export function extractParagraph(passage, section) {
-  const { drafts, open } = selectAndExtract(passage, section);
-  section.previous = open;
+  const { drafts, carryOver } = readParagraph(passage, section);
+  section.carryOver = carryOver;
   section.setEvents(drafts);
   return drafts;
 }

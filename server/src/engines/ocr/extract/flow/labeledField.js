@@ -3,7 +3,7 @@ import { parseActivities } from "../grammar/activities.js";
 import { findAudience } from "../grammar/audience.js";
 import { RAIN_DATE_HINT, findDates, replaceDates } from "../grammar/dates.js";
 import { parseItemField } from "../grammar/items.js";
-import { isSentence } from "../grammar/phrases.js";
+import { LEADING_REMARK_MARK, isSentence } from "../grammar/phrases.js";
 import { findTimes } from "../grammar/times.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
 import { extractDatedLine } from "./datedLine.js";
@@ -22,19 +22,18 @@ function extractDateField({ value }, passage, section) {
   if (activities.some(isOwnTitle)) return extractDatedLine({ ...passage, text: value }, section);
   const fields = { ...(topic ?? UNREAD_TOPIC), ...findTimes(value), month: section.month };
   const events = createDrafts(mention, passage, fields);
-  return events.concat(
-    laterMentions.flatMap((laterMention) =>
-      RAIN_DATE_HINT.test(value.slice(mention.end, laterMention.start))
-        ? createRainDateDrafts(laterMention, passage, events[0])
-        : createDrafts(laterMention, passage, fields)
-    )
+  const laterDrafts = laterMentions.flatMap((laterMention) =>
+    RAIN_DATE_HINT.test(value.slice(mention.end, laterMention.start))
+      ? createRainDateDrafts(laterMention, passage, events[0])
+      : createDrafts(laterMention, passage, fields)
   );
+  return [...events, ...laterDrafts];
 }
 
 function extractRainDateField({ value }, passage, section) {
   const event = section.events.at(-1);
   if (!event) return [];
-  section.addNote(passage.text.replace(/^[※*]/, ""));
+  section.addNote(passage.text.replace(LEADING_REMARK_MARK, ""));
   return findDates(value).flatMap((mention) => createRainDateDrafts(mention, passage, event));
 }
 
@@ -51,23 +50,18 @@ function extractDeadlineField({ word, value }, passage, section) {
   });
 }
 
-function applyDetailField({ name, word, value }, passage, section) {
+/** Extracts one field of a notice. 日時 creates the event; 持ち物, 時間 and 場所 add to it. */
+export function extractLabeledField(label, passage, section) {
+  const { name, word, value } = label;
+  if (name === "date") return extractDateField(label, passage, section);
+  if (name === "rainDate") return extractRainDateField(label, passage, section);
+  if (name === "deadline") return extractDeadlineField(label, passage, section);
+  if (name === "other" && isSentence(value))
+    return extractProse({ ...passage, text: value }, section);
+
   if (name === "items") section.addItems(parseItemField(value), passage);
   if (name === "time") section.setTimes(findTimes(value));
   if (name === "location" && value) section.addNote(`${word}:${value}`);
   if (name === "audience") section.setAudience(findAudience(value));
-  return name === "other" && isSentence(value)
-    ? extractProse({ ...passage, text: value }, section)
-    : [];
-}
-
-const FIELD_EXTRACTORS = {
-  date: extractDateField,
-  rainDate: extractRainDateField,
-  deadline: extractDeadlineField
-};
-
-/** Extracts one field of a notice. 日時 creates the event; 持ち物, 時間 and 場所 add to it. */
-export function extractLabeledField(label, passage, section) {
-  return (FIELD_EXTRACTORS[label.name] ?? applyDetailField)(label, passage, section);
+  return [];
 }

@@ -2,7 +2,7 @@ import { calculateMedian } from "../../collections.js";
 import { CERTAINTY } from "../drafts.js";
 import { containsDate } from "../grammar/dates.js";
 import { getHeadingTopic } from "../grammar/headings.js";
-import { parseLabel } from "../grammar/labels.js";
+import { hasDateLabel, parseLabel } from "../grammar/labels.js";
 import { isSentence, splitSentences } from "../grammar/phrases.js";
 import { findAnnouncedEvent } from "../grammar/sentences.js";
 import { containsEventName, isEventName } from "../grammar/titles.js";
@@ -11,15 +11,20 @@ import { getLineHeight } from "../text/passages.js";
 import { correctText } from "../vocabulary/correctText.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
 
+// Relative to the height of body text.
 const MIN_DISPLAY_HEIGHT_RATIO = 1.25;
 const MIN_POSTER_HEIGHT_RATIO = 2;
+
 const MIN_POSTER_TITLE_LENGTH = 3;
+// "園だより", "6月の予定": the page is about many events.
 const NEWSLETTER_TITLE = /だより|通信|月号|行事予定|月の予定/;
+// "遠足のお知らせ", "運動会について"
 const NOTICE_TITLE = /の(?:お知らせ|おしらせ|ご案内|御案内|ご連絡|実施$|開催$)|について/;
 const WORD = /[ぁ-ヶー一-龠]{2}|[A-Za-z]{4}/;
+// "下記のとおり", "次の日程で"
 const AS_FOLLOWS = /(?:下記|以下|次|左記|標記)の?(?:とおり|通り|ように|日程で|要領で)、?/g;
-
-const HOLDING = /[をが]開催(?:し|いたし|され)ます/;
+// "夏祭りを開催します"
+const HOLDING_STATEMENT = /[をが]開催(?:し|いたし|され)ます/;
 
 function isTitleText(text) {
   const isOtherText = isSentence(text) || parseLabel(text) || containsDate(text);
@@ -41,27 +46,36 @@ function removeClipArt(passage) {
   return isEventName(text) && !isEventName(passage.text) ? { ...passage, text } : passage;
 }
 
+const createTitleTopic = (passage) => ({
+  title: getHeadingTopic(passage.text),
+  titlePassage: passage
+});
+
+/** Orders the names of events first, and then larger type first. */
+function compareTitles(first, second) {
+  const eventOrder = Number(isEventTitle(second.text)) - Number(isEventTitle(first.text));
+  return eventOrder || getLineHeight(second) - getLineHeight(first);
+}
+
+/** Finds a title in large type, or in the wording of a notice, above the body text. */
 function findDisplayTitle(passages) {
   const bodyHeight = calculateMedian(passages.map(getLineHeight));
   // The heading of a later article is not the title of the page.
   const firstArticle = passages.find(({ text }) => isSentence(text) && containsDate(text));
-  const firstDateLabel = passages.find(({ text }) => parseLabel(text)?.name === "date");
-  const bodyTop = Math.min(
-    ...[firstArticle, firstDateLabel].map((passage) => passage?.box.y ?? Infinity)
-  );
+  const firstDateLabel = passages.find(({ text }) => hasDateLabel(text));
+  const bodyTop = Math.min(firstArticle?.box.y ?? Infinity, firstDateLabel?.box.y ?? Infinity);
   const [titlePassage] = passages
     .filter(({ box }) => box.y < bodyTop)
     .map(removeClipArt)
     .filter((passage) => isDisplayTitle(passage, bodyHeight))
-    .sort(
-      (a, b) => isEventTitle(b.text) - isEventTitle(a.text) || getLineHeight(b) - getLineHeight(a)
-    );
-  return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
+    .sort(compareTitles);
+  return titlePassage && createTitleTopic(titlePassage);
 }
 
+/** Finds the event in a sentence such as "下記のとおり運動会を行います". */
 function findAnnouncedTitle(passages) {
   const isAnnouncement = (text) =>
-    text.search(AS_FOLLOWS) !== -1 || (HOLDING.test(text) && !containsDate(text));
+    text.search(AS_FOLLOWS) !== -1 || (HOLDING_STATEMENT.test(text) && !containsDate(text));
   const titlePassage = passages.find(({ text }) => isAnnouncement(text));
   if (!titlePassage) return null;
   const sentence = splitSentences(titlePassage.text).find(isAnnouncement) ?? "";
@@ -71,27 +85,27 @@ function findAnnouncedTitle(passages) {
 
 /** On a flyer with a 日時 field and no larger type, the title is the first name of an event. */
 function findFirstEventName(passages) {
-  const fieldIndex = passages.findIndex(({ text }) => parseLabel(text)?.name === "date");
+  const fieldIndex = passages.findIndex(({ text }) => hasDateLabel(text));
+  if (fieldIndex === -1) return null;
   const titlePassage = passages
-    .slice(0, Math.max(0, fieldIndex))
+    .slice(0, fieldIndex)
     .find(({ text }) => isTitleText(text) && isEventName(text));
-  return titlePassage && { title: getHeadingTopic(titlePassage.text), titlePassage };
+  return titlePassage && createTitleTopic(titlePassage);
 }
 
-/** Returns the draft fields of the one event that a notice or a poster is about, or null. */
+/** Returns the topic of the one event that a notice or a poster is about, or null. */
 export function findPageTitle(passages) {
   const topic =
     findDisplayTitle(passages) ?? findAnnouncedTitle(passages) ?? findFirstEventName(passages);
-
   const isNewsletter = passages.some(
     ({ text }) => NEWSLETTER_TITLE.test(text) && !isSentence(text)
   );
   if (!topic || isNewsletter) return null;
   // Large type that names no event may be a slogan or the name of a newsletter.
   const { text: correctedTitle } = correctText(topic.title, topic.titlePassage, EVENT_WORDS);
-  const isSure =
+  const isCertain =
     containsEventName(correctedTitle) ||
     NOTICE_TITLE.test(topic.titlePassage.text) ||
     isSentence(topic.titlePassage.text);
-  return { ...topic, certainty: isSure ? CERTAINTY.medium : CERTAINTY.low };
+  return { ...topic, certainty: isCertain ? CERTAINTY.medium : CERTAINTY.low };
 }

@@ -3,10 +3,13 @@ import { containsEventName, isEventName } from "../grammar/titles.js";
 import { isDirectlyBelow } from "../text/boxes.js";
 
 const MAX_MONTH_ADVANCE = 3;
-// In line heights
-const MAX_TITLE_GAP = 2.5;
+const MAX_TITLE_GAP_IN_LINE_HEIGHTS = 2.5;
 const MIN_LIST_ROW_COUNT = 3;
+// Bounds the work for each following detail: a month of dates for one event.
 const MAX_EVENT_COUNT = 31;
+
+// A topic is the draft fields that name an event for dates printed without a title:
+// `{ title, titlePassage }`, with a `certainty` when it is not high.
 
 const createTopic = (passage, certainty) => ({
   title: passage.text,
@@ -21,13 +24,21 @@ export class Section {
   /** `{ items, passage }` lists printed before any event of the section. */
   pendingItems = [];
   /** The titles that 日時 fields have taken. */
-  fieldTopics = [];
+  usedFieldTitles = [];
   /** The drafts of each dated line. */
   datedRows = [];
-  /** What the previous paragraph left open for this one: a `label`, a `caption` or a `datedLine`. */
-  previous = {};
+  /**
+   * What the previous paragraph passes on to this one. Each field is optional:
+   *   label      a result of parseLabel, with the `box` of the field so far
+   *   caption    a short passage that may be the title of the next date
+   *   datedLine  `{ mention, passage, lastBox, hasTitle }`; `lastBox` is that of its latest line
+   */
+  carryOver = {};
 
-  /** `heading` and `pageTitle` are draft fields, `{ title, titlePassage }`, or null. */
+  /**
+   * `heading` and `pageTitle` are topics or null. `isSchedule` is true under a month heading, and
+   * `listsBirthdays` under a heading of children's birthdays.
+   */
   constructor({ heading = null, pageTitle, month, isSchedule = false, listsBirthdays = false }) {
     this.isSchedule = isSchedule;
     this.listsBirthdays = listsBirthdays;
@@ -36,36 +47,37 @@ export class Section {
     this.month = month;
   }
 
-  /** Returns the event that the whole section is about, or null. */
+  /** Returns the topic of the whole section, or null. */
   getSectionTopic() {
     return this.heading ?? this.pageTitle;
   }
 
-  /** Returns the draft fields for a date printed without a title, or null. */
+  /** Returns the topic for a date printed without a title, or null. */
   getTopic() {
-    const { caption } = this.previous;
+    const { caption } = this.carryOver;
     if (caption && isEventName(caption.text)) return createTopic(caption, CERTAINTY.medium);
     return this.getSectionTopic();
   }
 
-  /** Returns the draft fields for a 日時 field. A second one is probably about another event. */
+  /** Returns the topic for a 日時 field. A second one is probably about another event. */
   takeFieldTopic() {
-    const { caption } = this.previous;
+    const { caption } = this.carryOver;
     const topic = this.getTopic();
-    const isSpent = this.fieldTopics.includes(topic?.title);
-    this.fieldTopics.push(topic?.title);
-    if (topic && !isSpent) return topic;
+    const isUsed = this.usedFieldTitles.includes(topic?.title);
+    this.usedFieldTitles.push(topic?.title);
+    if (topic && !isUsed) return topic;
     if (caption) return createTopic(caption, CERTAINTY.low);
     return topic && flagDraft(topic);
   }
 
   /** Tells whether the previous line was a date without a title, and `box` is the line under it. */
   awaitsTitleAt(box) {
-    const { datedLine } = this.previous;
-    return datedLine?.hasTitle === false && isDirectlyBelow(datedLine.lastBox, box, MAX_TITLE_GAP);
+    const { datedLine } = this.carryOver;
+    if (!datedLine || datedLine.hasTitle) return false;
+    return isDirectlyBelow(datedLine.lastBox, box, MAX_TITLE_GAP_IN_LINE_HEIGHTS);
   }
 
-  /** A list may print a month only when it changes. An earlier month is a stray row. */
+  /** A list may print a month only when it changes. An earlier month is a row out of order. */
   advanceMonth(printedMonth) {
     if (printedMonth === null) return;
     const monthsAhead = (printedMonth - this.month + 12) % 12;

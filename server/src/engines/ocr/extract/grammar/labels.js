@@ -66,6 +66,8 @@ export function parseLabel(text) {
   return null;
 }
 
+export const hasDateLabel = (text) => parseLabel(text)?.name === "date";
+
 export const isLabelOnly = (text) => parseLabel(text)?.value === "";
 
 /** Splits text at a 持ち物 label anywhere in it. `itemText` is null when there is no label. */

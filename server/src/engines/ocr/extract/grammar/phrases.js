@@ -29,6 +29,7 @@ const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
 const QUOTATION_OR_BRACKET = /「[^「」]{1,30}」|\([^()]{1,40}\)/g;
 const MASK_CHARACTER = "字";
 
+export const LEADING_REMARK_MARK = /^[※*]/;
 // The end of "運動会は、"
 export const OBJECT_PARTICLE = /[はをが]、? ?$/;
 
