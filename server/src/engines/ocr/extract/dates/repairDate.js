@@ -2,6 +2,7 @@ import { flagDraft } from "../drafts.js";
 import {
   ILLEGIBLE_CONFIDENCE,
   LEGIBLE_CONFIDENCE,
+  REWRITTEN_CHARACTER_CONFIDENCE,
   getCharacterConfidences
 } from "../text/legibility.js";
 import { matchesWeekday, shiftMonth } from "./calendar.js";
@@ -20,7 +21,6 @@ const CONFUSABLE_DIGIT_PAIRS = [
   "14",
   "27"
 ];
-const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
 // Lower than for other text: a misread weekday is rarely another weekday.
 const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
 const PRINTED_MONTH = /[月/]\d/;

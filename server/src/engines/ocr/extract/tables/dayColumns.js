@@ -1,17 +1,21 @@
-import { calculateMedian } from "../../collections.js";
+import { calculateMedian, countMatches } from "../../collections.js";
 import { isWeekday } from "../grammar/weekdays.js";
 import { groupCells, sharesRow } from "./cells.js";
 import { parseMonthCell, readDay } from "./dayCell.js";
 
+const MIN_DAY_COUNT = 2;
 const MIN_BARE_DAY_COUNT = 8;
 const MIN_FULL_DATE_COUNT = 3;
 const MAX_LESSON_NUMBER = 14;
 // Widths are relative to a day cell.
 const MAX_DAY_WIDTH = 1.5;
 const MAX_WEEKDAY_WIDTH = 2.5;
+
+// "日", "日にち", "日(曜)"
 export const DAY_HEADER = /^(?:日|日付|日にち|日時|日程|年?月日|期日|日\(?曜日?\)?)$/;
 const VAGUE_DAY = /[上中下初]旬|未定/;
 const WORD = /\p{L}{2}/u;
+// Text after a day that is no title: "(予備日", "まで", "10:00"
 const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
 /** A day cell holds a day and at most a qualifier. With a title, it is a dated line. */
@@ -22,18 +26,20 @@ function isDayCell(cell) {
   );
 }
 
+/** Returns the narrow cell to the right of a day when it holds a weekday. */
 export function findWeekdayCell(dayCell, cells) {
   const columnIndex = dayCell.columnIndex + dayCell.columnSpan;
   const cell = cells.find(
     (other) => other.columnIndex === columnIndex && sharesRow(other, dayCell)
   );
-  const isNarrow = cell?.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
+  if (!cell) return undefined;
+  const isNarrow = cell.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
   return isNarrow && isWeekday(cell.text) ? cell : undefined;
 }
 
 /** Removes the rows whose day is not decided: 中旬, or 6月 among full dates, where it is no Monday. */
 function removeUndecidedDays(column) {
-  const dateCount = column.filter((cell) => isDayCell(cell) && readDay(cell).month).length;
+  const dateCount = countMatches(column, (cell) => isDayCell(cell) && readDay(cell).month);
   const isMonthOnly = (cell) => dateCount >= MIN_FULL_DATE_COUNT && parseMonthCell(cell);
   return column.filter((cell) => !VAGUE_DAY.test(cell.text) && !isMonthOnly(cell));
 }
@@ -41,13 +47,13 @@ function removeUndecidedDays(column) {
 /** Bare numbers are days only with other evidence, because lists and timetables are numbered too. */
 function isDayColumn(column, cells) {
   const dayCells = column.filter(isDayCell);
-  const coversHalf = (list) => list.length * 2 >= dayCells.length;
+  const coversHalf = (list) => list.length >= dayCells.length / 2;
   // "4月" also reads as the 4th, a Monday; it is a month when half of the column looks like that.
   if (coversHalf(column.filter(parseMonthCell)) || column[0].text === "月") return false;
-  const filledCount = column.filter((cell) => cell.text !== "" && !parseMonthCell(cell)).length;
+  const filledCount = countMatches(column, (cell) => cell.text !== "" && !parseMonthCell(cell));
   const readings = dayCells.map(readDay);
   const dayCount = new Set(readings.map(({ month, day }) => `${month}/${day}`)).size;
-  if (dayCount < 2 || dayCells.length * 2 < filledCount) return false;
+  if (dayCount < MIN_DAY_COUNT || dayCells.length < filledCount / 2) return false;
   return (
     coversHalf(readings.filter((reading) => reading.mention || reading.weekday)) ||
     coversHalf(dayCells.filter((cell) => findWeekdayCell(cell, cells))) ||

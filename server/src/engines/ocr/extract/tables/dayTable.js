@@ -1,20 +1,28 @@
 import { alignDays } from "../dates/alignDays.js";
-import { CERTAINTY, createDeadlineDrafts, createDrafts, createRainDateDrafts } from "../drafts.js";
+import {
+  CERTAINTY,
+  createAlignedDraft,
+  createDeadlineDrafts,
+  createDrafts,
+  createRainDateDrafts
+} from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
 import { DEADLINE_WORD } from "../grammar/deadlines.js";
 import { findTimes } from "../grammar/times.js";
-import { isWeekday } from "../grammar/weekdays.js";
+import { joinTexts } from "../text/passages.js";
 import { groupCells, sharesRow } from "./cells.js";
-import { UNREAD_DAY, readDay, readWeekday } from "./dayCell.js";
-import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
+import { findDayColumns } from "./dayColumns.js";
 import { createDayDrafts } from "./dayDrafts.js";
+import { readDayRows } from "./dayRows.js";
 import { readFields } from "./fieldRoles.js";
-import { assignRoles, findPanels, getContentCells, listMonthMarkers } from "./panels.js";
+import { findPanels } from "./panels.js";
 
 const DITTO = /^[〃"]$/;
+// A cell this short is a mark or a class name, and not worth reading as prose.
 const MAX_MARK_LENGTH = 6;
 
+/** Returns the cell that a ditto mark repeats, and any other cell as it is. */
 function resolveDitto(cell, cells) {
   if (!DITTO.test(cell.text)) return cell;
   const isAbove = (other) =>
@@ -22,46 +30,16 @@ function resolveDitto(cell, cells) {
   return cells.findLast((other) => isAbove(other) && !DITTO.test(other.text)) ?? cell;
 }
 
-/** Returns `{ dayCell, weekdayCell, reading, fields }` for each day of a panel. */
-function readRows(panel, context) {
-  const monthMarkers = listMonthMarkers(panel);
-  return panel.dayCells.map((dayCell) => {
-    const contentCells = getContentCells(dayCell, panel);
-    const weekdayCell =
-      findWeekdayCell(dayCell, panel.cells) ??
-      contentCells.slice(0, 1).find(({ text }) => text.length === 1 && isWeekday(text));
-    const monthMarker = monthMarkers.findLast(({ rowIndex }) => rowIndex <= dayCell.rowIndex);
-    const printedDay = readDay(dayCell) ?? UNREAD_DAY;
-    // A month on the day's own row is as good as one in the day cell.
-    const rowMonth = monthMarker?.rowIndex === dayCell.rowIndex ? monthMarker.month : null;
-    const reading = {
-      ...printedDay,
-      month: printedDay.month ?? rowMonth,
-      ...(weekdayCell && readWeekday(weekdayCell)),
-      headingMonth: monthMarker?.month ?? context.month,
-      step: 1,
-      // A blank day cell either continues the day above it or has a number that was not read.
-      mayRepeat: dayCell.text === "" && !weekdayCell
-    };
-    const fields = assignRoles(
-      contentCells.filter((cell) => cell !== weekdayCell),
-      dayCell,
-      panel
-    );
-    return { dayCell, weekdayCell, reading, fields };
-  });
-}
-
 /** A date cell can add days, a rain date or a deadline: "9日(水)(締切厳守11日)". */
-function createFurtherDrafts(dayCell, draft) {
+function createAdditionalDrafts(dayCell, draft) {
   const [firstMention, ...laterMentions] = findDates(dayCell.text);
   if (!firstMention) return [];
   const fields = { ...draft, month: draft.date.month, titlePassage: draft.passage };
   const listedMention = { ...firstMention, spans: firstMention.spans.slice(1) };
   return [listedMention, ...laterMentions].flatMap((mention) => {
-    const lead = dayCell.text.slice(firstMention.end, mention.start);
-    if (RAIN_DATE_HINT.test(lead)) return createRainDateDrafts(mention, dayCell, draft);
-    if (DEADLINE_WORD.test(lead)) return createDeadlineDrafts(mention, dayCell, draft);
+    const textBefore = dayCell.text.slice(firstMention.end, mention.start);
+    if (RAIN_DATE_HINT.test(textBefore)) return createRainDateDrafts(mention, dayCell, draft);
+    if (DEADLINE_WORD.test(textBefore)) return createDeadlineDrafts(mention, dayCell, draft);
     return createDrafts(mention, dayCell, fields);
   });
 }
@@ -71,6 +49,7 @@ function createRowDrafts({ dayCell, reading, fields }, day, cells) {
   const titleCells = fields.filter(({ role }) => role === "title").map(({ cell }) => cell);
   const subRows = titleCells.length > 0 ? groupCells(titleCells, "rowIndex") : [[dayCell]];
   const times = findTimes(reading.remainder ?? "");
+  const dayCellTimes = times.startTime ? times : {};
   return subRows.flatMap(([rowCell]) => {
     const { titleTexts, details, passages } = readFields(
       fields
@@ -80,7 +59,7 @@ function createRowDrafts({ dayCell, reading, fields }, day, cells) {
     return createDayDrafts({
       day: { ...day, endDate: reading.mention?.spans[0].endDate },
       titleTexts,
-      details: { ...(times.startTime && times), ...details },
+      details: { ...dayCellTimes, ...details },
       passages: [...dayCell.rows, ...passages],
       itemsTitle: fields.find(({ role }) => role === "items")?.header.text
     });
@@ -91,20 +70,20 @@ function extractRow(row, day, cells) {
   const { dayCell, reading } = row;
   const drafts = createRowDrafts(row, day, cells);
   const [mention] = findDates(dayCell.text);
+  // A cell such as "予備日 12日" starts with no day of its own.
   if (reading.day === null && mention && RAIN_DATE_HINT.test(dayCell.text)) {
     return drafts.flatMap((draft) => createRainDateDrafts(mention, dayCell, draft));
   }
-  return drafts.flatMap((draft) => [draft, ...createFurtherDrafts(dayCell, draft)]);
+  return drafts.flatMap((draft) => [draft, ...createAdditionalDrafts(dayCell, draft)]);
 }
 
 /** A table of dates, times and classes lists the sessions of the event in its heading. */
 function createTopicDrafts(rows, days, topic) {
   return rows.flatMap(({ dayCell, reading, fields }, index) => {
     if (!reading.mention) return [];
-    const rowText = [dayCell, ...fields.map(({ cell }) => cell)].map(({ text }) => text).join(" ");
+    const rowText = joinTexts([dayCell, ...fields.map(({ cell }) => cell)], " ");
     const certainty = Math.min(days[index].certainty, CERTAINTY.medium);
-    const mention = { text: "", spans: [{ date: days[index].date, endDate: null }] };
-    return createDrafts(mention, dayCell, {
+    return createAlignedDraft(days[index], dayCell, {
       ...topic,
       ...findTimes(rowText),
       audience: findAudience(rowText),
@@ -123,11 +102,9 @@ function listUsedCells({ dayCell, weekdayCell, fields }) {
 export function extractDayTable(cells, context) {
   const dayColumns = findDayColumns(cells);
   if (dayColumns.length === 0) return null;
-  const rows = findPanels(cells, dayColumns).flatMap((panel) => readRows(panel, context));
-  const days = alignDays(
-    rows.map((row) => row.reading),
-    context
-  );
+  const rows = findPanels(cells, dayColumns).flatMap((panel) => readDayRows(panel, context));
+  const readings = rows.map((row) => row.reading);
+  const days = alignDays(readings, context);
   const drafts = rows.flatMap((row, index) => extractRow(row, days[index], cells));
   const needsTopic = drafts.length === 0 && context.topic;
   return {

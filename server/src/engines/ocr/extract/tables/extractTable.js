@@ -10,7 +10,10 @@ const MAX_CELL_COUNT = 2000;
 // Each returns `{ drafts, usedCells }`, or null when the table is not of its layout.
 const TABLE_EXTRACTORS = [extractWeeklyPlan, extractCalendarGrid, extractDayTable];
 
-/** Returns the drafts of a ruled table, and as `passages` the text that no layout accounts for. */
+/**
+ * Returns the `drafts` of a table, and as `passages` the text that no layout accounts for.
+ * `context` is the page's, with the `month` and the `topic` of the section that the table is in.
+ */
 export function extractTable(table, context) {
   if (table.cells.length > MAX_CELL_COUNT) return { drafts: [], passages: [] };
   const cells = prepareCells(table);

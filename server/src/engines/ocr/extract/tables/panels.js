@@ -1,19 +1,18 @@
-import { calculateMedian } from "../../collections.js";
 import { parseMonthHeading } from "../grammar/headings.js";
-import { containsCenterX, sharesRow } from "./cells.js";
+import { containsCenterX } from "../text/boxes.js";
+import { sharesRow } from "./cells.js";
 import { parseMonthCell } from "./dayCell.js";
-import { getHeaderRole } from "./fieldRoles.js";
 
 // A panel is `{ dayCells, cells }`, one run of days with the cells that describe them: a whole
 // table, one of its side-by-side halves, or one month of a planner whose months share a day column.
 
 const MAX_MERGED_ROW_COUNT = 5;
-const MAX_HEADER_LENGTH = 12;
-const MIN_TITLE_WIDTH_IN_LINE_HEIGHTS = 4.5;
+// A planner prints its days at the left, and may repeat them at the right.
+const MAX_PLANNER_DAY_COLUMN_COUNT = 2;
 const MONTH_NUMBER = /^(?:1[0-2]|[1-9])$/;
 const NUMBER = /^\d{1,2}$/;
 
-const getHeaderCells = ({ cells, dayCells }) =>
+export const getHeaderCells = ({ cells, dayCells }) =>
   cells.filter((cell) => cell.rowIndex < dayCells[0].rowIndex);
 
 export function findPanels(cells, dayColumns) {
@@ -22,7 +21,10 @@ export function findPanels(cells, dayColumns) {
     cells: cells.filter((cell) => containsCenterX(box, cell.box))
   });
   const monthHeaders = getHeaderCells({ cells, dayCells: dayColumns[0] }).filter(parseMonthCell);
-  if (dayColumns.length <= 2 && monthHeaders.length > dayColumns.length + 1) {
+  const isPlanner =
+    dayColumns.length <= MAX_PLANNER_DAY_COLUMN_COUNT &&
+    monthHeaders.length > dayColumns.length + 1;
+  if (isPlanner) {
     return monthHeaders.map((header) => createPanel(dayColumns[0], header.box));
   }
   return dayColumns.map((dayCells, index) => {
@@ -53,34 +55,4 @@ export function getContentCells(dayCell, panel) {
   return panel.cells
     .filter((cell) => cell !== dayCell && sharesRow(cell, dayCell) && cell.rowSpan <= maxRowSpan)
     .filter((cell) => !parseMonthCell(cell) && !NUMBER.test(cell.text));
-}
-
-/** Returns the header above the left end of a cell, which may span several columns. */
-function findHeader(cell, panel) {
-  return getHeaderCells(panel).findLast((header) => {
-    const isTableTitle =
-      header.text.length > MAX_HEADER_LENGTH || containsCenterX(header.box, panel.dayCells[0].box);
-    const leftEnd = { x: cell.box.x, width: Math.min(cell.box.width, header.box.width) };
-    return !isTableTitle && containsCenterX(header.box, leftEnd) && getHeaderRole(header.text);
-  });
-}
-
-/** Returns `{ cell, header, role }` fields. Without a title header, the first wide cell is the title. */
-export function assignRoles(contentCells, dayCell, panel) {
-  const fields = contentCells.map((cell) => {
-    const header = findHeader(cell, panel);
-    return { cell, header, role: header ? getHeaderRole(header.text) : null };
-  });
-  if (fields.some(({ role }) => role === "title")) return fields;
-  const lineHeight = calculateMedian(
-    panel.dayCells.flatMap(({ lines }) => lines.map(({ box }) => box.height))
-  );
-  const isWide = ({ box }) => box.width > MIN_TITLE_WIDTH_IN_LINE_HEIGHTS * lineHeight;
-  const wideCells = fields
-    .filter(({ cell, role }) => role === null && isWide(cell))
-    .map(({ cell }) => cell);
-  const titleCell = wideCells.find((cell) => cell.box.x > dayCell.box.x) ?? wideCells.at(-1);
-  return fields.map((field) =>
-    field.cell.columnIndex === titleCell?.columnIndex ? { ...field, role: "title" } : field
-  );
 }

@@ -1,31 +1,27 @@
+import { countMatches, splitSequence } from "../../collections.js";
 import { containsDate } from "../grammar/dates.js";
 import { isLabelOnly } from "../grammar/labels.js";
+import { containsCenterX } from "../text/boxes.js";
 import { joinWrappedLines } from "../text/paragraphs.js";
 import { createPassage, joinRow } from "../text/passages.js";
 import { sortInReadingOrder } from "../text/readingOrder.js";
 import { joinRowFragments } from "../text/rows.js";
-import { containsCenterX, sharesRow } from "./cells.js";
+import { sharesRow } from "./cells.js";
 import { parseMonthCell, readDay } from "./dayCell.js";
 
 const MIN_DAY_LIST_LENGTH = 3;
 
 function isDayList({ rows }) {
-  const dayCount = rows.filter((row) => readDay(row)?.remainder === "").length;
-  return dayCount >= MIN_DAY_LIST_LENGTH && dayCount * 2 > rows.length;
+  const dayCount = countMatches(rows, (row) => readDay(row)?.remainder === "");
+  return dayCount >= MIN_DAY_LIST_LENGTH && dayCount > rows.length / 2;
 }
 
 /** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */
 function mergeDayLists(cells) {
-  const mergedCells = [];
-  for (const cell of cells) {
-    const previous = mergedCells.at(-1);
-    if (previous && isDayList(previous) && sharesRow(previous, cell) && !isDayList(cell)) {
-      mergedCells.push({ ...mergedCells.pop(), lines: [...previous.lines, ...cell.lines] });
-    } else {
-      mergedCells.push(cell);
-    }
-  }
-  return mergedCells;
+  const isBesideDayList = ([firstCell], cell) =>
+    isDayList(firstCell) && sharesRow(firstCell, cell) && !isDayList(cell);
+  const groups = splitSequence(cells, (group, cell) => !isBesideDayList(group, cell));
+  return groups.map((group) => ({ ...group[0], lines: group.flatMap((cell) => cell.lines) }));
 }
 
 /** In an annual plan, the month is in the cell to the left of its dated lines, or above them. */
@@ -48,15 +44,15 @@ export function flattenCells(cells) {
     cells.filter((cell) => cell.text !== "" && !monthCells.includes(cell))
   );
   const passages = [];
-  let label = null;
+  let labelCell = null;
   for (const cell of filledCells) {
     const rows = sortInReadingOrder(joinRowFragments(cell.lines.map(createPassage)));
-    if (label && rows.length > 0 && sharesRow(label, cell))
-      rows[0] = { ...joinRow([label, rows[0]]), box: rows[0].box };
-    label = isLabelOnly(cell.text) ? cell : null;
+    if (labelCell && rows.length > 0 && sharesRow(labelCell, cell))
+      rows[0] = { ...joinRow([labelCell, rows[0]]), box: rows[0].box };
+    labelCell = isLabelOnly(cell.text) ? cell : null;
     const monthCell = containsDate(cell.text) && findMonthCell(cell, monthCells);
     if (monthCell) passages.push(monthCell);
-    passages.push(...(label ? [cell] : rows));
+    passages.push(...(labelCell ? [cell] : rows));
   }
   return joinWrappedLines(passages);
 }

@@ -1,13 +1,19 @@
+import { countMatches, findMaximum } from "../../collections.js";
 import { isDateOnly } from "../grammar/dates.js";
 import { isHeadingText } from "../grammar/headings.js";
 import { isSentence } from "../grammar/phrases.js";
-import { isWeekday } from "../grammar/weekdays.js";
-import { getBottom, getCenterX, getRight, uniteBoxes } from "../text/boxes.js";
+import { SCHOOL_DAYS_PER_WEEK, isWeekday } from "../grammar/weekdays.js";
+import {
+  getBottom,
+  getCenterX,
+  getRight,
+  overlapsHorizontally,
+  uniteBoxes
+} from "../text/boxes.js";
 import { createPassage, groupByRow } from "../text/passages.js";
 import { DAY_HEADER } from "./dayColumns.js";
 import { getHeaderRole } from "./fieldRoles.js";
 
-const MIN_WEEK_COLUMN_COUNT = 5;
 const MIN_FIELD_COLUMN_COUNT = 3;
 const MAX_HEADER_LENGTH = 6;
 const MIN_BODY_ROW_COUNT = 2;
@@ -29,13 +35,13 @@ function findLongestRun(fragments, predicate) {
     if (predicate(fragment)) runs.at(-1).push(fragment);
     else runs.push([]);
   }
-  return runs.sort((a, b) => b.length - a.length)[0];
+  return findMaximum(runs, (run) => run.length);
 }
 
 /** A header row names the days of a week, or a date column and other fields. */
 function findHeader(row) {
   const dayNames = findLongestRun(row, isDayName);
-  if (dayNames.length >= MIN_WEEK_COLUMN_COUNT)
+  if (dayNames.length >= SCHOOL_DAYS_PER_WEEK)
     return { headers: dayNames, maxRowGap: MAX_ROW_GAP.week };
   const fieldNames = findLongestRun(row, isFieldName);
   const hasDateColumn = fieldNames.some(({ text }) => DAY_HEADER.test(text.replaceAll(" ", "")));
@@ -55,12 +61,11 @@ function findColumnIndex({ box }, headers) {
 /** The table ends at a gap, a heading, a sentence or a line that runs across its columns. */
 function takeBodyRows(rows, { headers, maxRowGap }) {
   const headerBox = getRowBox(headers);
-  const margin = headerBox.width / headers.length;
+  const columnWidth = headerBox.width / headers.length;
   const isUnderHeader = ({ box }) =>
-    getRight(box) > headerBox.x - margin && box.x < getRight(headerBox) + margin / 2;
+    getRight(box) > headerBox.x - columnWidth && box.x < getRight(headerBox) + columnWidth / 2;
   const spansColumns = ({ box }) =>
-    headers.filter((header) => header.box.x < getRight(box) && box.x < getRight(header.box))
-      .length > 1;
+    countMatches(headers, (header) => overlapsHorizontally(header.box, box)) > 1;
   const bodyRows = [];
   for (const row of rows.map((fragments) => fragments.filter(isUnderHeader))) {
     if (row.length === 0) continue;
@@ -79,6 +84,7 @@ function createTable(rows) {
   const selectColumn = (fragments, columnIndex) =>
     fragments.filter((fragment) => findColumnIndex(fragment, headers) === columnIndex);
   const edges = headers.map((_, index) => getRowBox(selectColumn(rows.flat(), index)).x);
+  // The last column ends half a column after its text.
   edges.push(getRight(box) + box.width / headers.length / 2);
   const cells = rows.flatMap((row, rowIndex) =>
     headers.map((_, columnIndex) => ({

@@ -1,15 +1,23 @@
+import { countMatches } from "../../collections.js";
 import { alignDays } from "../dates/alignDays.js";
-import { isItemList } from "../grammar/items.js";
-import { isWeekday } from "../grammar/weekdays.js";
-import { getCenterX } from "../text/boxes.js";
+import { SCHOOL_DAYS_PER_WEEK, isWeekday } from "../grammar/weekdays.js";
+import { containsCenterX } from "../text/boxes.js";
 import { joinPassages } from "../text/passages.js";
-import { hasEventEnding } from "../vocabulary/words.js";
-import { containsCenterX, groupCells } from "./cells.js";
-import { UNREAD_DAY, parseMonthCell, readDay, readWeekday } from "./dayCell.js";
+import { groupCells } from "./cells.js";
+import {
+  UNREAD_DAY,
+  countConsecutiveDays,
+  isMonthRow,
+  parseMonthCell,
+  readDay,
+  readWeekday
+} from "./dayCell.js";
 import { createDayDrafts } from "./dayDrafts.js";
 import { getHeaderRole, readFields } from "./fieldRoles.js";
+import { assignRowRoles } from "./rowRoles.js";
 
 const MIN_DAY_COUNT = 3;
+const MIN_FULL_DATE_COUNT = 2;
 const MAX_UNLABELED_WEEK_COUNT = 2;
 
 /** Splits a header cell into its day, on the first one or two rows, and the rows after it. */
@@ -21,54 +29,30 @@ function readHeader(cell) {
 }
 
 function isWeekdayRow(row = []) {
-  const weekdayCount = row.filter((cell) => isWeekday(cell.text)).length;
-  return weekdayCount >= MIN_DAY_COUNT && weekdayCount * 2 > row.length;
+  const weekdayCount = countMatches(row, (cell) => isWeekday(cell.text));
+  return weekdayCount >= MIN_DAY_COUNT && weekdayCount > row.length / 2;
 }
 
 function isDateRow(row, index, rows) {
   const readings = row.flatMap((cell) => readHeader(cell).reading ?? []);
-  if (readings.length < MIN_DAY_COUNT || row.filter(parseMonthCell).length > 1) return false;
-  const hasDates = readings.filter(({ mention, weekday }) => mention || weekday).length >= 2;
+  if (readings.length < MIN_DAY_COUNT || isMonthRow(row)) return false;
+  if (countConsecutiveDays(readings.map(({ day }) => day)) === 0) return false;
+  const fullDateCount = countMatches(readings, ({ mention, weekday }) => mention || weekday);
   const isBesideWeekdays = isWeekdayRow(rows[index - 1]) || isWeekdayRow(rows[index + 1]);
-  const isConsecutive = readings.some(({ day }, at) => day - readings[at - 1]?.day === 1);
-  return isConsecutive && (hasDates || isBesideWeekdays);
+  return fullDateCount >= MIN_FULL_DATE_COUNT || isBesideWeekdays;
 }
 
-/** A row whose label is missing or unread is recognized by what its cells hold. */
-function inferRole(cells, canBeTitle) {
-  const texts = cells
-    .filter((cell) => cell.text !== "")
-    .map((cell) => joinPassages(cell.rows, " ").text);
-  const holdsMostly = (predicate) => texts.filter(predicate).length * 2 > texts.length;
-  if (holdsMostly(isItemList)) return "items";
-  const isTitle = (text) => text.length > 2 && hasEventEnding(text);
-  return canBeTitle && holdsMostly(isTitle) ? "title" : null;
-}
-
-function getRowRole(label, cells, index) {
-  const role = getHeaderRole(label);
-  if (role === null) return inferRole(cells, index === 0) ?? "ignored";
-  // A 連絡 row often holds the events or the items; a 時刻 row holds dismissal times.
-  if (role === "note") return inferRole(cells, true) ?? role;
-  return role === "time" ? "ignored" : role;
-}
-
-function assignRoles(bodyRows, columns) {
-  return bodyRows.flatMap((row, index) => {
-    const dayCells = row.filter((cell) => getCenterX(cell.box) > columns[0].box.x);
-    const label = row
-      .filter((cell) => !dayCells.includes(cell))
-      .map((cell) => cell.text)
-      .join("");
-    const role = getRowRole(label, dayCells, index);
-    return dayCells.map((cell) => ({ cell, role }));
-  });
+/** Leading cells without a day are row labels, unless the week would then be short of Monday. */
+function removeLabelCells(dateRow) {
+  const firstDayIndex = dateRow.findIndex(
+    (cell) => readHeader(cell).reading && !parseMonthCell(cell)
+  );
+  const maxLabelCount = Math.max(1, dateRow.length - SCHOOL_DAYS_PER_WEEK);
+  return dateRow.slice(Math.min(firstDayIndex, maxLabelCount));
 }
 
 function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
-  // Leading cells without a day are row labels, unless the week would then be short of Monday.
-  const labelCount = dateRow.findIndex((cell) => readHeader(cell).reading && !parseMonthCell(cell));
-  const columns = dateRow.slice(Math.min(labelCount, Math.max(1, dateRow.length - 5)));
+  const columns = removeLabelCells(dateRow);
   const headers = columns.map(readHeader);
   const readings = columns.map((column, index) => {
     const weekdayCell = weekdayRow?.find((cell) => containsCenterX(column.box, cell.box));
@@ -80,10 +64,8 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
       headingMonth: context.month
     };
   });
-  const fields = assignRoles(
-    otherRows.filter((row) => row !== weekdayRow),
-    columns
-  );
+  const bodyRows = otherRows.filter((row) => row !== weekdayRow);
+  const fields = assignRowRoles(bodyRows, columns);
   return alignDays(readings, context).flatMap((day, index) => {
     const column = columns[index];
     const headerField = { cell: { ...column, rows: headers[index].titleRows }, role: "title" };
@@ -100,8 +82,8 @@ function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
 }
 
 /** A month calendar also has rows of dates, but no column of labels before its weekdays. */
-function isMonthCalendar(rows, dateIndexes) {
-  const weekdayRow = rows.slice(0, dateIndexes[0]).find(isWeekdayRow);
+function isMonthCalendar(rows, dateRowIndexes) {
+  const weekdayRow = rows.slice(0, dateRowIndexes[0]).find(isWeekdayRow);
   if (weekdayRow && isWeekday(weekdayRow[0].text)) return true;
   const countDays = (row) =>
     new Set(row.flatMap((cell) => readHeader(cell).reading?.day ?? [])).size;
@@ -114,11 +96,11 @@ function isMonthCalendar(rows, dateIndexes) {
 /** Extracts a timetable with one column a day, and labeled rows such as 行事 and 持ち物. */
 export function extractWeeklyPlan(cells, context) {
   const rows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_DAY_COUNT);
-  const dateIndexes = rows.flatMap((row, index) => (isDateRow(row, index, rows) ? [index] : []));
-  if (dateIndexes.length === 0 || isMonthCalendar(rows, dateIndexes)) return null;
-  const drafts = dateIndexes.flatMap((rowIndex, weekIndex) => {
+  const dateRowIndexes = rows.flatMap((row, index) => (isDateRow(row, index, rows) ? [index] : []));
+  if (dateRowIndexes.length === 0 || isMonthCalendar(rows, dateRowIndexes)) return null;
+  const drafts = dateRowIndexes.flatMap((rowIndex, weekIndex) => {
     const weekdayRow = [rows[rowIndex + 1], rows[rowIndex - 1]].find(isWeekdayRow);
-    return extractWeek(rows.slice(rowIndex, dateIndexes[weekIndex + 1]), weekdayRow, context);
+    return extractWeek(rows.slice(rowIndex, dateRowIndexes[weekIndex + 1]), weekdayRow, context);
   });
   return { drafts, usedCells: rows.flat() };
 }

@@ -1,13 +1,14 @@
 import { isAudienceOnly } from "../grammar/audience.js";
 import { parseItemList } from "../grammar/items.js";
 import { splitAtItemsLabel } from "../grammar/labels.js";
-import { hasOpenBracket, isSentence } from "../grammar/phrases.js";
+import { LEADING_REMARK_MARK, hasOpenBracket, isSentence } from "../grammar/phrases.js";
 import { isTitleSuffix } from "../grammar/segments.js";
 import { containsStartTime, removeTimes } from "../grammar/times.js";
 import { getRight } from "../text/boxes.js";
 import {
   EVENT_WORDS,
   ITEM_WORDS,
+  coversRange,
   endsWithWord,
   findWords,
   hasEventEnding
@@ -15,9 +16,10 @@ import {
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
+// The end of "交通安全の", "親子で" and "6月生まれ"
 const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
+// A bracket, a long vowel mark or a small kana: "ート"
 const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
-const REMARK_MARK = /^[※*]/;
 const SUBORDINATE_MARK = /^[※*●・]/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
 
@@ -28,9 +30,10 @@ function reachesBorder(row, cellBox) {
   return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
 }
 
+/** Tells whether a listed word starts in `first` and ends in `second`. */
 function splitsWord(first, second, words) {
-  return findWords(first + second, words).some(
-    ({ word, index }) => index < first.length && index + word.length > first.length
+  return findWords(first + second, words).some((match) =>
+    coversRange(match, first.length - 1, first.length + 1)
   );
 }
 
@@ -65,7 +68,7 @@ export function joinItemRows(rows, cellBox) {
   let text = "";
   rows.forEach((row, index) => {
     // Under check boxes, a row with any other mark is a remark about the item above it.
-    const remarkMark = text.startsWith("□") ? SUBORDINATE_MARK : REMARK_MARK;
+    const remarkMark = text.startsWith("□") ? SUBORDINATE_MARK : LEADING_REMARK_MARK;
     if (index > 0 && remarkMark.test(row.text)) return;
     const isWrapped = index === 0 || continuesItem({ ...rows[index - 1], text }, row, cellBox);
     text += isWrapped ? row.text : ` ${row.text}`;
@@ -79,7 +82,7 @@ export function joinTitleRows(rows, cellBox) {
   const titleRows = labelIndex === -1 ? rows : rows.slice(0, labelIndex);
   const texts = [];
   titleRows.forEach((row, index) => {
-    const previous = index > 0 && { ...rows[index - 1], text: texts.at(-1) };
+    const previous = index > 0 ? { ...rows[index - 1], text: texts.at(-1) } : null;
     if (previous && continuesTitle(previous, row, cellBox)) texts.push(texts.pop() + row.text);
     else if (previous && isLeadingTime(previous.text)) texts.push(`${texts.pop()} ${row.text}`);
     else texts.push(row.text);

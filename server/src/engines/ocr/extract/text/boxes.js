@@ -26,6 +26,11 @@ export function isOnSameRow(first, second) {
   return overlap > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
 }
 
+export function containsCenterX(outer, inner) {
+  const centerX = getCenterX(inner);
+  return centerX >= outer.x && centerX < getRight(outer);
+}
+
 export const overlapsHorizontally = (first, second) =>
   second.x < getRight(first) && first.x < getRight(second);
 

@@ -7,6 +7,8 @@ import { markDictionaryCharacters } from "../vocabulary/similarity.js";
 export const LEGIBLE_CONFIDENCE = 0.8;
 /** Below this, a character is more often wrong than right. */
 export const ILLEGIBLE_CONFIDENCE = 0.5;
+/** For a character of a date that normalization rewrote: neither legible nor illegible. */
+export const REWRITTEN_CHARACTER_CONFIDENCE = 0.5;
 
 // A text that the passage does not contain exactly is located by this many of its characters.
 const SEARCH_PREFIX_LENGTH = 3;

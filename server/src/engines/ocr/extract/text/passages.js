@@ -20,9 +20,11 @@ export function createPassage(line) {
 
 export const getLineHeight = (passage) => passage.lines[0].box.height;
 
+export const joinTexts = (passages, separator) => passages.map(({ text }) => text).join(separator);
+
 export function joinPassages(passages, separator) {
   return {
-    text: passages.map((passage) => passage.text).join(separator),
+    text: joinTexts(passages, separator),
     box: uniteBoxes(passages.map((passage) => passage.box)),
     lines: passages.flatMap((passage) => passage.lines)
   };

@@ -1,0 +1,36 @@
+import { countMatches } from "../../collections.js";
+import { isItemList } from "../grammar/items.js";
+import { getCenterX } from "../text/boxes.js";
+import { joinTexts } from "../text/passages.js";
+import { hasEventEnding } from "../vocabulary/words.js";
+import { getHeaderRole } from "./fieldRoles.js";
+
+// Shorter text that ends like an event is a subject, such as 学習.
+const MIN_TITLE_LENGTH = 3;
+
+/** A row whose label is missing or unread is recognized by what its cells hold. */
+function inferRole(cells, canBeTitle) {
+  const texts = cells.filter((cell) => cell.text !== "").map((cell) => joinTexts(cell.rows, " "));
+  const holdsMostly = (predicate) => countMatches(texts, predicate) > texts.length / 2;
+  if (holdsMostly(isItemList)) return "items";
+  const isTitle = (text) => text.length >= MIN_TITLE_LENGTH && hasEventEnding(text);
+  return canBeTitle && holdsMostly(isTitle) ? "title" : null;
+}
+
+function getRowRole(label, cells, isFirstRow) {
+  const role = getHeaderRole(label);
+  if (role === null) return inferRole(cells, isFirstRow) ?? "ignored";
+  // A 連絡 row often holds the events or the items; a 時刻 row holds dismissal times.
+  if (role === "note") return inferRole(cells, true) ?? role;
+  return role === "time" ? "ignored" : role;
+}
+
+/** Returns the `{ cell, role }` fields of a weekly plan, whose rows have the labels. */
+export function assignRowRoles(bodyRows, columns) {
+  return bodyRows.flatMap((row, index) => {
+    const dayCells = row.filter((cell) => getCenterX(cell.box) > columns[0].box.x);
+    const labelCells = row.filter((cell) => !dayCells.includes(cell));
+    const role = getRowRole(joinTexts(labelCells, ""), dayCells, index === 0);
+    return dayCells.map((cell) => ({ cell, role }));
+  });
+}
