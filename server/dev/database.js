@@ -8,7 +8,9 @@ const ADVICE =
   "Start PostgreSQL and set DATABASE_URL=postgres://user:password@127.0.0.1:5432/database " +
   "in the environment or in server/.env.";
 
-/** Returns DATABASE_URL once a connection has succeeded; else rejects with a one-line ConfigError. */
+/**
+ * Returns DATABASE_URL once a connection has succeeded; else rejects with a one-line ConfigError.
+ */
 export async function verifyDatabaseUrl(environment) {
   if (!environment.DATABASE_URL) throw new ConfigError(`DATABASE_URL is not set. ${ADVICE}`);
   const databaseUrl = parseDatabaseUrl(environment);

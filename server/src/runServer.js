@@ -4,7 +4,8 @@ import { createLogger } from "./logger.js";
 import { startServer } from "./startServer.js";
 
 function waitForTerminationSignal() {
-  // The listeners stay, so that a repeated signal (npm forwards Ctrl-C) does not cut the drain short.
+  // The listeners stay, so that a repeated signal (npm forwards Ctrl-C) does not cut the drain
+  // short.
   return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
 }
 

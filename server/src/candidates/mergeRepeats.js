@@ -1,7 +1,7 @@
 import { UNCERTAIN_CONFIDENCE } from "../limits.js";
-import { joinNotes, normalizeText, removeRepeatedTexts } from "./text.js";
+import { getComparisonKey, joinNotes, removeRepeatedTexts } from "./text.js";
 
-const getAudienceKey = ({ audience }) => audience.map(normalizeText).sort().join();
+const getAudienceKey = ({ audience }) => audience.map(getComparisonKey).sort().join();
 
 /** Rows for different classes stay separate, because their items and times differ. */
 function haveSameAudience(first, second) {
@@ -32,7 +32,7 @@ function mergePair(first, second) {
 export function mergeRepeats(candidates) {
   const groupsByKey = new Map();
   for (const candidate of candidates) {
-    const key = `${candidate.date} ${normalizeText(candidate.title)}`;
+    const key = `${candidate.date} ${getComparisonKey(candidate.title)}`;
     const group = groupsByKey.get(key) ?? [];
     const index = group.findIndex((other) => haveSameAudience(other, candidate));
     if (index === -1) group.push(candidate);

@@ -2,18 +2,25 @@ import { addMonths, differenceInCalendarDays, getDay, isExists } from "date-fns"
 
 export const REIWA_YEAR_OFFSET = 2018;
 const SCHOOL_YEAR_FIRST_MONTH = 4;
+// The API writes a year with four digits.
+const MAX_YEAR = 9999;
 const MAX_PAST_DAYS = 60;
 const MAX_CERTAIN_FUTURE_DAYS = 305;
 
-/** Returns local midnight of a calendar date (`month` is 1 to 12), or null when it is impossible. */
+/**
+ * Returns local midnight of a calendar date (`month` is 1 to 12), or null when it is impossible.
+ */
 export function createDate(year, month, day) {
-  return year <= 9999 && isExists(year, month - 1, day) ? new Date(year, month - 1, day) : null;
+  return year <= MAX_YEAR && isExists(year, month - 1, day) ? new Date(year, month - 1, day) : null;
 }
 
 /** Returns the Gregorian year printed with the date, or null. */
 export function getPrintedYear({ year, eraYear }) {
   return year ?? (eraYear ? eraYear + REIWA_YEAR_OFFSET : null);
 }
+
+/** Returns the month (1 to 12) that is `monthCount` months after `month`. */
+export const shiftMonth = (month, monthCount) => ((month + monthCount + 11) % 12) + 1;
 
 export function hasWeekdayMismatch(date, { weekday }) {
   return Number.isInteger(weekday) && getDay(date) !== weekday;

@@ -5,7 +5,8 @@ import {
   createDateInMonth,
   getPrintedYear,
   hasWeekdayMismatch,
-  resolveDate
+  resolveDate,
+  shiftMonth
 } from "./resolveDate.js";
 
 const NO_DATE = { dates: [null], warnings: [], isUncertain: false, rangeNote: null };
@@ -14,7 +15,7 @@ const NO_DATE = { dates: [null], warnings: [], isUncertain: false, rangeNote: nu
 function inheritStartMonth(printedStart, printedEnd) {
   if (printedStart.month || !printedEnd?.month) return printedStart;
   const isSameMonth = printedStart.day <= printedEnd.day;
-  return { ...printedStart, month: isSameMonth ? printedEnd.month : printedEnd.month - 1 || 12 };
+  return { ...printedStart, month: shiftMonth(printedEnd.month, isSameMonth ? 0 : -1) };
 }
 
 function resolveEndDate(printedEnd, startDate) {

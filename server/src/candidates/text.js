@@ -1,4 +1,5 @@
-export function normalizeText(text) {
+/** Texts that differ only in character width or whitespace have the same key. */
+export function getComparisonKey(text) {
   return text.normalize("NFKC").replace(/\s/g, "");
 }
 
@@ -6,7 +7,7 @@ export function normalizeText(text) {
 export function removeRepeatedTexts(texts) {
   const textsByKey = new Map();
   for (const text of texts) {
-    const key = normalizeText(text);
+    const key = getComparisonKey(text);
     if (key && !textsByKey.has(key)) textsByKey.set(key, text.trim());
   }
   return [...textsByKey.values()];

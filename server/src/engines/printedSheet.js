@@ -3,7 +3,8 @@
  *
  * @typedef {object} Engine
  * @property {(pages: Buffer[], options: { scanDate: string, signal: AbortSignal }) => Promise<PrintedSheet>} readSheet
- *   `pages` are validated JPEGs as uploaded. An abort stops the work and rejects with `signal.reason`.
+ *   `pages` are validated JPEGs as uploaded.
+ *   An abort stops the work and rejects with `signal.reason`.
  * @property {() => Promise<void>} close
  *
  * @typedef {object} PrintedSheet
@@ -35,4 +36,6 @@
  * @property {{ pageIndex: number, text: string, boundingBox: object | null }} source
  *   `boundingBox` is `{ x, y, width, height }` in fractions of the page as displayed.
  */
-export {};
+
+/** Indexed by the `weekday` of a PrintedDate. */
+export const WEEKDAY_NAMES = "日月火水木金土";

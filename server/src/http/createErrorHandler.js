@@ -10,7 +10,7 @@ function endAfterUpload(request, response, idleTimeoutMs) {
   finished(request.resume(), () => response.end());
 }
 
-/** The one place where an error becomes an application/problem+json response. */
+/** Converts every error to an application/problem+json response. */
 export function createErrorHandler({ uploadIdleTimeoutMs }) {
   return function handleError(error, request, response, next) {
     if (response.destroyed) return;

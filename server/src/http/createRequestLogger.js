@@ -20,7 +20,9 @@ function summarizeRequest(request, response, { responseTime }) {
   };
 }
 
-/** Logs one line a request. pino-http's own fields hold the address, URL and headers: none is kept. */
+/**
+ * Logs one line a request. pino-http's own fields hold the address, URL and headers: none is kept.
+ */
 export function createRequestLogger(logger) {
   return pinoHttp({
     logger,

@@ -64,7 +64,7 @@ describe("an annual plan", () => {
     [12, "2027-12-20"],
     [1, "2028-01-20"],
     [3, "2028-03-20"]
-  ])("places month %i in its school year without a warning", (month, date) => {
+  ])("resolves month %i to its school year without a warning", (month, date) => {
     const page = { annualPlanSchoolYear: 2027 };
 
     const candidate = resolveCandidate(createPrintedDate(month, 20), "2027-04-08", page);

@@ -135,7 +135,7 @@ describe("second reading", () => {
     expect((await recognizeLine([phrase], readSymbols)).text).toBe("水");
   });
 
-  test("takes the better reading, and doubts the characters on which the two disagree", async () => {
+  test("takes the better reading, and lowers the confidence where the two disagree", async () => {
     const readSymbols = createReader([
       [createSymbol("水", 15, 0.9), createSymbol("箇", 45, 0.4)],
       [createSymbol("水", 18, 0.9), createSymbol("筒", 53, 0.8)]

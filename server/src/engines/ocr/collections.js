@@ -35,8 +35,13 @@ export function splitSequence(items, isBoundary) {
 export function createDisjointSets(items) {
   const parents = Int32Array.from(items, (_, index) => index);
   function findRoot(index) {
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]];
-    return index;
+    let current = index;
+    while (parents[current] !== current) {
+      // Path halving keeps later searches short.
+      parents[current] = parents[parents[current]];
+      current = parents[current];
+    }
+    return current;
   }
   return {
     joinItems(indexA, indexB) {

@@ -11,17 +11,18 @@ export async function createWorkerPool({ workerUrl, workerCount, taskTimeoutMs }
     minThreads: workerCount,
     maxThreads: workerCount
   });
-  // Piscina has already replaced an idle worker that crashed; an unheard event would end the process.
+  // Piscina has already replaced an idle worker that crashed; an unhandled event would end the
+  // process.
   pool.on("error", () => {});
   // Tasks wait here and not in Piscina's queue, so that the timeout measures only the work.
-  const runInTurn = limitConcurrency(workerCount);
+  const runLimited = limitConcurrency(workerCount);
 
   /**
    * Piscina aborts a task by terminating its worker. Tasks are short and workers start slowly, so
    * the caller's `signal` only skips tasks that have not started.
    */
   function runTask(name, input, signal) {
-    return runInTurn(async () => {
+    return runLimited(async () => {
       signal?.throwIfAborted();
       const timeout = new AbortController();
       const message = `task ${name} exceeded taskTimeoutMs=${taskTimeoutMs}`;

@@ -1,13 +1,15 @@
-import { calculateQuantile, calculateSum, findMaximum, splitSequence } from "./collections.js";
+import { calculateMedian, calculateSum, findMaximum, splitSequence } from "./collections.js";
 
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
 const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
 const PROBE_LINE_COUNT = 6;
 // Fewer characters than this can be legible by chance.
 const MIN_PROBE_CHARACTER_COUNT = 6;
+const HEIGHT_DEVIATION_WEIGHT = 2;
 // Lengths are in line heights, which is about a character each.
 const IDEAL_PROBE_LENGTH = 8;
 const MAX_BATCH_LENGTH = 12;
+// Legibility is the share of letters that are read with LEGIBLE_CONFIDENCE.
 const UPRIGHT_LEGIBILITY = 0.6;
 const MIN_SHEET_LEGIBILITY = 0.25;
 const LEGIBLE_CONFIDENCE = 0.85;
@@ -53,13 +55,10 @@ function measureLegibility(results) {
 
 /** Puts short lines of body text first: a row of clip art has another height. */
 function sortForProbing(lines) {
-  const bodyHeight = calculateQuantile(
-    lines.map(({ box }) => box.height),
-    0.5
-  );
+  const bodyHeight = calculateMedian(lines.map(({ box }) => box.height));
   const getDeviation = (line) =>
     Math.abs(Math.log(getLength(line) / IDEAL_PROBE_LENGTH)) +
-    2 * Math.abs(Math.log(line.box.height / bodyHeight));
+    HEIGHT_DEVIATION_WEIGHT * Math.abs(Math.log(line.box.height / bodyHeight));
   return lines.toSorted((a, b) => getDeviation(a) - getDeviation(b));
 }
 

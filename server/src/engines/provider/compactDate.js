@@ -1,4 +1,5 @@
-const WEEKDAY_NAMES = "日月火水木金土";
+import { WEEKDAY_NAMES } from "../printedSheet.js";
+
 const YEAR_PATTERN = /^(?:R(?<eraYear>\d{1,2})|(?<year>\d{4}))$/;
 const DATE_PATTERN =
   /^(?:(?:(?<yearText>R\d{1,2}|\d{4})\/)?(?<month>0?[1-9]|1[0-2])\/)?(?<day>\d{1,2})\(?(?<weekdayName>[日月火水木金土])?\)?$/;
@@ -11,7 +12,9 @@ export function parseCompactYear(text = "") {
   return { year: parseNumber(year), eraYear: parseNumber(eraYear) };
 }
 
-/** Parses the prompt's `[year/][month/]day[weekday]`, such as "R9/6/9水", to a PrintedDate or null. */
+/**
+ * Parses the prompt's `[year/][month/]day[weekday]`, such as "R9/6/9水", to a PrintedDate or null.
+ */
 export function parseCompactDate(text = "") {
   const groups = DATE_PATTERN.exec(text.normalize("NFKC").trim())?.groups;
   if (!groups) return null;

@@ -75,7 +75,10 @@ function buildPrintedPage({ issueDate, schoolYear } = {}) {
   };
 }
 
-/** Converts the model's JSON text to a PrintedSheet. Throws a ProblemError when none of it is usable. */
+/**
+ * Converts the model's JSON text to a PrintedSheet. Throws a ProblemError when none of it is
+ * usable.
+ */
 export function parseOutput(text, pageCount) {
   const output = parseEnvelope(text);
   const entries = output.entries.map(repairEntry).filter(Boolean);

@@ -22,7 +22,9 @@ function createProblem(code, detail, cause) {
   return new ProblemError(code, detail, isRetryable ? { cause, retryAfterSeconds } : { cause });
 }
 
-/** Maps a failed SDK call. The provider's own message is not passed on: it can quote the request. */
+/**
+ * Maps a failed SDK call. The provider's own message is not passed on: it can quote the request.
+ */
 export function mapRequestError(error) {
   const detail = error.status
     ? `the provider returned status ${error.status}`

@@ -127,7 +127,7 @@ describe("titles", () => {
   });
 });
 
-test("warns of a wrong weekday that was read with some doubt", () => {
+test("warns of a wrong weekday that was read with a low confidence", () => {
   const line = createLine("6月9日(金) 遠足");
   line.characterConfidences[5] = 0.75;
 

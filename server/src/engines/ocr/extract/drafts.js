@@ -2,7 +2,7 @@
 // the fields of a PrintedEntry it has:
 //   passage, titlePassage, itemPassages  where its date, title and items are printed
 //   dateText                             the printed date, or "" when a table has aligned it
-//   month, isMonthImplied                the month for a bare day; implied when no list heading gave it
+//   month, isMonthImplied                the month for a bare day; implied in a sentence
 //   certainty                            a value of CERTAINTY
 //   isPossibleRemark                     true when the title may be a remark about another event
 

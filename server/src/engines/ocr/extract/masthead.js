@@ -68,7 +68,9 @@ function readSchoolYear(texts, referenceDate) {
     : currentYear;
 }
 
-/** Returns `{ issue, schoolYear, month }` of a page; each is null when the page does not print it. */
+/**
+ * Returns `{ issue, schoolYear, month }` of a page; each is null when the page does not print it.
+ */
 export function readMasthead(page, scanDate) {
   const cellLines = page.tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines));
   const passages = [...page.lines, ...cellLines]

@@ -5,6 +5,8 @@ import { calculateSum, splitSequence } from "../collections.js";
 const MIN_CELL_SIZE = 0.7;
 // The share of a span that rules must cover for it to count as ruled.
 const MIN_COVERAGE = 0.6;
+// A table has at least two rows and two columns.
+const MIN_GRID_LINE_COUNT = 3;
 
 /** Clusters horizontal rules into grid lines, and adds each side of `bounds` that is not ruled. */
 function findGridLines(rules, bounds, characterSize) {
@@ -88,7 +90,7 @@ export function buildTable(rules, characterSize) {
     lines.filter(({ edges }) => edges.includes(true)).map(({ position }) => position);
   const ys = listPositions(rows);
   const xs = listPositions(columns);
-  if (ys.length < 3 || xs.length < 3) return null;
+  if (ys.length < MIN_GRID_LINE_COUNT || xs.length < MIN_GRID_LINE_COUNT) return null;
 
   const cells = findCellBounds(rows, columns).map((cell) => ({
     ...cell,

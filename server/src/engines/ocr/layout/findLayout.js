@@ -5,7 +5,7 @@ import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 
-// Pixels of area for each pixel of character size: a speck is smaller than the dot of a colon.
+// Pixels of area for each pixel of character size: noise is smaller than the dot of a colon.
 const MIN_GLYPH_AREA_PER_SIZE = 0.16;
 // In character sizes. Display type is larger, but denser than a frame or a line drawing.
 const MAX_BODY_GLYPH_SIZE = 2;
@@ -17,7 +17,7 @@ const MAX_SHEET_RUN_COUNT = 180_000;
 
 const getArea = (bounds) => getWidth(bounds) * getHeight(bounds);
 
-/** Tells a character, or several that touch, from a speck, a border or a picture. */
+/** Tells a character, or several that touch, from noise, a border or a picture. */
 function isGlyph(component, characterSize) {
   if (getSize(component) <= MAX_BODY_GLYPH_SIZE * characterSize) {
     return component.area >= MIN_GLYPH_AREA_PER_SIZE * characterSize;
@@ -34,8 +34,9 @@ export function findLayout(page) {
   const pageComponents = findComponents(page.image, page.inkThreshold);
   const characterSize = estimateCharacterSize(pageComponents);
   const runCount = calculateSum(pageComponents, ({ runs }) => runs.length);
-  if (characterSize === null || runCount > MAX_SHEET_RUN_COUNT)
+  if (characterSize === null || runCount > MAX_SHEET_RUN_COUNT) {
     return { image: page.image, lines: [], tables: [] };
+  }
 
   const ruleGroups = findRuleGroups(page, pageComponents, characterSize);
   const tables = ruleGroups.map((rules) => buildTable(rules, characterSize)).filter(Boolean);

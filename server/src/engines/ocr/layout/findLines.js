@@ -71,7 +71,7 @@ function isRuledBetween(a, b, verticalRules) {
   );
 }
 
-/** Excludes specks and the remains of borders. */
+/** Excludes noise and the remains of borders. */
 function hasTextShape(line, characterSize) {
   const maxHeight = Math.max(
     MAX_BODY_TEXT_HEIGHT * characterSize,

@@ -6,7 +6,7 @@ import {
   getWidth,
   transposeBounds
 } from "../image/bounds.js";
-import { calculateQuantile, groupBounds } from "../collections.js";
+import { calculateMedian, calculateQuantile, groupBounds } from "../collections.js";
 import { connectRuns, createComponent, getDensity } from "../image/components.js";
 import { transposeImage, WHITE } from "../image/grayImage.js";
 
@@ -48,7 +48,7 @@ function findLongRuns({ data, width, height }, inkThreshold, minLength) {
   const runs = [];
   for (let y = HAIRLINE_SIDE_DISTANCE; y < height - HAIRLINE_SIDE_DISTANCE; y++) {
     const offset = y * width;
-    // A long run cannot fit between two probes.
+    // A long run cannot fit between two samples.
     for (let x = 0; x < width; x += minLength) {
       if (!isRulePixel(offset + x)) continue;
       let left = x;
@@ -69,10 +69,8 @@ const joinChain = (chain) => createComponent(chain.flatMap(({ runs }) => runs));
 
 function isThin(segment) {
   const thickness = segment.area / getWidth(segment);
-  return (
-    thickness <=
-    (getWidth(segment) >= MIN_HEAVY_RULE_LENGTH ? MAX_HEAVY_RULE_THICKNESS : MAX_RULE_THICKNESS)
-  );
+  const isLong = getWidth(segment) >= MIN_HEAVY_RULE_LENGTH;
+  return thickness <= (isLong ? MAX_HEAVY_RULE_THICKNESS : MAX_RULE_THICKNESS);
 }
 
 function findSolidRules(image, inkThreshold, characterSize) {
@@ -94,7 +92,7 @@ function isDashPattern(dashes, characterSize) {
   const lefts = dashes.map(({ left }) => left).sort((a, b) => a - b);
   const pitches = lefts.slice(1).map((left, index) => left - lefts[index]);
   const pitch = calculateQuantile(pitches, 0.25);
-  const length = calculateQuantile(dashes.map(getWidth), 0.5);
+  const length = calculateMedian(dashes.map(getWidth));
   return (
     calculateQuantile(pitches, 0.75) <= MAX_DASH_PITCH_RATIO * pitch &&
     Math.min(length, pitch - length) < MAX_DASH_OR_GAP_LENGTH * characterSize
@@ -119,7 +117,9 @@ function transposeComponent(component) {
   return { ...bounds, runs };
 }
 
-/** Returns the solid and dashed ruled lines in groups that touch: a table, a frame, an underline. */
+/**
+ * Returns the solid and dashed ruled lines in groups that touch: a table, a frame, an underline.
+ */
 export function findRuleGroups({ image, inkThreshold }, components, characterSize) {
   const solidComponents = components.filter(
     (component) => getDensity(component) >= MIN_DASH_DENSITY
@@ -159,7 +159,9 @@ export function eraseRules(image, rules) {
     for (const { y, left, right } of runs) {
       for (let x = left; x < right; x++) {
         const index = x * alongStride + y * acrossStride;
-        data[index - acrossStride] = data[index] = data[index + acrossStride] = WHITE;
+        data[index - acrossStride] = WHITE;
+        data[index] = WHITE;
+        data[index + acrossStride] = WHITE;
       }
     }
   }

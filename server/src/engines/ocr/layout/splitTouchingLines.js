@@ -13,8 +13,9 @@ const SEAM_TOLERANCE = 3;
 
 function countInkByRow(components, bounds) {
   const counts = new Int32Array(getHeight(bounds));
-  for (const run of components.flatMap(({ runs }) => runs))
+  for (const run of components.flatMap(({ runs }) => runs)) {
     counts[run.y - bounds.top] += getWidth(run);
+  }
   return counts;
 }
 

@@ -1,4 +1,4 @@
-import { calculateQuantile } from "../collections.js";
+import { calculateMedian } from "../collections.js";
 import { WHITE } from "../image/grayImage.js";
 
 const SAMPLE_ROW_STEP = 5;
@@ -27,7 +27,7 @@ function sampleStrokeLevels({ data, width, height }) {
 
 /** Returns the level below which a pixel of a shadow-free page is ink: higher for faint print. */
 export function estimateInkThreshold(image) {
-  const strokeLevel = calculateQuantile(sampleStrokeLevels(image), 0.5) ?? 0;
+  const strokeLevel = calculateMedian(sampleStrokeLevels(image)) ?? 0;
   const threshold = Math.round(WHITE - EDGE_DARKNESS * (WHITE - strokeLevel));
   return Math.min(MAX_INK_THRESHOLD, Math.max(MIN_INK_THRESHOLD, threshold));
 }

@@ -33,12 +33,14 @@ function sampleInk({ data, width, height }, inkThreshold) {
   let random = 1;
   function getRandomStep() {
     random = Math.imul(random, RANDOM_MULTIPLIER);
+    // The top four bits give 1 to 16.
     return 1 + (random >>> 28);
   }
   const offsets = [];
   for (let offset = 0; offset < data.length - diagonalOffset; offset += getRandomStep()) {
-    if (data[offset] < inkThreshold && data[offset + diagonalOffset] >= inkThreshold)
+    if (data[offset] < inkThreshold && data[offset + diagonalOffset] >= inkThreshold) {
       offsets.push(offset);
+    }
   }
   const stride = Math.ceil(offsets.length / MAX_POINT_COUNT);
   const samples = offsets.filter((_, index) => index % stride === 0);

@@ -10,7 +10,7 @@ const EDGE_SAMPLE_COUNT = 24;
 const EDGE_SAMPLE_DISTANCE = 4;
 const MAX_BACKGROUND_BRIGHTNESS_RATIO = 0.85;
 const MAX_PAPER_SHARE = 0.15;
-const MIN_GROUND_SHARE = 0.45;
+const MIN_BACKGROUND_SHARE = 0.45;
 const MAX_LEVEL_OFFSET = 2;
 // Keeps slivers of the desk out of the page.
 const EDGE_INSET_RATIO = 0.008;
@@ -52,7 +52,9 @@ function sortCorners(corners) {
   return corners.toSorted((a, b) => getAngle(a) - getAngle(b));
 }
 
-/** Returns, for points along a side, whether darker ground, more paper or nothing lies outside. */
+/**
+ * Returns, for points along a side, what lies beyond it: "background", "paper" or "outsideImage".
+ */
 function sampleSide({ data, width, height }, start, end) {
   const length = Math.hypot(end.x - start.x, end.y - start.y);
   const normalX = ((end.y - start.y) / length) * EDGE_SAMPLE_DISTANCE;
@@ -62,9 +64,9 @@ function sampleSide({ data, width, height }, start, end) {
     const fraction = (index + 0.5) / EDGE_SAMPLE_COUNT;
     const x = start.x + (end.x - start.x) * fraction + normalX;
     const y = start.y + (end.y - start.y) * fraction + normalY;
-    if (x < 0 || y < 0 || x >= width || y >= height) return "nothing";
+    if (x < 0 || y < 0 || x >= width || y >= height) return "outsideImage";
     const inside = getPixel(x - 2 * normalX, y - 2 * normalY);
-    return getPixel(x, y) < inside * MAX_BACKGROUND_BRIGHTNESS_RATIO ? "ground" : "paper";
+    return getPixel(x, y) < inside * MAX_BACKGROUND_BRIGHTNESS_RATIO ? "background" : "paper";
   });
 }
 
@@ -77,7 +79,7 @@ function isSheetEdge(thumbnail, corners) {
     samples.filter((sample) => sample === kind).length / samples.length;
   return (
     sides.every((side) => getShare(side, "paper") <= MAX_PAPER_SHARE) &&
-    getShare(sides.flat(), "ground") >= MIN_GROUND_SHARE
+    getShare(sides.flat(), "background") >= MIN_BACKGROUND_SHARE
   );
 }
 
@@ -93,7 +95,7 @@ function isLevel([topLeft, topRight, bottomRight, bottomLeft]) {
 }
 
 /**
- * Returns the corners of a sheet that lies on darker ground, clockwise from the top left, or null
+ * Returns the corners of a sheet that lies on a darker background, clockwise from the top left, or null
  * when too little of its edge is visible (a scan, a close-up, a white desk).
  */
 export function findPageOutline(image) {

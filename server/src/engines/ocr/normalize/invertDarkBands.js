@@ -1,5 +1,5 @@
 import { getHeight, getWidth } from "../image/bounds.js";
-import { calculateQuantile } from "../collections.js";
+import { calculateMedian, calculateQuantile } from "../collections.js";
 import { findComponents } from "../image/components.js";
 import { createThumbnail, THUMBNAIL_SCALE, WHITE } from "../image/grayImage.js";
 import { cv, filterImage } from "../image/opencv.js";
@@ -48,21 +48,27 @@ function trimToSolidRows(rows) {
   return rows.slice(rows.findIndex(isSolid), rows.findLastIndex(isSolid) + 1);
 }
 
+/** Returns the gray levels of a band's `fill` and of its `text`, or null when it has no text. */
+function measureBandLevels(rows) {
+  const samples = Buffer.concat(rows.filter((_, index) => index % THUMBNAIL_SCALE === 0));
+  const darkest = calculateQuantile(samples, MIN_TEXT_SHARE);
+  const fill = calculateMedian(samples);
+  const lightest = calculateQuantile(samples, 1 - MIN_TEXT_SHARE);
+  const hasDarkText = fill - darkest > Math.max(MIN_TEXT_CONTRAST, (lightest - fill) / 2);
+  if (hasDarkText) return { fill, text: darkest };
+  return lightest - fill >= MIN_TEXT_CONTRAST ? { fill, text: WHITE } : null;
+}
+
 /** Repaints banners, panels and table rows with a dark fill as dark text on white, in place. */
 export function invertDarkBands(image) {
   const bands = findDarkAreas(image).map((bounds) => trimToSolidRows(listRows(image, bounds)));
   for (const rows of bands.filter(({ length }) => length >= MIN_BAND_HEIGHT)) {
-    const samples = Buffer.concat(rows.filter((_, index) => index % THUMBNAIL_SCALE === 0));
-    const [darkest, fill, lightest] = [MIN_TEXT_SHARE, 0.5, 1 - MIN_TEXT_SHARE].map((fraction) =>
-      calculateQuantile(samples, fraction)
+    const levels = measureBandLevels(rows);
+    if (!levels) continue;
+    const lookupTable = Uint8ClampedArray.from(
+      { length: WHITE + 1 },
+      (_, level) => (WHITE * (level - levels.text)) / (levels.fill - levels.text)
     );
-    const textLevel =
-      fill - darkest > Math.max(MIN_TEXT_CONTRAST, (lightest - fill) / 2) ? darkest : WHITE;
-    if (textLevel === WHITE && lightest - fill < MIN_TEXT_CONTRAST) continue;
-    const levels = Uint8ClampedArray.from(
-      { length: 256 },
-      (_, level) => (WHITE * (level - textLevel)) / (fill - textLevel)
-    );
-    for (const row of rows) row.set(row.map((level) => levels[level]));
+    for (const row of rows) row.set(row.map((level) => lookupTable[level]));
   }
 }

@@ -38,8 +38,9 @@ function hasSolidCore(component, page) {
   );
   for (let y = centerY - radius; y <= centerY + radius; y++) {
     const offset = y * page.width + centerX;
-    if (Math.max(...page.data.subarray(offset - radius, offset + radius)) > MAX_SOLID_CORE_LEVEL)
+    if (Math.max(...page.data.subarray(offset - radius, offset + radius)) > MAX_SOLID_CORE_LEVEL) {
       return false;
+    }
   }
   return true;
 }
@@ -64,8 +65,9 @@ function hasCentralHole(component, rows) {
 /** Returns "●" for a solid bullet, "□" for a checkbox, "○" for another outline, or null. */
 export function classifyBullet(component, lineHeight, page) {
   const sides = [getWidth(component), getHeight(component)].sort((a, b) => a - b);
-  if (sides[0] < MIN_BULLET_SIZE * lineHeight || sides[1] > MAX_BULLET_ASPECT_RATIO * sides[0])
+  if (sides[0] < MIN_BULLET_SIZE * lineHeight || sides[1] > MAX_BULLET_ASPECT_RATIO * sides[0]) {
     return null;
+  }
   const rows = listRows(component);
   if (rows.some((row) => row.length === 0) || !isSymmetric(component, rows)) return null;
   const isSolid = component.runs.length < MAX_SOLID_RUNS_PER_ROW * rows.length;

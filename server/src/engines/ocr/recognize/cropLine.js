@@ -1,5 +1,5 @@
 import { getCenterY, getHeight, getWidth, uniteBounds } from "../image/bounds.js";
-import { calculateQuantile, splitSequence } from "../collections.js";
+import { calculateMedian, splitSequence } from "../collections.js";
 import { createWhiteImage } from "../image/grayImage.js";
 import { classifyBullet } from "./classifyBullet.js";
 import { findSeparators, isEleven, isWaveDash } from "./punctuation.js";
@@ -41,7 +41,7 @@ function trackLine(line, glyphs) {
   const windows = glyphs.map((glyph) =>
     uniteBounds(glyphs.filter((other) => Math.abs(other.left - glyph.left) < radius))
   );
-  const textHeight = calculateQuantile(windows.map(getHeight), 0.5);
+  const textHeight = calculateMedian(windows.map(getHeight));
   if (getHeight(line) < MAX_STRAIGHT_LINE_HEIGHT * textHeight) {
     return { textHeight: getHeight(line), tops: glyphs.map(() => line.top) };
   }
@@ -121,7 +121,9 @@ function cropPhrase(page, { glyphs, textHeight }) {
   return { image, textHeight, separators };
 }
 
-/** Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between. */
+/**
+ * Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between.
+ */
 export function cropLine(page, line) {
   const glyphs = findGlyphs(line.components);
   const { textHeight, tops } = trackLine(line, glyphs);
@@ -129,8 +131,11 @@ export function cropLine(page, line) {
   function classifyMark(index, startsPhrase) {
     const { components } = glyphs[index];
     if (components.length > 1) return null;
-    if ([index - 1, index + 1].some((other) => isEleven(glyphs[index], glyphs[other], textHeight)))
+    if (
+      [index - 1, index + 1].some((other) => isEleven(glyphs[index], glyphs[other], textHeight))
+    ) {
       return "1";
+    }
     if (isWaveDash(components[0], textHeight)) return "~";
     return startsPhrase && canHaveBullet ? classifyBullet(components[0], textHeight, page) : null;
   }

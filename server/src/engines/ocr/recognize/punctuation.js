@@ -41,8 +41,9 @@ export function isWaveDash(component, lineHeight) {
     width < MIN_WAVE_WIDTH * lineHeight ||
     height > MAX_WAVE_HEIGHT * lineHeight ||
     width < 2 * height
-  )
+  ) {
     return false;
+  }
   const [start, crest, , , , trough, end] = traceCenterLine(component, 7);
   return start > crest && trough > end && trough - crest > MIN_WAVE_AMPLITUDE * lineHeight;
 }
@@ -79,8 +80,9 @@ export function isEleven(first, second, lineHeight) {
 export function findSeparators({ components, lineTop }, lineHeight) {
   const isDot = (component) => getSize(component) < MAX_DOT_SIZE * lineHeight;
   const [first] = components;
-  if (components.length === 2 && components.every(isDot))
+  if (components.length === 2 && components.every(isDot)) {
     return [{ text: ":", x: getCenterX(first) }];
+  }
   if (components.length === 1 && isDot(first)) {
     const isCentered =
       Math.abs(getCenterY(first) - lineTop - lineHeight / 2) < MAX_DOT_OFFSET * lineHeight;

@@ -40,7 +40,7 @@ function getMeanConfidence(symbols) {
   return calculateSum(symbols, ({ confidence }) => confidence) / Math.max(1, symbols.length);
 }
 
-/** Reads a phrase, and once more at another scale when any of it is doubtful. */
+/** Reads a phrase, and once more at another scale when any of it has a low confidence. */
 async function recognizePhrase(phrase, readSymbols) {
   const first = await readPhrase(phrase, readSymbols, { textHeight: FIRST_TEXT_HEIGHT, pitch: 1 });
   const isAccepted =

@@ -4,9 +4,6 @@ import { createPrintedDate } from "../grammar/dates.js";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-/** Returns the month (1 to 12) that is `monthCount` months after `month`. */
-export const shiftMonth = (month, monthCount) => ((month + monthCount + 11) % 12) + 1;
-
 /** Tells whether a PrintedDate exists and falls on its printed weekday. */
 export function matchesWeekday(printedDate, context) {
   const { date } = resolveDate(printedDate, context);

@@ -1,12 +1,15 @@
+import { shiftMonth } from "../../../../candidates/resolveDate.js";
 import { countMatches, splitSequence } from "../../collections.js";
 import { flagDraft } from "../drafts.js";
-import { matchesWeekday, shiftMonth } from "./calendar.js";
+import { matchesWeekday } from "./calendar.js";
 import { repairDate } from "./repairDate.js";
 
 // How many weekdays must contradict a heading's month to overrule it.
 const MIN_OVERRULING_DAY_COUNT = 2;
 
-/** Overrules a heading's month, misread or missed, when several weekdays match only a nearby one. */
+/**
+ * Overrules a heading's month, misread or missed, when several weekdays match only a nearby one.
+ */
 function chooseMonth(drafts, previousMonth, context) {
   const headingMonth = drafts[0].month;
   const dates = drafts.map((draft) => draft.date).filter((date) => date.month === null);

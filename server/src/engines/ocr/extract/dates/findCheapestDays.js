@@ -25,8 +25,9 @@ export const getExpectedMonth = (reading) => reading.month ?? reading.headingMon
 
 function getReadingCost(reading, { month, day, weekday }) {
   let cost = 0;
-  if (disagrees(reading.day, day))
+  if (disagrees(reading.day, day)) {
     cost += COST.wrongDay + COST.wrongLegibleDay * reading.confidence;
+  }
   if (disagrees(reading.month, month)) cost += COST.wrongMonth;
   if (disagrees(reading.weekday, weekday)) cost += COST.wrongWeekday;
   if (disagrees(getExpectedMonth(reading), month)) cost += COST.outsideHeadingMonth;

@@ -1,3 +1,4 @@
+import { shiftMonth } from "../../../../candidates/resolveDate.js";
 import { flagDraft } from "../drafts.js";
 import {
   ILLEGIBLE_CONFIDENCE,
@@ -5,7 +6,7 @@ import {
   REWRITTEN_CHARACTER_CONFIDENCE,
   getCharacterConfidences
 } from "../text/legibility.js";
-import { matchesWeekday, shiftMonth } from "./calendar.js";
+import { matchesWeekday } from "./calendar.js";
 
 const CONFUSABLE_DIGIT_PAIRS = [
   "17",

@@ -28,7 +28,9 @@ function getRole({ before, after }) {
   return EXCEPTION_PREFIX.test(before) ? "exception" : null;
 }
 
-/** Returns `after` without the bracket around the date, or the words that introduce the next date. */
+/**
+ * Returns `after` without the bracket around the date, or the words that introduce the next date.
+ */
 function getTextAfterDate({ before, after }, hasNextDate) {
   let text = after;
   if (before.endsWith("(")) text = text.replace(UNOPENED_BRACKET, "$1");

@@ -27,7 +27,9 @@ function isProse(text) {
   );
 }
 
-/** A label alone on its line has its value on the next. Item lists can run longer, see undatedLine. */
+/**
+ * A label alone on its line has its value on the next. Item lists can run longer, see undatedLine.
+ */
 function continueLabel({ text }, { label }) {
   const awaitsValue = label?.value === "" && !["items", "other"].includes(label.name);
   return awaitsValue && !isProse(text) ? { ...label, value: text } : null;

@@ -56,8 +56,9 @@ export function extractLabeledField(label, passage, section) {
   if (name === "date") return extractDateField(label, passage, section);
   if (name === "rainDate") return extractRainDateField(label, passage, section);
   if (name === "deadline") return extractDeadlineField(label, passage, section);
-  if (name === "other" && isSentence(value))
+  if (name === "other" && isSentence(value)) {
     return extractProse({ ...passage, text: value }, section);
+  }
 
   if (name === "items") section.addItems(parseItemField(value), passage);
   if (name === "time") section.setTimes(findTimes(value));

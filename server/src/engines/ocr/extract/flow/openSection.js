@@ -63,8 +63,8 @@ function isHeading(passage, nextBlock, section) {
 }
 
 /**
- * Returns the section that the passage opens when it is a heading, otherwise null. `nextBlock` is the
- * block after it, `section` is the current section, and `sheetMonth` is the masthead's month.
+ * Returns the section that the passage opens when it is a heading, otherwise null.
+ * `section` is the current section, and `sheetMonth` is the masthead's month.
  */
 export function openSection(passage, nextBlock, section, sheetMonth) {
   const { pageTitle } = section;
@@ -75,8 +75,9 @@ export function openSection(passage, nextBlock, section, sheetMonth) {
   if (month) return new Section({ pageTitle, month, isSchedule: true });
   if (!isHeading(passage, nextBlock, section)) return null;
   const title = getHeadingTopic(passage.text);
-  if (!title || isIllegible(title, passage))
+  if (!title || isIllegible(title, passage)) {
     return new Section({ pageTitle, month: section.month });
+  }
   // An article after nextBlock month's list is about the sheet's own month again.
   const heading = { title, titlePassage: passage };
   return new Section({ heading, pageTitle, month: sheetMonth ?? section.month });

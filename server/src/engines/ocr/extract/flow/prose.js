@@ -1,4 +1,4 @@
-import { shiftMonth } from "../dates/calendar.js";
+import { shiftMonth } from "../../../../candidates/resolveDate.js";
 import { CERTAINTY, createDrafts, createRainDateDrafts } from "../drafts.js";
 import { findAudience } from "../grammar/audience.js";
 import { findDates, isBareDay } from "../grammar/dates.js";

@@ -56,8 +56,9 @@ export function readUndatedLine(passage, section) {
     return { drafts: [], carryOver: extendedCarryOver };
   }
   const drafts = label ? [] : extractFollowingEvents(passage, section);
-  if (drafts.length > 0)
+  if (drafts.length > 0) {
     return { drafts, carryOver: { datedLine: { ...extendedCarryOver.datedLine, hasTitle: true } } };
+  }
   const times = findTimes(passage.text);
   if (times.startTime) {
     if (datedLine || label || section.getSectionTopic()) section.setTimes(times);

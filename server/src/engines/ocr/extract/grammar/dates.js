@@ -59,7 +59,9 @@ export const isBareDay = ({ month, weekday }) => month === null && weekday === n
 export const parseDateNumber = (digits) =>
   digits === undefined ? null : Number(digits.replace("元", "1"));
 
-/** Converts a match of DATE to `{ date, start, end, isBareNumber }`, or to null when it is no date. */
+/**
+ * Converts a match of DATE to `{ date, start, end, isBareNumber }`, or to null when it is no date.
+ */
 function createToken(match, text) {
   const { year, eraYear, bareEraYear, month, separator, day, dayUnit } = match.groups;
   const weekdayText = match.groups.weekday ?? match.groups.longWeekday ?? match.groups.colonWeekday;

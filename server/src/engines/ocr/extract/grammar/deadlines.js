@@ -84,7 +84,9 @@ function findEnclosedItems(sentence) {
   return container ? [container, contents] : [contents];
 }
 
-/** Returns the `subject` (or null), the `items` to bring and the `action` (or null) of a deadline. */
+/**
+ * Returns the `subject` (or null), the `items` to bring and the `action` (or null) of a deadline.
+ */
 export function parseDeadline(before, after, paragraph) {
   const action = findAction(after) ?? findAction(before) ?? null;
   const statedItems = findRequestedItems(before + DATE_PLACEHOLDER + after);

@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES } from "./weekdays.js";
+import { WEEKDAY_NAMES } from "../../../printedSheet.js";
 
 const MAX_LINE_LENGTH = 300;
 const ENGLISH_WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
@@ -42,7 +42,7 @@ const MISREAD_DIGIT_RULES = [
   ],
   // The same after a digit: 2l日
   [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])/g, "1"],
-  // 1O:OO for 10:00
+  // 9:OO for 9:00
   [/(?<=\d:?)[Oo〇]{1,2}(?![A-Za-z])/g, (letters) => "0".repeat(letters.length)],
   // 9目(水) for 9日(水)
   [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],

@@ -66,7 +66,9 @@ function isPlausibleTitle(phrase) {
   return length >= MIN_TITLE_LENGTH && length <= MAX_TITLE_LENGTH && !NOT_A_TITLE.test(phrase);
 }
 
-/** Lists the phrase that each sentence form would give as the title, the most specific form first. */
+/**
+ * Lists the phrase that each sentence form would give as the title, the most specific form first.
+ */
 function listTitlePhrases(before, after) {
   const clause = replaceDates(removeTimes(after).trimStart(), "、").replace(LEADING_PARTICLE, "");
   const verbalNoun = clause.match(VERBAL_NOUN);

@@ -1,6 +1,5 @@
 export const DAYS_PER_WEEK = 7;
 export const SCHOOL_DAYS_PER_WEEK = 5;
-export const WEEKDAY_NAMES = "日月火水木金土";
 
 // Indexed from Sunday. The first character is the weekday; the rest are what OCR mistakes it for.
 const WEEKDAY_CHARACTERS = [

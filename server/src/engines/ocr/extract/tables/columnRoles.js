@@ -16,7 +16,10 @@ function findHeader(cell, panel) {
   });
 }
 
-/** Returns `{ cell, header, role }` fields. Without a title header, the first wide cell is the title. */
+/**
+ * Returns `{ cell, header, role }` fields. Without a title header, the first wide cell is the
+ * title.
+ */
 export function assignColumnRoles(contentCells, dayCell, panel) {
   const fields = contentCells.map((cell) => {
     const header = findHeader(cell, panel);

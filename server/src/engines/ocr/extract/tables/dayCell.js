@@ -1,6 +1,7 @@
+import { WEEKDAY_NAMES } from "../../../printedSheet.js";
 import { countMatches } from "../../collections.js";
 import { findDates } from "../grammar/dates.js";
-import { WEEKDAY_NAMES, parseWeekday } from "../grammar/weekdays.js";
+import { parseWeekday } from "../grammar/weekdays.js";
 import { REWRITTEN_CHARACTER_CONFIDENCE, getMinConfidence } from "../text/legibility.js";
 import { EVENT_WORDS } from "../vocabulary/words.js";
 

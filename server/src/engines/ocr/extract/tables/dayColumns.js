@@ -44,7 +44,9 @@ function removeUndecidedDays(column) {
   return column.filter((cell) => !VAGUE_DAY.test(cell.text) && !isMonthOnly(cell));
 }
 
-/** Bare numbers are days only with other evidence, because lists and timetables are numbered too. */
+/**
+ * Bare numbers are days only with other evidence, because lists and timetables are numbered too.
+ */
 function isDayColumn(column, cells) {
   const dayCells = column.filter(isDayCell);
   const coversHalf = (list) => list.length >= dayCells.length / 2;

@@ -4,7 +4,9 @@ import { UNREAD_DAY, readDay, readWeekday } from "./dayCell.js";
 import { findWeekdayCell } from "./dayColumns.js";
 import { getContentCells, listMonthMarkers } from "./panels.js";
 
-/** A weekday that is in no narrow cell to the right of its day may be the row's first other cell. */
+/**
+ * A weekday that is in no narrow cell to the right of its day may be the row's first other cell.
+ */
 function findLeadingWeekdayCell([firstCell]) {
   return firstCell?.text.length === 1 && isWeekday(firstCell.text) ? firstCell : undefined;
 }

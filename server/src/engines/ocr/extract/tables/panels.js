@@ -38,8 +38,9 @@ export function findPanels(cells, dayColumns) {
 export function listMonthMarkers(panel) {
   const monthColumnIndex = getHeaderCells(panel).find((cell) => cell.text === "月")?.columnIndex;
   const readMonth = (cell) => {
-    if (cell.columnIndex === monthColumnIndex && MONTH_NUMBER.test(cell.text))
+    if (cell.columnIndex === monthColumnIndex && MONTH_NUMBER.test(cell.text)) {
       return Number(cell.text);
+    }
     const isBand = cell.columnSpan > 1 && cell.columnIndex <= panel.dayCells[0].columnIndex;
     return parseMonthCell(cell) ?? (isBand ? parseMonthHeading(cell.text) : null);
   };

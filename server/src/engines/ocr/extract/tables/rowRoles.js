@@ -5,7 +5,7 @@ import { joinTexts } from "../text/passages.js";
 import { hasEventEnding } from "../vocabulary/words.js";
 import { getHeaderRole } from "./fieldRoles.js";
 
-// Shorter text that ends like an event is a subject, such as 学習.
+// Shorter text that ends like an event is a subject, such as 社会.
 const MIN_TITLE_LENGTH = 3;
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */

@@ -47,8 +47,9 @@ export function flattenCells(cells) {
   let labelCell = null;
   for (const cell of filledCells) {
     const rows = sortInReadingOrder(joinRowFragments(cell.lines.map(createPassage)));
-    if (labelCell && rows.length > 0 && sharesRow(labelCell, cell))
+    if (labelCell && rows.length > 0 && sharesRow(labelCell, cell)) {
       rows[0] = { ...joinRow([labelCell, rows[0]]), box: rows[0].box };
+    }
     labelCell = isLabelOnly(cell.text) ? cell : null;
     const monthCell = containsDate(cell.text) && findMonthCell(cell, monthCells);
     if (monthCell) passages.push(monthCell);

@@ -41,8 +41,9 @@ function findLongestRun(fragments, predicate) {
 /** A header row names the days of a week, or a date column and other fields. */
 function findHeader(row) {
   const dayNames = findLongestRun(row, isDayName);
-  if (dayNames.length >= SCHOOL_DAYS_PER_WEEK)
+  if (dayNames.length >= SCHOOL_DAYS_PER_WEEK) {
     return { headers: dayNames, maxRowGap: MAX_ROW_GAP.week };
+  }
   const fieldNames = findLongestRun(row, isFieldName);
   const hasDateColumn = fieldNames.some(({ text }) => DAY_HEADER.test(text.replaceAll(" ", "")));
   return hasDateColumn && fieldNames.length >= MIN_FIELD_COLUMN_COUNT
@@ -103,7 +104,9 @@ function createTable(rows) {
   return { box, rowCount: rows.length, columnCount: headers.length, cells };
 }
 
-/** Finds tables that are set with tab stops under a header row. Returns them and the other `lines`. */
+/**
+ * Finds tables that are set with tab stops under a header row. Returns them and the other `lines`.
+ */
 export function findUnruledTables(lines) {
   const rows = groupByRow(lines.map(createPassage));
   const tables = [];

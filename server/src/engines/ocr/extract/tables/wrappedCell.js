@@ -41,11 +41,13 @@ function continuesTitle(previous, row, cellBox) {
   if (hasOpenBracket(previous.text) || UNFINISHED_TITLE.test(previous.text)) return true;
   if (BULLET.test(row.text) || splitAtItemsLabel(row.text).leadingText === "") return false;
   if (isTimeOnly(row.text) || isTimeOnly(previous.text)) return false;
-  if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text))
+  if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text)) {
     return true;
+  }
   const isFull = reachesBorder(previous, cellBox);
-  if (splitsWord(previous.text, row.text, EVENT_WORDS))
+  if (splitsWord(previous.text, row.text, EVENT_WORDS)) {
     return isFull || !EVENT_WORDS.has(previous.text);
+  }
   if (!isFull) return false;
   if (isSentence(row.text)) return true;
   return (

@@ -47,8 +47,9 @@ function wrapsInto(lines, nextLine) {
       !startsWithDate(nextLine.text) || isSentence(nextLine.text) || isFullLine(line, nextLine)
     );
   }
-  if (!isFullLine(line, nextLine))
+  if (!isFullLine(line, nextLine)) {
     return hasOpenBracket(line.text) && UNOPENED_BRACKET.test(nextLine.text);
+  }
   const lastTwoLines = joinPassages(lines.slice(-2), "");
   if (isSentence(lastTwoLines.text) || hasOpenBracket(line.text)) return true;
   if (startsWithDate(nextLine.text) && !CLAUSE_MARK.test(line.text)) return false;

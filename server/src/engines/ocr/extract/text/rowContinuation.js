@@ -54,7 +54,9 @@ function isAtTabStop({ box }, laterFields) {
   return alignedFields.length >= MIN_COLUMN_ROW_COUNT && alignedFields.every(isField);
 }
 
-/** Text that lines up with nearby sentences belongs to their column, and not to the row beside it. */
+/**
+ * Text that lines up with nearby sentences belongs to their column, and not to the row beside it.
+ */
 function isInProseColumn({ box }, sentences) {
   const alignedSentences = sentences.filter(
     (sentence) =>
@@ -90,8 +92,9 @@ export function continuesRow(left, right, columnHints) {
   if (containsDate(left.text) && containsDate(right.text)) {
     return gap <= MAX_FIELD_GAP && (left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text));
   }
-  if (containsDate(left.text) && isAtTabStop(right, laterFields))
+  if (containsDate(left.text) && isAtTabStop(right, laterFields)) {
     return !hasDateColumnBetween(left, right, dates);
+  }
   if (gap > MAX_FIELD_GAP) return false;
   if (needsValue(left.text)) return true;
   if (isHeadingText(left.text) || isHeadingText(right.text)) return false;

@@ -18,7 +18,9 @@ const MIN_AMBIGUOUS_WORD_LENGTH = 3;
 // Digits, brackets and separators stay as read; the runs between them are corrected one by one.
 const RUN = /[^\d()・、 ]+/g;
 
-/** Tells whether a third of the word's characters are in `text`: a quick test before getEditCost. */
+/**
+ * Tells whether a third of the word's characters are in `text`: a quick test before getEditCost.
+ */
 function sharesCharacters(text, word) {
   let sharedCount = 0;
   for (const character of word) if (text.includes(character)) sharedCount++;

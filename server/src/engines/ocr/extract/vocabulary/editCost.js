@@ -37,7 +37,10 @@ function getReplacementCost(character, replacement) {
 const getDeletionCost = (character) =>
   character.isDuplicate ? COST.duplicate : getDiscardCost(character);
 
-/** A character can be missing before `index` only after an uncertain one, and not before a certain one. */
+/**
+ * A character can be missing before `index` only after an uncertain one, and not before a certain
+ * one.
+ */
 function getInsertionCost(characters, index) {
   const isAfterUncertain = index > 0 && characters[index - 1].isUncertain;
   const isBeforeCertain = index < characters.length && !characters[index].isUncertain;

@@ -13,7 +13,9 @@ const EVENT_ENDINGS = [...loadWords("eventEndings.txt")];
 const MIN_WORD_LENGTH = 2;
 const MAX_WORD_LENGTH = 14;
 
-/** Returns `{ word, index }` for each listed word in `text`, preferring the longest at each index. */
+/**
+ * Returns `{ word, index }` for each listed word in `text`, preferring the longest at each index.
+ */
 export function findWords(text, words) {
   const matches = [];
   for (let index = 0; index < text.length; index++) {
