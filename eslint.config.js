@@ -36,7 +36,9 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
-      "prefer-const": "error"
+      "prefer-const": "error",
+      // React Compiler silently skips a component or hook with syntax that it does not support.
+      "react-hooks/todo": "error"
     }
   },
   {

@@ -31,17 +31,13 @@ export function DialogProvider({ children }) {
       });
     }
 
-    /** Blocks the screen while `task(onProgress)` runs, and returns its result. */
-    async function showProgress(title, task) {
+    /** Blocks the screen while the async `task(onProgress)` runs, and returns its result. */
+    function showProgress(title, task) {
       const progressStore = createStore({ doneCount: 0, totalCount: 0 });
       const closeDialog = openDialog(ProgressDialog, { title, progressStore });
-      try {
-        return await task((doneCount, totalCount) =>
-          progressStore.update({ doneCount, totalCount })
-        );
-      } finally {
-        closeDialog();
-      }
+      const reportProgress = (doneCount, totalCount) =>
+        progressStore.update({ doneCount, totalCount });
+      return task(reportProgress).finally(closeDialog);
     }
 
     return {

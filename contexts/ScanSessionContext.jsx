@@ -10,6 +10,11 @@ export const LATEST_DRAFT = "latest";
 
 const ScanSessionContext = createContext(null);
 
+function getFailureOutcome(error) {
+  if (!(error instanceof ReadError)) throw error;
+  return error.code === "cancelled" ? "cancelled" : "failed";
+}
+
 /** Holds the scan in progress. Its candidates live only here, and are never stored. */
 export function ScanSessionProvider({ children }) {
   const services = useServices();
@@ -18,22 +23,21 @@ export function ScanSessionProvider({ children }) {
   const [result, setResult] = useState(null);
 
   const session = useMemo(() => {
+    async function readCandidates(scan, signal) {
+      const candidates = await readScan(services, scan.id, { signal });
+      const savedEvents = await listSavedEventsForReview(services, candidates);
+      setResult({ id: services.createId(), scan, candidates, savedEvents });
+      return "read";
+    }
+
     /** Resolves with "read", "cancelled" or "failed". A failed scan stores its error code. */
-    async function startReading(scan) {
+    function startReading(scan) {
       const controller = new AbortController();
       selectDraft(scan.id);
       setReading({ scan, cancelReading: () => controller.abort() });
-      try {
-        const candidates = await readScan(services, scan.id, { signal: controller.signal });
-        const savedEvents = await listSavedEventsForReview(services, candidates);
-        setResult({ id: services.createId(), scan, candidates, savedEvents });
-        return "read";
-      } catch (error) {
-        if (!(error instanceof ReadError)) throw error;
-        return error.code === "cancelled" ? "cancelled" : "failed";
-      } finally {
-        setReading(null);
-      }
+      return readCandidates(scan, controller.signal)
+        .catch(getFailureOutcome)
+        .finally(() => setReading(null));
     }
     return { draftId, selectDraft, isReading: reading !== null, result, startReading };
   }, [services, draftId, reading, result]);

@@ -1,11 +1,11 @@
-import { createTaskQueue } from "../utils/taskQueue";
+import { createReadWriteQueue } from "../utils/taskQueue";
 
 /**
  * Wraps the app's one connection. Reads and transactions share a queue, so a read never sees
  * uncommitted rows. Query functions accept the database or a transaction; only the latter writes.
  */
 export function createDatabase(connection) {
-  const enqueue = createTaskQueue();
+  const { enqueueRead, enqueueWrite } = createReadWriteQueue();
   const listeners = new Set();
   const transaction = {
     getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
@@ -28,19 +28,19 @@ export function createDatabase(connection) {
   }
 
   return {
-    getAll: (sql, parameters) => enqueue(() => transaction.getAll(sql, parameters)),
-    getFirst: (sql, parameters) => enqueue(() => transaction.getFirst(sql, parameters)),
+    getAll: (sql, parameters) => enqueueRead(() => transaction.getAll(sql, parameters)),
+    getFirst: (sql, parameters) => enqueueRead(() => transaction.getFirst(sql, parameters)),
 
     /** Runs `task(transaction)` atomically. A call on the database inside `task` deadlocks. */
     async transact(task, { shouldNotify = true } = {}) {
-      const result = await enqueue(() => runInTransaction(task));
+      const result = await enqueueWrite(() => runInTransaction(task));
       if (shouldNotify) listeners.forEach((listener) => listener());
       return result;
     },
 
     /** Removes the remains of deleted rows from free pages and from the write-ahead log. */
     purgeDeletedData: () =>
-      enqueue(() => connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
+      enqueueWrite(() => connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
 
     subscribe(listener) {
       listeners.add(listener);

@@ -5,13 +5,18 @@ import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { formatDate } from "../utils/dates";
+import { useTask } from "./useTask";
 
 const MAX_LISTED_FAILURE_COUNT = 10;
 
-export const EXPORT_FAILURE = [
-  "書き出せませんでした",
-  "書き出し先のカレンダーを確認して、もう一度お試しください。"
-];
+/** useTask, with the failure message of an export. */
+export function useExportTask(task) {
+  return useTask(
+    task,
+    "書き出せませんでした",
+    "書き出し先のカレンダーを確認して、もう一度お試しください。"
+  );
+}
 
 function toCalendarOption({ id, title, accountName, color, isLocal }) {
   const detail = isLocal ? "この端末のみ・家族とは共有されません" : accountName;
@@ -89,7 +94,7 @@ export function useCalendarExport() {
   }
 
   /** Resolves with true when every event was exported. */
-  async function exportManyEvents(eventIds) {
+  const exportManyEvents = async (eventIds) => {
     if (!(await ensureCalendar())) return false;
     const { exportedCount, failedEvents } = await showProgress("書き出しています", (onProgress) =>
       exportEvents(services, eventIds, {
@@ -106,7 +111,7 @@ export function useCalendarExport() {
       answers: [{ label: "再試行" }]
     });
     return shouldRetry ? exportManyEvents(failedEvents.map(({ id }) => id)) : false;
-  }
+  };
 
   return {
     chooseCalendar: () => ensureCalendar({ shouldAlwaysAsk: true }),

@@ -2,8 +2,6 @@ import { useRef, useState } from "react";
 import { useDialogs } from "../contexts/DialogContext";
 import { logError } from "../utils/logError";
 
-// A spinner that flashes during a quick task only makes it look slower.
-const BUSY_DELAY_MS = 200;
 const FAILURE_ADVICE = "端末の空き容量を確認して、もう一度お試しください。";
 
 /** Returns a function that logs `error` and opens a dialog that says what to do. */
@@ -27,16 +25,14 @@ export function useTask(task, failureTitle, failureAdvice) {
   async function runTask(...taskArguments) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    const timer = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
+    setIsBusy(true);
     try {
       await task(...taskArguments);
     } catch (error) {
       showFailure(error, failureTitle, failureAdvice);
-    } finally {
-      clearTimeout(timer);
-      isRunningRef.current = false;
-      setIsBusy(false);
     }
+    isRunningRef.current = false;
+    setIsBusy(false);
   }
 
   return [runTask, isBusy];

@@ -1,8 +1,9 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { createPrivateDirectory } from "./privateDirectory";
+import { reuseStatements } from "./reuseStatements";
 
 export async function openDatabase() {
   const directoryPath = await createPrivateDirectory("SQLite");
-  return openDatabaseAsync("ashitaku.db", {}, directoryPath);
+  return reuseStatements(await openDatabaseAsync("ashitaku.db", {}, directoryPath));
 }

@@ -1,13 +1,14 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 
 export const WEEKDAY_NAMES = ["日", "月", "火", "水", "木", "金", "土"];
 
 export function toDateString(instant) {
-  return format(instant, "yyyy-MM-dd");
+  return formatISO(instant, { representation: "date" });
 }
 
 export function toTimeString(instant) {
@@ -25,7 +26,8 @@ export function addDaysToDate(date, dayCount) {
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // A date-only string parses as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getDayOfMonth(date) {

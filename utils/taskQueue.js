@@ -12,6 +12,26 @@ export function createTaskQueue() {
   };
 }
 
+/** Like createTaskQueue, but reads that no write separates run concurrently. */
+export function createReadWriteQueue() {
+  let lastWrite = Promise.resolve();
+  let allTasks = Promise.resolve();
+
+  function trackTask(result) {
+    allTasks = Promise.allSettled([allTasks, result]).then(() => {});
+    return result;
+  }
+
+  return {
+    enqueueRead: (task) => trackTask(lastWrite.then(task)),
+    enqueueWrite(task) {
+      const result = trackTask(allTasks.then(task));
+      lastWrite = allTasks;
+      return result;
+    }
+  };
+}
+
 /** Serialises runs of `task`. Calls made while a run is still waiting to start share that run. */
 export function coalesceRuns(task) {
   const enqueue = createTaskQueue();

@@ -5,9 +5,8 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useEventsView } from "../../contexts/EventsViewContext";
 import { listExistingEventIds } from "../../database/events";
-import { EXPORT_FAILURE, useCalendarExport } from "../../hooks/useCalendarExport";
+import { useCalendarExport, useExportTask } from "../../hooks/useCalendarExport";
 import { useStoredQuery } from "../../hooks/useStoredQuery";
-import { useTask } from "../../hooks/useTask";
 import IconButton from "../common/IconButton";
 import Notice from "../common/Notice";
 
@@ -18,12 +17,9 @@ export default function RegisteredNotice() {
   // Some of the events may have been deleted since.
   const { data: eventIds = [] } = useStoredQuery(listExistingEventIds, registeredIds);
   const dismissNotice = () => updateView({ registeredIds: [] });
-  const [exportRegistered] = useTask(
-    async () => {
-      if (await exportManyEvents(eventIds)) dismissNotice();
-    },
-    ...EXPORT_FAILURE
-  );
+  const [exportRegistered] = useExportTask(async () => {
+    if (await exportManyEvents(eventIds)) dismissNotice();
+  });
 
   if (registeredIds.length === 0 || eventIds.length === 0) return null;
   return (

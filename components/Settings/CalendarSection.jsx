@@ -6,7 +6,7 @@ import { useClock } from "../../contexts/ClockContext";
 import { useDialogs } from "../../contexts/DialogContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { listUpcomingEventIds } from "../../database/events";
-import { EXPORT_FAILURE, useCalendarExport } from "../../hooks/useCalendarExport";
+import { useCalendarExport, useExportTask } from "../../hooks/useCalendarExport";
 import { useSetting } from "../../hooks/useStores";
 import { useTask } from "../../hooks/useTask";
 import Row from "../common/Row";
@@ -42,24 +42,21 @@ export default function CalendarSection() {
     "もう一度お試しください。"
   );
 
-  const [exportUpcoming] = useTask(
-    async () => {
-      const eventIds = await listUpcomingEventIds(database, { today });
-      if (eventIds.length === 0) {
-        return showAlert({
-          title: "書き出す予定がありません",
-          message: "予定を登録してからお試しください。"
-        });
-      }
-      const isConfirmed = await askQuestion({
-        title: `${eventIds.length}件を書き出しますか？`,
-        message: "書き出し済みの予定は、重複せずに更新されます。",
-        answers: [{ label: "書き出す" }]
+  const [exportUpcoming] = useExportTask(async () => {
+    const eventIds = await listUpcomingEventIds(database, { today });
+    if (eventIds.length === 0) {
+      return showAlert({
+        title: "書き出す予定がありません",
+        message: "予定を登録してからお試しください。"
       });
-      return isConfirmed && exportManyEvents(eventIds);
-    },
-    ...EXPORT_FAILURE
-  );
+    }
+    const isConfirmed = await askQuestion({
+      title: `${eventIds.length}件を書き出しますか？`,
+      message: "書き出し済みの予定は、重複せずに更新されます。",
+      answers: [{ label: "書き出す" }]
+    });
+    return isConfirmed && exportManyEvents(eventIds);
+  });
 
   return (
     <Section title="カレンダー" footnote={exportCalendar?.isLocal && LOCAL_CALENDAR_NOTE}>

@@ -1,8 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useDelayedFlag } from "../../hooks/useDelayedFlag";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
+
+// A spinner that flashes makes a quick task look slow, so a busy button first just stays pressed.
+const SPINNER_DELAY_MS = 300;
 
 const LABEL_COLORS = {
   primary: COLORS.onPrimary,
@@ -21,15 +25,17 @@ export default function Button({
   style
 }) {
   const color = LABEL_COLORS[variant];
+  const hasSpinner = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled}
+      isPressed={isBusy && !hasSpinner}
       onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
-      {isBusy ? (
+      {hasSpinner ? (
         <ActivityIndicator color={color} aria-label="処理中" />
       ) : (
         Icon && <Icon size={19} color={color} />

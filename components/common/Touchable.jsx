@@ -4,6 +4,7 @@ export default function Touchable({
   label,
   role = "button",
   isDisabled,
+  isPressed = false,
   style,
   ...pressableProps
 }) {
@@ -12,7 +13,11 @@ export default function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        (pressed || isPressed) && styles.pressed,
+        isDisabled && styles.disabled
+      ]}
       {...pressableProps}
     />
   );

@@ -35,6 +35,12 @@ test("a read that is issued during a transaction never sees its uncommitted rows
   expect(await read).toEqual([]);
 });
 
+test("a transaction waits for the reads that were issued before it", async () => {
+  const [children] = await Promise.all([listChildren(database), addChild()]);
+
+  expect(children).toEqual([]);
+});
+
 test("a failed transaction does not affect a concurrent one", async () => {
   await Promise.allSettled([database.transact(addChildAndFail), addChild()]);
 

@@ -1,9 +1,13 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { reuseStatements } from "../../services/reuseStatements";
+
 /** Opens the real SQLite database, with the failures that `settings` selects. */
 export async function openPreviewDatabase(settings) {
   if (settings.get().isDatabaseOpenFailing) throw new Error("injected database open failure");
-  const connection = await openDatabaseAsync("ashitaku.db");
+  const connection = reuseStatements(await openDatabaseAsync("ashitaku.db"));
+  // The browser build has no shared memory, and without this it ignores the app's request for WAL.
+  await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE");
 
   async function runRead(read) {
     const { databaseReadMode } = settings.get();
