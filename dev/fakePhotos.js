@@ -1,35 +1,42 @@
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff, 0xe0];
 const JPEG_END_MARKER = [0xff, 0xd9];
 
+function createJpeg(text) {
+  return Uint8Array.of(...JPEG_SIGNATURE, ...new TextEncoder().encode(text), ...JPEG_END_MARKER);
+}
+
 /** In-memory photo files. A source URI that contains "corrupt" fails to import. */
 export function createFakePhotos() {
-  const bytesByPath = new Map();
+  const photosByPath = new Map();
   let writtenCount = 0;
   let isFailing = false;
 
-  async function writeBytes(bytes) {
+  async function writeBytes(bytes, thumbnailBytes) {
     if (isFailing) throw new Error("injected photo write failure");
     writtenCount += 1;
     const path = `photos/page-${writtenCount}.jpg`;
-    bytesByPath.set(path, bytes.slice());
+    photosByPath.set(path, {
+      page: bytes.slice(),
+      thumbnail: thumbnailBytes?.slice() ?? createJpeg(`thumbnail of ${path}`)
+    });
     return path;
   }
 
   return {
     async importPage(sourceUri) {
       if (sourceUri.includes("corrupt")) throw new Error(`cannot decode ${sourceUri}`);
-      const content = new TextEncoder().encode(sourceUri);
-      return writeBytes(Uint8Array.of(...JPEG_SIGNATURE, ...content, ...JPEG_END_MARKER));
+      return writeBytes(createJpeg(sourceUri));
     },
     getUri: (path) => `file:///documents/${path}`,
     getThumbnailUri: (path) => `file:///documents/thumbnails/${path}`,
-    list: async () => [...bytesByPath.keys()],
+    list: async () => [...photosByPath.keys()],
     async remove(path) {
-      bytesByPath.delete(path);
+      photosByPath.delete(path);
     },
-    removeAll: async () => bytesByPath.clear(),
+    removeAll: async () => photosByPath.clear(),
     async clearCache() {},
-    readBytes: async (path) => bytesByPath.get(path) ?? null,
+    readBytes: async (path) => photosByPath.get(path)?.page ?? null,
+    readThumbnailBytes: async (path) => photosByPath.get(path)?.thumbnail ?? null,
     writeBytes,
 
     setFailing(nextIsFailing) {

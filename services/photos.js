@@ -32,14 +32,19 @@ async function removePage(path) {
   deleteIfExists(getPageFile(path));
 }
 
-async function storePage(writeFile) {
+async function createThumbnail(path) {
+  const thumbnailUri = await renderThumbnail(getPageFile(path).uri);
+  await new File(thumbnailUri).move(getThumbnailFile(path));
+}
+
+async function storePage(writeFile, thumbnailBytes) {
   await createPrivateDirectory(PAGE_DIRECTORY_NAME);
   await createPrivateDirectory(THUMBNAIL_DIRECTORY_NAME);
   const path = `${PAGE_DIRECTORY_NAME}/${randomUUID()}.jpg`;
   try {
     await writeFile(getPageFile(path));
-    const thumbnailUri = await renderThumbnail(getPageFile(path).uri);
-    await new File(thumbnailUri).move(getThumbnailFile(path));
+    if (thumbnailBytes) await getThumbnailFile(path).write(thumbnailBytes);
+    else await createThumbnail(path);
     return path;
   } catch (error) {
     await removePage(path);
@@ -74,5 +79,10 @@ export const photos = {
     await Image.clearDiskCache();
   },
   readBytes: async (path) => findPageFile(path)?.bytes() ?? null,
-  writeBytes: (bytes) => storePage((file) => file.write(bytes))
+  async readThumbnailBytes(path) {
+    const file = getThumbnailFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+  /** Without `thumbnailBytes`, it makes the thumbnail from the page. */
+  writeBytes: (bytes, thumbnailBytes) => storePage((file) => file.write(bytes), thumbnailBytes)
 };

@@ -3,6 +3,7 @@ import { toDateString } from "../../utils/dates";
 import { logError } from "../../utils/logError";
 import { isJpeg } from "./isJpeg";
 import { encodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { getThumbnailName } from "./thumbnails";
 import { createZipWriter } from "./zipWriter";
 
 /** Returns a Map from path to entry name. A missing or unusable photo is left out. */
@@ -11,8 +12,11 @@ async function writePhotos({ photos }, zip, paths, onProgress) {
   for (const [index, path] of paths.entries()) {
     const bytes = await photos.readBytes(path);
     if (bytes && isJpeg(bytes)) {
-      namesByPath.set(path, `photos/${index + 1}.jpg`);
-      await zip.addEntry(namesByPath.get(path), bytes);
+      const name = `photos/${index + 1}.jpg`;
+      namesByPath.set(path, name);
+      await zip.addEntry(name, bytes);
+      const thumbnailBytes = await photos.readThumbnailBytes(path);
+      if (thumbnailBytes) await zip.addEntry(getThumbnailName(name), thumbnailBytes);
     }
     onProgress?.(index + 1, paths.length);
   }

@@ -2,6 +2,7 @@ import { MAX_BACKUP_ENTRY_SIZE } from "../../constants/limits";
 import { assertWithinLimit, BackupError } from "./backupError";
 import { isJpeg } from "./isJpeg";
 import { decodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { getThumbnailName } from "./thumbnails";
 import { readZipDirectory, readZipEntry } from "./zipReader";
 
 // JPEGs barely compress, so photos much larger than their file are a decompression bomb.
@@ -11,12 +12,11 @@ const MAX_PHOTO_EXPANSION = 2;
 function listPhotoEntries(file, entries, manifest) {
   const photoEntries = listPhotoNames(manifest).map((name) => {
     if (!entries.has(name)) throw new BackupError("damaged", `${name} is missing`);
-    return entries.get(name);
+    return { page: entries.get(name), thumbnail: entries.get(getThumbnailName(name)) };
   });
-  const totalSize = photoEntries.reduce(
-    (sum, entry) => sum + Math.max(entry.size, entry.compressedSize),
-    0
-  );
+  const totalSize = photoEntries
+    .flatMap(({ page, thumbnail }) => (thumbnail ? [page, thumbnail] : [page]))
+    .reduce((sum, entry) => sum + Math.max(entry.size, entry.compressedSize), 0);
   const maxTotalSize = file.size * MAX_PHOTO_EXPANSION + MAX_BACKUP_ENTRY_SIZE;
   assertWithinLimit("total photo size", totalSize, maxTotalSize);
   return photoEntries;
@@ -35,9 +35,9 @@ export async function pickBackup({ backupFiles }, { onProgress } = {}) {
   const manifest = decodeManifest(await readZipEntry(file, entries.get(MANIFEST_NAME)));
 
   const photoEntries = listPhotoEntries(file, entries, manifest);
-  for (const [index, entry] of photoEntries.entries()) {
-    const bytes = await readZipEntry(file, entry);
-    if (!isJpeg(bytes)) throw new BackupError("damaged", `${entry.name} is not a JPEG`);
+  for (const [index, { page }] of photoEntries.entries()) {
+    const bytes = await readZipEntry(file, page);
+    if (!isJpeg(bytes)) throw new BackupError("damaged", `${page.name} is not a JPEG`);
     onProgress?.(index + 1, photoEntries.length);
   }
 

@@ -5,6 +5,7 @@ import { deleteWithEntries } from "../calendarEntries";
 import { resetStaleFilter } from "../eventFilter";
 import { discardPhotos, removeOrphanedPhotos } from "../photos";
 import { syncReminders } from "../reminders";
+import { readThumbnail } from "./thumbnails";
 import { readZipEntry } from "./zipReader";
 
 function toRecords({ children, scans, events }, pathsByName) {
@@ -35,8 +36,10 @@ async function replaceData(services, picked, { onProgress, shouldRemoveEntries }
   }
 
   try {
-    for (const entry of photoEntries) {
-      pathsByName.set(entry.name, await photos.writeBytes(await readZipEntry(file, entry)));
+    for (const { page, thumbnail } of photoEntries) {
+      const pageBytes = await readZipEntry(file, page);
+      const thumbnailBytes = await readThumbnail(file, thumbnail);
+      pathsByName.set(page.name, await photos.writeBytes(pageBytes, thumbnailBytes));
       onProgress?.(pathsByName.size, photoEntries.length);
     }
     return await deleteWithEntries(services, replaceRecords, shouldRemoveEntries);

@@ -4,37 +4,46 @@ import { renderPage, renderThumbnail } from "../../services/pageImage";
 
 const MISSING_PHOTO_URI = "data:image/jpeg;base64,";
 
+const urisByBlob = new WeakMap();
+
+function getBlobUri(blob) {
+  if (!blob) return MISSING_PHOTO_URI;
+  if (!urisByBlob.has(blob)) urisByBlob.set(blob, URL.createObjectURL(blob));
+  return urisByBlob.get(blob);
+}
+
 async function fetchBlob(uri) {
   return (await fetch(uri)).blob();
 }
 
+function createJpegBlob(bytes) {
+  return new Blob([bytes], { type: "image/jpeg" });
+}
+
+async function readBlob(blob) {
+  return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+}
+
 /** Photo files in IndexedDB, resized by the same code as on a phone. */
 export async function createPreviewPhotos() {
-  const photosByPath = new Map();
-
-  function rememberPhoto(path, { page, thumbnail }) {
-    const uris = { uri: URL.createObjectURL(page), thumbnailUri: URL.createObjectURL(thumbnail) };
-    photosByPath.set(path, { page, thumbnail, ...uris });
-  }
+  const photosByPath = new Map(await entries());
 
   async function storePhoto({ page, thumbnail }) {
     const path = `photos/${crypto.randomUUID()}.jpg`;
-    await set(path, { page, thumbnail });
-    rememberPhoto(path, { page, thumbnail });
+    const photo = {
+      page,
+      thumbnail: thumbnail ?? (await fetchBlob(await renderThumbnail(getBlobUri(page))))
+    };
+    await set(path, photo);
+    photosByPath.set(path, photo);
     return path;
   }
 
-  async function storePage(pageUri) {
-    const thumbnail = await fetchBlob(await renderThumbnail(pageUri));
-    return storePhoto({ page: await fetchBlob(pageUri), thumbnail });
-  }
-
-  for (const [path, blobs] of await entries()) rememberPhoto(path, blobs);
-
   return {
-    importPage: async (sourceUri) => storePage(await renderPage(sourceUri)),
-    getUri: (path) => photosByPath.get(path)?.uri ?? MISSING_PHOTO_URI,
-    getThumbnailUri: (path) => photosByPath.get(path)?.thumbnailUri ?? MISSING_PHOTO_URI,
+    importPage: async (sourceUri) =>
+      storePhoto({ page: await fetchBlob(await renderPage(sourceUri)) }),
+    getUri: (path) => getBlobUri(photosByPath.get(path)?.page),
+    getThumbnailUri: (path) => getBlobUri(photosByPath.get(path)?.thumbnail),
     list: async () => [...photosByPath.keys()],
     async remove(path) {
       await del(path);
@@ -45,12 +54,13 @@ export async function createPreviewPhotos() {
       photosByPath.clear();
     },
     async clearCache() {},
-    async readBytes(path) {
-      const photo = photosByPath.get(path);
-      return photo ? new Uint8Array(await photo.page.arrayBuffer()) : null;
-    },
-    writeBytes: (bytes) =>
-      storePage(URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" }))),
+    readBytes: (path) => readBlob(photosByPath.get(path)?.page),
+    readThumbnailBytes: (path) => readBlob(photosByPath.get(path)?.thumbnail),
+    writeBytes: (bytes, thumbnailBytes) =>
+      storePhoto({
+        page: createJpegBlob(bytes),
+        thumbnail: thumbnailBytes && createJpegBlob(thumbnailBytes)
+      }),
 
     findPageFile: (path) => photosByPath.get(path)?.page ?? null,
     copyPage: (path) => storePhoto(photosByPath.get(path))

@@ -33,6 +33,22 @@ describe.each([
     );
   });
 
+  test("keeps the thumbnail that is written with a page", async () => {
+    const path = await photos.writeBytes(encodeImage(600, 800), Uint8Array.of(1, 2));
+
+    expect([...(await photos.readThumbnailBytes(path))]).toEqual([1, 2]);
+  });
+
+  test("makes a thumbnail for a page that is written without one", async () => {
+    const path = await photos.writeBytes(encodeImage(600, 800), null);
+
+    expect(await photos.readThumbnailBytes(path)).not.toBeNull();
+  });
+
+  test("reads null for a missing thumbnail", async () => {
+    expect(await photos.readThumbnailBytes("photos/missing.jpg")).toBeNull();
+  });
+
   test("reads null for a missing page", async () => {
     expect(await photos.readBytes("photos/missing.jpg")).toBeNull();
   });
