@@ -1,4 +1,4 @@
-import { markEntriesOutdated } from "../database/calendarLinks";
+import { findUnlinkedEntryId, markEntriesOutdated } from "../database/calendarLinks";
 import { listEventsByIds } from "../database/events";
 import { logError } from "../utils/logError";
 import { linkEntry, loadEntry, refreshEntries } from "./calendarEntries";
@@ -19,10 +19,19 @@ async function createEntry(services, id, calendarId, entry) {
   try {
     return await linkEntry(services, id, { calendarEventId, calendarId }, entry);
   } catch (error) {
-    // Without the link, a retry would add a second entry.
+    // Without the link, a later edit would leave this entry behind with its old date.
     await services.calendar.deleteEntry(calendarEventId).catch(logError);
     throw error;
   }
+}
+
+/** A restore, or a kill during an export, leaves an entry in the calendar without its link. */
+async function linkOrCreateEntry(services, id, calendarId, entry) {
+  const entryIds = await services.calendar.listIdenticalEntryIds(calendarId, entry);
+  const calendarEventId = await findUnlinkedEntryId(services.database, entryIds);
+  return calendarEventId
+    ? linkEntry(services, id, { calendarEventId, calendarId }, entry)
+    : createEntry(services, id, calendarId, entry);
 }
 
 /** Returns whether the event was edited while its entry was being written. */
@@ -41,7 +50,7 @@ async function writeEntry(services, id) {
     await database.transact((transaction) => markEntriesOutdated(transaction, { id }));
     if (!isSameCalendar) await calendar.deleteEntry(event.calendarEventId);
   }
-  return createEntry(services, id, calendarId, entry);
+  return linkOrCreateEntry(services, id, calendarId, entry);
 }
 
 /** In the queue, the second tap of a double tap finds the first one's entry and updates it. */

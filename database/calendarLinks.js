@@ -16,6 +16,17 @@ export function markEntriesOutdated(transaction, scope) {
   );
 }
 
+/** Returns the first of `entryIds` that no event is linked to, or null. */
+export async function findUnlinkedEntryId(database, entryIds) {
+  if (entryIds.length === 0) return null;
+  const row = await database.getFirst(
+    `SELECT value AS entryId FROM json_each(?)
+    WHERE NOT EXISTS (SELECT 1 FROM events WHERE calendar_event_id = value) LIMIT 1`,
+    [JSON.stringify(entryIds)]
+  );
+  return row?.entryId ?? null;
+}
+
 /** Lists the latest first, so that upcoming entries are corrected before past ones. */
 export async function listOutdatedEventIds(database) {
   const rows = await database.getAll(

@@ -29,6 +29,12 @@ export function createFakeCalendar() {
   return {
     ...createFakePermission(store),
     listWritableCalendars: async () => getReadableState().calendars,
+    async listIdenticalEntryIds(calendarId, entry) {
+      const fields = Object.entries({ ...entry, calendarId });
+      return getReadableState()
+        .entries.filter((saved) => fields.every(([name, value]) => saved[name] === value))
+        .map(({ id }) => id);
+    },
     async createEntry(calendarId, entry) {
       const { calendars, entries, createdCount } = getWritableState();
       if (!calendars.some((calendar) => calendar.id === calendarId)) {

@@ -12,7 +12,7 @@ import {
 import { getEventAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
-import { toEventDetails } from "./calendarEventDetails";
+import { hasSameDetails, toEventDetails } from "./calendarEventDetails";
 
 function findAndroidEvent(entryId) {
   return ExpoCalendarEvent.get(entryId).catch((error) => {
@@ -20,6 +20,12 @@ function findAndroidEvent(entryId) {
     if (error instanceof TypeError) return null;
     throw error;
   });
+}
+
+/** The extra days cover all-day events, which the two platforms place in different time zones. */
+async function listEventsAround(calendarId, { startDate, endDate }) {
+  const eventCalendar = await ExpoCalendar.get(calendarId);
+  return eventCalendar.listEvents(subDays(startDate, 1), addDays(endDate, 1));
 }
 
 /**
@@ -34,9 +40,8 @@ async function findIosEvent(entryId) {
   });
   if (summary === null) return null;
 
-  const { calendarId, startDate, endDate } = summary;
-  const eventCalendar = await ExpoCalendar.get(calendarId);
-  const events = await eventCalendar.listEvents(subDays(startDate, 1), addDays(endDate, 1));
+  const { calendarId } = summary;
+  const events = await listEventsAround(calendarId, summary);
   const event = events.find(({ id }) => id === entryId);
   if (!event) throw new Error(`entryId ${entryId} is not listed in calendarId ${calendarId}`);
   return event;
@@ -66,6 +71,11 @@ export const calendar = {
   async listWritableCalendars() {
     const calendars = await getCalendars(EntityTypes.EVENT);
     return calendars.filter(isWritable).map(describeCalendar);
+  },
+  async listIdenticalEntryIds(calendarId, entry) {
+    const details = toEventDetails(entry);
+    const events = await listEventsAround(calendarId, details);
+    return events.filter((event) => hasSameDetails(event, details)).map(({ id }) => id);
   },
   async createEntry(calendarId, entry) {
     const targetCalendar = await ExpoCalendar.get(calendarId);

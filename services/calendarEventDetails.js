@@ -1,4 +1,6 @@
 import { addHours } from "date-fns/addHours";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
+import { isEqual } from "date-fns/isEqual";
 import { fromZonedTime } from "date-fns-tz";
 import { Platform } from "react-native";
 
@@ -38,6 +40,19 @@ function getTimedSchedule(date, startTime, endTime) {
     timeZone,
     ...(Platform.OS === "android" && { endTimeZone: timeZone })
   };
+}
+
+/** Tells whether the calendar's `event` is a single event with the text and times of `details`. */
+export function hasSameDetails(event, details) {
+  return (
+    !event.recurrenceRule &&
+    event.title === details.title &&
+    (event.notes ?? "") === details.notes &&
+    event.allDay === details.allDay &&
+    isEqual(event.startDate, details.startDate) &&
+    // An all-day event may be reported as ending at 23:59:59 or at the next midnight.
+    Math.abs(differenceInSeconds(event.endDate, details.endDate)) <= 1
+  );
 }
 
 /** Converts an entry to expo-calendar's event fields. */

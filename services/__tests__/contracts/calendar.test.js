@@ -45,6 +45,29 @@ describe.each([
     expect(await calendar.updateEntry(entryId, ENTRY)).toBe(true);
   });
 
+  test.each([
+    ["an all-day", ENTRY],
+    ["a timed", { ...ENTRY, notes: "持ち物：水筒", startTime: "09:30", endTime: "14:00" }]
+  ])("lists %s entry as identical to itself", async (_name, entry) => {
+    const entryId = await calendar.createEntry("family", entry);
+
+    expect(await calendar.listIdenticalEntryIds("family", entry)).toEqual([entryId]);
+  });
+
+  test.each([
+    { title: "親子遠足" },
+    { notes: "8時集合" },
+    { date: "2027-05-13" },
+    { startTime: "09:00" },
+    { endTime: "15:00" },
+    { startTime: null, endTime: null }
+  ])("does not list an entry that differs in %j as identical", async (difference) => {
+    const entry = { ...ENTRY, startTime: "09:30", endTime: "14:00" };
+    await calendar.createEntry("family", { ...entry, ...difference });
+
+    expect(await calendar.listIdenticalEntryIds("family", entry)).toEqual([]);
+  });
+
   test("reports that a deleted entry cannot be updated", async () => {
     const entryId = await calendar.createEntry("family", ENTRY);
     await calendar.deleteEntry(entryId);
