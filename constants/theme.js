@@ -30,6 +30,23 @@ export const SHADOWS = {
   floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
 };
 
+/** A line of a Section or of a list of options. */
+export const ROW_STYLE = {
+  minHeight: 52,
+  flexDirection: "row",
+  alignItems: "center",
+  gap: SPACING.md
+};
+
+/** Two parts at opposite ends of a line. With large text, the second moves below the first. */
+export const SPLIT_LINE_STYLE = {
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignItems: "center",
+  justifyContent: "space-between",
+  columnGap: SPACING.sm
+};
+
 /** Space kept between the keyboard and a focused field, for the footer that sits on the keyboard. */
 export const FOOTER_CLEARANCE = 110;
 

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useMemo, useState } from "react";
+import { createContext, useContext, useState } from "react";
 import { OVERDUE_DEADLINE_DAY_COUNT } from "../constants/limits";
 import { countDaysBetween } from "../utils/dates";
 import { useClock } from "./ClockContext";
@@ -16,26 +16,25 @@ const EventsViewContext = createContext(null);
 export function EventsViewProvider({ children }) {
   const { today } = useClock();
   const [view, setView] = useState(INITIAL_VIEW);
-  const updateView = useCallback((patch) => setView((current) => ({ ...current, ...patch })), []);
+  const updateView = (patch) => setView((current) => ({ ...current, ...patch }));
 
-  const value = useMemo(() => {
-    function revealEvents(events) {
-      const dates = events.map((event) => event.date).sort();
-      const upcomingDate = dates.find((date) => date >= today);
-      updateView({
-        period: events.some((event) => isUpcoming(event, today)) ? "upcoming" : "past",
-        selectedDate: upcomingDate ?? dates.at(-1)
-      });
-    }
-    return {
-      ...view,
-      selectedDate: view.selectedDate ?? today,
-      updateView,
-      revealEvents,
-      resetView: () => setView(INITIAL_VIEW)
-    };
-  }, [view, today, updateView]);
+  function revealEvents(events) {
+    const dates = events.map((event) => event.date).sort();
+    const upcomingDate = dates.find((date) => date >= today);
+    updateView({
+      period: events.some((event) => isUpcoming(event, today)) ? "upcoming" : "past",
+      selectedDate: upcomingDate ?? dates.at(-1)
+    });
+  }
 
+  const value = {
+    ...view,
+    selectedDate: view.selectedDate ?? today,
+    selectDate: (selectedDate) => updateView({ selectedDate }),
+    updateView,
+    revealEvents,
+    resetView: () => setView(INITIAL_VIEW)
+  };
   return <EventsViewContext value={value}>{children}</EventsViewContext>;
 }
 

@@ -39,10 +39,13 @@ export function getWeekdayName(date) {
   return WEEKDAY_NAMES[new Date(date).getUTCDay()];
 }
 
+export function formatYearAndMonth(date) {
+  return `${date.slice(0, 4)}年${Number(date.slice(5, 7))}月`;
+}
+
 /** Formats the month of `date` as "5月", with the year when it differs from the year of `today`. */
 export function formatMonth(date, today) {
-  const [year, month] = date.split("-").map(Number);
-  return today.startsWith(year) ? `${month}月` : `${year}年${month}月`;
+  return formatYearAndMonth(date).replace(`${today.slice(0, 4)}年`, "");
 }
 
 /** Formats `date` as "5月12日(水)", with the year when it differs from the year of `today`. */

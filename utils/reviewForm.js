@@ -51,6 +51,25 @@ export function validateReviewForm(form) {
   return validateEvent(toEventInput(toReviewRow(form)));
 }
 
+function getFirstErrorMessage(form) {
+  // The value of `items` is an object of messages by index.
+  const [error] = Object.values(validateReviewForm(form));
+  return typeof error === "object" ? Object.values(error)[0] : error;
+}
+
+/** Returns the message for the first of `cards` that blocks Register, or null. */
+export function findBlockingProblem(cards, today) {
+  for (const { form, isChecked } of cards) {
+    // Registering the others would silently drop what the parent typed.
+    if (form.isAddedByParent && !form.date && form.title.trim()) {
+      return `「${form.title}」の日付を選んでください`;
+    }
+    const message = isChecked && getFirstErrorMessage(form);
+    if (message) return `${formatDate(form.date, today)}の予定：${message}`;
+  }
+  return null;
+}
+
 function describeDifference({ type, event, addedItems, hasTimeChange }, row, today) {
   return [
     type === "moved" && `日付：${formatDate(event.date, today)} → ${formatDate(row.date, today)}`,

@@ -33,7 +33,7 @@ export default function MonthGrid({ selectedDate, markers, onSelect }) {
 
   return (
     <Card style={styles.card}>
-      <MonthStepper selectedDate={selectedDate} onSelect={onSelect} />
+      <MonthStepper />
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {WEEKDAY_NAMES.map((name) => (
           <AppText

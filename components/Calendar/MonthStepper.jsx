@@ -1,30 +1,32 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
+import { useEventsView } from "../../contexts/EventsViewContext";
 import { usePickers } from "../../hooks/usePickers";
+import { formatYearAndMonth } from "../../utils/dates";
 import { shiftMonth } from "../../utils/monthGrid";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";
 
-export default function MonthStepper({ selectedDate, onSelect }) {
+/** Follows the selection, not the loaded month, so that each of several quick taps counts. */
+export default function MonthStepper() {
   const { today } = useClock();
+  const { selectedDate, selectDate } = useEventsView();
   const { pickDate } = usePickers();
-  const monthName = format(parseISO(selectedDate), "yyyy年M月");
+  const monthName = formatYearAndMonth(selectedDate);
 
   function stepMonth(monthCount) {
     const firstDate = shiftMonth(selectedDate, monthCount);
-    onSelect(firstDate === shiftMonth(today, 0) ? today : firstDate);
+    selectDate(firstDate === shiftMonth(today, 0) ? today : firstDate);
   }
 
   async function jumpToDate() {
     const date = await pickDate("表示する日", selectedDate);
-    if (date) onSelect(date);
+    if (date) selectDate(date);
   }
 
   return (
@@ -39,7 +41,7 @@ export default function MonthStepper({ selectedDate, onSelect }) {
       {selectedDate === today ? (
         <View style={styles.side} />
       ) : (
-        <Touchable label="今日に戻る" onPress={() => onSelect(today)} style={styles.side}>
+        <Touchable label="今日に戻る" onPress={() => selectDate(today)} style={styles.side}>
           <AppText
             size="caption"
             isBold

@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
@@ -28,10 +27,9 @@ async function loadMonth(database, { date, filter }) {
 
 export default function MonthView() {
   const { today } = useClock();
-  const { selectedDate, updateView } = useEventsView();
+  const { selectedDate, selectDate } = useEventsView();
   const filter = useSetting("eventFilter");
   const query = useStoredQuery(loadMonth, { date: selectedDate, filter });
-  const selectDate = useCallback((date) => updateView({ selectedDate: date }), [updateView]);
   if (!query.data) return <QueryFallback query={query} />;
 
   const { date, markers, events } = query.data;

@@ -36,10 +36,11 @@ export default function ChildChips({ label, value, noneValue = null, onChange, c
         <Chip
           key={id}
           label={name}
+          value={id}
           palette={palette}
           isSelected={id === value}
-          onPress={() => onChange(id)}
-          onLayout={(event) => id === value && scrollIntoView(event)}
+          onSelect={onChange}
+          onSelectedLayout={scrollIntoView}
         />
       ))}
     </ScrollView>

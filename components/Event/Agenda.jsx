@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { useEventsView } from "../../contexts/EventsViewContext";
 import { hasEvents, listPastEvents, listUpcomingEvents } from "../../database/events";
@@ -78,10 +78,5 @@ export default function Agenda() {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, marginBottom: SPACING.xs },
-  toolbar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between"
-  }
+  toolbar: SPLIT_LINE_STYLE
 });

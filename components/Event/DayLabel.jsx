@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
+import { COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { countDaysBetween, getDayOfMonth, getWeekdayName } from "../../utils/dates";
 import { getDayColor } from "../../utils/holidays";
@@ -11,7 +11,7 @@ export default function DayLabel({ date }) {
   const relativeName = ["今日", "明日"][countDaysBetween(today, date)];
   const textProps = { color: getDayColor(date), maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
-    <View aria-hidden style={styles.label}>
+    <>
       <AppText size="title" isBold style={styles.day} {...textProps}>
         {getDayOfMonth(date)}
       </AppText>
@@ -23,11 +23,10 @@ export default function DayLabel({ date }) {
           {relativeName}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { alignItems: "center", paddingTop: SPACING.xs },
   day: { lineHeight: 26 }
 });

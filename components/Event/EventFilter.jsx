@@ -17,7 +17,7 @@ export default function EventFilter() {
           noneValue="none"
           onChange={changeFilter}
         >
-          <Chip label="すべて" isSelected={filter === "all"} onPress={() => changeFilter("all")} />
+          <Chip label="すべて" value="all" isSelected={filter === "all"} onSelect={changeFilter} />
         </ChildChips>
       )}
     </View>

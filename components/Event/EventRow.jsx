@@ -2,7 +2,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { RADIUS, SHADOWS, SPACING } from "../../constants/theme";
+import { RADIUS, SHADOWS, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useChild } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
 import { openEvent } from "../../hooks/navigation";
@@ -40,7 +40,9 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.day}>{isFirstOfDay && <DayLabel date={event.date} />}</View>
+      <View aria-hidden style={styles.day}>
+        {isFirstOfDay && <DayLabel date={event.date} />}
+      </View>
       <Touchable
         label={describeEvent(event, child, today)}
         onPress={() => openEvent(event.id)}
@@ -80,7 +82,7 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm, marginBottom: 10 },
-  day: { width: 38 },
+  day: { width: 38, alignItems: "center", paddingTop: SPACING.xs },
   card: {
     flex: 1,
     gap: 6,
@@ -90,14 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.card
   },
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs
-  },
+  heading: { ...SPLIT_LINE_STYLE, rowGap: SPACING.xs },
   titles: {
     flexShrink: 1,
     flexDirection: "row",

@@ -2,7 +2,7 @@ import Backpack from "lucide-react-native/icons/backpack";
 import Share from "lucide-react-native/icons/share";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { openPackingList } from "../../hooks/navigation";
 import { usePackingShare } from "../../hooks/usePackingShare";
@@ -66,15 +66,7 @@ export default function PackingCard({ title, date, events }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: 6, borderWidth: 1, borderColor: COLORS.header },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingTop: 2 },
-  titles: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.sm
-  },
+  titles: { ...SPLIT_LINE_STYLE, flex: 1, paddingVertical: SPACING.sm },
   share: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
   more: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" }
 });

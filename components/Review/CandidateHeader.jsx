@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useChild } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
 import { usePickers } from "../../hooks/usePickers";
@@ -45,14 +45,7 @@ export default function CandidateHeader({ form, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm
-  },
+  header: { ...SPLIT_LINE_STYLE, flex: 1 },
   child: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -12,8 +12,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useReview } from "../../hooks/useReview";
 import { MISSED_REMINDER_TEXT } from "../../hooks/useSaveFeedback";
 import { useTask } from "../../hooks/useTask";
-import { formatDate } from "../../utils/dates";
-import { validateReviewForm } from "../../utils/reviewForm";
+import { findBlockingProblem } from "../../utils/reviewForm";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
 import Screen from "../common/Screen";
@@ -25,20 +24,6 @@ const DISCARD_QUESTION = {
   message: "読み取った内容と、撮影した写真を削除します。",
   answers: [{ label: "破棄する", variant: "danger" }]
 };
-
-/** Returns the first problem that blocks Register, or undefined. */
-function findProblem(cards, today) {
-  for (const { form, isChecked } of cards) {
-    // Registering the others would silently drop what the parent typed.
-    if (form.isAddedByParent && !form.date && form.title.trim()) {
-      return `「${form.title}」の日付を選んでください`;
-    }
-    const [error] = isChecked ? Object.values(validateReviewForm(form)) : [];
-    const message = typeof error === "object" ? Object.values(error)[0] : error;
-    if (message) return `${formatDate(form.date, today)}の予定：${message}`;
-  }
-  return undefined;
-}
 
 export default function CandidateReview({ result }) {
   const { scan, candidates } = result;
@@ -53,7 +38,7 @@ export default function CandidateReview({ result }) {
   const checkedCount = review.checkedRows.length;
 
   const [registerAndClose, isRegistering] = useTask(async () => {
-    const problem = findProblem(review.cards, today);
+    const problem = findBlockingProblem(review.cards, today);
     if (problem) {
       showAlert({ title: "入力内容を確認してください", message: problem });
       return;

@@ -1,6 +1,6 @@
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { StyleSheet, View } from "react-native";
-import { SPACING, TEXT_STYLES } from "../../constants/theme";
+import { SPACING, TEXT_STYLES, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { getFlagReasons } from "../../utils/review";
 import { isEveryDatePast } from "../../utils/reviewForm";
@@ -45,14 +45,7 @@ export default function ReviewToolbar({ candidates, forms, isAllChecked, onCheck
 
 const styles = StyleSheet.create({
   toolbar: { gap: SPACING.xs, marginBottom: SPACING.xs },
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.xs
-  },
+  line: { ...SPLIT_LINE_STYLE, paddingHorizontal: SPACING.xs },
   summary: {
     flexShrink: 1,
     flexDirection: "row",

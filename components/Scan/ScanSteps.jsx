@@ -1,9 +1,10 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { RADIUS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import AppText from "../common/AppText";
 import CheckMark from "../common/CheckMark";
+import StatusCircle from "../common/StatusCircle";
 
 const STEP_NAMES = ["撮影", "読み取り", "確認"];
 
@@ -23,7 +24,7 @@ export default function ScanSteps({ activeIndex }) {
             {index < activeIndex ? (
               <CheckMark isChecked />
             ) : (
-              <View style={[styles.number, isActive && styles.activeNumber]}>
+              <StatusCircle isFilled={isActive}>
                 <AppText
                   size="small"
                   isBold
@@ -32,7 +33,7 @@ export default function ScanSteps({ activeIndex }) {
                 >
                   {index + 1}
                 </AppText>
-              </View>
+              </StatusCircle>
             )}
             <AppText
               size="small"
@@ -58,15 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm
   },
-  line: { width: 26, flexShrink: 1, height: 2, backgroundColor: COLORS.divider },
-  number: {
-    width: 24,
-    height: 24,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderColor: COLORS.outline,
-    borderRadius: RADIUS.pill
-  },
-  activeNumber: { borderColor: COLORS.primary, backgroundColor: COLORS.primary }
+  line: { width: 26, flexShrink: 1, height: 2, backgroundColor: COLORS.divider }
 });

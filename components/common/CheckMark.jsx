@@ -1,25 +1,11 @@
 import Check from "lucide-react-native/icons/check";
-import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { RADIUS } from "../../constants/theme";
+import StatusCircle from "./StatusCircle";
 
 export default function CheckMark({ isChecked }) {
   return (
-    <View style={[styles.circle, isChecked && styles.checked]}>
+    <StatusCircle isFilled={isChecked}>
       {isChecked && <Check size={15} strokeWidth={3} color={COLORS.onPrimary} />}
-    </View>
+    </StatusCircle>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: 24,
-    height: 24,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderColor: COLORS.outline,
-    borderRadius: RADIUS.pill
-  },
-  checked: { borderColor: COLORS.primary, backgroundColor: COLORS.primary }
-});

@@ -8,15 +8,15 @@ import Touchable from "./Touchable";
 const NEUTRAL_PALETTE = { dot: COLORS.text, tint: COLORS.text, text: COLORS.onPrimary };
 
 /** One option of a radio group. `palette` is an entry of CHILD_COLORS. */
-export default function Chip({ label, palette, isSelected, onPress, onLayout }) {
+export default function Chip({ label, value, palette, isSelected, onSelect, onSelectedLayout }) {
   const { dot, tint, text } = palette ?? NEUTRAL_PALETTE;
   return (
     <Touchable
       role="radio"
       label={label}
       aria-checked={isSelected}
-      onPress={onPress}
-      onLayout={onLayout}
+      onPress={() => onSelect(value)}
+      onLayout={(event) => isSelected && onSelectedLayout?.(event)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { borderColor: dot, backgroundColor: tint }]}>

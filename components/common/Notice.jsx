@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
@@ -59,14 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: 16
   },
   icon: { marginTop: 13 },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm
-  },
+  body: { ...SPLIT_LINE_STYLE, flex: 1 },
   texts: { flexShrink: 1, paddingVertical: 11 },
   action: {
     minWidth: MIN_TOUCH_SIZE,

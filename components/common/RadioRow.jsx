@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/theme";
+import { ROW_STYLE, SPACING } from "../../constants/theme";
 import AppText from "./AppText";
 import CheckMark from "./CheckMark";
 import ColorDot from "./ColorDot";
@@ -30,12 +30,6 @@ export default function RadioRow({ label, detail, dotColor, isSelected, onPress 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm
-  },
+  row: { ...ROW_STYLE, paddingVertical: SPACING.sm },
   labels: { flex: 1 }
 });

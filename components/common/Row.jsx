@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/theme";
+import { ROW_STYLE, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -61,21 +61,8 @@ export default function Row({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingVertical: SPACING.xs
-  },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm
-  },
+  row: { ...ROW_STYLE, paddingVertical: SPACING.xs },
+  body: { ...SPLIT_LINE_STYLE, flex: 1 },
   labels: { flexShrink: 1, paddingVertical: SPACING.xs },
   value: { flexShrink: 1 }
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import { openApp, runUntilIdle, setUpScreenTests } from "../app";
-import { failNextWrite, listReminders, listStoredEvents } from "../device";
+import { failNextWrite, holdNextCall, listReminders, listStoredEvents } from "../device";
 import {
   dismissPicker,
   getButton,
@@ -49,6 +49,15 @@ test("Manual Add saves every field and shows the event in the list", async () =>
   expect(await listStoredEvents(device)).toMatchObject([
     { note: "体育館に集合", remindEnabled: false }
   ]);
+});
+
+test("Save shows that it is busy before the write ends", async () => {
+  const device = await openTrip();
+  holdNextCall(device.connection, "runAsync");
+
+  await pressButtons("保存");
+
+  expect(getButton("保存")).toBeBusy();
 });
 
 test("a double tap on Save adds one event", async () => {

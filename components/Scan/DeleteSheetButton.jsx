@@ -1,0 +1,39 @@
+import Trash from "lucide-react-native/icons/trash";
+import { deleteScan } from "../../actions/scans";
+import { COLORS } from "../../constants/colors";
+import { useServices } from "../../contexts/ServicesContext";
+import { countEvents } from "../../database/events";
+import { goBack } from "../../hooks/navigation";
+import { useDeletionDialogs } from "../../hooks/useDeletionDialogs";
+import { useTask } from "../../hooks/useTask";
+import IconButton from "../common/IconButton";
+
+export default function DeleteSheetButton({ scanId }) {
+  const services = useServices();
+  const { confirmDeletion, reportDeletion } = useDeletionDialogs();
+
+  const [deleteAndClose] = useTask(async () => {
+    const { eventCount, exportedCount } = await countEvents(services.database, { scanId });
+    const choice = await confirmDeletion({
+      title: "このおたよりを削除しますか？",
+      message:
+        eventCount > 0
+          ? `このおたよりから登録した予定が${eventCount}件あります。`
+          : "写真は元に戻せません。",
+      keepEventsLabel: eventCount > 0 && "写真だけ削除する",
+      exportedCount
+    });
+    if (!choice) return;
+    reportDeletion("おたよりを削除しました", await deleteScan(services, scanId, choice));
+    goBack();
+  }, "削除できませんでした");
+
+  return (
+    <IconButton
+      icon={Trash}
+      label="おたよりを削除"
+      color={COLORS.primary}
+      onPress={deleteAndClose}
+    />
+  );
+}
