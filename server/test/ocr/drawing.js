@@ -45,6 +45,12 @@ export function createJpeg(shapes) {
   return renderShapes(shapes, 1414, 2000).jpeg({ quality: 90 }).toBuffer();
 }
 
+/** Returns a losslessly encoded page, turned clockwise by `angle` degrees. */
+export async function createTurnedPng(shapes, angle) {
+  const page = await renderShapes(shapes, 1414, 2000).png().toBuffer();
+  return sharp(page).rotate(angle).png().toBuffer();
+}
+
 export function getPixel({ data, width }, x, y) {
   return data[y * width + x];
 }

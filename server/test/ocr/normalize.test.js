@@ -13,6 +13,7 @@ import { removeShadow } from "../../src/engines/ocr/normalize/removeShadow.js";
 import {
   createImage,
   createJpeg,
+  createTurnedPng,
   drawParagraph,
   drawPath,
   drawRectangle,
@@ -166,5 +167,18 @@ describe("quarter turns", () => {
       x: expect.closeTo(expected.x),
       y: expect.closeTo(expected.y)
     });
+  });
+
+  test.each([
+    [90, 0],
+    [180, 2],
+    [270, 2]
+  ])("a page turned by %i° gives the pixels of the upright page", async (angle, turnCount) => {
+    const shapes = [`<g transform="rotate(3)">${PARAGRAPH}</g>`];
+    const upright = await normalizePage(await createTurnedPng(shapes, 0));
+
+    const turned = await normalizePage(await createTurnedPng(shapes, angle), turnCount);
+
+    expect(Buffer.compare(turned.image.data, upright.image.data)).toBe(0);
   });
 });
