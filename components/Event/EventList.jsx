@@ -2,9 +2,6 @@ import ListBody from "../common/ListBody";
 import EventRow from "./EventRow";
 import MonthHeading from "./MonthHeading";
 
-// Rows hold no state, so a new result reuses the mounted rows instead of replacing them.
-const getRowKey = (event, index) => String(index);
-
 /** Lists events under their month and day. The list's header may name the first month itself. */
 export default function EventList({ events = [], hasFirstMonthHeading = true, ...listProps }) {
   function renderEvent({ item: event, index }) {
@@ -20,7 +17,5 @@ export default function EventList({ events = [], hasFirstMonthHeading = true, ..
     );
   }
 
-  return (
-    <ListBody data={events} keyExtractor={getRowKey} renderItem={renderEvent} {...listProps} />
-  );
+  return <ListBody data={events} renderItem={renderEvent} {...listProps} />;
 }
