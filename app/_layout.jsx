@@ -12,7 +12,7 @@ export function ErrorBoundary({ retry }) {
   return (
     <ErrorScreen
       title="問題が発生しました"
-      detail="保存済みの予定は消えていません。もう一度お試しください。"
+      detail={"保存済みの予定は消えていません。\nもう一度お試しください。"}
       onRetry={retry}
     />
   );

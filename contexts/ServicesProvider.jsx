@@ -37,7 +37,9 @@ export default function ServicesProvider({ deviceServices, isWaiting = false, ch
     <SafeAreaProvider>
       <ErrorScreen
         title="データを開けませんでした"
-        detail="保存したデータは消していません。端末の空き容量と、アプリが最新かどうかを確認して、もう一度お試しください。"
+        detail={
+          "保存したデータは消えていません。\n空き容量とアプリの更新を確認して、\nもう一度お試しください。"
+        }
         onRetry={retryLaunch}
       />
     </SafeAreaProvider>

@@ -10,7 +10,7 @@ export function useDeletionDialogs() {
     if (exportedCount === 0) return false;
     return askQuestion({
       title: "カレンダーからも削除しますか？",
-      message: `カレンダーに書き出した予定が${exportedCount}件あります。`,
+      message: `書き出し済みの予定が${exportedCount}件あります。`,
       answers: [
         { label: "カレンダーには残す", value: false },
         { label: "カレンダーからも削除する", variant: "danger" }

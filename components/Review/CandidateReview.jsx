@@ -21,7 +21,7 @@ import ReviewHeader from "./ReviewHeader";
 
 const DISCARD_QUESTION = {
   title: "このおたよりを破棄しますか？",
-  message: "読み取った内容と、撮影した写真を削除します。",
+  message: "読み取った内容と写真を削除します。",
   answers: [{ label: "破棄する", variant: "danger" }]
 };
 

@@ -34,7 +34,7 @@ export default function NothingFound({ scan }) {
         <MascotMessage
           expression="puzzled"
           title="予定が見つかりませんでした"
-          detail="明るい場所で、紙全体をまっすぐ撮ってみてください。写真は下書きに残ります。"
+          detail={"明るい場所で、紙全体を\nまっすぐ撮ってみてください。\n写真は下書きに残ります。"}
         >
           <Button label="撮り直す" icon={Camera} onPress={retakePages} />
           <Button label="手入力で追加" variant="outline" onPress={addManually} />

@@ -17,9 +17,7 @@ export default function DeleteSheetButton({ scanId }) {
     const choice = await confirmDeletion({
       title: "このおたよりを削除しますか？",
       message:
-        eventCount > 0
-          ? `このおたよりから登録した予定が${eventCount}件あります。`
-          : "写真は元に戻せません。",
+        eventCount > 0 ? `登録済みの予定が${eventCount}件あります。` : "写真は元に戻せません。",
       keepEventsLabel: eventCount > 0 && "写真だけ削除する",
       exportedCount
     });

@@ -28,8 +28,8 @@ export default function Viewfinder({ isFull, isBusy, onCapture, onPickImages }) 
           title={hasFailed ? "カメラを起動できませんでした" : "カメラを使えません"}
           detail={
             hasFailed
-              ? "もう一度試すか、撮影済みの写真を選んでください。"
-              : "端末の設定でカメラへのアクセスを許可するか、撮影済みの写真を選んでください。"
+              ? "もう一度試すか、\n撮影済みの写真を選んでください。"
+              : "端末の設定でカメラを許可するか、\n撮影済みの写真を選んでください。"
           }
         >
           <Button

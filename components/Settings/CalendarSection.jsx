@@ -12,7 +12,7 @@ import { useTask } from "../../hooks/useTask";
 import Row from "../common/Row";
 import Section from "../common/Section";
 
-const LOCAL_CALENDAR_NOTE = "このカレンダーは端末の中だけにあり、家族とは共有されません。";
+const LOCAL_CALENDAR_NOTE = "この端末だけのカレンダーです。\n家族とは共有されません。";
 
 async function describeExportCalendar(calendar, calendarId) {
   if (!calendarId) return { name: "未設定" };
@@ -52,7 +52,7 @@ export default function CalendarSection() {
     }
     const isConfirmed = await askQuestion({
       title: `${eventIds.length}件を書き出しますか？`,
-      message: "書き出し済みの予定は、重複せずに更新されます。",
+      message: "書き出し済みの予定は重複しません。",
       answers: [{ label: "書き出す" }]
     });
     return isConfirmed && exportManyEvents(eventIds);

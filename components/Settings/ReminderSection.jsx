@@ -44,7 +44,7 @@ export default function ReminderSection() {
       if (await sendTestNotification(services)) return showSnackbar("テスト通知を送りました");
       const shouldOpenSettings = await showAlert({
         title: "通知がオフです",
-        message: "端末の設定で、あしたくの通知を許可してください。",
+        message: "端末の設定で通知を許可してください。",
         answers: [{ label: "設定を開く" }]
       });
       return shouldOpenSettings && services.system.openSettings();

@@ -14,8 +14,8 @@ import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
 import AppText from "./AppText";
 
-// Longer messages are paragraphs, which read better aligned to the left.
-const MAX_CENTERED_LENGTH = 30;
+// A longer message wraps, and Japanese that wraps inside a word reads better aligned to the left.
+const MAX_CENTERED_LENGTH = 20;
 
 /**
  * Without `onDismiss` the dialog cannot be closed. It is a view, not a native modal: iOS drops a

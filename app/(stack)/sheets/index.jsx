@@ -34,7 +34,7 @@ export default function SheetsScreen() {
           query.data ? (
             <MascotMessage
               title="おたよりはまだありません"
-              detail="撮影したおたよりと下書きは、ここで見返せます。"
+              detail={"撮影したおたよりと下書きは、\nここで見返せます。"}
             />
           ) : (
             <QueryFallback query={query} />

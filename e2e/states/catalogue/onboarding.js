@@ -34,7 +34,7 @@ export const ONBOARDING_STATES = [
   {
     name: "settings-test-notification-denied",
     steps: [press("テスト通知を送る")],
-    text: "あしたくの通知を許可してください"
+    text: "端末の設定で通知を許可してください"
   },
   {
     name: "settings-nothing-to-export",
