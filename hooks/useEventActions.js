@@ -14,7 +14,7 @@ export function useEventActions(event, { saveForm, saveEdits, leaveScreen }) {
   const services = useServices();
   const { today } = useClock();
   const reportSave = useSaveFeedback();
-  const postpone = usePostponement();
+  const askAndPostpone = usePostponement();
   const { exportOneEvent } = useCalendarExport();
   const { confirmDeletion, reportDeletion } = useDeletionDialogs();
 
@@ -35,7 +35,7 @@ export function useEventActions(event, { saveForm, saveEdits, leaveScreen }) {
 
   const [postponeAndClose] = useTask(async () => {
     const savedEvent = await saveEdits();
-    const result = savedEvent && (await postpone(savedEvent));
+    const result = savedEvent && (await askAndPostpone(savedEvent));
     if (!result) return;
     reportSave(`${formatDate(result.event.date, today)}に延期しました`, result);
     leaveScreen(goBack);

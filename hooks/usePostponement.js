@@ -31,7 +31,7 @@ export function usePostponement() {
     return answer && pickOtherDate();
   }
 
-  return async function postpone(event) {
+  return async function askAndPostpone(event) {
     const date = await askForDate(event);
     if (!date) return null;
     if (date <= event.date) {

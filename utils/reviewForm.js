@@ -19,7 +19,7 @@ function toReviewForm(row, extraFields) {
   };
 }
 
-export function toReviewRow(form) {
+function toReviewRow(form) {
   return { ...form, items: listFormItems(form).map((item) => item.label) };
 }
 

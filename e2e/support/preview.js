@@ -3,14 +3,14 @@ import { expect } from "@playwright/test";
 import { READER_URL } from "./addresses";
 
 /** The date on which the "family" sample has its 遠足 tomorrow, 5月12日(水). */
-export const DEFAULT_NOW = "2027-05-11T15:00";
+const DEFAULT_NOW = "2027-05-11T15:00";
 
 /** Sets the browser's clock to `localTime` in Tokyo. It keeps running, which animations need. */
 export function setClock(page, localTime) {
   return page.clock.setSystemTime(`${localTime}+09:00`);
 }
 
-export function waitForApp(page) {
+function waitForApp(page) {
   return expect(page.getByRole("heading").first()).toBeVisible({ timeout: 120_000 });
 }
 
@@ -33,7 +33,7 @@ export async function restartApp(page) {
   await waitForApp(page);
 }
 
-export function getFakeState(page) {
+function getFakeState(page) {
   return page.evaluate(() => globalThis.ashitakuDev.getState());
 }
 
