@@ -56,6 +56,9 @@ export default function MonthView() {
     <EventList
       events={events}
       hasFirstMonthHeading={false}
+      // The grid takes half of the screen, and a busy day must not delay it.
+      initialNumToRender={3}
+      windowSize={2}
       bottomPadding={ADD_BUTTON_CLEARANCE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyDay}
