@@ -25,8 +25,9 @@ function describeReminder(events, child, reminderTime) {
 }
 
 function wasPending(reminder, model) {
-  const serialize = ({ key, fireAt, title, body }) => JSON.stringify([key, fireAt, title, body]);
-  return model.pending.map(serialize).includes(serialize(reminder));
+  const serializeReminder = ({ key, fireAt, title, body }) =>
+    JSON.stringify([key, fireAt, title, body]);
+  return model.pending.map(serializeReminder).includes(serializeReminder(reminder));
 }
 
 /** `model.pending` is the previous result, less the reminders that have since been delivered. */

@@ -36,9 +36,9 @@ test("saves the rows with their scan, dropping blank items", async () => {
 test("saves once for a double tap", async () => {
   const services = await startTestApp();
   const scan = await addDraft(services);
-  const register = () => registerCandidates(services, scan.id, [createReviewRow()]);
+  const registerScan = () => registerCandidates(services, scan.id, [createReviewRow()]);
 
-  await Promise.all([register(), register()]);
+  await Promise.all([registerScan(), registerScan()]);
 
   expect(await describeEvents(services)).toEqual(["2027-05-12 遠足"]);
 });

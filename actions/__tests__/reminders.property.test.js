@@ -87,8 +87,8 @@ const STEPS = {
   // Jest cannot change the zone. To the app, a new zone shifts every pending reminder's local time.
   async changeTimeZone({ services, model }) {
     const { store } = services.notifier;
-    const shift = (reminder) => ({ ...reminder, fireAt: reminder.fireAt + 9 * 3_600_000 });
-    store.update({ pending: store.get().pending.map(shift) });
+    const shiftFireTime = (reminder) => ({ ...reminder, fireAt: reminder.fireAt + 9 * 3_600_000 });
+    store.update({ pending: store.get().pending.map(shiftFireTime) });
     model.pending = [];
   },
   async changePermission({ services, model }, { index }) {

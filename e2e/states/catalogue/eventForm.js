@@ -1,4 +1,4 @@
-import { fill, patchFakes, press, select } from "./steps";
+import { fillField, patchFakes, press, selectControl } from "./steps";
 
 export const EVENT_FORM_STATES = [
   {
@@ -38,7 +38,11 @@ export const EVENT_FORM_STATES = [
     ],
     text: "書き出し先のカレンダー"
   },
-  { name: "event-exported", steps: [select("radio", /^家族/)], text: "カレンダーに書き出しました" },
+  {
+    name: "event-exported",
+    steps: [selectControl("radio", /^家族/)],
+    text: "カレンダーに書き出しました"
+  },
   { name: "event-delete", steps: [press("予定を削除")], text: "この予定を削除しますか？" },
   {
     name: "event-delete-entry",
@@ -50,7 +54,7 @@ export const EVENT_FORM_STATES = [
     steps: [
       press("キャンセル"),
       patchFakes({ calendar: { isFailing: true } }),
-      fill("タイトル", "春の遠足"),
+      fillField("タイトル", "春の遠足"),
       press("保存")
     ],
     text: "カレンダー未更新"
@@ -78,7 +82,7 @@ export const EVENT_FORM_STATES = [
   },
   {
     name: "event-deadline-submitted",
-    steps: [select("switch", /^提出済み/)],
+    steps: [selectControl("switch", /^提出済み/)],
     text: "前日の通知を止めました"
   },
   {
@@ -89,15 +93,15 @@ export const EVENT_FORM_STATES = [
   },
   {
     name: "event-time-picker",
-    steps: [select("switch", "終日"), press(/^終了時刻/)],
+    steps: [selectControl("switch", "終日"), press(/^終了時刻/)],
     text: "決定"
   },
   {
     name: "event-invalid",
     steps: [
       press("決定"),
-      fill("新しい持ち物", "水筒".repeat(21)),
-      fill("メモ", "雨天の場合は中止します。".repeat(42)),
+      fillField("新しい持ち物", "水筒".repeat(21)),
+      fillField("メモ", "雨天の場合は中止します。".repeat(42)),
       press("保存")
     ],
     text: "入力内容を確認してください",
@@ -108,7 +112,7 @@ export const EVENT_FORM_STATES = [
     name: "event-save-failed",
     steps: [
       press("破棄して戻る", "予定を追加"),
-      fill("タイトル", "お誕生会"),
+      fillField("タイトル", "お誕生会"),
       patchFakes({ preview: { isDatabaseWriteFailing: true } }),
       press("保存")
     ],

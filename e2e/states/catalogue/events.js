@@ -1,4 +1,4 @@
-import { fill, patchFakes, press, select } from "./steps";
+import { fillField, patchFakes, press, selectControl } from "./steps";
 
 const TAP_REMINDER = { notifier: { launchTapId: "reminder_2027-05-12_child-0" } };
 
@@ -36,28 +36,28 @@ export const EVENTS_STATES = [
   { name: "events", launch: { sample: "family" }, text: "あしたの持ち物", isLong: true },
   {
     name: "events-packed",
-    steps: [select("checkbox", "お弁当"), select("checkbox", "おしぼり")],
+    steps: [selectControl("checkbox", "お弁当"), selectControl("checkbox", "おしぼり")],
     text: "準備できました"
   },
   {
     name: "events-filtered-past",
-    steps: [select("radio", "そら"), select("radio", "過去")],
+    steps: [selectControl("radio", "そら"), selectControl("radio", "過去")],
     text: "交通安全教室"
   },
-  { name: "events-filter-empty", steps: [select("radio", "未設定")], text: "「未設定」の" },
+  { name: "events-filter-empty", steps: [selectControl("radio", "未設定")], text: "「未設定」の" },
   {
     name: "month",
-    steps: [press("すべての予定を見る", "月で表示"), select("radio", /^5月18日/)],
+    steps: [press("すべての予定を見る", "月で表示"), selectControl("radio", /^5月18日/)],
     text: "調理実習",
     isLong: true
   },
-  { name: "month-holiday", steps: [select("radio", /^5月5日/)], text: "こどもの日" },
+  { name: "month-holiday", steps: [selectControl("radio", /^5月5日/)], text: "こどもの日" },
   { name: "month-date-picker", steps: [press(/表示する日を選ぶ$/)], text: "決定" },
   { name: "search-blank", steps: [press("キャンセル", "予定を検索")], text: "予定を探す" },
-  { name: "search-results", steps: [fill("検索する言葉", "遠足")], text: "予備日" },
+  { name: "search-results", steps: [fillField("検索する言葉", "遠足")], text: "予備日" },
   {
     name: "search-no-results",
-    steps: [fill("検索する言葉", "運動会")],
+    steps: [fillField("検索する言葉", "運動会")],
     text: "見つかりませんでした"
   },
 
@@ -68,7 +68,7 @@ export const EVENTS_STATES = [
   },
   {
     name: "packing-complete",
-    steps: [select("checkbox", "お弁当"), select("checkbox", "おしぼり")],
+    steps: [selectControl("checkbox", "お弁当"), selectControl("checkbox", "おしぼり")],
     text: "準備できました！"
   },
 
@@ -83,13 +83,13 @@ export const EVENTS_STATES = [
   { name: "promotion-done", steps: [press("学年を上げる")], text: "ご進級おめでとうございます" },
   {
     name: "events-past-empty",
-    steps: [press(/家庭調査票/, "予定を削除", "削除する"), select("radio", "過去")],
+    steps: [press(/家庭調査票/, "予定を削除", "削除する"), selectControl("radio", "過去")],
     text: "過去の予定はありません"
   },
   {
     name: "events-reminders-failed",
     steps: [
-      select("radio", "これから"),
+      selectControl("radio", "これから"),
       patchFakes({ notifier: { isFailing: true, pending: [] } })
     ],
     text: "通知を予約できませんでした"

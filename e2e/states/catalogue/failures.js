@@ -1,5 +1,5 @@
 import { getEventRows } from "../../support/controls";
-import { patchFakes, press, select } from "./steps";
+import { patchFakes, press, selectControl } from "./steps";
 
 function setDatabaseReads(databaseReadMode) {
   return patchFakes({ preview: { databaseReadMode } });
@@ -48,14 +48,14 @@ export const FAILURE_STATES = [
   {
     name: "events-query-failed",
     launch: { sample: { events: [{ title: "遠足", dayOffset: 2 }] } },
-    steps: [waitForEventRow, setDatabaseReads("failing"), select("radio", "過去")],
+    steps: [waitForEventRow, setDatabaseReads("failing"), selectControl("radio", "過去")],
     text: "読み込めませんでした"
   },
   {
     name: "event-loading",
     steps: [
       setDatabaseReads("working"),
-      select("radio", "これから"),
+      selectControl("radio", "これから"),
       waitForEventRow,
       setDatabaseReads("pending"),
       press(/遠足/)

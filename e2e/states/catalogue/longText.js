@@ -1,11 +1,11 @@
-import { press, select, switchTab } from "./steps";
+import { press, selectControl, switchTab } from "./steps";
 
 /** 10 children, with names, titles, items and notes at their length limits. */
 export const LONG_TEXT_STATES = [
   { name: "long-events", launch: { sample: "longText" }, text: "あしたの持ち物", isLong: true },
   {
     name: "long-month",
-    steps: [press("月で表示"), select("radio", /^5月13日/)],
+    steps: [press("月で表示"), selectControl("radio", /^5月13日/)],
     text: "予備日",
     isLong: true
   },

@@ -1,4 +1,4 @@
-import { fill, press, select, switchTab } from "./steps";
+import { fillField, press, selectControl, switchTab } from "./steps";
 
 export const ONBOARDING_STATES = [
   {
@@ -16,13 +16,13 @@ export const ONBOARDING_STATES = [
   { name: "onboarding-child-invalid", steps: [press("保存")], text: "入力してください" },
   {
     name: "onboarding-child-grade",
-    steps: [fill("名前", "はな"), press(/^学年/)],
+    steps: [fillField("名前", "はな"), press(/^学年/)],
     text: "0歳児",
     isLong: true
   },
   {
     name: "onboarding-notifications",
-    steps: [select("radio", "年中"), press("保存")],
+    steps: [selectControl("radio", "年中"), press("保存")],
     text: "持ち物をお知らせします"
   },
   { name: "events-empty-notifications-off", steps: [press("次へ")], text: "通知がオフです" },

@@ -1,4 +1,4 @@
-import { fill, patchFakes, press, readCandidates, select } from "./steps";
+import { fillField, patchFakes, press, readCandidates, selectControl } from "./steps";
 
 /** `rowIndex` is a row of the schedule table on the preview's sample sheet. */
 function createSource(rowIndex, text) {
@@ -103,7 +103,7 @@ export const REVIEW_STATES = [
   },
   {
     name: "review-added-row",
-    steps: [press("遠足の詳細を編集", "足りない予定を追加"), fill("タイトル", "保護者会")],
+    steps: [press("遠足の詳細を編集", "足りない予定を追加"), fillField("タイトル", "保護者会")],
     text: "日付を選ぶ"
   },
   {
@@ -118,7 +118,7 @@ export const REVIEW_STATES = [
   },
   {
     name: "events-registered",
-    steps: [press("キャンセル"), fill("タイトル", ""), press(/件を登録する$/)],
+    steps: [press("キャンセル"), fillField("タイトル", ""), press(/件を登録する$/)],
     text: "4件を登録しました"
   },
 
@@ -150,7 +150,7 @@ export const REVIEW_STATES = [
     steps: [
       patchFakes({ network: { isOffline: false } }),
       readCandidates(REISSUED_CANDIDATES, "再試行"),
-      select("checkbox", "登録済みの予定を更新する")
+      selectControl("checkbox", "登録済みの予定を更新する")
     ],
     text: "同じ名前の予定が別の日にあります",
     isLong: true

@@ -1,4 +1,4 @@
-import { patchFakes, press, select, suspendService } from "./steps";
+import { patchFakes, press, selectControl, suspendService } from "./steps";
 
 const EXPORT_ALL = "これからの予定をすべて書き出す";
 
@@ -47,7 +47,7 @@ export const SETTINGS_STATES = [
   },
   {
     name: "settings-export-failed",
-    steps: [press("書き出す"), select("radio", /^カレンダー/)],
+    steps: [press("書き出す"), selectControl("radio", /^カレンダー/)],
     text: "11件を書き出せませんでした",
     isLong: true
   },
@@ -73,7 +73,7 @@ export const SETTINGS_STATES = [
   },
   {
     name: "settings-export-progress",
-    steps: [suspendService("calendar", "createEntry", 4), select("radio", /^ファミリー/)],
+    steps: [suspendService("calendar", "createEntry", 4), selectControl("radio", /^ファミリー/)],
     text: "4 / 11"
   }
 ];

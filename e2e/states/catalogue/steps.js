@@ -9,11 +9,11 @@ export function press(...buttonNames) {
   };
 }
 
-export function select(role, name) {
+export function selectControl(role, name) {
   return (page) => getControl(page, role, name).first().click();
 }
 
-export function fill(fieldName, text) {
+export function fillField(fieldName, text) {
   return (page) => getField(page, fieldName).last().fill(text);
 }
 
