@@ -1,9 +1,18 @@
+import { useKeyExtractor } from "../../hooks/useKeyExtractor";
 import ListBody from "../common/ListBody";
 import EventRow from "./EventRow";
 import MonthHeading from "./MonthHeading";
 
+const NO_EVENTS = [];
+
 /** Lists events under their month and day. The list's header may name the first month itself. */
-export default function EventList({ events = [], hasFirstMonthHeading = true, ...listProps }) {
+export default function EventList({
+  events = NO_EVENTS,
+  hasFirstMonthHeading = true,
+  ...listProps
+}) {
+  const getRowKey = useKeyExtractor(events);
+
   function renderEvent({ item: event, index }) {
     const previousDate = events[index - 1]?.date;
     const hasMonthHeading = previousDate
@@ -17,5 +26,7 @@ export default function EventList({ events = [], hasFirstMonthHeading = true, ..
     );
   }
 
-  return <ListBody data={events} renderItem={renderEvent} {...listProps} />;
+  return (
+    <ListBody data={events} keyExtractor={getRowKey} renderItem={renderEvent} {...listProps} />
+  );
 }
