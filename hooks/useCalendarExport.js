@@ -93,6 +93,7 @@ export function useCalendarExport() {
     showSnackbar("カレンダーに書き出しました");
   }
 
+  // React Compiler does not support a recursive function declaration here.
   /** Resolves with true when every event was exported. */
   const exportManyEvents = async (eventIds) => {
     if (!(await ensureCalendar())) return false;

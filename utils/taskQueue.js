@@ -18,6 +18,7 @@ export function createReadWriteQueue() {
   let allTasks = Promise.resolve();
 
   function trackTask(result) {
+    // Dropping the outcomes keeps the chain from retaining every earlier result.
     allTasks = Promise.allSettled([allTasks, result]).then(() => {});
     return result;
   }

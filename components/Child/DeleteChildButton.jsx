@@ -1,11 +1,9 @@
-import Trash from "lucide-react-native/icons/trash";
 import { deleteChild } from "../../actions/children";
-import { COLORS } from "../../constants/colors";
 import { useServices } from "../../contexts/ServicesContext";
 import { countEvents } from "../../database/events";
 import { useDeletionDialogs } from "../../hooks/useDeletionDialogs";
 import { useTask } from "../../hooks/useTask";
-import IconButton from "../common/IconButton";
+import TrashButton from "../common/TrashButton";
 
 export default function DeleteChildButton({ child: { id, name }, onDeleted }) {
   const services = useServices();
@@ -24,12 +22,5 @@ export default function DeleteChildButton({ child: { id, name }, onDeleted }) {
     onDeleted();
   }, "削除できませんでした");
 
-  return (
-    <IconButton
-      icon={Trash}
-      label="お子さまを削除"
-      color={COLORS.primary}
-      onPress={confirmAndDelete}
-    />
-  );
+  return <TrashButton label="お子さまを削除" onPress={confirmAndDelete} />;
 }

@@ -2,22 +2,20 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Trash from "lucide-react-native/icons/trash";
 import Umbrella from "lucide-react-native/icons/umbrella";
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { useClock } from "../../contexts/ClockContext";
 import { useEventActions } from "../../hooks/useEventActions";
 import { useEventForm } from "../../hooks/useEventForm";
 import { formatKindLabel } from "../../utils/eventKinds";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
-import IconButton from "../common/IconButton";
 import Notice from "../common/Notice";
 import Page from "../common/Page";
 import Row from "../common/Row";
 import Section from "../common/Section";
 import SwitchRow from "../common/SwitchRow";
+import TrashButton from "../common/TrashButton";
 import EventFields from "./EventFields";
 
 export default function EventDetail({ event }) {
@@ -50,14 +48,7 @@ export default function EventDetail({ event }) {
       title="予定"
       scrollRef={scrollRef}
       footer={footer}
-      trailing={
-        <IconButton
-          icon={Trash}
-          label="予定を削除"
-          color={COLORS.primary}
-          onPress={actions.deleteAndClose}
-        />
-      }
+      trailing={<TrashButton label="予定を削除" onPress={actions.deleteAndClose} />}
     >
       {event.isCalendarOutdated && (
         <Notice

@@ -1,12 +1,10 @@
-import Trash from "lucide-react-native/icons/trash";
 import { deleteScan } from "../../actions/scans";
-import { COLORS } from "../../constants/colors";
 import { useServices } from "../../contexts/ServicesContext";
 import { countEvents } from "../../database/events";
 import { goBack } from "../../hooks/navigation";
 import { useDeletionDialogs } from "../../hooks/useDeletionDialogs";
 import { useTask } from "../../hooks/useTask";
-import IconButton from "../common/IconButton";
+import TrashButton from "../common/TrashButton";
 
 export default function DeleteSheetButton({ scanId }) {
   const services = useServices();
@@ -26,12 +24,5 @@ export default function DeleteSheetButton({ scanId }) {
     goBack();
   }, "削除できませんでした");
 
-  return (
-    <IconButton
-      icon={Trash}
-      label="おたよりを削除"
-      color={COLORS.primary}
-      onPress={deleteAndClose}
-    />
-  );
+  return <TrashButton label="おたよりを削除" onPress={deleteAndClose} />;
 }
