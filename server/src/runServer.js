@@ -1,5 +1,5 @@
-import { createOcrEngine } from "./engines/ocr/index.js";
-import { createProviderEngine } from "./engines/provider/createProviderEngine.js";
+import { createOcrEngine } from "./reading/createOcrEngine.js";
+import { createProviderEngine } from "./provider/createProviderEngine.js";
 import { createLogger } from "./logger.js";
 import { startServer } from "./startServer.js";
 

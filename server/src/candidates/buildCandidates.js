@@ -54,7 +54,7 @@ function compareByDate(first, second) {
  * Turns what an engine found on the pages into the candidates of POST /read, in date order with
  * undated ones last. `scanDate` is YYYY-MM-DD.
  *
- * @param {import("../engines/printedSheet.js").PrintedSheet} printedSheet
+ * @param {import("./printedSheet.js").PrintedSheet} printedSheet
  */
 export function buildCandidates({ pages, entries }, scanDate) {
   const pageContexts = buildPageContexts(pages, scanDate);

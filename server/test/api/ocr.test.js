@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { createOcrEngine } from "../../src/engines/ocr/index.js";
+import { createOcrEngine } from "../../src/reading/createOcrEngine.js";
 import { postRead, startCancellableRead } from "../support/client.js";
 import { createBlankImage, JPEG_VARIANTS, OUTING_SHEET } from "../support/images.js";
 import { startTestServer } from "../support/testServer.js";

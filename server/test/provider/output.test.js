@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createMessageReply } from "../../dev/fakeProvider.js";
-import { parseCompactDate } from "../../src/engines/provider/compactDate.js";
+import { parseCompactDate } from "../../src/provider/compactDate.js";
 import { postRead } from "../support/client.js";
 import { BLANK_PAGE } from "../support/images.js";
 import { createPrintedDate } from "../support/printedSheets.js";

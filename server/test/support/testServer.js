@@ -2,7 +2,7 @@ import { onTestFinished } from "vitest";
 import { createIsolatedEnvironment } from "../../dev/environment.js";
 import { FAKE_API_KEY, startFakeProvider } from "../../dev/fakeProvider.js";
 import { parseConfig } from "../../src/config.js";
-import { createProviderEngine } from "../../src/engines/provider/createProviderEngine.js";
+import { createProviderEngine } from "../../src/provider/createProviderEngine.js";
 import { TIMEOUTS } from "../../src/limits.js";
 import { createLogger } from "../../src/logger.js";
 import { startServer } from "../../src/startServer.js";

@@ -1,0 +1,34 @@
+import { WHITE } from "../raster/grayImage.js";
+import { cv, filterImage } from "../raster/opencv.js";
+
+export const SIDE_PADDING = 2;
+// Tesseract scales any line to this height; giving it that size avoids a second resampling.
+const NETWORK_INPUT_HEIGHT = 48;
+const MIN_CUBIC_SCALE = 0.8;
+const SHARPEN_SIGMA = 1.4;
+const SHARPEN_AMOUNT = 0.7;
+const PAPER_LEVEL = 245;
+const MIN_CONTRAST = 40;
+
+/** Returns a phrase's `image` as the network's input: scaled, sharpened and at full contrast. */
+export function scalePhrase(image, scaleX, scaleY) {
+  const width = Math.ceil(image.width * scaleX);
+  const height = Math.min(NETWORK_INPUT_HEIGHT, Math.round(image.height * scaleY));
+  return filterImage(image, (source, destination, track) => {
+    const scaled = track(new cv.Mat());
+    const interpolation = scaleY < MIN_CUBIC_SCALE ? cv.INTER_AREA : cv.INTER_CUBIC;
+    cv.resize(source, scaled, new cv.Size(width, height), 0, 0, interpolation);
+
+    const blurred = track(new cv.Mat());
+    cv.GaussianBlur(scaled, blurred, new cv.Size(0, 0), SHARPEN_SIGMA);
+    cv.addWeighted(scaled, 1 + SHARPEN_AMOUNT, blurred, -SHARPEN_AMOUNT, 0, scaled);
+
+    const inkLevel = Math.min(cv.minMaxLoc(scaled).minVal, PAPER_LEVEL - MIN_CONTRAST);
+    const gain = WHITE / (PAPER_LEVEL - inkLevel);
+    scaled.convertTo(scaled, -1, gain, -gain * inkLevel);
+
+    const top = Math.floor((NETWORK_INPUT_HEIGHT - height) / 2);
+    const margins = [top, NETWORK_INPUT_HEIGHT - height - top, SIDE_PADDING, SIDE_PADDING];
+    cv.copyMakeBorder(scaled, destination, ...margins, cv.BORDER_CONSTANT, new cv.Scalar(WHITE));
+  });
+}
