@@ -6,7 +6,10 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
   "standard-navigation",
   "lucide-react-native",
-  "@dr.pogodin"
+  "@dr.pogodin",
+  "@shopify/flash-list",
+  "p-limit",
+  "yocto-queue"
 ];
 
 function createProject(platform) {

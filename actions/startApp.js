@@ -1,9 +1,10 @@
+import limitConcurrency from "p-limit";
 import { prepareDatabase } from "../database/prepareDatabase";
 import { hasScansInProgress, resetScansInProgress } from "../database/scans";
 import { loadSettings } from "../database/settings";
 import { logError } from "../utils/logError";
 import { createStore } from "../utils/store";
-import { coalesceRuns, createTaskQueue } from "../utils/taskQueue";
+import { coalesceRuns } from "../utils/taskQueue";
 import { refreshOutdatedEntries } from "./calendarEntries";
 import { resetStaleFilter } from "./eventFilter";
 import { removeOrphanedPhotos } from "./photos";
@@ -15,11 +16,13 @@ async function recoverScans({ database }) {
 }
 
 function watchReminderInputs({ database, settings, requestReminderSync }) {
-  let { reminderTime } = settings.get();
+  const getReminderTimes = () =>
+    `${settings.get().reminderTime} ${settings.get().morningReminderTime}`;
+  let reminderTimes = getReminderTimes();
   database.subscribe(requestReminderSync);
   settings.subscribe(() => {
-    if (settings.get().reminderTime === reminderTime) return;
-    reminderTime = settings.get().reminderTime;
+    if (getReminderTimes() === reminderTimes) return;
+    reminderTimes = getReminderTimes();
     requestReminderSync();
   });
 }
@@ -35,8 +38,8 @@ export async function startApp(deviceServices) {
     reminderStatus: createStore({ permission: null, hasFailed: false }),
     requestReminderSync: coalesceRuns(() => reconcileReminders(services)),
     // To avoid deadlock, queues nest only in this order: photos, calendar, database.
-    enqueuePhotoTask: createTaskQueue(),
-    enqueueCalendarTask: createTaskQueue()
+    enqueuePhotoTask: limitConcurrency(1),
+    enqueueCalendarTask: limitConcurrency(1)
   };
 
   // A full disk must not keep the parent from reading the events.

@@ -11,6 +11,7 @@ export const MAX_PAGE_COUNT = 4;
 // iOS keeps at most 64 pending notifications.
 export const MAX_REMINDER_COUNT = 60;
 export const REMINDER_MINUTE_STEP = 5;
+export const ADVANCE_REMINDER_DAY_COUNTS = [3, 7];
 
 export const MIN_CONFIDENCE = 0.7;
 export const OVERDUE_DEADLINE_DAY_COUNT = 7;

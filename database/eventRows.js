@@ -5,6 +5,8 @@ import { normalizeForSearch, normalizeLabel } from "../utils/text";
 export const SELECT_EVENTS = `
   SELECT id, scan_id AS scanId, child_id AS childId, title, date, start_time AS startTime,
     end_time AS endTime, all_day AS allDay, kind, note, remind_enabled AS remindEnabled,
+    dismissal_time AS dismissalTime, advance_reminder_day_count AS advanceReminderDayCount,
+    origin_scan_id AS originScanId, reading,
     is_submitted AS isSubmitted, notification_id AS notificationId,
     calendar_event_id AS calendarEventId, calendar_id AS calendarId,
     is_calendar_outdated AS isCalendarOutdated, created_at AS createdAt, updated_at AS updatedAt,
@@ -23,6 +25,7 @@ export function parseEventRow(row) {
     remindEnabled: row.remindEnabled === 1,
     isSubmitted: row.isSubmitted === 1,
     isCalendarOutdated: row.isCalendarOutdated === 1,
+    reading: JSON.parse(row.reading),
     items: JSON.parse(row.items).map(([id, label, isPacked]) => ({
       id,
       label,
@@ -41,6 +44,8 @@ export function buildScopeCondition(scope) {
   if ("id" in scope) return { sql: "id = ?", parameters: [scope.id] };
   if ("childId" in scope) return { sql: "child_id IS ?", parameters: [scope.childId] };
   if ("scanId" in scope) return { sql: "scan_id = ?", parameters: [scope.scanId] };
+  if ("originScanId" in scope)
+    return { sql: "origin_scan_id = ?", parameters: [scope.originScanId] };
   return { sql: "true", parameters: [] };
 }
 
@@ -63,6 +68,10 @@ export function toEventRow(event) {
     kind: event.kind,
     note: event.note,
     remind_enabled: event.remindEnabled,
+    dismissal_time: event.dismissalTime,
+    advance_reminder_day_count: event.advanceReminderDayCount,
+    origin_scan_id: event.originScanId,
+    reading: event.reading,
     is_submitted: event.isSubmitted,
     notification_id: event.notificationId,
     calendar_event_id: event.calendarEventId,

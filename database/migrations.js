@@ -66,5 +66,15 @@ export const MIGRATIONS = [
     sort_order INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX items_by_event ON items (event_id, sort_order);
+  `,
+  `
+  ALTER TABLE events ADD COLUMN dismissal_time TEXT;
+  ALTER TABLE events ADD COLUMN advance_reminder_day_count INTEGER;
+  ALTER TABLE events ADD COLUMN reading TEXT;
+  ALTER TABLE events ADD COLUMN origin_scan_id TEXT REFERENCES scans (id) ON DELETE SET NULL;
+  -- An event that is older than its scan was registered from another sheet, and then reissued.
+  UPDATE events SET origin_scan_id = scan_id
+    WHERE created_at >= (SELECT created_at FROM scans WHERE id = scan_id);
+  CREATE INDEX events_by_origin ON events (origin_scan_id);
   `
 ];

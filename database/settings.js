@@ -1,15 +1,18 @@
+import limitConcurrency from "p-limit";
 import { z } from "zod";
 
 import { logError } from "../utils/logError";
 import { createStore } from "../utils/store";
-import { createTaskQueue } from "../utils/taskQueue";
-import { timeSchema } from "../utils/validation";
+import { advanceDayCountSchema, timeSchema } from "../utils/validation";
 
 const STORAGE_KEY = "settings";
 
 // A missing or invalid field takes its default, and the other fields keep their values.
 const settingsSchema = z.object({
   reminderTime: timeSchema.catch("19:00"),
+  morningReminderTime: timeSchema.nullable().catch(null),
+  deadlineAdvanceDayCount: advanceDayCountSchema.catch(null),
+  shouldExportNewEvents: z.boolean().catch(false),
   exportCalendarId: z.string().nullable().catch(null),
   eventFilter: z.string().catch("all"),
   onboarded: z.boolean().catch(false),
@@ -29,7 +32,7 @@ function parseSettings(json) {
 /** Loads the settings. A change is visible only once it is stored, and a failed one rejects. */
 export async function loadSettings(keyValueStorage) {
   const store = createStore(parseSettings(await keyValueStorage.getItem(STORAGE_KEY)));
-  const enqueue = createTaskQueue();
+  const enqueue = limitConcurrency(1);
 
   function update(patch) {
     return enqueue(async () => {

@@ -50,6 +50,7 @@ function buildEvent(sampleEvent, index) {
   return {
     id: `event-${index}`,
     scanId: getRecordId("scan", scanIndex),
+    originScanId: getRecordId("scan", scanIndex),
     childId: getRecordId("child", childIndex),
     date: addDaysToDate(toDateString(now), dayOffset),
     startTime: null,

@@ -42,10 +42,12 @@ export function createEventInput({ labels = [], ...overrides } = {}) {
     allDay: !overrides.startTime,
     startTime: null,
     endTime: null,
+    dismissalTime: null,
     childId: null,
     kind: "event",
     note: "",
     remindEnabled: true,
+    advanceReminderDayCount: null,
     items: labels.map((label) => ({ label })),
     ...overrides
   };
@@ -56,6 +58,8 @@ export function createEvent(overrides = {}) {
   return {
     id: createId("event"),
     scanId: null,
+    originScanId: overrides.scanId ?? null,
+    reading: null,
     isSubmitted: false,
     notificationId: null,
     calendarEventId: null,
@@ -76,6 +80,9 @@ export function createCandidate(overrides = {}) {
     confidence: 0.92,
     startTime: null,
     endTime: null,
+    dismissalTime: null,
+    titleSuggestions: [],
+    itemSuggestions: [],
     note: null,
     kind: "event",
     audience: [],

@@ -1,18 +1,6 @@
-/**
- * Returns `enqueue(task)`, which runs tasks one at a time in call order and settles as its task
- * does. A task that awaits another task of the same queue deadlocks.
- */
-export function createTaskQueue() {
-  let tail = Promise.resolve();
+import limitConcurrency from "p-limit";
 
-  return function enqueue(task) {
-    const result = tail.then(task);
-    tail = result.catch(() => {});
-    return result;
-  };
-}
-
-/** Like createTaskQueue, but reads that no write separates run concurrently. */
+/** Runs tasks in call order; reads that no write separates run concurrently. */
 export function createReadWriteQueue() {
   let lastWrite = Promise.resolve();
   let allTasks = Promise.resolve();
@@ -35,7 +23,7 @@ export function createReadWriteQueue() {
 
 /** Serialises runs of `task`. Calls made while a run is still waiting to start share that run. */
 export function coalesceRuns(task) {
-  const enqueue = createTaskQueue();
+  const enqueue = limitConcurrency(1);
   let waitingRun = null;
 
   return function requestRun() {

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { GRADES } from "../constants/grades";
 import {
+  ADVANCE_REMINDER_DAY_COUNTS,
   MAX_CHILD_NAME_LENGTH,
   MAX_CLASS_NAME_LENGTH,
   MAX_ITEM_LENGTH,
@@ -26,6 +27,8 @@ function createRequiredTextSchema(fieldName, maxLength) {
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "時刻を選んでください");
 
+export const advanceDayCountSchema = z.literal(ADVANCE_REMINDER_DAY_COUNTS).nullable();
+
 export const itemLabelSchema = createRequiredTextSchema("持ち物", MAX_ITEM_LENGTH);
 
 export const eventFields = {
@@ -34,10 +37,12 @@ export const eventFields = {
   allDay: z.boolean().default(false),
   startTime: timeSchema.nullable().default(null),
   endTime: timeSchema.nullable().default(null),
+  dismissalTime: timeSchema.nullable().default(null),
   childId: z.string().nullable().default(null),
   kind: z.enum(["event", "deadline", "rainDate"]).default("event"),
   note: createTextSchema("メモ", MAX_NOTE_LENGTH, cleanMultilineText).default(""),
-  remindEnabled: z.boolean().default(true)
+  remindEnabled: z.boolean().default(true),
+  advanceReminderDayCount: advanceDayCountSchema.default(null)
 };
 
 export const childFields = {
@@ -52,11 +57,11 @@ export const childFields = {
     .transform((className) => className || null)
 };
 
-/** Returns the message for an end time that lacks or precedes a start time, else null. */
+/** Returns the message for an end time that does not follow a start time, else null. */
 export function validateTimeRange({ allDay, startTime, endTime }) {
   if (allDay || !endTime) return null;
   if (!startTime) return "開始時刻も選んでください";
-  return endTime < startTime ? "終了時刻は開始時刻より後にしてください" : null;
+  return endTime <= startTime ? "終了時刻は開始時刻より後にしてください" : null;
 }
 
 const eventSchema = z

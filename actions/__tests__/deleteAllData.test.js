@@ -43,6 +43,9 @@ test("resets every stored setting but onboarded", async () => {
 
   expect(JSON.parse(await services.keyValueStorage.getItem("settings"))).toEqual({
     reminderTime: "19:00",
+    morningReminderTime: null,
+    deadlineAdvanceDayCount: null,
+    shouldExportNewEvents: false,
     exportCalendarId: null,
     eventFilter: "all",
     onboarded: true,

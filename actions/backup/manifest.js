@@ -48,7 +48,11 @@ const eventSchema = z
     createdAt: timestampSchema,
     updatedAt: timestampSchema
   })
-  .refine((event) => validateTimeRange(event) === null, "endTime needs an earlier startTime");
+  // The form refuses equal times, but a stored event can have them.
+  .refine(
+    (event) => event.startTime === event.endTime || validateTimeRange(event) === null,
+    "endTime needs an earlier startTime"
+  );
 
 export function listPhotoNames({ scans }) {
   return scans.flatMap((scan) => scan.pagePaths);
