@@ -10,6 +10,8 @@
  * @typedef {object} PrintedSheet
  * @property {PrintedPage[]} pages One for each uploaded page.
  * @property {PrintedEntry[]} entries
+ * @property {string | null} [title] The sheet's heading.
+ * @property {{ date: PrintedDate, source: Source }[]} [otherDates] Dates that are in no entry.
  *
  * @typedef {object} PrintedPage
  * @property {PrintedDate | null} issueDate
@@ -33,7 +35,13 @@
  * @property {"event" | "deadline" | "rainDate"} kind
  * @property {string[]} audience
  * @property {number} confidence 0 to 1.
- * @property {{ pageIndex: number, text: string, boundingBox: object | null }} source
+ * @property {string[]} [titleSuggestions] Best first.
+ * @property {string[]} [itemSuggestions] Best first.
+ * @property {string | null} [dismissalTime] HH:mm.
+ * @property {boolean} [isCancelled] True when the sheet calls the event off.
+ * @property {Source} source
+ *
+ * @typedef {{ pageIndex: number, text: string, boundingBox: object | null }} Source
  *   `boundingBox` is `{ x, y, width, height }` in fractions of the page as displayed.
  */
 

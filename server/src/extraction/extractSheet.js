@@ -1,3 +1,4 @@
+import { getBoundingBox } from "../document/document.js";
 import { parseISO } from "date-fns";
 import { createEntry } from "./createEntry.js";
 import { completeDates } from "./dates/completeDates.js";
@@ -33,7 +34,7 @@ function createPageContext({ issue, schoolYear, month }, previousContext) {
  * Turns the recognized pages of one scan into a PrintedSheet. Bounding boxes are in pixels of the
  * normalized page. `scanDate` is YYYY-MM-DD.
  */
-export function extractSheet(recognizedPages, { scanDate }) {
+function extractRecognizedPages(recognizedPages, { scanDate }) {
   const pages = [];
   const entries = [];
   let context = { referenceDate: parseISO(scanDate), schoolYear: null, month: null };
@@ -50,4 +51,19 @@ export function extractSheet(recognizedPages, { scanDate }) {
     });
   }
   return { pages, entries: unifyTitles(entries) };
+}
+
+/** Turns a Document into a PrintedSheet. */
+export function extractSheet(document, options) {
+  if (Array.isArray(document)) return extractRecognizedPages(document, options);
+  const recognizedPages = document.pages.map((page) => page.recognizedPage);
+  const sheet = extractRecognizedPages(recognizedPages, options);
+  const entries = sheet.entries.map(({ source, ...entry }) => ({
+    ...entry,
+    source: {
+      ...source,
+      boundingBox: getBoundingBox(source.boundingBox, document.pages[source.pageIndex])
+    }
+  }));
+  return { ...sheet, entries, title: null, otherDates: [] };
 }
