@@ -1,4 +1,4 @@
-import { COLORS } from "./colors";
+import { CHILD_COLORS, COLORS, DARK_CHILD_SHADES, DARK_COLORS, LIGHT_COLORS } from "./colors";
 
 export const FONTS = {
   regular: "ZenMaruGothic_500Medium",
@@ -29,6 +29,25 @@ export const SHADOWS = {
   card: "0 2px 10px rgba(74, 56, 46, 0.06)",
   floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
 };
+
+function createTheme({ childColors, ...theme }) {
+  const getChildColor = (dot) => childColors.find((color) => color.dot === dot) ?? childColors[0];
+  return { ...theme, childColors, getChildColor };
+}
+
+export const LIGHT_THEME = createTheme({
+  isDark: false,
+  colors: LIGHT_COLORS,
+  shadows: SHADOWS,
+  childColors: CHILD_COLORS
+});
+
+export const DARK_THEME = createTheme({
+  isDark: true,
+  colors: DARK_COLORS,
+  shadows: { card: "0 2px 10px rgba(0, 0, 0, 0.18)", floating: "0 6px 16px rgba(0, 0, 0, 0.45)" },
+  childColors: CHILD_COLORS.map((color) => ({ ...color, ...DARK_CHILD_SHADES[color.dot] }))
+});
 
 /** A line of a Section or of a list of options. */
 export const ROW_STYLE = {

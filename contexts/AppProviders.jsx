@@ -1,8 +1,6 @@
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { DefaultTheme, ThemeProvider } from "react-native-paper";
-import { COLORS } from "../constants/colors";
 import { ChildrenProvider } from "./ChildrenContext";
 import { ClockProvider } from "./ClockContext";
 import { DialogProvider } from "./DialogContext";
@@ -10,17 +8,13 @@ import { EventsViewProvider } from "./EventsViewContext";
 import { ScanSessionProvider } from "./ScanSessionContext";
 import { SnackbarProvider } from "./SnackbarContext";
 import { StoredDataProvider } from "./StoredDataProvider";
-
-const PAPER_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: COLORS.primary }
-};
+import { ThemeProvider } from "./ThemeContext";
 
 export default function AppProviders({ children }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
-        <ThemeProvider theme={PAPER_THEME}>
+        <ThemeProvider>
           <StoredDataProvider>
             <ClockProvider>
               <ChildrenProvider>
@@ -41,5 +35,5 @@ export default function AppProviders({ children }) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: COLORS.background }
+  root: { flex: 1 }
 });

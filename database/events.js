@@ -45,19 +45,19 @@ export async function listExistingEventIds(database, ids) {
 }
 
 /** Lists events from `today` on, led by recently overdue deadlines that are not submitted. */
-export function listUpcomingEvents(database, { today, filter, limit }) {
+export function listUpcomingEvents(database, { today, filter, limit, offset = 0 }) {
   return selectFilteredEvents(
     database,
     filter,
     `date >= ? AND (date >= ? OR (kind = 'deadline' AND is_submitted = 0))
-    ${EARLIEST_FIRST} LIMIT ?`,
-    [addDaysToDate(today, -OVERDUE_DEADLINE_DAY_COUNT), today, limit]
+    ${EARLIEST_FIRST} LIMIT ? OFFSET ?`,
+    [addDaysToDate(today, -OVERDUE_DEADLINE_DAY_COUNT), today, limit, offset]
   );
 }
 
-export function listPastEvents(database, { today, filter, limit }) {
-  const clauses = `date < ? ${LATEST_DAY_FIRST} LIMIT ?`;
-  return selectFilteredEvents(database, filter, clauses, [today, limit]);
+export function listPastEvents(database, { today, filter, limit, offset = 0 }) {
+  const clauses = `date < ? ${LATEST_DAY_FIRST} LIMIT ? OFFSET ?`;
+  return selectFilteredEvents(database, filter, clauses, [today, limit, offset]);
 }
 
 /** Both dates are inclusive. */
@@ -77,18 +77,18 @@ export async function listDayMarkers(database, { startDate, endDate, filter }) {
 }
 
 /** Finds events whose title, items or note contain every word of `query`, upcoming ones first. */
-export async function searchEvents(database, { query, today, limit }) {
+export async function searchEvents(database, { query, today, limit, offset = 0 }) {
   const terms = cleanSingleLineText(query).split(/\s+/).map(normalizeForSearch).filter(Boolean);
   if (terms.length === 0) return [];
 
   const hasAllTerms = "NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)";
-  const parameters = [today, JSON.stringify(terms), limit];
+  const parameters = [today, JSON.stringify(terms), offset + limit];
   const rows = await database.getAll(
     `SELECT * FROM (${SELECT_EVENTS} WHERE date >= ? AND ${hasAllTerms} ${EARLIEST_FIRST} LIMIT ?)
     UNION ALL
     SELECT * FROM (${SELECT_EVENTS} WHERE date < ? AND ${hasAllTerms} ${LATEST_DAY_FIRST} LIMIT ?)
-    LIMIT ?`,
-    [...parameters, ...parameters, limit]
+    LIMIT ? OFFSET ?`,
+    [...parameters, ...parameters, limit, offset]
   );
   return rows.map(parseEventRow);
 }
