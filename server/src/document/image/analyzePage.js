@@ -23,6 +23,8 @@ export async function analyzePage({ jpeg, quarterTurnCount }) {
     width: image.width,
     height: image.height,
     homography: page.homography,
+    quarterTurnCount: page.quarterTurnCount,
+    sheets: [{ box: { x: 0, y: 0, width: image.width, height: image.height } }],
     lines: lines.map(describeLine),
     tables: tables.map((table) => ({
       box: convertToBox(table),

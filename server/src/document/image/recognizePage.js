@@ -95,7 +95,9 @@ function isText({ text, characterConfidences }) {
  */
 export async function recognizePage(jpeg, runTask) {
   const { page, results, remainingLines, legibility } = await findUprightPage(jpeg, runTask);
-  if (legibility < MIN_SHEET_LEGIBILITY) return { ...page, lines: [], tables: [] };
+  if (legibility < MIN_SHEET_LEGIBILITY) {
+    return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
+  }
 
   const allResults = new Map([...results, ...(await recognizeLines(remainingLines, runTask))]);
   return mapLineLists(page, (lines) =>

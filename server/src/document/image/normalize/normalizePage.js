@@ -52,5 +52,5 @@ export async function normalizePage(jpeg, quarterTurnCount = 0) {
   // the decoded image, and not the flat one, gives every orientation the upright page's pixels.
   const page = turnCount === 0 ? unturnedPage : flattenPage(decodedImage, turnCount);
   invertDarkBands(page.image);
-  return page;
+  return { ...page, quarterTurnCount: turnCount };
 }
