@@ -12,7 +12,7 @@ async function startReading(transaction, scanId) {
   return scan;
 }
 
-/** Sends the scan's pages to the reader and returns the candidates. The pages are always kept. */
+/** Sends the scan's pages to the reader and returns its response. The pages are always kept. */
 export async function readScan({ database, reader }, scanId, { signal } = {}) {
   const { pagePaths } = await database.transact((transaction) => startReading(transaction, scanId));
 
@@ -23,10 +23,10 @@ export async function readScan({ database, reader }, scanId, { signal } = {}) {
       .catch(logError);
 
   try {
-    const candidates = await reader.read(pagePaths, toDateString(new Date()), { signal });
+    const response = await reader.read(pagePaths, toDateString(new Date()), { signal });
     if (signal?.aborted) throw new ReadError("cancelled");
     await storeOutcome("review");
-    return candidates;
+    return response;
   } catch (error) {
     const errorCode = error instanceof ReadError ? error.code : "server";
     await (errorCode === "cancelled" ? storeOutcome("draft") : storeOutcome("failed", errorCode));

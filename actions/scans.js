@@ -6,6 +6,7 @@ import {
   getScan,
   resetReviewedScan,
   updateScanChild,
+  updateScanStatus,
   writeScans
 } from "../database/scans";
 import { logError } from "../utils/logError";
@@ -92,6 +93,11 @@ export async function setScanChild({ database }, scanId, childId) {
 /** Has no effect unless the scan is in review, so a registered or failed scan stays as it is. */
 export async function returnScanToDraft({ database }, id) {
   await database.transact((transaction) => resetReviewedScan(transaction, id));
+}
+
+/** Completes the scan without registering an event. It stays in the library. */
+export async function keepScan({ database }, id) {
+  await database.transact((transaction) => updateScanStatus(transaction, id, "done"));
 }
 
 export function deleteScan(

@@ -24,9 +24,9 @@ export function ScanSessionProvider({ children }) {
 
   const session = useMemo(() => {
     async function readCandidates(scan, signal) {
-      const candidates = await readScan(services, scan.id, { signal });
-      const savedEvents = await listSavedEventsForReview(services, candidates);
-      setResult({ id: services.createId(), scan, candidates, savedEvents });
+      const response = await readScan(services, scan.id, { signal });
+      const savedEvents = await listSavedEventsForReview(services, response.candidates);
+      setResult({ ...response, id: services.createId(), scan, savedEvents });
       return "read";
     }
 

@@ -1,4 +1,4 @@
-import { parseCandidates } from "../services/parseCandidates";
+import { parseReadResponse } from "../services/parseReadResponse";
 import { ReadError } from "../utils/readError";
 import { createStore } from "../utils/store";
 
@@ -18,23 +18,26 @@ function waitForAbort(signal) {
 /**
  * Modes: "fixed" returns the candidates, "garbage" parses a malformed body, "pending" waits until
  * it is cancelled, and a ReadError code ("timeout", "refused", ...) rejects with that code.
- * Candidates need only `date`, `title`, `items` and `confidence`.
+ * Candidates need only `date`, `title`, `items` and `confidence`. `sheet` holds the response's
+ * other fields.
  */
 export function createFakeReader(candidates = DEFAULT_CANDIDATES) {
-  const store = createStore({ mode: "fixed", candidates });
+  const store = createStore({ mode: "fixed", candidates, sheet: {} });
 
   return {
     async read(pagePaths, scanDate, { signal } = {}) {
       const state = store.get();
       if (state.mode === "pending" && !signal?.aborted) await waitForAbort(signal);
       if (signal?.aborted) throw new ReadError("cancelled");
-      if (state.mode === "garbage") return parseCandidates("<html>Bad Gateway");
+      if (state.mode === "garbage") return parseReadResponse("{", pagePaths.length);
       if (state.mode !== "fixed") throw new ReadError(state.mode);
-      return parseCandidates(JSON.stringify({ candidates: state.candidates }));
+      const body = { ...state.sheet, candidates: state.candidates };
+      return parseReadResponse(JSON.stringify(body), pagePaths.length);
     },
 
     store,
     setMode: (mode) => store.update({ mode }),
-    setCandidates: (nextCandidates) => store.update({ mode: "fixed", candidates: nextCandidates })
+    setCandidates: (nextCandidates, sheet = {}) =>
+      store.update({ mode: "fixed", candidates: nextCandidates, sheet })
   };
 }

@@ -1,10 +1,10 @@
 import { fetch } from "expo/fetch";
 
 import { ReadError } from "../utils/readError";
-import { parseCandidates } from "./parseCandidates";
+import { parseReadResponse } from "./parseReadResponse";
 import { getTimeZone } from "./timeZone";
 
-/** @typedef {import("../api/schema").components["schemas"]["Candidate"]} Candidate */
+/** @typedef {import("../api/schema").components["schemas"]["ReadResponse"]} ReadResponse */
 
 const READ_TIMEOUT_MS = 45_000;
 
@@ -80,12 +80,12 @@ export function createReader({ baseUrl, getPageFile }) {
   }
 
   return {
-    /** @returns {Promise<Candidate[]>} Rejects with a ReadError. */
+    /** @returns {Promise<ReadResponse>} Rejects with a ReadError. */
     async read(pagePaths, scanDate, { signal } = {}) {
       if (signal?.aborted) throw new ReadError("cancelled");
       const form = createForm(pagePaths, scanDate);
       const text = await runWithTimeout((requestSignal) => postForm(form, requestSignal), signal);
-      return parseCandidates(text);
+      return parseReadResponse(text, pagePaths.length);
     }
   };
 }

@@ -104,7 +104,7 @@ describe("reading", () => {
   test("sends the pages with today's date and moves the scan to review", async () => {
     const read = jest.spyOn(services.reader, "read");
 
-    expect(await readScan(services, scan.id)).toMatchObject([{ title: "遠足" }]);
+    expect((await readScan(services, scan.id)).candidates).toMatchObject([{ title: "遠足" }]);
     expect(read.mock.calls[0].slice(0, 2)).toEqual([["photos/page-1.jpg"], "2027-05-10"]);
     expect((await getStoredScan()).status).toBe("review");
   });

@@ -13,7 +13,7 @@ import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import Screen from "../common/Screen";
 import ScreenHeader from "../common/ScreenHeader";
-import ZoomablePage from "./ZoomablePage";
+import UprightPage from "./UprightPage";
 
 export default function PhotoViewer({ pagePaths, initialIndex }) {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
@@ -46,7 +46,7 @@ export default function PhotoViewer({ pagePaths, initialIndex }) {
             keyExtractor={(path) => path}
             onIndexChange={setPageIndex}
             renderItem={(path, index) => (
-              <ZoomablePage path={path} pageNumber={index + 1} containerSize={containerSize} />
+              <UprightPage path={path} pageNumber={index + 1} containerSize={containerSize} />
             )}
           />
         )}

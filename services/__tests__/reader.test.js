@@ -57,7 +57,9 @@ test("returns the candidates of the response", async () => {
     '{"candidates":[{"date":"2027-05-12","title":"遠足","items":["水筒"],"confidence":0.9}]}'
   );
 
-  expect(await read()).toMatchObject([{ date: "2027-05-12", title: "遠足", items: ["水筒"] }]);
+  expect((await read()).candidates).toMatchObject([
+    { date: "2027-05-12", title: "遠足", items: ["水筒"] }
+  ]);
 });
 
 test.each([

@@ -33,11 +33,13 @@ describe.each([
   const read = (mode, options) => setUp(mode).read(["photos/1.jpg"], "2027-05-01", options);
 
   test("returns candidates with their defaults filled in", async () => {
-    expect(await read("fixed")).toMatchObject([{ title: "遠足", kind: "event", source: null }]);
+    expect((await read("fixed")).candidates).toMatchObject([
+      { title: "遠足", kind: "event", source: null }
+    ]);
   });
 
   test("returns no candidates for a malformed body", async () => {
-    expect(await read("garbage")).toEqual([]);
+    expect((await read("garbage")).candidates).toEqual([]);
   });
 
   test("rejects with a ReadError when refused", async () => {

@@ -1,15 +1,18 @@
-import { parseCandidates } from "../parseCandidates";
+import { parseReadResponse } from "../parseReadResponse";
 
 const MINIMAL_CANDIDATE = { date: "2027-05-12", title: "遠足", items: ["水筒"], confidence: 0.92 };
 
 function parse(...candidates) {
-  return parseCandidates(JSON.stringify({ candidates }));
+  return parseReadResponse(JSON.stringify({ candidates }), 1).candidates;
 }
 
 test("fills in the optional fields", () => {
   expect(parse(MINIMAL_CANDIDATE)).toEqual([
     {
       ...MINIMAL_CANDIDATE,
+      titleSuggestions: [],
+      itemSuggestions: [],
+      dismissalTime: null,
       startTime: null,
       endTime: null,
       note: null,
@@ -24,6 +27,9 @@ test("fills in the optional fields", () => {
 test("keeps every field of a full candidate", () => {
   const candidate = {
     ...MINIMAL_CANDIDATE,
+    titleSuggestions: ["親子遠足"],
+    itemSuggestions: ["帽子"],
+    dismissalTime: "14:30",
     startTime: "09:30",
     endTime: "14:00",
     note: "雨天延期",
@@ -39,7 +45,7 @@ test("keeps every field of a full candidate", () => {
 test.each(["", "<html>", "null", "[]", "{}", '{"candidates":"none"}', '{"candidates":[{"da'])(
   "finds no candidates in the body %j",
   (body) => {
-    expect(parseCandidates(body)).toEqual([]);
+    expect(parseReadResponse(body, 1).candidates).toEqual([]);
   }
 );
 
