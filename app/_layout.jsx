@@ -22,7 +22,7 @@ export default function RootLayout() {
   const isOnboarded = useSetting("onboarded");
   return (
     <AppProviders>
-      <StatusBar style="dark" />
+      <StatusBar style="auto" />
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />

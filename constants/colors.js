@@ -88,6 +88,10 @@ export const COLORS = LIGHT_COLORS;
 
 export const MASCOT_COLORS = {
   line: "#6F5647",
+  paper: "#FFFFFF",
+  print: "#E5DBD2",
+  mouth: "#E3A6AE",
+  sparkle: "#E9BC55",
   hat: "#F7D56B",
   cheek: "#F2C4C9",
   fold: "#F6E1E3",

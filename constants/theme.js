@@ -1,4 +1,4 @@
-import { CHILD_COLORS, COLORS, DARK_CHILD_SHADES, DARK_COLORS, LIGHT_COLORS } from "./colors";
+import { CHILD_COLORS, DARK_CHILD_SHADES, DARK_COLORS, LIGHT_COLORS } from "./colors";
 
 export const FONTS = {
   regular: "ZenMaruGothic_500Medium",
@@ -30,9 +30,21 @@ export const SHADOWS = {
   floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
 };
 
-function createTheme({ childColors, ...theme }) {
-  const getChildColor = (dot) => childColors.find((color) => color.dot === dot) ?? childColors[0];
-  return { ...theme, childColors, getChildColor };
+function createTheme({ isDark, colors, shadows, childColors }) {
+  const tones = {
+    info: { tint: colors.infoTint, text: colors.info },
+    warning: { tint: colors.warningTint, text: colors.warning },
+    success: { tint: colors.successTint, text: colors.success },
+    danger: { tint: colors.dangerTint, text: colors.danger }
+  };
+  return {
+    isDark,
+    colors,
+    shadows,
+    childColors,
+    getChildColor: (dot) => childColors.find((color) => color.dot === dot) ?? childColors[0],
+    getToneColors: (tone) => tones[tone]
+  };
 }
 
 export const LIGHT_THEME = createTheme({
@@ -69,7 +81,4 @@ export const SPLIT_LINE_STYLE = {
 /** Space kept between the keyboard and a focused field, for the footer that sits on the keyboard. */
 export const FOOTER_CLEARANCE = 110;
 
-export const STACK_OPTIONS = {
-  headerShown: false,
-  contentStyle: { backgroundColor: COLORS.background }
-};
+export const STACK_OPTIONS = { headerShown: false };

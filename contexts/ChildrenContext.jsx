@@ -1,13 +1,13 @@
 import { createContext, useContext } from "react";
 import ErrorScreen from "../components/common/ErrorScreen";
 import { listChildren } from "../database/children";
-import { useStoredQuery } from "../hooks/useStoredQuery";
+import { useDatabaseQuery } from "../hooks/useDatabaseQuery";
 
 const ChildrenContext = createContext([]);
 
 /** Loads the registered children once for all screens and list rows. */
 export function ChildrenProvider({ children }) {
-  const query = useStoredQuery(listChildren);
+  const query = useDatabaseQuery(["children", "list"], listChildren);
   if (query.data) return <ChildrenContext value={query.data}>{children}</ChildrenContext>;
   if (query.isPending) return null;
   return (

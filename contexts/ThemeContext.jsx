@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { createContext, useContext } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import {
@@ -9,24 +10,26 @@ import { DARK_THEME, LIGHT_THEME } from "../constants/theme";
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-function createPaperTheme({ isDark, colors }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  return { ...baseTheme, colors: { ...baseTheme.colors, primary: colors.primary } };
+function overrideColors(libraryTheme, { primary, background }) {
+  return { ...libraryTheme, colors: { ...libraryTheme.colors, primary, background } };
 }
 
 /** Follows the phone's light or dark mode, and paints the background behind every screen. */
 export function ThemeProvider({ children }) {
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const { isDark, colors } = theme;
   return (
     <ThemeContext value={theme}>
-      <PaperThemeProvider theme={createPaperTheme(theme)}>
-        <View style={[styles.root, { backgroundColor: theme.colors.background }]}>{children}</View>
-      </PaperThemeProvider>
+      <NavigationThemeProvider value={overrideColors(isDark ? DarkTheme : DefaultTheme, colors)}>
+        <PaperThemeProvider theme={overrideColors(isDark ? MD3DarkTheme : MD3LightTheme, colors)}>
+          <View style={[styles.root, { backgroundColor: colors.background }]}>{children}</View>
+        </PaperThemeProvider>
+      </NavigationThemeProvider>
     </ThemeContext>
   );
 }
 
-/** Returns { isDark, colors, shadows, childColors, getChildColor }. */
+/** Returns LIGHT_THEME or DARK_THEME. */
 export function useTheme() {
   return useContext(ThemeContext);
 }

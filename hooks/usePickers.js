@@ -1,9 +1,9 @@
 import { parseISO } from "date-fns/parseISO";
 import OptionDialog from "../components/common/OptionDialog";
 import PickerDialog from "../components/common/PickerDialog";
-import { COLORS } from "../constants/colors";
 import { useChildren } from "../contexts/ChildrenContext";
 import { useDialogs } from "../contexts/DialogContext";
+import { useTheme } from "../contexts/ThemeContext";
 import { combineDateAndTime, toDateString, toTimeString } from "../utils/dates";
 
 // No time zone changes its offset on this day, so every time of day exists.
@@ -12,6 +12,7 @@ const TIME_PICKER_DATE = "2001-01-15";
 /** Each picker resolves with undefined when dismissed. */
 export function usePickers() {
   const { showDialog } = useDialogs();
+  const { colors } = useTheme();
   const children = useChildren();
 
   async function pickDate(title, date) {
@@ -34,7 +35,7 @@ export function usePickers() {
   function pickChildId(selectedValue) {
     const options = [
       ...children.map((child) => ({ value: child.id, label: child.name, dotColor: child.color })),
-      { value: null, label: "未設定", dotColor: COLORS.divider }
+      { value: null, label: "未設定", dotColor: colors.divider }
     ];
     return showDialog(OptionDialog, { title: "だれの予定ですか？", options, selectedValue });
   }

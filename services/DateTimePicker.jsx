@@ -1,10 +1,8 @@
 import NativeDateTimePicker from "@react-native-community/datetimepicker";
 import { Platform } from "react-native";
 
-import { COLORS } from "../constants/colors";
-
 const PLATFORM_PROPS = Platform.select({
-  ios: { locale: "ja-JP", themeVariant: "light", accentColor: COLORS.primary },
+  ios: { locale: "ja-JP" },
   android: {
     is24Hour: true,
     positiveButton: { label: "決定" },

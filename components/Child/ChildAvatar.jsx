@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { getChildColor } from "../../constants/colors";
 import { RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 
 export default function ChildAvatar({ name, color, isLarge = false }) {
+  const { getChildColor } = useTheme();
   const { tint, text } = getChildColor(color);
   const [initial = "？"] = splitGraphemes(name.trim());
   const size = isLarge ? 60 : 36;

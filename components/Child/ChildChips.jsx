@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { getChildColor } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useChildren } from "../../contexts/ChildrenContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import Chip from "../common/Chip";
 
 // A chip that starts within this distance is already visible on the narrowest phone.
@@ -10,6 +10,7 @@ const VISIBLE_OFFSET = 200;
 
 /** A chip for each child and one for 未設定, whose value is `noneValue`. `children` come first. */
 export default function ChildChips({ label, value, noneValue = null, onChange, children }) {
+  const { getChildColor } = useTheme();
   const scrollRef = useRef(null);
   const options = [
     ...useChildren().map(({ id, name, color }) => ({ id, name, palette: getChildColor(color) })),

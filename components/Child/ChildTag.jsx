@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native";
-import { getChildColor } from "../../constants/colors";
 import { useChild } from "../../contexts/ChildrenContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import Tag from "../common/Tag";
 
 export default function ChildTag({ childId, shouldShowNone = false }) {
+  const { getChildColor } = useTheme();
   const child = useChild(childId);
   if (!child) return shouldShowNone ? <Tag label="未設定" /> : null;
   return <Tag label={child.name} palette={getChildColor(child.color)} style={styles.tag} />;

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 
 export default function AppText({
   size = "body",
@@ -10,6 +10,7 @@ export default function AppText({
   style,
   ...textProps
 }) {
+  const { colors } = useTheme();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -19,7 +20,7 @@ export default function AppText({
         styles[size],
         isBold ? styles.bold : styles.regular,
         isCentered && styles.centered,
-        color && { color },
+        { color: color ?? colors.text },
         style
       ]}
       {...textProps}
@@ -29,7 +30,7 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  regular: { fontFamily: FONTS.regular, color: COLORS.text },
-  bold: { fontFamily: FONTS.bold, color: COLORS.text },
+  regular: { fontFamily: FONTS.regular },
+  bold: { fontFamily: FONTS.bold },
   centered: { textAlign: "center" }
 });

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useDelayedFlag } from "../../hooks/useDelayedFlag";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
@@ -8,12 +8,15 @@ import Touchable from "./Touchable";
 // A spinner that flashes makes a quick task look slow, so a busy button first just stays pressed.
 const SPINNER_DELAY_MS = 300;
 
-const LABEL_COLORS = {
-  primary: COLORS.onPrimary,
-  outline: COLORS.primary,
-  danger: COLORS.danger,
-  plain: COLORS.secondaryText
-};
+function getVariantColors(variant, colors) {
+  const outlined = { backgroundColor: colors.surface, borderColor: colors.primaryOutline };
+  return {
+    primary: { color: colors.onPrimary, backgroundColor: colors.primary },
+    outline: { color: colors.primary, ...outlined },
+    danger: { color: colors.danger, ...outlined },
+    plain: { color: colors.secondaryText }
+  }[variant];
+}
 
 export default function Button({
   label,
@@ -24,7 +27,8 @@ export default function Button({
   onPress,
   style
 }) {
-  const color = LABEL_COLORS[variant];
+  const { colors } = useTheme();
+  const { color, ...surfaceColors } = getVariantColors(variant, colors);
   const hasSpinner = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
   return (
     <Touchable
@@ -33,7 +37,7 @@ export default function Button({
       isDisabled={isDisabled}
       isPressed={isBusy && !hasSpinner}
       onPress={onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], surfaceColors, style]}
     >
       {hasSpinner ? (
         <ActivityIndicator color={color} aria-label="処理中" />
@@ -47,12 +51,6 @@ export default function Button({
   );
 }
 
-const outlined = {
-  backgroundColor: COLORS.surface,
-  borderWidth: 1,
-  borderColor: COLORS.primaryOutline
-};
-
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
@@ -64,9 +62,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill
   },
-  primary: { backgroundColor: COLORS.primary },
-  outline: outlined,
-  danger: outlined,
+  outline: { borderWidth: 1 },
+  danger: { borderWidth: 1 },
   plain: { minHeight: 48 },
   label: { flexShrink: 1 }
 });

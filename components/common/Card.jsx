@@ -1,17 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { RADIUS, SHADOWS, SPACING } from "../../constants/theme";
+import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 
 export default function Card({ isPadded = false, style, children }) {
-  return <View style={[styles.card, isPadded && styles.padded, style]}>{children}</View>;
+  const { colors, shadows } = useTheme();
+  const surface = { backgroundColor: colors.surface, boxShadow: shadows.card };
+  return <View style={[styles.card, surface, isPadded && styles.padded, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.card
-  },
+  card: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card },
   padded: { paddingVertical: SPACING.lg, gap: SPACING.md }
 });

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import ColorDot from "./ColorDot";
 import Touchable from "./Touchable";
 
-const NEUTRAL_PALETTE = { dot: COLORS.text, tint: COLORS.text, text: COLORS.onPrimary };
-
-/** One option of a radio group. `palette` is an entry of CHILD_COLORS. */
+/** One option of a radio group. `palette` is a result of the theme's getChildColor. */
 export default function Chip({ label, value, palette, isSelected, onSelect, onSelectedLayout }) {
-  const { dot, tint, text } = palette ?? NEUTRAL_PALETTE;
+  const { colors } = useTheme();
+  const chipColors = isSelected
+    ? { borderColor: colors.inverseSurface, backgroundColor: colors.inverseSurface }
+    : { borderColor: colors.divider, backgroundColor: colors.surface };
   return (
     <Touchable
       role="radio"
@@ -19,12 +20,12 @@ export default function Chip({ label, value, palette, isSelected, onSelect, onSe
       onLayout={(event) => isSelected && onSelectedLayout?.(event)}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && { borderColor: dot, backgroundColor: tint }]}>
-        {palette && <ColorDot color={dot} />}
+      <View style={[styles.chip, chipColors]}>
+        {palette && <ColorDot color={palette.dot} />}
         <AppText
           size="caption"
           isBold={isSelected}
-          color={isSelected ? text : COLORS.text}
+          color={isSelected ? colors.onInverseSurface : colors.text}
           numberOfLines={1}
           style={styles.label}
         >
@@ -45,8 +46,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
-    borderColor: COLORS.divider,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.surface
+    borderRadius: RADIUS.pill
   }
 });

@@ -10,8 +10,8 @@ import {
 } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 
 // A longer message wraps, and Japanese that wraps inside a word reads better aligned to the left.
@@ -22,6 +22,7 @@ const MAX_CENTERED_LENGTH = 20;
  * modal, share sheet or picker that is presented while another modal is closing.
  */
 export default function Dialog({ title, message, onDismiss, children }) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useRef(null);
 
@@ -44,6 +45,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
       entering={FadeIn.duration(120)}
       style={[
         styles.overlay,
+        { backgroundColor: colors.scrim },
         { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg }
       ]}
     >
@@ -53,7 +55,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
-        style={styles.dialog}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <View ref={titleRef} accessible tabIndex={-1} role="heading" style={styles.title}>
@@ -64,7 +66,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
           {message && (
             <AppText
               isCentered={message.length <= MAX_CENTERED_LENGTH}
-              color={COLORS.secondaryText}
+              color={colors.secondaryText}
             >
               {message}
             </AppText>
@@ -81,16 +83,14 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.md,
-    backgroundColor: COLORS.scrim
+    paddingHorizontal: SPACING.md
   },
   dialog: {
     width: "100%",
     maxWidth: 360,
     maxHeight: "100%",
     overflow: "hidden",
-    borderRadius: RADIUS.dialog,
-    backgroundColor: COLORS.surface
+    borderRadius: RADIUS.dialog
   },
   content: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
   title: { outlineWidth: 0 },

@@ -1,20 +1,21 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Card from "./Card";
 
 export default function FeatureList({ features }) {
+  const { colors } = useTheme();
   return (
     <Card isPadded style={styles.card}>
       {features.map(({ icon: Icon, title, detail }) => (
         <View key={title} style={styles.feature}>
-          <View style={styles.icon}>
-            <Icon size={21} color={COLORS.primary} />
+          <View style={[styles.icon, { backgroundColor: colors.primaryTint }]}>
+            <Icon size={21} color={colors.primary} />
           </View>
           <View style={styles.texts}>
             <AppText isBold>{title}</AppText>
-            <AppText size="caption" color={COLORS.secondaryText}>
+            <AppText size="caption" color={colors.secondaryText}>
               {detail}
             </AppText>
           </View>
@@ -32,8 +33,7 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.primaryTint
+    borderRadius: RADIUS.pill
   },
   texts: { flex: 1, justifyContent: "center" }
 });

@@ -1,14 +1,15 @@
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 
 export default function FieldError({ message }) {
+  const { colors } = useTheme();
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" size="caption" color={COLORS.danger} style={styles.message}>
+    <AppText role="alert" size="caption" color={colors.danger} style={styles.message}>
       {message}
     </AppText>
   );

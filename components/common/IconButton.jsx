@@ -1,19 +1,20 @@
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import Touchable from "./Touchable";
 
 export default function IconButton({
   icon: Icon,
-  color = COLORS.text,
+  color,
   size = 22,
   backgroundColor,
   style,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
   return (
     <Touchable style={[styles.button, { backgroundColor }, style]} {...touchableProps}>
-      <Icon size={size} color={color} />
+      <Icon size={size} color={color ?? colors.text} />
     </Touchable>
   );
 }

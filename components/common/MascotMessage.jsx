@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Mascot from "./Mascot";
 
@@ -18,12 +18,18 @@ export default function MascotMessage({
   detail,
   children
 }) {
+  const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const diameter = height * DIAMETER_PER_WINDOW_HEIGHT * (isCompact ? 0.6 : 1);
   const phrases = [title].flat();
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, { width: diameter, height: diameter }]}>
+      <View
+        style={[
+          styles.circle,
+          { width: diameter, height: diameter, backgroundColor: colors.mascotBackdrop }
+        ]}
+      >
         <Mascot size={diameter * 0.76} expression={expression} />
       </View>
       <View accessible role="heading" aria-label={phrases.join("")}>
@@ -34,7 +40,7 @@ export default function MascotMessage({
         ))}
       </View>
       {detail && (
-        <AppText isCentered color={COLORS.secondaryText} style={styles.detail}>
+        <AppText isCentered color={colors.secondaryText} style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -55,8 +61,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     marginBottom: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.mascotBackdrop
+    borderRadius: RADIUS.pill
   },
   detail: { maxWidth: 320 },
   actions: { minWidth: 220, maxWidth: "100%", gap: SPACING.sm, marginTop: SPACING.sm }

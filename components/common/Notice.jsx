@@ -1,16 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-const TONES = {
-  warning: { backgroundColor: COLORS.warningTint, color: COLORS.warning },
-  success: { backgroundColor: COLORS.successTint, color: COLORS.success }
-};
-
+/** `tone` is "warning", "success", "info" or "danger". */
 export default function Notice({
   icon: Icon,
   tone = "warning",
@@ -20,8 +16,9 @@ export default function Notice({
   onAction,
   trailing
 }) {
+  const { getToneColors } = useTheme();
   useAnnouncement(message);
-  const { backgroundColor, color } = TONES[tone];
+  const { tint: backgroundColor, text: color } = getToneColors(tone);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon size={19} color={color} style={styles.icon} />

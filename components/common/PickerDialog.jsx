@@ -2,11 +2,13 @@ import { useCallback, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import Button from "./Button";
 import Dialog from "./Dialog";
 
 /** Closes with the chosen Date, or with undefined when dismissed. `mode` is "date" or "time". */
 export default function PickerDialog({ title, mode, initialValue, minuteInterval, onClose }) {
+  const { colors } = useTheme();
   const { DateTimePicker } = useServices();
   const [value, setValue] = useState(initialValue);
   // Android reopens its picker whenever a callback changes, which would reset the selection.
@@ -26,6 +28,7 @@ export default function PickerDialog({ title, mode, initialValue, minuteInterval
       <View style={styles.picker}>
         <DateTimePicker
           {...pickerProps}
+          accentColor={colors.primary}
           display={mode === "date" ? "inline" : "spinner"}
           onValueChange={(event, date) => setValue(date)}
         />

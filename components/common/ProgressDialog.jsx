@@ -1,12 +1,13 @@
 import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Dialog from "./Dialog";
 
 export default function ProgressDialog({ title, progressStore }) {
+  const { colors } = useTheme();
   const { doneCount, totalCount } = useSyncExternalStore(
     progressStore.subscribe,
     progressStore.get
@@ -17,10 +18,10 @@ export default function ProgressDialog({ title, progressStore }) {
         <ProgressBar
           accessibilityLabel={title}
           animatedValue={totalCount > 0 ? doneCount / totalCount : 0}
-          style={styles.bar}
+          style={[styles.bar, { backgroundColor: colors.primaryTint }]}
         />
       </View>
-      <AppText size="caption" isCentered color={COLORS.secondaryText} style={styles.count}>
+      <AppText size="caption" isCentered color={colors.secondaryText} style={styles.count}>
         {totalCount > 0 ? `${doneCount} / ${totalCount}` : "しばらくお待ちください"}
       </AppText>
     </Dialog>
@@ -29,6 +30,6 @@ export default function ProgressDialog({ title, progressStore }) {
 
 const styles = StyleSheet.create({
   track: { height: 8 },
-  bar: { height: 8, borderRadius: RADIUS.pill, backgroundColor: COLORS.primaryTint },
+  bar: { height: 8, borderRadius: RADIUS.pill },
   count: { marginBottom: SPACING.sm }
 });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { ROW_STYLE, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import CheckMark from "./CheckMark";
 import ColorDot from "./ColorDot";
 import Touchable from "./Touchable";
 
 export default function RadioRow({ label, detail, dotColor, isSelected, onPress }) {
+  const { colors } = useTheme();
   return (
     <Touchable
       role="radio"
@@ -19,7 +20,7 @@ export default function RadioRow({ label, detail, dotColor, isSelected, onPress 
       <View style={styles.labels}>
         <AppText isBold={isSelected}>{label}</AppText>
         {detail && (
-          <AppText size="small" color={COLORS.secondaryText}>
+          <AppText size="small" color={colors.secondaryText}>
             {detail}
           </AppText>
         )}

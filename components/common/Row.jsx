@@ -1,11 +1,9 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { ROW_STYLE, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
-
-const TONE_COLORS = { primary: COLORS.primary, danger: COLORS.danger };
 
 /**
  * A labelled line in a Section. `children` replace the display of `value`, which screen readers
@@ -22,17 +20,18 @@ export default function Row({
   children,
   ...touchableProps
 }) {
-  const color = TONE_COLORS[tone];
+  const { colors } = useTheme();
+  const color = { primary: colors.primary, danger: colors.danger }[tone];
   const content = (
     <>
-      {Icon ? <Icon size={19} color={color ?? COLORS.secondaryText} /> : leading}
+      {Icon ? <Icon size={19} color={color ?? colors.secondaryText} /> : leading}
       <View style={styles.body}>
         <View style={styles.labels}>
           <AppText color={color} isBold={tone === "primary"}>
             {label}
           </AppText>
           {Boolean(detail) && (
-            <AppText size="small" color={COLORS.secondaryText}>
+            <AppText size="small" color={colors.secondaryText}>
               {detail}
             </AppText>
           )}
@@ -55,7 +54,7 @@ export default function Row({
       {...touchableProps}
     >
       {content}
-      {TrailingIcon && <TrailingIcon size={17} color={COLORS.secondaryText} />}
+      {TrailingIcon && <TrailingIcon size={17} color={colors.secondaryText} />}
     </Touchable>
   );
 }

@@ -1,16 +1,17 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../contexts/ThemeContext";
 
 /** Stacks its children with a divider between them. */
 export default function RowGroup({ children }) {
+  const { colors } = useTheme();
   return Children.toArray(children).map((row, index) => (
-    <View key={row.key} style={index > 0 && styles.divided}>
+    <View key={row.key} style={index > 0 && [styles.divided, { borderTopColor: colors.divider }]}>
       {row}
     </View>
   ));
 }
 
 const styles = StyleSheet.create({
-  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: COLORS.divider }
+  divided: { borderTopWidth: StyleSheet.hairlineWidth }
 });

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../contexts/ThemeContext";
 
 export default function Screen({ hasTopInset = true, style, children }) {
+  const backgroundColor = useTheme().colors.background;
   const paddingTop = useSafeAreaInsets().top;
-  return <View style={[styles.screen, hasTopInset && { paddingTop }, style]}>{children}</View>;
+  return (
+    <View style={[styles.screen, { backgroundColor }, hasTopInset && { paddingTop }, style]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.background }
+  screen: { flex: 1 }
 });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Card from "./Card";
 import RowGroup from "./RowGroup";
 
 /** A card of divided rows under an optional heading. */
 export default function Section({ title, footnote, children }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.section}>
       {title && (
@@ -14,7 +15,7 @@ export default function Section({ title, footnote, children }) {
           role="heading"
           size="caption"
           isBold
-          color={COLORS.secondaryText}
+          color={colors.secondaryText}
           style={styles.inset}
         >
           {title}
@@ -24,7 +25,7 @@ export default function Section({ title, footnote, children }) {
         <RowGroup>{children}</RowGroup>
       </Card>
       {footnote && (
-        <AppText size="small" color={COLORS.secondaryText} style={styles.inset}>
+        <AppText size="small" color={colors.secondaryText} style={styles.inset}>
           {footnote}
         </AppText>
       )}

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={styles.track} />
+      <View style={[styles.track, { backgroundColor: colors.track }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -19,7 +20,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.thumb }]}>
               <AppText
                 size="caption"
                 isBold={isSelected}
@@ -39,19 +40,19 @@ const styles = StyleSheet.create({
   group: { flexDirection: "row", paddingHorizontal: 3 },
   track: {
     position: "absolute",
-    top: 5,
+    top: 4,
     right: 0,
-    bottom: 5,
+    bottom: 4,
     left: 0,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.track
+    borderRadius: RADIUS.pill
   },
   target: { height: MIN_TOUCH_SIZE, justifyContent: "center" },
   segment: {
-    height: 28,
+    height: 30,
     justifyContent: "center",
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: "center",
     paddingHorizontal: 10,
     borderRadius: RADIUS.pill
-  },
-  selectedSegment: { backgroundColor: COLORS.surface }
+  }
 });

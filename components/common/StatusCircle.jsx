@@ -1,9 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 
 export default function StatusCircle({ isFilled, children }) {
-  return <View style={[styles.circle, isFilled && styles.filled]}>{children}</View>;
+  const { colors } = useTheme();
+  const circleColors = isFilled
+    ? { borderColor: colors.primary, backgroundColor: colors.primary }
+    : { borderColor: colors.outline };
+  return <View style={[styles.circle, circleColors]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -13,8 +17,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,
-    borderColor: COLORS.outline,
     borderRadius: RADIUS.pill
-  },
-  filled: { borderColor: COLORS.primary, backgroundColor: COLORS.primary }
+  }
 });

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import Row from "./Row";
 
 export default function SwitchRow({ isOn, onChange, ...rowProps }) {
+  const { colors } = useTheme();
+  const trackColor = isOn ? colors.primary : colors.outline;
   return (
     <Row
       role="switch"
@@ -12,15 +14,15 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
       onPress={() => onChange(!isOn)}
       {...rowProps}
     >
-      <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={styles.thumb} />
+      <View style={[styles.track, isOn && styles.activeTrack, { backgroundColor: trackColor }]}>
+        <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: RADIUS.pill, backgroundColor: COLORS.outline },
-  activeTrack: { alignItems: "flex-end", backgroundColor: COLORS.primary },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: COLORS.surface }
+  track: { width: 48, padding: 3, borderRadius: RADIUS.pill },
+  activeTrack: { alignItems: "flex-end" },
+  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill }
 });

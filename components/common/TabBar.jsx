@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -8,12 +8,14 @@ import Touchable from "./Touchable";
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function TabBar({ tabs, state, navigation, insets }) {
+  const { colors } = useTheme();
   const activeName = state.routes[state.index].name;
+  const barColors = { borderTopColor: colors.divider, backgroundColor: colors.surface };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, barColors, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, label, icon: Icon }) => {
         const isActive = name === activeName;
-        const color = isActive ? COLORS.primary : COLORS.secondaryText;
+        const color = isActive ? colors.primary : colors.secondaryText;
         return (
           <Touchable
             key={name}
@@ -23,7 +25,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+            <View style={[styles.indicator, isActive && { backgroundColor: colors.primaryTint }]}>
               <Icon size={22} color={color} />
             </View>
             <AppText
@@ -42,12 +44,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: COLORS.divider,
-    backgroundColor: COLORS.surface
-  },
+  bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: "center", paddingTop: SPACING.sm, paddingBottom: 6 },
   indicator: {
     width: 56,
@@ -55,6 +52,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill
-  },
-  activeIndicator: { backgroundColor: COLORS.primaryTint }
+  }
 });

@@ -1,23 +1,18 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 
-const TONES = {
-  info: { tint: COLORS.infoTint, text: COLORS.info },
-  warning: { tint: COLORS.warningTint, text: COLORS.warning },
-  success: { tint: COLORS.successTint, text: COLORS.success },
-  danger: { tint: COLORS.primaryTint, text: COLORS.danger }
-};
-
-/** A read-only label, coloured by `tone` or by `palette`, an entry of CHILD_COLORS. */
-export default function Tag({ label, icon: Icon, tone, palette = TONES[tone], style }) {
-  const pillStyle = [styles.pill, palette && { backgroundColor: palette.tint }, style];
+/** A read-only label, coloured by `tone` or by `palette`, a result of the theme's getChildColor. */
+export default function Tag({ label, icon: Icon, tone, palette, style }) {
+  const { colors, getToneColors } = useTheme();
+  const accent = tone ? getToneColors(tone) : palette;
+  const pillStyle = [styles.pill, { backgroundColor: accent?.tint ?? colors.mutedSurface }, style];
   const text = (
     <AppText
-      size={palette ? "small" : "caption"}
-      isBold={Boolean(palette)}
-      color={palette?.text}
+      size={accent ? "small" : "caption"}
+      isBold={Boolean(accent)}
+      color={accent?.text}
       numberOfLines={1}
       style={Icon ? styles.label : pillStyle}
     >
@@ -28,7 +23,7 @@ export default function Tag({ label, icon: Icon, tone, palette = TONES[tone], st
   if (!Icon) return text;
   return (
     <View style={[styles.row, pillStyle]}>
-      <Icon size={13} color={palette?.text ?? COLORS.text} />
+      <Icon size={13} color={accent?.text ?? colors.text} />
       {text}
     </View>
   );
@@ -41,8 +36,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.mutedSurface
+    borderRadius: RADIUS.pill
   },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 }

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
 
@@ -15,10 +15,11 @@ export default function TextField({
   style,
   ...inputProps
 }) {
+  const { colors } = useTheme();
   return (
     <View style={style}>
       {!isLabelHidden && (
-        <AppText size="small" color={COLORS.secondaryText} style={styles.label}>
+        <AppText size="small" color={colors.secondaryText} style={styles.label}>
           {label}
         </AppText>
       )}
@@ -26,12 +27,16 @@ export default function TextField({
         ref={inputRef}
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={COLORS.secondaryText}
-        selectionColor={COLORS.primaryOutline}
-        cursorColor={COLORS.primary}
+        placeholderTextColor={colors.placeholder}
+        selectionColor={colors.primaryOutline}
+        cursorColor={colors.primary}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        style={[styles.input, { fontSize: TEXT_STYLES[size].fontSize }, isBold && styles.bold]}
+        style={[
+          styles.input,
+          { fontSize: TEXT_STYLES[size].fontSize, color: colors.text },
+          isBold && styles.bold
+        ]}
         {...inputProps}
       />
       <FieldError message={error} />
@@ -46,8 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingTop: 10,
     paddingBottom: 10,
-    fontFamily: FONTS.regular,
-    color: COLORS.text
+    fontFamily: FONTS.regular
   },
   bold: { fontFamily: FONTS.bold }
 });

@@ -1,7 +1,8 @@
 import Trash from "lucide-react-native/icons/trash";
-import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../contexts/ThemeContext";
 import IconButton from "./IconButton";
 
 export default function TrashButton({ label, onPress }) {
-  return <IconButton icon={Trash} label={label} color={COLORS.primary} onPress={onPress} />;
+  const { colors } = useTheme();
+  return <IconButton icon={Trash} label={label} color={colors.primary} onPress={onPress} />;
 }

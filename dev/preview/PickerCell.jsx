@@ -1,9 +1,13 @@
 import { Pressable, StyleSheet, Text } from "react-native";
 
-import { COLORS } from "../../constants/colors";
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, TEXT_STYLES } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 
-export default function PickerCell({ text, label, color = COLORS.text, isSelected, onPress }) {
+export default function PickerCell({ text, label, color, isSelected, onPress }) {
+  const { colors } = useTheme();
+  const textColors = isSelected
+    ? { color: colors.onPrimary, backgroundColor: colors.primary }
+    : { color: color ?? colors.text };
   return (
     <Pressable
       role="button"
@@ -14,7 +18,7 @@ export default function PickerCell({ text, label, color = COLORS.text, isSelecte
     >
       <Text
         maxFontSizeMultiplier={1}
-        style={[styles.text, isSelected ? styles.selected : { color }]}
+        style={[styles.text, isSelected && styles.selected, textColors]}
       >
         {text}
       </Text>
@@ -32,5 +36,5 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     textAlign: "center"
   },
-  selected: { color: COLORS.onPrimary, backgroundColor: COLORS.primary, fontFamily: FONTS.bold }
+  selected: { fontFamily: FONTS.bold }
 });

@@ -3,13 +3,14 @@ import { setMinutes } from "date-fns/setMinutes";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 
-import { COLORS } from "../../constants/colors";
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import PickerCell from "./PickerCell";
 
 const VISIBLE_ROW_COUNT = 5;
 
 function NumberColumn({ unit, limit, step, selected, onSelect }) {
+  const { colors } = useTheme();
   const scrollRef = useRef(null);
   const numbers = Array.from({ length: limit / step }, (_, index) => index * step);
 
@@ -21,7 +22,7 @@ function NumberColumn({ unit, limit, step, selected, onSelect }) {
     <>
       <ScrollView
         ref={scrollRef}
-        style={styles.column}
+        style={[styles.column, { backgroundColor: colors.mutedSurface }]}
         contentContainerStyle={styles.columnContent}
         onLayout={centerSelectedRow}
       >
@@ -35,7 +36,7 @@ function NumberColumn({ unit, limit, step, selected, onSelect }) {
           />
         ))}
       </ScrollView>
-      <Text maxFontSizeMultiplier={1} style={styles.unit}>
+      <Text maxFontSizeMultiplier={1} style={[styles.unit, { color: colors.text }]}>
         {unit}
       </Text>
     </>
@@ -69,9 +70,8 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     width: 84,
     height: VISIBLE_ROW_COUNT * MIN_TOUCH_SIZE,
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.mutedSurface
+    borderRadius: RADIUS.card
   },
   columnContent: { paddingVertical: ((VISIBLE_ROW_COUNT - 1) / 2) * MIN_TOUCH_SIZE },
-  unit: { ...TEXT_STYLES.body, color: COLORS.text, fontFamily: FONTS.bold }
+  unit: { ...TEXT_STYLES.body, fontFamily: FONTS.bold }
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "../support/test";
-import { findAxeProblems } from "./checks/axe";
+import { findAxeProblems, findContrastProblems } from "./checks/axe";
 import { findProblems } from "./checks/findProblems";
 
 const TARGET_STYLE = "width: 44px; height: 44px";
@@ -64,5 +64,7 @@ test("the layout and control checks report each kind of fault", async ({ page })
 test("the contrast check applies 4.5:1 to one large character", async ({ page }) => {
   await page.setContent('<!doctype html><p style="font-size: 30px; color: #888">火</p>');
 
-  expect(await findAxeProblems(page)).toEqual([expect.stringMatching(/^color-contrast/)]);
+  const expected = [expect.stringMatching(/^color-contrast/)];
+  expect(await findAxeProblems(page)).toEqual(expected);
+  expect(await findContrastProblems(page)).toEqual(expected);
 });

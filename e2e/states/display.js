@@ -1,9 +1,3 @@
-export const DISPLAYS = [
-  { name: "390", viewport: { width: 390, height: 844 }, fontScale: 1 },
-  { name: "320", viewport: { width: 320, height: 568 }, fontScale: 1 },
-  { name: "390-font-200", viewport: { width: 390, height: 844 }, fontScale: 2 }
-];
-
 /** Runs in the browser. Scales text as a phone's font setting does, text rendered later included. */
 function applyFontScale(fontScale) {
   globalThis.restoreFontScale?.();
@@ -50,9 +44,9 @@ function applyFontScale(fontScale) {
 }
 
 /** Runs in the browser. Resolves once images have loaded and the DOM has stopped changing. */
-async function waitForQuietFrames() {
+async function waitForUnchangedFrames() {
   // Longer than the 50 ms for which a virtualised list waits between batches of rows.
-  const QUIET_FRAME_COUNT = 5;
+  const UNCHANGED_FRAME_COUNT = 5;
   const isFinite = (animation) => animation.effect.getTiming().iterations !== Infinity;
   let previousHtml = null;
 
@@ -67,7 +61,7 @@ async function waitForQuietFrames() {
   }
 
   await document.fonts.ready;
-  for (let frameCount = 0; frameCount < QUIET_FRAME_COUNT; frameCount++) {
+  for (let frameCount = 0; frameCount < UNCHANGED_FRAME_COUNT; frameCount++) {
     await waitForFrame();
     // A spinner rotates for ever.
     const html = document.body.innerHTML.replace(/rotate\([^)]*\)/g, "");
@@ -80,10 +74,11 @@ async function waitForQuietFrames() {
 }
 
 export function waitForStableLayout(page) {
-  return page.evaluate(waitForQuietFrames);
+  return page.evaluate(waitForUnchangedFrames);
 }
 
-export async function applyDisplay(page, { viewport, fontScale }) {
+export async function applyDisplay(page, { viewport, fontScale, colorScheme }) {
+  await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.waitForFunction((width) => innerWidth === width, viewport.width);
   await page.evaluate(applyFontScale, fontScale);

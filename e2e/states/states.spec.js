@@ -3,13 +3,34 @@ import path from "node:path";
 import { openPreview } from "../support/preview";
 import { expect, test } from "../support/test";
 import { CATALOGUE } from "./catalogue";
-import { findAxeProblems } from "./checks/axe";
+import { findAxeProblems, findContrastProblems } from "./checks/axe";
 import { findProblems } from "./checks/findProblems";
-import { applyDisplay, DISPLAYS, waitForStableLayout } from "./display";
+import { applyDisplay, waitForStableLayout } from "./display";
 import { revealElement, scrollDown, scrollToTop } from "./scrolling";
 import { expireSnackbar, extendSnackbarDuration } from "./snackbar";
 
 const MAX_SCROLL_COUNT = 3;
+
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  fontScale: 1,
+  colorScheme: "light",
+  hasLayoutCheck: true
+};
+
+// A theme changes only colours and a size only the layout, so each display repeats only those checks.
+const DISPLAYS = [
+  { ...PHONE, name: "390", runAxe: findAxeProblems },
+  {
+    ...PHONE,
+    name: "390-dark",
+    colorScheme: "dark",
+    hasLayoutCheck: false,
+    runAxe: findContrastProblems
+  },
+  { ...PHONE, name: "320", viewport: { width: 320, height: 568 } },
+  { ...PHONE, name: "390-font-200", fontScale: 2 }
+];
 
 /** A state without `launch` continues from the previous one, which saves a page load. */
 function groupByLaunch(states) {
@@ -39,7 +60,9 @@ async function checkDisplay(page, state, display, screenshotDirectory) {
   for (let scrollCount = 0; scrollCount <= (state.isLong ? MAX_SCROLL_COUNT : 0); scrollCount++) {
     if (scrollCount > 0 && !(await scrollDown(page))) break;
     await waitForStableLayout(page);
-    problems.push(...(await findProblems(page, state)));
+    if (display.hasLayoutCheck) problems.push(...(await findProblems(page, state)));
+    // Axe also checks what is scrolled out of view.
+    if (display.runAxe && scrollCount === 0) problems.push(...(await display.runAxe(page)));
     if (screenshotDirectory) {
       const fileName = `${state.name}${scrollCount > 0 ? `-scrolled-${scrollCount}` : ""}.png`;
       await page.screenshot({ path: path.join(screenshotDirectory, display.name, fileName) });
@@ -54,7 +77,7 @@ async function checkState(page, state, screenshotDirectory) {
   await expect(getExpectedContent(page, state)).toBeVisible();
   await waitForStableLayout(page);
 
-  const problems = await findAxeProblems(page);
+  const problems = [];
   for (const display of DISPLAYS) {
     problems.push(...(await checkDisplay(page, state, display, screenshotDirectory)));
   }

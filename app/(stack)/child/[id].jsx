@@ -3,11 +3,11 @@ import ChildEditor from "../../../components/Child/ChildEditor";
 import RecordFallback from "../../../components/common/RecordFallback";
 import { getChild } from "../../../database/children";
 import { goBack } from "../../../hooks/navigation";
-import { useStoredRecord } from "../../../hooks/useStoredQuery";
+import { useDatabaseRecord } from "../../../hooks/useDatabaseQuery";
 
 export default function ChildScreen() {
   const { id } = useLocalSearchParams();
-  const query = useStoredRecord(getChild, id);
+  const query = useDatabaseRecord(["children", "byId"], getChild, id);
   if (!query.data) return <RecordFallback query={query} recordName="お子さま" />;
   return <ChildEditor key={id} child={query.data} onDone={goBack} />;
 }

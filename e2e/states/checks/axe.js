@@ -25,14 +25,13 @@ const RUN_OPTIONS = {
   preload: false
 };
 
-/** Reports wrong names, roles and states, and text contrast under 4.5:1. */
-export async function findAxeProblems(page) {
+async function runAxe(page, runOptions) {
   // Loading axe takes longer than running it, so each page loads it once.
   if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(axe.source);
   const violations = await page.evaluate(async (options) => {
     const root = document.querySelector("[aria-modal=true]") ?? document.body;
     return (await globalThis.axe.run(root, options)).violations;
-  }, RUN_OPTIONS);
+  }, runOptions);
 
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ failureSummary, html }) => {
@@ -40,4 +39,13 @@ export async function findAxeProblems(page) {
       return `${id}: ${element} ${failureSummary.replace(/\s+/g, " ")}`;
     })
   );
+}
+
+/** Reports wrong names, roles and states, and text contrast under 4.5:1. */
+export function findAxeProblems(page) {
+  return runAxe(page, RUN_OPTIONS);
+}
+
+export function findContrastProblems(page) {
+  return runAxe(page, { ...RUN_OPTIONS, runOnly: ["color-contrast"] });
 }
