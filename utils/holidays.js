@@ -1,11 +1,11 @@
-import { parseISO } from "date-fns/parseISO";
-import { isHoliday } from "japanese-holidays";
+import holidayJp from "@holiday-jp/holiday_jp";
 import { COLORS } from "../constants/colors";
 import { getWeekdayName } from "./dates";
 
 /** Returns the name of the Japanese public holiday on `date`, or undefined. */
 export function getHolidayName(date) {
-  return isHoliday(parseISO(date));
+  // The library names a substitute holiday "春分の日 振替休日", which is too long for a day's cell.
+  return holidayJp.holidays[date]?.name.split(" ").at(-1);
 }
 
 export function getDayColor(date) {
