@@ -29,3 +29,9 @@ export async function sendTestNotification(services) {
   await notifier.showNow("テスト通知です", body);
   return true;
 }
+
+/** The background task. Returns whether every planned reminder is now pending. */
+export async function topUpReminders(services) {
+  await syncReminders(services);
+  return !services.reminderStatus.get().hasFailed;
+}
