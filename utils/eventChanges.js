@@ -19,9 +19,11 @@ function buildItems(inputItems, savedItems, { createId }) {
 
 export function buildNewEvent(fields, scanId, context) {
   return {
+    reading: null,
     ...fields,
     id: context.createId(),
     scanId,
+    originScanId: scanId,
     items: buildItems(fields.items, [], context),
     isSubmitted: false,
     notificationId: null,

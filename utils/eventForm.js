@@ -1,11 +1,12 @@
 import { cleanSingleLineText } from "./text";
+import { eventFields } from "./validation";
 
 // A form is an event whose items have list keys, plus `newItemLabel`, the text of the add field.
 
 export function createEventForm(event) {
-  const { id, title, date, allDay, startTime, endTime, childId, kind, note, remindEnabled } = event;
   return {
-    ...{ id, title, date, allDay, startTime, endTime, childId, kind, note, remindEnabled },
+    id: event.id,
+    ...Object.fromEntries(Object.keys(eventFields).map((name) => [name, event[name]])),
     items: event.items.map((item) => ({ key: item.id, id: item.id, label: item.label })),
     newItemLabel: ""
   };
@@ -18,10 +19,12 @@ export function createBlankEventForm({ date, childId }) {
     allDay: true,
     startTime: null,
     endTime: null,
+    dismissalTime: null,
     childId,
     kind: "event",
     note: "",
     remindEnabled: true,
+    advanceReminderDayCount: null,
     items: []
   });
 }

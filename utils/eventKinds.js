@@ -6,6 +6,11 @@ export const KIND_OPTIONS = [
   { value: "rainDate", label: "予備日" }
 ];
 
+/** Returns the `advanceReminderDayCount` that a new event of `kind` starts with. */
+export function getDefaultAdvanceDayCount(kind, settings) {
+  return kind === "deadline" ? settings.deadlineAdvanceDayCount : null;
+}
+
 /** Returns the badge text of an event, or "" for an ordinary one. `date` may be null in Review. */
 export function formatKindLabel({ kind, date, isSubmitted }, today) {
   if (kind === "event") return "";
