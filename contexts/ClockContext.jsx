@@ -19,8 +19,8 @@ export function ClockProvider({ children }) {
   }, [now, refreshNow]);
 
   const today = toDateString(now);
-  const isMorning = now.getHours() < NOON_HOUR;
-  const clock = useMemo(() => ({ today, isMorning }), [today, isMorning]);
+  const hour = now.getHours();
+  const clock = useMemo(() => ({ today, hour, isMorning: hour < NOON_HOUR }), [today, hour]);
   return <ClockContext value={clock}>{children}</ClockContext>;
 }
 

@@ -9,12 +9,19 @@ import Chip from "../common/Chip";
 const VISIBLE_OFFSET = 200;
 
 /** A chip for each child and one for 未設定, whose value is `noneValue`. `children` come first. */
-export default function ChildChips({ label, value, noneValue = null, onChange, children }) {
+export default function ChildChips({
+  label,
+  value,
+  noneValue = null,
+  hasNoneChip = true,
+  onChange,
+  children
+}) {
   const { getChildColor } = useTheme();
   const scrollRef = useRef(null);
   const options = [
     ...useChildren().map(({ id, name, color }) => ({ id, name, palette: getChildColor(color) })),
-    { id: noneValue, name: "未設定" }
+    ...(hasNoneChip ? [{ id: noneValue, name: "未設定" }] : [])
   ];
 
   function scrollIntoView({ nativeEvent }) {

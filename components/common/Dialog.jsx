@@ -1,18 +1,15 @@
 import { useEffect, useRef } from "react";
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View
-} from "react-native";
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useBackButton } from "../../hooks/useBackButton";
 import AppText from "./AppText";
+
+/** A new dialog ignores taps for this long, so the second tap of a double tap cannot answer it. */
+export const DIALOG_INPUT_DELAY_MS = 400;
 
 // A longer message wraps, and Japanese that wraps inside a word reads better aligned to the left.
 const MAX_CENTERED_LENGTH = 20;
@@ -25,66 +22,63 @@ export default function Dialog({ title, message, onDismiss, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useRef(null);
+  const safePadding = {
+    paddingTop: insets.top + SPACING.lg,
+    paddingBottom: insets.bottom + SPACING.lg
+  };
 
+  useBackButton(() => onDismiss?.());
   useEffect(() => {
-    titleRef.current.focus();
     AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, "focus");
   }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
 
   return (
     <Animated.View
       entering={FadeIn.duration(120)}
-      style={[
-        styles.overlay,
-        { backgroundColor: colors.scrim },
-        { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg }
-      ]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <ScrollView contentContainerStyle={styles.content}>
-          <View ref={titleRef} accessible tabIndex={-1} role="heading" style={styles.title}>
-            <AppText size="heading" isBold isCentered>
-              {title}
-            </AppText>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View style={[styles.safeArea, safePadding]}>
+          <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onDismiss}
+            style={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <View ref={titleRef} accessible role="heading">
+                <AppText size="heading" isBold isCentered>
+                  {title}
+                </AppText>
+              </View>
+              {message && (
+                <AppText
+                  isCentered={message.length <= MAX_CENTERED_LENGTH}
+                  color={colors.secondaryText}
+                >
+                  {message}
+                </AppText>
+              )}
+              <View style={styles.body}>{children}</View>
+            </ScrollView>
           </View>
-          {message && (
-            <AppText
-              isCentered={message.length <= MAX_CENTERED_LENGTH}
-              color={colors.secondaryText}
-            >
-              {message}
-            </AppText>
-          )}
-          <View style={styles.body}>{children}</View>
-        </ScrollView>
-      </View>
+        </View>
+      </KeyboardAvoidingView>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    ...StyleSheet.absoluteFill,
+  keyboardArea: { flex: 1 },
+  safeArea: {
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: SPACING.md
   },
+  inputDisabled: { pointerEvents: "box-only" },
   dialog: {
     width: "100%",
     maxWidth: 360,
@@ -93,6 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.dialog
   },
   content: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
-  title: { outlineWidth: 0 },
   body: { gap: SPACING.sm, marginTop: SPACING.sm }
 });
