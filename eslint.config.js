@@ -19,9 +19,14 @@ const layerZones = LAYERS.map((directories, index) => ({
   message: "Imports point from routes down to constants; services arrive through the entry."
 }));
 const serviceZone = {
-  target: ["services", "index.js"],
+  target: "services",
   from: ["app", "contexts", "hooks", "actions", "database", "dev", "test", "e2e", "server"],
-  message: "Adapters and the production entry depend on neither the use cases nor dev/."
+  message: "Adapters depend on neither the use cases nor dev/."
+};
+const entryZone = {
+  target: "index.js",
+  from: ["dev", "test", "e2e", "server"],
+  message: "The production entry does not import development code."
 };
 const serverZone = {
   target: "server/src",
@@ -46,7 +51,7 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": [
         "error",
-        { basePath: __dirname, zones: [...layerZones, serviceZone, serverZone] }
+        { basePath: __dirname, zones: [...layerZones, serviceZone, entryZone, serverZone] }
       ]
     }
   },

@@ -11,11 +11,11 @@ const routes = require.context("../app");
 
 SplashScreen.preventAutoHideAsync();
 
-/** `services` are the device services, or their stand-ins. */
-export default function AppRoot({ services }) {
+/** `launchApp` is the result of createLauncher, for the device services or their stand-ins. */
+export default function AppRoot({ launchApp }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   return (
-    <ServicesProvider deviceServices={services} isWaiting={!areFontsLoaded && !fontError}>
+    <ServicesProvider launchApp={launchApp} isWaiting={!areFontsLoaded && !fontError}>
       <ExpoRoot context={routes} />
     </ServicesProvider>
   );

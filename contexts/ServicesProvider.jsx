@@ -1,25 +1,24 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useCallback, useEffect, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { startApp } from "../actions/startApp";
 import ErrorScreen from "../components/common/ErrorScreen";
 import { logError } from "../utils/logError";
 import { ServicesContext } from "./ServicesContext";
 
 /** Opens the stored data behind the splash screen, which stays up while `isWaiting`. */
-export default function ServicesProvider({ deviceServices, isWaiting = false, children }) {
+export default function ServicesProvider({ launchApp, isWaiting = false, children }) {
   const [launch, setLaunch] = useState(null);
   const isReady = launch !== null && !isWaiting;
 
   const openStoredData = useCallback(() => {
-    startApp(deviceServices).then(
+    launchApp().then(
       (services) => setLaunch({ services }),
       (error) => {
         logError(error);
         setLaunch({ error });
       }
     );
-  }, [deviceServices]);
+  }, [launchApp]);
 
   useEffect(openStoredData, [openStoredData]);
   useEffect(() => {

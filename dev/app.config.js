@@ -1,10 +1,12 @@
-const { name, slug, scheme, version, android, experiments } = require("../app.json").expo;
+const { name, slug, scheme, version, userInterfaceStyle, android, experiments } =
+  require("../app.json").expo;
 
 module.exports = {
   name,
   slug,
   scheme,
   version,
+  userInterfaceStyle,
   experiments,
   platforms: ["ios", "android", "web"],
   android: { package: android.package },

@@ -12,6 +12,7 @@ function concatenateChunks(chunks) {
 export function createFakeBackupFiles() {
   const filesByUri = new Map();
   const sharedFiles = [];
+  const savedFiles = [];
   let pickedBytes = null;
 
   return {
@@ -35,6 +36,10 @@ export function createFakeBackupFiles() {
       if (!filesByUri.has(uri)) throw new Error(`${uri} does not exist`);
       sharedFiles.push(filesByUri.get(uri));
     },
+    async saveToDirectory(uri) {
+      savedFiles.push(filesByUri.get(uri));
+      return true;
+    },
     async pick() {
       const bytes = pickedBytes;
       if (bytes === null) return null;
@@ -44,6 +49,7 @@ export function createFakeBackupFiles() {
       };
     },
 
+    getSavedFiles: () => savedFiles,
     getSharedFiles: () => sharedFiles,
     setPickedBytes(bytes) {
       pickedBytes = bytes;

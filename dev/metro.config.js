@@ -2,6 +2,8 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const { getCacheVersion } = require("../scripts/buildSettings");
+
 const repositoryRoot = path.resolve(__dirname, "..");
 const config = getDefaultConfig(__dirname);
 
@@ -10,6 +12,7 @@ function createDirectoryPattern(name) {
   return new RegExp(`^${directory.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}`);
 }
 
+config.cacheVersion = getCacheVersion(process.env);
 config.watchFolders = [repositoryRoot];
 config.resolver.blockList = [
   ...config.resolver.blockList,

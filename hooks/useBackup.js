@@ -1,11 +1,12 @@
 import { format } from "date-fns/format";
 import { BackupError } from "../actions/backup/backupError";
-import { createBackup } from "../actions/backup/createBackup";
+import { createBackup, saveBackup } from "../actions/backup/createBackup";
 import { pickBackup } from "../actions/backup/pickBackup";
 import { restoreBackup } from "../actions/backup/restoreBackup";
 import { useDialogs } from "../contexts/DialogContext";
 import { useEventsView } from "../contexts/EventsViewContext";
 import { useServices } from "../contexts/ServicesContext";
+import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { countEvents } from "../database/events";
 import { returnToTab } from "./navigation";
 import { useDeletionDialogs } from "./useDeletionDialogs";
@@ -31,6 +32,7 @@ export function useBackup() {
   const services = useServices();
   const { askQuestion, showAlert, showProgress } = useDialogs();
   const { askAboutEntries, reportDeletion } = useDeletionDialogs();
+  const showSnackbar = useShowSnackbar();
   const { resetView } = useEventsView();
 
   function explainRefusal(title, error) {
@@ -64,13 +66,17 @@ export function useBackup() {
     reportDeletion("バックアップから復元しました", result);
   }
 
-  const [startBackup] = useTask(
-    () =>
-      showProgress("バックアップを作っています", (onProgress) =>
-        createBackup(services, { onProgress })
-      ).catch((error) => explainRefusal("バックアップを作れません", error)),
-    "バックアップを作れませんでした"
-  );
+  function runBackup(action) {
+    return showProgress("バックアップを作っています", (onProgress) =>
+      action(services, { onProgress })
+    ).catch((error) => explainRefusal("バックアップを作れません", error));
+  }
+
+  const [startBackup] = useTask(() => runBackup(createBackup), "バックアップを作れませんでした");
+
+  const [startLocalBackup] = useTask(async () => {
+    if (await runBackup(saveBackup)) showSnackbar("バックアップを保存しました");
+  }, "バックアップを保存できませんでした");
 
   const [startRestore] = useTask(
     () => restoreFromFile().catch((error) => explainRefusal("このファイルは復元できません", error)),
@@ -78,5 +84,5 @@ export function useBackup() {
     "この端末のデータは変わっていません。空き容量を確認して、もう一度お試しください。"
   );
 
-  return { startBackup, startRestore };
+  return { startBackup, startLocalBackup, startRestore };
 }

@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { deleteIfExists } from "./fileSystem";
 
@@ -42,6 +43,17 @@ async function importPickedFile(pickedFile) {
   return destination;
 }
 
+/** Returns false when the parent cancels the picker. */
+async function saveToDirectory(uri) {
+  try {
+    await new File(uri).copy(await Directory.pickDirectoryAsync());
+    return true;
+  } catch (error) {
+    if (error.code === "ERR_PICKER_CANCELLED") return false;
+    throw error;
+  }
+}
+
 export const backupFiles = {
   async create(fileName) {
     const file = new File(replaceBackupDirectory(), fileName);
@@ -60,6 +72,8 @@ export const backupFiles = {
       UTI: "public.zip-archive",
       dialogTitle: "バックアップの保存先"
     }),
+  // iOS's share sheet has "Save to Files"; many Android phones have no such target.
+  saveToDirectory: Platform.OS === "android" ? saveToDirectory : null,
   async pick() {
     // Chat and storage apps label ZIP files with several MIME types, so none is filtered out.
     const { canceled, result } = await File.pickFileAsync({ mimeTypes: ["*/*"] });

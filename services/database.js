@@ -5,5 +5,7 @@ import { reuseStatements } from "./reuseStatements";
 
 export async function openDatabase() {
   const directoryPath = await createPrivateDirectory("SQLite");
-  return reuseStatements(await openDatabaseAsync("ashitaku.db", {}, directoryPath));
+  // On Android a shared connection closes as soon as any of its JavaScript objects is collected.
+  const options = { useNewConnection: true };
+  return reuseStatements(await openDatabaseAsync("ashitaku.db", options, directoryPath));
 }

@@ -40,7 +40,10 @@ export async function createTestServices(overrides = {}) {
     system: {
       openSettings: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
-      appVersion: "1.0.0"
+      openUrl: jest.fn(async () => {}),
+      appVersion: "1.0.0",
+      privacyPolicyUrl: "https://example.com/privacy",
+      contactEmail: "support@example.com"
     },
     haptics: { tap: jest.fn(async () => {}), notifySuccess: jest.fn(async () => {}) },
     ...overrides

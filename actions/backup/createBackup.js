@@ -1,5 +1,6 @@
+import { format } from "date-fns/format";
+
 import { readAllRecords } from "../../database/allData";
-import { toDateString } from "../../utils/dates";
 import { logError } from "../../utils/logError";
 import { isJpeg } from "./isJpeg";
 import { encodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
@@ -45,7 +46,8 @@ async function writeBackupFile(services, onProgress) {
   const { database, settings, backupFiles } = services;
   const now = new Date();
   const records = await database.transact(readAllRecords, { shouldNotify: false });
-  const file = await backupFiles.create(`ashitaku-backup-${toDateString(now)}.zip`);
+  // The time keeps a second backup of the day from colliding with the first in its directory.
+  const file = await backupFiles.create(`ashitaku-backup-${format(now, "yyyy-MM-dd-HHmmss")}.zip`);
 
   try {
     const zip = createZipWriter(file);
@@ -68,4 +70,10 @@ async function writeBackupFile(services, onProgress) {
 export async function createBackup(services, { onProgress } = {}) {
   const uri = await services.enqueuePhotoTask(() => writeBackupFile(services, onProgress));
   await services.backupFiles.share(uri);
+}
+
+/** Like createBackup, but copies the file to a directory. Returns false when none is picked. */
+export async function saveBackup(services, { onProgress } = {}) {
+  const uri = await services.enqueuePhotoTask(() => writeBackupFile(services, onProgress));
+  return services.backupFiles.saveToDirectory(uri);
 }

@@ -113,8 +113,9 @@ export function decodeManifest(bytes) {
     throw new BackupError("newer", `version is ${json.version}; this app reads up to ${VERSION}`);
   }
 
-  const { data, error } = manifestSchema.safeParse(json);
-  if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new BackupError("damaged", `${["manifest", ...path].join(".")}: ${message}`);
+  // `validate` stops at the first issue; `safeParse` collects them all, which can exhaust memory.
+  if (!z.validate(manifestSchema, json)) {
+    throw new BackupError("damaged", `${MANIFEST_NAME} does not match the schema`);
+  }
+  return manifestSchema.parse(json);
 }

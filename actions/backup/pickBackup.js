@@ -3,10 +3,35 @@ import { assertWithinLimit, BackupError } from "./backupError";
 import { isJpeg } from "./isJpeg";
 import { decodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
 import { getThumbnailName } from "./thumbnails";
-import { readZipDirectory, readZipEntry } from "./zipReader";
+import { readZipDirectory } from "./zipDirectory";
+import { readZipEntry } from "./zipReader";
 
 // JPEGs barely compress, so photos much larger than their file are a decompression bomb.
 const MAX_PHOTO_EXPANSION = 2;
+// A real manifest compresses about tenfold. Parsed JSON takes many times its size in memory.
+const MAX_MANIFEST_EXPANSION = 100;
+
+/** Names entries relative to the manifest: zipping an unpacked backup adds a directory prefix. */
+function rebaseEntries(entries) {
+  const manifestPath = [...entries.keys()].find((name) => name.split("/").pop() === MANIFEST_NAME);
+  if (!manifestPath) throw new BackupError("foreign", `${MANIFEST_NAME} is missing`);
+  const prefix = manifestPath.slice(0, -MANIFEST_NAME.length);
+  return new Map(
+    [...entries.values()]
+      .filter((entry) => entry.name.startsWith(prefix))
+      .map((entry) => ({ ...entry, name: entry.name.slice(prefix.length) }))
+      .map((entry) => [entry.name, entry])
+  );
+}
+
+async function readManifest(file, entry) {
+  assertWithinLimit(
+    `size of ${entry.name}`,
+    entry.size,
+    entry.compressedSize * MAX_MANIFEST_EXPANSION
+  );
+  return decodeManifest(await readZipEntry(file, entry));
+}
 
 /** Entry names are only looked up, never used as file paths, and other entries are never read. */
 function listPhotoEntries(file, entries, manifest) {
@@ -30,9 +55,8 @@ export async function pickBackup({ backupFiles }, { onProgress } = {}) {
   const file = await backupFiles.pick();
   if (!file) return null;
 
-  const entries = await readZipDirectory(file);
-  if (!entries.has(MANIFEST_NAME)) throw new BackupError("foreign", `${MANIFEST_NAME} is missing`);
-  const manifest = decodeManifest(await readZipEntry(file, entries.get(MANIFEST_NAME)));
+  const entries = rebaseEntries(await readZipDirectory(file));
+  const manifest = await readManifest(file, entries.get(MANIFEST_NAME));
 
   const photoEntries = listPhotoEntries(file, entries, manifest);
   for (const [index, { page }] of photoEntries.entries()) {

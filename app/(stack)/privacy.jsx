@@ -1,25 +1,36 @@
 import Archive from "lucide-react-native/icons/archive";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import ScanText from "lucide-react-native/icons/scan-text";
 import Server from "lucide-react-native/icons/server";
 import Share from "lucide-react-native/icons/share";
 import Smartphone from "lucide-react-native/icons/smartphone";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash";
+import Button from "../../components/common/Button";
 import FeatureList from "../../components/common/FeatureList";
 import Page from "../../components/common/Page";
+import { useServices } from "../../contexts/ServicesContext";
+import { useTask } from "../../hooks/useTask";
 
 const STATEMENTS = [
   {
     icon: Smartphone,
     title: "データはこの端末の中だけ",
     detail:
-      "予定、お子さまの情報、おたよりの写真は、この端末にだけ保存します。iCloudやGoogleの自動バックアップにも含めません。"
+      "予定、お子さまの情報、おたより（写真・PDF・文章と、読み取った文字）は、この端末にだけ保存します。iCloudやGoogleの自動バックアップにも含めません。"
   },
   {
     icon: ScanText,
-    title: "写真を送るのは読み取りの間だけ",
+    title: "おたよりを送るのは読み取りの間だけ",
     detail:
-      "「読み取る」を押すと、写真と、今日の日付・タイムゾーンをあしたくのサーバーに送ります。読み取りのため、写真をAI（米国 Anthropic 社）に渡すことがあります。写真も結果も、どちらにも保存されません。写真の位置情報は、送る前に取り除きます。"
+      "「読み取る」を押すと、そのおたより（写真・PDF・文章）と、今日の日付・タイムゾーンをあしたくのサーバーに送ります。おたよりも結果も、サーバーには保存しません。写真の位置情報は、送る前に取り除きます。"
+  },
+  {
+    icon: Sparkles,
+    title: "AIに渡すことがあります",
+    detail:
+      "読み取りのため、おたよりをAI（米国 Anthropic 社）に渡すことがあります。保存しない契約ですが、法令上の義務がある場合と、不正利用に対応する場合は例外です。"
   },
   {
     icon: Server,
@@ -36,13 +47,13 @@ const STATEMENTS = [
     icon: Share,
     title: "共有は、あなたが選んだときだけ",
     detail:
-      "カレンダーに書き出した予定（お子さまの名前・持ち物・メモを含む）は、そのカレンダーを共有している人も見られます。持ち物リストは、選んだ相手にだけ送られます。"
+      "カレンダーに書き出した予定（お子さまの名前・持ち物・メモを含む）は、そのカレンダーを共有している人も見られます。持ち物リストやおたよりは、選んだ相手にだけ送られます。"
   },
   {
     icon: Archive,
     title: "バックアップはあなたの手元に",
     detail:
-      "バックアップのファイルには、すべての予定と写真が暗号化されずに入ります。保存先はご自身で選べます。"
+      "バックアップのファイルには、すべての予定とおたよりが暗号化されずに入ります。保存先はご自身で選べます。"
   },
   {
     icon: Trash,
@@ -53,9 +64,24 @@ const STATEMENTS = [
 ];
 
 export default function PrivacyScreen() {
+  const { system } = useServices();
+  const [openPolicy] = useTask(
+    () => system.openUrl(system.privacyPolicyUrl),
+    "ページを開けませんでした",
+    `ブラウザで ${system.privacyPolicyUrl} を開いてください。`
+  );
+
   return (
     <Page title="プライバシーについて">
       <FeatureList features={STATEMENTS} />
+      {system.privacyPolicyUrl !== null && (
+        <Button
+          label="プライバシーポリシーを開く"
+          icon={ExternalLink}
+          variant="outline"
+          onPress={openPolicy}
+        />
+      )}
     </Page>
   );
 }

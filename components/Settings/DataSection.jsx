@@ -23,7 +23,8 @@ export default function DataSection() {
       const { exportedCount } = await countEvents(services.database);
       const choice = await confirmDeletion({
         title: "すべてのデータを削除しますか？",
-        message: "予定、お子さま、おたよりの写真、通知、設定をすべて削除します。元には戻せません。",
+        message:
+          "予定、お子さま、おたより、いつもの持ち物、通知、設定をすべて削除します。元には戻せません。",
         exportedCount
       });
       if (!choice) return;

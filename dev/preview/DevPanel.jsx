@@ -59,7 +59,7 @@ function PanelContent({ controls, stores, onClose }) {
   const { notifier, calendar } = controls.services;
   const { pending, delivered } = useStore(stores.notifier);
   const { entries } = useStore(stores.calendar);
-  const { sharedTexts } = useStore(stores.system);
+  const { sharedTexts, openedUrls } = useStore(stores.system);
 
   function tapReminder(id) {
     onClose();
@@ -104,6 +104,7 @@ function PanelContent({ controls, stores, onClose }) {
         )}
       />
       <RecordList title="Shared text" records={sharedTexts} renderRecord={String} />
+      <RecordList title="Opened links" records={openedUrls} renderRecord={String} />
     </aside>
   );
 }

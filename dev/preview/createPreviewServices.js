@@ -34,7 +34,7 @@ export function createPreviewFakes() {
 
   const stores = {
     ...Object.fromEntries(Object.entries(fakes).map(([name, fake]) => [name, fake.store])),
-    system: createStore({ sharedTexts: [], openedSettingsCount: 0 }),
+    system: createStore({ sharedTexts: [], openedUrls: [], openedSettingsCount: 0 }),
     preview: createStore({
       readerUrl: null,
       usesDeviceCamera: false,
@@ -62,6 +62,9 @@ function createPreviewReader(fakes, stores, photos) {
 function createPreviewSystem(store) {
   return {
     appVersion: system.appVersion,
+    privacyPolicyUrl: system.privacyPolicyUrl ?? "https://example.com/privacy",
+    contactEmail: system.contactEmail ?? "support@example.com",
+    openUrl: async (url) => store.update({ openedUrls: [...store.get().openedUrls, url] }),
     openSettings: async () =>
       store.update({ openedSettingsCount: store.get().openedSettingsCount + 1 }),
     shareText: async (text) => store.update({ sharedTexts: [...store.get().sharedTexts, text] })

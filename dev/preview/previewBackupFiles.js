@@ -7,9 +7,15 @@ function pickFile() {
   });
 }
 
-/** Sharing downloads the file, and picking opens the browser's file chooser. */
+/** Sharing and saving download the file, and picking opens the browser's file chooser. */
 export function createPreviewBackupFiles() {
   const fileNamesByUri = new Map();
+
+  async function downloadFile(uri) {
+    const link = document.createElement("a");
+    Object.assign(link, { href: uri, download: fileNamesByUri.get(uri) }).click();
+    return true;
+  }
 
   return {
     async create(fileName) {
@@ -28,10 +34,8 @@ export function createPreviewBackupFiles() {
         }
       };
     },
-    async share(uri) {
-      const link = document.createElement("a");
-      Object.assign(link, { href: uri, download: fileNamesByUri.get(uri) }).click();
-    },
+    share: downloadFile,
+    saveToDirectory: downloadFile,
     async pick() {
       const file = await pickFile();
       if (file === null) return null;

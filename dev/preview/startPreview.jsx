@@ -2,6 +2,7 @@ import "./preview.css";
 
 import { registerRootComponent } from "expo";
 
+import { createLauncher } from "../../actions/createLauncher";
 import AppRoot from "../../components/AppRoot";
 import { loadSample } from "../loadSample";
 import { SAMPLE_FACTORIES } from "../samples";
@@ -42,9 +43,10 @@ export async function startPreview({ sampleParameter, statePatches }) {
   const controls = { getState, setState, simulateForeground, services };
   globalThis.ashitakuDev = controls;
 
+  const launchApp = createLauncher(services);
   registerRootComponent(() => (
     <>
-      <AppRoot services={services} />
+      <AppRoot launchApp={launchApp} />
       <DevPanel controls={controls} stores={stores} />
     </>
   ));

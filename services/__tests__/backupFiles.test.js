@@ -1,7 +1,8 @@
 import { resetNativeFiles } from "../../test/native/fileModules";
 
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { backupFiles } from "../backupFiles";
 
@@ -18,6 +19,23 @@ test("shares the file as a ZIP archive", async () => {
     dialogTitle: "バックアップの保存先"
   });
 });
+
+if (Platform.OS === "android") {
+  test("saves a copy in the picked directory", async () => {
+    jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(Paths.document);
+    const writer = await backupFiles.create("ashitaku.zip");
+
+    expect(await backupFiles.saveToDirectory(await writer.finish())).toBe(true);
+    expect(new File(Paths.document, "ashitaku.zip").exists).toBe(true);
+  });
+
+  test("saves nothing when the directory picker is cancelled", async () => {
+    jest.spyOn(Directory, "pickDirectoryAsync").mockRejectedValue({ code: "ERR_PICKER_CANCELLED" });
+    const writer = await backupFiles.create("ashitaku.zip");
+
+    expect(await backupFiles.saveToDirectory(await writer.finish())).toBe(false);
+  });
+}
 
 test("deletes a discarded file", async () => {
   const writer = await backupFiles.create("ashitaku.zip");

@@ -2,6 +2,7 @@ import { act, renderRouter, screen } from "expo-router/testing-library";
 import { Profiler } from "react";
 import { AppState } from "react-native";
 
+import { createLauncher } from "../../actions/createLauncher";
 import ServicesProvider from "../../contexts/ServicesProvider";
 import { writeAllRecords } from "../../database/allData";
 import { prepareDatabase } from "../../database/prepareDatabase";
@@ -78,10 +79,11 @@ async function createDevice({ time = DEFAULT_TIME, settings, ...records } = {}) 
 }
 
 async function launchApp(device, url = "/") {
+  const launcher = createLauncher(device);
   function Wrapper({ children }) {
     return (
       <Profiler id="app" onRender={() => commitCount++}>
-        <ServicesProvider deviceServices={device}>{children}</ServicesProvider>
+        <ServicesProvider launchApp={launcher}>{children}</ServicesProvider>
       </Profiler>
     );
   }

@@ -53,6 +53,29 @@ test.each([
   await expect(pickBytes(createBytes())).rejects.toMatchObject({ code });
 });
 
+test.each([
+  ["a directory prefix", (name) => `バックアップ/${name}`],
+  ["backslashes", (name) => `backup/${name}`.replaceAll("/", "\\")]
+])("accepts a backup that was zipped again with %s", async (_, renameEntry) => {
+  const files = Object.entries(VALID_FILES).map(([name, bytes]) => [renameEntry(name), bytes]);
+
+  const { summary } = await pickBytes(zipSync(Object.fromEntries(files)));
+
+  expect(summary).toMatchObject({ eventCount: 1, photoCount: 1 });
+});
+
+test("accepts a backup that was zipped again as ZIP64", async () => {
+  const { summary } = await pickBytes(readFixture("backup-v1-zip64.zip"));
+
+  expect(summary).toMatchObject({ eventCount: 1, photoCount: 1 });
+});
+
+test("refuses a tiny file with 100,000 empty events before it inflates them", async () => {
+  const bytes = editManifest((manifest) => (manifest.events = Array(100_000).fill({})));
+
+  await expect(pickBytes(bytes)).rejects.toThrow(/^size of manifest.json is 30\d{4};/);
+});
+
 test("refuses photos that together expand far beyond the file", async () => {
   const bytes = editManifest((manifest) => manifest.scans[0].pagePaths.push("photos/2.jpg"), {
     "photos/2.jpg": VALID_FILES["photos/1.jpg"]

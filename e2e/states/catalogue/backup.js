@@ -32,6 +32,11 @@ export const BACKUP_STATES = [
     isLong: true
   },
   {
+    name: "backup-saved",
+    steps: [press("この端末に保存する")],
+    text: "バックアップを保存しました"
+  },
+  {
     name: "backup-damaged",
     steps: [restoreFrom(VALID_BACKUP.subarray(0, 300))],
     text: "ファイルが壊れています"

@@ -29,8 +29,14 @@ export const SETTINGS_STATES = [
     allowsEnglish: true
   },
   {
+    name: "license-text",
+    steps: [press(/^@babel\/runtime/)],
+    text: "ライセンス全文",
+    allowsEnglish: true
+  },
+  {
     name: "settings-delete-all",
-    steps: [press("戻る", "すべてのデータを削除")],
+    steps: [press("戻る", "戻る", "すべてのデータを削除")],
     text: "すべてのデータを削除しますか？"
   },
   {

@@ -132,8 +132,8 @@ test("9. export: the entry is in the chosen calendar and the event says 書き�
   expect(getButton("書き出し済み")).toBeOnTheScreen();
 });
 
-// The server infers the year from the scan date, so the app's part is to send it and show the year.
-test("10. year rollover: 1月8日 scanned on 10 December is in the next year", async () => {
+// The server infers the year; e2e/flows/reading.spec.js checks that against the real one.
+test("10. year rollover: the app sends the device's date, and shows a next-year date with its year", async () => {
   const { reader } = await openApp("/scan", { time: "2027-12-10T08:00" });
   reader.setCandidates([{ date: "2028-01-08", title: "始業式", items: [], confidence: 0.9 }]);
   const read = jest.spyOn(reader, "read");

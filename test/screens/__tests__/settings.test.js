@@ -65,15 +65,37 @@ test("cancelling Delete all data deletes nothing", async () => {
   expect(await listStoredEvents(device)).toHaveLength(1);
 });
 
-test("Settings leads to the privacy text and the licences, and shows the version", async () => {
+test("Settings shows the version", async () => {
   await openApp("/settings");
+
   expect(screen.getByText("1.0.0")).toBeOnTheScreen();
+});
+
+test("the privacy text states the AI provider's exceptions", async () => {
+  await openApp("/settings");
 
   await pressButtons("プライバシーについて");
-  expect(screen.getByText(/バックアップのファイルには/)).toBeOnTheScreen();
-  await pressButtons("戻る", "ライセンス");
 
-  expect(screen.getAllByText(/MIT/)[0]).toBeOnTheScreen();
+  expect(screen.getByText(/法令上の義務.*不正利用/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["/privacy", "プライバシーポリシーを開く", "https://example.com/privacy"],
+  ["/settings", "お問い合わせ", "mailto:support@example.com"]
+])("on %s, %s opens the address of the build", async (path, label, expectedUrl) => {
+  const { system } = await openApp(path);
+
+  await pressButtons(label);
+
+  expect(system.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test("a package's licence opens with its full text", async () => {
+  await openApp("/settings");
+
+  await pressButtons("ライセンス", "@babel/runtime、MIT");
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });
 
 describe("the list of sheets", () => {
@@ -131,6 +153,15 @@ describe("backup", () => {
     await pressButtons("ファイルから復元する");
     return device;
   }
+
+  test("can be saved on the phone", async () => {
+    const { backupFiles } = await openApp("/backup", { events: [TRIP] });
+
+    await pressButtons("この端末に保存する");
+
+    expect(backupFiles.getSavedFiles()).toHaveLength(1);
+    expect(screen.getByText("バックアップを保存しました")).toBeOnTheScreen();
+  });
 
   test("restores on a new phone after showing its contents", async () => {
     const device = await pickBackup(await createBackupBytes());
