@@ -15,14 +15,17 @@ async function recoverScans({ database }) {
   if (await hasScansInProgress(database)) await database.transact(resetScansInProgress);
 }
 
+function describeReminderSettings(settings) {
+  const { reminderTime, morningReminderTime, shouldMoveHolidayItems } = settings.get();
+  return JSON.stringify([reminderTime, morningReminderTime, shouldMoveHolidayItems]);
+}
+
 function watchReminderInputs({ database, settings, requestReminderSync }) {
-  const getReminderTimes = () =>
-    `${settings.get().reminderTime} ${settings.get().morningReminderTime}`;
-  let reminderTimes = getReminderTimes();
+  let reminderSettings = describeReminderSettings(settings);
   database.subscribe(requestReminderSync);
   settings.subscribe(() => {
-    if (getReminderTimes() === reminderTimes) return;
-    reminderTimes = getReminderTimes();
+    if (describeReminderSettings(settings) === reminderSettings) return;
+    reminderSettings = describeReminderSettings(settings);
     requestReminderSync();
   });
 }
@@ -35,7 +38,12 @@ export async function startApp(deviceServices) {
     ...deviceServices,
     database,
     settings,
-    reminderStatus: createStore({ permission: null, hasFailed: false }),
+    reminderStatus: createStore({
+      permission: null,
+      hasFailed: false,
+      upcomingReminders: [],
+      deliveredReminders: []
+    }),
     requestReminderSync: coalesceRuns(() => reconcileReminders(services)),
     // To avoid deadlock, queues nest only in this order: photos, calendar, database.
     enqueuePhotoTask: limitConcurrency(1),

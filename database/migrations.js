@@ -76,5 +76,87 @@ export const MIGRATIONS = [
   UPDATE events SET origin_scan_id = scan_id
     WHERE created_at >= (SELECT created_at FROM scans WHERE id = scan_id);
   CREATE INDEX events_by_origin ON events (origin_scan_id);
+  CREATE INDEX events_by_reading_date ON events (reading ->> 'date') WHERE reading IS NOT NULL;
+  CREATE INDEX events_to_submit ON events (date, start_time)
+    WHERE kind = 'deadline' AND is_submitted = 0;
+
+  ALTER TABLE children ADD COLUMN class_school_year INTEGER;
+
+  ALTER TABLE scans ADD COLUMN title TEXT;
+  ALTER TABLE scans ADD COLUMN is_pinned INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE scans ADD COLUMN batch_index INTEGER;
+  ALTER TABLE scans ADD COLUMN quarter_turn_counts TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE scans ADD COLUMN pdf_path TEXT;
+  ALTER TABLE scans ADD COLUMN pdf_first_page_index INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE scans ADD COLUMN pdf_page_count INTEGER;
+  ALTER TABLE scans ADD COLUMN search_text TEXT NOT NULL DEFAULT '';
+  ALTER TABLE scans ADD COLUMN text TEXT NOT NULL DEFAULT '';
+  -- The capture screen used to resume the newest scan, if it was unfinished.
+  UPDATE scans SET batch_index = 0 WHERE status != 'done'
+    AND id = (SELECT id FROM scans ORDER BY created_at DESC, rowid DESC LIMIT 1);
+  DROP INDEX scans_by_creation;
+  DROP INDEX scans_by_child;
+  CREATE INDEX scans_in_library ON scans (status != 'done', is_pinned, created_at);
+  CREATE INDEX scans_by_child ON scans (child_id, status != 'done', is_pinned, created_at);
+  CREATE INDEX scans_in_batch ON scans (batch_index) WHERE batch_index IS NOT NULL;
+
+  -- Events whose calendar entry has yet to be looked up. Version 1 wrote no mark into its entries.
+  CREATE TABLE calendar_relinks (
+    event_id TEXT PRIMARY KEY REFERENCES events (id) ON DELETE CASCADE,
+    unmarked_entry TEXT
+  ) STRICT;
+  INSERT INTO calendar_relinks
+    SELECT id, json_object(
+      'calendarId', calendar_id,
+      'title', coalesce((SELECT name || '：' FROM children WHERE id = child_id), '') || title
+        || iif(kind = 'rainDate' AND instr(title, '予備日') = 0, '（予備日）', ''),
+      'date', date,
+      'startTime', start_time
+    )
+    FROM events WHERE calendar_event_id IS NOT NULL;
+
+  -- Calendar entries of deleted events, kept until they have been removed.
+  CREATE TABLE calendar_removals (event_id TEXT PRIMARY KEY, reference TEXT NOT NULL) STRICT;
+
+  CREATE TABLE weekly_items (
+    id TEXT PRIMARY KEY,
+    child_id TEXT REFERENCES children (id) ON DELETE CASCADE,
+    label TEXT NOT NULL,
+    weekdays TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX weekly_items_by_child ON weekly_items (child_id);
+
+  CREATE TABLE pauses (
+    id TEXT PRIMARY KEY,
+    child_id TEXT REFERENCES children (id) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    start_date TEXT NOT NULL,
+    end_date TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX pauses_by_child ON pauses (child_id);
+
+  CREATE TABLE one_off_items (
+    id TEXT PRIMARY KEY,
+    child_id TEXT REFERENCES children (id) ON DELETE CASCADE,
+    date TEXT NOT NULL,
+    label TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX one_off_items_by_date ON one_off_items (date);
+  CREATE INDEX one_off_items_by_child ON one_off_items (child_id);
+
+  -- item_id names a weekly item, a one-off item, or an outing's item on its rain date.
+  CREATE TABLE packed_marks (
+    date TEXT NOT NULL,
+    item_id TEXT NOT NULL,
+    PRIMARY KEY (date, item_id)
+  ) STRICT, WITHOUT ROWID;
+
+  -- What the last sync left pending, from which the next one tells what has been delivered.
+  CREATE TABLE scheduled_reminders (
+    id TEXT PRIMARY KEY,
+    fire_at INTEGER NOT NULL,
+    title TEXT NOT NULL,
+    body TEXT NOT NULL
+  ) STRICT;
   `
 ];

@@ -12,10 +12,12 @@ const settingsSchema = z.object({
   reminderTime: timeSchema.catch("19:00"),
   morningReminderTime: timeSchema.nullable().catch(null),
   deadlineAdvanceDayCount: advanceDayCountSchema.catch(null),
+  shouldMoveHolidayItems: z.boolean().catch(true),
   shouldExportNewEvents: z.boolean().catch(false),
   exportCalendarId: z.string().nullable().catch(null),
   eventFilter: z.string().catch("all"),
   onboarded: z.boolean().catch(false),
+  readConsentVersion: z.int().catch(0),
   hasReadConsent: z.boolean().catch(false)
 });
 const DEFAULT_SETTINGS = settingsSchema.parse({});

@@ -1,3 +1,5 @@
+import { addDays } from "date-fns/addDays";
+
 import { CHILD_COLORS } from "../constants/colors";
 import { deleteAllRecords, writeAllRecords } from "../database/allData";
 import { prepareDatabase } from "../database/prepareDatabase";
@@ -13,6 +15,7 @@ function buildChild(child, index) {
     grade: null,
     gradeSchoolYear: child.grade ? getSchoolYear(toDateString(now)) : null,
     className: null,
+    classSchoolYear: null,
     sortOrder: index,
     createdAt: now.toISOString(),
     ...child
@@ -23,7 +26,11 @@ function getRecordId(prefix, index) {
   return index === undefined ? null : `${prefix}-${index}`;
 }
 
-async function buildScan({ childIndex, pageCount = 1, ...scan }, index, createPage) {
+function getDateFromToday(dayOffset = 0) {
+  return addDaysToDate(toDateString(new Date()), dayOffset);
+}
+
+async function buildScan({ childIndex, dayOffset = 0, pageCount = 1, ...scan }, index, createPage) {
   const pagePaths = [];
   while (pagePaths.length < pageCount) pagePaths.push(await createPage());
   return {
@@ -31,8 +38,16 @@ async function buildScan({ childIndex, pageCount = 1, ...scan }, index, createPa
     childId: getRecordId("child", childIndex),
     pagePaths,
     status: "done",
+    title: null,
+    isPinned: false,
+    batchIndex: (scan.status ?? "done") === "done" ? null : 0,
+    quarterTurnCounts: [],
+    pdfPath: null,
+    pdfFirstPageIndex: 0,
+    pdfPageCount: null,
+    text: "",
     errorCode: null,
-    createdAt: new Date().toISOString(),
+    createdAt: addDays(new Date(), dayOffset).toISOString(),
     ...scan
   };
 }
@@ -52,7 +67,7 @@ function buildEvent(sampleEvent, index) {
     scanId: getRecordId("scan", scanIndex),
     originScanId: getRecordId("scan", scanIndex),
     childId: getRecordId("child", childIndex),
-    date: addDaysToDate(toDateString(now), dayOffset),
+    date: getDateFromToday(dayOffset),
     startTime: null,
     endTime: null,
     allDay: !event.startTime,
@@ -75,14 +90,36 @@ function buildEvent(sampleEvent, index) {
   };
 }
 
+function buildWeeklyItem({ childIndex, ...item }, index) {
+  return { id: `weekly-${index}`, childId: getRecordId("child", childIndex), ...item };
+}
+
+function buildOneOffItem({ childIndex, dayOffset, ...item }, index) {
+  const childId = getRecordId("child", childIndex);
+  return { id: `one-off-${index}`, childId, date: getDateFromToday(dayOffset), ...item };
+}
+
+function buildPause({ childIndex, ...pause }, index) {
+  return { id: `pause-${index}`, childId: getRecordId("child", childIndex), ...pause };
+}
+
 /**
  * Replaces all stored data with `sample` (see samples.js). Call it before the app starts.
  * `createPage()` stores one photo and resolves to its path.
  */
 export async function loadSample(deviceServices, sample, createPage) {
   const { children = [], scans = [], events = [] } = sample;
+  const { weeklyItems = [], oneOffItems = [], pauses = [], packedMarks = [] } = sample;
   await deviceServices.photos.removeAll();
-  const records = { children: children.map(buildChild), scans: [], events: events.map(buildEvent) };
+  const records = {
+    children: children.map(buildChild),
+    scans: [],
+    events: events.map(buildEvent),
+    weeklyItems: weeklyItems.map(buildWeeklyItem),
+    oneOffItems: oneOffItems.map(buildOneOffItem),
+    pauses: pauses.map(buildPause),
+    packedMarks
+  };
   for (const [index, scan] of scans.entries()) {
     records.scans.push(await buildScan(scan, index, createPage));
   }

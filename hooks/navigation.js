@@ -20,8 +20,9 @@ export function openNewEvent({ date, childId }) {
   router.navigate({ pathname: "/event/new", params: { date, childId: childId ?? undefined } });
 }
 
-export function openPhoto(scanId, pageIndex = 0) {
-  router.navigate({ pathname: "/photo", params: { scanId, pageIndex } });
+export function openPhoto(scanId, pageIndex = 0, boundingBox = null) {
+  const box = boundingBox ? JSON.stringify(boundingBox) : undefined;
+  router.navigate({ pathname: "/photo", params: { scanId, pageIndex, box } });
 }
 
 export function openPackingList(date) {

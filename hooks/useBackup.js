@@ -28,7 +28,7 @@ function describeBackup({ createdAt, childCount, eventCount, photoCount }) {
   ].join("\n");
 }
 
-export function useBackup() {
+export function useBackup({ onRestored = () => returnToTab("/") } = {}) {
   const services = useServices();
   const { askQuestion, showAlert, showProgress } = useDialogs();
   const { askAboutEntries, reportDeletion } = useDeletionDialogs();
@@ -62,7 +62,7 @@ export function useBackup() {
       restoreBackup(services, picked, { onProgress, shouldRemoveEntries })
     );
     resetView();
-    returnToTab("/");
+    onRestored();
     reportDeletion("バックアップから復元しました", result);
   }
 

@@ -1,12 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import { appActivity } from "./appActivity";
 import { backupFiles } from "./backupFiles";
 import { calendar } from "./calendar";
 import { camera } from "./camera";
+import { clipboard } from "./clipboard";
 import { openDatabase } from "./database";
 import DateTimePicker from "./DateTimePicker";
+import { filePicker } from "./filePicker";
 import { haptics } from "./haptics";
+import { incomingShares } from "./incomingShares";
 import { createNetwork } from "./network";
 import { createNotifier } from "./notifier";
 import { photoLibrary } from "./photoLibrary";
@@ -26,6 +30,10 @@ export function createDeviceServices({ readerUrl }) {
     photos,
     photoLibrary,
     camera,
+    filePicker,
+    clipboard,
+    incomingShares,
+    appActivity,
     DateTimePicker,
     network: createNetwork(),
     backupFiles,

@@ -29,10 +29,8 @@ export function setUpActionTests() {
   });
 }
 
-export function insertRecords(database, { children = [], scans = [], events = [] }) {
-  return database.transact((transaction) =>
-    writeAllRecords(transaction, { children, scans, events })
-  );
+export function insertRecords(database, records) {
+  return database.transact((transaction) => writeAllRecords(transaction, records));
 }
 
 /** Starts the app again on the same fakes, and so on the same stored data. */

@@ -2,9 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { View } from "react-native";
 
+import { createFakeAppActivity } from "../dev/fakeAppActivity";
 import { createFakeBackupFiles } from "../dev/fakeBackupFiles";
 import { createFakeCalendar } from "../dev/fakeCalendar";
 import { createFakeCamera } from "../dev/fakeCamera";
+import { createFakeClipboard } from "../dev/fakeClipboard";
+import { createFakeFilePicker } from "../dev/fakeFilePicker";
+import { createFakeIncomingShares } from "../dev/fakeIncomingShares";
 import { createFakeKeyValueStorage } from "../dev/fakeKeyValueStorage";
 import { createFakeNetwork } from "../dev/fakeNetwork";
 import { createFakeNotifier } from "../dev/fakeNotifier";
@@ -34,6 +38,10 @@ export async function createTestServices(overrides = {}) {
     photos: createFakePhotos(),
     photoLibrary: createFakePhotoLibrary(),
     camera: createFakeCamera(),
+    filePicker: createFakeFilePicker(),
+    clipboard: createFakeClipboard(),
+    incomingShares: createFakeIncomingShares(),
+    appActivity: createFakeAppActivity(),
     DateTimePicker: TestDateTimePicker,
     network: createFakeNetwork(),
     backupFiles: createFakeBackupFiles(),

@@ -16,6 +16,7 @@ export function createChild(overrides = {}) {
     grade: null,
     gradeSchoolYear: overrides.grade ? 2027 : null,
     className: null,
+    classSchoolYear: null,
     sortOrder: recordCount,
     createdAt: TIMESTAMP,
     ...overrides
@@ -28,6 +29,14 @@ export function createScan(overrides = {}) {
     childId: null,
     pagePaths: [`photos/${createId("photo")}.jpg`],
     status: "done",
+    title: null,
+    isPinned: false,
+    batchIndex: (overrides.status ?? "done") === "done" ? null : 0,
+    quarterTurnCounts: [],
+    pdfPath: null,
+    pdfFirstPageIndex: 0,
+    pdfPageCount: null,
+    text: "",
     errorCode: null,
     createdAt: TIMESTAMP,
     ...overrides

@@ -21,7 +21,7 @@ function createTextSchema(fieldName, maxLength, cleanText = cleanSingleLineText)
     );
 }
 
-function createRequiredTextSchema(fieldName, maxLength) {
+export function createRequiredTextSchema(fieldName, maxLength) {
   return createTextSchema(fieldName, maxLength).min(1, `${fieldName}を入力してください`);
 }
 
@@ -67,7 +67,15 @@ export function validateTimeRange({ allDay, startTime, endTime }) {
 const eventSchema = z
   .object({
     ...eventFields,
-    items: z.array(z.object({ id: z.string().nullish(), label: itemLabelSchema })).default([])
+    items: z
+      .array(
+        z.object({
+          id: z.string().nullish(),
+          label: itemLabelSchema,
+          shouldMarkPacked: z.boolean().optional()
+        })
+      )
+      .default([])
   })
   .refine((event) => validateTimeRange(event) === null, {
     path: ["endTime"],
@@ -78,7 +86,7 @@ const eventSchema = z
 
 const childSchema = z.object(childFields);
 
-function collectMessages(result) {
+export function collectMessages(result) {
   const messages = {};
   for (const { path, message } of result.error?.issues ?? []) {
     const [field, index] = path;

@@ -45,6 +45,8 @@ test("resets every stored setting but onboarded", async () => {
     reminderTime: "19:00",
     morningReminderTime: null,
     deadlineAdvanceDayCount: null,
+    shouldMoveHolidayItems: true,
+    readConsentVersion: 0,
     shouldExportNewEvents: false,
     exportCalendarId: null,
     eventFilter: "all",

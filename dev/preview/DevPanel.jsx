@@ -5,6 +5,7 @@ import { useState, useSyncExternalStore } from "react";
 
 import { SAMPLE_FACTORIES } from "../samples";
 import { PANEL_OPTIONS } from "./panelOptions";
+import SharePanel from "./SharePanel";
 
 function useStore(store) {
   return useSyncExternalStore(store.subscribe, store.get);
@@ -56,7 +57,7 @@ function formatEntry({ date, startTime, title, calendarId }) {
 }
 
 function PanelContent({ controls, stores, onClose }) {
-  const { notifier, calendar } = controls.services;
+  const { notifier, calendar, incomingShares } = controls.services;
   const { pending, delivered } = useStore(stores.notifier);
   const { entries } = useStore(stores.calendar);
   const { sharedTexts, openedUrls } = useStore(stores.system);
@@ -82,6 +83,8 @@ function PanelContent({ controls, stores, onClose }) {
           {name}
         </a>
       ))}
+      <h2>Share into the app</h2>
+      <SharePanel incomingShares={incomingShares} />
       <RecordList
         title="Pending reminders"
         records={pending.toSorted((first, second) => first.fireAt - second.fireAt)}

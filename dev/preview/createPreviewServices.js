@@ -2,13 +2,17 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
 import { camera as deviceCamera } from "../../services/camera";
+import { clipboard } from "../../services/clipboard";
+import { filePicker } from "../../services/filePicker";
 import { photoLibrary } from "../../services/photoLibrary";
 import { createReader } from "../../services/reader";
 import { system } from "../../services/system";
 import { ReadError } from "../../utils/readError";
 import { createStore } from "../../utils/store";
+import { createFakeAppActivity } from "../fakeAppActivity";
 import { createFakeCalendar } from "../fakeCalendar";
 import { createFakeCamera } from "../fakeCamera";
+import { createFakeIncomingShares } from "../fakeIncomingShares";
 import { createFakeNetwork } from "../fakeNetwork";
 import { createFakeNotifier } from "../fakeNotifier";
 import { createFakeReader } from "../fakeReader";
@@ -25,6 +29,7 @@ export function createPreviewFakes() {
     notifier: createFakeNotifier(),
     calendar: createFakeCalendar(),
     camera: createFakeCamera(getSampleSheetUri),
+    incomingShares: createFakeIncomingShares(),
     network: createFakeNetwork(),
     reader: createFakeReader()
   };
@@ -71,7 +76,7 @@ function createPreviewSystem(store) {
   };
 }
 
-/** SQLite, settings, the HTTP reader, the image picker and the image manipulator are real. */
+/** SQLite, settings, the HTTP reader, the pickers, the clipboard and the image manipulator are real. */
 export async function createPreviewServices(fakes, stores) {
   const { usesDeviceCamera, hasExactAlarmSettings } = stores.preview.get();
   const photos = await createPreviewPhotos();
@@ -90,6 +95,10 @@ export async function createPreviewServices(fakes, stores) {
     photos,
     photoLibrary,
     camera: usesDeviceCamera ? deviceCamera : fakes.camera,
+    filePicker,
+    clipboard,
+    incomingShares: fakes.incomingShares,
+    appActivity: createFakeAppActivity(),
     DateTimePicker: PreviewDateTimePicker,
     network: fakes.network,
     backupFiles: createPreviewBackupFiles(),

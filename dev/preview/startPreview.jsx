@@ -1,4 +1,5 @@
 import "./preview.css";
+import "./accessibilityFocus";
 
 import { registerRootComponent } from "expo";
 

@@ -104,8 +104,10 @@ describe("native configuration", () => {
     });
   });
 
-  test("has no iOS entitlement, push included", () => {
-    expect(ios.entitlements).toEqual({});
+  test("has no iOS entitlement but the share extension's app group", () => {
+    expect(ios.entitlements).toEqual({
+      "com.apple.security.application-groups": ["group.app.ashitaku"]
+    });
   });
 
   test("refuses plain HTTP on iOS outside the local network", () => {

@@ -13,7 +13,7 @@ import { createTestServices } from "../createTestServices";
 const EXPECTED_MESSAGE_PATTERN = /injected|^InteractionManager has been deprecated/;
 // A Monday. The fake reader's default candidate is two days later.
 const DEFAULT_TIME = "2027-05-10T12:00";
-const DEFAULT_SETTINGS = { onboarded: true, hasReadConsent: true };
+const DEFAULT_SETTINGS = { onboarded: true, hasReadConsent: true, readConsentVersion: 2 };
 const TIMER_STEP_MS = 20;
 const MAX_STEP_COUNT = 100;
 
@@ -42,6 +42,11 @@ export function setUpScreenTests() {
   });
 }
 
+/** A new dialog ignores taps at first. */
+function isDialogOpening() {
+  return !screen.isDetached && screen.queryByTestId("openingDialog") !== null;
+}
+
 /** Runs `action`, then promises and fake timers until React stops committing. */
 export async function runUntilIdle(action) {
   await act(async () => {
@@ -50,7 +55,7 @@ export async function runUntilIdle(action) {
   for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
     const previousCommitCount = commitCount;
     await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
-    if (commitCount === previousCommitCount) return;
+    if (commitCount === previousCommitCount && !isDialogOpening()) return;
   }
   throw new Error(`the app is still rendering after ${MAX_STEP_COUNT} timer steps`);
 }
@@ -60,17 +65,16 @@ export async function runUntilIdle(action) {
  * `storedData` and `connection` give a test its own access to the database.
  */
 async function createDevice({ time = DEFAULT_TIME, settings, ...records } = {}) {
-  const { children = [], scans = [], events = [] } = records;
   const device = await createTestServices();
   const storedScans = [];
-  for (const scan of scans) {
+  for (const scan of records.scans ?? []) {
     const pagePaths = await Promise.all(scan.pagePaths.map(device.photos.importPage));
     storedScans.push({ ...scan, pagePaths });
   }
   const connection = await device.openDatabase();
   const database = await prepareDatabase(connection);
   await database.transact((transaction) =>
-    writeAllRecords(transaction, { children, scans: storedScans, events })
+    writeAllRecords(transaction, { ...records, scans: storedScans })
   );
   const storedSettings = await loadSettings(device.keyValueStorage);
   await storedSettings.update({ ...DEFAULT_SETTINGS, ...settings });
