@@ -19,6 +19,7 @@ const MAX_STEP_COUNT = 100;
 
 const appStateListeners = new Set();
 let commitCount = 0;
+let isAppOpen = false;
 
 /** Closes the app after each test, and fails the test on an unexpected warning or error. */
 export function setUpScreenTests() {
@@ -44,7 +45,7 @@ export function setUpScreenTests() {
 
 /** A new dialog ignores taps at first. */
 function isDialogOpening() {
-  return !screen.isDetached && screen.queryByTestId("openingDialog") !== null;
+  return isAppOpen && screen.queryByTestId("openingDialog") !== null;
 }
 
 /** Runs `action`, then promises and fake timers until React stops committing. */
@@ -92,6 +93,7 @@ async function launchApp(device, url = "/") {
     );
   }
   renderRouter("./app", { initialUrl: url, wrapper: Wrapper });
+  isAppOpen = true;
   await runUntilIdle();
 }
 
@@ -104,6 +106,7 @@ export async function openApp(url, deviceOptions, prepareDevice) {
 }
 
 export async function closeApp() {
+  isAppOpen = false;
   if (!screen.isDetached) await runUntilIdle(screen.unmount);
 }
 
