@@ -1,0 +1,37 @@
+import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** A value that one tap adds. */
+export default function SuggestionChip({ label, spokenLabel = `${label}を追加`, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable label={spokenLabel} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, { borderColor: colors.primary }]}>
+        <Plus size={14} color={colors.primary} style={styles.icon} />
+        <AppText size="caption" isBold color={colors.primary} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
+  chip: {
+    minHeight: 32,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderRadius: RADIUS.pill
+  },
+  icon: { flexShrink: 0 },
+  label: { flexShrink: 1 }
+});
