@@ -10,7 +10,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Read the pages of a newsletter into candidate events */
+        /** Read the photos, PDF or text of a newsletter into candidate events */
         post: operations["readSheet"];
         delete?: never;
         options?: never;
@@ -41,6 +41,12 @@ export interface components {
     schemas: {
         ReadResponse: {
             candidates: components["schemas"]["Candidate"][];
+            otherDates: components["schemas"]["OtherDate"][];
+            /** @description The sheet's heading. */
+            title: string | null;
+            /** @description All pages of the upload, read or not. */
+            pageCount: number;
+            pages: components["schemas"]["Page"][];
         };
         Candidate: {
             /**
@@ -49,39 +55,81 @@ export interface components {
              */
             date: string | null;
             title: string;
+            /** @description Best first. */
+            titleSuggestions: string[];
             items: string[];
+            /** @description Best first. */
+            itemSuggestions: string[];
             confidence: number;
             startTime: string | null;
             endTime: string | null;
+            /** @description The 下校, 降園 or お迎え time. */
+            dismissalTime: string | null;
             note: string | null;
             /** @enum {string} */
             kind: "event" | "deadline" | "rainDate";
-            /** @description Printed grades or classes, one each. */
+            /** @description The grades or classes that the row is clearly for, one each. */
             audience: string[];
-            warnings: ("weekdayMismatch" | "pastDate" | "uncertainYear" | "rangeTruncated")[];
-            source: {
-                pageIndex: number;
-                text: string;
-                /** @description In fractions of the page as displayed, after its EXIF orientation. */
-                boundingBox: {
-                    x: number;
-                    y: number;
-                    width: number;
-                    height: number;
-                } | null;
-            };
+            warnings: ("weekdayMismatch" | "pastDate" | "uncertainYear" | "rangeTruncated" | "cancelled")[];
+            source: components["schemas"]["Source"];
+        };
+        Source: {
+            /** @description An index into `pages`. */
+            pageIndex: number;
+            text: string;
+            /** @description In fractions of the page as displayed: after its EXIF orientation, before quarterTurnCount. */
+            boundingBox: {
+                x: number;
+                y: number;
+                width: number;
+                height: number;
+            } | null;
+        };
+        /** @description A printed future date that is not a candidate. */
+        OtherDate: {
+            /** Format: date */
+            date: string;
+            source: components["schemas"]["Source"];
+        };
+        Page: {
+            /** @description Clockwise turns that make the page upright. */
+            quarterTurnCount: number;
+            lines: components["schemas"]["Line"][];
+            /** @description The rendered page, only for a PDF. */
+            jpegBase64: string | null;
+        };
+        Line: {
+            /** @description Joined without a separator, the line. */
+            words: string[];
+            /** @description In fractions of the page as displayed: after its EXIF orientation, before quarterTurnCount. */
+            boundingBox: {
+                x: number;
+                y: number;
+                width: number;
+                height: number;
+            } | null;
         };
         Problem: {
             title: string;
             status: number;
             /** @enum {string} */
-            code: "invalidField" | "malformedUpload" | "emptyImage" | "undecodableImage" | "notFound" | "uploadStalled" | "requestTooLarge" | "tooManyPages" | "pageTooLarge" | "tooManyPixels" | "tooManyCandidates" | "notJpeg" | "clientQuotaExceeded" | "globalQuotaExceeded" | "queueFull" | "providerRefused" | "providerRateLimited" | "providerOverloaded" | "internalError" | "providerAuthenticationFailed" | "providerOutputTruncated" | "providerOutputInvalid" | "providerFailed" | "databaseUnavailable" | "deadlineExceeded";
+            code: "invalidField" | "malformedUpload" | "emptyImage" | "undecodableImage" | "emptyPdf" | "undecodablePdf" | "encryptedPdf" | "emptyText" | "notFound" | "uploadStalled" | "requestTooLarge" | "tooManyPages" | "pageTooLarge" | "tooManyPixels" | "pdfTooLarge" | "pdfTooComplex" | "textTooLong" | "tooManyCandidates" | "notJpeg" | "notPdf" | "clientQuotaExceeded" | "globalQuotaExceeded" | "queueFull" | "providerRefused" | "providerRateLimited" | "providerOverloaded" | "internalError" | "providerAuthenticationFailed" | "providerOutputTruncated" | "providerOutputInvalid" | "providerFailed" | "databaseUnavailable" | "deadlineExceeded";
             detail: string;
             /** Format: uuid */
             requestId: string;
         };
+        /** @description Has exactly one of `pages`, `pdf` and `text`. */
         ReadRequest: {
-            pages: string[];
+            pages?: string[];
+            /**
+             * Format: binary
+             * @description A PDF of at most 20971520 bytes. Up to 4 of its pages are read.
+             */
+            pdf?: string;
+            /** @description The index of the first page of `pdf` to read; 0 by default. */
+            firstPageIndex?: string;
+            /** @description At most 10000 code points; CRLF counts as one. */
+            text?: string;
             /**
              * Format: date
              * @description The device's local date.
@@ -128,7 +176,7 @@ export interface operations {
                     "application/json": components["schemas"]["ReadResponse"];
                 };
             };
-            /** @description `invalidField`: A field is missing, unknown or invalid. `malformedUpload`: The body is not valid multipart/form-data. `emptyImage`: A page is an empty file. `undecodableImage`: A page is truncated or corrupt. */
+            /** @description `invalidField`: A field is missing, unknown or invalid. `malformedUpload`: The body is not valid multipart/form-data. `emptyImage`: A page is an empty file. `undecodableImage`: A page is truncated or corrupt. `emptyPdf`: The PDF is an empty file or has no pages. `undecodablePdf`: The PDF is truncated or corrupt. `encryptedPdf`: The PDF needs a password. `emptyText`: The text is blank. */
             400: {
                 headers: {
                     [name: string]: unknown;
@@ -137,7 +185,7 @@ export interface operations {
                     "application/problem+json": components["schemas"]["Problem"];
                 };
             };
-            /** @description `uploadStalled`: The upload stalled. */
+            /** @description `uploadStalled`: The upload stalled or is too slow. */
             408: {
                 headers: {
                     [name: string]: unknown;
@@ -146,7 +194,7 @@ export interface operations {
                     "application/problem+json": components["schemas"]["Problem"];
                 };
             };
-            /** @description `requestTooLarge`: The request body has too many bytes. `tooManyPages`: The request has too many pages. `pageTooLarge`: A page has too many bytes. `tooManyPixels`: A page has too many pixels. `tooManyCandidates`: The pages hold too many events. */
+            /** @description `requestTooLarge`: The request body has too many bytes. `tooManyPages`: The request has too many pages. `pageTooLarge`: A page has too many bytes. `tooManyPixels`: A page has too many pixels. `pdfTooLarge`: The PDF has too many bytes. `pdfTooComplex`: The PDF takes too much time or memory to render. `textTooLong`: The text has too many characters. `tooManyCandidates`: The pages hold too many events. */
             413: {
                 headers: {
                     [name: string]: unknown;
@@ -155,7 +203,7 @@ export interface operations {
                     "application/problem+json": components["schemas"]["Problem"];
                 };
             };
-            /** @description `notJpeg`: A page is not a JPEG. */
+            /** @description `notJpeg`: A page is not a JPEG. `notPdf`: The file is not a PDF. */
             415: {
                 headers: {
                     [name: string]: unknown;

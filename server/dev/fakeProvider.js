@@ -15,33 +15,66 @@ const ERROR_TYPES = {
   529: "overloaded_error"
 };
 
-function sendJson(response, status, body, headers) {
-  response.writeHead(status, { "content-type": "application/json", ...headers });
-  response.end(JSON.stringify(body));
+const TEXT_DELTA_LENGTH = 16;
+
+function writeEvent(response, event) {
+  response.write(`event: ${event.type}\ndata: ${JSON.stringify(event)}\n\n`);
+}
+
+function writeContentBlock(response, index, block, deltas) {
+  writeEvent(response, { type: "content_block_start", index, content_block: block });
+  for (const delta of deltas) writeEvent(response, { type: "content_block_delta", index, delta });
+  writeEvent(response, { type: "content_block_stop", index });
+}
+
+/** Streams a message up to the end of `text`, and leaves the response open. */
+function startMessage(response, model, text) {
+  response.writeHead(200, { "content-type": "text/event-stream" });
+  const message = { id: "msg_fake", type: "message", role: "assistant", model, content: [] };
+  writeEvent(response, { type: "message_start", message: { ...message, stop_reason: null } });
+  writeContentBlock(response, 0, { type: "thinking", thinking: "" }, [
+    { type: "thinking_delta", thinking: "fake" }
+  ]);
+  const pieces = text.match(new RegExp(`.{1,${TEXT_DELTA_LENGTH}}`, "gsu")) ?? [];
+  const deltas = pieces.map((piece) => ({ type: "text_delta", text: piece }));
+  writeContentBlock(response, 1, { type: "text", text: "" }, deltas);
 }
 
 /** A reply with a message. `output` is its text, or an object to send as JSON text. */
 export function createMessageReply(output, stopReason = "end_turn") {
   const text = typeof output === "string" ? output : JSON.stringify(output);
-  return (response, { model }) =>
-    sendJson(response, 200, {
-      id: "msg_fake",
-      type: "message",
-      role: "assistant",
-      model,
-      content: [
-        { type: "thinking", thinking: "", signature: "fake" },
-        { type: "text", text }
-      ],
-      stop_reason: stopReason,
-      stop_sequence: null,
-      usage: { input_tokens: 1, output_tokens: 1 }
-    });
+  return (response, { model }) => {
+    startMessage(response, model, text);
+    writeEvent(response, { type: "message_delta", delta: { stop_reason: stopReason } });
+    writeEvent(response, { type: "message_stop" });
+    response.end();
+  };
 }
 
-export function createErrorReply(status, { message = "fake error", headers } = {}) {
-  const body = { type: "error", error: { type: ERROR_TYPES[status], message } };
-  return (response) => sendJson(response, status, body, { "request-id": "req_fake", ...headers });
+/** A message that never continues after `text`. */
+export function createUnfinishedReply(text) {
+  return (response, { model }) => startMessage(response, model, text);
+}
+
+/** A message that ends early: with an error event like that of `status`, or with none. */
+export function createInterruptedReply(status) {
+  return (response, { model }) => {
+    startMessage(response, model, "{");
+    if (status) writeEvent(response, buildErrorBody(status));
+    response.end();
+  };
+}
+
+function buildErrorBody(status, message = "fake error") {
+  return { type: "error", error: { type: ERROR_TYPES[status], message } };
+}
+
+export function createErrorReply(status, { message, headers } = {}) {
+  return (response) => {
+    const defaultHeaders = { "content-type": "application/json", "request-id": "req_fake" };
+    response.writeHead(status, { ...defaultHeaders, ...headers });
+    response.end(JSON.stringify(buildErrorBody(status, message)));
+  };
 }
 
 export function createDisconnectReply() {

@@ -6,9 +6,9 @@ import { MAX_PAGE_COUNT } from "./limits.js";
 
 const PROXY_RANGE_NAMES = ["loopback", "linklocal", "uniquelocal"];
 
-// OCR is bound by the processor. A provider read only waits on the network.
+// OCR is bound by the processor. A provider read also runs OCR, but mostly waits on the network.
 const OCR_CAPACITY = { maxPendingReads: 8, maxConcurrentPages: 8 };
-const PROVIDER_CAPACITY = { maxPendingReads: 32, maxConcurrentPages: 64 };
+const PROVIDER_CAPACITY = { maxPendingReads: 16, maxConcurrentPages: 16 };
 
 export class ConfigError extends Error {}
 

@@ -8,11 +8,12 @@ import { createReadService } from "./reading/createReadService.js";
 
 /**
  * Wires the layers and listens. Resolves to `{ port, close }`; `close()` drains open requests and
- * leaves `engine` to the caller. `middleware` runs before the routes.
+ * leaves `engine` and `pdfRenderer` to the caller. `middleware` runs before the routes.
  */
 export async function startServer({
   config,
   engine,
+  pdfRenderer,
   logger,
   middleware = [],
   timeouts = TIMEOUTS
@@ -21,7 +22,9 @@ export async function startServer({
   const pool = createPool(config.databaseUrl, logger);
   const readService = createReadService({
     engine,
-    quotas: createQuotas(pool, config),
+    pdfRenderer,
+    clientHashSecret: config.clientHashSecret,
+    quotas: createQuotas(pool, config.quotaLimits),
     queue: createReadQueue({ ...config.capacity, queueTimeoutMs: timeouts.queueTimeoutMs })
   });
   const app = createApp({ readService, logger, trustProxy, timeouts, middleware });

@@ -29,7 +29,7 @@ export function buildOpenApiDocument() {
     method: "post",
     path: "/read",
     operationId: "readSheet",
-    summary: "Read the pages of a newsletter into candidate events",
+    summary: "Read the photos, PDF or text of a newsletter into candidate events",
     request: {
       body: { required: true, content: { "multipart/form-data": { schema: readRequestSchema } } }
     },
@@ -55,6 +55,6 @@ export function buildOpenApiDocument() {
   });
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: "3.1.0",
-    info: { title: "Ashitaku reading server", version: "1.0.0" }
+    info: { title: "Ashitaku reading server", version: "1.1.0" }
   });
 }

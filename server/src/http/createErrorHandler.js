@@ -11,7 +11,7 @@ function endAfterUpload(request, response, idleTimeoutMs) {
 }
 
 /** Converts every error to an application/problem+json response. */
-export function createErrorHandler({ uploadIdleTimeoutMs }) {
+export function createErrorHandler({ uploadTimeoutMs }) {
   return function handleError(error, request, response, next) {
     if (response.destroyed) return;
     if (response.headersSent) return next(error);
@@ -30,6 +30,6 @@ export function createErrorHandler({ uploadIdleTimeoutMs }) {
     if (code === "uploadStalled") return response.set("Connection", "close").send(body);
     // With its length declared, the client has the whole response before it is ended.
     response.set("Content-Length", Buffer.byteLength(body)).write(body);
-    endAfterUpload(request, response, uploadIdleTimeoutMs);
+    endAfterUpload(request, response, uploadTimeoutMs);
   };
 }

@@ -2,11 +2,13 @@ import { readRequestSchema } from "../api/schemas.js";
 import { ProblemError } from "../problems.js";
 import { receiveUpload } from "./receiveUpload.js";
 
+const MAX_QUOTED_LENGTH = 100;
+
 function describeIssue({ path: [field], message }, fields) {
   if (!field) return message;
   const value = fields[field];
-  if (value === undefined || value.length === 0) return `${field} is missing; ${message}`;
-  return `${field} is ${JSON.stringify(value)}; ${message}`;
+  if (value === undefined) return `${field} is missing; ${message}`;
+  return `${field} is ${JSON.stringify(value).slice(0, MAX_QUOTED_LENGTH)}; ${message}`;
 }
 
 function parseReadRequest(fields) {
@@ -28,16 +30,16 @@ function createRequestSignal(response, deadlineMs) {
   return controller.signal;
 }
 
-export function createReadHandler(readService, { deadlineMs, uploadIdleTimeoutMs }) {
+export function createReadHandler(readService, { deadlineMs, uploadTimeoutMs }) {
   return async function handleRead(request, response) {
     const signal = createRequestSignal(response, deadlineMs);
-    const uploadOptions = { signal, idleTimeoutMs: uploadIdleTimeoutMs };
-    const candidates = await readService.readSheet({
+    const uploadOptions = { signal, timeoutMs: uploadTimeoutMs };
+    const result = await readService.readSheet({
       clientAddress: request.ip,
       receiveRequest: () => receiveUpload(request, response, uploadOptions).then(parseReadRequest),
       signal
     });
-    response.locals.candidateCount = candidates.length;
-    response.set("Cache-Control", "no-store").json({ candidates });
+    response.locals.candidateCount = result.candidates.length;
+    response.set("Cache-Control", "no-store").json(result);
   };
 }

@@ -8,7 +8,7 @@ function assignRequestId(request, response) {
   return requestId;
 }
 
-function summarizeRequest(request, response, { responseTime }) {
+function buildLogFields(request, response, { responseTime }) {
   return {
     method: request.method,
     route: request.route?.path,
@@ -34,8 +34,8 @@ export function createRequestLogger(logger) {
     wrapSerializers: false,
     serializers: { err: serializeError },
     customLogLevel: (request, response) => (response.statusCode >= 500 ? "error" : "info"),
-    customSuccessObject: summarizeRequest,
+    customSuccessObject: buildLogFields,
     customErrorObject: (request, response, error, fields) =>
-      summarizeRequest(request, response, fields)
+      buildLogFields(request, response, fields)
   });
 }

@@ -1,10 +1,24 @@
 import multer, { MulterError } from "multer";
-import { MAX_PAGE_COUNT, MAX_REQUEST_BYTES } from "../limits.js";
+import {
+  MAX_PAGE_COUNT,
+  MAX_PDF_BYTES,
+  MAX_REQUEST_BYTES,
+  MAX_TEXT_LENGTH,
+  UPLOAD_STEP_BYTES
+} from "../limits.js";
 import { ProblemError } from "../problems.js";
 
-// There is no fileSize limit: MAX_REQUEST_BYTES bounds memory, and validatePage can then name the
-// page and its size.
-const PARSER_LIMITS = { files: MAX_PAGE_COUNT, fields: 10, fieldSize: 100, fieldNestingDepth: 0 };
+const FILE_FIELDS = [{ name: "pages" }, { name: "pdf", maxCount: 1 }];
+const MAX_UTF8_BYTES_PER_CODE_POINT = 4;
+
+// There is no fileSize limit: MAX_REQUEST_BYTES bounds memory, and validation can then name the
+// file and its size.
+const PARSER_LIMITS = {
+  files: MAX_PAGE_COUNT,
+  fields: 10,
+  fieldSize: MAX_TEXT_LENGTH * MAX_UTF8_BYTES_PER_CODE_POINT,
+  fieldNestingDepth: 0
+};
 
 function mapParserError(error) {
   if (!(error instanceof MulterError)) {
@@ -13,15 +27,20 @@ function mapParserError(error) {
   if (error.code === "LIMIT_FILE_COUNT") {
     return new ProblemError("tooManyPages", `pages has more than ${MAX_PAGE_COUNT} files`);
   }
+  if (error.code === "LIMIT_FIELD_VALUE" && error.field === "text") {
+    return new ProblemError("textTooLong", `text has more than ${MAX_TEXT_LENGTH} code points`);
+  }
   return new ProblemError("invalidField", `${error.field ?? "body"}: ${error.message}`);
 }
 
-function parseMultipart(request, response) {
+/** Fills `request.body` and `request.files`. Calls `onFileStart(field)` for each file part. */
+function parseMultipart(request, response, onFileStart) {
   return new Promise((resolve, reject) => {
-    // multer skips a file part that has no filename, which would lose a page silently.
     function streamHandler(source, parser) {
       source.pipe(parser).on("file", (field, stream, { filename }) => {
+        // multer skips a file part that has no filename, which would lose a page silently.
         if (!filename) reject(new ProblemError("invalidField", `${field}: filename is missing`));
+        onFileStart(field);
       });
     }
     const upload = multer({
@@ -29,50 +48,69 @@ function parseMultipart(request, response) {
       limits: PARSER_LIMITS,
       streamHandler
     });
-    upload.array("pages")(request, response, (error) =>
+    upload.fields(FILE_FIELDS)(request, response, (error) =>
       error ? reject(mapParserError(error)) : resolve()
     );
   });
 }
 
-function createTooLargeError(byteCount) {
-  const detail = `the body is at least ${byteCount} bytes; the limit is ${MAX_REQUEST_BYTES}`;
-  return new ProblemError("requestTooLarge", detail);
+function createTooLargeError(byteCount, fileField) {
+  const [code, limit] =
+    fileField === "pdf" ? ["pdfTooLarge", MAX_PDF_BYTES] : ["requestTooLarge", MAX_REQUEST_BYTES];
+  return new ProblemError(code, `the body is at least ${byteCount} bytes; the limit is ${limit}`);
 }
 
-/** Buffers a multipart body in memory, and resolves to its `pages` (Buffers) and text fields. */
-export async function receiveUpload(request, response, { signal, idleTimeoutMs }) {
-  signal.throwIfAborted();
-  if (!request.is("multipart/form-data")) {
-    throw new ProblemError("malformedUpload", "Content-Type must be multipart/form-data");
-  }
-  const declaredByteCount = Number(request.get("Content-Length"));
-  if (declaredByteCount > MAX_REQUEST_BYTES) throw createTooLargeError(declaredByteCount);
-
-  let idleTimer;
+/** Parses the body, and rejects as soon as it is too large or too slow. */
+async function receiveBody(request, response, { signal, timeoutMs }) {
+  const declaredByteCount = Number(request.get("Content-Length") ?? 0);
+  let stepTimer;
   try {
     await new Promise((resolve, reject) => {
-      idleTimer = setTimeout(() => {
-        reject(new ProblemError("uploadStalled", `no data arrived for ${idleTimeoutMs} ms`));
-      }, idleTimeoutMs);
+      stepTimer = setTimeout(() => {
+        const detail = `fewer than ${UPLOAD_STEP_BYTES} bytes arrived in ${timeoutMs} ms`;
+        reject(new ProblemError("uploadStalled", detail));
+      }, timeoutMs);
       signal.addEventListener("abort", () => reject(signal.reason));
-      parseMultipart(request, response).then(resolve, reject);
 
-      // A chunked body declares no length.
+      // A declared excess is refused at the first file part, whose field decides the code.
+      let fileField;
+      parseMultipart(request, response, (field) => {
+        fileField = field;
+        if (declaredByteCount <= MAX_REQUEST_BYTES) return;
+        reject(createTooLargeError(declaredByteCount, fileField));
+      }).then(resolve, reject);
+
       let byteCount = 0;
+      let stepStartByteCount = 0;
       request.on("data", (chunk) => {
-        idleTimer.refresh();
         byteCount += chunk.length;
-        if (byteCount > MAX_REQUEST_BYTES) reject(createTooLargeError(byteCount));
+        if (byteCount > MAX_REQUEST_BYTES) reject(createTooLargeError(byteCount, fileField));
+        if (byteCount - stepStartByteCount < UPLOAD_STEP_BYTES) return;
+        stepStartByteCount = byteCount;
+        stepTimer.refresh();
       });
     });
   } finally {
-    clearTimeout(idleTimer);
+    clearTimeout(stepTimer);
     // After a failure, the rest of the body must not reach the parser's buffers.
     request.unpipe();
   }
+}
 
-  // An idle keep-alive connection can still refer to its last request, so take the pages off it.
-  const pages = request.files.splice(0).map(({ buffer }) => buffer);
-  return { pages, ...request.body };
+/** Buffers a multipart body in memory, and resolves to its fields. A file is a Buffer. */
+export async function receiveUpload(request, response, options) {
+  options.signal.throwIfAborted();
+  if (!request.is("multipart/form-data")) {
+    throw new ProblemError("malformedUpload", "Content-Type must be multipart/form-data");
+  }
+  await receiveBody(request, response, options);
+
+  const { files, body } = request;
+  // An idle keep-alive connection can still refer to its last request.
+  request.files = request.body = undefined;
+  return {
+    ...(files.pages && { pages: files.pages.map(({ buffer }) => buffer) }),
+    ...(files.pdf && { pdf: files.pdf[0].buffer }),
+    ...body
+  };
 }

@@ -7,10 +7,28 @@ import { entrySchema, pageSchema } from "./outputSchema.js";
 
 const RANGE_SEPARATOR = /[~〜～]/;
 
+const EMPTY_ENTRY = {
+  page: 1,
+  dates: [],
+  title: "",
+  otherTitles: [],
+  items: [],
+  otherItems: [],
+  note: "",
+  audience: [],
+  start: "",
+  end: "",
+  dismissal: "",
+  kind: "event",
+  cancelled: false,
+  confidence: 0
+};
+
 // The provider enforces the schema's shape but not its ranges and patterns, so each entry is
 // validated separately.
 const envelopeSchema = z.object({
-  pages: z.array(pageSchema.catch({})),
+  title: z.string().trim().catch(""),
+  pages: z.array(pageSchema.partial().catch({})),
   entries: z.array(z.unknown())
 });
 
@@ -24,7 +42,11 @@ function parseEnvelope(text) {
   }
 }
 
-/** Drops an entry's invalid fields and marks it uncertain. Returns null when it has no title. */
+function markUncertain(entry) {
+  return { ...entry, confidence: Math.min(entry.confidence, UNCERTAIN_CONFIDENCE) };
+}
+
+/** Empties an entry's missing and invalid fields, and then marks it uncertain. */
 function repairEntry(rawEntry) {
   const { data, error } = entrySchema.safeParse(rawEntry);
   if (data) return data;
@@ -32,18 +54,10 @@ function repairEntry(rawEntry) {
   const validFields = Object.entries(rawEntry ?? {}).filter(
     ([field]) => !invalidFields.includes(field)
   );
-  const repaired = entrySchema.safeParse({
-    page: 1,
-    dates: [],
-    confidence: 0,
-    ...Object.fromEntries(validFields)
-  }).data;
-  return repaired ? markUncertain(repaired) : null;
+  return markUncertain(entrySchema.parse({ ...EMPTY_ENTRY, ...Object.fromEntries(validFields) }));
 }
 
-function markUncertain(entry) {
-  return { ...entry, confidence: Math.min(entry.confidence, UNCERTAIN_CONFIDENCE) };
-}
+const hasContent = ({ title, dates, items }) => title || dates.length > 0 || items.length > 0;
 
 function buildPrintedEntry(entry, dateText, pageCount) {
   const [startText, endText] = dateText.split(RANGE_SEPARATOR);
@@ -51,12 +65,16 @@ function buildPrintedEntry(entry, dateText, pageCount) {
     date: parseCompactDate(startText),
     endDate: parseCompactDate(endText),
     title: entry.title,
-    items: entry.items ?? [],
-    startTime: entry.start ?? null,
-    endTime: entry.end ?? null,
-    note: entry.note ?? null,
-    kind: entry.kind ?? "event",
-    audience: entry.audience ?? [],
+    titleSuggestions: entry.otherTitles,
+    items: entry.items,
+    itemSuggestions: entry.otherItems,
+    startTime: entry.start || null,
+    endTime: entry.end || null,
+    dismissalTime: entry.dismissal || null,
+    note: entry.note || null,
+    kind: entry.kind,
+    isCancelled: entry.cancelled,
+    audience: entry.audience,
     confidence: entry.confidence,
     source: {
       pageIndex: Math.min(entry.page, pageCount) - 1,
@@ -68,11 +86,20 @@ function buildPrintedEntry(entry, dateText, pageCount) {
   return isUncertain ? markUncertain(printedEntry) : printedEntry;
 }
 
-function buildPrintedPage({ issueDate, schoolYear } = {}) {
+function buildPrintedPage({ issueDate, schoolYear }) {
   return {
     issueDate: parseCompactDate(issueDate),
     annualPlanSchoolYear: getPrintedYear(parseCompactYear(schoolYear))
   };
+}
+
+function listOtherDates({ otherDates = [] }, pageIndex) {
+  return otherDates
+    .map((text) => ({
+      date: parseCompactDate(text.split(RANGE_SEPARATOR)[0]),
+      source: { pageIndex, text, boundingBox: null }
+    }))
+    .filter(({ date }) => date);
 }
 
 /**
@@ -81,13 +108,16 @@ function buildPrintedPage({ issueDate, schoolYear } = {}) {
  */
 export function parseOutput(text, pageCount) {
   const output = parseEnvelope(text);
-  const entries = output.entries.map(repairEntry).filter(Boolean);
+  const entries = output.entries.map(repairEntry).filter(hasContent);
   if (entries.length === 0 && output.entries.length > 0) {
     const detail = `all ${output.entries.length} entries are invalid`;
     throw new ProblemError("providerOutputInvalid", detail);
   }
+  const pages = Array.from({ length: pageCount }, (_, index) => output.pages[index] ?? {});
   return {
-    pages: Array.from({ length: pageCount }, (_, index) => buildPrintedPage(output.pages[index])),
+    title: output.title || null,
+    pages: pages.map(buildPrintedPage),
+    otherDates: pages.flatMap(listOtherDates),
     entries: entries.flatMap((entry) =>
       (entry.dates.length > 0 ? entry.dates : [""]).map((dateText) =>
         buildPrintedEntry(entry, dateText, pageCount)

@@ -9,6 +9,12 @@ const CODES_BY_STATUS = {
   529: "providerOverloaded"
 };
 
+// An error event in a stream has a type but no status.
+const CODES_BY_ERROR_TYPE = {
+  rate_limit_error: "providerRateLimited",
+  overloaded_error: "providerOverloaded"
+};
+
 const CODES_BY_STOP_REASON = {
   refusal: "providerRefused",
   max_tokens: "providerOutputTruncated",
@@ -29,7 +35,8 @@ export function mapRequestError(error) {
   const detail = error.status
     ? `the provider returned status ${error.status}`
     : "the provider sent no valid response";
-  return createProblem(CODES_BY_STATUS[error.status] ?? "providerFailed", detail, error);
+  const code = CODES_BY_STATUS[error.status] ?? CODES_BY_ERROR_TYPE[error.type];
+  return createProblem(code ?? "providerFailed", detail, error);
 }
 
 /** Maps a `stop_reason` other than "end_turn". */

@@ -1,6 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { ProblemError } from "../problems.js";
-import { createClientKey } from "./clientKey.js";
 
 const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 24 * 60 * 60;
@@ -50,7 +49,7 @@ function createCounter(pool, { name, limit, windowSeconds, problemCode, unit }) 
 }
 
 /** Each method rejects with a ProblemError when the quota is used up or the database fails. */
-export function createQuotas(pool, { quotaLimits, clientHashSecret }) {
+export function createQuotas(pool, quotaLimits) {
   const consumeMinuteReads = createCounter(pool, {
     name: "client_minute",
     limit: quotaLimits.clientReadsPerMinute,
@@ -74,8 +73,7 @@ export function createQuotas(pool, { quotaLimits, clientHashSecret }) {
   });
 
   return {
-    async consumeClientRead(address) {
-      const clientKey = createClientKey(address, clientHashSecret);
+    async consumeClientRead(clientKey) {
       await consumeMinuteReads(clientKey, 1);
       await consumeDayReads(clientKey, 1);
     },

@@ -1,3 +1,4 @@
+import { MAX_PAGE_COUNT } from "../limits.js";
 import { ProblemError } from "../problems.js";
 
 const RETRY_AFTER_SECONDS = 10;
@@ -7,73 +8,78 @@ function createQueueFullError(detail) {
 }
 
 /**
- * Bounds one instance's work twice. `admit` bounds memory: it counts reads from before their upload
- * to their result. `schedule` bounds the engine's load, in pages, first come first served.
+ * Bounds one instance's work twice. Slots bound memory: a read holds one from before its upload to
+ * its result. `maxConcurrentPages` bounds the engine's load.
  */
 export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTimeoutMs }) {
-  let pendingReadCount = 0;
-  let runningPageCount = 0;
-  const waiters = new Set();
+  const maxClientReads = Math.max(1, Math.floor(maxPendingReads / 2));
+  const reads = new Set();
+  /** Maps each waiting read, in order of arrival, to the function that starts it. */
+  const waiters = new Map();
 
+  const listClientReads = (clientKey) => [...reads].filter((read) => read.clientKey === clientKey);
+  const isClientIdle = ({ clientKey }) =>
+    !listClientReads(clientKey).some((read) => read.isRunning);
+
+  /**
+   * A client with nothing in the engine goes first, and may use a reserve of one full read, so that
+   * it never waits for a single other client.
+   */
   function startWaiters() {
-    for (const waiter of waiters) {
-      if (runningPageCount + waiter.pageCount > maxConcurrentPages) return;
-      runningPageCount += waiter.pageCount;
-      waiter.start();
-    }
+    const waitingReads = [...waiters.keys()];
+    const read = waitingReads.find(isClientIdle) ?? waitingReads[0];
+    if (!read) return;
+    const runningReads = [...reads].filter(({ isRunning }) => isRunning);
+    const pageCount = runningReads.reduce((sum, other) => sum + other.pageCount, read.pageCount);
+    const reservePageCount = isClientIdle(read) ? MAX_PAGE_COUNT : 0;
+    if (pageCount > maxConcurrentPages + reservePageCount) return;
+
+    read.isRunning = true;
+    waiters.get(read)();
+    waiters.delete(read);
+    startWaiters();
   }
 
-  function acquirePages(pageCount, signal) {
+  async function waitForEngine(read, pageCount, signal) {
     signal.throwIfAborted();
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        cancel(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
-      }, queueTimeoutMs);
-      const handleAbort = () => cancel(signal.reason);
-      const waiter = { pageCount, start };
-
-      function removeWaiter() {
-        waiters.delete(waiter);
-        clearTimeout(timer);
-        signal.removeEventListener("abort", handleAbort);
-      }
-      function start() {
-        removeWaiter();
-        resolve();
-      }
-      function cancel(error) {
-        removeWaiter();
-        reject(error);
+    read.pageCount = pageCount;
+    let timer;
+    try {
+      await new Promise((resolve, reject) => {
+        timer = setTimeout(() => {
+          reject(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
+        }, queueTimeoutMs);
+        signal.addEventListener("abort", () => reject(signal.reason));
+        waiters.set(read, resolve);
         startWaiters();
-      }
-
-      signal.addEventListener("abort", handleAbort);
-      waiters.add(waiter);
-      startWaiters();
-    });
+      });
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
-  return {
-    async admit(task) {
-      if (pendingReadCount >= maxPendingReads) {
-        throw createQueueFullError(`${pendingReadCount} reads are already pending`);
-      }
-      pendingReadCount += 1;
-      try {
-        return await task();
-      } finally {
-        pendingReadCount -= 1;
-      }
-    },
-
-    async schedule(task, { pageCount, signal }) {
-      await acquirePages(pageCount, signal);
-      try {
-        return await task();
-      } finally {
-        runningPageCount -= pageCount;
+  /**
+   * Returns `{ waitForEngine(pageCount, signal), release() }`, or throws when the instance or the
+   * client's half of it is full. `release` must be called however the read ends.
+   */
+  function acquireSlot(clientKey) {
+    if (reads.size >= maxPendingReads) {
+      throw createQueueFullError(`${maxPendingReads} reads are already pending`);
+    }
+    if (listClientReads(clientKey).length >= maxClientReads) {
+      throw createQueueFullError(`${maxClientReads} reads of this client are already pending`);
+    }
+    const read = { clientKey, pageCount: 0, isRunning: false };
+    reads.add(read);
+    return {
+      waitForEngine: (pageCount, signal) => waitForEngine(read, pageCount, signal),
+      release() {
+        reads.delete(read);
+        waiters.delete(read);
         startWaiters();
       }
-    }
-  };
+    };
+  }
+
+  return { acquireSlot };
 }

@@ -1,39 +1,44 @@
-import { buildCandidates } from "../candidates/buildCandidates.js";
 import { MAX_CANDIDATE_COUNT } from "../limits.js";
 import { ProblemError } from "../problems.js";
-import { validatePage } from "./validatePage.js";
+import { createClientKey } from "../quotas/clientKey.js";
+import { prepareInput } from "./prepareInput.js";
 
-export function createReadService({ engine, quotas, queue }) {
-  async function readPages({ pages, scanDate }, signal) {
-    for (const [pageIndex, page] of pages.entries()) await validatePage(page, pageIndex);
+const encodeBase64 = (bytes) => Buffer.from(bytes).toString("base64");
 
-    const printedSheet = await queue.schedule(
-      async () => {
-        // The cap bounds the bill, so only pages that reach the engine count.
-        await quotas.consumeGlobalPages(pages.length);
-        return engine.readSheet(pages, { scanDate, signal });
-      },
-      { pageCount: pages.length, signal }
-    );
+function buildResponse(result, input) {
+  const candidateCount = result.candidates.length;
+  if (candidateCount > MAX_CANDIDATE_COUNT) {
+    const detail = `pages hold ${candidateCount} events; the limit is ${MAX_CANDIDATE_COUNT}`;
+    throw new ProblemError("tooManyCandidates", detail);
+  }
+  const pages = result.pages.map((page, pageIndex) => ({
+    ...page,
+    jpegBase64: input.type === "pdf" ? encodeBase64(input.pages[pageIndex].jpeg) : null
+  }));
+  return { ...result, pageCount: input.pageCount, pages };
+}
 
-    const candidates = buildCandidates(printedSheet, scanDate);
-    if (candidates.length > MAX_CANDIDATE_COUNT) {
-      const detail = `pages hold ${candidates.length} events; the limit is ${MAX_CANDIDATE_COUNT}`;
-      throw new ProblemError("tooManyCandidates", detail);
+export function createReadService({ engine, pdfRenderer, clientHashSecret, quotas, queue }) {
+  /**
+   * Resolves to the response of POST /read. `receiveRequest()` resolves to the request's fields;
+   * it is called only once the read is admitted, so a refused upload is never buffered.
+   */
+  async function readSheet({ clientAddress, receiveRequest, signal }) {
+    const clientKey = createClientKey(clientAddress, clientHashSecret);
+    const slot = queue.acquireSlot(clientKey);
+    try {
+      await quotas.consumeClientRead(clientKey);
+      const request = await receiveRequest();
+      const input = await prepareInput(request, { pdfRenderer, signal });
+      await slot.waitForEngine(input.pages.length, signal);
+      // The cap bounds the bill, so only pages that reach the engine count.
+      await quotas.consumeGlobalPages(input.pages.length);
+      const result = await engine.readSheet(input, { scanDate: request.scanDate, signal });
+      return buildResponse(result, input);
+    } finally {
+      slot.release();
     }
-    return candidates;
   }
 
-  return {
-    /**
-     * Resolves to the candidates. `receiveRequest()` resolves to `{ pages, scanDate }`; it is
-     * called only once the read is admitted, so a refused upload is never buffered.
-     */
-    readSheet({ clientAddress, receiveRequest, signal }) {
-      return queue.admit(async () => {
-        await quotas.consumeClientRead(clientAddress);
-        return readPages(await receiveRequest(), signal);
-      });
-    }
-  };
+  return { readSheet };
 }

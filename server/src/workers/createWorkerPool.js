@@ -1,42 +1,62 @@
-import limitConcurrency from "p-limit";
-import { Piscina } from "piscina";
+import { Tinypool } from "tinypool";
+import { createRoundRobinLimiter } from "./createRoundRobinLimiter.js";
 
 /**
- * Starts `workerCount` threads that run the exports of `workerUrl`, and resolves once they answer.
- * A worker that crashes, or exceeds `taskTimeoutMs`, fails its task and is replaced.
+ * Starts `workerCount` workers that run the exports of `workerUrl`, and resolves once they answer.
+ * A worker that crashes, or exceeds `taskTimeoutMs`, fails its task and is replaced. Other options
+ * are Tinypool's; workers are threads by default.
  */
-export async function createWorkerPool({ workerUrl, workerCount, taskTimeoutMs }) {
-  const pool = new Piscina({
+export async function createWorkerPool({ workerUrl, workerCount, taskTimeoutMs, ...poolOptions }) {
+  const pool = new Tinypool({
     filename: workerUrl.href,
     minThreads: workerCount,
-    maxThreads: workerCount
+    maxThreads: workerCount,
+    ...poolOptions
   });
-  // Piscina has already replaced an idle worker that crashed; an unhandled event would end the
+  // Tinypool has already replaced an idle worker that crashed; an unhandled event would end the
   // process.
   pool.on("error", () => {});
-  // Tasks wait here and not in Piscina's queue, so that the timeout measures only the work.
-  const runLimited = limitConcurrency(workerCount);
+  // Tasks wait here and not in Tinypool's queue, so that the timeout measures only the work.
+  const runLimited = createRoundRobinLimiter(workerCount);
+
+  async function runWithTimeout(name, input) {
+    const timeout = new AbortController();
+    const message = `task ${name} exceeded taskTimeoutMs=${taskTimeoutMs}`;
+    const timer = setTimeout(() => timeout.abort(new Error(message)), taskTimeoutMs);
+    try {
+      return await pool.run(input, { name, signal: timeout.signal });
+    } catch (error) {
+      throw timeout.signal.reason ?? error;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
 
   /**
-   * Piscina aborts a task by terminating its worker. Tasks are short and workers start slowly, so
-   * the caller's `signal` only skips tasks that have not started.
+   * Resolves to the result of `job(runTask)`, where `runTask(name, input)` runs an export in a
+   * worker. Jobs share the workers in turn.
+   *
+   * Rejects as soon as `signal` aborts or the job fails, and then skips the job's queued tasks.
+   * Running tasks finish: stopping one would terminate its worker, which is slow to start.
    */
-  function runTask(name, input, signal) {
-    return runLimited(async () => {
-      signal?.throwIfAborted();
-      const timeout = new AbortController();
-      const message = `task ${name} exceeded taskTimeoutMs=${taskTimeoutMs}`;
-      const timer = setTimeout(() => timeout.abort(new Error(message)), taskTimeoutMs);
-      try {
-        return await pool.run(input, { name, signal: timeout.signal });
-      } catch (error) {
-        throw timeout.signal.reason ?? error;
-      } finally {
-        clearTimeout(timer);
-      }
+  async function runJob(job, signal) {
+    signal?.throwIfAborted();
+    const ended = new AbortController();
+    const aborted = new Promise((_, reject) => {
+      signal?.addEventListener("abort", () => reject(signal.reason), { signal: ended.signal });
     });
+    const runTask = (name, input) =>
+      runLimited(ended, () => {
+        ended.signal.throwIfAborted();
+        return runWithTimeout(name, input);
+      });
+    try {
+      return await Promise.race([job(runTask), aborted]);
+    } finally {
+      ended.abort();
+    }
   }
 
   await Promise.all(Array.from({ length: workerCount }, () => pool.run()));
-  return { runTask, close: () => pool.destroy() };
+  return { runJob, close: () => pool.destroy() };
 }

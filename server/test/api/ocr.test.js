@@ -38,8 +38,8 @@ test("an OCR read that passes the deadline gets 504", async () => {
 
 test("a client disconnect ends the OCR read, and the next read succeeds", async () => {
   const reads = [];
-  function readSheet(pages, options) {
-    reads.push(engine.readSheet(pages, options));
+  function readSheet(input, options) {
+    reads.push(engine.readSheet(input, options));
     return reads.at(-1);
   }
   const server = await startTestServer({ engine: { readSheet } });

@@ -2,10 +2,11 @@ import { expect, test } from "vitest";
 import { createMessageReply, FAKE_API_KEY } from "../../dev/fakeProvider.js";
 import { postRead, sendRequest } from "../support/client.js";
 import { startDatabaseProxy } from "../support/databaseProxy.js";
+import { EMPTY_OUTPUT } from "../support/providerOutput.js";
 import { spawnTestServer } from "../support/serverProcess.js";
 import { startTestProvider } from "../support/testServer.js";
 
-const EMPTY_SHEET_REPLY = createMessageReply({ pages: [], entries: [] });
+const EMPTY_SHEET_REPLY = createMessageReply(EMPTY_OUTPUT);
 
 async function spawnWithProvider(entry, environment, reply = EMPTY_SHEET_REPLY) {
   const provider = await startTestProvider([reply]);

@@ -29,10 +29,13 @@ export async function sendRequest(server, method, path, options) {
   return result;
 }
 
-/** Builds a valid form. A field set to null is left out; an array repeats the field. */
-export function createForm(overrides) {
+/**
+ * Builds a valid form, with one blank page unless `overrides` has a PDF or a text. A field set to
+ * null is left out; an array repeats the field.
+ */
+export function createForm(overrides = {}) {
   const fields = {
-    pages: [BLANK_PAGE],
+    pages: "pdf" in overrides || "text" in overrides ? null : [BLANK_PAGE],
     scanDate: "2027-04-28",
     timeZone: "Asia/Tokyo",
     ...overrides
@@ -41,7 +44,7 @@ export function createForm(overrides) {
   for (const [name, values] of Object.entries(fields)) {
     for (const value of [values ?? []].flat()) {
       if (typeof value === "string") form.append(name, value);
-      else form.append(name, new Blob([value], { type: "image/jpeg" }), "page.jpg");
+      else form.append(name, new Blob([value]), "upload");
     }
   }
   return form;

@@ -2,7 +2,6 @@ import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { countResults, summarizeCounts } from "../../bench/scoring.js";
 import { getBundledDirectory, loadSheet } from "../../bench/sheets.js";
-import { buildCandidates } from "../../src/candidates/buildCandidates.js";
 import { createOcrEngine } from "../../src/reading/createOcrEngine.js";
 import { createBlankImage, OUTING_SHEET } from "../support/images.js";
 import { createJpeg } from "../image/drawing.js";
@@ -15,8 +14,10 @@ beforeAll(async () => {
 });
 afterAll(() => engine.close());
 
+const createInput = (jpeg) => ({ type: "photos", pages: [{ jpeg }] });
+
 async function readCandidates(image, scanDate = SCAN_DATE) {
-  return buildCandidates(await engine.readSheet([image], { scanDate }), scanDate);
+  return (await engine.readSheet(createInput(image), { scanDate })).candidates;
 }
 
 describe("a page that is not upright", () => {
@@ -63,14 +64,14 @@ describe("an image that is not a sheet", () => {
 
 test("rejects with the signal's reason when a read is aborted", async () => {
   const controller = new AbortController();
-  const reading = engine.readSheet([OUTING_SHEET], {
+  const reading = engine.readSheet(createInput(OUTING_SHEET), {
     scanDate: SCAN_DATE,
     signal: controller.signal
   });
 
-  controller.abort(new Error("client left"));
+  controller.abort(new Error("client disconnected"));
 
-  await expect(reading).rejects.toThrow("client left");
+  await expect(reading).rejects.toThrow("client disconnected");
 });
 
 test("holds the accuracy floor on one photo of each layout", async () => {

@@ -8,25 +8,27 @@ async function createPool(taskTimeoutMs = 60_000) {
   return pool;
 }
 
+const runSingleTask = (pool, name, signal) => pool.runJob((runTask) => runTask(name), signal);
+
 test("fails the task of a worker that crashes, and replaces the worker", async () => {
   const pool = await createPool();
-  const firstThreadId = await pool.runTask("getThreadId");
+  const firstThreadId = await runSingleTask(pool, "getThreadId");
 
-  await expect(pool.runTask("crashWorker")).rejects.toThrow("simulated crash");
+  await expect(runSingleTask(pool, "crashWorker")).rejects.toThrow("simulated crash");
 
-  expect(await pool.runTask("getThreadId")).toBeGreaterThan(firstThreadId);
+  expect(await runSingleTask(pool, "getThreadId")).toBeGreaterThan(firstThreadId);
 });
 
 test("fails the task of a stuck worker, and runs the next task on a new worker", async () => {
-  const pool = await createPool(5000);
+  const pool = await createPool(3000);
 
   const results = await Promise.allSettled([
-    pool.runTask("loopForever"),
-    pool.runTask("getThreadId")
+    runSingleTask(pool, "loopForever"),
+    runSingleTask(pool, "getThreadId")
   ]);
 
   expect(results).toMatchObject([
-    { reason: { message: "task loopForever exceeded taskTimeoutMs=5000" } },
+    { reason: { message: "task loopForever exceeded taskTimeoutMs=3000" } },
     { status: "fulfilled" }
   ]);
 });
@@ -34,11 +36,26 @@ test("fails the task of a stuck worker, and runs the next task on a new worker",
 test("skips a queued task whose signal aborts, and keeps the worker", async () => {
   const pool = await createPool();
   const controller = new AbortController();
-  const runningTask = pool.runTask("getThreadId");
-  const queuedTask = pool.runTask("loopForever", null, controller.signal);
+  const runningTask = runSingleTask(pool, "getThreadId");
+  const queuedTask = runSingleTask(pool, "loopForever", controller.signal);
 
-  controller.abort(new Error("client left"));
+  controller.abort(new Error("client disconnected"));
 
-  await expect(queuedTask).rejects.toThrow("client left");
-  expect(await pool.runTask("getThreadId")).toBe(await runningTask);
+  await expect(queuedTask).rejects.toThrow("client disconnected");
+  expect(await runSingleTask(pool, "getThreadId")).toBe(await runningTask);
+});
+
+test("runs the tasks of two jobs in turn", async () => {
+  const pool = await createPool();
+  const finishedJobNames = [];
+  function runJob(name, taskCount) {
+    return pool.runJob((runTask) => {
+      const runAndRecord = () => runTask("getThreadId").then(() => finishedJobNames.push(name));
+      return Promise.all(Array.from({ length: taskCount }, runAndRecord));
+    });
+  }
+
+  await Promise.all([runJob("A", 5), runJob("B", 2)]);
+
+  expect(finishedJobNames.join("")).toBe("AABABAA");
 });

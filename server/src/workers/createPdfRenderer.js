@@ -1,0 +1,38 @@
+import { ProblemError } from "../problems.js";
+import { createWorkerPool } from "./createWorkerPool.js";
+
+const RENDER_TIMEOUT_MS = 10_000;
+const MAX_WASM_BYTES = 256 * 1024 * 1024;
+const WASM_PAGE_BYTES = 64 * 1024;
+
+/**
+ * Starts the worker that renders PDFs. It is a process, because a small PDF can expand without
+ * bound, and V8 limits WebAssembly memory only for a whole process.
+ */
+export async function createPdfRenderer({ timeoutMs = RENDER_TIMEOUT_MS } = {}) {
+  const pool = await createWorkerPool({
+    workerUrl: new URL("./pdfWorker.js", import.meta.url),
+    workerCount: 1,
+    taskTimeoutMs: timeoutMs,
+    runtime: "child_process",
+    serialization: "advanced",
+    execArgv: [`--wasm-max-mem-pages=${MAX_WASM_BYTES / WASM_PAGE_BYTES}`],
+    // The process that parses uploads needs none of the server's secrets.
+    env: {}
+  });
+
+  /** Resolves to `{ pages, pageCount }`. Rejects with a ProblemError or `signal.reason`. */
+  async function renderPdf(pdf, firstPageIndex, signal) {
+    try {
+      return await pool.runJob((runTask) => runTask("renderPdf", { pdf, firstPageIndex }), signal);
+    } catch (cause) {
+      signal?.throwIfAborted();
+      // An error loses its class between processes.
+      if (cause.name === "ProblemError") throw new ProblemError(cause.code, cause.message);
+      const detail = `pdf could not be rendered in ${timeoutMs} ms and ${MAX_WASM_BYTES} bytes`;
+      throw new ProblemError("pdfTooComplex", detail, { cause });
+    }
+  }
+
+  return { renderPdf, close: pool.close };
+}
