@@ -1,74 +1,93 @@
-import { listOutdatedEventIds, updateCalendarLink } from "../database/calendarLinks";
-import { getChild } from "../database/children";
-import { getEvent } from "../database/events";
-import { NO_CALENDAR_LINK } from "../utils/eventChanges";
-import { formatCalendarEntry } from "../utils/eventText";
+import { listOutdatedEventIds, unlinkOutdatedEvents } from "../database/calendarLinks";
+import { deleteRemovals, insertRemovals, listRemovals } from "../database/calendarRemovals";
 import { logError } from "../utils/logError";
+import { createEntryFinder } from "./calendarLookup";
+import { relinkEntries, requestRelinks } from "./calendarRelinking";
+import { refreshEntry } from "./calendarSync";
 
-/** Returns the event with the entry that it should have, or null when it has been deleted. */
-export async function loadEntry(database, id) {
-  const event = await getEvent(database, id);
-  if (!event) return null;
-  const child = event.childId && (await getChild(database, event.childId));
-  return { event, entry: formatCalendarEntry(event, child) };
-}
+// The calendar follows the database. What cannot be written now stays recorded, and is retried.
 
-/** Links the event to the entry just written. Returns whether an edit has already outdated it. */
-export function linkEntry({ database }, id, { calendarEventId, calendarId }, writtenEntry) {
-  return database.transact(async (transaction) => {
-    const { entry } = await loadEntry(transaction, id);
-    const isCalendarOutdated = JSON.stringify(entry) !== JSON.stringify(writtenEntry);
-    await updateCalendarLink(transaction, id, { calendarEventId, calendarId, isCalendarOutdated });
-    return isCalendarOutdated;
-  });
-}
-
-/** Rewrites an outdated entry in place. One that was deleted outside the app is not recreated. */
-async function refreshEntry(services, id) {
-  const { database, calendar } = services;
-  if ((await calendar.getPermission()) !== "granted") return;
-  const { event, entry } = (await loadEntry(database, id)) ?? {};
-  if (!event?.isCalendarOutdated) return;
-
-  if (await calendar.updateEntry(event.calendarEventId, entry)) {
-    await linkEntry(services, id, event, entry);
-  } else {
-    await database.transact((transaction) => updateCalendarLink(transaction, id, NO_CALENDAR_LINK));
-  }
-}
-
-/** Never rejects: an event whose entry cannot be rewritten stays marked as out of date. */
+/** Never rejects: an event whose entry cannot be written stays marked as out of date. */
 export async function refreshEntries(services, eventIds) {
+  const { calendar, enqueueCalendarTask } = services;
+  if (eventIds.length === 0) return;
+  if ((await calendar.getPermission().catch(logError)) !== "granted") return;
+
+  const findEntry = createEntryFinder(calendar);
   for (const id of eventIds) {
-    await services.enqueueCalendarTask(() => refreshEntry(services, id)).catch(logError);
+    await enqueueCalendarTask(() => refreshEntry(services, id, findEntry)).catch(logError);
   }
 }
 
-/** Refreshes every outdated entry. There can be hundreds, so callers need not wait. */
-export async function refreshOutdatedEntries(services) {
-  try {
-    await refreshEntries(services, await listOutdatedEventIds(services.database));
-  } catch (error) {
-    logError(error);
+async function removeRecordedEntries({ database, calendar }) {
+  const references = await listRemovals(database);
+  if (references.length === 0 || (await calendar.getPermission()) !== "granted") return;
+
+  const findEntry = createEntryFinder(calendar);
+  const removedIds = [];
+  for (const reference of references) {
+    try {
+      const entry = await findEntry(reference);
+      if (entry) await calendar.deleteEntry(entry.id);
+      removedIds.push(reference.eventId);
+    } catch (error) {
+      logError(error);
+    }
   }
+  await database.transact((transaction) => deleteRemovals(transaction, removedIds));
+}
+
+/** Removes the entries of deleted events. Never rejects: a failed removal stays recorded. */
+export function removePendingEntries(services) {
+  return services.enqueueCalendarTask(() => removeRecordedEntries(services)).catch(logError);
+}
+
+/** Retries everything that is recorded. There can be hundreds, so callers need not wait. */
+export async function refreshOutdatedEntries(services) {
+  await removePendingEntries(services);
+  await relinkEntries(services);
+  const eventIds = await listOutdatedEventIds(services.database).catch(logError);
+  await refreshEntries(services, eventIds ?? []);
 }
 
 /**
- * Commits `deleteRows(transaction)`, which returns the entry ids of the events that it deleted,
- * then removes those entries on request. The queue keeps an export from running in between.
+ * Commits `deleteRows(transaction)`, which returns the results of its deleteEventRows calls, then
+ * removes those entries on request. `failedEntryCount` counts the ones left for a retry.
  */
-export function deleteWithEntries(services, deleteRows, shouldRemoveEntries) {
-  return services.enqueueCalendarTask(async () => {
-    const entryIds = await services.database.transact(deleteRows);
-    let failedEntryCount = 0;
-    for (const entryId of shouldRemoveEntries ? entryIds : []) {
-      try {
-        await services.calendar.deleteEntry(entryId);
-      } catch (error) {
-        logError(error);
-        failedEntryCount++;
-      }
-    }
-    return { failedEntryCount };
+export async function deleteWithEntries(services, deleteRows, shouldRemoveEntries) {
+  const removals = await services.database.transact(async (transaction) => {
+    const references = await deleteRows(transaction);
+    const requestedRemovals = shouldRemoveEntries ? references : [];
+    await insertRemovals(transaction, requestedRemovals);
+    return requestedRemovals;
   });
+  if (removals.length === 0) return { failedEntryCount: 0 };
+
+  await removePendingEntries(services);
+  const remainingRemovals = (await listRemovals(services.database).catch(logError)) ?? removals;
+  const remainingIds = new Set(remainingRemovals.map(({ eventId }) => eventId));
+  return { failedEntryCount: removals.filter(({ eventId }) => remainingIds.has(eventId)).length };
+}
+
+/** Links restored events to their entries, now or once permission is granted. Never rejects. */
+export async function relinkRestoredEvents(services, { hasUnmarkedEntries = false } = {}) {
+  const storeRequests = () =>
+    services.database.transact((transaction) =>
+      requestRelinks(transaction, { hasUnmarkedEntries })
+    );
+  await services.enqueueCalendarTask(storeRequests).catch(logError);
+  await refreshOutdatedEntries(services);
+}
+
+/** Stops retrying, and leaves the calendar as it is. */
+export function discardPendingEntries({ database, enqueueCalendarTask }) {
+  async function discardRecords(transaction) {
+    const removals = await listRemovals(transaction);
+    await deleteRemovals(
+      transaction,
+      removals.map(({ eventId }) => eventId)
+    );
+    await unlinkOutdatedEvents(transaction);
+  }
+  return enqueueCalendarTask(() => database.transact(discardRecords));
 }

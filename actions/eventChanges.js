@@ -3,8 +3,13 @@ import { logError } from "../utils/logError";
 import { hasMissedReminder } from "../utils/reminderPlan";
 import { refreshEntries } from "./calendarEntries";
 
-export function createChangeContext({ createId }) {
-  return { createId, timestamp: new Date().toISOString() };
+export function createChangeContext({ createId, settings }) {
+  const { shouldExportNewEvents, exportCalendarId } = settings.get();
+  return {
+    createId,
+    timestamp: new Date().toISOString(),
+    autoExportCalendarId: shouldExportNewEvents ? exportCalendarId : null
+  };
 }
 
 async function refreshEvents(services, events) {

@@ -1,11 +1,15 @@
-import { findRainDateEvent, getEvent } from "../database/events";
+import { getEvent, listEventsByIds } from "../database/events";
 import {
   deleteEventRows,
   updateDeadlineSubmitted,
   updateItemPacked,
   writeEvents
 } from "../database/eventWrites";
-import { applyEventChanges, buildNewEvent, getRainDateChanges } from "../utils/eventChanges";
+import { findObsoleteRainDates } from "../database/rainDates";
+import { toDateString } from "../utils/dates";
+import { applyEventChanges, buildNewEvent } from "../utils/eventChanges";
+import { formatEventTitle } from "../utils/eventText";
+import { inheritFromReplacedEvents, isValidPostponement } from "../utils/postponement";
 import { eventFields, parseEventInput } from "../utils/validation";
 import { deleteWithEntries } from "./calendarEntries";
 import { createChangeContext, finishEventChanges } from "./eventChanges";
@@ -21,24 +25,97 @@ async function finishEventChange(services, event) {
   return { event: events[0], hasMissedReminder };
 }
 
-/** Adds an event, or edits the one with `input.id`. Rejects when `input` is invalid. */
-export async function saveEvent(services, input) {
-  const fields = parseEventInput(input);
-  const context = createChangeContext(services);
-
-  const savedEvent = await services.database.transact(async (transaction) => {
-    const event = input.id
-      ? applyEventChanges(await requireEvent(transaction, input.id), fields, context)
-      : buildNewEvent(fields, null, context);
-    await writeEvents(transaction, [event]);
-    return event;
-  });
-  return finishEventChange(services, savedEvent);
+async function deleteEventsByIds(transaction, ids) {
+  const entryReferences = [];
+  for (const id of ids) entryReferences.push(...(await deleteEventRows(transaction, { id })));
+  return entryReferences;
 }
 
-export function deleteEvent(services, id, { shouldRemoveEntries = false } = {}) {
-  const deleteRows = (transaction) => deleteEventRows(transaction, { id });
+async function addEvent(services, fields, scanId) {
+  const event = buildNewEvent(fields, scanId, createChangeContext(services));
+  await services.database.transact((transaction) => writeEvents(transaction, [event]));
+  return { ...(await finishEventChange(services, event)), replacedCount: 0, failedEntryCount: 0 };
+}
+
+/** The event replaces the rain dates that a new date surely makes obsolete, and `replacedIds`. */
+async function changeEvent(services, id, fields, replacedIds = []) {
+  let changedEvent;
+  let replacedEvents;
+
+  async function writeChanges(transaction) {
+    const savedEvent = await requireEvent(transaction, id);
+    const { sureRainDates } = await findObsoleteRainDates(transaction, savedEvent, fields);
+    const sureIds = sureRainDates.map((rainDate) => rainDate.id);
+    replacedEvents = await listEventsByIds(transaction, [...sureIds, ...replacedIds]);
+
+    const changes = inheritFromReplacedEvents(savedEvent, fields, replacedEvents);
+    eventFields.note.parse(changes.note);
+    changedEvent = applyEventChanges(savedEvent, changes, createChangeContext(services));
+    await writeEvents(transaction, [changedEvent]);
+    return deleteEventsByIds(
+      transaction,
+      replacedEvents.map((event) => event.id)
+    );
+  }
+
+  const { failedEntryCount } = await deleteWithEntries(services, writeChanges, true);
+  const result = await finishEventChange(services, changedEvent);
+  return { ...result, replacedCount: replacedEvents.length, failedEntryCount };
+}
+
+/**
+ * Adds an event, or edits the one with `input.id`, which then replaces the events `replacedIds`.
+ * Rejects when `input` is invalid.
+ */
+export async function saveEvent(services, input, { replacedIds } = {}) {
+  const fields = parseEventInput(input);
+  return input.id
+    ? changeEvent(services, input.id, fields, replacedIds)
+    : addEvent(services, fields, null);
+}
+
+/** Adds `input` as a new event of `childId`, with the sheet of `event` and nothing packed. */
+export async function copyEvent(services, event, input, childId) {
+  const items = input.items.map(({ label }) => ({ label }));
+  const fields = parseEventInput({ ...input, childId, items });
+  return addEvent(services, { ...fields, reading: event.reading }, event.scanId);
+}
+
+/** Moves an event to `newDate` as saveEvent would, together with the form's unsaved `edits`. */
+export async function postponeEvent(services, id, newDate, { edits, replacedIds } = {}) {
+  const date = eventFields.date.parse(newDate);
+  const event = await requireEvent(services.database, id);
+  const today = toDateString(new Date());
+  if (!isValidPostponement(event.date, date, today)) {
+    throw new Error(`newDate is ${date}; it must be after ${event.date} and not before ${today}`);
+  }
+  return changeEvent(services, id, { ...(edits && parseEventInput(edits)), date }, replacedIds);
+}
+
+export function deleteEvents(services, ids, { shouldRemoveEntries = false } = {}) {
+  const deleteRows = (transaction) => deleteEventsByIds(transaction, ids);
   return deleteWithEntries(services, deleteRows, shouldRemoveEntries);
+}
+
+export function deleteEvent(services, id, options) {
+  return deleteEvents(services, [id], options);
+}
+
+/** Makes rain dates ordinary events, for a day that needs its items although the outing was held. */
+export async function keepRainDates(services, ids) {
+  const context = createChangeContext(services);
+
+  function toOrdinaryEvent(rainDate) {
+    const title = eventFields.title.catch(rainDate.title).parse(formatEventTitle(rainDate));
+    return applyEventChanges(rainDate, { kind: "event", title }, context);
+  }
+
+  const keptEvents = await services.database.transact(async (transaction) => {
+    const events = (await listEventsByIds(transaction, ids)).map(toOrdinaryEvent);
+    await writeEvents(transaction, events);
+    return events;
+  });
+  await finishEventChanges(services, keptEvents);
 }
 
 export async function setItemPacked({ database }, itemId, isPacked) {
@@ -49,30 +126,4 @@ export async function setDeadlineSubmitted({ database }, id, isSubmitted) {
   await database.transact((transaction) =>
     updateDeadlineSubmitted(transaction, id, isSubmitted, new Date().toISOString())
   );
-}
-
-/**
- * Moves an event to `newDate`. It replaces its registered rain date, unless that is still later
- * than `newDate` and so remains a fallback.
- */
-export async function postponeEvent(services, id, newDate) {
-  const date = eventFields.date.parse(newDate);
-  const context = createChangeContext(services);
-  let movedEvent;
-
-  async function moveEvent(transaction) {
-    const event = await requireEvent(transaction, id);
-    const rainDate = await findRainDateEvent(transaction, event);
-    const isReplacing = rainDate !== null && rainDate.date <= date;
-
-    const changes = { date, ...(isReplacing && getRainDateChanges(event, rainDate)) };
-    movedEvent = applyEventChanges(event, changes, context);
-    await writeEvents(transaction, [movedEvent]);
-
-    const entryIds = isReplacing ? await deleteEventRows(transaction, { id: rainDate.id }) : [];
-    return entryIds.filter((entryId) => entryId !== movedEvent.calendarEventId);
-  }
-
-  const { failedEntryCount } = await deleteWithEntries(services, moveEvent, true);
-  return { ...(await finishEventChange(services, movedEvent)), failedEntryCount };
 }

@@ -1,3 +1,4 @@
+import { selectEntryReferences } from "./calendarLinks";
 import { buildScopeCondition, toEventRow, toItemRows } from "./eventRows";
 import { upsertRows } from "./upsertRows";
 
@@ -10,16 +11,13 @@ export async function writeEvents(transaction, events) {
   await upsertRows(transaction, "items", events.flatMap(toItemRows));
 }
 
-/** Deletes the events in `scope`, and returns the ids of their calendar entries. */
+/** Deletes the events in `scope`, and returns references to their calendar entries. */
 export async function deleteEventRows(transaction, scope) {
   const { sql, parameters } = buildScopeCondition(scope);
-  const rows = await transaction.getAll(
-    `SELECT calendar_event_id AS entryId FROM events
-    WHERE ${sql} AND calendar_event_id IS NOT NULL`,
-    parameters
-  );
+  const condition = `${sql} AND calendar_id IS NOT NULL`;
+  const references = await selectEntryReferences(transaction, condition, parameters);
   await transaction.run(`DELETE FROM events WHERE ${sql}`, parameters);
-  return rows.map((row) => row.entryId);
+  return references;
 }
 
 export function updateItemPacked(transaction, itemId, isPacked) {

@@ -1,5 +1,6 @@
 import { RAIN_DATE_DAY_COUNT } from "../constants/limits";
 import { addDaysToDate } from "../utils/dates";
+import { selectObsoleteRainDates, selectRainDates } from "../utils/postponement";
 import { selectOuting } from "../utils/rainDate";
 import { EARLIEST_FIRST, selectEvents } from "./eventRows";
 
@@ -20,4 +21,48 @@ export async function findOutings(database, rainDates) {
     [JSON.stringify(ranges)]
   );
   return new Map(rainDates.map((rainDate) => [rainDate.id, selectOuting(rainDate, events)]));
+}
+
+/** Lists the events of the child, and those with no child, within a rain date's reach of `dates`. */
+function listNearbyEvents(database, childId, dates) {
+  const sortedDates = [...dates].sort();
+  return selectEvents(
+    database,
+    `WHERE date BETWEEN ? AND ? AND (child_id IS ? OR child_id IS NULL) ${EARLIEST_FIRST}`,
+    [
+      addDaysToDate(sortedDates[0], -RAIN_DATE_DAY_COUNT),
+      addDaysToDate(sortedDates.at(-1), RAIN_DATE_DAY_COUNT),
+      childId
+    ]
+  );
+}
+
+/** Lists the rain dates that are reserved for `event`, the earliest first. */
+export async function listRainDates(database, event) {
+  return selectRainDates(event, await listNearbyEvents(database, event.childId, [event.date]));
+}
+
+/** Finds the { sureRainDates, unsureRainDates } that saving `fields` would make obsolete. */
+export async function findObsoleteRainDates(database, savedEvent, fields) {
+  if (fields.date === savedEvent.date) return { sureRainDates: [], unsureRainDates: [] };
+  const event = { ...savedEvent, ...fields, date: savedEvent.date };
+  const nearbyEvents = await listNearbyEvents(database, event.childId, [event.date, fields.date]);
+  return selectObsoleteRainDates(event, fields.date, nearbyEvents);
+}
+
+/** Lists { outing, rainDates } for each outing whose day has come while a rain date still waits. */
+export async function listUnansweredOutings(database, { today }) {
+  const rainDates = await selectEvents(
+    database,
+    `WHERE date BETWEEN ? AND ? AND kind = 'rainDate' ${EARLIEST_FIRST}`,
+    [today, addDaysToDate(today, RAIN_DATE_DAY_COUNT)]
+  );
+  const outingsByRainDateId = await findOutings(database, rainDates);
+  const outings = [...new Set(outingsByRainDateId.values())];
+  return outings
+    .filter((outing) => outing !== null && outing.date <= today)
+    .map((outing) => ({
+      outing,
+      rainDates: rainDates.filter(({ id }) => outingsByRainDateId.get(id) === outing)
+    }));
 }

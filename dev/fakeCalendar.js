@@ -26,14 +26,23 @@ export function createFakeCalendar() {
     return getReadableState();
   }
 
+  async function updateEntry(entryId, fields) {
+    const { entries } = getWritableState();
+    store.update({
+      entries: entries.map((saved) => (saved.id === entryId ? { ...saved, ...fields } : saved))
+    });
+    return entries.some((saved) => saved.id === entryId);
+  }
+
   return {
     ...createFakePermission(store),
     listWritableCalendars: async () => getReadableState().calendars,
-    async listIdenticalEntryIds(calendarId, entry) {
-      const fields = Object.entries({ ...entry, calendarId });
-      return getReadableState()
-        .entries.filter((saved) => fields.every(([name, value]) => saved[name] === value))
-        .map(({ id }) => id);
+    getEntry: async (entryId) =>
+      getReadableState().entries.find(({ id }) => id === entryId) ?? null,
+    async listEntries(calendarId, year) {
+      return getReadableState().entries.filter(
+        (entry) => entry.calendarId === calendarId && entry.date.startsWith(String(year))
+      );
     },
     async createEntry(calendarId, entry) {
       const { calendars, entries, createdCount } = getWritableState();
@@ -47,12 +56,9 @@ export function createFakeCalendar() {
       });
       return id;
     },
-    async updateEntry(entryId, entry) {
-      const { entries } = getWritableState();
-      store.update({
-        entries: entries.map((saved) => (saved.id === entryId ? { ...saved, ...entry } : saved))
-      });
-      return entries.some((saved) => saved.id === entryId);
+    updateEntry,
+    async updateEntryNotes(entryId, notes) {
+      await updateEntry(entryId, { notes });
     },
     async deleteEntry(entryId) {
       store.update({ entries: getWritableState().entries.filter(({ id }) => id !== entryId) });

@@ -12,7 +12,7 @@ import {
 import { getEventAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
-import { hasSameDetails, toEventDetails } from "./calendarEventDetails";
+import { toEntry, toEventDetails } from "./calendarEventDetails";
 
 function findAndroidEvent(entryId) {
   return ExpoCalendarEvent.get(entryId).catch((error) => {
@@ -49,9 +49,9 @@ async function findIosEvent(entryId) {
 
 const findEvent = Platform.OS === "ios" ? findIosEvent : findAndroidEvent;
 
-/** Android shows no events of a calendar whose sync is switched off. iOS has no isSynced. */
-function isWritable({ allowsModifications, isSynced }) {
-  return allowsModifications && isSynced !== false;
+/** Android lists no events of a calendar that is hidden or not synced. iOS has neither field. */
+function isWritable({ allowsModifications, isSynced, isVisible }) {
+  return allowsModifications && isSynced !== false && isVisible !== false;
 }
 
 function describeCalendar({ id, title, color, source }) {
@@ -72,10 +72,16 @@ export const calendar = {
     const calendars = await getCalendars(EntityTypes.EVENT);
     return calendars.filter(isWritable).map(describeCalendar);
   },
-  async listIdenticalEntryIds(calendarId, entry) {
-    const details = toEventDetails(entry);
-    const events = await listEventsAround(calendarId, details);
-    return events.filter((event) => hasSameDetails(event, details)).map(({ id }) => id);
+  async getEntry(entryId) {
+    const event = await findEvent(entryId);
+    return event && toEntry(event);
+  },
+  /** Leaves out recurring events, which the app never creates. */
+  async listEntries(calendarId, year) {
+    const range = { startDate: new Date(year, 0), endDate: new Date(year + 1, 0) };
+    const events = await listEventsAround(calendarId, range);
+    const entries = events.filter((event) => !event.recurrenceRule).map(toEntry);
+    return entries.filter((entry) => entry.date.startsWith(String(year)));
   },
   async createEntry(calendarId, entry) {
     const targetCalendar = await ExpoCalendar.get(calendarId);
@@ -92,6 +98,10 @@ export const calendar = {
     }
     await event.update(details);
     return true;
+  },
+  async updateEntryNotes(entryId, notes) {
+    const event = await findEvent(entryId);
+    await event?.update({ notes });
   },
   async deleteEntry(entryId) {
     const event = await findEvent(entryId);

@@ -1,6 +1,6 @@
 import { getCalendars } from "expo-localization";
 
-/** Returns the device's current IANA time zone. Only a browser can report none. */
+/** Returns the device's current IANA time zone. */
 export function getTimeZone() {
-  return getCalendars()[0].timeZone ?? "Asia/Tokyo";
+  return getCalendars()[0].timeZone;
 }

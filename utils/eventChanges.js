@@ -1,4 +1,7 @@
-import { hasTimeChange, listAddedLabels } from "./savedMatch";
+import { listMissingLabels } from "./itemLabels";
+import { hasTimeChange } from "./savedMatch";
+import { normalizeLabel } from "./text";
+import { eventFields } from "./validation";
 
 export const NO_CALENDAR_LINK = {
   calendarEventId: null,
@@ -6,53 +9,92 @@ export const NO_CALENDAR_LINK = {
   isCalendarOutdated: false
 };
 
-// `context` is { createId, timestamp }. `fields` is a result of parseEventInput, or part of one.
+/** Returns the link of an event whose entry has yet to be created in `calendarId`. */
+export function requestCalendarLink(calendarId) {
+  return { calendarEventId: null, calendarId, isCalendarOutdated: true };
+}
 
-function buildItems(inputItems, savedItems, { createId }) {
-  const unusedItems = new Map(savedItems.map((item) => [item.id, item]));
-  return inputItems.map(({ id, label }) => {
-    const savedItem = unusedItems.get(id);
-    unusedItems.delete(id);
-    return savedItem ? { ...savedItem, label } : { id: createId(), label, isPacked: false };
+// `context` is a result of createChangeContext. `fields` is a result of parseEventInput, or part
+// of one.
+
+/** Returns the item of `event` that `item` still is on `date`. A renamed item is another thing. */
+export function findUnchangedItem(event, item, date) {
+  const savedItem = event.date === date && event.items.find(({ id }) => id === item.id);
+  return savedItem && normalizeLabel(savedItem.label) === normalizeLabel(item.label)
+    ? savedItem
+    : null;
+}
+
+function buildItems({ items, date }, savedEvent, { createId }) {
+  const unusedIds = new Set(savedEvent?.items.map((item) => item.id));
+  return items.map((item) => {
+    const isSaved = unusedIds.delete(item.id);
+    const wasPacked = isSaved && Boolean(findUnchangedItem(savedEvent, item, date)?.isPacked);
+    return {
+      id: isSaved ? item.id : createId(),
+      label: item.label,
+      isPacked: item.shouldMarkPacked ?? wasPacked
+    };
   });
 }
 
 export function buildNewEvent(fields, scanId, context) {
+  const { autoExportCalendarId } = context;
   return {
     reading: null,
     ...fields,
     id: context.createId(),
     scanId,
     originScanId: scanId,
-    items: buildItems(fields.items, [], context),
+    items: buildItems(fields, null, context),
     isSubmitted: false,
     notificationId: null,
-    ...NO_CALENDAR_LINK,
+    ...(autoExportCalendarId ? requestCalendarLink(autoExportCalendarId) : NO_CALENDAR_LINK),
     createdAt: context.timestamp,
     updatedAt: context.timestamp
   };
 }
 
 /**
- * Returns `event` with `fields` applied. Ticks survive unless the date changes. An exported event
- * is out of date until its calendar entry has been rewritten.
+ * Returns `event` with `fields` applied. An item stays packed unless its label or the date
+ * changes. An exported event is out of date until its calendar entry has been rewritten.
  */
 export function applyEventChanges(event, fields, context) {
   const changed = { ...event, ...fields };
-  const items = buildItems(changed.items, event.items, context);
   return {
     ...changed,
-    items:
-      changed.date === event.date ? items : items.map((item) => ({ ...item, isPacked: false })),
+    items: buildItems(changed, event, context),
     isSubmitted: event.isSubmitted && changed.kind === "deadline",
-    isCalendarOutdated: changed.calendarEventId !== null,
+    isCalendarOutdated: changed.calendarId !== null,
     updatedAt: context.timestamp
   };
 }
 
-function mergeItems(event, otherItems) {
-  const labels = otherItems.map((item) => item.label);
-  return [...event.items, ...listAddedLabels(event, labels).map((label) => ({ label }))];
+export function mergeItems(event, otherEvent) {
+  const labels = otherEvent.items.map((item) => item.label);
+  return [...event.items, ...listMissingLabels(event.items, labels).map((label) => ({ label }))];
+}
+
+function mergeNotes(note, otherNote) {
+  if (note.includes(otherNote)) return note;
+  return otherNote.includes(note) ? otherNote : `${note}\n${otherNote}`;
+}
+
+/** Returns what `event` gains from `otherEvent`: its items, its note, and the times that it has. */
+export function getMergeChanges(event, otherEvent) {
+  const { startTime, endTime, dismissalTime } = otherEvent;
+  return {
+    items: mergeItems(event, otherEvent),
+    note: mergeNotes(event.note, otherEvent.note),
+    ...(startTime && { allDay: false, startTime, endTime }),
+    ...(dismissalTime && { dismissalTime })
+  };
+}
+
+/** Tells whether the notes of all `events` fit in one. */
+export function canMergeEvents(events) {
+  const note = events.map((event) => event.note).reduce(mergeNotes);
+  return eventFields.note.safeParse(note).success;
 }
 
 /** Returns what a reissued sheet changes. It removes nothing that the parent may have added. */
@@ -60,14 +102,8 @@ export function getReissueChanges(event, fields) {
   const { startTime, endTime } = fields;
   return {
     date: fields.date,
-    items: mergeItems(event, fields.items),
+    items: mergeItems(event, fields),
     note: event.note || fields.note,
     ...(hasTimeChange(event, fields) && { allDay: false, startTime, endTime })
   };
-}
-
-/** Returns what `event` inherits from the rain date that it replaces. */
-export function getRainDateChanges(event, rainDate) {
-  const { calendarEventId, calendarId } = event.calendarEventId ? event : rainDate;
-  return { items: mergeItems(event, rainDate.items), calendarEventId, calendarId };
 }

@@ -18,6 +18,6 @@ export function formatKindLabel({ kind, date, isSubmitted }, today) {
   if (isSubmitted) return "提出済み";
   if (!date) return "しめきり";
   const remainingDayCount = countDaysBetween(today, date);
-  if (remainingDayCount < 0) return `しめきり ${-remainingDayCount}日すぎ`;
-  return remainingDayCount === 0 ? "しめきり 今日" : `しめきり あと${remainingDayCount}日`;
+  if (remainingDayCount < 0) return "期限切れ";
+  return ["今日まで", "明日まで"][remainingDayCount] ?? `あと${remainingDayCount}日`;
 }

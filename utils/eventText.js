@@ -1,4 +1,4 @@
-import { formatDate, formatTimeRange } from "./dates";
+import { formatDate, formatTime, formatTimeRange } from "./dates";
 import { sortEventsByChild } from "./packing";
 
 /** Returns the title to show, which names a rain date as one exactly once. */
@@ -14,16 +14,9 @@ export function addChildPrefix(text, child) {
   return child ? `${child.name}：${text}` : text;
 }
 
-/** Returns what the device calendar stores for `event`. `child` is null when it has none. */
-export function formatCalendarEntry(event, child) {
-  const itemList = event.items.length > 0 ? formatItemList(event.items) : "";
-  return {
-    title: addChildPrefix(formatEventTitle(event), child),
-    notes: [itemList, event.note].filter(Boolean).join("\n\n"),
-    date: event.date,
-    startTime: event.startTime,
-    endTime: event.endTime
-  };
+/** Returns "13:30下校", or "" when the event has no dismissal time. */
+export function formatDismissal({ dismissalTime }) {
+  return dismissalTime ? `${formatTime(dismissalTime)}下校` : "";
 }
 
 function formatPackingSection(event, child) {

@@ -8,7 +8,7 @@ import {
   waitForBackgroundWork
 } from "../../test/coreHelpers";
 import { createChild, createEvent, createReviewRow } from "../../test/factories";
-import { formatCalendarEntry } from "../../utils/eventText";
+import { formatCalendarEntry } from "../../utils/calendarEntry";
 import { createBackup } from "../backup/createBackup";
 import { pickBackup } from "../backup/pickBackup";
 import { restoreBackup } from "../backup/restoreBackup";

@@ -3,9 +3,10 @@ import {
   describeEntries,
   restartApp,
   setUpActionTests,
-  startTestApp
+  startTestApp,
+  waitForBackgroundWork
 } from "../../test/coreHelpers";
-import { createChild, createEvent } from "../../test/factories";
+import { createChild, createEvent, createEventInput } from "../../test/factories";
 import { exportEvent, exportEvents } from "../calendar";
 import { deleteChild, saveChild } from "../children";
 import { deleteEvent, saveEvent } from "../events";
@@ -13,7 +14,12 @@ import { deleteEvent, saveEvent } from "../events";
 setUpActionTests();
 
 const child = createChild();
-const event = createEvent({ childId: child.id, labels: ["水筒", "帽子"], note: "8時集合" });
+const event = createEvent({
+  id: "trip",
+  childId: child.id,
+  labels: ["水筒", "帽子"],
+  note: "8時集合"
+});
 const movedEvent = { ...event, date: "2027-05-13" };
 
 function startWithEvent() {
@@ -27,13 +33,26 @@ async function startWithExportedEvent() {
 }
 
 describe("exporting", () => {
-  test("creates an entry with the child's name, the items and the note", async () => {
+  test("creates an entry with the child's name, the items, the note and the mark", async () => {
     const services = await startWithEvent();
 
     expect(await exportEvent(services, event.id)).toBe("exported");
     expect(services.calendar.getEntries()).toMatchObject([
-      { calendarId: "family", title: "はな：遠足", notes: "持ち物：水筒・帽子\n\n8時集合" }
+      {
+        calendarId: "family",
+        title: "はな：遠足",
+        notes: "持ち物：水筒・帽子\n\n8時集合\n\n[あしたく trip]"
+      }
     ]);
+  });
+
+  test("starts the notes with the dismissal time", async () => {
+    const events = [createEvent({ id: "visit", dismissalTime: "12:10" })];
+    const services = await startTestApp({ events });
+
+    await exportEvent(services, "visit");
+
+    expect(services.calendar.getEntries()[0].notes).toBe("12:10下校\n\n[あしたく visit]");
   });
 
   test("creates one entry for a double tap", async () => {
@@ -75,40 +94,69 @@ describe("exporting", () => {
     const services = await startWithExportedEvent();
     jest.spyOn(services.calendar, "updateEntry").mockRejectedValue(new Error("injected"));
 
-    await expect(exportEvent(services, event.id)).rejects.toThrow("injected");
+    await expect(exportEvent(services, event.id)).rejects.toThrow("could not be exported");
 
     expect(await describeEntries(services)).toHaveLength(1);
   });
 
-  test("removes the new entry when its id cannot be stored", async () => {
+  test("completes an export at the next launch when its link could not be stored", async () => {
     const services = await startWithEvent();
-    jest.spyOn(services.database, "transact").mockRejectedValueOnce(new Error("disk full"));
+    const { createEntry } = services.calendar;
+    jest.spyOn(services.calendar, "createEntry").mockImplementationOnce((...parameters) => {
+      jest.spyOn(services.database, "transact").mockRejectedValueOnce(new Error("disk full"));
+      return createEntry(...parameters);
+    });
+    await exportEvents(services, [event.id]);
 
-    await expect(exportEvent(services, event.id)).rejects.toThrow("disk full");
+    await restartApp(services);
 
-    expect(await describeEntries(services)).toEqual([]);
+    expect((await getEvent(services.database, event.id)).calendarEventId).toBe("entry-1");
   });
 
-  test("moves the entry when the export calendar has changed", async () => {
-    const services = await startWithExportedEvent();
-    await services.settings.update({ exportCalendarId: "local" });
+  test.each([
+    [undefined, "family"],
+    [true, "local"]
+  ])(
+    "to another calendar with shouldMove %s leaves the entry in %s",
+    async (shouldMove, calendarId) => {
+      const services = await startWithExportedEvent();
+      await services.settings.update({ exportCalendarId: "local" });
 
-    await exportEvent(services, event.id);
+      await exportEvent(services, event.id, { shouldMove });
 
-    expect(services.calendar.getEntries()).toMatchObject([{ calendarId: "local" }]);
-  });
+      expect(services.calendar.getEntries()).toMatchObject([{ calendarId }]);
+    }
+  );
 
   test("applies an edit that is saved while the entry is being created", async () => {
     const services = await startWithEvent();
     const { createEntry } = services.calendar;
     services.calendar.createEntry = async (...parameters) => {
-      await saveEvent(services, movedEvent);
+      saveEvent(services, movedEvent);
+      await waitForBackgroundWork();
       return createEntry(...parameters);
     };
 
     await exportEvent(services, event.id);
 
     expect(await describeEntries(services)).toEqual(["2027-05-13 はな：遠足"]);
+  });
+
+  test("lists each calendar year once for a bulk export", async () => {
+    const events = [createEvent(), createEvent(), createEvent()];
+    const services = await startTestApp({ events });
+    jest.spyOn(services.calendar, "listEntries");
+
+    await exportEvents(
+      services,
+      events.map(({ id }) => id)
+    );
+
+    expect(services.calendar.listEntries.mock.calls.sort()).toEqual([
+      ["family", 2026],
+      ["family", 2027],
+      ["family", 2028]
+    ]);
   });
 
   test("continues a bulk export after a failure, and reports progress and failures", async () => {
@@ -121,6 +169,41 @@ describe("exporting", () => {
 
     expect(result).toMatchObject({ exportedCount: 1, failedEvents: [{ title: "遠足" }] });
     expect(onProgress.mock.calls).toEqual([[1], [2]]);
+  });
+});
+
+describe("with shouldExportNewEvents", () => {
+  async function startWithAutoExport() {
+    const services = await startWithEvent();
+    await services.settings.update({ shouldExportNewEvents: true });
+    return services;
+  }
+
+  test("a new event is exported", async () => {
+    const services = await startWithAutoExport();
+
+    await saveEvent(services, createEventInput({ title: "参観" }));
+
+    expect(await describeEntries(services)).toEqual(["2027-05-12 参観"]);
+  });
+
+  test("an edit exports no earlier event", async () => {
+    const services = await startWithAutoExport();
+
+    await saveEvent(services, movedEvent);
+
+    expect(await describeEntries(services)).toEqual([]);
+  });
+
+  test("an export that failed is made at the next launch", async () => {
+    const services = await startWithAutoExport();
+    services.calendar.setPermission("denied");
+    await saveEvent(services, createEventInput({ title: "参観" }));
+    services.calendar.setPermission("granted");
+
+    await restartApp(services);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-12 参観"]);
   });
 });
 

@@ -1,57 +1,209 @@
+import { insertRelinks } from "../../database/calendarRelinks";
 import { getEvent } from "../../database/events";
-import { describeEntries, setUpActionTests, startTestApp } from "../../test/coreHelpers";
+import {
+  describeEntries,
+  restartApp,
+  setUpActionTests,
+  startTestApp
+} from "../../test/coreHelpers";
 import { createEvent } from "../../test/factories";
 import { createBackup } from "../backup/createBackup";
 import { pickBackup } from "../backup/pickBackup";
 import { restoreBackup } from "../backup/restoreBackup";
-import { exportEvent, exportEvents } from "../calendar";
-import { saveEvent } from "../events";
+import { exportEvent } from "../calendar";
+import { relinkRestoredEvents } from "../calendarEntries";
+import { deleteAllData } from "../deleteAllData";
+import { deleteEvent, saveEvent } from "../events";
 
 setUpActionTests();
 
-const event = createEvent({ labels: ["水筒"] });
+const event = createEvent({ id: "trip", labels: ["水筒"] });
+const movedEvent = { ...event, date: "2027-05-13" };
+const UNMARKED_ENTRY = {
+  title: "遠足",
+  notes: "持ち物：水筒",
+  date: "2027-05-12",
+  startTime: null,
+  endTime: null
+};
+const DENTIST_ENTRY = { ...UNMARKED_ENTRY, title: "歯医者", notes: "" };
 
-/** Exports the event and restores a backup, which keeps the entry and drops its link. */
-async function startWithUnlinkedEntry() {
+async function startWithExportedEvent() {
   const services = await startTestApp({ events: [event] });
   await exportEvent(services, event.id);
-  await createBackup(services);
-  services.backupFiles.setPickedBytes(services.backupFiles.getSharedFiles()[0].bytes);
-  await restoreBackup(services, await pickBackup(services));
   return services;
 }
 
-test("exporting after a restore adds no second entry", async () => {
-  const services = await startWithUnlinkedEntry();
+function editEntries({ calendar }, editEntry) {
+  calendar.store.update({ entries: calendar.getEntries().map(editEntry) });
+}
+
+describe("when the stored id names another entry, as after a phone-to-phone transfer", () => {
+  async function startAfterTransfer() {
+    const services = await startWithExportedEvent();
+    const [ownEntry] = services.calendar.getEntries();
+    const dentistEntry = { ...ownEntry, ...DENTIST_ENTRY };
+    services.calendar.store.update({ entries: [dentistEntry, { ...ownEntry, id: "entry-90" }] });
+    return services;
+  }
+
+  test("an edit updates the event's own entry", async () => {
+    const services = await startAfterTransfer();
+
+    await saveEvent(services, movedEvent);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-12 歯医者", "2027-05-13 遠足"]);
+  });
+
+  test("delete all removes only the event's own entry", async () => {
+    const services = await startAfterTransfer();
+
+    await deleteAllData(services, { shouldRemoveEntries: true });
+
+    expect(await describeEntries(services)).toEqual(["2027-05-12 歯医者"]);
+  });
+});
+
+test("an identical entry that the partner made outlives the event", async () => {
+  const services = await startTestApp({ events: [event] });
+  const partnerEntryId = await services.calendar.createEntry("family", UNMARKED_ENTRY);
+  await exportEvent(services, event.id);
+
+  await deleteEvent(services, event.id, { shouldRemoveEntries: true });
+
+  expect(services.calendar.getEntries()).toMatchObject([{ id: partnerEntryId }]);
+});
+
+test("a mark pasted into another event's note does not claim that event's entry", async () => {
+  const visit = createEvent({ title: "参観", note: "[あしたく trip]" });
+  const services = await startTestApp({ events: [event, visit] });
+  await exportEvent(services, visit.id);
 
   await exportEvent(services, event.id);
 
-  expect(await describeEntries(services)).toEqual(["2027-05-12 遠足"]);
+  expect(await describeEntries(services)).toEqual(["2027-05-12 参観", "2027-05-12 遠足"]);
 });
 
-test("an entry that was linked again follows an edit", async () => {
-  const services = await startWithUnlinkedEntry();
-  await exportEvent(services, event.id);
+describe("after a restore", () => {
+  async function startWithBackup() {
+    const services = await startWithExportedEvent();
+    await createBackup(services);
+    services.backupFiles.setPickedBytes(services.backupFiles.getSharedFiles()[0].bytes);
+    return services;
+  }
 
-  await saveEvent(services, { ...event, date: "2027-05-13" });
+  async function restorePickedBackup(services) {
+    await restoreBackup(services, await pickBackup(services));
+    await relinkRestoredEvents(services);
+  }
 
-  expect(await describeEntries(services)).toEqual(["2027-05-13 遠足"]);
+  test("an entry follows an edit", async () => {
+    const services = await startWithBackup();
+    await restorePickedBackup(services);
+
+    await saveEvent(services, movedEvent);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-13 遠足"]);
+  });
+
+  test("an entry that moved after the backup returns to the restored date", async () => {
+    const services = await startWithBackup();
+    await saveEvent(services, { ...event, date: "2028-01-20" });
+
+    await restorePickedBackup(services);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-12 遠足"]);
+  });
+
+  test("an entry keeps what the family added to its notes", async () => {
+    const services = await startWithBackup();
+    editEntries(services, (entry) => ({ ...entry, notes: `パパが行く\n${entry.notes}` }));
+
+    await restorePickedBackup(services);
+
+    expect(services.calendar.getEntries()[0].notes).toContain("パパが行く");
+  });
+
+  test("without permission, a later export finds the entry of an event that has moved", async () => {
+    const services = await startWithBackup();
+    services.calendar.setPermission("undetermined", "granted");
+    await restorePickedBackup(services);
+    await saveEvent(services, movedEvent);
+
+    await exportEvent(services, event.id);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-13 遠足"]);
+  });
+
+  test.each([
+    [true, "持ち物：水筒", "entry-1"],
+    [true, "パパの予定", null],
+    [false, "持ち物：水筒", null]
+  ])(
+    "with hasUnmarkedEntries %s, an unmarked entry with the notes %s gives the link %s",
+    async (hasUnmarkedEntries, notes, expected) => {
+      const services = await startTestApp({ events: [event] });
+      await services.calendar.createEntry("family", { ...UNMARKED_ENTRY, notes });
+
+      await relinkRestoredEvents(services, { hasUnmarkedEntries });
+
+      expect((await getEvent(services.database, event.id)).calendarEventId).toBe(expected);
+    }
+  );
 });
 
-test("keeps the existing entry when its link cannot be stored", async () => {
-  const services = await startWithUnlinkedEntry();
-  jest.spyOn(services.database, "transact").mockRejectedValueOnce(new Error("disk full"));
+describe("an entry exported by version 1.0", () => {
+  /** Stores the link to "entry-1" and the relink request, as the migration leaves them. */
+  async function startBeforeUpgrade(entry) {
+    const link = { calendarId: "family", calendarEventId: "entry-1" };
+    const services = await startTestApp({ events: [{ ...event, ...link }] });
+    await services.calendar.createEntry("family", entry);
+    const { title, date, startTime } = UNMARKED_ENTRY;
+    const unmarkedEntry = { calendarId: "family", title, date, startTime };
+    await services.database.transact((transaction) =>
+      insertRelinks(transaction, [{ eventId: event.id, unmarkedEntry }])
+    );
+    return services;
+  }
 
-  await expect(exportEvent(services, event.id)).rejects.toThrow("disk full");
+  test("is marked at launch, and keeps the family's notes", async () => {
+    const services = await startBeforeUpgrade({ ...UNMARKED_ENTRY, notes: "パパが行く" });
 
-  expect(await describeEntries(services)).toEqual(["2027-05-12 遠足"]);
-});
+    await restartApp(services);
 
-test("an identical event does not take another event's entry", async () => {
-  const identicalEvent = createEvent({ labels: ["水筒"] });
-  const services = await startTestApp({ events: [event, identicalEvent] });
+    expect(services.calendar.getEntries()).toMatchObject([
+      { notes: "パパが行く\n\n[あしたく trip]" }
+    ]);
+  });
 
-  await exportEvents(services, [event.id, identicalEvent.id]);
+  test("follows an edit that was saved before it could be marked", async () => {
+    const services = await startBeforeUpgrade(UNMARKED_ENTRY);
+    services.calendar.setPermission("denied");
+    await saveEvent(services, movedEvent);
+    services.calendar.setPermission("granted");
 
-  expect((await getEvent(services.database, identicalEvent.id)).calendarEventId).toBe("entry-2");
+    await restartApp(services);
+
+    expect(await describeEntries(services)).toEqual(["2027-05-13 遠足"]);
+  });
+
+  test.each([
+    ["title", DENTIST_ENTRY],
+    ["start", { ...UNMARKED_ENTRY, startTime: "09:00" }]
+  ])("is left alone when its %s differs", async (_, entry) => {
+    const services = await restartApp(await startBeforeUpgrade(entry));
+
+    await saveEvent(services, movedEvent);
+
+    expect(services.calendar.getEntries()).toMatchObject([entry]);
+  });
+
+  test("is recognized only once", async () => {
+    const services = await restartApp(await startBeforeUpgrade(UNMARKED_ENTRY));
+    editEntries(services, (entry) => ({ ...entry, ...UNMARKED_ENTRY }));
+
+    await deleteEvent(services, event.id, { shouldRemoveEntries: true });
+
+    expect(services.calendar.getEntries()).toMatchObject([UNMARKED_ENTRY]);
+  });
 });

@@ -112,11 +112,12 @@ test("removes the native event", async () => {
   expect(nativeCalendar.countEvents()).toBe(0);
 });
 
-test("leaves out read-only and unsynced calendars", async () => {
+test("leaves out read-only, unsynced and hidden calendars", async () => {
   const [family] = nativeCalendar.calendars;
   nativeCalendar.calendars.push(
     { ...family, id: "holidays", allowsModifications: false },
-    { ...family, id: "unsynced", isSynced: false }
+    { ...family, id: "unsynced", isSynced: false },
+    { ...family, id: "hidden", isVisible: false }
   );
 
   expect(await calendar.listWritableCalendars()).toMatchObject([{ id: "family" }]);

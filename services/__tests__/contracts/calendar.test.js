@@ -34,8 +34,8 @@ describe.each([
     expect(await calendar.createEntry("family", ENTRY)).not.toBe(firstId);
   });
 
-  test("rejects an entry for a calendar that has gone", async () => {
-    await expect(calendar.createEntry("gone", ENTRY)).rejects.toThrow();
+  test("rejects an entry for a deleted calendar", async () => {
+    await expect(calendar.createEntry("deleted", ENTRY)).rejects.toThrow();
   });
 
   test("finds an entry again after it moved to another month", async () => {
@@ -48,24 +48,33 @@ describe.each([
   test.each([
     ["an all-day", ENTRY],
     ["a timed", { ...ENTRY, notes: "持ち物：水筒", startTime: "09:30", endTime: "14:00" }]
-  ])("lists %s entry as identical to itself", async (_name, entry) => {
-    const entryId = await calendar.createEntry("family", entry);
+  ])("returns %s entry by its id", async (_name, entry) => {
+    const id = await calendar.createEntry("family", entry);
 
-    expect(await calendar.listIdenticalEntryIds("family", entry)).toEqual([entryId]);
+    expect(await calendar.getEntry(id)).toEqual({ ...entry, id, calendarId: "family" });
   });
 
-  test.each([
-    { title: "親子遠足" },
-    { notes: "8時集合" },
-    { date: "2027-05-13" },
-    { startTime: "09:00" },
-    { endTime: "15:00" },
-    { startTime: null, endTime: null }
-  ])("does not list an entry that differs in %j as identical", async (difference) => {
-    const entry = { ...ENTRY, startTime: "09:30", endTime: "14:00" };
-    await calendar.createEntry("family", { ...entry, ...difference });
+  test("returns null for a missing entry", async () => {
+    expect(await calendar.getEntry("404")).toBeNull();
+  });
 
-    expect(await calendar.listIdenticalEntryIds("family", entry)).toEqual([]);
+  test("lists the entries of one year", async () => {
+    for (const date of ["2026-12-31", "2027-01-01", "2027-12-31", "2028-01-01"]) {
+      await calendar.createEntry("family", { ...ENTRY, date });
+    }
+
+    expect(await calendar.listEntries("family", 2027)).toMatchObject([
+      { date: "2027-01-01" },
+      { date: "2027-12-31" }
+    ]);
+  });
+
+  test("updates only the notes", async () => {
+    const entryId = await calendar.createEntry("family", ENTRY);
+
+    await calendar.updateEntryNotes(entryId, "8時集合");
+
+    expect(await calendar.getEntry(entryId)).toMatchObject({ ...ENTRY, notes: "8時集合" });
   });
 
   test("reports that a deleted entry cannot be updated", async () => {

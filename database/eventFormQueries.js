@@ -1,0 +1,24 @@
+import { normalizeLabel } from "../utils/text";
+import { selectEvents } from "./eventRows";
+
+// Bounds the cost of a suggestion, however many years of events are stored.
+const RECENT_ITEM_COUNT = 1000;
+
+/** Lists the labels of recently saved items, the most frequent first. */
+export async function listRecentItemLabels(database) {
+  const rows = await database.getAll(
+    `SELECT label FROM (SELECT label, rowid AS position FROM items ORDER BY rowid DESC LIMIT ?)
+    GROUP BY label ORDER BY count(*) DESC, max(position) DESC`,
+    [RECENT_ITEM_COUNT]
+  );
+  return rows.map((row) => row.label);
+}
+
+/** Lists the other events with the date, child and title of `event`, which may be unsaved. */
+export function listDuplicateEvents(database, { id = null, title, date, childId }) {
+  return selectEvents(
+    database,
+    "WHERE title_key = ? AND date = ? AND child_id IS ? AND id IS NOT ? ORDER BY rowid",
+    [normalizeLabel(title), date, childId, id]
+  );
+}
