@@ -1,4 +1,4 @@
-import { listPagePaths } from "../database/scans";
+import { listScanFilePaths } from "../database/scans";
 import { logError } from "../utils/logError";
 
 /** Removes files that no row refers to. One that cannot be removed is retried at the next launch. */
@@ -16,7 +16,7 @@ export function removeOrphanedPhotos(services) {
   const { database, photos } = services;
   return services.enqueuePhotoTask(async () => {
     const storedPaths = await photos.list();
-    const referencedPaths = new Set(await listPagePaths(database));
+    const referencedPaths = new Set(await listScanFilePaths(database));
     const orphanedPaths = storedPaths.filter((path) => !referencedPaths.has(path));
     await discardPhotos(services, orphanedPaths);
     await photos.clearCache();

@@ -1,35 +1,72 @@
-import { getScan, updateScanStatus } from "../database/scans";
-import { toDateString } from "../utils/dates";
+import { getScan, updateScan, updateScanStatus } from "../database/scans";
 import { logError } from "../utils/logError";
 import { ReadError } from "../utils/readError";
+import { getReadingChanges } from "../utils/scan";
+import { discardPhotos } from "./photos";
+import { requestReading } from "./requestReading";
 
 async function startReading(transaction, scanId) {
   const scan = await getScan(transaction, scanId);
-  if (!scan || scan.status === "done") {
-    throw new Error(`scan ${scanId} cannot be read; its status is ${scan?.status ?? "deleted"}`);
-  }
+  if (!scan) throw new Error(`scan ${scanId} does not exist`);
   await updateScanStatus(transaction, scanId, "reading");
   return scan;
 }
 
-/** Sends the scan's pages to the reader and returns its response. The pages are always kept. */
-export async function readScan({ database, reader }, scanId, { signal } = {}) {
-  const { pagePaths } = await database.transact((transaction) => startReading(transaction, scanId));
+function listRenderedPages(scan, { pages }) {
+  const isRendered = scan.pdfPath && pages.every((page) => page.jpegBase64);
+  return isRendered ? pages.map((page) => page.jpegBase64) : [];
+}
+
+/** Stores the sheet's title and text, and a PDF's rendered pages in place of any earlier ones. */
+async function storeResponse(services, scan, response) {
+  const pagePaths = [];
+  try {
+    for (const jpegBase64 of listRenderedPages(scan, response)) {
+      pagePaths.push(await services.photos.writeBase64(jpegBase64));
+    }
+    const pdfChanges = pagePaths.length > 0 ? { pagePaths, pdfPageCount: response.pageCount } : {};
+    const storedScan = await services.database.transact(async (transaction) => {
+      await updateScanStatus(transaction, scan.id, "review");
+      return updateScan(transaction, scan.id, (current) => ({
+        ...getReadingChanges(current, response),
+        ...pdfChanges
+      }));
+    });
+    if (pagePaths.length > 0) await discardPhotos(services, scan.pagePaths);
+    return storedScan;
+  } catch (cause) {
+    logError(cause);
+    await discardPhotos(services, pagePaths);
+    throw new ReadError("storageFailed", `cannot store the reading of scan ${scan.id}`, { cause });
+  }
+}
+
+/**
+ * Reads a scan, and returns the reader's response with the updated `scan`. The scan's pages are
+ * kept whatever happens, and a scan that is done stays done.
+ */
+export async function readScan(services, scanId, { signal } = {}) {
+  const { database } = services;
+  const scan = await database.transact((transaction) => startReading(transaction, scanId));
 
   // If this write fails, the next launch returns the scan to draft.
-  const storeOutcome = (status, errorCode) =>
+  const storeFailure = (status, errorCode) =>
     database
       .transact((transaction) => updateScanStatus(transaction, scanId, status, errorCode))
       .catch(logError);
 
   try {
-    const response = await reader.read(pagePaths, toDateString(new Date()), { signal });
+    const response = await requestReading(services, scan, signal);
     if (signal?.aborted) throw new ReadError("cancelled");
-    await storeOutcome("review");
-    return response;
+    const storedScan = await services.enqueuePhotoTask(() =>
+      storeResponse(services, scan, response)
+    );
+    // The rendered pages are files now; a batch would otherwise hold them all in memory.
+    const pages = response.pages.map(({ jpegBase64, ...page }) => page);
+    return { ...response, pages, scan: storedScan };
   } catch (error) {
     const errorCode = error instanceof ReadError ? error.code : "server";
-    await (errorCode === "cancelled" ? storeOutcome("draft") : storeOutcome("failed", errorCode));
+    await (errorCode === "cancelled" ? storeFailure("draft") : storeFailure("failed", errorCode));
     throw error;
   }
 }

@@ -1,51 +1,32 @@
-import { createContext, useContext, useMemo, useState } from "react";
-import { readScan } from "../actions/readScan";
-import { listSavedEventsForReview } from "../actions/review";
+import { createContext, useContext, useState } from "react";
 import ReadingOverlay from "../components/Scan/ReadingOverlay";
-import { ReadError } from "../utils/readError";
+import { createStore } from "../utils/store";
 import { useServices } from "./ServicesContext";
-
-/** The value of `draftId` at launch: the capture screen resumes the newest scan if it is a draft. */
-export const LATEST_DRAFT = "latest";
 
 const ScanSessionContext = createContext(null);
 
-function getFailureOutcome(error) {
-  if (!(error instanceof ReadError)) throw error;
-  return error.code === "cancelled" ? "cancelled" : "failed";
-}
-
-/** Holds the scan in progress. Its candidates live only here, and are never stored. */
+/** Holds the reading queue and the result in Review. Candidates live only here, never in storage. */
 export function ScanSessionProvider({ children }) {
-  const services = useServices();
-  const [draftId, selectDraft] = useState(LATEST_DRAFT);
-  const [reading, setReading] = useState(null);
-  const [result, setResult] = useState(null);
+  const { createId } = useServices();
+  const [pendingReading, setPendingReading] = useState(null);
+  const [review, setReview] = useState({ queue: null, result: null });
+  // A store, because an import that is under way must see a child who is chosen meanwhile.
+  const [childChoice] = useState(() => createStore({ childId: undefined }));
 
-  const session = useMemo(() => {
-    async function readCandidates(scan, signal) {
-      const response = await readScan(services, scan.id, { signal });
-      const savedEvents = await listSavedEventsForReview(services, response.candidates);
-      setResult({ ...response, id: services.createId(), scan, savedEvents });
-      return "read";
-    }
+  /** Waits for the next result of `queue` behind the overlay. Resolves with whether one came. */
+  async function loadNextResult(queue) {
+    const result = await queue
+      .takeNextResult(setPendingReading)
+      .finally(() => setPendingReading(null));
+    if (result) setReview({ queue, result: { ...result, id: createId() } });
+    return result !== null;
+  }
 
-    /** Resolves with "read", "cancelled" or "failed". A failed scan stores its error code. */
-    function startReading(scan) {
-      const controller = new AbortController();
-      selectDraft(scan.id);
-      setReading({ scan, cancelReading: () => controller.abort() });
-      return readCandidates(scan, controller.signal)
-        .catch(getFailureOutcome)
-        .finally(() => setReading(null));
-    }
-    return { draftId, selectDraft, isReading: reading !== null, result, startReading };
-  }, [services, draftId, reading, result]);
-
+  const session = { ...review, childChoice, isReading: pendingReading !== null, loadNextResult };
   return (
     <ScanSessionContext value={session}>
       {children}
-      {reading && <ReadingOverlay scan={reading.scan} onCancel={reading.cancelReading} />}
+      {pendingReading && <ReadingOverlay reading={pendingReading} />}
     </ScanSessionContext>
   );
 }

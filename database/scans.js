@@ -1,14 +1,26 @@
+import { normalizeForSearch } from "../utils/text";
 import { upsertRows } from "./upsertRows";
 
-const SELECT_SCANS = `
-  SELECT id, child_id AS childId, page_paths AS pagePaths, status, error_code AS errorCode,
-    created_at AS createdAt, (SELECT count(*) FROM events WHERE scan_id = scans.id) AS eventCount
-  FROM scans`;
+/** Every field but `text`, which a list does not load whole. */
+export const SCAN_COLUMNS = `id, child_id AS childId, page_paths AS pagePaths, status,
+  error_code AS errorCode, created_at AS createdAt, title, is_pinned AS isPinned,
+  batch_index AS batchIndex, quarter_turn_counts AS quarterTurnCounts, pdf_path AS pdfPath,
+  pdf_first_page_index AS pdfFirstPageIndex, pdf_page_count AS pdfPageCount,
+  (SELECT count(*) FROM events WHERE scan_id = scans.id) AS eventCount`;
 const IS_IN_PROGRESS = "status IN ('reading', 'review')";
 
+export function parseScanRow(row) {
+  return {
+    ...row,
+    pagePaths: JSON.parse(row.pagePaths),
+    isPinned: row.isPinned === 1,
+    quarterTurnCounts: JSON.parse(row.quarterTurnCounts)
+  };
+}
+
 async function selectScans(database, clauses, parameters) {
-  const rows = await database.getAll(`${SELECT_SCANS} ${clauses}`, parameters);
-  return rows.map((row) => ({ ...row, pagePaths: JSON.parse(row.pagePaths) }));
+  const sql = `SELECT ${SCAN_COLUMNS}, text FROM scans ${clauses}`;
+  return (await database.getAll(sql, parameters)).map(parseScanRow);
 }
 
 export async function getScan(database, id) {
@@ -16,17 +28,22 @@ export async function getScan(database, id) {
   return scan ?? null;
 }
 
-export function listScans(database, { limit }) {
-  return selectScans(database, "ORDER BY created_at DESC, rowid DESC LIMIT ?", [limit]);
+/** Lists the drafts on the capture screen, in the order in which they are read. */
+export function listBatchScans(database) {
+  return selectScans(database, "WHERE batch_index IS NOT NULL ORDER BY batch_index");
 }
 
 export function listAllScans(database) {
   return selectScans(database, "ORDER BY rowid");
 }
 
-export async function listPagePaths(database) {
+/** Lists the path of every page and PDF that a scan refers to. */
+export async function listScanFilePaths(database) {
   const { paths } = await database.getFirst(
-    "SELECT json_group_array(value) AS paths FROM scans, json_each(scans.page_paths)"
+    `SELECT json_group_array(path) AS paths FROM (
+      SELECT value AS path FROM scans, json_each(scans.page_paths)
+      UNION ALL SELECT pdf_path FROM scans WHERE pdf_path IS NOT NULL
+    )`
   );
   return JSON.parse(paths);
 }
@@ -38,21 +55,44 @@ export function writeScans(transaction, scans) {
     page_paths: JSON.stringify(scan.pagePaths),
     status: scan.status,
     error_code: scan.errorCode,
-    created_at: scan.createdAt
+    created_at: scan.createdAt,
+    title: scan.title,
+    is_pinned: scan.isPinned,
+    batch_index: scan.batchIndex,
+    quarter_turn_counts: JSON.stringify(scan.quarterTurnCounts),
+    pdf_path: scan.pdfPath,
+    pdf_first_page_index: scan.pdfFirstPageIndex,
+    pdf_page_count: scan.pdfPageCount,
+    search_text: [scan.title ?? "", scan.text].map(normalizeForSearch).join("\n"),
+    text: scan.text
   }));
   return upsertRows(transaction, "scans", rows);
+}
+
+/** Applies `getChanges(scan)` and returns the changed scan. Throws when the scan is missing. */
+export async function updateScan(transaction, id, getChanges) {
+  const scan = await getScan(transaction, id);
+  if (!scan) throw new Error(`scan ${id} does not exist`);
+  const changedScan = { ...scan, ...getChanges(scan) };
+  await writeScans(transaction, [changedScan]);
+  return changedScan;
 }
 
 export function updateScanChild(transaction, id, childId) {
   return transaction.run("UPDATE scans SET child_id = ? WHERE id = ?", [childId, id]);
 }
 
-/** Changes the status unless the scan is done: a registered scan never becomes a draft again. */
+/** A scan that becomes done leaves the capture screen, and its status never changes again. */
 export function updateScanStatus(transaction, id, status, errorCode = null) {
   return transaction.run(
-    "UPDATE scans SET status = ?, error_code = ? WHERE id = ? AND status != 'done'",
-    [status, errorCode, id]
+    `UPDATE scans SET status = ?, error_code = ?, batch_index = iif(? = 'done', NULL, batch_index)
+    WHERE id = ? AND status != 'done'`,
+    [status, errorCode, status, id]
   );
+}
+
+export function clearBatchIndexes(transaction) {
+  return transaction.run("UPDATE scans SET batch_index = NULL WHERE batch_index IS NOT NULL");
 }
 
 export function resetReviewedScan(transaction, id) {
@@ -68,7 +108,16 @@ export function resetScansInProgress(transaction) {
   return transaction.run(`UPDATE scans SET status = 'draft' WHERE ${IS_IN_PROGRESS}`);
 }
 
-/** A foreign key clears the scan from the remaining events. */
-export function deleteScanRow(transaction, id) {
-  return transaction.run("DELETE FROM scans WHERE id = ?", [id]);
+/**
+ * An event that this scan only reissued returns to the sheet it came from, without its position on
+ * the deleted one. A foreign key clears the scan from the other events.
+ */
+export async function deleteScanRow(transaction, id) {
+  await transaction.run(
+    `UPDATE events SET scan_id = origin_scan_id,
+      reading = json_set(reading, '$.pageIndex', NULL, '$.boundingBox', NULL)
+    WHERE scan_id = ? AND origin_scan_id != scan_id`,
+    [id]
+  );
+  await transaction.run("DELETE FROM scans WHERE id = ?", [id]);
 }

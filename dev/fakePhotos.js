@@ -8,13 +8,24 @@ function createJpeg(text) {
 /** In-memory photo files. A source URI that contains "corrupt" fails to import. */
 export function createFakePhotos() {
   const photosByPath = new Map();
+  const sharedPages = [];
   let writtenCount = 0;
   let isFailing = false;
 
-  async function writeBytes(bytes, thumbnailBytes) {
+  function createPath(extension) {
     if (isFailing) throw new Error("injected photo write failure");
     writtenCount += 1;
-    const path = `photos/page-${writtenCount}.jpg`;
+    return `photos/page-${writtenCount}.${extension}`;
+  }
+
+  async function writePdfBytes(bytes) {
+    const path = createPath("pdf");
+    photosByPath.set(path, { page: bytes.slice() });
+    return path;
+  }
+
+  async function writeBytes(bytes, thumbnailBytes) {
+    const path = createPath("jpg");
     photosByPath.set(path, {
       page: bytes.slice(),
       thumbnail: thumbnailBytes?.slice() ?? createJpeg(`thumbnail of ${path}`)
@@ -27,6 +38,10 @@ export function createFakePhotos() {
       if (sourceUri.includes("corrupt")) throw new Error(`cannot decode ${sourceUri}`);
       return writeBytes(createJpeg(sourceUri));
     },
+    importPdf: (sourceUri) => writePdfBytes(new TextEncoder().encode(`%PDF-1.7 ${sourceUri}`)),
+    async sharePage(path, quarterTurnCount) {
+      sharedPages.push({ path, quarterTurnCount });
+    },
     getUri: (path) => `file:///documents/${path}`,
     getThumbnailUri: (path) => `file:///documents/thumbnails/${path}`,
     list: async () => [...photosByPath.keys()],
@@ -38,7 +53,11 @@ export function createFakePhotos() {
     readBytes: async (path) => photosByPath.get(path)?.page ?? null,
     readThumbnailBytes: async (path) => photosByPath.get(path)?.thumbnail ?? null,
     writeBytes,
+    writeBase64: (jpegBase64) =>
+      writeBytes(Uint8Array.from(atob(jpegBase64), (character) => character.charCodeAt(0))),
+    writePdfBytes,
 
+    sharedPages,
     setFailing(nextIsFailing) {
       isFailing = nextIsFailing;
     }

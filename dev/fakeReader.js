@@ -25,14 +25,15 @@ export function createFakeReader(candidates = DEFAULT_CANDIDATES) {
   const store = createStore({ mode: "fixed", candidates, sheet: {} });
 
   return {
-    async read(pagePaths, scanDate, { signal } = {}) {
+    async read(source, scanDate, { signal } = {}) {
       const state = store.get();
+      const sentPageCount = source.pagePaths?.length ?? 1;
       if (state.mode === "pending" && !signal?.aborted) await waitForAbort(signal);
       if (signal?.aborted) throw new ReadError("cancelled");
-      if (state.mode === "garbage") return parseReadResponse("{", pagePaths.length);
+      if (state.mode === "garbage") return parseReadResponse("{", sentPageCount);
       if (state.mode !== "fixed") throw new ReadError(state.mode);
       const body = { ...state.sheet, candidates: state.candidates };
-      return parseReadResponse(JSON.stringify(body), pagePaths.length);
+      return parseReadResponse(JSON.stringify(body), sentPageCount);
     },
 
     store,

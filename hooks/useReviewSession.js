@@ -1,36 +1,87 @@
 import { useEffect } from "react";
-import { keepScan, returnScanToDraft } from "../actions/scans";
+import { addRemainingPdfPages, clearBatch } from "../actions/batch";
+import { keepScan } from "../actions/scans";
+import { useDialogs } from "../contexts/DialogContext";
 import { useScanSession } from "../contexts/ScanSessionContext";
 import { useServices } from "../contexts/ServicesContext";
+import { getScan } from "../database/scans";
 import { logError } from "../utils/logError";
-import { returnToTab } from "./navigation";
+import { countRemainingPdfPages } from "../utils/scan";
+import { sleep } from "../utils/sleep";
+import { goBack, returnToTab } from "./navigation";
+import { useFailureReport } from "./useReading";
+import { useFailureAlert, useTask } from "./useTask";
 
-/** For the Review route: returns the reading to review, and ends the session when it closes. */
+/** The second tap of a double tap on Register must not register the next sheet unseen. */
+export const NEXT_SHEET_DELAY_MS = 400;
+
+/** For the Review route: returns the result to review, and stops the queue when the route closes. */
 export function useReviewResult() {
-  const services = useServices();
-  const { result } = useScanSession();
-  const scanId = result?.scan.id;
-
+  const { queue, result } = useScanSession();
   useEffect(() => {
-    if (!scanId) return undefined;
-    return () => returnScanToDraft(services, scanId).catch(logError);
-  }, [services, scanId]);
-
+    if (!queue) return undefined;
+    return () => queue.stop().catch(logError);
+  }, [queue]);
   return result;
 }
 
 /** The ways in which the review of `scan` ends. */
 export function useReviewSession(scan) {
   const services = useServices();
-  const { selectDraft } = useScanSession();
+  const { askQuestion } = useDialogs();
+  const { queue, result, loadNextResult } = useScanSession();
+  const reportFailures = useFailureReport();
+  const showFailure = useFailureAlert();
+
+  async function offerRemainingPages() {
+    const storedScan = await getScan(services.database, scan.id);
+    const remainingCount = storedScan ? countRemainingPdfPages(storedScan) : 0;
+    if (remainingCount === 0) return;
+    const shouldRead = await askQuestion({
+      title: "続きのページも読み取りますか？",
+      message: `このPDFには、あと${remainingCount}ページあります。あとで「おたより」から読み取ることもできます。`,
+      answers: [{ label: "続きを読み取る" }],
+      dismissLabel: "あとで"
+    });
+    if (shouldRead) queue.addScan(await addRemainingPdfPages(services, scan.id));
+  }
+
+  async function showNextSheet() {
+    await offerRemainingPages();
+    if (!queue.hasNext()) return false;
+    await sleep(NEXT_SHEET_DELAY_MS);
+    return loadNextResult(queue);
+  }
+
+  /** Shows the next sheet, or calls `leave` after the last. It never rejects: `scan` is saved. */
+  async function finishReview(leave) {
+    const hasNextSheet = await showNextSheet().catch((error) =>
+      showFailure(error, "次のおたよりを読み取れませんでした")
+    );
+    if (hasNextSheet) return;
+    leave();
+    reportFailures(queue);
+  }
+
+  const [readAgain] = useTask(async () => {
+    queue.repeatScan();
+    if (await loadNextResult(queue)) return;
+    if (scan.status === "done") goBack();
+    else returnToTab("/scan");
+    reportFailures(queue);
+  }, "読み取りを始められませんでした");
+
+  // The camera starts empty. The pages that were just read stay in the library as a draft.
+  const [retakeSheet] = useTask(async () => {
+    await clearBatch(services);
+    returnToTab("/scan");
+  }, "撮り直しを始められませんでした");
 
   return {
-    progress: null,
+    progress: result.progress,
     keepSheet: () => keepScan(services, scan.id),
-    finishReview: (leave) => leave(),
-    retakeSheet() {
-      selectDraft(null);
-      returnToTab("/scan");
-    }
+    finishReview,
+    readAgain,
+    retakeSheet
   };
 }

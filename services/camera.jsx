@@ -23,8 +23,14 @@ function Preview({ ref, style, isTorchOn, onReady, onError }) {
   );
 }
 
+/** Android reports an expired one-time grant (今回のみ) as denied, although it would prompt again. */
+async function getPermission() {
+  const { status, canAskAgain } = await Camera.getCameraPermissionsAsync();
+  return status === "denied" && canAskAgain ? "undetermined" : status;
+}
+
 export const camera = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  getPermission,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   Preview
 };

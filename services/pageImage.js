@@ -1,12 +1,13 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 const MAX_PAGE_SIDE = 2000;
-const MAX_THUMBNAIL_SIDE = 320;
+const MAX_THUMBNAIL_SIDE = 640;
 const JPEG_QUALITY = 0.8;
 
 /** The manipulator applies EXIF rotation while decoding, and writes none of the source's EXIF. */
-async function renderJpeg(sourceUri, maxSide) {
+async function renderJpeg(sourceUri, maxSide, quarterTurnCount = 0) {
   const context = ImageManipulator.manipulate(sourceUri);
+  if (quarterTurnCount > 0) context.rotate(quarterTurnCount * 90);
   // A decoded 48-megapixel photo holds about 190 MB, too much to leave to garbage collection.
   const nativeObjects = [context];
   try {
@@ -27,6 +28,10 @@ async function renderJpeg(sourceUri, maxSide) {
 /** Returns the URI of a temporary upright JPEG, reduced to the upload size and never enlarged. */
 export function renderPage(sourceUri) {
   return renderJpeg(sourceUri, MAX_PAGE_SIDE);
+}
+
+export function renderRotatedPage(pageUri, quarterTurnCount) {
+  return renderJpeg(pageUri, MAX_PAGE_SIDE, quarterTurnCount);
 }
 
 export function renderThumbnail(pageUri) {

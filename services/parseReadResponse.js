@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+import { parseJson } from "../utils/parseJson";
+import { boundingBoxSchema } from "../utils/pageGeometry";
+
 function createNullFallback(schema) {
   return schema.nullable().catch(null);
 }
@@ -12,15 +15,7 @@ function createLenientArray(elementSchema) {
     .transform((elements) => elements.filter((element) => element !== null));
 }
 
-const fractionSchema = z.number().min(0).max(1);
 const timeSchema = z.iso.time({ precision: -1 });
-
-const boundingBoxSchema = z.object({
-  x: fractionSchema,
-  y: fractionSchema,
-  width: fractionSchema,
-  height: fractionSchema
-});
 
 const sourceSchema = z.object({
   pageIndex: z.int().min(0),
@@ -33,7 +28,7 @@ const candidateSchema = z.object({
   date: createNullFallback(z.iso.date()),
   title: z.string(),
   items: createLenientArray(z.string()),
-  confidence: fractionSchema.catch(0),
+  confidence: z.number().min(0).max(1).catch(0),
   titleSuggestions: createLenientArray(z.string()),
   itemSuggestions: createLenientArray(z.string()),
   startTime: createNullFallback(timeSchema),
@@ -54,7 +49,7 @@ const lineSchema = z.object({
 const pageSchema = z.object({
   quarterTurnCount: z.int().min(0).max(3).catch(0),
   lines: createLenientArray(lineSchema),
-  jpegBase64: createNullFallback(z.base64().min(1))
+  jpegBase64: createNullFallback(z.string().min(1))
 });
 
 const responseSchema = z.object({
@@ -65,14 +60,6 @@ const responseSchema = z.object({
   // A malformed page keeps its index, because each `source` refers to a page by index.
   pages: z.array(pageSchema.catch(() => pageSchema.parse({}))).catch([])
 });
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 /**
  * Parses a `POST /read` response body. Every missing or malformed part gets its default, so a

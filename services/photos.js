@@ -1,16 +1,18 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { shareAsync } from "expo-sharing";
 
 import { BACKUP_DIRECTORY_NAME } from "./backupFiles";
 import { deleteIfExists } from "./fileSystem";
-import { renderPage, renderThumbnail } from "./pageImage";
+import { SHARE_DIRECTORY_NAME } from "./incomingShares";
+import { renderPage, renderRotatedPage, renderThumbnail } from "./pageImage";
 import { createPrivateDirectory } from "./privateDirectory";
 
 const PAGE_DIRECTORY_NAME = "photos";
 const THUMBNAIL_DIRECTORY_NAME = "thumbnails";
-// The first three belong to expo-camera, expo-image-picker and expo-image-manipulator.
-const CACHE_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", BACKUP_DIRECTORY_NAME];
+// The literal names belong to the Expo modules that they are named after.
+const CACHE_DIRECTORY_NAMES = ["Camera", "DocumentPicker", "ImagePicker", "ImageManipulator", BACKUP_DIRECTORY_NAME, SHARE_DIRECTORY_NAME];
 
 // Paths are relative to the documents directory, whose absolute path changes on iOS updates.
 function getPageFile(path) {
@@ -37,14 +39,13 @@ async function createThumbnail(path) {
   await new File(thumbnailUri).move(getThumbnailFile(path));
 }
 
-async function storePage(writeFile, thumbnailBytes) {
+/** Calls `writeFiles(file, path)` for a new path, and leaves nothing behind when it fails. */
+async function storeFile(extension, writeFiles) {
   await createPrivateDirectory(PAGE_DIRECTORY_NAME);
   await createPrivateDirectory(THUMBNAIL_DIRECTORY_NAME);
-  const path = `${PAGE_DIRECTORY_NAME}/${randomUUID()}.jpg`;
+  const path = `${PAGE_DIRECTORY_NAME}/${randomUUID()}.${extension}`;
   try {
-    await writeFile(getPageFile(path));
-    if (thumbnailBytes) await getThumbnailFile(path).write(thumbnailBytes);
-    else await createThumbnail(path);
+    await writeFiles(getPageFile(path), path);
     return path;
   } catch (error) {
     await removePage(path);
@@ -52,6 +53,15 @@ async function storePage(writeFile, thumbnailBytes) {
   }
 }
 
+function storePage(writePage, thumbnailBytes) {
+  return storeFile("jpg", async (file, path) => {
+    await writePage(file);
+    if (thumbnailBytes) await getThumbnailFile(path).write(thumbnailBytes);
+    else await createThumbnail(path);
+  });
+}
+
+/** The files of the scans: pages with their thumbnails, and PDFs. */
 export const photos = {
   /** `sourceUri` is the camera's or picker's cache copy, which still has EXIF data. */
   async importPage(sourceUri) {
@@ -61,6 +71,12 @@ export const photos = {
     } finally {
       deleteIfExists(new File(sourceUri));
     }
+  },
+  importPdf: (sourceUri) => storeFile("pdf", (file) => new File(sourceUri).move(file)),
+  /** Shares an upright copy. The receiving app may read it later, so it stays in the cache. */
+  async sharePage(path, quarterTurnCount) {
+    const uri = await renderRotatedPage(getPageFile(path).uri, quarterTurnCount);
+    await shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" });
   },
   getUri: (path) => getPageFile(path).uri,
   getThumbnailUri: (path) => getThumbnailFile(path).uri,
@@ -84,5 +100,7 @@ export const photos = {
     return file.exists ? file.bytes() : null;
   },
   /** Without `thumbnailBytes`, it makes the thumbnail from the page. */
-  writeBytes: (bytes, thumbnailBytes) => storePage((file) => file.write(bytes), thumbnailBytes)
+  writeBytes: (bytes, thumbnailBytes) => storePage((file) => file.write(bytes), thumbnailBytes),
+  writeBase64: (jpegBase64) => storePage((file) => file.write(jpegBase64, { encoding: "base64" })),
+  writePdfBytes: (bytes) => storeFile("pdf", (file) => file.write(bytes))
 };

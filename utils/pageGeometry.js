@@ -1,3 +1,20 @@
+import { z } from "zod";
+import { parseJson } from "./parseJson";
+
+const fractionSchema = z.number().min(0).max(1);
+
+export const boundingBoxSchema = z.object({
+  x: fractionSchema,
+  y: fractionSchema,
+  width: fractionSchema,
+  height: fractionSchema
+});
+
+/** Returns the box in a route parameter, or null when `json` is missing or holds none. */
+export function parseBox(json) {
+  return boundingBoxSchema.safeParse(parseJson(json)).data ?? null;
+}
+
 /**
  * Returns where `box` lies after its page is turned clockwise by `quarterTurnCount`. Both boxes are
  * in fractions of the page.

@@ -1,18 +1,15 @@
-/**
- * @typedef {"cancelled" | "network" | "timeout" | "refused" | "server" | "imageRejected"
- *   | "imageTooLarge" | "pageMissing"} ReadErrorCode
- */
-
-/** A failed reading. The screens choose the Japanese message by `code`. */
+/** A failed reading. `code` is "cancelled" or a key of READ_FAILURE_TEXTS. */
 export class ReadError extends Error {
   /**
-   * @param {ReadErrorCode} code
+   * @param {string} code
    * @param {string} [message]
-   * @param {ErrorOptions} [options]
+   * @param {ErrorOptions & { retryDelayMs?: number }} [options] `retryDelayMs` is the wait that the
+   *   server asks for before the same request can succeed.
    */
-  constructor(code, message = `reading failed with code ${code}`, options) {
+  constructor(code, message = `reading failed with code ${code}`, options = {}) {
     super(message, options);
     this.name = "ReadError";
     this.code = code;
+    this.retryDelayMs = options.retryDelayMs ?? null;
   }
 }

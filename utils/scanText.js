@@ -1,9 +1,29 @@
 import { formatDate, toDateString } from "./dates";
+import { getSourceKind } from "./scan";
 
-export function describeScan({ createdAt, pagePaths, status, eventCount }, today) {
-  const pageText = `${pagePaths.length}ページ`;
-  return {
-    title: `${formatDate(toDateString(new Date(createdAt)), today)}に撮影`,
-    detail: status === "done" ? `${pageText}・予定${eventCount}件` : pageText
-  };
+export function getScanDate({ createdAt }) {
+  return toDateString(new Date(createdAt));
+}
+
+export function formatDefaultTitle(scan, today) {
+  const verb = getSourceKind(scan) === "photos" ? "撮影" : "追加";
+  return `${formatDate(getScanDate(scan), today)}に${verb}`;
+}
+
+export function formatSheetTitle(scan, today) {
+  const title = scan.title ?? formatDefaultTitle(scan, today);
+  return scan.pdfFirstPageIndex > 0 ? `${title}（${scan.pdfFirstPageIndex + 1}ページ〜）` : title;
+}
+
+/** Returns "2ページ", or what the scan holds when it has no page. */
+export function formatSheetExtent(scan) {
+  if (scan.pagePaths.length > 0) return `${scan.pagePaths.length}ページ`;
+  return scan.pdfPath ? "PDF" : "文章";
+}
+
+/** Returns the number of the sheet's events, or its date as "4/28" when it has none. */
+export function formatSheetCaption(scan) {
+  if (scan.eventCount > 0) return `予定${scan.eventCount}件`;
+  const [, month, day] = getScanDate(scan).split("-").map(Number);
+  return `${month}/${day}`;
 }

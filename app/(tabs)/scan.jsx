@@ -1,34 +1,40 @@
 import { router, useIsFocused } from "expo-router";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import FileUp from "lucide-react-native/icons/file-up";
 import Files from "lucide-react-native/icons/files";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ScanText from "lucide-react-native/icons/scan-text";
+import Scissors from "lucide-react-native/icons/scissors";
 import { ScrollView, StyleSheet, View } from "react-native";
-import ChildChips from "../../components/Child/ChildChips";
-import AppText from "../../components/common/AppText";
 import Button from "../../components/common/Button";
 import IconButton from "../../components/common/IconButton";
 import Screen from "../../components/common/Screen";
 import ScreenHeader from "../../components/common/ScreenHeader";
-import PageStrip from "../../components/Scan/PageStrip";
+import BatchStrip from "../../components/Scan/BatchStrip";
+import PillButton from "../../components/Scan/PillButton";
 import ReadNotice from "../../components/Scan/ReadNotice";
 import ScanSteps from "../../components/Scan/ScanSteps";
+import SheetChildChips from "../../components/Scan/SheetChildChips";
 import Viewfinder from "../../components/Scan/Viewfinder";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
-import { useChildren } from "../../contexts/ChildrenContext";
-import { useDraft } from "../../hooks/useDraft";
+import { useBatch } from "../../hooks/useBatch";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useReading } from "../../hooks/useReading";
+import { useSheetImport } from "../../hooks/useSheetImport";
+import { canSplit, countBatchInputs, MAX_BATCH_INPUT_COUNT } from "../../utils/batch";
 
 export default function ScanScreen() {
-  const { draft, childId, isFull, isImporting, capturePage, pickPages, deletePage, changeChild } =
-    useDraft();
+  const { batch, childId, changeChild, deletePage, deleteDraft, toggleSheetStart, splitPages } =
+    useBatch();
+  const { isImporting, capturePage, pickPages, pickFiles } = useSheetImport();
   const readAndReview = useReading();
   const isOffline = useIsOffline();
-  const hasChildren = useChildren().length > 0;
   // A notice announces itself, which it must not do from another tab.
   const isFocused = useIsFocused();
-  const hasFailed = draft?.status === "failed";
+  const freeCount = MAX_BATCH_INPUT_COUNT - countBatchInputs(batch);
+  const isFull = freeCount <= 0;
+  const isRetry = batch.length > 0 && batch.every((scan) => scan.status === "failed");
+  const readLabel = batch.length > 1 ? `${batch.length}件を読み取る` : "読み取る";
 
   return (
     <Screen>
@@ -49,24 +55,35 @@ export default function ScanScreen() {
           isFull={isFull}
           isBusy={isImporting}
           onCapture={capturePage}
-          onPickImages={pickPages}
+          onPickImages={() => pickPages(freeCount)}
         />
-        <PageStrip draft={draft} onRemove={deletePage} />
-        {hasChildren && (
-          <ChildChips label="だれのおたよりか" value={childId} onChange={changeChild}>
-            <AppText size="caption" color={COLORS.secondaryText}>
-              だれの？
-            </AppText>
-          </ChildChips>
-        )}
+        <View style={styles.tools}>
+          <PillButton icon={FileUp} label="ファイル" isDisabled={isFull} onPress={pickFiles} />
+          <PillButton
+            icon={ClipboardPaste}
+            label="文章"
+            isDisabled={isFull}
+            onPress={() => router.navigate("/text")}
+          />
+          {canSplit(batch) && (
+            <PillButton icon={Scissors} label="1枚ずつ分ける" onPress={splitPages} />
+          )}
+        </View>
+        <BatchStrip
+          batch={batch}
+          onRemovePage={deletePage}
+          onRemoveDraft={deleteDraft}
+          onToggleSheetStart={toggleSheetStart}
+        />
+        <SheetChildChips value={childId} onChange={changeChild} />
       </ScrollView>
       <View style={styles.actions}>
-        {isFocused && <ReadNotice draft={draft} isOffline={isOffline} />}
+        {isFocused && <ReadNotice batch={batch} isOffline={isOffline} />}
         <Button
-          label={hasFailed ? "再試行" : "読み取る"}
-          icon={hasFailed ? RotateCw : ScanText}
-          isDisabled={!draft || isOffline || isImporting}
-          onPress={() => readAndReview(draft)}
+          label={isRetry ? "再試行" : readLabel}
+          icon={isRetry ? RotateCw : ScanText}
+          isDisabled={batch.length === 0 || isOffline || isImporting}
+          onPress={() => readAndReview(batch)}
         />
       </View>
     </Screen>
@@ -75,6 +92,14 @@ export default function ScanScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 2 },
+  tools: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    marginBottom: -SPACING.xs
+  },
   actions: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

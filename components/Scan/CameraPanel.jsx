@@ -2,10 +2,10 @@ import Flashlight from "lucide-react-native/icons/flashlight";
 import Images from "lucide-react-native/icons/images";
 import { useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { MAX_PAGE_COUNT } from "../../constants/limits";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import { MAX_BATCH_INPUT_COUNT } from "../../utils/batch";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";
@@ -13,6 +13,7 @@ import Touchable from "../common/Touchable";
 /** The live camera with its controls. Unmount it to release the camera and the torch. */
 export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, onError }) {
   const { camera } = useServices();
+  const { colors } = useTheme();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -28,25 +29,25 @@ export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, o
           style={styles.preview}
         />
       </View>
-      <View style={styles.hint}>
+      <View style={[styles.hint, { backgroundColor: colors.overlay }]}>
         <AppText
           size="caption"
           isBold
           isCentered
-          color={COLORS.onPrimary}
+          color={colors.onViewer}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {isFull
-            ? `一度に読み取れるのは${MAX_PAGE_COUNT}ページまでです`
+            ? `一度に取り込めるのは${MAX_BATCH_INPUT_COUNT}枚までです`
             : "紙全体が入るように撮ってください"}
         </AppText>
       </View>
-      <View style={styles.controls}>
+      <View style={[styles.controls, { backgroundColor: colors.cameraBar }]}>
         <IconButton
           icon={Images}
           label="写真から選ぶ"
-          color={COLORS.onPrimary}
-          backgroundColor={COLORS.cameraButton}
+          color={colors.onViewer}
+          backgroundColor={colors.cameraButton}
           isDisabled={isFull}
           onPress={onPickImages}
         />
@@ -55,10 +56,10 @@ export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, o
           aria-busy={isBusy}
           isDisabled={isFull || !isReady}
           onPress={() => onCapture(cameraRef.current)}
-          style={styles.shutterRing}
+          style={[styles.shutterRing, { borderColor: colors.onViewer }]}
         >
-          <View style={styles.shutter}>
-            {isBusy && <ActivityIndicator color={COLORS.primary} aria-label="取り込み中" />}
+          <View style={[styles.shutter, { backgroundColor: colors.onViewer }]}>
+            {isBusy && <ActivityIndicator color={colors.viewer} aria-label="取り込み中" />}
           </View>
         </Touchable>
         <IconButton
@@ -66,8 +67,8 @@ export default function CameraPanel({ isFull, isBusy, onCapture, onPickImages, o
           role="switch"
           label="ライト"
           aria-checked={isTorchOn}
-          color={isTorchOn ? COLORS.warning : COLORS.onPrimary}
-          backgroundColor={isTorchOn ? COLORS.warningTint : COLORS.cameraButton}
+          color={isTorchOn ? colors.warning : colors.onViewer}
+          backgroundColor={isTorchOn ? colors.warningTint : colors.cameraButton}
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
@@ -85,28 +86,23 @@ const styles = StyleSheet.create({
     margin: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderRadius: 14,
-    backgroundColor: COLORS.overlay
+    borderRadius: 14
   },
   controls: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     paddingHorizontal: SPACING.xl,
-    paddingVertical: 10,
-    backgroundColor: COLORS.cameraBar
+    paddingVertical: 10
   },
-  shutterRing: {
-    padding: 4,
+  shutterRing: {     padding: 4,
     borderWidth: 3,
-    borderColor: COLORS.surface,
     borderRadius: RADIUS.pill
   },
   shutter: {
     width: 54,
     height: 54,
     justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.surface
+    borderRadius: RADIUS.pill
   }
 });

@@ -1,12 +1,13 @@
 import Spinner from "react-native-loading-spinner-overlay";
-import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../contexts/ThemeContext";
 import ReadingScreen from "./ReadingScreen";
 
-export default function ReadingOverlay({ scan, onCancel }) {
+export default function ReadingOverlay({ reading }) {
+  const { colors } = useTheme();
   // Without a fixed spinnerKey, the library remounts its children on every render.
   return (
-    <Spinner visible cancelable spinnerKey="reading" overlayColor={COLORS.background}>
-      <ReadingScreen scan={scan} onCancel={onCancel} />
+    <Spinner visible cancelable spinnerKey="reading" overlayColor={colors.background}>
+      <ReadingScreen scan={reading.scan} progress={reading.progress} onCancel={reading.cancel} />
     </Spinner>
   );
 }

@@ -6,19 +6,22 @@ import Animated, {
   withRepeat,
   withTiming
 } from "react-native-reanimated";
-import { COLORS } from "../../constants/colors";
-import { RADIUS, SHADOWS } from "../../constants/theme";
-import { useServices } from "../../contexts/ServicesContext";
+import { LIGHT_COLORS } from "../../constants/colors";
+import { RADIUS } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import Mascot from "../common/Mascot";
-import PageImage from "./PageImage";
+import SheetImage from "./SheetImage";
 
 const SWEEP_DURATION_MS = 1600;
 const BAND_HEIGHT = 48;
+// Paper is white in both themes.
+const BAND_COLORS = { borderBottomColor: LIGHT_COLORS.primary, backgroundColor: LIGHT_COLORS.scanBand };
 
-/** The first page under a moving scan line. Reanimated stops the line under reduced motion. */
-export default function ReadingPreview({ path }) {
-  const { photos } = useServices();
+/** The sheet under a moving scan line. Reanimated stops the line under reduced motion. */
+export default function ReadingPreview({ scan }) {
+  const { colors, shadows } = useTheme();
   const height = useWindowDimensions().height * 0.34;
+  const size = { width: height * 0.73, height };
   const progress = useSharedValue(0);
   const bandStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: progress.get() * height - BAND_HEIGHT }]
@@ -30,9 +33,9 @@ export default function ReadingPreview({ path }) {
 
   return (
     <View>
-      <View style={[styles.page, { width: height * 0.73, height }]}>
-        <PageImage uri={photos.getUri(path)} fallback={null} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.band, bandStyle]} />
+      <View style={[styles.page, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
+        <SheetImage scan={scan} size={size} />
+        <Animated.View style={[styles.band, BAND_COLORS, bandStyle]} />
       </View>
       <View style={styles.mascot}>
         <Mascot size={height * 0.38} expression="reading" />
@@ -42,17 +45,7 @@ export default function ReadingPreview({ path }) {
 }
 
 const styles = StyleSheet.create({
-  page: {
-    overflow: "hidden",
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.card
-  },
-  band: {
-    height: BAND_HEIGHT,
-    borderBottomWidth: 2,
-    borderBottomColor: COLORS.primary,
-    backgroundColor: COLORS.scanBand
-  },
+  page: { overflow: "hidden", borderRadius: RADIUS.card },
+  band: { position: "absolute", width: "100%", height: BAND_HEIGHT, borderBottomWidth: 2 },
   mascot: { position: "absolute", right: -48, bottom: -20 }
 });

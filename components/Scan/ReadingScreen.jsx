@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -14,25 +14,26 @@ import ScanSteps from "./ScanSteps";
 
 const STATUS_TEXT = "おたよりを読んでいます";
 
-export default function ReadingScreen({ scan, onCancel }) {
+export default function ReadingScreen({ scan, progress, onCancel }) {
+  const { colors } = useTheme();
   useAnnouncement(STATUS_TEXT);
   // The overlay closes itself on Android's back button and reports it only by unmounting this.
   useEffect(() => onCancel, [onCancel]);
 
   return (
     <Screen>
-      <ScreenHeader title="読み取り中" leading={null} />
+      <ScreenHeader title={progress ? `読み取り中 ${progress.number} / ${progress.count}` : "読み取り中"} leading={null} />
       <ScanSteps activeIndex={1} />
       <ScrollView contentContainerStyle={styles.content}>
-        <ReadingPreview path={scan.pagePaths[0]} />
+        <ReadingPreview scan={scan} />
         <View style={styles.status}>
-          <ActivityIndicator size={22} aria-label="読み取り中" />
+          <ActivityIndicator size={22} color={colors.primary} aria-label="読み取り中" />
           <AppText size="heading" isBold style={styles.statusText}>
             {STATUS_TEXT}
           </AppText>
         </View>
-        <AppText size="caption" isCentered color={COLORS.secondaryText}>
-          画像を送るのは読み取りの間だけです
+        <AppText size="caption" isCentered color={colors.secondaryText}>
+          おたよりを送るのは読み取りの間だけです
         </AppText>
       </ScrollView>
       <Footer>

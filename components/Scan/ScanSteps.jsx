@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import CheckMark from "../common/CheckMark";
 import StatusCircle from "../common/StatusCircle";
@@ -9,6 +9,7 @@ import StatusCircle from "../common/StatusCircle";
 const STEP_NAMES = ["撮影", "読み取り", "確認"];
 
 export default function ScanSteps({ activeIndex }) {
+  const { colors } = useTheme();
   return (
     <View
       accessible
@@ -20,7 +21,7 @@ export default function ScanSteps({ activeIndex }) {
         const isActive = index === activeIndex;
         return (
           <Fragment key={name}>
-            {index > 0 && <View style={styles.line} />}
+            {index > 0 && <View style={[styles.line, { backgroundColor: colors.divider }]} />}
             {index < activeIndex ? (
               <CheckMark isChecked />
             ) : (
@@ -28,7 +29,7 @@ export default function ScanSteps({ activeIndex }) {
                 <AppText
                   size="small"
                   isBold
-                  color={isActive ? COLORS.onPrimary : COLORS.secondaryText}
+                  color={isActive ? colors.onPrimary : colors.secondaryText}
                   maxFontSizeMultiplier={1}
                 >
                   {index + 1}
@@ -38,7 +39,7 @@ export default function ScanSteps({ activeIndex }) {
             <AppText
               size="small"
               isBold={isActive}
-              color={isActive ? COLORS.text : COLORS.secondaryText}
+              color={isActive ? colors.text : colors.secondaryText}
               maxFontSizeMultiplier={1.2}
             >
               {name}
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm
   },
-  line: { width: 26, flexShrink: 1, height: 2, backgroundColor: COLORS.divider }
+  line: { width: 26, flexShrink: 1, height: 2 }
 });

@@ -2,10 +2,10 @@ import { useIsFocused } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useScanSession } from "../../contexts/ScanSessionContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -14,23 +14,39 @@ import CameraPanel from "./CameraPanel";
 
 export default function Viewfinder({ isFull, isBusy, onCapture, onPickImages }) {
   const { system } = useServices();
-  const permission = useCameraPermission();
+  const { colors } = useTheme();
+  const { permission, requestPermission } = useCameraPermission();
   const isFocused = useIsFocused();
   const { isReading } = useScanSession();
   const [hasFailed, setHasFailed] = useState(false);
 
+  function describeProblem() {
+    if (hasFailed) {
+      return {
+        title: "カメラを起動できませんでした",
+        advice: "もう一度試すか",
+        action: { label: "カメラを起動する", onPress: () => setHasFailed(false) }
+      };
+    }
+    const canPrompt = permission === "undetermined";
+    return {
+      title: "カメラを使えません",
+      advice: canPrompt ? "カメラを許可するか" : "端末の設定でカメラを許可するか",
+      action: canPrompt
+        ? { label: "カメラを許可する", onPress: requestPermission }
+        : { label: "設定を開く", onPress: () => system.openSettings() }
+    };
+  }
+
   if (hasFailed || (permission !== null && permission !== "granted")) {
+    const { title, advice, action } = describeProblem();
     return (
       <Card style={styles.unavailable}>
         <MascotMessage
           expression="puzzled"
           isCompact
-          title={hasFailed ? "カメラを起動できませんでした" : "カメラを使えません"}
-          detail={
-            hasFailed
-              ? "もう一度試すか、\n撮影済みの写真を選んでください。"
-              : "端末の設定でカメラを許可するか、\n撮影済みの写真を選んでください。"
-          }
+          title={title}
+          detail={`${advice}、\n撮影済みの写真を選んでください。`}
         >
           <Button
             label="写真から選ぶ"
@@ -40,18 +56,14 @@ export default function Viewfinder({ isFull, isBusy, onCapture, onPickImages }) 
             isDisabled={isFull}
             onPress={onPickImages}
           />
-          <Button
-            label={hasFailed ? "カメラを起動する" : "設定を開く"}
-            variant="plain"
-            onPress={() => (hasFailed ? setHasFailed(false) : system.openSettings())}
-          />
+          <Button variant="plain" {...action}           />
         </MascotMessage>
       </Card>
     );
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { backgroundColor: colors.viewer }]}>
       {permission === "granted" && isFocused && !isReading && (
         <CameraPanel
           isFull={isFull}
@@ -72,7 +84,6 @@ const styles = StyleSheet.create({
     minHeight: 190,
     overflow: "hidden",
     marginHorizontal: SPACING.lg,
-    borderRadius: RADIUS.dialog,
-    backgroundColor: COLORS.viewer
+    borderRadius: RADIUS.dialog
   }
 });

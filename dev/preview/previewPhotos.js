@@ -1,6 +1,6 @@
 import { clear, del, entries, set } from "idb-keyval";
 
-import { renderPage, renderThumbnail } from "../../services/pageImage";
+import { renderPage, renderRotatedPage, renderThumbnail } from "../../services/pageImage";
 
 const MISSING_PHOTO_URI = "data:image/jpeg;base64,";
 
@@ -28,20 +28,29 @@ async function readBlob(blob) {
 export async function createPreviewPhotos() {
   const photosByPath = new Map(await entries());
 
+  async function storeFile(extension, blobs) {
+    const path = `photos/${crypto.randomUUID()}.${extension}`;
+    await set(path, blobs);
+    photosByPath.set(path, blobs);
+    return path;
+  }
+
   async function storePhoto({ page, thumbnail }) {
-    const path = `photos/${crypto.randomUUID()}.jpg`;
-    const photo = {
+    return storeFile("jpg", {
       page,
       thumbnail: thumbnail ?? (await fetchBlob(await renderThumbnail(getBlobUri(page))))
-    };
-    await set(path, photo);
-    photosByPath.set(path, photo);
-    return path;
+    });
   }
 
   return {
     importPage: async (sourceUri) =>
       storePhoto({ page: await fetchBlob(await renderPage(sourceUri)) }),
+    importPdf: async (sourceUri) => storeFile("pdf", { page: await fetchBlob(sourceUri) }),
+    /** A download stands in for the share sheet. */
+    async sharePage(path, quarterTurnCount) {
+      const href = await renderRotatedPage(getBlobUri(photosByPath.get(path).page), quarterTurnCount);
+      Object.assign(document.createElement("a"), { href, download: "page.jpg" }).click();
+    },
     getUri: (path) => getBlobUri(photosByPath.get(path)?.page),
     getThumbnailUri: (path) => getBlobUri(photosByPath.get(path)?.thumbnail),
     list: async () => [...photosByPath.keys()],
@@ -61,6 +70,10 @@ export async function createPreviewPhotos() {
         page: createJpegBlob(bytes),
         thumbnail: thumbnailBytes && createJpegBlob(thumbnailBytes)
       }),
+    writeBase64: async (jpegBase64) =>
+      storePhoto({ page: await fetchBlob(`data:image/jpeg;base64,${jpegBase64}`) }),
+    writePdfBytes: (bytes) =>
+      storeFile("pdf", { page: new Blob([bytes], { type: "application/pdf" }) }),
 
     findPageFile: (path) => photosByPath.get(path)?.page ?? null,
     copyPage: (path) => storePhoto(photosByPath.get(path))

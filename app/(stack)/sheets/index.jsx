@@ -1,49 +1,42 @@
-import Camera from "lucide-react-native/icons/camera";
-import Button from "../../../components/common/Button";
-import Footer from "../../../components/common/Footer";
-import ListBody from "../../../components/common/ListBody";
-import MascotMessage from "../../../components/common/MascotMessage";
-import QueryFallback from "../../../components/common/QueryFallback";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import ChildChips from "../../../components/Child/ChildChips";
+import Chip from "../../../components/common/Chip";
 import Screen from "../../../components/common/Screen";
 import ScreenHeader from "../../../components/common/ScreenHeader";
-import SheetRow from "../../../components/Scan/SheetRow";
+import AddSheetButtons from "../../../components/Library/AddSheetButtons";
+import SearchField from "../../../components/Library/SearchField";
+import SheetList from "../../../components/Library/SheetList";
 import { SPACING } from "../../../constants/theme";
-import { useScanSession } from "../../../contexts/ScanSessionContext";
-import { listScans } from "../../../database/scans";
-import { returnToTab } from "../../../hooks/navigation";
-import { usePagedQuery } from "../../../hooks/useStoredQuery";
+import { useChildren } from "../../../contexts/ChildrenContext";
 
 export default function SheetsScreen() {
-  const { selectDraft } = useScanSession();
-  const { query, loadMore } = usePagedQuery(listScans);
-
-  function startNewScan() {
-    selectDraft(null);
-    returnToTab("/scan");
-  }
+  const [text, setText] = useState(useLocalSearchParams().query ?? "");
+  const [filter, setFilter] = useState("all");
+  const hasChildren = useChildren().length > 0;
 
   return (
     <Screen>
-      <ScreenHeader title="おたより一覧" />
-      <ListBody
-        data={query.data}
-        renderItem={({ item }) => <SheetRow scan={item} />}
-        onEndReached={loadMore}
-        bottomPadding={SPACING.lg}
-        ListEmptyComponent={
-          query.data ? (
-            <MascotMessage
-              title="おたよりはまだありません"
-              detail={"撮影したおたよりと下書きは、\nここで見返せます。"}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
+      <ScreenHeader title="おたより" />
+      <SearchField
+        label="おたよりを検索"
+        placeholder="おたよりの中の言葉でさがす"
+        text={text}
+        onChange={setText}
+        style={styles.search}
       />
-      <Footer>
-        <Button label="新しく撮影する" icon={Camera} onPress={startNewScan} />
-      </Footer>
+      {hasChildren && (
+        <ChildChips label="お子さまで絞り込む" value={filter} noneValue="none" onChange={setFilter}>
+          <Chip label="すべて" value="all" isSelected={filter === "all"} onSelect={setFilter} />
+        </ChildChips>
+      )}
+      <SheetList filter={filter} text={text} />
+      {text === "" && <AddSheetButtons />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm }
+});

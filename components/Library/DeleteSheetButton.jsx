@@ -11,12 +11,15 @@ export default function DeleteSheetButton({ scanId }) {
   const { confirmDeletion, reportDeletion } = useDeletionDialogs();
 
   const [deleteAndClose] = useTask(async () => {
-    const { eventCount, exportedCount } = await countEvents(services.database, { scanId });
+    const scope = { originScanId: scanId };
+    const { eventCount, exportedCount } = await countEvents(services.database, scope);
     const choice = await confirmDeletion({
       title: "このおたよりを削除しますか？",
       message:
-        eventCount > 0 ? `登録済みの予定が${eventCount}件あります。` : "写真は元に戻せません。",
-      keepEventsLabel: eventCount > 0 && "写真だけ削除する",
+        eventCount > 0
+          ? `このおたよりから追加した予定が${eventCount}件あります。`
+          : "削除すると元に戻せません。",
+      keepEventsLabel: eventCount > 0 && "おたよりだけ削除する",
       exportedCount
     });
     if (!choice) return;

@@ -1,0 +1,65 @@
+import FileText from "lucide-react-native/icons/file-text";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { StyleSheet, View } from "react-native";
+import { LIGHT_COLORS } from "../../constants/colors";
+import { useServices } from "../../contexts/ServicesContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import { getQuarterTurnCount } from "../../utils/scan";
+import AppText from "../common/AppText";
+import RotatedPageImage from "./RotatedPageImage";
+
+// The edge of the stored photo that is on top once it is upright, by quarter turn count.
+const UPRIGHT_TOP_EDGES = ["top", "left", "bottom", "right"];
+const TEXT_COLUMN_COUNT = 16;
+const MAX_PREVIEW_LENGTH = 400;
+
+/** A picture of a sheet in `size`: the top of a page, a PDF that is not yet read, or a text. */
+export default function SheetImage({ scan, pageIndex = 0, size }) {
+  const { photos } = useServices();
+  const { colors } = useTheme();
+  const path = scan.pagePaths[pageIndex];
+  const iconSize = Math.max(20, size.width / 5);
+
+  if (path) {
+    const quarterTurnCount = getQuarterTurnCount(scan, pageIndex);
+    return (
+      <RotatedPageImage
+        uri={photos.getThumbnailUri(path)}
+        size={size}
+        quarterTurnCount={quarterTurnCount}
+        contentPosition={UPRIGHT_TOP_EDGES[quarterTurnCount]}
+        fallback={<ImageOff size={iconSize} color={colors.outline} />}
+      />
+    );
+  }
+
+  if (scan.pdfPath) {
+    return (
+      <View aria-hidden style={[styles.pdf, size, { backgroundColor: colors.primaryTint }]}>
+        <FileText size={iconSize} color={colors.primaryText} />
+        <AppText size="small" isBold color={colors.primaryText} maxFontSizeMultiplier={1}>
+          PDF
+        </AppText>
+      </View>
+    );
+  }
+
+  const fontSize = size.width / (TEXT_COLUMN_COUNT + 2);
+  const lineHeight = fontSize * 1.6;
+  return (
+    <View aria-hidden style={[size, { padding: fontSize, backgroundColor: colors.paper }]}>
+      <AppText
+        color={LIGHT_COLORS.text}
+        maxFontSizeMultiplier={1}
+        numberOfLines={Math.floor((size.height - 2 * fontSize) / lineHeight)}
+        style={{ fontSize, lineHeight }}
+      >
+        {scan.text.slice(0, MAX_PREVIEW_LENGTH)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pdf: { alignItems: "center", justifyContent: "center" }
+});

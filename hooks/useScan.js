@@ -1,0 +1,6 @@
+import { getScan } from "../database/scans";
+import { useDatabaseRecord } from "./useDatabaseQuery";
+
+export function useScan(scanId) {
+  return useDatabaseRecord(["scans", "byId"], getScan, scanId);
+}
