@@ -19,10 +19,10 @@ const REFUSAL_TEXTS = {
   oversized: "データが大きすぎます。古いおたよりを削除してから、バックアップを作り直してください。"
 };
 
-function describeBackup({ createdAt, childCount, eventCount, photoCount }) {
+function describeBackup({ createdAt, childCount, eventCount, sheetCount }) {
   return [
     `${format(new Date(createdAt), "yyyy年M月d日 H:mm")}に作成`,
-    `お子さま${childCount}人・予定${eventCount}件・写真${photoCount}枚`,
+    `お子さま${childCount}人・予定${eventCount}件・おたより${sheetCount}件`,
     "",
     "この端末のデータは、すべてこの内容に置き換わります。"
   ].join("\n");

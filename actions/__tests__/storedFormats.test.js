@@ -15,6 +15,7 @@ const VERSION_1_RECORDS = {
   events: [
     {
       scanId: "scan-1",
+      originScanId: "scan-1",
       childId: "child-1",
       title: "遠足",
       date: "2027-05-12",

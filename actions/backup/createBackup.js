@@ -3,7 +3,8 @@ import { format } from "date-fns/format";
 import { readAllRecords } from "../../database/allData";
 import { logError } from "../../utils/logError";
 import { isJpeg } from "./isJpeg";
-import { encodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { encodeManifest, MANIFEST_NAME } from "./manifest";
+import { listPageNames, listPdfNames } from "./manifestSchema";
 import { getThumbnailName } from "./thumbnails";
 import { createZipWriter } from "./zipWriter";
 
@@ -24,22 +25,42 @@ async function writePhotos({ photos }, zip, paths, onProgress) {
   return namesByPath;
 }
 
-/** A scan with no photo left is dropped, and its events are kept. */
-function toManifestRecords({ children, scans, events }, namesByPath) {
-  const keptScans = scans
-    .map((scan) => ({
-      ...scan,
-      pagePaths: scan.pagePaths.flatMap((path) => namesByPath.get(path) ?? []),
-      status: scan.status === "done" ? "done" : "draft"
-    }))
-    .filter((scan) => scan.pagePaths.length > 0);
-  const scanIds = new Set(keptScans.map((scan) => scan.id));
+/** Like writePhotos, for the PDFs that have pages still to be read. */
+async function writePdfs({ photos }, zip, paths) {
+  const namesByPath = new Map();
+  for (const [index, path] of paths.entries()) {
+    const bytes = await photos.readBytes(path);
+    if (!bytes) continue;
+    namesByPath.set(path, `documents/${index + 1}.pdf`);
+    await zip.addEntry(namesByPath.get(path), bytes);
+  }
+  return namesByPath;
+}
 
+function toManifestScan(scan, namesByPath) {
+  const isPageKept = (_, pageIndex) => namesByPath.has(scan.pagePaths[pageIndex]);
   return {
-    children,
-    scans: keptScans,
-    events: events.map((event) => (scanIds.has(event.scanId) ? event : { ...event, scanId: null }))
+    ...scan,
+    pagePaths: scan.pagePaths.filter(isPageKept).map((path) => namesByPath.get(path)),
+    quarterTurnCounts: scan.quarterTurnCounts.filter(isPageKept),
+    pdfPath: namesByPath.get(scan.pdfPath) ?? null,
+    status: scan.status === "done" ? "done" : "draft"
   };
+}
+
+/** A scan with no file or text left is dropped, and its events are kept. */
+function toManifestRecords(records, namesByPath) {
+  const scans = records.scans
+    .map((scan) => toManifestScan(scan, namesByPath))
+    .filter((scan) => scan.pagePaths.length > 0 || scan.pdfPath || scan.text);
+  const scanIds = new Set(scans.map((scan) => scan.id));
+  const getKeptScanId = (id) => (scanIds.has(id) ? id : null);
+  const events = records.events.map((event) => ({
+    ...event,
+    scanId: getKeptScanId(event.scanId),
+    originScanId: getKeptScanId(event.originScanId)
+  }));
+  return { ...records, scans, events };
 }
 
 async function writeBackupFile(services, onProgress) {
@@ -51,7 +72,9 @@ async function writeBackupFile(services, onProgress) {
 
   try {
     const zip = createZipWriter(file);
-    const namesByPath = await writePhotos(services, zip, listPhotoNames(records), onProgress);
+    const namesByPath = new Map([
+...(await writePhotos(services, zip, listPageNames(records), onProgress)),
+...(await writePdfs(services, zip, listPdfNames(records)))]);
     const manifest = encodeManifest({
       createdAt: now.toISOString(),
       settings: settings.get(),

@@ -1,7 +1,8 @@
 import { MAX_BACKUP_ENTRY_SIZE } from "../../constants/limits";
 import { assertWithinLimit, BackupError } from "./backupError";
 import { isJpeg } from "./isJpeg";
-import { decodeManifest, listPhotoNames, MANIFEST_NAME } from "./manifest";
+import { decodeManifest, MANIFEST_NAME } from "./manifest";
+import { listPageNames, listPdfNames } from "./manifestSchema";
 import { getThumbnailName } from "./thumbnails";
 import { readZipDirectory } from "./zipDirectory";
 import { readZipEntry } from "./zipReader";
@@ -34,17 +35,23 @@ async function readManifest(file, entry) {
 }
 
 /** Entry names are only looked up, never used as file paths, and other entries are never read. */
-function listPhotoEntries(file, entries, manifest) {
-  const photoEntries = listPhotoNames(manifest).map((name) => {
+function listFileEntries(entries, manifest) {
+  function getEntry(name) {
     if (!entries.has(name)) throw new BackupError("damaged", `${name} is missing`);
-    return { page: entries.get(name), thumbnail: entries.get(getThumbnailName(name)) };
-  });
-  const totalSize = photoEntries
-    .flatMap(({ page, thumbnail }) => (thumbnail ? [page, thumbnail] : [page]))
+    return entries.get(name);
+  }
+  return {
+    photoEntries: listPageNames(manifest).map((name) => ({ page: getEntry(name), thumbnail: entries.get(getThumbnailName(name)) })),
+    pdfEntries: listPdfNames(manifest).map(getEntry)
+  };
+}
+
+function assertTotalSize(file, { photoEntries, pdfEntries }) {
+  const totalSize = [...photoEntries.flatMap(({ page, thumbnail }) => [page, thumbnail]), ...pdfEntries]
+    .filter(Boolean)
     .reduce((sum, entry) => sum + Math.max(entry.size, entry.compressedSize), 0);
   const maxTotalSize = file.size * MAX_PHOTO_EXPANSION + MAX_BACKUP_ENTRY_SIZE;
   assertWithinLimit("total photo size", totalSize, maxTotalSize);
-  return photoEntries;
 }
 
 /**
@@ -58,7 +65,9 @@ export async function pickBackup({ backupFiles }, { onProgress } = {}) {
   const entries = rebaseEntries(await readZipDirectory(file));
   const manifest = await readManifest(file, entries.get(MANIFEST_NAME));
 
-  const photoEntries = listPhotoEntries(file, entries, manifest);
+  const { photoEntries, pdfEntries } = listFileEntries(entries, manifest);
+  assertTotalSize(file, { photoEntries, pdfEntries });
+  for (const entry of pdfEntries) await readZipEntry(file, entry);
   for (const [index, { page }] of photoEntries.entries()) {
     const bytes = await readZipEntry(file, page);
     if (!isJpeg(bytes)) throw new BackupError("damaged", `${page.name} is not a JPEG`);
@@ -69,7 +78,7 @@ export async function pickBackup({ backupFiles }, { onProgress } = {}) {
     createdAt: manifest.createdAt,
     childCount: manifest.children.length,
     eventCount: manifest.events.length,
-    photoCount: photoEntries.length
+    sheetCount: manifest.scans.length
   };
-  return { summary, file, manifest, photoEntries };
+  return { summary, file, manifest, photoEntries, pdfEntries };
 }

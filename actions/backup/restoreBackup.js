@@ -8,31 +8,32 @@ import { syncReminders } from "../reminders";
 import { readThumbnail } from "./thumbnails";
 import { readZipEntry } from "./zipReader";
 
-function toRecords({ children, scans, events }, pathsByName) {
+function toRecords(manifest, pathsByName) {
   return {
-    children,
-    scans: scans.map((scan) => ({
+    ...manifest,
+    scans: manifest.scans.map((scan) => ({
       ...scan,
       pagePaths: scan.pagePaths.map((name) => pathsByName.get(name)),
+      pdfPath: pathsByName.get(scan.pdfPath) ?? null,
       errorCode: null
     })),
-    events: events.map((event) => ({ ...event, ...NO_CALENDAR_LINK, notificationId: null }))
+    events: manifest.events.map((event) => ({ ...event, ...NO_CALENDAR_LINK, notificationId: null }))
   };
 }
 
 /** Photos get new paths, so the current data is untouched until the one transaction commits. */
 async function replaceData(services, picked, { onProgress, shouldRemoveEntries }) {
   const { photos, settings } = services;
-  const { file, manifest, photoEntries } = picked;
-  const { reminderTime } = settings.get();
+  const { file, manifest, photoEntries, pdfEntries } = picked;
+  const previousSettings = settings.get();
   const pathsByName = new Map();
 
   async function replaceRecords(transaction) {
-    const entryIds = await deleteAllRecords(transaction);
+    const entryReferences = await deleteAllRecords(transaction);
     await writeAllRecords(transaction, toRecords(manifest, pathsByName));
     // Settings are stored outside SQLite. Writing them last lets a failure roll back the rows.
     await settings.update(manifest.settings);
-    return entryIds;
+    return entryReferences;
   }
 
   try {
@@ -42,10 +43,13 @@ async function replaceData(services, picked, { onProgress, shouldRemoveEntries }
       pathsByName.set(page.name, await photos.writeBytes(pageBytes, thumbnailBytes));
       onProgress?.(pathsByName.size, photoEntries.length);
     }
+    for (const entry of pdfEntries) {
+      pathsByName.set(entry.name, await photos.writePdfBytes(await readZipEntry(file, entry)));
+    }
     return await deleteWithEntries(services, replaceRecords, shouldRemoveEntries);
   } catch (error) {
     await discardPhotos(services, [...pathsByName.values()]);
-    await settings.update({ reminderTime }).catch(logError);
+    await settings.update(previousSettings).catch(logError);
     throw error;
   }
 }

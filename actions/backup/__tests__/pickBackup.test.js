@@ -61,13 +61,13 @@ test.each([
 
   const { summary } = await pickBytes(zipSync(Object.fromEntries(files)));
 
-  expect(summary).toMatchObject({ eventCount: 1, photoCount: 1 });
+  expect(summary).toMatchObject({ eventCount: 1, sheetCount: 1 });
 });
 
 test("accepts a backup that was zipped again as ZIP64", async () => {
   const { summary } = await pickBytes(readFixture("backup-v1-zip64.zip"));
 
-  expect(summary).toMatchObject({ eventCount: 1, photoCount: 1 });
+  expect(summary).toMatchObject({ eventCount: 1, sheetCount: 1 });
 });
 
 test("refuses a tiny file with 100,000 empty events before it inflates them", async () => {
@@ -93,7 +93,7 @@ test("refuses a file over 4 GB without reading it", async () => {
 });
 
 test("refuses a newer version before it looks at the contents", async () => {
-  const bytes = editManifest((manifest) => Object.assign(manifest, { version: 2, events: 0 }));
+  const bytes = editManifest((manifest) => Object.assign(manifest, { version: 3, events: 0 }));
 
   await expect(pickBytes(bytes)).rejects.toMatchObject({ code: "newer" });
 });

@@ -69,6 +69,50 @@ test("brings every record and photo to a new phone", async () => {
   expect(await readPortableData(newPhone)).toEqual(await readPortableData(oldPhone));
 });
 
+test("brings weekly items, pauses, one-off items and their packed marks to a new phone", async () => {
+  const routine = {
+    weeklyItems: [{ id: "weekly", childId: child.id, label: "上履き", weekdays: [1] }],
+    pauses: [{ id: "pause", childId: null, name: "夏休み", startDate: "2027-07-21", endDate: "2027-08-31" }],
+    oneOffItems: [{ id: "one-off", childId: child.id, date: "2027-05-11", label: "牛乳パック" }],
+    packedMarks: [{ date: "2027-05-11", itemId: "one-off" }]
+  };
+  const bytes = await createBackupBytes(await startTestApp({ children: [child], ...routine }));
+
+  const { database } = await restoreBytes(await startTestApp(), bytes);
+
+  expect(await readAllRecords(database)).toMatchObject(routine);
+});
+
+test("brings a pasted message to a new phone", async () => {
+  const scan = createScan({ pagePaths: [], title: "台風", text: "警報の日は休校", isPinned: true });
+  const bytes = await createBackupBytes(await startTestApp({ scans: [scan] }));
+
+  const { database } = await restoreBytes(await startTestApp(), bytes);
+
+  expect((await readAllRecords(database)).scans).toMatchObject([scan]);
+});
+
+test("brings an unread PDF to a new phone", async () => {
+  const oldPhone = await startTestApp();
+  const pdfPath = await oldPhone.photos.writePdfBytes(Uint8Array.of(37, 80, 68, 70));
+  const scans = [createScan({ pagePaths: [], pdfPath, status: "draft" })];
+  await insertRecords(oldPhone.database, { scans });
+
+  const { database, photos } = await restoreBytes(await startTestApp(), await createBackupBytes(oldPhone));
+
+  const [scan] = (await readAllRecords(database)).scans;
+  expect(await photos.readBytes(scan.pdfPath)).toEqual(Uint8Array.of(37, 80, 68, 70));
+});
+
+test("keeps an event with equal start and end times, which the form refuses", async () => {
+  const events = [createEvent({ startTime: "09:00", endTime: "09:00" })];
+  const bytes = await createBackupBytes(await startTestApp({ events }));
+
+  const newPhone = await restoreBytes(await startTestApp(), bytes);
+
+  expect(await describeEvents(newPhone)).toEqual(["2027-05-12 遠足"]);
+});
+
 test("schedules the reminders at the restored time", async () => {
   const bytes = await createBackupBytes(await startOldPhone());
 
@@ -103,7 +147,7 @@ test("summarises a picked backup", async () => {
     createdAt: new Date(2027, 4, 10, 12).toISOString(),
     childCount: 1,
     eventCount: 2,
-    photoCount: 2
+    sheetCount: 1
   });
 });
 

@@ -165,7 +165,7 @@ describe("backup", () => {
 
   test("restores on a new phone after showing its contents", async () => {
     const device = await pickBackup(await createBackupBytes());
-    expect(screen.getByText(/お子さま1人・予定1件・写真2枚/)).toBeOnTheScreen();
+    expect(screen.getByText(/お子さま1人・予定1件・おたより1件/)).toBeOnTheScreen();
 
     await pressButtons("復元する");
 
