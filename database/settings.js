@@ -17,8 +17,7 @@ const settingsSchema = z.object({
   exportCalendarId: z.string().nullable().catch(null),
   eventFilter: z.string().catch("all"),
   onboarded: z.boolean().catch(false),
-  readConsentVersion: z.int().catch(0),
-  hasReadConsent: z.boolean().catch(false)
+  readConsentVersion: z.int().catch(0)
 });
 const DEFAULT_SETTINGS = settingsSchema.parse({});
 

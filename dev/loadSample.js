@@ -6,6 +6,7 @@ import { prepareDatabase } from "../database/prepareDatabase";
 import { loadSettings } from "../database/settings";
 import { addDaysToDate, toDateString } from "../utils/dates";
 import { getSchoolYear } from "../utils/grades";
+import { buildDraft } from "../utils/scan";
 
 function buildChild(child, index) {
   const now = new Date();
@@ -30,26 +31,19 @@ function getDateFromToday(dayOffset = 0) {
   return addDaysToDate(toDateString(new Date()), dayOffset);
 }
 
-async function buildScan({ childIndex, dayOffset = 0, pageCount = 1, ...scan }, index, createPage) {
+async function buildScan(sampleScan, index, createPage) {
+  const { childIndex, dayOffset = 0, pageCount = 1, status = "done", ...scan } = sampleScan;
   const pagePaths = [];
   while (pagePaths.length < pageCount) pagePaths.push(await createPage());
-  return {
+  return buildDraft({
     id: `scan-${index}`,
     childId: getRecordId("child", childIndex),
     pagePaths,
-    status: "done",
-    title: null,
-    isPinned: false,
-    batchIndex: (scan.status ?? "done") === "done" ? null : 0,
-    quarterTurnCounts: [],
-    pdfPath: null,
-    pdfFirstPageIndex: 0,
-    pdfPageCount: null,
-    text: "",
-    errorCode: null,
+    status,
+    batchIndex: status === "done" ? null : index,
     createdAt: addDays(new Date(), dayOffset).toISOString(),
     ...scan
-  };
+  });
 }
 
 function buildEvent(sampleEvent, index) {

@@ -1,8 +1,9 @@
+import { addToBatch } from "../actions/batch";
 import { syncReminders } from "../actions/reminders";
-import { addPages } from "../actions/scans";
 import { startApp } from "../actions/startApp";
 import { writeAllRecords } from "../database/allData";
 import { listAllEvents } from "../database/events";
+import { listBatchScans } from "../database/scans";
 import { toDateString, toTimeString } from "../utils/dates";
 import { createTestServices } from "./createTestServices";
 
@@ -50,8 +51,9 @@ export async function startTestApp(records = {}) {
 }
 
 export async function addDraft(services, { childId = null, sourceUris = ["sheet"] } = {}) {
-  const { scan } = await addPages(services, { scanId: null, childId, sourceUris });
-  return scan;
+  const inputs = sourceUris.map((uri) => ({ kind: "image", uri }));
+  await addToBatch(services, inputs, { chosenChildId: childId });
+  return (await listBatchScans(services.database)).at(-1);
 }
 
 /** Returns each stored event as "date title". */

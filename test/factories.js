@@ -1,4 +1,5 @@
 import { createBlankRow } from "../utils/review";
+import { buildDraft } from "../utils/scan";
 
 const TIMESTAMP = "2027-04-01T00:00:00.000Z";
 let recordCount = 0;
@@ -23,24 +24,15 @@ export function createChild(overrides = {}) {
   };
 }
 
-export function createScan(overrides = {}) {
-  return {
+export function createScan({ status = "done", ...overrides } = {}) {
+  return buildDraft({
     id: createId("scan"),
-    childId: null,
     pagePaths: [`photos/${createId("photo")}.jpg`],
-    status: "done",
-    title: null,
-    isPinned: false,
-    batchIndex: (overrides.status ?? "done") === "done" ? null : 0,
-    quarterTurnCounts: [],
-    pdfPath: null,
-    pdfFirstPageIndex: 0,
-    pdfPageCount: null,
-    text: "",
-    errorCode: null,
+    status,
+    batchIndex: status === "done" ? null : 0,
     createdAt: TIMESTAMP,
     ...overrides
-  };
+  });
 }
 
 /** `labels` is short for the items, as in `{ labels: ["水筒"] }`. */

@@ -37,7 +37,7 @@ test("removes rows, photos, and pending and delivered notifications", async () =
 
 test("resets every stored setting but onboarded", async () => {
   const services = await startWithData();
-  await services.settings.update({ reminderTime: "20:30", hasReadConsent: true, onboarded: true });
+  await services.settings.update({ reminderTime: "20:30", readConsentVersion: 2, onboarded: true });
 
   await deleteAllData(services);
 
@@ -50,8 +50,7 @@ test("resets every stored setting but onboarded", async () => {
     shouldExportNewEvents: false,
     exportCalendarId: null,
     eventFilter: "all",
-    onboarded: true,
-    hasReadConsent: false
+    onboarded: true
   });
 });
 

@@ -1,7 +1,7 @@
 import { deleteAllRecords, writeAllRecords } from "../../database/allData";
 import { NO_CALENDAR_LINK } from "../../utils/eventChanges";
 import { logError } from "../../utils/logError";
-import { deleteWithEntries } from "../calendarEntries";
+import { deleteWithEntries, relinkRestoredEvents } from "../calendarEntries";
 import { resetStaleFilter } from "../eventFilter";
 import { discardPhotos, removeOrphanedPhotos } from "../photos";
 import { syncReminders } from "../reminders";
@@ -17,7 +17,11 @@ function toRecords(manifest, pathsByName) {
       pdfPath: pathsByName.get(scan.pdfPath) ?? null,
       errorCode: null
     })),
-    events: manifest.events.map((event) => ({ ...event, ...NO_CALENDAR_LINK, notificationId: null }))
+    events: manifest.events.map((event) => ({
+      ...event,
+      ...NO_CALENDAR_LINK,
+      notificationId: null
+    }))
   };
 }
 
@@ -60,6 +64,7 @@ async function replaceData(services, picked, { onProgress, shouldRemoveEntries }
  */
 export async function restoreBackup(services, picked, options = {}) {
   const result = await services.enqueuePhotoTask(() => replaceData(services, picked, options));
+  await relinkRestoredEvents(services, { hasUnmarkedEntries: picked.manifest.version === 1 });
   await resetStaleFilter(services);
   await removeOrphanedPhotos(services).catch(logError);
   await syncReminders(services);

@@ -19,7 +19,8 @@ test("opens settings as version 1.0 stored them", async () => {
     exportCalendarId: "7",
     eventFilter: "none",
     onboarded: true,
-    hasReadConsent: true
+    // The version 1 consent covered photos only, so the parent is asked again.
+    readConsentVersion: 0
   });
 });
 
@@ -29,7 +30,7 @@ test.each([null, "{", "[]"])("uses the defaults when %s is stored", async (json)
     exportCalendarId: null,
     eventFilter: "all",
     onboarded: false,
-    hasReadConsent: false
+    readConsentVersion: 0
   });
 });
 

@@ -13,7 +13,7 @@ import { createTestServices } from "../createTestServices";
 const EXPECTED_MESSAGE_PATTERN = /injected|^InteractionManager has been deprecated/;
 // A Monday. The fake reader's default candidate is two days later.
 const DEFAULT_TIME = "2027-05-10T12:00";
-const DEFAULT_SETTINGS = { onboarded: true, hasReadConsent: true, readConsentVersion: 2 };
+const DEFAULT_SETTINGS = { onboarded: true, readConsentVersion: 2 };
 const TIMER_STEP_MS = 20;
 const MAX_STEP_COUNT = 100;
 

@@ -122,7 +122,7 @@ describe("the list of sheets", () => {
   });
 
   test.each([
-    ["写真だけ削除する", 1],
+    ["おたよりだけ削除する", 1],
     ["予定も削除する", 0]
   ])("deleting a sheet with %s leaves %i events", async (answer, eventCount) => {
     const device = await openApp("/sheets/sheet", OPTIONS);
