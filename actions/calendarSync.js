@@ -1,4 +1,5 @@
 import { getEntryReference, updateCalendarLink } from "../database/calendarLinks";
+import { insertRelinks } from "../database/calendarRelinks";
 import { deleteRemovals } from "../database/calendarRemovals";
 import { getChild } from "../database/children";
 import { getEvent } from "../database/events";
@@ -54,7 +55,16 @@ async function updateEntry({ database, calendar }, event, entry, savedEntry) {
   return true;
 }
 
-async function loadEntries({ database }, id) {
+/** Requests the new entry first. If the old one then survives, relinking finds it again. */
+async function removeEntryToMove({ database, calendar }, reference, savedEntry, calendarId) {
+  await database.transact(async (transaction) => {
+    await updateCalendarLink(transaction, reference.eventId, requestCalendarLink(calendarId));
+    await insertRelinks(transaction, [reference]);
+  });
+  await calendar.deleteEntry(savedEntry.id);
+}
+
+async function loadEntryWithReference({ database }, id) {
   const [{ event, entry }, reference] = await Promise.all([
     loadEntry(database, id),
     getEntryReference(database, id)
@@ -64,12 +74,12 @@ async function loadEntries({ database }, id) {
 
 /** Updates the event's entry, or creates one in `calendarId`. `shouldMove` moves it there. */
 export async function exportEntry(services, id, findEntry, { calendarId, shouldMove }) {
-  const { event, entry, reference } = await loadEntries(services, id);
+  const { event, entry, reference } = await loadEntryWithReference(services, id);
   if (!event) throw new Error(`event ${id} does not exist`);
 
   const savedEntry = await findEntry(reference);
   if (savedEntry && shouldMove && savedEntry.calendarId !== calendarId) {
-    await services.calendar.deleteEntry(savedEntry.id);
+    await removeEntryToMove(services, reference, savedEntry, calendarId);
   } else if (await updateEntry(services, event, entry, savedEntry)) {
     return;
   }
@@ -78,10 +88,14 @@ export async function exportEntry(services, id, findEntry, { calendarId, shouldM
 
 /** Writes an outdated or requested entry. One that was deleted outside the app is not recreated. */
 export async function refreshEntry(services, id, findEntry) {
-  const { event, entry, reference } = await loadEntries(services, id);
+  const { event, entry, reference } = await loadEntryWithReference(services, id);
   if (!event?.isCalendarOutdated) return;
 
   if (await updateEntry(services, event, entry, await findEntry(reference))) return;
-  if (event.calendarEventId === null) await createEntry(services, event, entry, event.calendarId);
-  else await storeLink(services.database, id, NO_CALENDAR_LINK);
+  if (event.calendarEventId !== null) {
+    await storeLink(services.database, id, NO_CALENDAR_LINK);
+    return;
+  }
+  const calendarId = services.settings.get().exportCalendarId ?? event.calendarId;
+  await createEntry(services, event, entry, calendarId);
 }

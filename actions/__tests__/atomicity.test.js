@@ -12,12 +12,13 @@ import { formatCalendarEntry } from "../../utils/calendarEntry";
 import { createBackup } from "../backup/createBackup";
 import { pickBackup } from "../backup/pickBackup";
 import { restoreBackup } from "../backup/restoreBackup";
+import { addToBatch, removePage } from "../batch";
 import { exportEvent } from "../calendar";
 import { deleteChild, saveChild } from "../children";
 import { deleteAllData } from "../deleteAllData";
 import { deleteEvent, postponeEvent, saveEvent } from "../events";
 import { registerCandidates } from "../registerCandidates";
-import { addPages, deleteScan, removePage } from "../scans";
+import { deleteScan } from "../scans";
 
 setUpActionTests();
 
@@ -36,8 +37,9 @@ const ACTIONS = {
   deleteEvent: (services) => deleteEvent(services, event.id, DELETE_EVERYTHING),
   saveChild: (services) => saveChild(services, { ...child, name: "そら" }),
   deleteChild: (services) => deleteChild(services, child.id),
-  addPages: (services, scanId) => addPages(services, { scanId, sourceUris: ["c"] }),
-  removePage: (services, scanId) => removePage(services, scanId, "photos/page-1.jpg"),
+  addToBatch: (services) =>
+    addToBatch(services, [{ kind: "image", uri: "c" }], { shouldContinueSheet: true }),
+  removePage: (services) => removePage(services, "photos/page-1.jpg"),
   deleteScan: (services, scanId) => deleteScan(services, scanId, DELETE_EVERYTHING),
   registerCandidates: (services, scanId) => registerCandidates(services, scanId, rows),
   deleteAllData: (services) => deleteAllData(services, DELETE_EVERYTHING),
