@@ -7,6 +7,7 @@ export const FONTS = {
 };
 
 export const TEXT_STYLES = {
+  tiny: { fontSize: 11, lineHeight: 15 },
   small: { fontSize: 12, lineHeight: 18 },
   caption: { fontSize: 13, lineHeight: 19 },
   body: { fontSize: 15, lineHeight: 22 },

@@ -2,7 +2,7 @@ import { upsertRows } from "./upsertRows";
 
 const SELECT_CHILDREN = `
   SELECT id, name, color, grade, grade_school_year AS gradeSchoolYear, class_name AS className,
-    sort_order AS sortOrder, created_at AS createdAt
+    class_school_year AS classSchoolYear, sort_order AS sortOrder, created_at AS createdAt
   FROM children`;
 
 export function listChildren(database) {
@@ -21,6 +21,7 @@ export function writeChildren(transaction, children) {
     grade: child.grade,
     grade_school_year: child.gradeSchoolYear,
     class_name: child.className,
+    class_school_year: child.classSchoolYear,
     sort_order: child.sortOrder,
     created_at: child.createdAt
   }));

@@ -1,4 +1,4 @@
-import { OVERDUE_DEADLINE_DAY_COUNT, RAIN_DATE_DAY_COUNT } from "../constants/limits";
+import { RAIN_DATE_DAY_COUNT } from "../constants/limits";
 import { addDaysToDate } from "../utils/dates";
 import { selectRainDate } from "../utils/rainDate";
 import { cleanSingleLineText, normalizeForSearch, normalizeLabel } from "../utils/text";
@@ -44,14 +44,20 @@ export async function listExistingEventIds(database, ids) {
   return rows.map((row) => row.id);
 }
 
-/** Lists events from `today` on, led by recently overdue deadlines that are not submitted. */
+/** Lists events from `today` on, led by the overdue deadlines that are not submitted. */
 export function listUpcomingEvents(database, { today, filter, limit, offset = 0 }) {
-  return selectFilteredEvents(
+  const { sql, parameters } = buildFilterCondition(filter);
+  // One condition with OR would read every past event. Each half of the union has its own index.
+  return selectEvents(
     database,
-    filter,
-    `date >= ? AND (date >= ? OR (kind = 'deadline' AND is_submitted = 0))
-    ${EARLIEST_FIRST} LIMIT ? OFFSET ?`,
-    [addDaysToDate(today, -OVERDUE_DEADLINE_DAY_COUNT), today, limit, offset]
+    `WHERE rowid IN (SELECT rowid FROM (
+      SELECT rowid, date, start_time FROM events INDEXED BY events_to_submit
+      WHERE ${sql} AND date < ? AND kind = 'deadline' AND is_submitted = 0
+      UNION ALL
+      SELECT rowid, date, start_time FROM events WHERE ${sql} AND date >= ?
+      ${EARLIEST_FIRST} LIMIT ? OFFSET ?
+    )) ${EARLIEST_FIRST}`,
+    [...parameters, today, ...parameters, today, limit, offset]
   );
 }
 
@@ -64,16 +70,6 @@ export function listPastEvents(database, { today, filter, limit, offset = 0 }) {
 export function listEventsBetween(database, { startDate, endDate, filter }) {
   const clauses = `date BETWEEN ? AND ? ${EARLIEST_FIRST}`;
   return selectFilteredEvents(database, filter, clauses, [startDate, endDate]);
-}
-
-/** Lists one { date, childId } for each child that has an event on a day. */
-export async function listDayMarkers(database, { startDate, endDate, filter }) {
-  const { sql, parameters } = buildFilterCondition(filter);
-  return database.getAll(
-    `SELECT DISTINCT date, child_id AS childId FROM events
-    WHERE ${sql} AND date BETWEEN ? AND ? ORDER BY date`,
-    [...parameters, startDate, endDate]
-  );
 }
 
 /** Finds events whose title, items or note contain every word of `query`, upcoming ones first. */

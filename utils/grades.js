@@ -1,4 +1,5 @@
 import { GRADES } from "../constants/grades";
+import { toDateString } from "./dates";
 
 /** Returns the 年度 of `date` (YYYY-MM-DD). A school year begins on 1 April. */
 export function getSchoolYear(date) {
@@ -24,9 +25,21 @@ export function getPromotedGrade(child, date) {
   return GRADES[index + elapsedYearCount]?.id ?? null;
 }
 
-/** Lists the children whose grade was set in an earlier school year. `nextGrade` is a grade id. */
+/** A class saved by the first release has no year of its own, and is as old as the grade or child. */
+export function getClassSchoolYear({ classSchoolYear, gradeSchoolYear, createdAt }) {
+  return classSchoolYear ?? gradeSchoolYear ?? getSchoolYear(toDateString(new Date(createdAt)));
+}
+
+/**
+ * Lists the children whose grade or class was set in an earlier school year. `nextGrade` is a grade
+ * id, or null when only the class is outdated.
+ */
 export function listPromotions(children, today) {
   return children
-    .map((child) => ({ child, nextGrade: getPromotedGrade(child, today) }))
-    .filter((promotion) => promotion.nextGrade !== null);
+    .map((child) => ({
+      child,
+      nextGrade: getPromotedGrade(child, today),
+      isClassOutdated: Boolean(child.className) && getClassSchoolYear(child) < getSchoolYear(today)
+    }))
+    .filter(({ nextGrade, isClassOutdated }) => nextGrade !== null || isClassOutdated);
 }

@@ -6,6 +6,17 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { toDateString } from "./dates";
 
 const DAYS_PER_WEEK = 7;
+const CELL_LINE_COUNT = 3;
+
+export function isSameMonth(firstDate, secondDate) {
+  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
+}
+
+/** Counts the titles that fit in a day's cell, where a holiday's name and "+n" take a line each. */
+export function countVisibleEvents(eventCount, isHoliday) {
+  const lineCount = isHoliday ? CELL_LINE_COUNT - 1 : CELL_LINE_COUNT;
+  return eventCount <= lineCount ? eventCount : lineCount - 1;
+}
 
 export function getMonthRange(date) {
   return {

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import ScanText from "lucide-react-native/icons/scan-text";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -9,9 +10,10 @@ import MascotMessage from "../../components/common/MascotMessage";
 import Screen from "../../components/common/Screen";
 import ScrollBody from "../../components/common/ScrollBody";
 import { useChildren } from "../../contexts/ChildrenContext";
+import { useBackup } from "../../hooks/useBackup";
 
 const FEATURES = [
-  { icon: BellRing, title: "前の晩にお知らせ", detail: "持ち物をまとめて通知します" },
+  { icon: BellRing, title: "前の晩に通知", detail: "あしたの持ち物がまとめて届きます" },
   {
     icon: Smartphone,
     title: "写真と予定は端末の中だけ",
@@ -23,6 +25,7 @@ const FEATURES = [
 export default function WelcomeScreen() {
   const hasChild = useChildren().length > 0;
   const openNotifications = () => router.navigate("/notifications");
+  const { startRestore } = useBackup({ onRestored: openNotifications });
   return (
     <Screen>
       <ScrollBody>
@@ -31,6 +34,7 @@ export default function WelcomeScreen() {
           title={["おたよりを撮るだけ。", "あしたの支度を忘れない。"]}
         />
         <FeatureList features={FEATURES} />
+        <Button label="バックアップから復元する" icon={ArchiveRestore} variant="plain" onPress={startRestore} />
       </ScrollBody>
       <Footer>
         {hasChild ? (

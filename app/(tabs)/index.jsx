@@ -12,7 +12,7 @@ export default function EventsScreen() {
     <Screen hasTopInset={false}>
       <EventsHeader />
       <EventFilter />
-      {mode === "list" ? <Agenda /> : <MonthView />}
+      {mode === "month" ? <MonthView /> : <Agenda />}
       <AddEventButton />
     </Screen>
   );

@@ -1,30 +1,42 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
-import { useChildren } from "../../contexts/ChildrenContext";
-import { useClock } from "../../contexts/ClockContext";
+import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { WEEKDAY_NAMES } from "../../utils/dates";
 import { listMonthWeeks } from "../../utils/monthGrid";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import DayCell from "./DayCell";
-import MonthStepper from "./MonthStepper";
 
-const NO_CHILD = { id: null, name: "未設定", color: COLORS.outline };
+function WeekdayNames() {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.week, styles.weekdays]}>
+      {WEEKDAY_NAMES.map((name) => (
+        <AppText
+          key={name}
+          size="small"
+          isCentered
+          color={colors.secondaryText}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.column}
+        >
+          {name}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
-export default function MonthGrid({ selectedDate, markers, onSelect }) {
-  const { today } = useClock();
-  const owners = [...useChildren(), NO_CHILD];
+export default function MonthGrid({ selectedDate, events, onSelect }) {
+  const { colors } = useTheme();
 
   function renderCell(date, dayIndex) {
     if (!date) return <View key={dayIndex} style={styles.column} />;
-    const childIds = markers.filter((marker) => marker.date === date).map(({ childId }) => childId);
     return (
       <DayCell
         key={dayIndex}
         date={date}
-        today={today}
-        owners={owners.filter((owner) => childIds.includes(owner.id))}
+        events={events.filter((event) => event.date === date)}
         isSelected={date === selectedDate}
         onSelect={onSelect}
       />
@@ -33,24 +45,10 @@ export default function MonthGrid({ selectedDate, markers, onSelect }) {
 
   return (
     <Card style={styles.card}>
-      <MonthStepper />
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {WEEKDAY_NAMES.map((name) => (
-          <AppText
-            key={name}
-            size="small"
-            isCentered
-            color={COLORS.secondaryText}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.column}
-          >
-            {name}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayNames />
       <View role="radiogroup" aria-label="日付">
         {listMonthWeeks(selectedDate).map((week, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
+          <View key={weekIndex} style={[styles.week, styles.divided, { borderTopColor: colors.divider }]}>
             {week.map(renderCell)}
           </View>
         ))}
@@ -60,15 +58,10 @@ export default function MonthGrid({ selectedDate, markers, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  // On the narrowest phones the card grows into the margins, to keep each day a full touch target.
-  card: {
-    alignSelf: "center",
-    width: "100%",
-    minWidth: WEEKDAY_NAMES.length * MIN_TOUCH_SIZE,
-    paddingHorizontal: 0,
-    paddingVertical: SPACING.xs
-  },
+  // The card grows into the margins, which keeps each day a full touch target at 320 pt.
+  card: { marginHorizontal: -10, paddingHorizontal: 0, paddingVertical: SPACING.xs },
   week: { flexDirection: "row" },
-  weekdays: { marginBottom: SPACING.xs },
+  weekdays: { marginBottom: 2 },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth },
   column: { flex: 1 }
 });

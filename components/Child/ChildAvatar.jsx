@@ -4,15 +4,20 @@ import { RADIUS } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 
+// Outside the component, where React Compiler would memoise the iterator and reuse it exhausted.
+function getInitial(name) {
+  const [initial = "？"] = splitGraphemes(name.trim());
+  return initial;
+}
+
 export default function ChildAvatar({ name, color, isLarge = false }) {
   const { getChildColor } = useTheme();
   const { tint, text } = getChildColor(color);
-  const [initial = "？"] = splitGraphemes(name.trim());
   const size = isLarge ? 60 : 36;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
       <AppText size={isLarge ? "title" : "body"} isBold color={text} maxFontSizeMultiplier={1}>
-        {initial}
+        {getInitial(name)}
       </AppText>
     </View>
   );

@@ -1,35 +1,81 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { getGradeLabel } from "../../utils/grades";
+import { validateChild } from "../../utils/validation";
 import Button from "../common/Button";
 import Checkbox from "../common/Checkbox";
 import Dialog from "../common/Dialog";
+import RowGroup from "../common/RowGroup";
+import TextField from "../common/TextField";
 
-/** Closes with the ids of the children to move up, or with undefined to ask again later. */
+function createAnswer({ child, isClassOutdated }) {
+  // Last year's class would hide the rows of the new one.
+  return { isChecked: true, className: isClassOutdated ? "" : (child.className ?? "") };
+}
+
+const getClassError = ({ className }) => validateChild({ className }).className;
+
+function PromotionFields({ promotion: { child, nextGrade }, answer, onChange }) {
+  const change = nextGrade ? `${getGradeLabel(child.grade)} → ${getGradeLabel(nextGrade)}` : "クラスを更新";
+  return (
+    <View>
+      <Checkbox
+        label={`${child.name}　${change}`}
+        isChecked={answer.isChecked}
+        onChange={(isChecked) => onChange({ ...answer, isChecked })}
+      />
+      {answer.isChecked && (
+        <TextField
+          label={`${child.name}の新しいクラス`}
+          isLabelHidden
+          multiline
+          placeholder="新しいクラス（任意）"
+          value={answer.className}
+          error={getClassError(answer)}
+          onChangeText={(className) => onChange({ ...answer, className })}
+          style={styles.className}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Closes with the new class name of each child to move up, by id, or with undefined to ask later. */
 export default function PromotionDialog({ promotions, onClose }) {
-  const [childIds, setChildIds] = useState(promotions.map(({ child }) => child.id));
+  const [answers, setAnswers] = useState(promotions.map(createAnswer));
+  const classNames = promotions.flatMap(({ child }, index) =>
+    answers[index].isChecked ? [[child.id, answers[index].className]] : []
+  );
+
   return (
     <Dialog
-      title="学年を上げますか？"
-      message="クラスは空欄に戻ります。新しいクラスは設定から入力できます。"
+      title="学年・クラスを更新しますか？"
+      message="クラスは、あとで設定から入力することもできます。"
       onDismiss={() => onClose()}
     >
-      {promotions.map(({ child, nextGrade }) => (
-        <Checkbox
-          key={child.id}
-          label={`${child.name}　${getGradeLabel(child.grade)} → ${getGradeLabel(nextGrade)}`}
-          isChecked={childIds.includes(child.id)}
-          onChange={(isChecked) =>
-            setChildIds(
-              isChecked ? [...childIds, child.id] : childIds.filter((id) => id !== child.id)
-            )
-          }
-        />
-      ))}
+      <View>
+        <RowGroup>
+          {promotions.map((promotion, index) => (
+            <PromotionFields
+              key={promotion.child.id}
+              promotion={promotion}
+              answer={answers[index]}
+              onChange={(answer) => setAnswers(answers.map((other, otherIndex) => (otherIndex === index ? answer : other)))}
+            />
+          ))}
+        </RowGroup>
+      </View>
       <Button
-        label={childIds.length > 0 ? "学年を上げる" : "このままにする"}
-        onPress={() => onClose(childIds)}
+        label={classNames.length > 0 ? "更新する" : "このままにする"}
+        isDisabled={answers.some((answer) => answer.isChecked && getClassError(answer))}
+        onPress={() => onClose(Object.fromEntries(classNames))}
       />
       <Button label="あとで" variant="plain" onPress={() => onClose()} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligned with the checkbox's label.
+  className: { marginLeft: 32 }
+});

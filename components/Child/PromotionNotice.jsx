@@ -17,10 +17,10 @@ export default function PromotionNotice() {
   const promotions = listPromotions(useChildren(), useClock().today);
 
   const [offerPromotion] = useTask(async () => {
-    const childIds = await showDialog(PromotionDialog, { promotions });
-    if (!childIds) return;
-    await promoteChildren(services, childIds);
-    if (childIds.length > 0) showSnackbar("ご進級おめでとうございます");
+    const classNamesById = await showDialog(PromotionDialog, { promotions });
+    if (!classNamesById) return;
+    await promoteChildren(services, classNamesById);
+    if (Object.keys(classNamesById).length > 0) showSnackbar("ご進級おめでとうございます");
   }, "保存できませんでした");
 
   if (promotions.length === 0) return null;
@@ -29,7 +29,7 @@ export default function PromotionNotice() {
       icon={GraduationCap}
       tone="success"
       message="新年度になりました"
-      actionLabel="学年を更新"
+      actionLabel="学年・クラスを更新"
       onAction={offerPromotion}
     />
   );

@@ -1,8 +1,8 @@
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { SHADOWS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useEventsView } from "../../contexts/EventsViewContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { openNewEvent } from "../../hooks/navigation";
 import { useEventFilter } from "../../hooks/useEventFilter";
 import IconButton from "../common/IconButton";
@@ -10,9 +10,10 @@ import IconButton from "../common/IconButton";
 const BUTTON_SIZE = 56;
 
 /** The padding that lets a list's last row scroll clear of the button. */
-export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.xl;
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
 export default function AddEventButton() {
+  const { colors, shadows } = useTheme();
   const { mode, selectedDate } = useEventsView();
   const { filteredChild } = useEventFilter();
   const date = mode === "month" ? selectedDate : undefined;
@@ -21,10 +22,10 @@ export default function AddEventButton() {
       icon={Plus}
       size={26}
       label="予定を追加"
-      color={COLORS.onPrimary}
-      backgroundColor={COLORS.primary}
+      color={colors.onPrimary}
+      backgroundColor={colors.primary}
       onPress={() => openNewEvent({ date, childId: filteredChild?.id })}
-      style={styles.button}
+      style={[styles.button, { boxShadow: shadows.floating }]}
     />
   );
 }
@@ -35,7 +36,6 @@ const styles = StyleSheet.create({
     right: SPACING.lg,
     bottom: SPACING.lg,
     width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    boxShadow: SHADOWS.floating
+    height: BUTTON_SIZE
   }
 });

@@ -1,28 +1,27 @@
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { countDaysBetween, getDayOfMonth, getWeekdayName } from "../../utils/dates";
-import { getDayColor } from "../../utils/holidays";
+import { getDayColor } from "../../utils/dayColor";
 import AppText from "../common/AppText";
 
+// The label's column has a fixed width, which "月・明日" almost fills.
+const MAX_LABEL_FONT_SCALE = 1.1;
+
+/** Two lines, which are no taller than the shortest event card beside them. */
 export default function DayLabel({ date }) {
+  const { colors } = useTheme();
   const { today } = useClock();
   const relativeName = ["今日", "明日"][countDaysBetween(today, date)];
-  const textProps = { color: getDayColor(date), maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  const textProps = { color: getDayColor(date, colors), maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
   return (
     <>
       <AppText size="title" isBold style={styles.day} {...textProps}>
         {getDayOfMonth(date)}
       </AppText>
-      <AppText size="small" {...textProps}>
-        {getWeekdayName(date)}
+      <AppText size="tiny" isBold={Boolean(relativeName)} {...textProps}>
+        {[getWeekdayName(date), relativeName].filter(Boolean).join("・")}
       </AppText>
-      {relativeName && (
-        <AppText size="small" isBold {...textProps} color={COLORS.primary}>
-          {relativeName}
-        </AppText>
-      )}
     </>
   );
 }

@@ -1,14 +1,21 @@
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
+import { useEventsView } from "../../contexts/EventsViewContext";
+import { hasEvents } from "../../database/events";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useEventFilter } from "../../hooks/useEventFilter";
 import Button from "../common/Button";
 import MascotMessage from "../common/MascotMessage";
 
-export default function EmptyAgenda({ period, hasAnyEvent }) {
+export default function EmptyAgenda() {
+  const { mode } = useEventsView();
+  const query = useDatabaseQuery(["events", "exist"], hasEvents);
   const { filter, filteredChild, changeFilter } = useEventFilter();
+  const hasAnyEvent = query.data;
 
+  if (query.isPending) return null;
   if (hasAnyEvent && filter !== "all") {
-    const periodName = period === "past" ? "過去" : "これから";
+    const periodName = mode === "past" ? "過去" : "これから";
     return (
       <MascotMessage
         expression="sleeping"
@@ -18,7 +25,7 @@ export default function EmptyAgenda({ period, hasAnyEvent }) {
       </MascotMessage>
     );
   }
-  if (hasAnyEvent && period === "past") {
+  if (hasAnyEvent && mode === "past") {
     return (
       <MascotMessage
         expression="sleeping"

@@ -1,4 +1,4 @@
-import { useKeyExtractor } from "../../hooks/useKeyExtractor";
+import { isSameMonth } from "../../utils/monthGrid";
 import ListBody from "../common/ListBody";
 import EventRow from "./EventRow";
 import MonthHeading from "./MonthHeading";
@@ -11,12 +11,10 @@ export default function EventList({
   hasFirstMonthHeading = true,
   ...listProps
 }) {
-  const getRowKey = useKeyExtractor(events);
-
   function renderEvent({ item: event, index }) {
     const previousDate = events[index - 1]?.date;
     const hasMonthHeading = previousDate
-      ? previousDate.slice(0, 7) !== event.date.slice(0, 7)
+      ? !isSameMonth(previousDate, event.date)
       : hasFirstMonthHeading;
     return (
       <>
@@ -27,6 +25,6 @@ export default function EventList({
   }
 
   return (
-    <ListBody data={events} keyExtractor={getRowKey} renderItem={renderEvent} {...listProps} />
+    <ListBody data={events} renderItem={renderEvent} {...listProps} />
   );
 }

@@ -1,19 +1,21 @@
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { RADIUS, SHADOWS, SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
+import { RADIUS, SPACING } from "../../constants/theme";
 import { useChild } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { openEvent } from "../../hooks/navigation";
 import { formatDate, formatTimeRange } from "../../utils/dates";
 import { formatKindLabel } from "../../utils/eventKinds";
+import { formatDismissal } from "../../utils/eventText";
 import ChildTag from "../Child/ChildTag";
 import AppText from "../common/AppText";
 import Tag from "../common/Tag";
 import Touchable from "../common/Touchable";
 import DayLabel from "./DayLabel";
 import KindTag from "./KindTag";
+import SubmittedCheckbox from "./SubmittedCheckbox";
 
 const VISIBLE_ITEM_COUNT = 3;
 
@@ -24,6 +26,7 @@ function describeEvent(event, child, today) {
     event.title,
     child?.name,
     formatTimeRange(event),
+    formatDismissal(event),
     formatKindLabel(event, today),
     itemLabels.length > 0 && `持ち物 ${itemLabels.join("・")}`,
     event.isCalendarOutdated && "カレンダー未更新"
@@ -32,73 +35,69 @@ function describeEvent(event, child, today) {
     .join("、");
 }
 
+/** Tags start at the left, where the floating add button cannot cover them. */
+function EventTags({ event }) {
+  const { colors } = useTheme();
+  const { childId, kind, dismissalTime, items, isCalendarOutdated } = event;
+  const hiddenItemCount = items.length - VISIBLE_ITEM_COUNT;
+  const hasTags = childId || kind !== "event" || dismissalTime || items.length > 0 || isCalendarOutdated;
+
+  if (!hasTags) return null;
+  return (
+    <View style={styles.line}>
+      {childId && <ChildTag childId={childId} />}
+      {kind !== "event" && <KindTag event={event} />}
+      {dismissalTime && <Tag tone="info" label={formatDismissal(event)} />}
+      {items.slice(0, VISIBLE_ITEM_COUNT).map((item) => (
+        <Tag key={item.id} label={item.label} />
+      ))}
+      {hiddenItemCount > 0 && (
+        <AppText size="caption" color={colors.secondaryText}>{`+${hiddenItemCount}`}</AppText>
+      )}
+      {isCalendarOutdated && <Tag icon={CalendarX} tone="warning" label="カレンダー未更新" />}
+    </View>
+  );
+}
+
 export default memo(function EventRow({ event, isFirstOfDay }) {
+  const { colors, shadows } = useTheme();
   const { today } = useClock();
   const child = useChild(event.childId);
-  const hiddenItemCount = event.items.length - VISIBLE_ITEM_COUNT;
-  const hasTags = event.items.length > 0 || event.kind !== "event" || event.isCalendarOutdated;
 
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.day}>
         {isFirstOfDay && <DayLabel date={event.date} />}
       </View>
-      <Touchable
-        label={describeEvent(event, child, today)}
-        onPress={() => openEvent(event.id)}
-        style={styles.card}
-      >
-        <View style={styles.heading}>
-          <View style={styles.titles}>
-            <AppText size="heading" isBold>
+      <View style={[styles.card, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
+        <Touchable
+          label={describeEvent(event, child, today)}
+          onPress={() => openEvent(event.id)}
+          style={styles.summary}
+        >
+          <View style={styles.line}>
+            <AppText size="heading" isBold style={styles.title}>
               {event.title}
             </AppText>
             {event.startTime && (
-              <AppText size="caption" color={COLORS.secondaryText}>
+              <AppText size="caption" color={colors.secondaryText}>
                 {formatTimeRange(event)}
               </AppText>
             )}
           </View>
-          <ChildTag childId={event.childId} />
-        </View>
-        {hasTags && (
-          <View style={styles.tags}>
-            <KindTag event={event} />
-            {event.items.slice(0, VISIBLE_ITEM_COUNT).map((item, index) => (
-              <Tag key={index} label={item.label} />
-            ))}
-            {hiddenItemCount > 0 && (
-              <AppText size="caption" color={COLORS.secondaryText}>{`+${hiddenItemCount}`}</AppText>
-            )}
-            {event.isCalendarOutdated && (
-              <Tag icon={CalendarX} tone="warning" label="カレンダー未更新" />
-            )}
-          </View>
-        )}
-      </Touchable>
+          <EventTags event={event} />
+        </Touchable>
+        {event.kind === "deadline" && <SubmittedCheckbox event={event} />}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm, marginBottom: 10 },
-  day: { width: 38, alignItems: "center", paddingTop: SPACING.xs },
-  card: {
-    flex: 1,
-    gap: 6,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.card
-  },
-  heading: { ...SPLIT_LINE_STYLE, rowGap: SPACING.xs },
-  titles: {
-    flexShrink: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: SPACING.sm
-  },
-  tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 }
+  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.xs, marginBottom: SPACING.sm },
+  day: { width: 50, alignItems: "center", marginLeft: -SPACING.xs, paddingTop: 6 },
+  card: { flex: 1, flexDirection: "row", borderRadius: RADIUS.card },
+  summary: { flex: 1, gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: SPACING.xs },
+  title: { flexShrink: 1 }
 });

@@ -1,46 +1,52 @@
 import { router } from "expo-router";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
-import List from "lucide-react-native/icons/list";
+import Files from "lucide-react-native/icons/files";
 import Search from "lucide-react-native/icons/search";
-import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { COMPACT_FONT_SCALE, FONTS } from "../../constants/theme";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
-import { useEventsView } from "../../contexts/EventsViewContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { getWeekdayName } from "../../utils/dates";
 import AppText from "../common/AppText";
 import BrandHeader from "../common/BrandHeader";
 import IconButton from "../common/IconButton";
 import Mascot from "../common/Mascot";
+import Touchable from "../common/Touchable";
+
+// On a narrower phone, the name and the two buttons fill the bar.
+const MIN_WIDTH_WITH_MASCOT = 360;
 
 export default function EventsHeader() {
+  const { colors } = useTheme();
   const { today } = useClock();
-  const { mode, updateView } = useEventsView();
-  const isList = mode === "list";
+  const { width } = useWindowDimensions();
   return (
     <BrandHeader>
-      <Mascot size={50} />
+      {width >= MIN_WIDTH_WITH_MASCOT && <Mascot size={48} />}
       <View style={styles.titles}>
         <AppText role="heading" size="title" isBold maxFontSizeMultiplier={1} style={styles.name}>
           あしたく
         </AppText>
-        <AppText size="caption" isBold maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.date}>
+        <AppText size="small" isBold maxFontSizeMultiplier={1}>
+          <AppText maxFontSizeMultiplier={1} style={styles.date}>
             {today.replaceAll("-", ".")}
           </AppText>
           {` (${getWeekdayName(today)})`}
         </AppText>
       </View>
-      <IconButton
-        icon={isList ? CalendarRange : List}
-        label={isList ? "月で表示" : "リストで表示"}
-        backgroundColor={COLORS.primaryTint}
-        onPress={() => updateView({ mode: isList ? "month" : "list", selectedDate: null })}
-      />
+      <Touchable
+        label="おたより"
+        onPress={() => router.navigate("/sheets")}
+        style={[styles.libraryButton, { backgroundColor: colors.headerButton }]}
+      >
+        <Files size={18} color={colors.text} />
+        <AppText size="caption" isBold maxFontSizeMultiplier={1.1}>
+          おたより
+        </AppText>
+      </Touchable>
       <IconButton
         icon={Search}
-        label="予定を検索"
-        backgroundColor={COLORS.primaryTint}
+        label="検索"
+        backgroundColor={colors.headerButton}
         onPress={() => router.navigate("/search")}
       />
     </BrandHeader>
@@ -50,5 +56,13 @@ export default function EventsHeader() {
 const styles = StyleSheet.create({
   titles: { flex: 1 },
   name: { lineHeight: 28, letterSpacing: 1 },
-  date: { fontFamily: FONTS.handwritten, fontSize: 19 }
+  date: { fontFamily: FONTS.handwritten, fontSize: 18 },
+  libraryButton: {
+    height: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill
+  }
 });

@@ -1,21 +1,22 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useEventsView } from "../../contexts/EventsViewContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { listExistingEventIds } from "../../database/events";
 import { useCalendarExport, useExportTask } from "../../hooks/useCalendarExport";
-import { useStoredQuery } from "../../hooks/useStoredQuery";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import IconButton from "../common/IconButton";
 import Notice from "../common/Notice";
 
 /** Confirms the last Register, and offers to export its events. */
 export default function RegisteredNotice() {
+  const { colors } = useTheme();
   const { registeredIds, updateView } = useEventsView();
   const { exportManyEvents } = useCalendarExport();
   // Some of the events may have been deleted since.
-  const { data: eventIds = [] } = useStoredQuery(listExistingEventIds, registeredIds);
+  const { data: eventIds = [] } = useDatabaseQuery(["events", "existingIds"], listExistingEventIds, registeredIds);
   const dismissNotice = () => updateView({ registeredIds: [] });
   const [exportRegistered] = useExportTask(async () => {
     if (await exportManyEvents(eventIds)) dismissNotice();
@@ -27,14 +28,14 @@ export default function RegisteredNotice() {
       icon={CircleCheck}
       tone="success"
       message={`${eventIds.length}件を登録しました`}
-      actionLabel="カレンダーへ"
+      actionLabel="カレンダーに追加"
       onAction={exportRegistered}
       trailing={
         <IconButton
           icon={X}
           size={18}
           label="閉じる"
-          color={COLORS.success}
+          color={colors.success}
           onPress={dismissNotice}
           style={styles.close}
         />

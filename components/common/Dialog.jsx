@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useDelayedFlag } from "../../hooks/useDelayedFlag";
 import AppText from "./AppText";
 
 /** A new dialog ignores taps for this long, so the second tap of a double tap cannot answer it. */
-export const DIALOG_INPUT_DELAY_MS = 400;
+const DIALOG_INPUT_DELAY_MS = 400;
 
 // A longer message wraps, and Japanese that wraps inside a word reads better aligned to the left.
 const MAX_CENTERED_LENGTH = 20;
@@ -22,6 +23,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useRef(null);
+  const isInputEnabled = useDelayedFlag(true, DIALOG_INPUT_DELAY_MS);
   const safePadding = {
     paddingTop: insets.top + SPACING.lg,
     paddingBottom: insets.bottom + SPACING.lg
@@ -29,7 +31,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
 
   useBackButton(() => onDismiss?.());
   useEffect(() => {
-    AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, "focus");
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus");
   }, []);
 
   return (
@@ -38,7 +40,7 @@ export default function Dialog({ title, message, onDismiss, children }) {
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View style={[styles.safeArea, safePadding]}>
+        <View testID={isInputEnabled ? undefined : "openingDialog"} style={[styles.safeArea, safePadding, !isInputEnabled && styles.inputDisabled]}>
           <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
           <View
             role="dialog"

@@ -4,7 +4,8 @@ import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-export default function SegmentedControl({ label, options, value, onChange }) {
+/** Each option is { value, label, icon }. With `isWide` the options share the full width. */
+export default function SegmentedControl({ label, options, value, isWide = false, onChange }) {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -18,9 +19,10 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isWide && styles.wideTarget]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.thumb }]}>
+              {option.icon && <option.icon size={15} color={colors.text} />}
               <AppText
                 size="caption"
                 isBold={isSelected}
@@ -47,7 +49,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill
   },
   target: { height: MIN_TOUCH_SIZE, justifyContent: "center" },
+  wideTarget: { flex: 1 },
   segment: {
+    flexDirection: "row",
+    gap: 6,
     height: 30,
     justifyContent: "center",
     minWidth: MIN_TOUCH_SIZE,

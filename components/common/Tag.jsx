@@ -4,16 +4,16 @@ import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 
 /** A read-only label, coloured by `tone` or by `palette`, a result of the theme's getChildColor. */
-export default function Tag({ label, icon: Icon, tone, palette, style }) {
+export default function Tag({ label, icon: Icon, tone, palette, isMultiline = false, style }) {
   const { colors, getToneColors } = useTheme();
   const accent = tone ? getToneColors(tone) : palette;
-  const pillStyle = [styles.pill, { backgroundColor: accent?.tint ?? colors.mutedSurface }, style];
+  const pillStyle = [styles.pill, isMultiline && styles.multiline, { backgroundColor: accent?.tint ?? colors.mutedSurface }, style];
   const text = (
     <AppText
       size={accent ? "small" : "caption"}
       isBold={Boolean(accent)}
       color={accent?.text}
-      numberOfLines={1}
+      numberOfLines={isMultiline ? undefined : 1}
       style={Icon ? styles.label : pillStyle}
     >
       {label}
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.pill
   },
+  multiline: { borderRadius: RADIUS.field },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 }
 });

@@ -8,3 +8,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores the ellipsizeMode of the month grid's titles. */
+[aria-label="日付"] [role="radio"] [dir="auto"] {
+  text-overflow: clip;
+}

@@ -1,5 +1,12 @@
 import { expectEventRows, expectItemFields } from "../support/assertions";
-import { getButton, getControl, getVisibleText, pressButton } from "../support/controls";
+import {
+  getButton,
+  getControl,
+  getHeading,
+  getVisibleText,
+  pressButton,
+  selectOption
+} from "../support/controls";
 import { openPreview } from "../support/preview";
 import { expect, test } from "../support/test";
 
@@ -43,6 +50,33 @@ test("dragging an item's handle changes the saved order", async ({ page }) => {
   await pressButton(page, "保存");
 
   await expectEventRows(page, ["5月20日(木)、遠足、持ち物 お弁当・帽子・水筒"]);
+});
+
+test("a swipe on the month grid shows the next month, and selects no day under the finger", async ({
+  page
+}) => {
+  await openPreview(page, { sample: SAMPLE });
+  await selectOption(page, "月");
+  const start = await getCenter(getControl(page, "radio", /^5月21日/));
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await movePointer(page, start, { x: start.x - 200, y: start.y });
+  await page.mouse.up();
+
+  await expect(getControl(page, "radio", "6月1日(火)")).toBeChecked();
+});
+
+test("a double click on an answer leaves the next dialog open", async ({ page }) => {
+  const events = [
+    { date: "2027-05-20", title: "遠足", calendarId: "family", calendarEventId: "entry" }
+  ];
+  await openPreview(page, { path: "/event/event-0", sample: { events } });
+  await pressButton(page, "予定を削除");
+
+  await getButton(page, "削除する").dblclick({ delay: 50 });
+
+  await expect(getHeading(page, "カレンダーからも削除しますか？")).toBeVisible();
 });
 
 test.describe("photo viewer", () => {

@@ -16,6 +16,17 @@ test.each([
 });
 
 test.each([
+  [{ classSchoolYear: 2027 }, true],
+  [{ classSchoolYear: 2028, grade: "age4" }, false],
+  [{ classSchoolYear: null, grade: "age4" }, true],
+  [{ classSchoolYear: null, createdAt: "2027-06-01T00:00:00Z" }, true]
+])("in April 2028 the class of %j is outdated: %s", (overrides, expected) => {
+  const child = createChild({ className: "うさぎ組", ...overrides });
+
+  expect(listPromotions([child], "2028-04-10")).toMatchObject([{ isClassOutdated: expected }]);
+});
+
+test.each([
   ["age4", "うさぎ組", "年中 うさぎ組"],
   [null, "うさぎ組", "うさぎ組"],
   [null, null, ""]

@@ -1,4 +1,4 @@
-import { getMonthRange, listMonthWeeks, shiftMonth } from "../monthGrid";
+import { countVisibleEvents, getMonthRange, listMonthWeeks, shiftMonth } from "../monthGrid";
 
 test("the range of a leap February ends on the 29th", () => {
   expect(getMonthRange("2028-02-10")).toEqual({ startDate: "2028-02-01", endDate: "2028-02-29" });
@@ -20,4 +20,13 @@ test("pads the first and last weeks with null", () => {
 
 test("a February that starts on Sunday has four weeks", () => {
   expect(listMonthWeeks("2026-02-01")).toHaveLength(4);
+});
+
+test.each([
+  [3, false, 3],
+  [4, false, 2],
+  [2, true, 2],
+  [3, true, 1]
+])("of %i events, with isHoliday %s, a cell shows %i", (eventCount, isHoliday, expected) => {
+  expect(countVisibleEvents(eventCount, isHoliday)).toBe(expected);
 });

@@ -3,6 +3,8 @@ export function findLayoutProblems(shownElements) {
   const TOLERANCE = 1.5;
   // An ellipsis may shorten a long name, but no label of up to this length.
   const MAX_UNTRUNCATED_LENGTH = 10;
+  // A day of the month grid shows only the start of each title. Its label has the whole.
+  const DAY_CELL = "[aria-label=日付] [role=radio]";
   const MIN_SCROLL_AREA_HEIGHT = 120;
   const AXES = [
     { start: "left", end: "right", overflow: "overflowX" },
@@ -44,11 +46,12 @@ export function findLayoutProblems(shownElements) {
       const glyphTop = top + (height - fontSize) / 2;
       return { name, element, left, right, top: glyphTop, bottom: glyphTop + fontSize };
     });
-    if (!hasEllipsis(style)) return boxes;
+    const isDayCellText = element.closest(DAY_CELL) !== null;
+    if (!hasEllipsis(style) && !isDayCellText) return boxes;
 
     const bounds = element.getBoundingClientRect();
     const isTruncated = boxes.some((box) => AXES.some((axis) => exceedsBounds(box, bounds, axis)));
-    if (isTruncated && element.textContent.length <= MAX_UNTRUNCATED_LENGTH) {
+    if (isTruncated && !isDayCellText && element.textContent.length <= MAX_UNTRUNCATED_LENGTH) {
       problems.add(`${name} is truncated`);
     }
     return boxes
