@@ -1,7 +1,8 @@
 import { RAIN_DATE_DAY_COUNT } from "../constants/limits";
 import { addDaysToDate } from "../utils/dates";
 import { selectRainDate } from "../utils/rainDate";
-import { cleanSingleLineText, normalizeForSearch, normalizeLabel } from "../utils/text";
+import { getSearchTerms } from "../utils/search";
+import { normalizeLabel } from "../utils/text";
 import {
   buildScopeCondition,
   EARLIEST_FIRST,
@@ -74,7 +75,7 @@ export function listEventsBetween(database, { startDate, endDate, filter }) {
 
 /** Finds events whose title, items or note contain every word of `query`, upcoming ones first. */
 export async function searchEvents(database, { query, today, limit, offset = 0 }) {
-  const terms = cleanSingleLineText(query).split(/\s+/).map(normalizeForSearch).filter(Boolean);
+  const terms = getSearchTerms(query);
   if (terms.length === 0) return [];
 
   const hasAllTerms = "NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)";

@@ -3,6 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Camera from "lucide-react-native/icons/camera";
 import Settings from "lucide-react-native/icons/settings";
 import TabBar from "../../components/common/TabBar";
+import IncomingShareListener from "../../components/Scan/IncomingShareListener";
 import { useReminderLifecycle } from "../../hooks/useReminderLifecycle";
 
 const TABS = [
@@ -14,13 +15,16 @@ const TABS = [
 export default function TabsLayout() {
   useReminderLifecycle();
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar tabs={TABS} {...props} />}
-    >
-      {TABS.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
-      ))}
-    </Tabs>
+    <>
+      <IncomingShareListener />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar tabs={TABS} {...props} />}
+      >
+        {TABS.map(({ name, label }) => (
+          <Tabs.Screen key={name} name={name} options={{ title: label }} />
+        ))}
+      </Tabs>
+    </>
   );
 }

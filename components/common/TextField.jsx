@@ -13,6 +13,7 @@ export default function TextField({
   error,
   inputRef,
   style,
+  inputStyle,
   ...inputProps
 }) {
   const { colors } = useTheme();
@@ -35,7 +36,8 @@ export default function TextField({
         style={[
           styles.input,
           { fontSize: TEXT_STYLES[size].fontSize, color: colors.text },
-          isBold && styles.bold
+          isBold && styles.bold,
+          inputStyle
         ]}
         {...inputProps}
       />

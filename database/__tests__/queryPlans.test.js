@@ -14,8 +14,9 @@ import {
   searchEvents
 } from "../events";
 import { deleteEventRows, updateItemPacked, writeEvents } from "../eventWrites";
+import { listSheets } from "../library";
 import { getNotificationIds, listEventsToRemind, updateNotificationIds } from "../reminders";
-import { hasScansInProgress } from "../scans";
+import { hasScansInProgress, listBatchScans } from "../scans";
 
 const today = "2027-05-12";
 const range = { startDate: today, endDate: today };
@@ -66,6 +67,9 @@ test.each([
   [writeEvents, [createEvent({ labels: ["水筒"] })], "items_by_event"],
   [deleteEventRows, { scanId: "id" }, "events_by_scan"],
   [updateItemPacked, "id", "sqlite_autoindex_items_1"],
+  [listSheets, { limit: 50 }, "scans_in_library"],
+  [listSheets, { filter: "hana", limit: 50 }, "scans_by_child"],
+  [listBatchScans, undefined, "scans_in_batch"],
   [hasScansInProgress, undefined, "scans_by_status"]
 ])("%p uses an index and scans no table (case %#)", async (query, parameter, indexName) => {
   const steps = await explainQuery(query, parameter);
