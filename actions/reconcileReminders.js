@@ -1,26 +1,37 @@
-import { MAX_CHILD_COUNT, MAX_REMINDER_COUNT } from "../constants/limits";
-import { listChildren } from "../database/children";
 import {
+  ADVANCE_REMINDER_DAY_COUNTS,
+  MAX_CHILD_COUNT,
+  MAX_REMINDER_COUNT
+} from "../constants/limits";
+import { loadChecklistInputs } from "../database/checklist";
+import {
+  findLastReminderDate,
   getNotificationIds,
-  listEventsToRemind,
+  listScheduledReminders,
+  replaceScheduledReminders,
   updateNotificationIds
 } from "../database/reminders";
-import { toDateString } from "../utils/dates";
+import { addDaysToDate, toDateString } from "../utils/dates";
 import { logError } from "../utils/logError";
 import { buildReminderPlan, isSameReminder } from "../utils/reminderPlan";
 
 // Tomorrow's reminders, one for each child and one for no child, drop out once their time passes.
-const LOADED_REMINDER_COUNT = MAX_REMINDER_COUNT + MAX_CHILD_COUNT + 1;
+// One reminder past the limit tells the plan that more follow.
+const LOADED_REMINDER_COUNT = MAX_REMINDER_COUNT + (MAX_CHILD_COUNT + 1) + 1;
+const MAX_ADVANCE_DAY_COUNT = Math.max(...ADVANCE_REMINDER_DAY_COUNTS);
+const MAX_DATE = "9999-12-31";
 
-export async function loadReminderPlan({ database, settings }, pendingReminders) {
-  const now = new Date();
-  // Both reads enter the database queue together, so no transaction comes between them.
-  const [children, events] = await Promise.all([
-    listChildren(database),
-    listEventsToRemind(database, { today: toDateString(now), reminderCount: LOADED_REMINDER_COUNT })
-  ]);
-  const { reminderTime } = settings.get();
-  return buildReminderPlan({ events, children, reminderTime, now, pendingReminders });
+const EMPTY_PLAN = { reminders: [], deliveredReminders: [] };
+
+async function loadReminderPlan({ database, settings }, state) {
+  const today = toDateString(state.now);
+  const lastDate = await findLastReminderDate(database, {
+    today,
+    reminderCount: LOADED_REMINDER_COUNT
+  });
+  const endDate = lastDate ? addDaysToDate(lastDate, MAX_ADVANCE_DAY_COUNT) : MAX_DATE;
+  const inputs = await loadChecklistInputs(database, { startDate: today, endDate });
+  return buildReminderPlan({ ...inputs, ...settings.get() }, state);
 }
 
 function listMissingReminders(reminders, otherReminders) {
@@ -43,27 +54,8 @@ async function applyToEach(reminders, operation) {
   return failedReminders;
 }
 
-async function storeNotificationIds(database, reminders) {
-  const storedIds = await getNotificationIds(database);
-  const expectedIds = new Map(
-    reminders.flatMap((reminder) => reminder.eventIds.map((eventId) => [eventId, reminder.id]))
-  );
-  const changes = [...new Set([...storedIds.keys(), ...expectedIds.keys()])]
-    .filter((eventId) => storedIds.get(eventId) !== expectedIds.get(eventId))
-    .map((eventId) => [eventId, expectedIds.get(eventId) ?? null]);
-  if (changes.length === 0) return;
-
-  await database.transact((transaction) => updateNotificationIds(transaction, changes), {
-    shouldNotify: false
-  });
-}
-
-/** Returns whether the pending reminders now match the plan. */
-async function applyReminderPlan(services, permission) {
-  const { notifier, database } = services;
-  const pending = await notifier.pending();
-  const plan = permission === "granted" ? await loadReminderPlan(services, pending) : [];
-
+/** Returns the reminders of `plan` that are now pending, and whether any operation failed. */
+async function applyReminderPlan(notifier, plan, pending) {
   const uncancelled = await applyToEach(listMissingReminders(pending, plan), ({ id }) =>
     notifier.cancel(id)
   );
@@ -77,20 +69,69 @@ async function applyReminderPlan(services, permission) {
   );
 
   const unscheduled = [...failed, ...missing.slice(freeCount)];
-  const scheduled = plan.filter((reminder) => !unscheduled.includes(reminder));
+  return {
+    scheduled: plan.filter((reminder) => !unscheduled.includes(reminder)),
+    hasFailed: uncancelled.length > 0 || unscheduled.length > 0
+  };
+}
+
+async function storeNotificationIds(database, reminders) {
+  const storedIds = await getNotificationIds(database);
+  const expectedIds = new Map(
+    reminders
+      .filter(({ dayCount }) => dayCount === 1)
+      .flatMap((reminder) => reminder.eventIds.map((eventId) => [eventId, reminder.id]))
+  );
+  const changes = [...new Set([...storedIds.keys(), ...expectedIds.keys()])]
+    .filter((eventId) => storedIds.get(eventId) !== expectedIds.get(eventId))
+    .map((eventId) => [eventId, expectedIds.get(eventId) ?? null]);
+  if (changes.length === 0) return;
+
+  await database.transact((transaction) => updateNotificationIds(transaction, changes), {
+    shouldNotify: false
+  });
+}
+
+async function storeScheduledReminders(database, reminders, storedReminders) {
+  const isUnchanged =
+    reminders.length === storedReminders.length &&
+    listMissingReminders(reminders, storedReminders).length === 0;
+  if (isUnchanged) return;
+
+  await database.transact((transaction) => replaceScheduledReminders(transaction, reminders), {
+    shouldNotify: false
+  });
+}
+
+async function updateReminders(services) {
+  const { notifier, database, reminderStatus } = services;
+  const permission = await notifier.getPermission();
+  reminderStatus.update({ permission });
+
+  const pendingReminders = await notifier.pending();
+  const scheduledReminders = await listScheduledReminders(database);
+  const now = new Date();
+  const { reminders, deliveredReminders } =
+    permission === "granted"
+      ? await loadReminderPlan(services, { now, pendingReminders, scheduledReminders })
+      : EMPTY_PLAN;
+
+  const { scheduled, hasFailed } = await applyReminderPlan(notifier, reminders, pendingReminders);
+  const upcomingReminders = scheduled.filter(({ fireAt }) => fireAt > now);
+  reminderStatus.update({ hasFailed, upcomingReminders, deliveredReminders });
+
+  const knownReminders = [...deliveredReminders, ...scheduled];
+  await storeScheduledReminders(database, knownReminders, scheduledReminders).catch(logError);
   await storeNotificationIds(database, scheduled).catch(logError);
-  return uncancelled.length === 0 && unscheduled.length === 0;
 }
 
 /** Makes the notifier match the plan, and reports the outcome in reminderStatus. Never rejects. */
 export async function reconcileReminders(services) {
-  const { notifier, reminderStatus } = services;
   try {
-    const permission = await notifier.getPermission();
-    reminderStatus.update({ permission });
-    reminderStatus.update({ hasFailed: !(await applyReminderPlan(services, permission)) });
+    await updateReminders(services);
   } catch (error) {
     logError(error);
-    reminderStatus.update({ hasFailed: true });
+    // What is pending is unknown now, so no screen may promise a reminder.
+    services.reminderStatus.update({ hasFailed: true, upcomingReminders: [] });
   }
 }

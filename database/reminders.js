@@ -1,19 +1,42 @@
-import { EARLIEST_FIRST, selectEvents } from "./eventRows";
+import { upsertRows } from "./upsertRows";
 
 // The same expression as the partial index events_to_remind, or SQLite does not use it.
 const NEEDS_REMINDER = "remind_enabled = 1 AND is_submitted = 0";
 
-/** Lists the events after `today`, through the day that completes `reminderCount` reminders. */
-export function listEventsToRemind(database, { today, reminderCount }) {
-  return selectEvents(
-    database,
-    `WHERE ${NEEDS_REMINDER} AND date > ? AND date <= (
-      SELECT max(date) FROM (
-        SELECT DISTINCT date, child_id FROM events
-        WHERE ${NEEDS_REMINDER} AND date > ? ORDER BY date LIMIT ?
-      )
-    ) ${EARLIEST_FIRST}`,
-    [today, today, reminderCount]
+/** Returns the event date that completes `reminderCount` evening reminders, or null with fewer. */
+export async function findLastReminderDate(database, { today, reminderCount }) {
+  const row = await database.getFirst(
+    `SELECT DISTINCT date, child_id FROM events
+    WHERE ${NEEDS_REMINDER} AND date > ? ORDER BY date LIMIT 1 OFFSET ?`,
+    [today, reminderCount - 1]
+  );
+  return row?.date ?? null;
+}
+
+export async function listScheduledReminders(database) {
+  const rows = await database.getAll(
+    "SELECT id, fire_at AS fireAt, title, body FROM scheduled_reminders"
+  );
+  return rows.map((row) => ({ ...row, fireAt: new Date(row.fireAt) }));
+}
+
+export async function replaceScheduledReminders(transaction, reminders) {
+  const rows = reminders.map(({ id, fireAt, title, body }) => ({
+    id,
+    fire_at: fireAt.getTime(),
+    title,
+    body
+  }));
+  await transaction.run("DELETE FROM scheduled_reminders");
+  await upsertRows(transaction, "scheduled_reminders", rows);
+}
+
+/** Changes the advance reminder of the deadlines after `today` that have `previousDayCount`. */
+export function updateDeadlineAdvance(transaction, { today, previousDayCount, dayCount }) {
+  return transaction.run(
+    `UPDATE events SET advance_reminder_day_count = ?
+    WHERE date > ? AND kind = 'deadline' AND advance_reminder_day_count IS ?`,
+    [dayCount, today, previousDayCount]
   );
 }
 

@@ -2,6 +2,8 @@ import { upsertRows } from "./upsertRows";
 
 // The routine is what a parent packs apart from events: weekly items, their pauses, one-off items.
 
+const SELECT_PAUSES = `
+  SELECT id, child_id AS childId, name, start_date AS startDate, end_date AS endDate FROM pauses`;
 const SELECT_ONE_OFF_ITEMS = "SELECT id, child_id AS childId, date, label FROM one_off_items";
 const SELECT_PACKED_MARKS = "SELECT date, item_id AS itemId FROM packed_marks";
 
@@ -13,10 +15,19 @@ export async function listWeeklyItems(database) {
 }
 
 export function listPauses(database) {
-  return database.getAll(
-    `SELECT id, child_id AS childId, name, start_date AS startDate, end_date AS endDate
-    FROM pauses ORDER BY start_date, rowid`
-  );
+  return database.getAll(`${SELECT_PAUSES} ORDER BY start_date, rowid`);
+}
+
+export function getPause(database, id) {
+  return database.getFirst(`${SELECT_PAUSES} WHERE id = ?`, [id]);
+}
+
+export async function loadWeeklyRules(database) {
+  const [weeklyItems, pauses] = await Promise.all([
+    listWeeklyItems(database),
+    listPauses(database)
+  ]);
+  return { weeklyItems, pauses };
 }
 
 export function listOneOffItems(database, { startDate, endDate }) {

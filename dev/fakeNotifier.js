@@ -50,6 +50,7 @@ export function createFakeNotifier() {
       return () => tapListeners.delete(listener);
     },
     openExactAlarmSettings: null,
+    areExactAlarmsOffByDefault: false,
 
     store,
     setFailing: (isFailing) => store.update({ isFailing }),

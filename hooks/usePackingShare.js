@@ -1,15 +1,23 @@
-import { useChildren } from "../contexts/ChildrenContext";
+import { shareComingWeek } from "../actions/checklist";
 import { useServices } from "../contexts/ServicesContext";
-import { formatPackingList } from "../utils/eventText";
+import { useShowSnackbar } from "../contexts/SnackbarContext";
+import { formatChecklist } from "../utils/checklistText";
 import { useTask } from "./useTask";
 
-export function usePackingShare(date, events) {
+function useShareTask(task) {
+  const [share] = useTask(task, "共有できませんでした", "もう一度お試しください。");
+  return share;
+}
+
+export function useChecklistShare(date, sections, hiddenSections) {
   const { system } = useServices();
-  const children = useChildren();
-  const [sharePackingList] = useTask(
-    () => system.shareText(formatPackingList({ date, events, children })),
-    "共有できませんでした",
-    "もう一度お試しください。"
-  );
-  return sharePackingList;
+  return useShareTask(() => system.shareText(formatChecklist(date, sections, hiddenSections)));
+}
+
+export function useWeekShare() {
+  const services = useServices();
+  const showSnackbar = useShowSnackbar();
+  return useShareTask(async () => {
+    if (!(await shareComingWeek(services))) showSnackbar("明日からの1週間に予定はありません");
+  });
 }

@@ -5,13 +5,14 @@ import { Platform } from "react-native";
 
 const CHANNEL_ID = "reminders";
 const ANDROID_12_API_LEVEL = 31;
+const ANDROID_14_API_LEVEL = 34;
 
 /** Creates Android's channel, or returns it with the user's changes. Returns null on iOS. */
 async function ensureChannel() {
   if (Platform.OS !== "android") return null;
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "持ち物のお知らせ",
-    description: "予定の前日に、持ち物をお知らせします",
+    name: "持ち物の通知",
+    description: "予定と持ち物を、前もって通知します",
     importance: Notifications.AndroidImportance.HIGH
   });
 }
@@ -120,6 +121,7 @@ export function createNotifier() {
     },
     subscribeToTaps,
     openExactAlarmSettings:
-      isAndroid && Platform.Version >= ANDROID_12_API_LEVEL ? openExactAlarmSettings : null
+      isAndroid && Platform.Version >= ANDROID_12_API_LEVEL ? openExactAlarmSettings : null,
+    areExactAlarmsOffByDefault: isAndroid && Platform.Version >= ANDROID_14_API_LEVEL
   };
 }

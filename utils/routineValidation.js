@@ -46,7 +46,10 @@ export const pauseSchema = z
     error: "期間は1年以内にしてください"
   });
 
-/** Returns a message for each invalid field. */
-export function validatePause(input) {
-  return collectMessages(pauseSchema.safeParse(input));
+/** Returns a message for each invalid field. A pause that has ended would not be listed. */
+export function validatePause(input, today) {
+  return {
+    ...(input.endDate < today && { endDate: "終わりの日は、今日以降にしてください" }),
+    ...collectMessages(pauseSchema.safeParse(input))
+  };
 }

@@ -1,37 +1,46 @@
-import { useChildren } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
-import { listEventsBetween } from "../../database/events";
-import { useStoredQuery } from "../../hooks/useStoredQuery";
-import { useSetting } from "../../hooks/useStores";
-import { addDaysToDate } from "../../utils/dates";
-import { sortEventsByChild } from "../../utils/packing";
+import { hasEvents } from "../../database/events";
+import { useChecklists } from "../../hooks/useChecklists";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { addDaysToDate, getWeekdayName } from "../../utils/dates";
+import { isTodayChecklistCurrent, listLaterPackingDates } from "../../utils/packingDays";
 import PackingCard from "./PackingCard";
+import TomorrowActions from "./TomorrowActions";
 
-/** Tomorrow's items, and in the morning today's as well. */
+/** Tomorrow's checklist, today's while it is current, and before days off the next school day's. */
 export default function PackingCards() {
-  const { today, isMorning } = useClock();
-  const children = useChildren();
-  const filter = useSetting("eventFilter");
+  const { today, hour } = useClock();
   const tomorrow = addDaysToDate(today, 1);
-  const { data = [] } = useStoredQuery(listEventsBetween, {
-    startDate: today,
-    endDate: tomorrow,
-    filter
-  });
-  const eventsToPack = data.filter((event) => event.items.length > 0 && !event.isSubmitted);
+  const laterDates = listLaterPackingDates(today);
+  const { query, checklists } = useChecklists([today, tomorrow, ...laterDates]);
+  const hasAnyEvent = useDatabaseQuery(["events", "exist"], hasEvents).data;
+  if (!checklists) return null;
 
-  function renderCard(title, date) {
-    const events = sortEventsByChild(
-      eventsToPack.filter((event) => event.date === date),
-      children
-    );
-    return events.length > 0 && <PackingCard title={title} date={date} events={events} />;
-  }
+  const [todaySections, tomorrowSections, ...laterSections] = checklists;
+  // The first launch shows nothing but the invitation to scan.
+  const isInUse = hasAnyEvent || query.data.weeklyItems.length > 0 || tomorrowSections.length > 0;
 
   return (
     <>
-      {isMorning && renderCard("きょうの持ち物", today)}
-      {renderCard("あしたの持ち物", tomorrow)}
+      {todaySections.length > 0 && isTodayChecklistCurrent(todaySections, hour) && (
+        <PackingCard title="きょうの持ち物" date={today} sections={todaySections} />
+      )}
+      {isInUse && (
+        <PackingCard title="あしたの持ち物" date={tomorrow} sections={tomorrowSections}>
+          <TomorrowActions date={tomorrow} />
+        </PackingCard>
+      )}
+      {laterDates.map(
+        (date, index) =>
+          laterSections[index].length > 0 && (
+            <PackingCard
+              key={date}
+              title={`${getWeekdayName(date)}曜日の持ち物`}
+              date={date}
+              sections={laterSections[index]}
+            />
+          )
+      )}
     </>
   );
 }

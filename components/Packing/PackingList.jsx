@@ -1,41 +1,46 @@
+import Plus from "lucide-react-native/icons/plus";
 import Share from "lucide-react-native/icons/share";
 import { StyleSheet } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
-import { useChildren } from "../../contexts/ChildrenContext";
 import { useClock } from "../../contexts/ClockContext";
-import { listEventsBetween } from "../../database/events";
-import { usePackingShare } from "../../hooks/usePackingShare";
-import { useStoredQuery } from "../../hooks/useStoredQuery";
+import { useTheme } from "../../contexts/ThemeContext";
+import { useChecklists } from "../../hooks/useChecklists";
+import { useOneOffItemDialog } from "../../hooks/useOneOffItemDialog";
+import { useChecklistShare } from "../../hooks/usePackingShare";
+import { getPackingProgress } from "../../utils/checklist";
+import { formatRemainingCount, NO_ITEMS_TEXT } from "../../utils/checklistText";
 import { formatDate } from "../../utils/dates";
-import { countPackedItems, sortEventsByChild } from "../../utils/packing";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Footer from "../common/Footer";
+import IconButton from "../common/IconButton";
 import MascotMessage from "../common/MascotMessage";
 import NotFoundMessage from "../common/NotFoundMessage";
 import Page from "../common/Page";
 import QueryFallback from "../common/QueryFallback";
-import PackingEvent from "./PackingEvent";
+import PackingSection from "./PackingSection";
 
-/** Every event of `date` with its checklist, whatever the filter is. A reminder opens this. */
+function listRemarks({ event, items }) {
+  const hasNothingToCheck = items.length === 0 && event.kind !== "deadline";
+  return [hasNothingToCheck && NO_ITEMS_TEXT, event?.note].filter(Boolean);
+}
+
+/** The whole checklist of `date`, whatever the filter is. A reminder opens this. */
 export default function PackingList({ date }) {
+  const { colors } = useTheme();
   const { today } = useClock();
-  const query = useStoredQuery(listEventsBetween, {
-    startDate: date,
-    endDate: date,
-    filter: "all"
-  });
-  const events = sortEventsByChild(query.data ?? [], useChildren());
-  const sharePackingList = usePackingShare(date, events);
-  const { packedCount, itemCount } = countPackedItems(events);
+  const { query, checklists } = useChecklists([date]);
+  const sections = checklists?.[0] ?? [];
+  const shareChecklist = useChecklistShare(date, sections);
+  const askForItem = useOneOffItemDialog(date);
+  const { remainingCount, isComplete } = getPackingProgress(sections);
   const title = `${formatDate(date, today)}の支度`;
 
-  if (events.length === 0) {
+  if (sections.length === 0) {
     return (
       <Page title={title}>
-        {query.data ? (
+        {checklists ? (
           <NotFoundMessage
             title="この日の予定はありません"
             detail="変更または削除された可能性があります。"
@@ -47,34 +52,30 @@ export default function PackingList({ date }) {
     );
   }
 
+  const addButton = (
+    <IconButton icon={Plus} label="持ち物を追加" onPress={() => askForItem("持ち物を追加")} />
+  );
   const footer = (
     <Footer>
-      <Button label="家族に共有する" icon={Share} variant="outline" onPress={sharePackingList} />
+      <Button label="家族に共有する" icon={Share} variant="outline" onPress={shareChecklist} />
     </Footer>
   );
   return (
-    <Page title={title} footer={footer}>
-      {events.map((event) => (
-        <Card key={event.id} style={styles.card}>
-          <PackingEvent event={event} />
-          {event.items.length === 0 && (
-            <AppText size="caption" color={COLORS.secondaryText} style={styles.remark}>
-              持ち物の登録はありません
+    <Page title={title} trailing={addButton} footer={footer}>
+      {sections.map((section) => (
+        <Card key={section.key} style={styles.card}>
+          <PackingSection date={date} section={section} />
+          {listRemarks(section).map((remark) => (
+            <AppText key={remark} size="caption" color={colors.secondaryText} style={styles.remark}>
+              {remark}
             </AppText>
-          )}
-          {Boolean(event.note) && (
-            <AppText size="caption" color={COLORS.secondaryText} style={styles.remark}>
-              {event.note}
-            </AppText>
-          )}
+          ))}
         </Card>
       ))}
-      {itemCount > 0 &&
-        (packedCount === itemCount ? (
-          <MascotMessage expression="cheering" title="準備できました！" />
-        ) : (
-          <MascotMessage title={`持ち物は、あと${itemCount - packedCount}点です`} />
-        ))}
+      {isComplete && <MascotMessage expression="cheering" title="準備できました！" />}
+      {remainingCount > 0 && (
+        <MascotMessage title={`持ち物は、${formatRemainingCount(remainingCount)}`} />
+      )}
     </Page>
   );
 }

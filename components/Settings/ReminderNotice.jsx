@@ -3,6 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { requestNotificationPermission, syncReminders } from "../../actions/reminders";
 import { useServices } from "../../contexts/ServicesContext";
 import { useReminderStatus } from "../../hooks/useStores";
+import { FAILED_TEXT, isPermissionMissing } from "../../utils/reminderState";
 import Notice from "../common/Notice";
 
 /** Appears whenever reminders would not arrive. */
@@ -10,7 +11,7 @@ export default function ReminderNotice() {
   const services = useServices();
   const { permission, hasFailed } = useReminderStatus();
 
-  if (permission === "denied" || permission === "undetermined") {
+  if (isPermissionMissing(permission)) {
     // iOS lists an app's notification settings only after the app has asked once.
     const canAsk = permission === "undetermined";
     return (
@@ -28,7 +29,7 @@ export default function ReminderNotice() {
   return (
     <Notice
       icon={TriangleAlert}
-      message="通知を予約できませんでした"
+      message={FAILED_TEXT}
       actionLabel="再試行"
       onAction={() => syncReminders(services)}
     />

@@ -1,23 +1,33 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import { useReminderStatus } from "../../hooks/useStores";
 import { formatRelativeDate, formatTime, toDateString, toTimeString } from "../../utils/dates";
+import { isPermissionMissing, OFF_TEXT } from "../../utils/reminderState";
 import AppText from "../common/AppText";
 import Mascot from "../common/Mascot";
 
-/** Looks like the notification that `reminder` will be. `reminder` is null when there is none. */
-export default function ReminderPreview({ reminder }) {
+function formatHeading({ permission, hasFailed, upcomingReminders: [reminder] }, today) {
+  if (isPermissionMissing(permission)) return OFF_TEXT;
+  if (!reminder) return hasFailed ? "予約できている通知はありません" : "次の通知はまだありません";
+  const date = formatRelativeDate(toDateString(reminder.fireAt), today);
+  return `次の通知　${date} ${formatTime(toTimeString(reminder.fireAt))}`;
+}
+
+/** Looks like the next notification that is pending. */
+export default function ReminderPreview() {
+  const { colors } = useTheme();
   const { today } = useClock();
-  const heading = reminder
-    ? `次のお知らせ　${formatRelativeDate(toDateString(reminder.fireAt), today)} ${formatTime(toTimeString(reminder.fireAt))}`
-    : "次のお知らせはまだありません";
+  const status = useReminderStatus();
+  const [reminder] = status.upcomingReminders;
+
   return (
-    <View accessible style={styles.preview}>
+    <View accessible style={[styles.preview, { backgroundColor: colors.mutedSurface }]}>
       <Mascot size={40} expression={reminder ? "smiling" : "sleeping"} />
       <View style={styles.texts}>
-        <AppText size="small" color={COLORS.secondaryText}>
-          {heading}
+        <AppText size="small" color={colors.secondaryText}>
+          {formatHeading(status, today)}
         </AppText>
         {reminder && (
           <>
@@ -41,8 +51,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginBottom: SPACING.md,
     padding: SPACING.md,
-    borderRadius: 16,
-    backgroundColor: COLORS.mutedSurface
+    borderRadius: 16
   },
   texts: { flex: 1 }
 });

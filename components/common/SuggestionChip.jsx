@@ -1,17 +1,17 @@
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-/** A value that one tap adds. */
-export default function SuggestionChip({ label, spokenLabel = `${label}を追加`, onPress }) {
+/** A value that one tap adds, or without the icon, sets. */
+export default function SuggestionChip({ label, spokenLabel, hasIcon = true, onPress }) {
   const { colors } = useTheme();
   return (
-    <Touchable label={spokenLabel} onPress={onPress} style={styles.target}>
+    <Touchable label={spokenLabel ?? `${label}を追加`} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { borderColor: colors.primary }]}>
-        <Plus size={14} color={colors.primary} style={styles.icon} />
+        {hasIcon && <Plus size={14} color={colors.primary} style={styles.icon} />}
         <AppText size="caption" isBold color={colors.primary} style={styles.label}>
           {label}
         </AppText>
@@ -28,9 +28,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderStyle: "dashed",
-    borderRadius: RADIUS.pill
+    borderRadius: 16
   },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 }

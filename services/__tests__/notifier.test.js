@@ -115,8 +115,8 @@ if (Platform.OS === "android") {
 
     const { setChannel, requestPermissions } = nativeNotifications;
     expect(setChannel).toHaveBeenCalledWith("reminders", {
-      name: "持ち物のお知らせ",
-      description: "予定の前日に、持ち物をお知らせします",
+      name: "持ち物の通知",
+      description: "予定と持ち物を、前もって通知します",
       importance: AndroidImportance.HIGH
     });
     expect(setChannel.mock.invocationCallOrder[0]).toBeLessThan(
@@ -137,6 +137,13 @@ if (Platform.OS === "android") {
       "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
       { data: "package:app.ashitaku" }
     );
+  });
+
+  test.each([
+    [33, false],
+    [34, true]
+  ])("at API level %i, areExactAlarmsOffByDefault is %s", (version, expected) => {
+    expect(createNotifierOnVersion(version).areExactAlarmsOffByDefault).toBe(expected);
   });
 
   test("sets the alarms again after the exact alarm page", async () => {

@@ -1,85 +1,79 @@
-import { createChild, createEvent } from "../../test/factories";
-import {
-  buildReminderPlan,
-  formatReminder,
-  getDateFromReminderId,
-  getReminderDate
-} from "../reminderPlan";
+import { createEvent } from "../../test/factories";
+import { createPlanInputs, createWeeklyItem } from "../../test/routineFactories";
+import { addDaysToDate } from "../dates";
+import { buildReminderPlan } from "../reminderPlan";
 
-function buildPlan(events, options) {
-  const now = new Date(2027, 4, 11, 12, 0);
-  return buildReminderPlan({ events, children: [], reminderTime: "19:00", now, ...options });
+const OPEN_APP_LINE = "\nこの先も通知を受け取るには、あしたくを開いてください";
+
+function listReminders(overrides, time = "12:00", state = {}) {
+  const now = new Date(`2027-05-11T${time}`);
+  return buildReminderPlan(createPlanInputs(overrides), { now, ...state }).reminders;
 }
 
-test.each([
-  ["2027-05-12", new Date(2027, 4, 11, 20, 30)],
-  ["2028-01-01", new Date(2027, 11, 31, 20, 30)],
-  ["2028-03-01", new Date(2028, 1, 29, 20, 30)],
-  ["2027-03-15", new Date(2027, 2, 14, 20, 30)],
-  ["2027-11-08", new Date(2027, 10, 7, 20, 30)]
-])("the reminder for %s is at the local time on the day before", (date, expected) => {
-  expect(getReminderDate(date, "20:30")).toEqual(expected);
+function createDailyEvents(dayCount) {
+  return Array.from({ length: dayCount }, (_, index) =>
+    createEvent({ date: addDaysToDate("2027-05-12", index) })
+  );
+}
+
+test("plans no reminder for an event today", () => {
+  expect(listReminders({ events: [createEvent({ date: "2027-05-11" })] })).toEqual([]);
 });
 
-test("lists the items under the child's name and the title", () => {
-  const event = createEvent({ labels: ["水筒", "お弁当"] });
-
-  expect(formatReminder([event], createChild())).toEqual({
-    title: "はな：明日は遠足",
-    body: "持ち物：水筒・お弁当"
-  });
-});
-
-test("says so when an event has no items", () => {
-  expect(formatReminder([createEvent()], null).body).toBe("持ち物の登録はありません");
-});
-
-test("combines events with one line each", () => {
-  const events = [createEvent({ labels: ["水筒"] }), createEvent({ title: "身体測定" })];
-
-  expect(formatReminder(events, createChild())).toEqual({
-    title: "はな：明日は遠足・身体測定",
-    body: "【遠足】持ち物：水筒\n【身体測定】持ち物の登録はありません"
-  });
-});
-
-test("labels a rain date", () => {
-  const event = createEvent({ kind: "rainDate" });
-
-  expect(formatReminder([event], null).title).toBe("明日は遠足（予備日）");
-});
-
-test("keeps siblings' reminders for one day separate", () => {
-  const children = [createChild(), createChild({ name: "そら" })];
-  const events = children.map((child) => createEvent({ childId: child.id }));
-
-  expect(buildPlan(events, { children })).toMatchObject([
-    { title: "はな：明日は遠足" },
-    { title: "そら：明日は遠足" }
+test("plans the reminder of an event that is years away", () => {
+  expect(listReminders({ events: [createEvent({ date: "2099-01-01" })] })).toMatchObject([
+    { fireAt: new Date("2098-12-31T19:00") }
   ]);
 });
 
+test("plans 60 reminders for one weekly item", () => {
+  expect(listReminders({ weeklyItems: [createWeeklyItem("上履き", [1])] })).toHaveLength(60);
+});
+
+test("plans nothing for a weekly item without a weekday", () => {
+  expect(listReminders({ weeklyItems: [createWeeklyItem("上履き", [])] })).toEqual([]);
+});
+
 test.each([
-  { date: "2027-05-11" },
-  { remindEnabled: false },
-  { kind: "deadline", isSubmitted: true }
-])("plans no reminder for %j", (overrides) => {
-  expect(buildPlan([createEvent(overrides)])).toEqual([]);
+  [60, []],
+  [61, [59]]
+])("of %i reminders, those at %j ask the parent to open the app", (count, expectedIndexes) => {
+  const reminders = listReminders({ events: createDailyEvents(count) });
+
+  const indexes = reminders.flatMap(({ body }, index) =>
+    body.endsWith(OPEN_APP_LINE) ? index : []
+  );
+  expect(indexes).toEqual(expectedIndexes);
 });
 
-test("drops an overdue reminder whose text has changed", () => {
-  const pendingReminders = buildPlan([createEvent()]);
-  const now = new Date(2027, 4, 11, 19, 5);
+describe("with tonight's reminder scheduled for 19:00", () => {
+  const events = [createEvent()];
+  const changedEvents = [createEvent({ labels: ["水筒"] })];
+  const scheduled = listReminders({ events });
 
-  expect(buildPlan([createEvent({ labels: ["水筒"] })], { now, pendingReminders })).toEqual([]);
-});
+  test("drops it when it is overdue and its text has changed", () => {
+    const state = { pendingReminders: scheduled };
 
-test("reads the event date from a reminder's id", () => {
-  const [reminder] = buildPlan([createEvent()]);
+    expect(listReminders({ events: changedEvents }, "19:05", state)).toEqual([]);
+  });
 
-  expect(getDateFromReminderId(reminder.id)).toBe("2027-05-12");
-});
+  test("keeps its time, with the current text, when the new time has passed", () => {
+    const inputs = { events: changedEvents, reminderTime: "17:00" };
 
-test("reads no date from another notification's id", () => {
-  expect(getDateFromReminderId("test-notification")).toBeNull();
+    expect(listReminders(inputs, "18:00", { pendingReminders: scheduled })).toMatchObject([
+      { fireAt: new Date("2027-05-11T19:00"), body: "持ち物：水筒" }
+    ]);
+  });
+
+  test("does not repeat it at a later time once it has been delivered", () => {
+    const state = { scheduledReminders: scheduled };
+
+    expect(listReminders({ events, reminderTime: "21:00" }, "20:00", state)).toEqual([]);
+  });
+
+  test("sends it again at a later time when its text has changed since delivery", () => {
+    const inputs = { events: changedEvents, reminderTime: "21:00" };
+
+    expect(listReminders(inputs, "20:00", { scheduledReminders: scheduled })).toHaveLength(1);
+  });
 });
