@@ -6,6 +6,8 @@ const TITLES = "遠足 身体測定 授業参観 調理実習 避難訓練 誕�
   " "
 );
 const ITEM_LABELS = "水筒 お弁当 レジャーシート 体操服 タオル エプロン 上ばき 名札 帽子".split(" ");
+const WEEKLY_LABELS =
+  "上履き 給食袋 白衣 ハンカチ コップ 図書袋 絵の具 習字道具 縄跳び 連絡帳".split(" ");
 const SAMPLE_SCAN_COUNT = 125;
 const SAMPLE_EVENTS_PER_DAY = 4;
 
@@ -15,7 +17,21 @@ const FAMILY = {
     { name: "はな", grade: "age4", className: "さくら組" },
     { name: "そら", grade: "elementary2", className: "1組" }
   ],
-  scans: [{ childIndex: 0, pageCount: 1 }],
+  scans: [
+    {
+      childIndex: 0,
+      title: "園だより",
+      text: "園だより\n行事予定\n遠足 水筒・お弁当・レジャーシート\n身体測定 体操服"
+    },
+    {
+      childIndex: 1,
+      dayOffset: -20,
+      pageCount: 0,
+      isPinned: true,
+      title: "台風のときの登下校",
+      text: "台風のときの登下校\n午前7時に暴風警報が出ている場合は、臨時休校とします。\n登校後に警報が出た場合は、お迎えをお願いします。"
+    }
+  ],
   events: [
     { dayOffset: -4, title: "交通安全教室", childIndex: 1, items: ["帽子"] },
     {
@@ -30,7 +46,13 @@ const FAMILY = {
       note: "歩きやすい靴で登園してください。"
     },
     { dayOffset: 3, title: "保健調査票の提出", childIndex: 1, kind: "deadline" },
-    { dayOffset: 4, title: "授業参観", childIndex: 1, items: ["スリッパ", "名札"] },
+    {
+      dayOffset: 4,
+      title: "授業参観",
+      childIndex: 1,
+      dismissalTime: "14:30",
+      items: ["スリッパ", "名札"]
+    },
     { dayOffset: 7, title: "身体測定", childIndex: 0, scanIndex: 0 },
     { dayOffset: 7, title: "調理実習", childIndex: 1, items: ["エプロン", "三角巾", "マスク"] },
     { dayOffset: 10, title: "遠足", childIndex: 0, scanIndex: 0, kind: "rainDate" },
@@ -39,6 +61,13 @@ const FAMILY = {
     { dayOffset: 16, title: "避難訓練", childIndex: 1, items: ["防災ずきん"] },
     { dayOffset: 16, title: "誕生会", childIndex: 0, scanIndex: 0 },
     { dayOffset: 24, title: "資源回収", startTime: "08:00" }
+  ],
+  weeklyItems: [
+    { childIndex: 1, label: "上履き", weekdays: [1] },
+    { childIndex: 1, label: "体操服", weekdays: [1, 4] },
+    { childIndex: 1, label: "給食袋", weekdays: [1, 2, 3, 4, 5] },
+    { childIndex: 0, label: "お昼寝布団", weekdays: [1] },
+    { childIndex: 0, label: "カラー帽子", weekdays: [1] }
   ]
 };
 
@@ -87,6 +116,11 @@ function createLargeSample(eventCount) {
       childIndex: index % childCount,
       scanIndex: index % SAMPLE_SCAN_COUNT,
       items: createList(5, (offset) => ITEM_LABELS[(index + offset) % ITEM_LABELS.length])
+    })),
+    weeklyItems: createList(childCount * WEEKLY_LABELS.length, (index) => ({
+      childIndex: Math.floor(index / WEEKLY_LABELS.length),
+      label: WEEKLY_LABELS[index % WEEKLY_LABELS.length],
+      weekdays: [1 + (index % 5)]
     }))
   };
 }

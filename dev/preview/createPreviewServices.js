@@ -89,6 +89,7 @@ export async function createPreviewServices(fakes, stores) {
     reader: createPreviewReader(fakes, stores, photos),
     notifier: {
       ...fakes.notifier,
+      areExactAlarmsOffByDefault: hasExactAlarmSettings,
       openExactAlarmSettings: hasExactAlarmSettings ? previewSystem.openSettings : null
     },
     calendar: fakes.calendar,

@@ -13,7 +13,7 @@ export const SETTINGS_STATES = [
     text: "はな：明日は遠足",
     isLong: true
   },
-  { name: "settings-reminder-time", steps: [press(/^前日のお知らせ/)], text: "お知らせの時刻" },
+  { name: "settings-reminder-time", steps: [press(/^前日の通知/)], text: "前日の通知の時刻" },
   { name: "child", steps: [press("キャンセル", /^はな/)], text: "お子さまの情報" },
   { name: "child-delete", steps: [press("お子さまを削除")], text: "「はな」を削除しますか？" },
   {

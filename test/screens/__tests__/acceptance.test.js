@@ -88,7 +88,7 @@ test("6. reminder time change: all three reminders move to 20:30", async () => {
   const dates = ["2027-05-12", "2027-05-20", "2027-06-01"];
   const device = await openApp("/settings", { events: dates.map((date) => createEvent({ date })) });
 
-  await pickTime("前日のお知らせ、19:00", "20:30");
+  await pickTime("前日の通知、19:00", "20:30");
 
   expect(await listReminders(device)).toEqual([
     "2027-05-11 20:30 明日は遠足",
