@@ -1,14 +1,13 @@
-import { convertToBox } from "./raster/bounds.js";
 import { findLayout } from "./layout/findLayout.js";
 import { normalizePage } from "./normalize/normalizePage.js";
+import { convertToBox } from "./raster/bounds.js";
 import { cropLine } from "./recognize/cropLine.js";
 
 /**
- * Runs the stages before recognition. The result has the shape of a recognized page, except that
- * each line holds the `parts` to recognize in place of its text.
+ * Returns the `lines` and `tables` of a level page of dark print on white, given as `{ image,
+ * inkThreshold, characterSize? }`. Each line holds the `parts` to recognize in place of its text.
  */
-export async function analyzePage({ jpeg, quarterTurnCount }) {
-  const page = await normalizePage(jpeg, quarterTurnCount);
+export function analyzeLayout(page) {
   const { image, lines, tables } = findLayout(page);
   const describeLine = (line) => ({ box: convertToBox(line), parts: cropLine(image, line) });
   const describeCell = (cell) => ({
@@ -20,11 +19,6 @@ export async function analyzePage({ jpeg, quarterTurnCount }) {
     lines: cell.lines.map(describeLine)
   });
   return {
-    width: image.width,
-    height: image.height,
-    homography: page.homography,
-    quarterTurnCount: page.quarterTurnCount,
-    sheets: [{ box: { x: 0, y: 0, width: image.width, height: image.height } }],
     lines: lines.map(describeLine),
     tables: tables.map((table) => ({
       box: convertToBox(table),
@@ -32,5 +26,19 @@ export async function analyzePage({ jpeg, quarterTurnCount }) {
       columnCount: table.columnCount,
       cells: table.cells.map(describeCell)
     }))
+  };
+}
+
+/** Runs the stages before recognition on one of the `sheetCount` sheets of a photo. */
+export async function analyzePage({ jpeg, quarterTurnCount, sheetIndex }) {
+  const page = await normalizePage(jpeg, quarterTurnCount, sheetIndex);
+  const { width, height } = page.image;
+  return {
+    width,
+    height,
+    quarterTurnCount: page.quarterTurnCount,
+    sheetCount: page.sheetCount,
+    sheets: [{ box: { x: 0, y: 0, width, height }, mapping: page.mapping }],
+    ...analyzeLayout(page)
   };
 }

@@ -1,4 +1,7 @@
 import { calculateMedian, calculateSum, findMaximum, splitSequence } from "../../collections.js";
+import { listLines, mapLineLists } from "./pageLines.js";
+import { removeTimestamps } from "./removeTimestamps.js";
+import { stackSheets } from "./stackSheets.js";
 
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
 const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
@@ -16,16 +19,6 @@ const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
 
 const getLength = ({ box }) => box.width / box.height;
-
-function listLines({ lines, tables }) {
-  return [...lines, ...tables.flatMap((table) => table.cells.flatMap((cell) => cell.lines))];
-}
-
-function mapLineLists(page, mapLines) {
-  const mapCell = (cell) => ({ ...cell, lines: mapLines(cell.lines) });
-  const tables = page.tables.map((table) => ({ ...table, cells: table.cells.map(mapCell) }));
-  return { ...page, lines: mapLines(page.lines), tables };
-}
 
 /** Spreads `lines` over the workers, longest first so that they finish together. */
 async function recognizeLines(lines, runTask) {
@@ -63,18 +56,18 @@ function sortForProbing(lines) {
 }
 
 /** Analyzes the page in one orientation, and reads a few of its lines to score that orientation. */
-async function probeOrientation(jpeg, quarterTurnCount, runTask) {
-  const page = await runTask("analyzePage", { jpeg, quarterTurnCount });
+async function probeOrientation(sheet, quarterTurnCount, runTask) {
+  const page = await runTask("analyzePage", { ...sheet, quarterTurnCount });
   const lines = sortForProbing(listLines(page));
   const results = await recognizeLines(lines.slice(0, PROBE_LINE_COUNT), runTask);
   const legibility = measureLegibility([...results.values()]);
-  return { page, results, remainingLines: lines.slice(PROBE_LINE_COUNT), legibility };
+  return { page, results, legibility };
 }
 
-async function findUprightPage(jpeg, runTask) {
+async function findUprightPage(sheet, runTask) {
   const probes = [];
   for (const quarterTurnCount of QUARTER_TURN_COUNTS) {
-    const probe = await probeOrientation(jpeg, quarterTurnCount, runTask);
+    const probe = await probeOrientation(sheet, quarterTurnCount, runTask);
     probes.push(probe);
     if (probe.legibility >= UPRIGHT_LEGIBILITY || probe.results.size === 0) break;
   }
@@ -89,18 +82,31 @@ function isText({ text, characterConfidences }) {
   );
 }
 
+/** Replaces the `parts` of an analyzed page's lines with their text, and drops what is not text. */
+export async function recognizePageLines(page, runTask, knownResults = new Map()) {
+  const unreadLines = listLines(page).filter((line) => !knownResults.has(line));
+  const results = new Map([...knownResults, ...(await recognizeLines(unreadLines, runTask))]);
+  return mapLineLists(page, (lines) =>
+    lines.map((line) => ({ box: line.box, ...results.get(line) })).filter(isText)
+  );
+}
+
+async function recognizeSheet(sheet, runTask) {
+  const { page, results, legibility } = await findUprightPage(sheet, runTask);
+  if (legibility < MIN_SHEET_LEGIBILITY) {
+    return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
+  }
+  return removeTimestamps(await recognizePageLines(page, runTask, results));
+}
+
 /**
  * Returns the text of an uploaded page: its `tables` and the `lines` outside them, with boxes in
  * pixels of the normalized page. `runTask(name, input)` runs an export of worker.js.
  */
 export async function recognizePage(jpeg, runTask) {
-  const { page, results, remainingLines, legibility } = await findUprightPage(jpeg, runTask);
-  if (legibility < MIN_SHEET_LEGIBILITY) {
-    return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
-  }
-
-  const allResults = new Map([...results, ...(await recognizeLines(remainingLines, runTask))]);
-  return mapLineLists(page, (lines) =>
-    lines.map((line) => ({ box: line.box, ...allResults.get(line) })).filter(isText)
+  const first = await recognizeSheet({ jpeg, sheetIndex: 0 }, runTask);
+  const others = Array.from({ length: first.sheetCount - 1 }, (_, index) =>
+    recognizeSheet({ jpeg, sheetIndex: index + 1 }, runTask)
   );
+  return stackSheets([first, ...(await Promise.all(others))]);
 }

@@ -4,6 +4,7 @@ import { estimateCharacterSize, findComponents, getDensity } from "../raster/com
 import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
+import { findFolds, removeFolds } from "./folds.js";
 
 // Pixels of area for each pixel of character size: noise is smaller than the dot of a colon.
 const MIN_GLYPH_AREA_PER_SIZE = 0.16;
@@ -26,21 +27,47 @@ function isGlyph(component, characterSize) {
   return getHeight(component) <= maxHeight && getDensity(component) >= MIN_DISPLAY_TYPE_DENSITY;
 }
 
+/** Returns the page's `image` without the lines of its folds, and the `ruleGroups` of that image. */
+function findPrintedRules({ image: foldedImage, inkThreshold }, components, characterSize) {
+  const ruleGroups = findRuleGroups(
+    { image: foldedImage, inkThreshold },
+    components,
+    characterSize
+  );
+  const folds = findFolds(ruleGroups.flat(), foldedImage);
+  if (folds.horizontal.length + folds.vertical.length === 0) {
+    return { image: foldedImage, ruleGroups };
+  }
+  const image = removeFolds(foldedImage, folds);
+  return {
+    image,
+    ruleGroups: findRuleGroups(
+      { image, inkThreshold },
+      findComponents(image, inkThreshold),
+      characterSize
+    )
+  };
+}
+
 /**
  * Finds the ruled `tables` of a normalized page, the lines of text in each cell, and the `lines`
  * outside tables. The returned `image` has its rules erased.
  */
 export function findLayout(page) {
   const pageComponents = findComponents(page.image, page.inkThreshold);
-  const characterSize = estimateCharacterSize(pageComponents);
+  const characterSize = page.characterSize ?? estimateCharacterSize(pageComponents);
   const runCount = calculateSum(pageComponents, ({ runs }) => runs.length);
   if (characterSize === null || runCount > MAX_SHEET_RUN_COUNT) {
     return { image: page.image, lines: [], tables: [] };
   }
 
-  const ruleGroups = findRuleGroups(page, pageComponents, characterSize);
+  const { image: unfoldedImage, ruleGroups } = findPrintedRules(
+    page,
+    pageComponents,
+    characterSize
+  );
   const tables = ruleGroups.map((rules) => buildTable(rules, characterSize)).filter(Boolean);
-  const image = eraseRules(page.image, ruleGroups.flat());
+  const image = eraseRules(unfoldedImage, ruleGroups.flat());
 
   // Smallest first, so that a table inside a cell keeps its own text.
   const cells = tables.flatMap((table) => table.cells).sort((a, b) => getArea(a) - getArea(b));

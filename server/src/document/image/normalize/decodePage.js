@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { convertToGray } from "./convertToGray.js";
 
 /** Every page is scaled to this longest side, so that later stages can state sizes in pixels. */
 const PAGE_SIZE = 2000;
@@ -16,8 +17,9 @@ export async function decodePage(jpeg) {
     Math.max(MIN_SIDE, Math.round((side * PAGE_SIZE) / Math.max(width, height)));
   const { data, info } = await source
     .resize(scaleSide(width), scaleSide(height), { fit: "fill" })
-    .grayscale()
+    .removeAlpha()
+    .toColorspace("srgb")
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height };
+  return { data: convertToGray(data), width: info.width, height: info.height };
 }

@@ -1,16 +1,28 @@
-import { findComponents } from "../raster/components.js";
+import { flattenSheet } from "../flatten/flattenSheet.js";
+import { createOutlineWarp } from "../outline/createOutlineWarp.js";
+import { findSheetOutlines } from "../outline/findSheetOutlines.js";
+import { getCenter } from "../outline/polygons.js";
+import { estimateCharacterSize, findComponents } from "../raster/components.js";
 import { warpImage } from "../raster/grayImage.js";
-import { composeHomographies, createScaling } from "../raster/homography.js";
+import { composeHomographies, createScaling, transformPoint } from "../raster/homography.js";
 import { decodePage } from "./decodePage.js";
 import { estimateInkThreshold } from "./estimateInkThreshold.js";
 import { findLevelingWarp } from "./findLevelingWarp.js";
-import { createOutlineWarp, findPageOutline } from "./findPageOutline.js";
 import { invertDarkBands } from "./invertDarkBands.js";
 import { isSideways, turnImage } from "./quarterTurns.js";
-import { removeShadow } from "./removeShadow.js";
+import { whitenGround } from "./whitenGround.js";
 
-/** Turns a decoded page clockwise, then removes its background, shadow, skew and perspective. */
-function flattenPage(decodedImage, quarterTurnCount) {
+/** Orders sheets from the top left of the upload, so that an index holds in every orientation. */
+function sortOutlines(outlines, homography) {
+  const getPosition = (corners) => {
+    const { x, y } = transformPoint(homography, getCenter(corners));
+    return x + y;
+  };
+  return outlines.toSorted((a, b) => getPosition(a) - getPosition(b));
+}
+
+/** Turns a decoded page clockwise, crops one sheet, and removes its ground, skew and perspective. */
+function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
   let image = decodedImage;
   let homography = createScaling(1 / image.width, 1 / image.height);
   function replaceImage(nextImage, nextToCurrent) {
@@ -24,33 +36,45 @@ function flattenPage(decodedImage, quarterTurnCount) {
     replaceImage(turned.image, turned.homography);
   }
 
-  const outline = findPageOutline(image);
-  if (outline) applyWarp(createOutlineWarp(outline));
+  const outlines = sortOutlines(findSheetOutlines(image), homography);
+  if (sheetIndex < outlines.length) applyWarp(createOutlineWarp(outlines[sheetIndex]));
 
-  image = removeShadow(image);
+  image = whitenGround(image);
   const inkThreshold = estimateInkThreshold(image);
 
   const levelingWarp = findLevelingWarp(image, inkThreshold);
   if (levelingWarp) applyWarp(levelingWarp);
 
-  return { image, inkThreshold, homography };
+  const components = findComponents(image, inkThreshold);
+  return { image, inkThreshold, homography, components, sheetCount: Math.max(1, outlines.length) };
 }
 
 /**
- * Returns a flat, evenly lit, level `image` of the sheet with horizontal lines of text, turned
- * clockwise by a further `quarterTurnCount`. Its pixels below `inkThreshold` are ink, and
- * `homography` maps them to fractions of the uploaded page.
+ * Returns a flat, evenly lit `image` of one of the `sheetCount` sheets in a photo, with horizontal
+ * lines of text, turned clockwise by a further `quarterTurnCount`. Its pixels below `inkThreshold`
+ * are ink, and `mapping` leads from them to the uploaded page (see mapToUploadedPage.js).
  */
-export async function normalizePage(jpeg, quarterTurnCount = 0) {
+export async function normalizePage(jpeg, quarterTurnCount = 0, sheetIndex = 0) {
   const decodedImage = await decodePage(jpeg);
-  const unturnedPage = flattenPage(decodedImage, 0);
-  const components = findComponents(unturnedPage.image, unturnedPage.inkThreshold);
-  const sidewaysTurnCount = isSideways(components) ? 3 : 0;
+  const unturnedSheet = levelSheet(decodedImage, sheetIndex, 0);
+  const sidewaysTurnCount = isSideways(unturnedSheet.components) ? 3 : 0;
   const turnCount = (sidewaysTurnCount + quarterTurnCount) % 4;
 
-  // Flattening samples pixels from the top left, so its result depends on the orientation. Turning
-  // the decoded image, and not the flat one, gives every orientation the upright page's pixels.
-  const page = turnCount === 0 ? unturnedPage : flattenPage(decodedImage, turnCount);
-  invertDarkBands(page.image);
-  return { ...page, quarterTurnCount: turnCount };
+  // Leveling samples pixels from the top left, so its result depends on the orientation. Turning
+  // the decoded image, and not the level one, gives every orientation the upright page's pixels.
+  const sheet = turnCount === 0 ? unturnedSheet : levelSheet(decodedImage, sheetIndex, turnCount);
+  const { components, inkThreshold, homography, sheetCount } = sheet;
+  const { image, ...fields } = flattenSheet(
+    sheet.image,
+    components,
+    estimateCharacterSize(components)
+  );
+  invertDarkBands(image);
+  return {
+    image,
+    inkThreshold,
+    mapping: { homography, ...fields },
+    quarterTurnCount: turnCount,
+    sheetCount
+  };
 }

@@ -1,28 +1,16 @@
-import {
-  getHeight,
-  getHorizontalGap,
-  getSize,
-  getVerticalGap,
-  getWidth,
-  transposeBounds,
-  uniteBounds
-} from "../raster/bounds.js";
-import { calculateSum, groupBounds } from "../../../collections.js";
+import { getWidth, transposeBounds, uniteBounds } from "../raster/bounds.js";
+import { calculateSum } from "../../../collections.js";
 import { estimateCharacterSize } from "../raster/components.js";
+import { findGlyphRows } from "../raster/glyphRows.js";
 import { cv, filterImage } from "../raster/opencv.js";
 
 // In character sizes.
 const MAX_CHARACTER_GAP = 0.4;
-const MIN_GLYPH_SIZE = 0.4;
-const MAX_GLYPH_SIZE = 2;
 const MIN_ROW_ASPECT_RATIO = 3;
 
 /** Returns the total length of the horizontal rows that closely spaced glyphs form. */
-function measureRows(glyphs, characterSize) {
-  const areAdjacent = (a, b) =>
-    getHorizontalGap(a, b) < MAX_CHARACTER_GAP * characterSize &&
-    -getVerticalGap(a, b) > Math.min(getHeight(a), getHeight(b)) / 2;
-  const rows = groupBounds(glyphs, areAdjacent)
+function measureRows(components, characterSize) {
+  const rows = findGlyphRows(components, characterSize, MAX_CHARACTER_GAP)
     .map(uniteBounds)
     .filter((row) => getWidth(row) > MIN_ROW_ASPECT_RATIO * characterSize);
   return calculateSum(rows, getWidth);
@@ -32,13 +20,8 @@ function measureRows(glyphs, characterSize) {
 export function isSideways(components) {
   const characterSize = estimateCharacterSize(components);
   if (characterSize === null) return false;
-  const glyphs = components.filter((component) => {
-    const size = getSize(component) / characterSize;
-    return size > MIN_GLYPH_SIZE && size < MAX_GLYPH_SIZE;
-  });
-  return (
-    measureRows(glyphs.map(transposeBounds), characterSize) > measureRows(glyphs, characterSize)
-  );
+  const columnLength = measureRows(components.map(transposeBounds), characterSize);
+  return columnLength > measureRows(components, characterSize);
 }
 
 /** Turns `image` clockwise by 1 to 3 quarter turns; `homography` maps the result back to it. */

@@ -26,13 +26,18 @@ export function transposeImage(image) {
   return filterImage(image, (source, destination) => cv.transpose(source, destination));
 }
 
-/** Removes dark features narrower than `kernelSize` pixels (a morphological close). */
-export function closeImage(image, kernelSize) {
+function applyMorphology(image, operation, kernelSize) {
   return filterImage(image, (source, destination, track) => {
     const kernel = track(cv.Mat.ones(kernelSize, kernelSize, cv.CV_8UC1));
-    cv.morphologyEx(source, destination, cv.MORPH_CLOSE, kernel);
+    cv.morphologyEx(source, destination, operation, kernel);
   });
 }
+
+/** Removes dark features narrower than `kernelSize` pixels (a morphological close). */
+export const closeImage = (image, kernelSize) => applyMorphology(image, cv.MORPH_CLOSE, kernelSize);
+export const erodeImage = (image, kernelSize) => applyMorphology(image, cv.MORPH_ERODE, kernelSize);
+export const dilateImage = (image, kernelSize) =>
+  applyMorphology(image, cv.MORPH_DILATE, kernelSize);
 
 /** Returns the `width` × `height` image whose pixel p is the pixel `homography`(p) of `image`. */
 export function warpImage(image, { homography, width, height }) {
