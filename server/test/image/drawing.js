@@ -16,6 +16,13 @@ export function drawText(x, y, characterCount, { size = CHARACTER_SIZE, color = 
   }).join("");
 }
 
+/** Draws characters shaped like 田, which have several strokes in each row of pixels. */
+export function drawDenseText(x, y, characterCount) {
+  return Array.from({ length: characterCount }, (_, index) =>
+    drawPath(`M${x + index * CHARACTER_PITCH} ${y}h22v22h-22zm11 0v22m-11 -11h22`)
+  ).join("");
+}
+
 export function drawParagraph(x, y, lineCount, characterCount) {
   return Array.from({ length: lineCount }, (_, index) =>
     drawText(x, y + index * 48, characterCount)

@@ -14,6 +14,7 @@ import {
   createImage,
   createJpeg,
   createTurnedPng,
+  drawDenseText,
   drawParagraph,
   drawPath,
   drawRectangle,
@@ -62,7 +63,7 @@ describe("page outline", () => {
   test("does not take a white panel on a colored page for the sheet", async () => {
     const image = await createImage([
       drawRectangle(0, 0, 1000, 600, "#9bd"),
-      drawText(100, 50, 6),
+      drawDenseText(100, 50, 6),
       drawRectangle(50, 150, 900, 400, "white")
     ]);
 

@@ -14,7 +14,7 @@ const MAX_GLYPH_SIZE = 240;
 const MAX_GLYPH_ASPECT_RATIO = 2;
 // A row of pixels crosses a dot or a stripe once, and most characters more often.
 const MIN_RUNS_PER_ROW = 1.6;
-const MIN_GLYPH_COUNT = 4;
+const MIN_GLYPH_COUNT = 2;
 
 function markInkOutside(image, thumbnail, outlines) {
   const ink = createWhiteImage(image.width, image.height);
