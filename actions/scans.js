@@ -2,7 +2,6 @@ import { deleteEventRows } from "../database/eventWrites";
 import {
   deleteScanRow,
   getScan,
-  listBatchScans,
   resetReviewedScan,
   updateScan,
   updateScanChild,
@@ -10,7 +9,6 @@ import {
 } from "../database/scans";
 import { getQuarterTurnCount, listFilePaths, toSheetTitle } from "../utils/scan";
 import { cleanMultilineText } from "../utils/text";
-import { addToBatch } from "./batch";
 import { deleteWithEntries } from "./calendarEntries";
 import { discardPhotos } from "./photos";
 
@@ -75,11 +73,4 @@ export function deleteScan(
     await discardPhotos(services, scan ? listFilePaths(scan) : []);
     return result;
   });
-}
-
-/** Deprecated: use addToBatch. */
-export async function addPages(services, { childId, sourceUris }) {
-  const inputs = sourceUris.map((uri) => ({ kind: "image", uri }));
-  await addToBatch(services, inputs, { chosenChildId: childId });
-  return { scan: (await listBatchScans(services.database)).at(-1) };
 }

@@ -31,7 +31,7 @@ const test = baseTest.extend({
 test.beforeEach(async ({ page }) => {
   await openPreview(page, {
     path: "/scan",
-    sample: { settings: { hasReadConsent: true } },
+    sample: { settings: { readConsentVersion: 2 } },
     state: { preview: { usesDeviceCamera: true } },
     now
   });

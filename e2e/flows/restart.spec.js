@@ -14,7 +14,7 @@ import { getSheetCase } from "../support/sheets";
 import { expect, test } from "../support/test";
 
 const SAMPLE = {
-  settings: { hasReadConsent: true },
+  settings: { readConsentVersion: 2 },
   children: [{ name: "はな" }, { name: "そら" }],
   events: [
     { date: "2027-05-20", title: "誕生会", childIndex: 0 },

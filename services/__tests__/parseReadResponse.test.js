@@ -66,3 +66,21 @@ test.each([
 
   expect(candidate[field]).toEqual(expected);
 });
+
+test("gives a response with only candidates an empty page for each one sent", () => {
+  const emptyPage = { quarterTurnCount: 0, lines: [], jpegBase64: null };
+
+  expect(parseReadResponse('{"candidates":[]}', 2)).toEqual({
+    candidates: [],
+    otherDates: [],
+    title: null,
+    pageCount: 2,
+    pages: [emptyPage, emptyPage]
+  });
+});
+
+test("keeps the index of the pages after a malformed one", () => {
+  const { pages } = parseReadResponse('{"pages":[null,{"quarterTurnCount":1}]}', 2);
+
+  expect(pages.map((page) => page.quarterTurnCount)).toEqual([0, 1]);
+});

@@ -1,5 +1,6 @@
 import {
   createPickedImage,
+  createPickedPdf,
   createUndecodableImage,
   encodeImage,
   nativeImages,
@@ -10,6 +11,7 @@ import {
 import { mkdir } from "@dr.pogodin/react-native-fs";
 import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { shareAsync } from "expo-sharing";
 
 import { backupFiles } from "../backupFiles";
 import { findPageFile, photos } from "../photos";
@@ -48,7 +50,7 @@ test("returns a path relative to the documents directory", async () => {
 test("gives a restored page a thumbnail", async () => {
   const path = await photos.writeBytes(encodeImage(1500, 2000));
 
-  expect(readImageSize(photos.getThumbnailUri(path))).toEqual({ width: 240, height: 320 });
+  expect(readImageSize(photos.getThumbnailUri(path))).toEqual({ width: 480, height: 640 });
 });
 
 test("excludes pages and thumbnails from iCloud backup", async () => {
@@ -89,14 +91,25 @@ test.each(["remove", "removeAll"])("%s also deletes the thumbnail", async (metho
   expect(listFileUris(Paths.document)).toEqual([]);
 });
 
-test("clears picker copies, backup files and decoded images from the cache", async () => {
+test("clears picker copies, shared pages, backup files and decoded images from the cache", async () => {
   createPickedImage(600, 800);
+  createPickedPdf();
+  await photos.sharePage(await photos.writeBytes(encodeImage(600, 800)), 0);
   await backupFiles.create("backup.zip");
 
   await photos.clearCache();
 
   expect(listFileUris(Paths.cache)).toEqual([]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test("shares a rotated copy of a page, and leaves the page as it is", async () => {
+  const path = await photos.writeBytes(encodeImage(800, 600));
+
+  await photos.sharePage(path, 1);
+
+  expect(readImageSize(shareAsync.mock.lastCall[0])).toEqual({ width: 600, height: 800 });
+  expect(readImageSize(photos.getUri(path))).toEqual({ width: 800, height: 600 });
 });
 
 test("finds no file for a missing page", () => {

@@ -14,10 +14,20 @@ function getPageFile(path) {
   return Object.defineProperty(file, "type", { value: "image/jpeg" });
 }
 
-/** Resolves to the candidates, or to the code of the rejection. */
-function read({ pagePaths = ["1.jpg"], baseUrl = "https://reader.example.com", signal } = {}) {
+/** Resolves to the response, or to the code of the rejection. */
+function read({
+  source = { pagePaths: ["1.jpg"] },
+  baseUrl = "https://reader.example.com",
+  signal
+} = {}) {
   const reader = createReader({ baseUrl, getPageFile });
-  return reader.read(pagePaths, "2027-05-01", { signal }).catch((error) => error.code);
+  return reader.read(source, "2027-05-01", { signal }).catch((error) => error.code);
+}
+
+function listFormParts() {
+  const [, init, bodyBytes] = nativeFetch.start.mock.lastCall;
+  const [, boundary] = init.headers[0][1].split("multipart/form-data; boundary=");
+  return new TextDecoder().decode(bodyBytes).split(`--${boundary}`);
 }
 
 function waitForever() {
@@ -30,11 +40,9 @@ beforeEach(() => {
 });
 
 test("encodes the fields and each page as multipart form data", async () => {
-  await read({ pagePaths: ["1.jpg", "2.jpg"] });
+  await read({ source: { pagePaths: ["1.jpg", "2.jpg"] } });
 
-  const [, init, bodyBytes] = nativeFetch.start.mock.lastCall;
-  const [, boundary] = init.headers[0][1].split("multipart/form-data; boundary=");
-  expect(new TextDecoder().decode(bodyBytes).split(`--${boundary}`)).toEqual([
+  expect(listFormParts()).toEqual([
     "",
     '\r\ncontent-disposition: form-data; name="scanDate"\r\n\r\n2027-05-01\r\n',
     '\r\ncontent-disposition: form-data; name="timeZone"\r\n\r\nAmerica/Los_Angeles\r\n',
@@ -62,27 +70,60 @@ test("returns the candidates of the response", async () => {
   ]);
 });
 
+test("sends a PDF with the index of its first page", async () => {
+  await read({ source: { pdfPath: "1.pdf", firstPageIndex: 4 } });
+
+  expect(listFormParts().slice(3, -1)).toEqual([
+    '\r\ncontent-disposition: form-data; name="firstPageIndex"\r\n\r\n4\r\n',
+    expect.stringMatching(/name="pdf"; filename="1.pdf".*bytes of 1.pdf/s)
+  ]);
+});
+
+test("sends a text as a field", async () => {
+  await read({ source: { text: "遠足" } });
+
+  expect(listFormParts().slice(3, -1)).toEqual([
+    '\r\ncontent-disposition: form-data; name="text"\r\n\r\n遠足\r\n'
+  ]);
+});
+
 test.each([
-  [400, "imageRejected"],
-  [401, "refused"],
-  [403, "refused"],
-  [404, "server"],
-  [408, "timeout"],
-  [413, "imageTooLarge"],
-  [415, "imageRejected"],
-  [429, "refused"],
-  [500, "server"],
-  [502, "server"],
-  [503, "server"],
-  [504, "timeout"]
-])("reports status %i as %s", async (status, expectedCode) => {
+  [413, '{"code":"tooManyCandidates"}', "tooManyEvents"],
+  [413, '{"code":"pageTooLarge"}', "imageTooLarge"],
+  [400, '{"code":"encryptedPdf"}', "encryptedPdf"],
+  [400, '{"code":"invalidField"}', "invalidRequest"],
+  [504, '{"code":"deadlineExceeded"}', "serverTimeout"],
+  [400, '{"code":"codeOfNewerServer"}', "server"],
+  [200, "\n<!doctype html><title>Wi-Fi</title>", "loginPage"],
+  [511, "<html>", "loginPage"],
+  [400, "<html>", "server"],
+  [401, "", "refused"],
+  [403, "", "refused"],
+  [413, "<html>", "requestTooLarge"],
+  [429, "", "refused"],
+  [502, "<html>", "server"],
+  [504, "<html>", "serverTimeout"]
+])("reports status %i with the body %j as %s", async (status, body, expectedCode) => {
   nativeFetch.start.mockResolvedValue(status);
+  nativeFetch.readBody.mockResolvedValue(body);
 
   expect(await read()).toBe(expectedCode);
 });
 
+test.each([
+  ["clientQuotaExceeded", 30_000],
+  ["providerRefused", null]
+])("gives %s with Retry-After 30 the retryDelayMs %s", async (code, retryDelayMs) => {
+  nativeFetch.start.mockResolvedValue(429);
+  nativeFetch.readBody.mockResolvedValue(JSON.stringify({ code }));
+  nativeFetch.responseHeaders = [["retry-after", "30"]];
+  const reader = createReader({ baseUrl: "https://reader.example.com", getPageFile });
+
+  await expect(reader.read({ text: "遠足" }, "2027-05-01")).rejects.toMatchObject({ retryDelayMs });
+});
+
 test("sends nothing when a page is missing", async () => {
-  expect(await read({ pagePaths: ["1.jpg", "missing.jpg"] })).toBe("pageMissing");
+  expect(await read({ source: { pagePaths: ["1.jpg", "missing.jpg"] } })).toBe("pageMissing");
   expect(nativeFetch.start).not.toHaveBeenCalled();
 });
 

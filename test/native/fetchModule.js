@@ -6,9 +6,18 @@ const { default: NativeFormData } = jest.requireActual("react-native/Libraries/N
 globalThis.FormData = installFormDataPatch(NativeFormData);
 
 /** `start(url, init, bodyBytes)` resolves to the status, and `readBody()` to the response text. */
-export const nativeFetch = { start: jest.fn(), readBody: jest.fn(), cancel: jest.fn() };
+export const nativeFetch = {
+  start: jest.fn(),
+  readBody: jest.fn(),
+  cancel: jest.fn(),
+  responseHeaders: []
+};
 
 class NativeResponse extends globalThis.expo.SharedObject {
+  get _rawHeaders() {
+    return nativeFetch.responseHeaders;
+  }
+
   text() {
     return nativeFetch.readBody();
   }
@@ -35,4 +44,5 @@ export function resetNativeFetch() {
   nativeFetch.start.mockReset().mockResolvedValue(200);
   nativeFetch.readBody.mockReset().mockResolvedValue('{"candidates":[]}');
   nativeFetch.cancel.mockReset();
+  nativeFetch.responseHeaders = [];
 }

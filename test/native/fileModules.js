@@ -26,6 +26,10 @@ export function createPickedImage(width, height) {
   return createCacheFile("ImagePicker", encodeImage(width, height)).uri;
 }
 
+export function createPickedPdf() {
+  return createCacheFile("DocumentPicker", "%PDF-1.7").uri;
+}
+
 export function createUndecodableImage() {
   return createCacheFile("ImagePicker", "not an image").uri;
 }
@@ -37,12 +41,17 @@ function createSharedObject(members) {
 
 function mockManipulate(uri) {
   let target = null;
+  let isSideways = false;
   return createSharedObject({
     resize(size) {
       target = size;
     },
+    rotate(degrees) {
+      isSideways = degrees % 180 !== 0;
+    },
     async renderAsync() {
-      const source = readImageSize(uri);
+      const stored = readImageSize(uri);
+      const source = isSideways ? { width: stored.height, height: stored.width } : stored;
       const scale = target?.width / source.width || target?.height / source.height || 1;
       const width = Math.round(source.width * scale);
       const height = Math.round(source.height * scale);

@@ -1,11 +1,20 @@
-import { describeScan } from "../scanText";
+import { createScan } from "../../test/factories";
+import { formatSheetCaption, formatSheetTitle } from "../scanText";
+
+const createdAt = new Date(2027, 4, 10, 0, 30).toISOString();
 
 test.each([
-  ["done", "2ページ・予定3件"],
-  ["draft", "2ページ"]
-])("describes a %s scan by its local date and as %s", (status, detail) => {
-  const createdAt = new Date(2027, 4, 10, 0, 30).toISOString();
-  const scan = { createdAt, pagePaths: ["a", "b"], status, eventCount: 3 };
+  [{}, "5月10日(月)に撮影"],
+  [{ pagePaths: [], text: "遠足" }, "5月10日(月)に追加"],
+  [{ title: "園だより" }, "園だより"],
+  [{ title: "園だより", pdfFirstPageIndex: 4 }, "園だより（5ページ〜）"]
+])("titles a sheet with %j as %s", (fields, expected) => {
+  expect(formatSheetTitle(createScan({ createdAt, ...fields }), "2027-05-12")).toBe(expected);
+});
 
-  expect(describeScan(scan, "2027-05-12")).toEqual({ title: "5月10日(月)に撮影", detail });
+test.each([
+  [3, "予定3件"],
+  [0, "5/10"]
+])("captions a sheet with %i events as %s", (eventCount, expected) => {
+  expect(formatSheetCaption({ createdAt, eventCount })).toBe(expected);
 });

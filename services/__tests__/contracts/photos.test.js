@@ -1,4 +1,9 @@
-import { createPickedImage, encodeImage, resetNativeFiles } from "../../../test/native/fileModules";
+import {
+  createPickedImage,
+  createPickedPdf,
+  encodeImage,
+  resetNativeFiles
+} from "../../../test/native/fileModules";
 
 import { createFakePhotos } from "../../../dev/fakePhotos";
 import { photos as adapter } from "../../photos";
@@ -31,6 +36,21 @@ describe.each([
     expect(new TextDecoder().decode(await photos.readBytes(path))).toBe(
       '{"width":600,"height":800}'
     );
+  });
+
+  test("decodes a page that is written as base64", async () => {
+    const path = await photos.writeBase64(btoa('{"width":6,"height":8}'));
+
+    expect(new TextDecoder().decode(await photos.readBytes(path))).toBe('{"width":6,"height":8}');
+  });
+
+  test("lists an imported PDF, and a copy of its bytes, without thumbnails", async () => {
+    const path = await photos.importPdf(createPickedPdf());
+    const copyPath = await photos.writePdfBytes(await photos.readBytes(path));
+
+    expect((await photos.list()).sort()).toEqual([path, copyPath].sort());
+    expect(await photos.readBytes(copyPath)).toEqual(await photos.readBytes(path));
+    expect(await photos.readThumbnailBytes(path)).toBeNull();
   });
 
   test("keeps the thumbnail that is written with a page", async () => {

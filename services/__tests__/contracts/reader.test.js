@@ -8,7 +8,7 @@ const CANDIDATE = { date: "2027-05-12", title: "遠足", items: [], confidence: 
 
 const NATIVE_SET_UPS_BY_MODE = {
   fixed: () => nativeFetch.readBody.mockResolvedValue(JSON.stringify({ candidates: [CANDIDATE] })),
-  garbage: () => nativeFetch.readBody.mockResolvedValue("<html>"),
+  garbage: () => nativeFetch.readBody.mockResolvedValue("{"),
   refused: () => nativeFetch.start.mockResolvedValue(429),
   pending: () => nativeFetch.start.mockReturnValue(new Promise(() => {}))
 };
@@ -30,7 +30,8 @@ describe.each([
   ["fake", setUpFake],
   ["adapter", setUpAdapter]
 ])("reader %s", (_, setUp) => {
-  const read = (mode, options) => setUp(mode).read(["photos/1.jpg"], "2027-05-01", options);
+  const read = (mode, options) =>
+    setUp(mode).read({ pagePaths: ["photos/1.jpg"] }, "2027-05-01", options);
 
   test("returns candidates with their defaults filled in", async () => {
     expect((await read("fixed")).candidates).toMatchObject([

@@ -61,6 +61,16 @@ describe("the camera", () => {
     expect(getButton("シャッター")).toBeEnabled();
   });
 
+  test("asks again when a one-time grant expires while the app runs", async () => {
+    const { camera } = await openApp("/scan");
+    camera.setPermission("undetermined");
+    await returnToForeground();
+
+    await pressButtons("カメラを許可する");
+
+    expect(getButton("シャッター")).toBeEnabled();
+  });
+
   test("can be started again after a failure", async () => {
     const { camera } = await openApp("/scan", {}, (device) => device.camera.setFailing(true));
     camera.setFailing(false);
@@ -72,16 +82,16 @@ describe("the camera", () => {
 });
 
 describe("pages", () => {
-  test("stop at four, and the rest of a selection is accounted for", async () => {
+  test("stop at 40, and the rest of a selection is accounted for", async () => {
     const { photoLibrary } = await openDraft();
-    jest.spyOn(photoLibrary, "pickImages").mockResolvedValue(["a", "b", "c", "d", "e"]);
+    jest.spyOn(photoLibrary, "pickImages").mockResolvedValue(Array(41).fill("photo"));
 
     await pressButtons("写真から選ぶ");
-    expect(screen.getByText(/残りの2枚/)).toBeOnTheScreen();
+    expect(getHeading("2件を取り込めませんでした")).toBeOnTheScreen();
     await pressButtons("閉じる");
 
-    expect(countPages()).toBe(4);
-    expect(getButton("シャッター")).toBeDisabled();
+    expect(screen.getByText("10件のおたより")).toBeOnTheScreen();
+    expect(screen.getByLabelText("シャッター")).toBeDisabled();
   });
 
   test("that fail to import are reported", async () => {
@@ -90,7 +100,7 @@ describe("pages", () => {
 
     await pressButtons("シャッター");
 
-    expect(getHeading("1枚を取り込めませんでした")).toBeOnTheScreen();
+    expect(getHeading("1件を取り込めませんでした")).toBeOnTheScreen();
   });
 
   test("can be removed, which deletes the file", async () => {
@@ -126,16 +136,24 @@ describe("pages", () => {
 
 describe("reading", () => {
   test("sends nothing without consent, which is asked for once", async () => {
-    const { reader } = await openDraft({ settings: { hasReadConsent: false } });
+    const { reader } = await openDraft({ settings: { readConsentVersion: 0 } });
     const read = jest.spyOn(reader, "read");
 
     await pressButtons("読み取る");
-    expect(screen.getByText(/Anthropic/)).toBeOnTheScreen();
     await pressButtons("キャンセル");
     expect(read).not.toHaveBeenCalled();
     await pressButtons("読み取る", "同意して読み取る", "閉じる", "読み取る");
 
     expect(read).toHaveBeenCalledTimes(2);
+  });
+
+  test("the consent names what is sent, the provider and its exceptions", async () => {
+    await openDraft({ settings: { readConsentVersion: 0 } });
+
+    await pressButtons("読み取る");
+
+    const consentPattern = /写真・PDF・文章.*Anthropic.*法令上の義務や不正利用.*保存される場合/s;
+    expect(screen.getByText(consentPattern)).toBeOnTheScreen();
   });
 
   test("becomes possible when the connection returns", async () => {
@@ -159,13 +177,9 @@ describe("reading", () => {
   });
 
   test.each([
-    ["network", "通信が途切れました"],
-    ["timeout", "時間内に読み取れませんでした"],
+    ["network", "サーバーにつながりませんでした"],
     ["refused", "しばらくしてから再試行してください"],
-    ["server", "サーバーで問題が起きています"],
-    ["imageRejected", "読み取れない画像がありました"],
-    ["imageTooLarge", "画像が大きすぎます"],
-    ["pageMissing", "写真が見つかりません"]
+    ["tooManyEvents", "予定が多すぎて読み取れません"]
   ])("the failure %s says %s and keeps the page", async (code, message) => {
     const { reader } = await openDraft();
     reader.setMode(code);
@@ -193,7 +207,7 @@ describe("reading", () => {
     expect(screen.getByText("おたよりを読んでいます")).toBeOnTheScreen();
 
     await pressButtons("キャンセル");
-    await runUntilIdle(() => sendResponse([createCandidate()]));
+    await runUntilIdle(() => sendResponse({ candidates: [createCandidate()] }));
 
     expect(screen).toHavePathname("/scan");
     expect(getButton("読み取る")).toBeEnabled();
@@ -229,6 +243,19 @@ describe("nothing found", () => {
     await pressButtons("撮り直す");
 
     expect(getButton("読み取る")).toBeDisabled();
+    expect(await photos.list()).toHaveLength(1);
+  });
+
+  test.each([
+    ["おたよりだけ保存", []],
+    ["手入力で追加", ["戻る"]]
+  ])("after %s, the sheet is not page 1 of the next scan", async (buttonName, closingButtons) => {
+    const { photos } = await openReview([]);
+
+    await pressButtons(buttonName, ...closingButtons);
+    await selectTab("撮影");
+
+    expect(countPages()).toBe(0);
     expect(await photos.list()).toHaveLength(1);
   });
 
