@@ -14,7 +14,6 @@ export const REMINDER_MINUTE_STEP = 5;
 export const ADVANCE_REMINDER_DAY_COUNTS = [3, 7];
 
 export const MIN_CONFIDENCE = 0.7;
-export const OVERDUE_DEADLINE_DAY_COUNT = 7;
 export const MOVED_EVENT_DAY_COUNT = 30;
 export const RAIN_DATE_DAY_COUNT = 60;
 

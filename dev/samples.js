@@ -1,5 +1,6 @@
 import { CHILD_COLORS } from "../constants/colors";
 import { GRADES } from "../constants/grades";
+import { createLibrarySample, SAMPLE_LETTERS } from "./sampleLetters";
 
 const CHILD_NAMES = "はな そら ゆい はると あおい りく ひまり みなと さくら いつき".split(" ");
 const TITLES = "遠足 身体測定 授業参観 調理実習 避難訓練 誕生会 プール開き 歯科健診 個人面談".split(
@@ -23,14 +24,7 @@ const FAMILY = {
       title: "園だより",
       text: "園だより\n行事予定\n遠足 水筒・お弁当・レジャーシート\n身体測定 体操服"
     },
-    {
-      childIndex: 1,
-      dayOffset: -20,
-      pageCount: 0,
-      isPinned: true,
-      title: "台風のときの登下校",
-      text: "台風のときの登下校\n午前7時に暴風警報が出ている場合は、臨時休校とします。\n登校後に警報が出た場合は、お迎えをお願いします。"
-    }
+    ...SAMPLE_LETTERS
   ],
   events: [
     { dayOffset: -4, title: "交通安全教室", childIndex: 1, items: ["帽子"] },
@@ -131,5 +125,7 @@ export const SAMPLE_FACTORIES = {
   family: () => FAMILY,
   longText: createLongTextSample,
   events500: () => createLargeSample(500),
-  events5000: () => createLargeSample(5000)
+  events5000: () => createLargeSample(5000),
+  sheets50: () => createLibrarySample(50),
+  sheets500: () => createLibrarySample(500)
 };
