@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
@@ -20,13 +19,13 @@ export function combineDateAndTime(date, time) {
   return parse(time, "HH:mm", parseISO(date));
 }
 
+// A date-only string parses as UTC, where every day has the same length.
 export function addDaysToDate(date, dayCount) {
-  return toDateString(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
-  // A date-only string parses as UTC, where every day has the same length.
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 

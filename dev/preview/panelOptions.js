@@ -1,17 +1,8 @@
+import { READ_FAILURE_TEXTS } from "../../utils/failureTexts";
+
 const PERMISSIONS = ["granted", "denied", "undetermined"];
 const BOOLEANS = [false, true];
-const READER_MODES = [
-  "http",
-  "fixed",
-  "garbage",
-  "pending",
-  "timeout",
-  "network",
-  "refused",
-  "server",
-  "imageRejected",
-  "imageTooLarge"
-];
+const READER_MODES = ["http", "fixed", "garbage", "pending", ...Object.keys(READ_FAILURE_TEXTS)];
 
 /** Each option sets `key` in the store named `storeName`. */
 export const PANEL_OPTIONS = [
