@@ -1,4 +1,5 @@
 import { recognizePage } from "../document/image/recognizePage.js";
+import { recognizePdfPage } from "../document/pdf/recognizePdfPage.js";
 
 /**
  * Resolves to the Document of a ReadInput. `runTask(name, input)` runs an export of worker.js.
@@ -7,6 +8,10 @@ import { recognizePage } from "../document/image/recognizePage.js";
  */
 export async function readDocument({ type, pages }, runTask) {
   if (type === "text") return runTask("parseTextDocument", pages[0].text);
-  const recognizedPages = await Promise.all(pages.map(({ jpeg }) => recognizePage(jpeg, runTask)));
+  const recognizedPages = await Promise.all(
+    pages.map((page) =>
+      type === "pdf" ? recognizePdfPage(page, runTask) : recognizePage(page.jpeg, runTask)
+    )
+  );
   return runTask("buildDocument", recognizedPages);
 }

@@ -10,7 +10,12 @@ const BYTE_COUNTS = { i32: 4, float: 4, double: 8 };
 
 const readPackageFile = (path) => readFileSync(createRequire(import.meta.url).resolve(path));
 
-export const pdfium = await init({ wasmBinary: readPackageFile("@embedpdf/pdfium/pdfium.wasm") });
+export const pdfium = await init({
+  wasmBinary: readPackageFile("@embedpdf/pdfium/pdfium.wasm"),
+  // By default, diagnostics would be mixed into the server's JSON log.
+  print() {},
+  printErr() {}
+});
 const runtime = pdfium.pdfium;
 
 /** Returns a view of PDFium's memory, which is valid until the next call into PDFium. */

@@ -1,0 +1,35 @@
+import { calculateSum } from "../../collections.js";
+import { listLines } from "../image/pageLines.js";
+import { recognizePage, recognizePageLines } from "../image/recognizePage.js";
+
+// With this many times more characters in pictures than in text, a page is a scan with a stamp.
+const MAX_PICTURE_TEXT_RATIO = 3;
+
+/** Puts lines in the order of a photo's: by row, then from the left. */
+function compareLines({ box: a }, { box: b }) {
+  const isSameRow = Math.abs(a.y - b.y) < Math.min(a.height, b.height) / 2;
+  return isSameRow ? a.x - b.x : a.y - b.y;
+}
+
+function mergeLines({ lines, exactLines, ...container }) {
+  return { ...container, lines: [...lines, ...exactLines].sort(compareLines) };
+}
+
+/**
+ * Returns the recognized page of a RenderedPage: the PDF's own text where it has some, and OCR of
+ * the rest. `runTask(name, input)` runs an export of worker.js.
+ *
+ * @param {import("./renderPage.js").RenderedPage} renderedPage
+ */
+export async function recognizePdfPage({ jpeg, textLayer }, runTask) {
+  if (!textLayer) return recognizePage(jpeg, runTask);
+
+  const analyzedPage = await runTask("analyzeTextLayer", textLayer);
+  const pictureLength = calculateSum(listLines(analyzedPage), ({ box }) => box.width / box.height);
+  const isScan = pictureLength > MAX_PICTURE_TEXT_RATIO * textLayer.glyphs.length;
+  if (isScan) return recognizePage(jpeg, runTask);
+
+  const page = mergeLines(await recognizePageLines(analyzedPage, runTask));
+  const tables = page.tables.map((table) => ({ ...table, cells: table.cells.map(mergeLines) }));
+  return { ...page, tables };
+}
