@@ -1,43 +1,74 @@
 import { listEventsByIds, listEventsByScan } from "../database/events";
-import { writeEvents } from "../database/eventWrites";
+import { deleteEventRows, writeEvents } from "../database/eventWrites";
 import { getScan, updateScanStatus } from "../database/scans";
-import { applyEventChanges, buildNewEvent, getReissueChanges } from "../utils/eventChanges";
+import { applyEventChanges, buildNewEvent } from "../utils/eventChanges";
+import { getDefaultAdvanceDayCount } from "../utils/eventKinds";
+import { getReissueChanges } from "../utils/reissue";
 import { toEventInput } from "../utils/review";
-import { hasSameChildAndTitle } from "../utils/savedMatch";
 import { parseEventInput } from "../utils/validation";
+import { deleteWithEntries } from "./calendarEntries";
 import { createChangeContext, finishEventChanges } from "./eventChanges";
 import { widenFilterToShow } from "./eventFilter";
 
-async function buildEvents(transaction, scanId, rows, context) {
-  const updateIds = rows.map((row) => row.updateEventId).filter(Boolean);
-  const savedEvents = updateIds.length > 0 ? await listEventsByIds(transaction, updateIds) : [];
-  const updatableEvents = new Map(savedEvents.map((event) => [event.id, event]));
-
-  return rows.map((row) => {
-    const fields = parseEventInput(toEventInput(row));
-    const event = updatableEvents.get(row.updateEventId);
-    // A row whose target is gone, taken by an earlier row or no longer the same event is added.
-    if (!event || !hasSameChildAndTitle(event, fields)) {
-      return buildNewEvent(fields, scanId, context);
-    }
-    updatableEvents.delete(event.id);
-    return applyEventChanges(event, { ...getReissueChanges(event, fields), scanId }, context);
+function parseDay(day, settings) {
+  return parseEventInput({
+    ...toEventInput(day),
+    remindEnabled: day.remindEnabled,
+    advanceReminderDayCount: getDefaultAdvanceDayCount(day.kind, settings)
   });
 }
 
-/** Saves `rows` and completes the scan atomically. A repeated call returns the saved events. */
-export async function registerCandidates(services, scanId, rows) {
-  const savedEvents = await services.database.transact(async (transaction) => {
+async function buildEvents(services, transaction, scanId, days) {
+  const context = createChangeContext(services);
+  const updateIds = days.map((day) => day.updateEventId).filter(Boolean);
+  const savedEvents = updateIds.length > 0 ? await listEventsByIds(transaction, updateIds) : [];
+  const updatableEvents = new Map(savedEvents.map((event) => [event.id, event]));
+
+  return days.map((day) => {
+    const fields = parseDay(day, services.settings.get());
+    const reading = day.reading ?? null;
+    const event = updatableEvents.get(day.updateEventId);
+    // A day whose target has been deleted, or is updated by an earlier day, is added.
+    if (!event) return buildNewEvent({ ...fields, reading }, scanId, context);
+
+    updatableEvents.delete(event.id);
+    const items = fields.items.map((item) => item.label);
+    const changes = getReissueChanges(event, { ...fields, items, newItemLabel: "", reading });
+    return applyEventChanges(event, { ...changes, scanId }, context);
+  });
+}
+
+/**
+ * Saves the `days` of planRegistration, deletes `deletedEventIds` and completes the scan, all
+ * atomically. A repeated call returns the saved events, unless the sheet has been read again.
+ */
+export async function registerCandidates(
+  services,
+  scanId,
+  days,
+  { deletedEventIds = [], shouldRemoveEntries = false, isReread = false } = {}
+) {
+  let events;
+
+  async function writeChanges(transaction) {
     const scan = await getScan(transaction, scanId);
     if (!scan) throw new Error(`scan ${scanId} does not exist`);
-    if (scan.status === "done") return listEventsByScan(transaction, scanId);
+    if (scan.status === "done" && !isReread) {
+      events = await listEventsByScan(transaction, scanId);
+      return [];
+    }
 
-    const events = await buildEvents(transaction, scanId, rows, createChangeContext(services));
+    const entryReferences = [];
+    for (const id of deletedEventIds) {
+      entryReferences.push(...(await deleteEventRows(transaction, { id })));
+    }
+    events = await buildEvents(services, transaction, scanId, days);
     await writeEvents(transaction, events);
     await updateScanStatus(transaction, scanId, "done");
-    return events;
-  });
+    return entryReferences;
+  }
 
-  await widenFilterToShow(services, savedEvents);
-  return finishEventChanges(services, savedEvents);
+  const { failedEntryCount } = await deleteWithEntries(services, writeChanges, shouldRemoveEntries);
+  await widenFilterToShow(services, events);
+  return { ...(await finishEventChanges(services, events)), failedEntryCount };
 }

@@ -1,54 +1,54 @@
 import { MAX_NOTE_LENGTH, MIN_CONFIDENCE } from "../constants/limits";
-import { doesAudienceExclude } from "./audience";
-import { getPromotedGrade } from "./grades";
-import { findDuplicateEvent } from "./savedMatch";
+import { addDaysToDate } from "./dates";
+import { listMissingLabels, splitItemLabels } from "./itemLabels";
 import { cleanSingleLineText, countCharacters } from "./text";
 import { validateTimeRange } from "./validation";
+import { isSchoolDay } from "./weeklyItems";
 
-const WARNING_REASONS = new Map([
-  ["weekdayMismatch", "おたよりの曜日と日付が合いません。日付を確認してください"],
-  ["pastDate", "すでに過ぎた日付です"],
-  ["uncertainYear", "何年の予定かはっきりしません。日付を確認してください"],
-  ["rangeTruncated", "期間が長いため、最初の7日分だけを表示しています"]
-]);
-const UNKNOWN_WARNING_REASON = "内容をおたよりと見比べてください";
+// A row holds only what was read and what the parent has changed. Whether it is checked, folded or
+// already saved is derived, in reviewStatus.js.
 
-/** Returns the sentences that say why the parent should check `row`; none when it is reliable. */
-export function getFlagReasons(row) {
-  const reasons = row.warnings.map((code) => WARNING_REASONS.get(code) ?? UNKNOWN_WARNING_REASON);
-  if (!row.date) reasons.unshift("日付を読み取れませんでした。日付を選んでください");
-  if (row.confidence < MIN_CONFIDENCE) {
-    reasons.push("うまく読み取れていないかもしれません。おたよりと見比べてください");
-  }
-  return [...new Set(reasons)];
-}
-
-/** Tells whether `row` is clearly not for `child`, who can be null. */
-export function isForOtherChild(row, child) {
-  if (!child || !doesAudienceExclude(row.audience, child)) return false;
-
-  // A March sheet may name either year's grade for an April event, and the new class is unknown.
-  const grade = row.date && getPromotedGrade(child, row.date);
-  return !grade || doesAudienceExclude(row.audience, { grade, className: null });
-}
+const DATE_WARNINGS = ["weekdayMismatch", "uncertainYear"];
 
 export function createBlankRow(key, childId) {
   return {
     key,
+    childId,
     date: null,
-    startTime: null,
-    endTime: null,
     title: "",
     items: [],
+    newItemLabel: "",
+    startTime: null,
+    endTime: null,
+    dismissalTime: null,
     note: "",
     kind: "event",
     audience: [],
     confidence: 1,
     warnings: [],
+    titleSuggestions: [],
+    itemSuggestions: [],
     source: null,
-    childId,
-    checked: true,
-    updateEventId: null
+    // A range is `dayCount` consecutive days from `date`, with one element of `readings` for each.
+    dayCount: 1,
+    readings: [],
+    // "all", "weekdays", or the indexes of the days that the parent has selected.
+    daySelection: "all",
+    isFirstDayReminderOnly: false,
+    isAddedByParent: false,
+    // Null until the parent sets the checkbox.
+    isCheckedByParent: null,
+    // { offerKey, isAccepted } once the parent has answered an offer to change saved events.
+    answer: null
+  };
+}
+
+/** Returns what the reader gave for one day. The saved event keeps it for later scans. */
+function createReading({ source, date, title, items, startTime, endTime, dismissalTime, note }) {
+  return {
+    pageIndex: source?.pageIndex ?? null,
+    boundingBox: source?.boundingBox ?? null,
+    ...{ date, title, items, startTime, endTime, dismissalTime, note }
   };
 }
 
@@ -60,35 +60,100 @@ function moveInvalidEndTimeToNote(row) {
   return { ...row, endTime: null, note: isWithinLimit ? note : row.note };
 }
 
-/** Returns a row for each candidate, checked unless it is flagged, saved or for another child. */
-export function createReviewRows(candidates, { childId, children, savedEvents }) {
-  const child = children.find(({ id }) => id === childId);
-
-  return candidates.map((candidate, index) => {
-    const row = moveInvalidEndTimeToNote({
-      ...createBlankRow(`candidate-${index}`, childId),
-      ...candidate,
-      note: candidate.note ?? ""
-    });
-    const checked =
-      getFlagReasons(row).length === 0 &&
-      !isForOtherChild(row, child) &&
-      !findDuplicateEvent(row, savedEvents);
-    return { ...row, checked };
+function createDayRow(candidate, key, childId) {
+  const row = moveInvalidEndTimeToNote({
+    ...createBlankRow(key, childId),
+    ...candidate,
+    note: candidate.note ?? "",
+    // The parent can change the date, so Review compares it with today itself.
+    warnings: (candidate.warnings ?? []).filter((warning) => warning !== "pastDate")
   });
+  return { ...row, readings: [createReading(row)] };
+}
+
+/** Consecutive days form a range only when their keys are equal, so that grouping loses nothing. */
+function getRangeKey(row) {
+  const { title, items, startTime, endTime, dismissalTime, note, kind, audience, warnings } = row;
+  const fields = [title, items, startTime, endTime, dismissalTime, note, kind, audience, warnings];
+  return JSON.stringify([...fields, row.confidence < MIN_CONFIDENCE]);
+}
+
+/** Returns a row for each of `candidates`, which are in date order, and one row for a range. */
+export function createReviewRows(candidates, childId) {
+  const rows = [];
+  const lastRowsByKey = new Map();
+  candidates.forEach((candidate, index) => {
+    const row = createDayRow(candidate, `candidate-${index}`, childId);
+    const rangeKey = getRangeKey(row);
+    const range = lastRowsByKey.get(rangeKey);
+    if (range?.date && addDaysToDate(range.date, range.dayCount) === row.date) {
+      range.dayCount++;
+      range.readings.push(...row.readings);
+    } else {
+      rows.push(row);
+      lastRowsByKey.set(rangeKey, row);
+    }
+  });
+  return rows;
+}
+
+/** Returns a row that the parent adds, for an element of the response's `otherDates` if given. */
+export function createAddedRow(key, childId, otherDate) {
+  const row = otherDate ? createDayRow(otherDate, key, childId) : createBlankRow(key, childId);
+  return { ...row, isAddedByParent: true };
+}
+
+export function listRowDates({ date, dayCount }) {
+  if (!date) return [];
+  return Array.from({ length: dayCount }, (_, index) =>
+    index === 0 ? date : addDaysToDate(date, index)
+  );
+}
+
+/** Returns the days to save. A range that has begun omits its past days unless they are selected. */
+export function listSelectedDates(row, today) {
+  const dates = listRowDates(row);
+  if (Array.isArray(row.daySelection)) {
+    return dates.filter((_, index) => row.daySelection.includes(index));
+  }
+  const remainingDates = dates.at(-1) < today ? dates : dates.filter((date) => date >= today);
+  return row.daySelection === "weekdays"
+    ? remainingDates.filter((date) => isSchoolDay(date))
+    : remainingDates;
+}
+
+/** Returns the labels to save: blank ones are dropped, and text in the add field is kept. */
+export function listRowItems({ items, newItemLabel }) {
+  return [...items.filter(cleanSingleLineText), ...splitItemLabels(newItemLabel)];
+}
+
+/** Returns the `labels` that `knownLabels` lacks, without blanks and repeats. */
+export function listAddedLabels(knownLabels, labels) {
+  const knownItems = knownLabels.map((label) => ({ label }));
+  return listMissingLabels(knownItems, labels.filter(cleanSingleLineText));
+}
+
+// A parent who corrects a row has compared it with the sheet, so each patch ends a low confidence.
+
+export function getItemsPatch(labels) {
+  return { items: listAddedLabels([], labels), confidence: 1 };
+}
+
+export function getTitlePatch(title) {
+  return { title, confidence: 1 };
+}
+
+export function getDatePatch(row, date) {
+  const warnings = row.warnings.filter((warning) => !DATE_WARNINGS.includes(warning));
+  return { date, warnings, confidence: 1 };
 }
 
 /** Returns the input that Register saves for `row`, which validateEvent accepts too. */
 export function toEventInput(row) {
+  const { title, date, startTime, endTime, dismissalTime, childId, kind, note } = row;
   return {
-    title: row.title,
-    date: row.date,
-    allDay: !row.startTime && !row.endTime,
-    startTime: row.startTime,
-    endTime: row.endTime,
-    childId: row.childId,
-    kind: row.kind,
-    note: row.note ?? "",
-    items: row.items.filter(cleanSingleLineText).map((label) => ({ label }))
+    ...{ title, date, startTime, endTime, dismissalTime, childId, kind, note },
+    allDay: !startTime && !endTime,
+    items: listRowItems(row).map((label) => ({ label }))
   };
 }

@@ -1,80 +1,165 @@
 import { MOVED_EVENT_DAY_COUNT } from "../constants/limits";
-import { addDaysToDate } from "./dates";
-import { normalizeLabel } from "./text";
+import { addDaysToDate, countDaysBetween } from "./dates";
+import { listRowDates } from "./review";
+import { areTitlesSimilar, getTitleKey, hasChangeMarker } from "./titleMatch";
+import { isSchoolDay } from "./weeklyItems";
 
-// Review compares every row with every saved event on each edit. Both are immutable.
-const titleKeys = new WeakMap();
-
-function getTitleKey(record) {
-  if (!titleKeys.has(record)) titleKeys.set(record, normalizeLabel(record.title));
-  return titleKeys.get(record);
+/** Returns the first and last date on which the event that `row` moves or cancels can be saved. */
+function getSearchRange(row, today) {
+  const date = row.date ?? today;
+  return [
+    addDaysToDate(date, -MOVED_EVENT_DAY_COUNT),
+    addDaysToDate(date, row.dayCount - 1 + MOVED_EVENT_DAY_COUNT)
+  ];
 }
 
-export function hasSameChildAndTitle(first, second) {
-  return first.childId === second.childId && getTitleKey(first) === getTitleKey(second);
-}
-
-/** Returns the dates between which a saved event can match a row dated `date`. */
-export function getMatchRange(date) {
+/** Returns the parameters of listEventsForReview that find every event which `rows` can match. */
+export function getMatchQuery(rows, today) {
   return {
-    startDate: addDaysToDate(date, -MOVED_EVENT_DAY_COUNT),
-    endDate: addDaysToDate(date, MOVED_EVENT_DAY_COUNT)
+    dates: rows.flatMap(listRowDates),
+    titleRanges: rows.map((row) => [getTitleKey(row.title), ...getSearchRange(row, today)])
   };
 }
 
-/** Returns the `labels` that `event` lacks, without blanks and repeats. */
-export function listAddedLabels(event, labels) {
-  const knownKeys = new Set(["", ...event.items.map((item) => normalizeLabel(item.label))]);
-  return labels.filter((label) => {
-    const key = normalizeLabel(label);
-    const isAdded = !knownKeys.has(key);
-    knownKeys.add(key);
-    return isAdded;
-  });
+/** Returns a lookup by child and key. An event has both its saved and its first-read key. */
+function indexEvents(events, getKey) {
+  const eventsByKey = new Map();
+  for (const event of events) {
+    for (const key of new Set([event, event.reading ?? event].map(getKey))) {
+      const childKey = `${event.childId} ${key}`;
+      eventsByKey.set(childKey, [...(eventsByKey.get(childKey) ?? []), event]);
+    }
+  }
+  return (childId, key) => eventsByKey.get(`${childId} ${key}`) ?? [];
 }
 
-/** A sheet that omits a time does not change the saved one. */
-export function hasTimeChange(event, { startTime, endTime }) {
-  if (!startTime) return false;
-  return startTime !== event.startTime || (Boolean(endTime) && endTime !== event.endTime);
+function listTitles(event) {
+  return [event.title, event.reading?.title].filter(Boolean);
 }
 
-function describeMatch(event, row) {
-  const changes = {
-    addedItems: listAddedLabels(event, row.items),
-    hasTimeChange: hasTimeChange(event, row)
-  };
-  if (event.date !== row.date) return { type: "moved", event, ...changes };
-  const isChanged = changes.addedItems.length > 0 || changes.hasTimeChange;
-  return { type: isChanged ? "changed" : "duplicate", event, ...changes };
+/** Tells whether saving `row` on `date` would be an exact duplicate of `event`. */
+export function isExactDuplicate(event, row, date) {
+  return event.date === date && getTitleKey(event.title) === getTitleKey(row.title);
 }
 
-/** Returns the saved event with the same date, child and title as `row`, if any. */
-export function findDuplicateEvent(row, savedEvents) {
-  return savedEvents.find((event) => event.date === row.date && hasSameChildAndTitle(event, row));
-}
-
-function findMovedEvent(row, { rows, savedEvents, today }) {
-  const { startDate, endDate } = getMatchRange(row.date);
-  const events = savedEvents.filter(
-    (event) =>
-      event.date >= today &&
-      event.date >= startDate &&
-      event.date <= endDate &&
-      // A rain date shares its event's title, and is not a new date for that event.
-      (event.kind === "rainDate") === (row.kind === "rainDate") &&
-      hasSameChildAndTitle(event, row)
+function findSameEvent(events, row, date) {
+  const duplicates = events.filter((event) => isExactDuplicate(event, row, date));
+  return (
+    duplicates.find((event) => event.startTime === row.startTime) ??
+    duplicates[0] ??
+    events.find((event) => listTitles(event).map(getTitleKey).includes(getTitleKey(row.title))) ??
+    null
   );
-  if (events.length !== 1) return undefined;
-
-  const isStillListed = rows.some((listedRow) => findDuplicateEvent(listedRow, events));
-  return isStillListed ? undefined : events[0];
 }
 
-/** Returns how `row`, one of a sheet's `rows`, relates to a saved event, or null if it is new. */
-export function findSavedMatch(row, { rows, savedEvents, today }) {
-  if (!row.date) return null;
-  const event =
-    findDuplicateEvent(row, savedEvents) ?? findMovedEvent(row, { rows, savedEvents, today });
-  return event ? describeMatch(event, row) : null;
+// A rain date shares its event's title, and is neither that event nor a new date for it.
+function hasSameRole(event, row) {
+  return (event.kind === "rainDate") === (row.kind === "rainDate");
+}
+
+function isNextSchoolDay(previousDate, date) {
+  let nextDate = addDaysToDate(previousDate, 1);
+  while (nextDate < date && !isSchoolDay(nextDate)) nextDate = addDaysToDate(nextDate, 1);
+  return nextDate >= date;
+}
+
+/** Groups `events`, which are in date order, into series with no school day between their days. */
+function groupIntoSeries(events) {
+  const seriesList = [];
+  for (const event of events) {
+    const series = seriesList.at(-1);
+    if (series && isNextSchoolDay(series.at(-1).date, event.date)) series.push(event);
+    else seriesList.push([event]);
+  }
+  return seriesList;
+}
+
+/** Returns the days of the one upcoming event with the title of `row`, or none if it is ambiguous. */
+function findSeries(row, { listByTitle, today }) {
+  const titledEvents = listByTitle(row.childId, getTitleKey(row.title));
+  if (titledEvents.length === 0) return [];
+
+  const [startDate, endDate] = getSearchRange(row, today);
+  const seriesList = groupIntoSeries(
+    titledEvents.filter(
+      (event) =>
+        event.date >= today &&
+        event.date >= startDate &&
+        event.date <= endDate &&
+        hasSameRole(event, row)
+    )
+  );
+  if (seriesList.length > 1 && !hasChangeMarker(row.title)) return [];
+  const getDistance = ([event]) => Math.abs(countDaysBetween(event.date, row.date ?? today));
+  return seriesList.sort((first, second) => getDistance(first) - getDistance(second))[0] ?? [];
+}
+
+function findMovedEvents(row, days, context) {
+  // A title that the sheet lists several times is a recurring event, and each row is a new one.
+  const isRecurring = context.countTitle(row) > 1 && !hasChangeMarker(row.title);
+  if (!row.date || isRecurring || (days.length === 1 && days[0].event)) return [];
+  return findSeries(row, context).filter((event) => !context.listedIds.has(event.id));
+}
+
+function findSimilarEvents(row, days, { listByDate, listedIds }) {
+  return days
+    .flatMap(({ date }) => listByDate(row.childId, date))
+    .filter((event) => !listedIds.has(event.id) && hasSameRole(event, row))
+    .filter((event) => listTitles(event).some((title) => areTitlesSimilar(title, row.title)));
+}
+
+function findCancelledEvents(row, days, context) {
+  if (!row.date) return findSeries(row, context);
+  // An event that has been postponed since is no longer on the cancelled date.
+  const isOnRowDate = (event) => days.some(({ date }) => date === event.date);
+  const events = days.flatMap(({ event }) => event ?? []);
+  return (events.length > 0 ? events : findSimilarEvents(row, days, context)).filter(isOnRowDate);
+}
+
+function createTitleCounter(rows) {
+  const getKey = (row) => `${row.childId} ${row.kind} ${getTitleKey(row.title)}`;
+  const counts = new Map();
+  for (const key of rows.map(getKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (row) => counts.get(getKey(row)) ?? 0;
+}
+
+export function isCancellation(row) {
+  return row.warnings.includes("cancelled");
+}
+
+/**
+ * Finds the saved events that each of a sheet's `rows` refers to:
+ * - `days`: each of its dates with the same event, as it is saved or as it was first read, or null;
+ * - `movedEvents`: the days of its event that the sheet no longer lists;
+ * - `similarEvents`: events on its dates with almost its title;
+ * - `cancelledEvents`: what it calls off.
+ * A row in `foldedKeys` moves nothing. `savedEvents` are in date order.
+ */
+export function findSavedEvents(rows, { savedEvents, foldedKeys, today }) {
+  const listByDate = indexEvents(savedEvents, ({ date }) => date);
+  const daysByRow = rows.map((row) =>
+    listRowDates(row).map((date) => ({
+      date,
+      event: findSameEvent(listByDate(row.childId, date), row, date)
+    }))
+  );
+  const canMove = (row) => !isCancellation(row) && !foldedKeys.has(row.key);
+  const listedDays = daysByRow.filter((_, index) => !isCancellation(rows[index])).flat();
+  const context = {
+    today,
+    listByDate,
+    listByTitle: indexEvents(savedEvents, ({ title }) => getTitleKey(title)),
+    listedIds: new Set(listedDays.map(({ event }) => event?.id)),
+    countTitle: createTitleCounter(rows.filter(canMove))
+  };
+
+  return rows.map((row, index) => {
+    const days = daysByRow[index];
+    return {
+      days,
+      movedEvents: canMove(row) ? findMovedEvents(row, days, context) : [],
+      similarEvents: findSimilarEvents(row, days, context),
+      cancelledEvents: isCancellation(row) ? findCancelledEvents(row, days, context) : []
+    };
+  });
 }

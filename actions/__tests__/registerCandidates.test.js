@@ -1,4 +1,5 @@
 import { getEvent } from "../../database/events";
+import { listEventsForReview } from "../../database/reviewEvents";
 import { getScan } from "../../database/scans";
 import {
   addDraft,
@@ -8,15 +9,16 @@ import {
   startTestApp
 } from "../../test/coreHelpers";
 import { createChild, createEvent, createReviewRow } from "../../test/factories";
+import { createReading } from "../../test/reviewHelpers";
+import { getMatchQuery } from "../../utils/savedMatch";
 import { exportEvent } from "../calendar";
 import { registerCandidates } from "../registerCandidates";
-import { listSavedEventsForReview } from "../review";
 
 setUpActionTests();
 
-async function registerRows(services, rows) {
+async function registerRows(services, rows, options) {
   const scan = await addDraft(services);
-  return registerCandidates(services, scan.id, rows.map(createReviewRow));
+  return registerCandidates(services, scan.id, rows.map(createReviewRow), options);
 }
 
 test("saves the rows with their scan, dropping blank items", async () => {
@@ -71,7 +73,7 @@ describe("a reissued sheet", () => {
   });
   const updateEventId = event.id;
 
-  test("adds items and changes the time, keeping the parent's items, ticks and note", async () => {
+  test("adds items and changes the time, keeping the parent's items, packed state and note", async () => {
     const services = await startTestApp({ events: [event] });
 
     await registerRows(services, [{ updateEventId, items: ["水 筒", "帽子"], startTime: "10:00" }]);
@@ -104,23 +106,51 @@ describe("a reissued sheet", () => {
     expect(await describeEvents(services)).toEqual(["2027-05-20 遠足", "2027-05-21 遠足"]);
   });
 
-  test("adds a row that was retitled after the update was chosen", async () => {
-    const services = await startTestApp({ events: [event] });
+  test("takes the event's source, and leaves it to its first sheet", async () => {
+    const services = await startTestApp();
+    const { events: firstEvents } = await registerRows(services, [{}]);
+    const [{ id, scanId: firstScanId }] = firstEvents;
+    const reading = createReading({ pageIndex: 1 });
 
-    await registerRows(services, [{ updateEventId, title: "参観日" }]);
+    const { events } = await registerRows(services, [{ updateEventId: id, reading }]);
 
-    expect(await describeEvents(services)).toEqual(["2027-05-12 遠足", "2027-05-12 参観日"]);
+    expect(events).toMatchObject([{ id, originScanId: firstScanId, reading: { pageIndex: 1 } }]);
+    expect(events[0].scanId).not.toBe(firstScanId);
   });
 });
 
-test("lists for review the saved events with a row's title within 30 days", async () => {
-  const events = [
-    createEvent({ title: "ＰＴＡ 総会", date: "2027-06-11" }),
-    createEvent({ title: "PTA総会", date: "2027-06-12" }),
-    createEvent({ title: "遠足" })
-  ];
-  const services = await startTestApp({ events });
-  const rows = [createReviewRow({ title: "PTA総会" }), createReviewRow({ date: null })];
+test("saves the rows of a stored sheet that is read again", async () => {
+  const services = await startTestApp();
+  const { events } = await registerRows(services, [{}]);
+  const rows = [createReviewRow({ title: "参観日" })];
 
-  expect(await listSavedEventsForReview(services, rows)).toMatchObject([{ date: "2027-06-11" }]);
+  await registerCandidates(services, events[0].scanId, rows, { isReread: true });
+
+  expect(await describeEvents(services)).toEqual(["2027-05-12 遠足", "2027-05-12 参観日"]);
+});
+
+test("deletes nothing when a row is invalid", async () => {
+  const event = createEvent();
+  const services = await startTestApp({ events: [event] });
+
+  const registration = registerRows(services, [{ title: "" }], { deletedEventIds: [event.id] });
+
+  await expect(registration).rejects.toThrow();
+  expect(await describeEvents(services)).toEqual(["2027-05-12 遠足"]);
+});
+
+test("lists for review the events on a row's date, first read for it, or with its title", async () => {
+  const events = [
+    createEvent({ id: "sameDate", title: "健診" }),
+    createEvent({ id: "otherDate", title: "健診", date: "2027-05-13" }),
+    createEvent({ id: "sameTitle", title: "ＰＴＡ 総会", date: "2027-06-11" }),
+    createEvent({ id: "tooLate", title: "PTA総会", date: "2027-06-12" }),
+    createEvent({ id: "corrected", date: "2028-05-12", reading: createReading() })
+  ];
+  const { database } = await startTestApp({ events });
+  const query = getMatchQuery([createReviewRow({ title: "PTA総会（変更）" })], "2027-05-10");
+
+  const listedEvents = await listEventsForReview(database, query);
+
+  expect(listedEvents.map(({ id }) => id)).toEqual(["sameDate", "sameTitle", "corrected"]);
 });

@@ -1,23 +1,14 @@
 import { Redirect } from "expo-router";
-import { useEffect } from "react";
-import { returnScanToDraft } from "../../actions/scans";
 import CandidateReview from "../../components/Review/CandidateReview";
 import NothingFound from "../../components/Review/NothingFound";
-import { useScanSession } from "../../contexts/ScanSessionContext";
-import { useServices } from "../../contexts/ServicesContext";
-import { logError } from "../../utils/logError";
+import { useReviewResult } from "../../hooks/useReviewSession";
 
 export default function ReviewScreen() {
-  const services = useServices();
-  const { result } = useScanSession();
-  const scanId = result?.scan.id;
-
-  useEffect(() => {
-    if (!scanId) return undefined;
-    return () => returnScanToDraft(services, scanId).catch(logError);
-  }, [services, scanId]);
-
+  const result = useReviewResult();
   if (!result) return <Redirect href="/scan" />;
-  if (result.candidates.length === 0) return <NothingFound scan={result.scan} />;
+
+  // The next sheet of a batch arrives on the same route, as a result with another id.
+  const hasDates = result.candidates.length + result.otherDates.length > 0;
+  if (!hasDates) return <NothingFound key={result.id} scan={result.scan} />;
   return <CandidateReview key={result.id} result={result} />;
 }

@@ -1,55 +1,60 @@
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE, SPLIT_LINE_STYLE } from "../../constants/theme";
-import { useChild } from "../../contexts/ChildrenContext";
+import { SPACING, SPLIT_LINE_STYLE } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { usePickers } from "../../hooks/usePickers";
 import { formatDate } from "../../utils/dates";
-import ChildTag from "../Child/ChildTag";
-import Touchable from "../common/Touchable";
+import { getDatePatch } from "../../utils/review";
+import { getRowName } from "../../utils/reviewText";
+import IconButton from "../common/IconButton";
+import Tag from "../common/Tag";
 import ValueButton from "../common/ValueButton";
+import CandidateCheckbox from "./CandidateCheckbox";
+import ChildButton from "./ChildButton";
 
-export default function CandidateHeader({ form, onChange }) {
+export default function CandidateHeader({ row, status, onChange, onClose }) {
   const { today } = useClock();
-  const { pickDate, pickChildId } = usePickers();
-  const child = useChild(form.childId);
+  const { pickDate } = usePickers();
+  const label = row.dayCount > 1 ? "初日" : "日付";
 
   async function changeDate() {
-    const date = await pickDate("日付", form.date ?? today);
-    // Every warning is about the date, which the parent has now chosen.
-    if (date) onChange({ date, warnings: [], checked: true });
-  }
-
-  async function changeChild() {
-    const childId = await pickChildId(form.childId);
-    if (childId !== undefined) onChange({ childId });
+    const date = await pickDate(label, row.date ?? today);
+    if (date) onChange(getDatePatch(row, date));
   }
 
   return (
     <View style={styles.header}>
-      <ValueButton
-        label="日付"
-        value={form.date && formatDate(form.date, today)}
-        placeholder="日付を選ぶ"
-        hasChevron
-        onPress={changeDate}
+      <CandidateCheckbox row={row} status={status} onChange={onChange} style={styles.checkbox} />
+      <View style={styles.fields}>
+        <ValueButton
+          label={label}
+          value={row.date && `${formatDate(row.date, today)}${row.dayCount > 1 ? "から" : ""}`}
+          placeholder="日付を選ぶ"
+          hasChevron
+          onPress={changeDate}
+        />
+        {status.isRegistered && <Tag tone="success" label="登録済み" />}
+        <ChildButton
+          label="お子さま"
+          childId={row.childId}
+          onChange={(childId) => onChange({ childId })}
+        />
+      </View>
+      <IconButton
+        icon={ChevronUp}
+        size={19}
+        label={`${getRowName(row)}の編集を閉じる`}
+        aria-expanded
+        onPress={onClose}
+        style={styles.close}
       />
-      <Touchable
-        label={`お子さま、${child?.name ?? "未設定"}`}
-        onPress={changeChild}
-        style={styles.child}
-      >
-        <ChildTag childId={form.childId} shouldShowNone />
-      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { ...SPLIT_LINE_STYLE, flex: 1 },
-  child: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center"
-  }
+  header: { flexDirection: "row", alignItems: "flex-start" },
+  checkbox: { marginLeft: -13 },
+  fields: { ...SPLIT_LINE_STYLE, flex: 1 },
+  close: { marginRight: -SPACING.md }
 });

@@ -1,64 +1,97 @@
+import { FlashList } from "@shopify/flash-list";
+import Archive from "lucide-react-native/icons/archive";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { FOOTER_CLEARANCE, SPACING } from "../../constants/theme";
+import { isNothingLeftToRegister } from "../../utils/reviewStatus";
 import Button from "../common/Button";
-import ListBody from "../common/ListBody";
-import CandidateCard from "./CandidateCard";
-import OtherAudienceToggle from "./OtherAudienceToggle";
+import CandidateRow from "./CandidateRow";
+import FoldToggle from "./FoldToggle";
+import ReviewNotices from "./ReviewNotices";
 import ReviewToolbar from "./ReviewToolbar";
 
-const TOGGLE_ROW = { form: { key: "toggle" } };
+// Opening a row or changing the filter must not shift the list to follow another row.
+const FIXED_SCROLL_POSITION = { disabled: true };
 
-function renderScrollView(props) {
+function ListScrollView(props) {
   return <KeyboardAwareScrollView {...props} bottomOffset={FOOTER_CLEARANCE} />;
 }
 
-export default function CandidateList({ scan, candidates, review }) {
-  const [areOthersVisible, setAreOthersVisible] = useState(false);
-  const ownCards = review.cards.filter(({ form }) => !form.isForOtherChild);
-  const otherCards = review.cards.filter(({ form }) => form.isForOtherChild);
-  const rows = [
-    ...ownCards.filter(({ form }) => !form.isAddedByParent),
-    ...(otherCards.length > 0 ? [TOGGLE_ROW] : []),
-    // A checked row stays visible, because Register saves it.
-    ...otherCards.filter((card) => areOthersVisible || card.isChecked),
-    ...ownCards.filter(({ form }) => form.isAddedByParent)
-  ];
+export default function CandidateList({
+  result,
+  review,
+  list,
+  marks,
+  mergedKeys,
+  onShowSheet,
+  onKeepSheet
+}) {
+  const listRef = useRef(null);
+  const { items, revealRequest } = list;
 
-  function renderRow({ item }) {
-    if (item !== TOGGLE_ROW) {
-      return <CandidateCard scan={scan} onChangeForm={review.changeForm} {...item} />;
+  const scrollToRow = useEffectEvent((rowKey) => {
+    listRef.current.scrollToIndex({ index: items.findIndex(({ key }) => key === rowKey) });
+  });
+  useEffect(() => {
+    if (revealRequest) scrollToRow(revealRequest.key);
+  }, [revealRequest]);
+
+  function renderItem({ item: { key, type, entry, ...itemProps } }) {
+    if (type === "fold") {
+      return <FoldToggle group={key} onChange={list.setGroupUnfolded} {...itemProps} />;
     }
     return (
-      <OtherAudienceToggle
-        count={otherCards.length}
-        isOpen={areOthersVisible}
-        onToggle={() => setAreOthersVisible(!areOthersVisible)}
+      <CandidateRow
+        {...entry}
+        {...itemProps}
+        result={result}
+        sheetChildId={review.childId}
+        isOpen={type === "openRow"}
+        isMerged={mergedKeys.has(key)}
+        onChangeRow={review.changeRow}
+        onOpenChange={list.setRowOpen}
+        onShowSheet={onShowSheet}
       />
     );
   }
 
   return (
-    <ListBody
-      data={rows}
-      keyExtractor={({ form }) => form.key}
-      renderItem={renderRow}
-      renderScrollComponent={renderScrollView}
-      // On Android, clipping takes the focus from a text field that the keyboard scrolls.
-      removeClippedSubviews={false}
-      bottomPadding={SPACING.lg}
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
+      renderScrollComponent={ListScrollView}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <ReviewToolbar
-          candidates={candidates}
-          forms={ownCards.map(({ form }) => form)}
-          isAllChecked={review.isAllChecked}
-          onCheckAll={review.checkAll}
-        />
+        <>
+          <ReviewToolbar title={result.scan.title ?? result.title} review={review} list={list} />
+          <ReviewNotices review={review} marks={marks} onShowSheet={() => onShowSheet()} />
+        </>
       }
       ListFooterComponent={
-        <Button label="足りない予定を追加" icon={Plus} variant="plain" onPress={review.addForm} />
+        <View style={styles.actions}>
+          <Button
+            label="足りない予定を追加"
+            icon={Plus}
+            variant="plain"
+            onPress={() => list.revealRow(review.addRow())}
+          />
+          {onKeepSheet && !isNothingLeftToRegister(review.entries) && (
+            <Button label="おたよりだけ保存" icon={Archive} variant="plain" onPress={onKeepSheet} />
+          )}
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" }
+});

@@ -1,89 +1,107 @@
-import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { registerCandidates } from "../../actions/registerCandidates";
-import { deleteScan } from "../../actions/scans";
-import { useClock } from "../../contexts/ClockContext";
-import { useDialogs } from "../../contexts/DialogContext";
-import { useEventsView } from "../../contexts/EventsViewContext";
-import { useServices } from "../../contexts/ServicesContext";
-import { useShowSnackbar } from "../../contexts/SnackbarContext";
-import { goBack, returnToTab } from "../../hooks/navigation";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import FileText from "lucide-react-native/icons/file-text";
+import List from "lucide-react-native/icons/list";
+import { useCallback, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useRegistration } from "../../hooks/useRegistration";
 import { useReview } from "../../hooks/useReview";
-import { MISSED_REMINDER_TEXT } from "../../hooks/useSaveFeedback";
-import { useTask } from "../../hooks/useTask";
-import { findBlockingProblem } from "../../utils/reviewForm";
-import Button from "../common/Button";
-import Footer from "../common/Footer";
+import { useReviewExit } from "../../hooks/useReviewExit";
+import { useReviewList } from "../../hooks/useReviewList";
+import { listMarks } from "../../utils/reviewPage";
+import { planRegistration } from "../../utils/reviewPlan";
+import QueryFallback from "../common/QueryFallback";
 import Screen from "../common/Screen";
+import SegmentedControl from "../common/SegmentedControl";
 import CandidateList from "./CandidateList";
+import ReviewFooter from "./ReviewFooter";
 import ReviewHeader from "./ReviewHeader";
+import SheetView from "./SheetView";
 
-const DISCARD_QUESTION = {
-  title: "このおたよりを破棄しますか？",
-  message: "読み取った内容と写真を削除します。",
-  answers: [{ label: "破棄する", variant: "danger" }]
-};
+const VIEW_OPTIONS = [
+  { value: "list", label: "リスト", icon: List },
+  { value: "sheet", label: "おたよりで確認", icon: FileText }
+];
 
 export default function CandidateReview({ result }) {
-  const { scan, candidates } = result;
-  const services = useServices();
-  const { today } = useClock();
-  const { askQuestion, showAlert } = useDialogs();
-  const showSnackbar = useShowSnackbar();
-  const { revealEvents, updateView } = useEventsView();
   const [isClosing, setIsClosing] = useState(false);
+  // Null while the list is shown. With a `rowKey`, the parent is picking words for that row.
+  const [sheetRequest, setSheetRequest] = useState(null);
   const review = useReview(result, { isClosing });
-  const leaveScreen = useDiscardGuard(review.hasEdits);
-  const checkedCount = review.checkedRows.length;
+  const list = useReviewList(review.entries);
+  const exit = useReviewExit(result.scan, review.hasEdits);
+  const [register, isRegistering] = useRegistration({
+    scan: result.scan,
+    review,
+    exit,
+    onProblem: list.revealRow,
+    onClosingChange: setIsClosing
+  });
+  const plan = planRegistration(review.entries);
+  const marks = listMarks(review.entries, result.otherDates);
+  const isSheetShown = sheetRequest !== null;
 
-  const [registerAndClose, isRegistering] = useTask(async () => {
-    const problem = findBlockingProblem(review.cards, today);
-    if (problem) {
-      showAlert({ title: "入力内容を確認してください", message: problem });
-      return;
-    }
+  const showSheet = useCallback((rowKey = null) => {
+    Keyboard.dismiss();
+    setSheetRequest({ rowKey });
+  }, []);
 
-    setIsClosing(true);
-    const { events, hasMissedReminder } = await registerCandidates(
-      services,
-      scan.id,
-      review.checkedRows
-    ).catch((error) => {
-      setIsClosing(false);
-      throw error;
-    });
-    services.haptics.notifySuccess();
-    revealEvents(events);
-    updateView({ registeredIds: events.map((event) => event.id) });
-    if (hasMissedReminder) showSnackbar(MISSED_REMINDER_TEXT);
-    leaveScreen(() => returnToTab("/"));
-  }, "登録できませんでした");
-
-  const [discardAndClose] = useTask(async () => {
-    if (!(await askQuestion(DISCARD_QUESTION))) return;
-    await deleteScan(services, scan.id);
-    leaveScreen(goBack);
-  }, "破棄できませんでした");
+  function showRow(key) {
+    setSheetRequest(null);
+    list.revealRow(key);
+  }
 
   return (
     <Screen>
-      <ReviewHeader scan={scan} />
-      <CandidateList scan={scan} candidates={candidates} review={review} />
-      <Footer isRow>
-        <Button label="破棄" variant="plain" onPress={discardAndClose} />
-        <Button
-          label={checkedCount > 0 ? `${checkedCount}件を登録する` : "予定を選んでください"}
-          isDisabled={checkedCount === 0}
-          isBusy={isRegistering}
-          onPress={registerAndClose}
-          style={styles.register}
+      <ReviewHeader progress={exit.progress} />
+      <View style={styles.views}>
+        <SegmentedControl
+          label="表示"
+          isWide
+          options={VIEW_OPTIONS}
+          value={isSheetShown ? "sheet" : "list"}
+          onChange={(view) => (view === "sheet" ? showSheet() : setSheetRequest(null))}
         />
-      </Footer>
+      </View>
+      {review.savedEventsQuery.data ? (
+        <View style={styles.body}>
+          {/* The list stays mounted under the sheet, so that it keeps its scroll position. */}
+          <View aria-hidden={isSheetShown} collapsable={false} style={styles.body}>
+            <CandidateList
+              result={result}
+              review={review}
+              list={list}
+              marks={marks}
+              mergedKeys={plan.mergedKeys}
+              onShowSheet={showSheet}
+              onKeepSheet={exit.isReread ? undefined : exit.keepAndClose}
+            />
+            <ReviewFooter
+              entries={review.entries}
+              plan={plan}
+              exit={exit}
+              isRegistering={isRegistering}
+              onRegister={register}
+            />
+          </View>
+          {isSheetShown && (
+            <SheetView
+              result={result}
+              review={review}
+              marks={marks}
+              requestedRowKey={sheetRequest.rowKey}
+              onShowRow={showRow}
+              onClose={() => setSheetRequest(null)}
+            />
+          )}
+        </View>
+      ) : (
+        <QueryFallback query={review.savedEventsQuery} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  register: { flex: 1 }
+  views: { paddingHorizontal: SPACING.lg },
+  body: { flex: 1 }
 });

@@ -1,14 +1,15 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 
 export default function FlagReasons({ reasons }) {
+  const { colors } = useTheme();
   return reasons.map((reason) => (
-    <View key={reason} style={styles.reason}>
-      <TriangleAlert size={15} color={COLORS.warning} style={styles.icon} />
-      <AppText size="caption" color={COLORS.warning} style={styles.text}>
+    <View key={reason} style={[styles.reason, { backgroundColor: colors.warningTint }]}>
+      <TriangleAlert size={15} color={colors.warning} style={styles.icon} />
+      <AppText size="caption" color={colors.warning} style={styles.text}>
         {reason}
       </AppText>
     </View>
@@ -16,13 +17,7 @@ export default function FlagReasons({ reasons }) {
 }
 
 const styles = StyleSheet.create({
-  reason: {
-    flexDirection: "row",
-    gap: 6,
-    padding: SPACING.sm,
-    borderRadius: RADIUS.field,
-    backgroundColor: COLORS.warningTint
-  },
+  reason: { flexDirection: "row", gap: 6, padding: SPACING.sm, borderRadius: RADIUS.field },
   icon: { marginTop: 2 },
   text: { flex: 1 }
 });

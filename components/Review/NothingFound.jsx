@@ -1,9 +1,11 @@
 import { router } from "expo-router";
+import Archive from "lucide-react-native/icons/archive";
 import Camera from "lucide-react-native/icons/camera";
-import { useScanSession } from "../../contexts/ScanSessionContext";
-import { returnToTab } from "../../hooks/navigation";
+import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { useReading } from "../../hooks/useReading";
+import { useReviewExit } from "../../hooks/useReviewExit";
+import { useReviewSession } from "../../hooks/useReviewSession";
+import { useTask } from "../../hooks/useTask";
 import Button from "../common/Button";
 import MascotMessage from "../common/MascotMessage";
 import Screen from "../common/Screen";
@@ -12,40 +14,54 @@ import ReadNotice from "../Scan/ReadNotice";
 import ReviewHeader from "./ReviewHeader";
 
 export default function NothingFound({ scan }) {
-  const { selectDraft } = useScanSession();
-  const readAndReview = useReading();
+  const { keepSheet, retakeSheet, readAgain } = useReviewSession(scan);
+  const { progress, isReread, keepAndClose, discardAndClose } = useReviewExit(scan, false);
   const isOffline = useIsOffline();
+  const canRetake = scan.pagePaths.length > 0 && !isReread && !progress;
 
-  // The camera starts empty. The pages that were just read stay in the list as a draft.
-  function retakePages() {
-    selectDraft(null);
-    returnToTab("/scan");
-  }
-
-  function addManually() {
+  const [addManually] = useTask(async () => {
+    await keepSheet();
     router.replace({ pathname: "/event/new", params: { childId: scan.childId ?? undefined } });
-  }
+  }, "保存できませんでした");
 
   return (
     <Screen>
-      <ReviewHeader scan={scan} />
+      <ReviewHeader progress={progress} />
       <ScrollBody>
         <ReadNotice isOffline={isOffline} />
         <MascotMessage
           expression="puzzled"
           title="予定が見つかりませんでした"
-          detail={"明るい場所で、紙全体を\nまっすぐ撮ってみてください。\n写真は下書きに残ります。"}
+          detail={
+            isReread
+              ? "おたよりは保存されています。"
+              : "日付のないおたよりも、保存すると\nあとから検索できます。"
+          }
         >
-          <Button label="撮り直す" icon={Camera} onPress={retakePages} />
-          <Button label="手入力で追加" variant="outline" onPress={addManually} />
           <Button
-            label="再試行"
-            variant="plain"
-            isDisabled={isOffline}
-            onPress={() => readAndReview(scan)}
+            label={isReread ? "完了" : "おたよりだけ保存"}
+            icon={isReread ? undefined : Archive}
+            onPress={keepAndClose}
           />
+          {canRetake && (
+            <Button label="撮り直す" icon={Camera} variant="outline" onPress={retakeSheet} />
+          )}
+          <Button label="手入力で追加" variant="outline" onPress={addManually} />
+          <View style={styles.links}>
+            <Button
+              label="再試行"
+              variant="plain"
+              isDisabled={isOffline}
+              onPress={() => readAgain()}
+            />
+            {!isReread && <Button label="破棄" variant="plain" onPress={discardAndClose} />}
+          </View>
         </MascotMessage>
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" }
+});

@@ -1,25 +1,31 @@
-import ImageIcon from "lucide-react-native/icons/image";
 import X from "lucide-react-native/icons/x";
-import { goBack, openPhoto } from "../../hooks/navigation";
+import { COMPACT_FONT_SCALE } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
+import { goBack } from "../../hooks/navigation";
+import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import ScreenHeader from "../common/ScreenHeader";
-import ScanSteps from "../Scan/ScanSteps";
 
-export default function ReviewHeader({ scan }) {
+/** `progress` is the sheet's { number, count } within a batch, or null. */
+export default function ReviewHeader({ progress }) {
+  const { colors } = useTheme();
   return (
-    <>
-      <ScreenHeader
-        title="読み取り結果の確認"
-        leading={<IconButton icon={X} label="閉じる" onPress={goBack} />}
-        trailing={
-          <IconButton
-            icon={ImageIcon}
-            label="おたよりの写真を見る"
-            onPress={() => openPhoto(scan.id)}
-          />
-        }
-      />
-      <ScanSteps activeIndex={2} />
-    </>
+    <ScreenHeader
+      title="読み取り結果の確認"
+      leading={<IconButton icon={X} label="閉じる" onPress={goBack} />}
+      trailing={
+        progress && (
+          <AppText
+            size="small"
+            isBold
+            isCentered
+            color={colors.secondaryText}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {`${progress.number}/${progress.count}`}
+          </AppText>
+        )
+      }
+    />
   );
 }

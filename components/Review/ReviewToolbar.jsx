@@ -1,57 +1,65 @@
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING, TEXT_STYLES, SPLIT_LINE_STYLE } from "../../constants/theme";
+import { SPACING, SPLIT_LINE_STYLE, TEXT_STYLES } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { getFlagReasons } from "../../utils/review";
-import { isEveryDatePast } from "../../utils/reviewForm";
 import AppText from "../common/AppText";
 import Checkbox from "../common/Checkbox";
-import Notice from "../common/Notice";
-import Tag from "../common/Tag";
+import Chip from "../common/Chip";
+import ChildButton from "./ChildButton";
 
-export default function ReviewToolbar({ candidates, forms, isAllChecked, onCheckAll }) {
-  const summary = `${candidates.length}件見つかりました`;
-  const flaggedCount = forms.filter(
-    (form) => !form.isAddedByParent && getFlagReasons(form).length > 0
-  ).length;
+export default function ReviewToolbar({ title, review, list }) {
+  const [readRowCount] = useState(review.entries.length);
+  const summary =
+    readRowCount > 0 ? `${readRowCount}件見つかりました` : "予定は見つかりませんでした";
   useAnnouncement(summary);
+
+  function renderFilter(value, label) {
+    return (
+      <Chip
+        label={label}
+        value={value}
+        isSelected={list.filter === value}
+        onSelect={list.selectFilter}
+      />
+    );
+  }
 
   return (
     <View style={styles.toolbar}>
-      {isEveryDatePast(candidates) && (
-        <Notice
-          icon={CalendarClock}
-          message="すべて過ぎた日付です"
-          detail="日付を直すか、残す予定を選んでください。"
-        />
-      )}
-      <View style={styles.line}>
-        <View style={styles.summary}>
-          <AppText role="heading" isBold>
-            {summary}
-          </AppText>
-          {flaggedCount > 0 && <Tag tone="warning" label={`要確認 ${flaggedCount}件`} />}
-        </View>
-        <Checkbox
-          label="すべて選択"
-          isChecked={isAllChecked}
-          onChange={onCheckAll}
-          labelStyle={styles.checkAll}
+      <View style={styles.titleLine}>
+        <AppText role="heading" isBold style={styles.title}>
+          {title ?? summary}
+        </AppText>
+        <ChildButton
+          label="おたよりのお子さま"
+          childId={review.childId}
+          onChange={review.changeChild}
         />
       </View>
+      {list.rowCount > 0 && (
+        <View style={SPLIT_LINE_STYLE}>
+          <View role="radiogroup" aria-label="絞り込み" style={styles.filters}>
+            {renderFilter("all", `すべて ${list.rowCount}`)}
+            {(list.attentionCount > 0 || list.filter === "attention") &&
+              renderFilter("attention", `要確認 ${list.attentionCount}`)}
+          </View>
+          {review.hasSelectableRows && (
+            <Checkbox
+              label="すべて選択"
+              isChecked={review.isAllChecked}
+              onChange={review.checkAll}
+              labelStyle={TEXT_STYLES.caption}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.xs, marginBottom: SPACING.xs },
-  line: { ...SPLIT_LINE_STYLE, paddingHorizontal: SPACING.xs },
-  summary: {
-    flexShrink: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: SPACING.sm
-  },
-  checkAll: TEXT_STYLES.caption
+  toolbar: { marginBottom: SPACING.xs },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  title: { flex: 1, paddingLeft: SPACING.xs },
+  filters: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm }
 });

@@ -1,50 +1,79 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
-import { openPhoto } from "../../hooks/navigation";
-import { getCropLayout } from "../../utils/cropLayout";
+import { useTheme } from "../../contexts/ThemeContext";
+import { getCropLayout, getExcerptBox } from "../../utils/cropLayout";
+import { getBoxStyle, rotateBox } from "../../utils/pageGeometry";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
-import PageImage from "../Scan/PageImage";
+import RotatedPageImage from "../Scan/RotatedPageImage";
+import { MARK_STYLES } from "./markStyles";
 
 // Used until the frame is measured and the photo has loaded.
-const ESTIMATED_FRAME_WIDTH = 280;
+const ESTIMATED_FRAME_WIDTH = 324;
 const ESTIMATED_ASPECT_RATIO = 0.75;
+const FRAME_PADDING = SPACING.sm;
 
-/** The part of the photo that a candidate came from, or its quoted text. */
-export default function SourceExcerpt({ scan, source }) {
-  const { photos } = useServices();
-  const [frameWidth, setFrameWidth] = useState(ESTIMATED_FRAME_WIDTH);
+function SourceCrop({ uri, page, boundingBox, width, onError }) {
   const [aspectRatio, setAspectRatio] = useState(ESTIMATED_ASPECT_RATIO);
+  const { quarterTurnCount, lines } = page;
+  const [sourceBox, ...lineBoxes] = [boundingBox, ...lines.map((line) => line.boundingBox)]
+    .filter(Boolean)
+    .map((box) => rotateBox(box, quarterTurnCount));
+  const { pageSize, pageOffset, cropSize } = getCropLayout(
+    getExcerptBox(sourceBox, lineBoxes),
+    quarterTurnCount % 2 === 1 ? 1 / aspectRatio : aspectRatio,
+    width
+  );
+
+  return (
+    <View style={[styles.crop, cropSize]}>
+      <View style={[styles.page, pageOffset]}>
+        <RotatedPageImage
+          testID="source-crop"
+          uri={uri}
+          size={pageSize}
+          quarterTurnCount={quarterTurnCount}
+          contentFit="fill"
+          onAspectRatioChange={setAspectRatio}
+          onError={onError}
+        />
+        <View style={[getBoxStyle(sourceBox, pageSize), MARK_STYLES.source]} />
+      </View>
+    </View>
+  );
+}
+
+/** The upright part of the photo that a row came from, or its quoted text. */
+export default function SourceExcerpt({ result, source, onPress }) {
+  const { photos } = useServices();
+  const { colors } = useTheme();
+  const [frameWidth, setFrameWidth] = useState(0);
   const [hasImageFailed, setHasImageFailed] = useState(false);
-  const path = scan.pagePaths[source.pageIndex];
+  const path = result.scan.pagePaths[source.pageIndex];
   const canCrop = path && source.boundingBox && !hasImageFailed;
-  const layout = canCrop && getCropLayout(source.boundingBox, aspectRatio, frameWidth);
 
   return (
     <Touchable
       label={`おたよりの該当部分、${source.text}`}
-      onPress={() => openPhoto(scan.id, source.pageIndex)}
-      onLayout={({ nativeEvent }) =>
-        setFrameWidth(nativeEvent.layout.width || ESTIMATED_FRAME_WIDTH)
-      }
-      style={styles.frame}
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+      style={[
+        styles.frame,
+        { borderColor: colors.divider, backgroundColor: canCrop ? colors.paper : colors.surface }
+      ]}
     >
-      {layout ? (
-        <View style={{ height: layout.frameHeight }}>
-          <PageImage
-            testID="source-crop"
-            uri={photos.getUri(path)}
-            contentFit="fill"
-            onLoad={({ source: image }) => setAspectRatio(image.width / image.height)}
-            onError={() => setHasImageFailed(true)}
-            style={layout.pageStyle}
-          />
-        </View>
+      {canCrop ? (
+        <SourceCrop
+          uri={photos.getUri(path)}
+          page={result.pages[source.pageIndex]}
+          boundingBox={source.boundingBox}
+          width={(frameWidth || ESTIMATED_FRAME_WIDTH) - 2 * FRAME_PADDING}
+          onError={() => setHasImageFailed(true)}
+        />
       ) : (
-        <AppText size="caption" style={styles.quote}>{`「${source.text}」`}</AppText>
+        <AppText size="caption">{`「${source.text}」`}</AppText>
       )}
     </Touchable>
   );
@@ -55,10 +84,10 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     overflow: "hidden",
+    padding: FRAME_PADDING - 1,
     borderWidth: 1,
-    borderColor: COLORS.divider,
-    borderRadius: RADIUS.field,
-    backgroundColor: COLORS.surface
+    borderRadius: RADIUS.field
   },
-  quote: { padding: SPACING.sm }
+  crop: { overflow: "hidden" },
+  page: { position: "absolute" }
 });

@@ -1,38 +1,54 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useClock } from "../../contexts/ClockContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import { getAnswerPatch } from "../../utils/reviewStatus";
+import { listDifferences, OFFER_TEXTS } from "../../utils/reviewText";
 import AppText from "../common/AppText";
-import Checkbox from "../common/Checkbox";
+import ChipLine from "./ChipLine";
+import ToggleChip from "./ToggleChip";
 
-const TEXTS = {
-  changed: { title: "登録済みの予定から変わっています", label: "登録済みの予定を更新する" },
-  moved: { title: "同じ名前の予定が別の日にあります", label: "その予定をこの日に移動する" }
-};
+/** What the sheet would change in saved events, and the parent's answer. */
+export default function UpdateOffer({ row, status, onChange, style }) {
+  const { getToneColors } = useTheme();
+  const { today } = useClock();
+  const { type } = status.match;
+  const { title, acceptLabel, declineLabel } = OFFER_TEXTS[type];
+  const { tint, text } = getToneColors(type === "cancelled" ? "danger" : "info");
+  // An unchecked row neither moves the saved event nor adds another.
+  const answer = status.isOfferOnly || status.isChecked ? status.offer.isAccepted : null;
 
-export default function UpdateOffer({ matchType, difference, isAccepted, onChange }) {
-  const { title, label } = TEXTS[matchType];
+  function renderAnswer(label, isAccepted) {
+    return (
+      <ToggleChip
+        role="radio"
+        label={label}
+        isSelected={answer === isAccepted}
+        onPress={() => onChange(getAnswerPatch(status, isAccepted))}
+      />
+    );
+  }
+
   return (
-    <View style={styles.offer}>
-      <AppText size="caption" isBold color={COLORS.info}>
+    <View style={[styles.offer, { backgroundColor: tint }, style]}>
+      <AppText size="caption" isBold color={text}>
         {title}
       </AppText>
-      <AppText size="caption">{difference}</AppText>
-      <Checkbox label={label} isChecked={isAccepted} onChange={onChange} />
-      {matchType === "moved" && !isAccepted && (
-        <AppText size="small" style={styles.remark}>
-          移動しない場合は、別の予定として追加します。
-        </AppText>
-      )}
+      <AppText size="caption">{listDifferences({ row, status }, today).join("\n")}</AppText>
+      <ChipLine role="radiogroup" aria-label={title}>
+        {renderAnswer(acceptLabel, true)}
+        {renderAnswer(declineLabel, false)}
+      </ChipLine>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   offer: {
+    gap: 2,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
-    borderRadius: RADIUS.field,
-    backgroundColor: COLORS.infoTint
-  },
-  remark: { paddingBottom: SPACING.sm }
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.field
+  }
 });

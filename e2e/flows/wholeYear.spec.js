@@ -58,7 +58,7 @@ async function listReminderTitles(page) {
 }
 
 async function addChildren(page) {
-  const sample = { settings: { onboarded: false, hasReadConsent: true } };
+  const sample = { settings: { onboarded: false, readConsentVersion: 2 } };
   await openPreview(page, { sample, now: "2027-04-08T18:00" });
   await pressButton(page, "お子さまを登録する");
   await fillChild(page, "はな", "年中");
@@ -78,7 +78,7 @@ async function registerAnnualPlan(page) {
 async function registerMonthlyTable(page) {
   await returnToAppAt(page, "2027-04-28T18:00");
   await scanSheet(page, "はな", NURSERY_MONTHLY_TABLE);
-  await expect(getButton(page, "ほかの学年・クラスの予定 2件")).toBeVisible();
+  await expect(getButton(page, "ほかの学年・クラス、2件")).toBeVisible();
   await pressButton(page, "5件を登録する");
   await selectOption(page, "はな");
 
@@ -121,9 +121,9 @@ async function applyReissue(page) {
   await scanSheet(page, "はな", NURSERY_REISSUE);
   await expect(getVisibleText(page, "持ち物を追加：名札")).toBeVisible();
   await expect(getVisibleText(page, "日付：5月27日(木) → 5月28日(金)")).toBeVisible();
-  await getControl(page, "checkbox", "登録済みの予定を更新する").click();
-  await getControl(page, "checkbox", "その予定をこの日に移動する").click();
-  await pressButton(page, "2件を登録する");
+  await selectOption(page, "更新する");
+  await selectOption(page, "日付を変更する");
+  await pressButton(page, "2件を更新する");
 
   await expectEventRows(page, REISSUED_ROWS);
 }
@@ -176,8 +176,8 @@ async function restoreBackup(page, backupPath) {
 
 async function promoteChildren(page) {
   await returnToAppAt(page, "2028-04-03T18:00");
-  await pressButton(page, "学年を更新");
-  await pressButton(page, "学年を上げる");
+  await pressButton(page, "学年・クラスを更新");
+  await pressButton(page, "更新する");
   await openTab(page, "設定");
 
   await expect(getButton(page, "はな、年長")).toBeVisible();

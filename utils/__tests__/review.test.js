@@ -1,64 +1,66 @@
-import { createCandidate, createChild, createEvent, createReviewRow } from "../../test/factories";
-import { createReviewRows, getFlagReasons, isForOtherChild, toEventInput } from "../review";
+import { createCandidate, createReviewRow } from "../../test/factories";
+import { createReviewRows, listRowItems, listSelectedDates, toEventInput } from "../review";
 import { validateEvent } from "../validation";
 
-const child = createChild({ grade: "age4", className: "うさぎ組" });
-
-function createRow(overrides, savedEvents = []) {
-  const context = { childId: child.id, children: [child], savedEvents };
-  return createReviewRows([createCandidate(overrides)], context)[0];
+function createRows(...candidateOverrides) {
+  return createReviewRows(candidateOverrides.map(createCandidate), null);
 }
 
-test.each([
-  [{}, true],
-  [{ confidence: 0.7 }, true],
-  [{ confidence: 0.69 }, false],
-  [{ date: null }, false],
-  [{ warnings: ["weekdayMismatch"] }, false],
-  [{ warnings: ["addedByNewerServer"] }, false],
-  [{ audience: ["年中"] }, true],
-  [{ audience: ["年長"] }, false]
-])("a candidate with %j has checked %s", (overrides, expected) => {
-  expect(createRow(overrides).checked).toBe(expected);
-});
-
-test.each([
-  ["the same event", {}, false],
-  ["the event with fewer items", { labels: [] }, false],
-  ["the title on another date", { date: "2027-05-13" }, true],
-  ["the event for no child", { childId: null }, true]
-])("when %s is saved, checked is as expected", (_, overrides, expected) => {
-  const savedEvent = createEvent({ childId: child.id, labels: ["水筒"], ...overrides });
-
-  expect(createRow({ items: ["水筒"] }, [savedEvent]).checked).toBe(expected);
-});
-
-test("gives one reason for each cause of a flag", () => {
-  const row = createReviewRow({ date: null, confidence: 0.2, warnings: ["pastDate"] });
-
-  expect(getFlagReasons(row)).toEqual([
-    "日付を読み取れませんでした。日付を選んでください",
-    "すでに過ぎた日付です",
-    "うまく読み取れていないかもしれません。おたよりと見比べてください"
-  ]);
-});
-
 test("moves an end time without a start to the note, so that the row can be registered", () => {
-  const row = createRow({ endTime: "11:30", note: "給食なし" });
+  const [row] = createRows({ endTime: "11:30", note: "給食なし" });
 
   expect(row.note).toBe("給食なし\n終了 11:30");
   expect(validateEvent(toEventInput(row))).toEqual({});
 });
 
-test.each([
-  ["年長", "2028-03-31", true],
-  ["年長", "2028-04-06", false],
-  ["ぱんだ組", "2028-04-06", false],
-  ["年少", "2028-04-06", true]
-])("for a child in 年中 in 2027, %s on %s has isForOtherChild %s", (label, date, expected) => {
-  expect(isForOtherChild(createReviewRow({ audience: [label], date }), child)).toBe(expected);
+test("keeps what was read, with its page and box", () => {
+  const boundingBox = { x: 0.1, y: 0.2, width: 0.3, height: 0.4 };
+
+  const [row] = createRows({
+    items: ["水筒"],
+    source: { pageIndex: 1, text: "遠足", boundingBox }
+  });
+
+  expect(row.readings).toEqual([
+    {
+      ...{ pageIndex: 1, boundingBox, date: "2027-05-12", title: "遠足", items: ["水筒"] },
+      ...{ startTime: null, endTime: null, dismissalTime: null, note: "" }
+    }
+  ]);
 });
 
-test("no row is for another child when the scan has no child", () => {
-  expect(isForOtherChild(createReviewRow({ audience: ["年長"] }), null)).toBe(false);
+test("groups consecutive days into one row, past another event between them", () => {
+  const rows = createRows({ date: "2027-05-31" }, { title: "健診" }, { date: "2027-06-01" });
+
+  expect(rows).toMatchObject([{ date: "2027-05-31", dayCount: 2 }, { title: "健診" }]);
+});
+
+test.each([
+  { date: "2027-05-14" },
+  { date: null },
+  { items: ["水筒"] },
+  { dismissalTime: "13:30" },
+  { audience: ["年長"] },
+  { confidence: 0.5 },
+  { warnings: ["cancelled"] }
+])("a next day with %j is a row of its own", (overrides) => {
+  expect(createRows({}, { date: "2027-05-13", ...overrides })).toHaveLength(2);
+});
+
+test.each([
+  ["all", "2027-04-01", ["04-28", "04-29", "04-30", "05-01"]],
+  ["all", "2027-04-30", ["04-30", "05-01"]],
+  ["all", "2027-06-01", ["04-28", "04-29", "04-30", "05-01"]],
+  ["weekdays", "2027-04-01", ["04-28", "04-30"]],
+  [[3, 0], "2027-04-30", ["04-28", "05-01"]]
+])("the selection %j of a range gives on %s the days %j", (daySelection, today, expected) => {
+  const row = createReviewRow({ date: "2027-04-28", dayCount: 4, daySelection });
+
+  expect(listSelectedDates(row, today).map((date) => date.slice(5))).toEqual(expected);
+});
+
+test("lists the text that is still in the add field as items", () => {
+  const row = createReviewRow({ items: ["名札", " "], newItemLabel: "上履き、体操服" });
+
+  expect(listRowItems(row)).toEqual(["名札", "上履き", "体操服"]);
 });

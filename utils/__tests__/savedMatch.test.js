@@ -1,14 +1,12 @@
-import { createEvent, createReviewRow } from "../../test/factories";
-import { findSavedMatch } from "../savedMatch";
+import { createEvent } from "../../test/factories";
+import { createMayDays, createScannedEvent, reviewCandidates } from "../../test/reviewHelpers";
 
-const event = createEvent({ labels: ["水筒"], startTime: "09:00", endTime: "14:00" });
+const event = createScannedEvent({ items: ["水筒"], startTime: "09:00", endTime: "14:00" });
+const CANCELLED = { warnings: ["cancelled"] };
 
-function findMatch(
-  overrides,
-  { savedEvents = [event], otherRows = [], today = "2027-05-10" } = {}
-) {
-  const row = createReviewRow(overrides);
-  return findSavedMatch(row, { rows: [row, ...otherRows], savedEvents, today });
+function listMatchTypes(candidates, savedEvents = [event], options = {}) {
+  const entries = reviewCandidates(candidates, { savedEvents, ...options });
+  return entries.map(({ status }) => status.match?.type ?? "new");
 }
 
 test.each([
@@ -16,32 +14,87 @@ test.each([
   [{ title: " 遠　足" }, "duplicate"],
   [{ items: ["水筒", ""], startTime: "09:00" }, "duplicate"],
   [{ items: ["帽子"] }, "changed"],
-  [{ startTime: "09:30" }, "changed"],
-  [{ startTime: "09:00", endTime: "13:00" }, "changed"],
+  [{ title: "遠足（変更）", startTime: "09:30" }, "changed"],
   [{ date: "2027-06-11" }, "moved"],
   [{ date: "2027-05-11" }, "moved"],
-  [{ date: "2027-06-12" }, undefined],
-  [{ date: "2027-05-19", kind: "rainDate" }, undefined],
-  [{ date: null }, undefined],
-  [{ childId: "sibling" }, undefined],
-  [{ title: "参観日" }, undefined]
-])("a row with %j matches the saved event as %s", (overrides, expected) => {
-  expect(findMatch(overrides)?.type).toBe(expected);
+  [{ date: "2027-05-19", title: "遠足（変更）" }, "moved"],
+  [{ title: "韻足" }, "similar"],
+  [CANCELLED, "cancelled"],
+  [{ ...CANCELLED, title: "親子遠足" }, "cancelled"],
+  [{ ...CANCELLED, date: null }, "cancelled"],
+  [{ ...CANCELLED, date: "2027-05-19" }, "new"],
+  [{ date: "2027-06-12" }, "new"],
+  [{ date: "2027-05-07" }, "new"],
+  [{ date: "2027-05-19", kind: "rainDate" }, "new"],
+  [{ date: null }, "new"],
+  [{ title: "参観日" }, "new"]
+])("a candidate with %j matches the saved event as %s", (overrides, expected) => {
+  expect(listMatchTypes([overrides])).toEqual([expected]);
 });
 
-test("describes the difference from the saved event", () => {
-  expect(findMatch({ items: ["水筒", "帽子", "帽子"] })).toEqual({
-    type: "changed",
-    event,
-    addedItems: ["帽子"],
-    hasTimeChange: false
-  });
+test("a sibling's event is no match", () => {
+  expect(listMatchTypes([{}], [createEvent({ childId: "sibling" })])).toEqual(["new"]);
 });
 
 test.each([
-  ["the sheet still lists the saved date", { otherRows: [createReviewRow()] }],
-  ["two saved events qualify", { savedEvents: [event, createEvent({ date: "2027-05-26" })] }],
-  ["the saved event is past", { today: "2027-05-13" }]
-])("offers no move when %s", (_, context) => {
-  expect(findMatch({ date: "2027-05-19" }, context)).toBeNull();
+  { title: "校外学習" },
+  { date: "2027-09-01" },
+  { title: "校外学習", date: "2027-05-13" }
+])("an event that the parent corrected to %j is recognized by what was first read", (edits) => {
+  expect(listMatchTypes([{}], [createScannedEvent({}, edits)])).toEqual(["corrected"]);
+});
+
+test("an event that another row lists exactly is not also similar", () => {
+  const savedEvents = [createEvent({ title: "内科健診" })];
+
+  const types = listMatchTypes([{ title: "内科健診" }, { title: "歯科健診" }], savedEvents);
+
+  expect(types).toEqual(["duplicate", "new"]);
+});
+
+test("a range of which the parent kept one day is partly saved", () => {
+  const savedEvents = [createScannedEvent({ date: "2027-05-19" })];
+
+  expect(listMatchTypes(createMayDays([17, 18, 19]), savedEvents)).toEqual(["partial"]);
+});
+
+describe("a move", () => {
+  const NEW_DATE = { date: "2027-05-19" };
+  const twoEvents = [event, createEvent({ date: "2027-05-31" })];
+
+  test("is not offered while the sheet still lists the saved date", () => {
+    expect(listMatchTypes([{}, NEW_DATE])).toEqual(["duplicate", "new"]);
+  });
+
+  test("is not offered for a title that the sheet repeats", () => {
+    expect(listMatchTypes([NEW_DATE, { date: "2027-05-26" }])).toEqual(["new", "new"]);
+  });
+
+  test("is not offered for a past event", () => {
+    expect(listMatchTypes([NEW_DATE], [event], { today: "2027-05-13" })).toEqual(["new"]);
+  });
+
+  test("is not offered when two saved events qualify", () => {
+    expect(listMatchTypes([NEW_DATE], twoEvents)).toEqual(["new"]);
+  });
+
+  test("is offered for the nearer of two events when the title says 変更", () => {
+    const candidates = [{ ...NEW_DATE, title: "遠足（変更）" }];
+
+    const [{ status }] = reviewCandidates(candidates, { savedEvents: twoEvents });
+
+    expect(status.match).toEqual({ type: "moved", events: [event] });
+  });
+
+  test("is offered for an event whose days span a weekend", () => {
+    const savedEvents = createMayDays([13, 14, 17]).map(createEvent);
+
+    const [{ status }] = reviewCandidates(createMayDays([24, 25, 26]), { savedEvents });
+
+    expect(status.match).toEqual({ type: "moved", events: savedEvents });
+  });
+
+  test("replaces the deletion when the sheet cancels one date and names another", () => {
+    expect(listMatchTypes([CANCELLED, NEW_DATE])).toEqual(["postponed", "moved"]);
+  });
 });

@@ -1,57 +1,49 @@
+import { readNewsletter, tapPage } from "./reviewSheet";
 import { fillField, patchFakes, press, readCandidates, selectControl } from "./steps";
-
-/** `rowIndex` is a row of the schedule table on the preview's sample sheet. */
-function createSource(rowIndex, text) {
-  const boundingBox = { x: 0.147, y: 0.443 + 0.048 * rowIndex, width: 0.706, height: 0.048 };
-  return { pageIndex: 0, text, boundingBox };
-}
 
 function createCandidate(date, title, fields) {
   return { date, title, items: [], confidence: 0.95, ...fields };
 }
 
-const CLEAN_CANDIDATES = [
-  createCandidate("2027-05-13", "遠足", {
-    items: ["水筒", "お弁当", "レジャーシート"],
-    startTime: "09:30",
-    endTime: "14:00",
-    note: "雨天時は5月20日に延期",
-    source: createSource(0, "5月13日(木) 遠足")
-  }),
-  createCandidate("2027-05-17", "参加申込書の提出", { kind: "deadline" }),
-  createCandidate("2027-05-20", "遠足", { kind: "rainDate" }),
-  createCandidate("2027-05-21", "保育参観", { items: ["スリッパ", "名札"], audience: ["年中"] }),
-  createCandidate("2027-05-25", "お泊まり保育説明会", { audience: ["年長"] }),
-  createCandidate("2027-05-26", "内科健診", { audience: ["0歳児", "1歳児"] })
-];
+function chooseWords(...words) {
+  return words.map((word) => selectControl("checkbox", word));
+}
+
+const SUMMER_DAYS = ["21", "22", "23", "24", "25", "26", "27"].map((day) =>
+  createCandidate(`2027-07-${day}`, "プール開放", {
+    warnings: ["rangeTruncated"],
+    note: "期間：7月21日〜8月6日"
+  })
+);
 
 const FLAGGED_CANDIDATES = [
-  createCandidate("2027-05-19", "身体測定", {
-    warnings: ["weekdayMismatch"],
-    source: createSource(1, "5月18日(火) 身体測定")
-  }),
-  createCandidate(null, "誕生会", { source: createSource(3, "5月27日(木) 誕生会") }),
+  createCandidate("2027-05-19", "身体測定", { warnings: ["weekdayMismatch"] }),
   createCandidate("2027-06-01", "避難訓練", {
     confidence: 0.5,
     source: { pageIndex: 0, text: "6月1日(火) 避難訓練 防災ずきん", boundingBox: null }
   }),
-  createCandidate("2027-05-07", "交通安全教室", { warnings: ["pastDate"] }),
-  createCandidate("2028-03-20", "卒園式", { warnings: ["uncertainYear"] }),
-  createCandidate("2027-07-21", "夏休み", {
-    warnings: ["rangeTruncated"],
-    note: "7月21日〜8月31日"
-  })
+  createCandidate("2027-06-08", "交通安全教室", { warnings: ["cancelled"] }),
+  ...SUMMER_DAYS,
+  createCandidate("2028-03-21", "卒園式", { warnings: ["uncertainYear"] }),
+  createCandidate(null, "誕生会")
 ];
 
 const REISSUED_CANDIDATES = [
   createCandidate("2027-05-14", "歯科健診"),
-  createCandidate("2027-05-24", "いもほり", { items: ["軍手", "長靴"], startTime: "10:00" }),
-  createCandidate("2027-06-04", "プール開き")
+  createCandidate("2027-05-18", "発音測定"),
+  createCandidate("2027-05-20", "遠足", { warnings: ["cancelled"] }),
+  createCandidate("2027-05-24", "いもほり", { items: ["長靴"], startTime: "10:00" }),
+  createCandidate("2027-06-04", "プール開き（変更）")
 ];
 
 const PAST_CANDIDATES = [
-  createCandidate("2027-04-08", "入園式", { warnings: ["pastDate"] }),
-  createCandidate("2027-04-22", "誕生会", { warnings: ["pastDate"] })
+  createCandidate("2027-04-08", "入園式"),
+  createCandidate("2027-04-22", "誕生会")
+];
+
+const MERGED_CANDIDATES = [
+  createCandidate("2027-06-25", "保育参観", { items: ["スリッパ"] }),
+  createCandidate("2027-06-25", "持ち物", { items: ["名札"] })
 ];
 
 const LONG_NAME = "じゅげむじゅげむごこうのすりきれかいじゃ";
@@ -64,46 +56,79 @@ const LONG_CANDIDATES = [
     kind: "deadline",
     note: "雨天の場合は、当日の朝7時までにメールでお知らせします。".repeat(3),
     confidence: 0.5,
-    source: createSource(0, LONG_TITLE)
-  })
+    titleSuggestions: [`${LONG_TITLE}です`],
+    source: { pageIndex: 0, text: LONG_TITLE, boundingBox: null }
+  }),
+  createCandidate("2028-01-13", "誕生会")
 ];
 
-function createLaunch(name) {
-  const sample = {
-    settings: { hasReadConsent: true },
+const SAVED_EVENTS = [
+  { date: "2027-05-14", title: "歯科健診" },
+  { date: "2027-05-18", title: "発育測定" },
+  { date: "2027-05-20", title: "遠足" },
+  { date: "2027-05-24", title: "いもほり", items: ["軍手"], startTime: "09:30", scanIndex: 0 },
+  { date: "2027-05-28", title: "プール開き" }
+].map((event) => ({ ...event, childIndex: 0 }));
+
+function createLaunch(records) {
+  return { path: "/scan", sample: { settings: { readConsentVersion: 2 }, ...records } };
+}
+
+function createDraftLaunch(name, draft = { childIndex: 0 }) {
+  return createLaunch({
     children: [{ name, grade: "age4" }, { name: "そら" }],
-    scans: [{ childIndex: 0, status: "draft" }],
-    events: [
-      { date: "2027-05-14", title: "歯科健診", childIndex: 0 },
-      { date: "2027-05-24", title: "いもほり", childIndex: 0, items: ["軍手"], startTime: "09:30" },
-      { date: "2027-05-28", title: "プール開き", childIndex: 0 }
-    ]
-  };
-  return { path: "/scan", sample };
+    scans: [{ childIndex: 0 }, { status: "draft", ...draft }],
+    events: SAVED_EVENTS
+  });
 }
 
 export const REVIEW_STATES = [
   {
     name: "review",
-    launch: createLaunch("はな"),
-    steps: [readCandidates(CLEAN_CANDIDATES)],
-    text: "6件見つかりました",
+    launch: createLaunch({ children: [{ name: "そら", grade: "elementary2" }] }),
+    steps: [readNewsletter],
+    text: "2年生だより 5月号",
     isLong: true
   },
   {
-    name: "review-other-grades",
-    steps: [press(/^ほかの学年・クラスの予定/)],
-    text: "お泊まり保育説明会を登録する"
+    name: "review-attention",
+    steps: [selectControl("radio", "要確認 2"), selectControl("checkbox", "19 水")],
+    text: "タイトルを図工の材料にする",
+    isLong: true
   },
   {
-    name: "review-editor",
-    steps: [press(/^ほかの学年・クラスの予定/, "遠足の詳細を編集")],
-    text: "おたよりの該当部分",
-    isLong: true
+    name: "review-page",
+    steps: [selectControl("radio", "おたよりで確認")],
+    text: "読み取った予定"
+  },
+  {
+    name: "review-words",
+    steps: [tapPage(/^line-空き箱/), ...chooseWords("セロハン", "テープ")],
+    text: "使う言葉をタップ"
+  },
+  { name: "review-word-target", steps: [press(/^入れる予定/)], text: "どの予定に入れますか？" },
+  {
+    name: "review-page-text",
+    steps: [press("キャンセル", "言葉を閉じる", "文字で見る", /^１１日/)],
+    text: "使う言葉をタップ"
+  },
+  {
+    name: "review-words-for-row",
+    steps: [selectControl("radio", "リスト"), press("おたよりから選ぶ")],
+    text: "使う言葉のある行をタップ"
+  },
+  {
+    name: "review-folded",
+    steps: [
+      selectControl("radio", "リスト"),
+      selectControl("radio", /^すべて/),
+      press(/^ほかの学年/, /^祝日/)
+    ],
+    text: "こどもの日"
   },
   {
     name: "review-added-row",
-    steps: [press("遠足の詳細を編集", "足りない予定を追加"), fillField("タイトル", "保護者会")],
+    steps: [press("足りない予定を追加"), fillField("タイトル", "保護者会")],
     text: "日付を選ぶ"
   },
   {
@@ -119,20 +144,26 @@ export const REVIEW_STATES = [
   {
     name: "events-registered",
     steps: [press("キャンセル"), fillField("タイトル", ""), press(/件を登録する$/)],
-    text: "4件を登録しました"
+    text: "6件を登録しました"
   },
 
   {
     name: "review-flagged",
-    launch: createLaunch("はな"),
+    launch: createDraftLaunch("はな"),
     steps: [readCandidates(FLAGGED_CANDIDATES)],
-    text: "要確認 6件",
+    text: "要確認 6",
     isLong: true
   },
+  { name: "review-long-range", steps: [press(/^プール開放、/)], text: "平日だけ" },
   {
     name: "review-all-past",
     steps: [press("閉じる"), readCandidates(PAST_CANDIDATES)],
     text: "すべて過ぎた日付です"
+  },
+  {
+    name: "review-all-registered",
+    steps: [press("閉じる"), readCandidates(REISSUED_CANDIDATES.slice(0, 1))],
+    text: "すべて登録済みです"
   },
   {
     name: "review-nothing-found",
@@ -150,18 +181,40 @@ export const REVIEW_STATES = [
     steps: [
       patchFakes({ network: { isOffline: false } }),
       readCandidates(REISSUED_CANDIDATES, "再試行"),
-      selectControl("checkbox", "登録済みの予定を更新する")
+      selectControl("radio", "予定を削除する")
     ],
-    text: "同じ名前の予定が別の日にあります",
+    text: "登録済みの予定が中止になりました",
     isLong: true
+  },
+  {
+    name: "review-unanswered",
+    steps: [press(/件を削除する$/)],
+    text: "「いもほり」をどうしますか？"
   },
 
   {
-    name: "long-review",
-    launch: createLaunch(LONG_NAME),
+    name: "review-whose",
+    launch: createDraftLaunch("はな", {}),
+    steps: [readCandidates(MERGED_CANDIDATES)],
+    text: "だれのおたよりですか？"
+  },
+  {
+    name: "review-merged",
+    steps: [selectControl("radio", "はな"), fillField("タイトル", "保育参観")],
+    text: "1件にまとめます"
+  },
+
+  {
+    name: "long-review-editor",
+    launch: createDraftLaunch(LONG_NAME),
     steps: [readCandidates(LONG_CANDIDATES)],
-    text: "1件見つかりました",
+    text: "2件見つかりました",
     isLong: true
   },
-  { name: "long-review-editor", steps: [press(/の詳細を編集$/)], text: "開始時刻", isLong: true }
+  {
+    name: "long-review",
+    steps: [press(/の編集を閉じる$/)],
+    text: "2件見つかりました",
+    isLong: true
+  }
 ];

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
+import { listAllScans } from "../../../database/scans";
 import { setUpScreenTests } from "../app";
-import { failNextWrite, listStoredEvents } from "../device";
+import { failNextWrite, listReminders, listStoredEvents } from "../device";
 import {
   getButton,
   getCheckbox,
@@ -18,6 +19,7 @@ import {
   typeText
 } from "../interactions";
 import { HANA, SORA, TRIP } from "../records";
+import { listClosedRows } from "../reviewRows";
 
 setUpScreenTests();
 
@@ -27,8 +29,9 @@ describe("editing", () => {
   test("saves the corrected title, time, items and child", async () => {
     await openReview([{ items: ["水筒"] }], { children: [HANA, SORA], childId: "hana" });
 
-    await pressButtons("遠足の詳細を編集", "お子さま、はな");
+    await pressButtons("お子さま、はな");
     await press("radio", "そら");
+    await pressButtons("時刻・メモ");
     await pickTime("開始時刻を選ぶ", "09:30");
     await typeText("タイトル", "親子遠足");
     await typeText("新しい持ち物", "帽子");
@@ -60,15 +63,50 @@ describe("editing", () => {
     expect(listEventRows()).toEqual(["5月12日(水)、遠足", "5月20日(木)、参観"]);
   });
 
-  test("typing in one card re-renders no other", async () => {
+  test("a suggestion replaces the title, checks the row, and can be undone", async () => {
+    await openReview([{ title: "空き箱", confidence: 0.5, titleSuggestions: ["図工の材料"] }]);
+
+    await pressButtons("タイトルを図工の材料にする");
+
+    expect(getCheckbox("図工の材料を登録する")).toBeChecked();
+    expect(getButton("タイトルを空き箱にする")).toBeOnTheScreen();
+  });
+
+  test("a tap adds a suggested item, and another removes a wrong one", async () => {
+    await openReview([{ items: ["水筒", "雨天"], itemSuggestions: ["帽子"] }]);
+
+    await pressButtons("帽子を持ち物に追加", "雨天を削除", "1件を登録する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 水筒・帽子"]);
+  });
+
+  test("a misread item can be retyped", async () => {
+    await openReview([{ items: ["水筒", "帽チ"] }]);
+
+    await pressButtons("帽チを直す");
+    await typeText("新しい持ち物", "帽子");
+    await pressButtons("1件を登録する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 水筒・帽子"]);
+  });
+
+  test("picking a past date warns and unchecks the row", async () => {
     await openReview([{}, VISIT]);
-    const getOtherCardProps = () => screen.getByDisplayValue("参観").props;
-    const propsBeforeTyping = getOtherCardProps();
 
-    await typeText("タイトル", "親子遠足");
+    await pickDate("日付、5月12日(水)", "2027-05-01");
 
-    expect(screen.getByDisplayValue("親子遠足")).toBeOnTheScreen();
-    expect(getOtherCardProps() === propsBeforeTyping).toBe(true);
+    expect(screen.getByText("すでに過ぎた日付です")).toBeOnTheScreen();
+    expect(getCheckbox("遠足を登録する")).not.toBeChecked();
+  });
+
+  test("two rows corrected to one title say so, and are saved as one event", async () => {
+    await openReview([{ items: ["水筒"] }, { title: "持ち物", items: ["帽子"] }]);
+
+    await typeText("タイトル", "遠足", 1);
+    expect(screen.getAllByText(/1件にまとめます/)).toHaveLength(2);
+    await pressButtons("1件を登録する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 水筒・帽子"]);
   });
 });
 
@@ -76,7 +114,7 @@ describe("flagged candidates", () => {
   test("are unchecked and say why", async () => {
     await openReview([{ confidence: 0.5 }, { ...VISIT, warnings: ["weekdayMismatch"] }]);
 
-    expect(screen.getByText(/うまく読み取れていないかもしれません/)).toBeOnTheScreen();
+    expect(screen.getByText("おたよりと見比べてください")).toBeOnTheScreen();
     expect(screen.getByText(/曜日と日付が合いません/)).toBeOnTheScreen();
     expect(getButton("予定を選んでください")).toBeDisabled();
   });
@@ -90,32 +128,18 @@ describe("flagged candidates", () => {
     expect(getCheckbox("遠足を登録する")).toBeChecked();
   });
 
-  test("show their part of the photo at once, and others on request", async () => {
-    const boundingBox = { x: 0.1, y: 0.3, width: 0.6, height: 0.04 };
-    await openReview([
-      { confidence: 0.5, source: { pageIndex: 0, text: "12日 遠足", boundingBox } },
-      { ...VISIT, source: { pageIndex: 0, text: "20日 参観", boundingBox: null } }
-    ]);
-    expect(screen.getByTestId("source-crop")).toBeOnTheScreen();
-    expect(screen.queryByText("「20日 参観」")).toBeNull();
-
-    await pressButtons("参観の詳細を編集");
-
-    expect(screen.getByText("「20日 参観」")).toBeOnTheScreen();
-  });
-
-  test("a wholly past sheet says so once, and Register opens 過去", async () => {
+  test("a wholly past sheet says so, lists its rows, and Register opens 過去", async () => {
     const warnings = ["pastDate"];
     await openReview([
       { date: "2027-04-07", warnings },
-      { date: "2027-04-08", warnings }
+      { date: "2027-04-08", title: "参観", warnings }
     ]);
-    expect(screen.getAllByText(/過ぎた日付です/)).toHaveLength(1);
+    expect(screen.getByText("すべて過ぎた日付です")).toBeOnTheScreen();
 
-    await press("checkbox", "すべて選択");
-    await pressButtons("2件を登録する");
+    await press("checkbox", "参観を登録する");
+    await pressButtons("1件を登録する");
 
-    expect(listEventRows()).toEqual(["4月8日(木)、遠足", "4月7日(水)、遠足"]);
+    expect(listEventRows()).toEqual(["4月8日(木)、参観"]);
   });
 });
 
@@ -123,7 +147,7 @@ describe("duplicates", () => {
   test("are marked 登録済み until the date is changed", async () => {
     await openReview([{}], { events: [TRIP] });
     expect(screen.getByText("登録済み")).toBeOnTheScreen();
-    expect(getCheckbox("遠足を登録する")).not.toBeChecked();
+    expect(getCheckbox("遠足を登録する")).toBeDisabled();
 
     await pickDate("日付、5月12日(水)", "2027-09-01");
 
@@ -189,6 +213,40 @@ describe("Register", () => {
     expect(listEventRows()).toEqual(["5月12日(水)、親子遠足"]);
   });
 
+  test("saves the dismissal time", async () => {
+    const device = await openReview([{ dismissalTime: "12:10" }]);
+
+    await pressButtons("1件を登録する");
+
+    expect(await listStoredEvents(device)).toMatchObject([{ dismissalTime: "12:10" }]);
+  });
+
+  test("gives only deadlines the default advance reminder", async () => {
+    const settings = { deadlineAdvanceDayCount: 3 };
+    const device = await openReview([{}, { ...VISIT, kind: "deadline" }], { settings });
+
+    await pressButtons("2件を登録する");
+
+    const events = await listStoredEvents(device);
+    expect(events.map((event) => event.advanceReminderDayCount)).toEqual([null, 3]);
+  });
+
+  test("offers 朝の通知 for tomorrow's event after the evening reminder's time", async () => {
+    await openReview([{ items: ["水筒"] }], { time: "2027-05-11T20:30" });
+
+    await pressButtons("1件を登録する");
+
+    expect(screen.getAllByText(/朝の通知/)).not.toHaveLength(0);
+  });
+
+  test("names a rain date as one in the reminder", async () => {
+    const device = await openReview([{ date: "2027-05-19", kind: "rainDate" }]);
+
+    await pressButtons("1件を登録する");
+
+    expect(await listReminders(device)).toEqual(["2027-05-18 19:00 明日は遠足（予備日）"]);
+  });
+
   test("announces the reading and its result", async () => {
     await openReview([{}, VISIT]);
 
@@ -202,7 +260,7 @@ describe("Register", () => {
   test("saves all of 100 candidates, of which few are rendered", async () => {
     const candidates = Array.from({ length: 100 }, (_, index) => ({ title: `行事${index}` }));
     const device = await openReview(candidates);
-    expect(screen.getAllByLabelText("タイトル").length).toBeLessThan(20);
+    expect(listClosedRows().length).toBeLessThan(40);
 
     await pressButtons("100件を登録する");
 
@@ -220,14 +278,23 @@ describe("leaving", () => {
     expect(getButton("読み取る")).toBeEnabled();
   });
 
-  test("to look at the photo keeps the edits", async () => {
-    await openReview([{}]);
-    await typeText("タイトル", "親子遠足");
+  test.each([
+    ["Review", [{}], []],
+    ["the question before 破棄", [{}], ["破棄"]],
+    ["予定が見つかりませんでした", [], []]
+  ])(
+    "by おたよりだけ保存 on %s keeps the sheet, and saves no event",
+    async (_, candidates, names) => {
+      const device = await openReview(candidates);
 
-    await pressButtons("おたよりの写真を見る", "閉じる");
+      await pressButtons(...names, "おたよりだけ保存");
 
-    expect(screen.getByLabelText("タイトル")).toHaveDisplayValue("親子遠足");
-  });
+      expect(await listAllScans(device.storedData)).toMatchObject([
+        { status: "done", eventCount: 0 }
+      ]);
+      expect(screen).toHavePathname("/");
+    }
+  );
 
   test("by Discard deletes the draft and saves nothing", async () => {
     const device = await openReview([{}]);

@@ -1,0 +1,36 @@
+import { createReviewRows } from "../utils/review";
+import { getAnswerPatch, getReviewEntries } from "../utils/reviewStatus";
+import { createCandidate, createEvent } from "./factories";
+
+export function createReading(overrides) {
+  return { ...createReviewRows([createCandidate()], null)[0].readings[0], ...overrides };
+}
+
+/** Returns an event that was registered as `readFields` were read, and then got `edits`. */
+export function createScannedEvent({ items = [], ...readFields } = {}, edits = {}) {
+  const reading = createReading({ items, ...readFields });
+  return createEvent({ ...readFields, labels: items, reading, ...edits });
+}
+
+/** Returns `fields` for each of the `days` of May 2027. */
+export function createMayDays(days, fields) {
+  return days.map((day) => ({ date: `2027-05-${String(day).padStart(2, "0")}`, ...fields }));
+}
+
+/**
+ * Returns Review's entries for `candidates` on 2027-05-10. `edits` has the parent's change to each
+ * row, and `isAccepted` is the answer to every offer.
+ */
+export function reviewCandidates(candidates, { edits = [], isAccepted, ...options } = {}) {
+  const context = { childId: null, children: [], savedEvents: [], today: "2027-05-10", ...options };
+  const rows = createReviewRows(candidates.map(createCandidate), context.childId).map(
+    (row, index) => ({ ...row, ...edits[index] })
+  );
+  const entries = getReviewEntries(rows, context);
+  if (isAccepted === undefined) return entries;
+
+  const answeredRows = entries.map(({ row, status }) =>
+    status.offer ? { ...row, ...getAnswerPatch(status, isAccepted) } : row
+  );
+  return getReviewEntries(answeredRows, context);
+}

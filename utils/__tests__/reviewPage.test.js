@@ -1,0 +1,43 @@
+import { joinItemWords, joinTitleWords, listPageLines, listPageWords } from "../reviewPage";
+
+const WORDS = listPageWords([
+  { words: ["水筒", "、", "空き箱", "と", "セロハン"] },
+  { words: ["テープ", " ", "のり", "。"] }
+]);
+
+function chooseWords(...texts) {
+  return WORDS.filter(({ text }) => texts.includes(text));
+}
+
+test("offers no space or full stop as a word", () => {
+  expect(WORDS.map(({ text }) => text).slice(-2)).toEqual(["テープ", "のり"]);
+});
+
+test.each([
+  [["セロハン", "テープ"], ["セロハンテープ"]],
+  [
+    ["空き箱", "セロハン", "テープ"],
+    ["空き箱", "セロハンテープ"]
+  ],
+  [
+    ["水筒", "、", "空き箱"],
+    ["水筒", "空き箱"]
+  ],
+  [
+    ["テープ", "のり"],
+    ["テープ", "のり"]
+  ]
+])("the words %j give the items %j", (texts, expected) => {
+  expect(joinItemWords(chooseWords(...texts))).toEqual(expected);
+});
+
+test("words that are apart give one title", () => {
+  expect(joinTitleWords(chooseWords("空き箱", "のり"))).toBe("空き箱のり");
+});
+
+test("a source that is on no line becomes one line", () => {
+  const source = { pageIndex: 0, text: "12日 遠足", boundingBox: null };
+  const result = { pages: [{ lines: [] }], candidates: [{ source }, { source }], otherDates: [] };
+
+  expect(listPageLines(result, 0)).toMatchObject([{ words: ["12日", " ", "遠足"] }]);
+});

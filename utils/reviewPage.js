@@ -1,0 +1,107 @@
+import { splitItemLabels } from "./itemLabels";
+import { getBoxArea, getOverlapArea } from "./pageBoxes";
+import { normalizeLabel } from "./text";
+
+// A mark is where a row or one of the response's `otherDates` is printed. Like a line, it has a
+// `pageIndex`, a `text`, and a `boundingBox` that is null for text input.
+
+const MIN_OVERLAP_RATIO = 0.5;
+
+export function isMarkOnLine(mark, line) {
+  if (mark.pageIndex !== line.pageIndex) return false;
+  if (mark.boundingBox && line.boundingBox) {
+    const smallerArea = Math.min(getBoxArea(mark.boundingBox), getBoxArea(line.boundingBox));
+    return getOverlapArea(mark.boundingBox, line.boundingBox) > MIN_OVERLAP_RATIO * smallerArea;
+  }
+  const [markText, lineText] = [mark.text, line.text].map(normalizeLabel);
+  return markText !== "" && (lineText.includes(markText) || markText.includes(lineText));
+}
+
+/** The `state` is "chosen" (to be saved, or saved already), "unchosen" or "folded". */
+function getMarkState({ isChecked, isRegistered, foldGroup, offer }) {
+  if (isChecked || isRegistered || offer) return "chosen";
+  return foldGroup ? "folded" : "unchosen";
+}
+
+function listRowMarks({ row, status }) {
+  if (!row.source) return [];
+  // The days of a range share one box, unless a table prints each on its own line.
+  const sources = row.readings.map(({ pageIndex, boundingBox }) =>
+    JSON.stringify({ pageIndex, boundingBox })
+  );
+  return [...new Set(sources)].map((source) => ({
+    ...JSON.parse(source),
+    text: row.source.text,
+    rowKey: row.key,
+    state: getMarkState(status)
+  }));
+}
+
+/** An element of `otherDates` that has no row yet gives a mark with an `otherDate`. */
+export function listMarks(entries, otherDates) {
+  const rowKeys = new Set(entries.map(({ row }) => row.key));
+  const otherMarks = otherDates
+    .map((otherDate, index) => ({
+      ...otherDate.source,
+      rowKey: `other-date-${index}`,
+      state: "unchosen",
+      otherDate
+    }))
+    .filter(({ rowKey }) => !rowKeys.has(rowKey));
+  return [...entries.flatMap(listRowMarks), ...otherMarks];
+}
+
+export function countUnchosenDates(marks) {
+  return new Set(marks.filter(({ state }) => state === "unchosen").map(({ rowKey }) => rowKey))
+    .size;
+}
+
+/** Returns the lines of a page. A source that is on none becomes a line, so it can be reached. */
+export function listPageLines({ pages, candidates, otherDates }, pageIndex) {
+  const lines = pages[pageIndex].lines
+    .map((line) => ({ ...line, pageIndex, text: line.words.join("") }))
+    .filter(({ text }) => text.trim());
+  for (const { source } of [...candidates, ...otherDates]) {
+    const isOnPage = source?.pageIndex === pageIndex && source.text.trim() !== "";
+    if (isOnPage && !lines.some((line) => isMarkOnLine(source, line))) {
+      lines.push({ ...source, words: source.text.split(/(\s+)/) });
+    }
+  }
+  return lines;
+}
+
+/** Returns the marks of the nearest line that has any, at or before `lineIndex` in reading order. */
+export function findNearestMarks(marks, lines, lineIndex) {
+  for (let index = lineIndex; index >= 0; index--) {
+    const lineMarks = marks.filter((mark) => isMarkOnLine(mark, lines[index]));
+    if (lineMarks.length > 0) return lineMarks;
+  }
+  return [];
+}
+
+/** Returns the words of a page in reading order. Spaces and full stops are never worth a tap. */
+export function listPageWords(lines) {
+  return lines
+    .flatMap(({ words }, lineIndex) => words.map((text) => ({ text, lineIndex })))
+    .map((word, index) => ({ ...word, index }))
+    .filter(({ text }) => /[^\s。]/.test(text));
+}
+
+/** Joins `words`, which are in reading order, into the phrases that they form on the page. */
+function joinAdjacentWords(words) {
+  const phrases = [];
+  words.forEach(({ text, index }, arrayIndex) => {
+    if (words[arrayIndex - 1]?.index === index - 1) phrases.push(phrases.pop() + text);
+    else phrases.push(text);
+  });
+  return phrases;
+}
+
+export function joinTitleWords(words) {
+  return joinAdjacentWords(words).join("");
+}
+
+/** セロハン and テープ are one item, and words that are apart or listed with 、 are several. */
+export function joinItemWords(words) {
+  return joinAdjacentWords(words).flatMap(splitItemLabels);
+}
