@@ -4,8 +4,6 @@ import { createContext, useCallback, useContext, useEffect, useMemo, useState } 
 import { useForegroundListener } from "../hooks/useForegroundListener";
 import { toDateString } from "../utils/dates";
 
-const NOON_HOUR = 12;
-
 const ClockContext = createContext(null);
 
 export function ClockProvider({ children }) {
@@ -20,7 +18,7 @@ export function ClockProvider({ children }) {
 
   const today = toDateString(now);
   const hour = now.getHours();
-  const clock = useMemo(() => ({ today, hour, isMorning: hour < NOON_HOUR }), [today, hour]);
+  const clock = useMemo(() => ({ today, hour }), [today, hour]);
   return <ClockContext value={clock}>{children}</ClockContext>;
 }
 

@@ -12,5 +12,5 @@ export function validateChildName({ id, name }, children) {
   const namesakes = children.filter((child) => normalizeLabel(child.name) === nameKey);
   if (namesakes.some((child) => child.id === id)) return null;
   if (RESERVED_NAMES.includes(nameKey)) return `「${nameKey}」以外の名前にしてください`;
-  return namesakes.length > 0 ? "同じ名前のお子さまがいます。別の呼び名にしてください" : null;
+  return namesakes.length > 0 ? "ほかのお子さまと違う名前にしてください" : null;
 }

@@ -43,9 +43,17 @@ export default function DayCell({ date, events, isSelected, onSelect }) {
   ];
 
   function renderEntry({ event, child }, lineIndex) {
-    const { tint, text } = child ? getChildColor(child.color) : { tint: colors.divider, text: colors.text };
+    const { tint, text } = child
+      ? getChildColor(child.color)
+      : { tint: colors.divider, text: colors.text };
     return (
-      <AppText key={lineIndex} isBold color={text} style={[styles.line, { backgroundColor: tint }]} {...LINE_PROPS}>
+      <AppText
+        key={lineIndex}
+        isBold
+        color={text}
+        style={[styles.line, { backgroundColor: tint }]}
+        {...LINE_PROPS}
+      >
         {formatCellTitle(event)}
       </AppText>
     );
@@ -69,7 +77,7 @@ export default function DayCell({ date, events, isSelected, onSelect }) {
         isCentered
         isBold={isSelected || isToday}
         color={isToday ? colors.onPrimary : getDayColor(date, colors)}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={1.1}
         style={[styles.day, isToday && { backgroundColor: colors.primary }]}
       >
         {getDayOfMonth(date)}

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { getGradeLabel } from "../../utils/grades";
 import { validateChild } from "../../utils/validation";
 import Button from "../common/Button";
@@ -16,7 +18,10 @@ function createAnswer({ child, isClassOutdated }) {
 const getClassError = ({ className }) => validateChild({ className }).className;
 
 function PromotionFields({ promotion: { child, nextGrade }, answer, onChange }) {
-  const change = nextGrade ? `${getGradeLabel(child.grade)} → ${getGradeLabel(nextGrade)}` : "クラスを更新";
+  const { colors } = useTheme();
+  const change = nextGrade
+    ? `${getGradeLabel(child.grade)} → ${getGradeLabel(nextGrade)}`
+    : "クラスを更新";
   return (
     <View>
       <Checkbox
@@ -34,6 +39,7 @@ function PromotionFields({ promotion: { child, nextGrade }, answer, onChange }) 
           error={getClassError(answer)}
           onChangeText={(className) => onChange({ ...answer, className })}
           style={styles.className}
+          inputStyle={[styles.input, { backgroundColor: colors.mutedSurface }]}
         />
       )}
     </View>
@@ -50,7 +56,7 @@ export default function PromotionDialog({ promotions, onClose }) {
   return (
     <Dialog
       title="学年・クラスを更新しますか？"
-      message="クラスは、あとで設定から入力することもできます。"
+      message="クラスはあとでも入力できます。"
       onDismiss={() => onClose()}
     >
       <View>
@@ -60,7 +66,11 @@ export default function PromotionDialog({ promotions, onClose }) {
               key={promotion.child.id}
               promotion={promotion}
               answer={answers[index]}
-              onChange={(answer) => setAnswers(answers.map((other, otherIndex) => (otherIndex === index ? answer : other)))}
+              onChange={(answer) =>
+                setAnswers(
+                  answers.map((other, otherIndex) => (otherIndex === index ? answer : other))
+                )
+              }
             />
           ))}
         </RowGroup>
@@ -77,5 +87,6 @@ export default function PromotionDialog({ promotions, onClose }) {
 
 const styles = StyleSheet.create({
   // Aligned with the checkbox's label.
-  className: { marginLeft: 32 }
+  className: { marginLeft: 32, marginBottom: SPACING.md },
+  input: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.field }
 });

@@ -25,7 +25,7 @@ export default function EmptyAgenda() {
       </MascotMessage>
     );
   }
-  if (hasAnyEvent && mode === "past") {
+  if (mode === "past") {
     return (
       <MascotMessage
         expression="sleeping"

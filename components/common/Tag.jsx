@@ -7,10 +7,15 @@ import AppText from "./AppText";
 export default function Tag({ label, icon: Icon, tone, palette, isMultiline = false, style }) {
   const { colors, getToneColors } = useTheme();
   const accent = tone ? getToneColors(tone) : palette;
-  const pillStyle = [styles.pill, isMultiline && styles.multiline, { backgroundColor: accent?.tint ?? colors.mutedSurface }, style];
+  const pillStyle = [
+    styles.pill,
+    isMultiline && styles.multiline,
+    { backgroundColor: accent?.tint ?? colors.mutedSurface },
+    style
+  ];
   const text = (
     <AppText
-      size={accent ? "small" : "caption"}
+      size="small"
       isBold={Boolean(accent)}
       color={accent?.text}
       numberOfLines={isMultiline ? undefined : 1}
@@ -34,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexShrink: 1,
     overflow: "hidden",
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 2,
     borderRadius: RADIUS.pill
   },

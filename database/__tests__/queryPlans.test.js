@@ -15,7 +15,7 @@ import {
 } from "../events";
 import { deleteEventRows, updateItemPacked, writeEvents } from "../eventWrites";
 import { listSheets } from "../library";
-import { getNotificationIds, listEventsToRemind, updateNotificationIds } from "../reminders";
+import { getNotificationIds, findLastReminderDate, updateNotificationIds } from "../reminders";
 import { hasScansInProgress, listBatchScans } from "../scans";
 
 const today = "2027-05-12";
@@ -59,7 +59,7 @@ test.each([
   [searchEvents, { query: "遠足", today, limit: 50 }, "events_by_date"],
   [countEvents, { childId: "id" }, "events_by_child"],
   [listUpcomingEvents, { today, limit: 50, filter: "hana" }, "events_to_submit"],
-  [listEventsToRemind, { today, reminderCount: 71 }, "events_to_remind"],
+  [findLastReminderDate, { today, reminderCount: 71 }, "events_to_remind"],
   [getNotificationIds, undefined, "events_with_notification"],
   [updateNotificationIds, [["id", null]], "sqlite_autoindex_events_1"],
   [listOutdatedEventIds, undefined, "events_with_outdated_entry"],

@@ -28,7 +28,7 @@ export const ONBOARDING_STATES = [
   {
     name: "onboarding-sibling-same-name",
     steps: [fillField("名前", "はな")],
-    text: "同じ名前のお子さまがいます"
+    text: "違う名前にしてください"
   },
   {
     name: "onboarding-notifications",
