@@ -20,21 +20,26 @@ export async function prepareExport(services) {
 }
 
 /**
- * Exports each event, continuing after a failure, which stays recorded for a retry. An entry in
- * another calendar is updated there, unless `shouldMove`. Call it once prepareExport is "ready".
+ * Records the request, so that a failed or interrupted export is retried, and returns a function
+ * that exports one of `ids`. An entry in another calendar is updated there, unless `shouldMove`.
  */
-export async function exportEvents(services, ids, { shouldMove = false, onProgress } = {}) {
-  const { database, calendar, settings, enqueueCalendarTask } = services;
-  const calendarId = settings.get().exportCalendarId;
-  await database.transact((transaction) => requestEntries(transaction, ids, calendarId));
+async function beginExport(services, ids, { shouldMove = false }) {
+  const calendarId = services.settings.get().exportCalendarId;
+  await services.database.transact((transaction) => requestEntries(transaction, ids, calendarId));
+  const findEntry = createEntryFinder(services.calendar);
+  return (id) =>
+    services.enqueueCalendarTask(() =>
+      exportEntry(services, id, findEntry, { calendarId, shouldMove })
+    );
+}
 
-  const findEntry = createEntryFinder(calendar);
+/** Exports each event, continuing after a failure. Call it once prepareExport returns "ready". */
+export async function exportEvents(services, ids, { onProgress, ...options } = {}) {
+  const exportById = await beginExport(services, ids, options);
   const failedIds = [];
   for (const [index, id] of ids.entries()) {
     try {
-      await enqueueCalendarTask(() =>
-        exportEntry(services, id, findEntry, { calendarId, shouldMove })
-      );
+      await exportById(id);
     } catch (error) {
       logError(error);
       failedIds.push(id);
@@ -43,16 +48,16 @@ export async function exportEvents(services, ids, { shouldMove = false, onProgre
   }
   return {
     exportedCount: ids.length - failedIds.length,
-    failedEvents: await listEventsByIds(database, failedIds)
+    failedEvents: await listEventsByIds(services.database, failedIds)
   };
 }
 
 /** Resolves with "exported" or the status of prepareExport, and rejects when the export fails. */
-export async function exportEvent(services, id, options) {
+export async function exportEvent(services, id, options = {}) {
   const readiness = await prepareExport(services);
   if (readiness !== "ready") return readiness;
 
-  const { exportedCount } = await exportEvents(services, [id], options);
-  if (exportedCount === 0) throw new Error(`event ${id} could not be exported`);
+  const exportById = await beginExport(services, [id], options);
+  await exportById(id);
   return "exported";
 }

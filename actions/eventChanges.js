@@ -1,6 +1,5 @@
 import { listEventsByIds } from "../database/events";
 import { logError } from "../utils/logError";
-import { hasMissedReminder } from "../utils/reminderPlan";
 import { refreshEntries } from "./calendarEntries";
 
 export function createChangeContext({ createId, settings }) {
@@ -12,19 +11,16 @@ export function createChangeContext({ createId, settings }) {
   };
 }
 
-async function refreshEvents(services, events) {
+/**
+ * Writes the calendar entries of `events`, and resolves with { events } as they then are. They are
+ * committed already, so it never rejects.
+ */
+export async function finishEventChanges(services, events) {
   const outdatedIds = events.filter((event) => event.isCalendarOutdated).map((event) => event.id);
-  if (outdatedIds.length === 0) return events;
+  if (outdatedIds.length === 0) return { events };
 
   await refreshEntries(services, outdatedIds);
   const refreshedEvents = await listEventsByIds(services.database, outdatedIds).catch(logError);
-  return events.map((event) => refreshedEvents?.find(({ id }) => id === event.id) ?? event);
-}
-
-/** Updates the calendar entries of `events`, which are committed already, so it never rejects. */
-export async function finishEventChanges(services, events) {
-  return {
-    events: await refreshEvents(services, events),
-    hasMissedReminder: hasMissedReminder(events, services.settings.get().reminderTime, new Date())
-  };
+  const findRefreshed = (event) => refreshedEvents?.find(({ id }) => id === event.id) ?? event;
+  return { events: events.map(findRefreshed) };
 }

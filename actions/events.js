@@ -7,9 +7,8 @@ import {
 } from "../database/eventWrites";
 import { findObsoleteRainDates } from "../database/rainDates";
 import { toDateString } from "../utils/dates";
-import { applyEventChanges, buildNewEvent } from "../utils/eventChanges";
-import { formatEventTitle } from "../utils/eventText";
-import { inheritFromReplacedEvents, isValidPostponement } from "../utils/postponement";
+import { applyEventChanges, buildNewEvent, getMergeChanges } from "../utils/eventChanges";
+import { getEarliestPostponementDate, inheritFromReplacedEvents } from "../utils/postponement";
 import { eventFields, parseEventInput } from "../utils/validation";
 import { deleteWithEntries } from "./calendarEntries";
 import { createChangeContext, finishEventChanges } from "./eventChanges";
@@ -18,11 +17,6 @@ async function requireEvent(transaction, id) {
   const event = await getEvent(transaction, id);
   if (!event) throw new Error(`event ${id} does not exist`);
   return event;
-}
-
-async function finishEventChange(services, event) {
-  const { events, hasMissedReminder } = await finishEventChanges(services, [event]);
-  return { event: events[0], hasMissedReminder };
 }
 
 async function deleteEventsByIds(transaction, ids) {
@@ -34,7 +28,8 @@ async function deleteEventsByIds(transaction, ids) {
 async function addEvent(services, fields, scanId) {
   const event = buildNewEvent(fields, scanId, createChangeContext(services));
   await services.database.transact((transaction) => writeEvents(transaction, [event]));
-  return { ...(await finishEventChange(services, event)), replacedCount: 0, failedEntryCount: 0 };
+  const { events } = await finishEventChanges(services, [event]);
+  return { event: events[0], isMerged: false, failedEntryCount: 0 };
 }
 
 /** The event replaces the rain dates that a new date surely makes obsolete, and `replacedIds`. */
@@ -59,19 +54,26 @@ async function changeEvent(services, id, fields, replacedIds = []) {
   }
 
   const { failedEntryCount } = await deleteWithEntries(services, writeChanges, true);
-  const result = await finishEventChange(services, changedEvent);
-  return { ...result, replacedCount: replacedEvents.length, failedEntryCount };
+  const { events } = await finishEventChanges(services, [changedEvent]);
+  return { event: events[0], isMerged: replacedEvents.length > 0, failedEntryCount };
 }
 
 /**
  * Adds an event, or edits the one with `input.id`, which then replaces the events `replacedIds`.
- * Rejects when `input` is invalid.
+ * Resolves with { event, isMerged, failedEntryCount }, and rejects when `input` is invalid.
  */
 export async function saveEvent(services, input, { replacedIds } = {}) {
   const fields = parseEventInput(input);
   return input.id
     ? changeEvent(services, input.id, fields, replacedIds)
     : addEvent(services, fields, null);
+}
+
+/** Adds the items, note and times of `input` to the event `id`, which it would duplicate. */
+export async function mergeIntoEvent(services, id, input) {
+  const event = await requireEvent(services.database, id);
+  const changes = { ...getMergeChanges(event, parseEventInput(input)), date: event.date };
+  return { ...(await changeEvent(services, id, changes)), isMerged: true };
 }
 
 /** Adds `input` as a new event of `childId`, with the sheet of `event` and nothing packed. */
@@ -85,10 +87,8 @@ export async function copyEvent(services, event, input, childId) {
 export async function postponeEvent(services, id, newDate, { edits, replacedIds } = {}) {
   const date = eventFields.date.parse(newDate);
   const event = await requireEvent(services.database, id);
-  const today = toDateString(new Date());
-  if (!isValidPostponement(event.date, date, today)) {
-    throw new Error(`newDate is ${date}; it must be after ${event.date} and not before ${today}`);
-  }
+  const earliestDate = getEarliestPostponementDate(event.date, toDateString(new Date()));
+  if (date < earliestDate) throw new Error(`newDate is ${date}; the earliest is ${earliestDate}`);
   return changeEvent(services, id, { ...(edits && parseEventInput(edits)), date }, replacedIds);
 }
 
@@ -101,14 +101,18 @@ export function deleteEvent(services, id, options) {
   return deleteEvents(services, [id], options);
 }
 
-/** Makes rain dates ordinary events, for a day that needs its items although the outing was held. */
+/**
+ * Keeps rain dates whose items are needed although the outing was held. Each becomes an ordinary
+ * event that is named after its first item, such as お弁当の日.
+ */
 export async function keepRainDates(services, ids) {
   const context = createChangeContext(services);
-
-  function toOrdinaryEvent(rainDate) {
-    const title = eventFields.title.catch(rainDate.title).parse(formatEventTitle(rainDate));
-    return applyEventChanges(rainDate, { kind: "event", title }, context);
-  }
+  const toOrdinaryEvent = (rainDate) =>
+    applyEventChanges(
+      rainDate,
+      { kind: "event", title: `${rainDate.items[0].label}の日` },
+      context
+    );
 
   const keptEvents = await services.database.transact(async (transaction) => {
     const events = (await listEventsByIds(transaction, ids)).map(toOrdinaryEvent);

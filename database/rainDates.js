@@ -1,7 +1,7 @@
 import { RAIN_DATE_DAY_COUNT } from "../constants/limits";
 import { addDaysToDate } from "../utils/dates";
 import { selectObsoleteRainDates, selectRainDates } from "../utils/postponement";
-import { selectOuting } from "../utils/rainDate";
+import { isRainDate, selectOuting } from "../utils/rainDate";
 import { EARLIEST_FIRST, selectEvents } from "./eventRows";
 
 /** Returns a Map from the id of each of `rainDates` to its outing, or to null if it has none. */
@@ -52,11 +52,14 @@ export async function findObsoleteRainDates(database, savedEvent, fields) {
 
 /** Lists { outing, rainDates } for each outing whose day has come while a rain date still waits. */
 export async function listUnansweredOutings(database, { today }) {
-  const rainDates = await selectEvents(
+  const endDate = addDaysToDate(today, RAIN_DATE_DAY_COUNT);
+  // SQL passes only the events that can satisfy isRainDate, since this runs after every write.
+  const events = await selectEvents(
     database,
-    `WHERE date BETWEEN ? AND ? AND kind = 'rainDate' ${EARLIEST_FIRST}`,
-    [today, addDaysToDate(today, RAIN_DATE_DAY_COUNT)]
+    `WHERE date BETWEEN ? AND ? AND (kind = 'rainDate' OR instr(title, '日') > 0) ${EARLIEST_FIRST}`,
+    [today, endDate]
   );
+  const rainDates = events.filter(isRainDate);
   const outingsByRainDateId = await findOutings(database, rainDates);
   const outings = [...new Set(outingsByRainDateId.values())];
   return outings

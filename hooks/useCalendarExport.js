@@ -1,10 +1,11 @@
-import { exportEvent, exportEvents, prepareExport } from "../actions/calendar";
-import OptionDialog from "../components/common/OptionDialog";
+import { exportEvent, exportEvents } from "../actions/calendar";
 import { useClock } from "../contexts/ClockContext";
 import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
+import { listLinkedCalendarIds } from "../database/calendarLinks";
 import { formatDate } from "../utils/dates";
+import { useCalendarChoice } from "./useCalendarChoice";
 import { useTask } from "./useTask";
 
 const MAX_LISTED_FAILURE_COUNT = 10;
@@ -16,11 +17,6 @@ export function useExportTask(task) {
     "書き出せませんでした",
     "書き出し先のカレンダーを確認して、もう一度お試しください。"
   );
-}
-
-function toCalendarOption({ id, title, accountName, color, isLocal }) {
-  const detail = isLocal ? "この端末のみ・家族とは共有されません" : accountName;
-  return { value: id, label: title, detail, dotColor: color };
 }
 
 function describeFailures(exportedCount, failedEvents, today) {
@@ -36,58 +32,45 @@ function describeFailures(exportedCount, failedEvents, today) {
   ].join("\n");
 }
 
-/** The dialogs around an export: permission, choice of calendar, progress and failures. */
+/** The dialogs around an export: its calendar, entries in another one, progress and failures. */
 export function useCalendarExport() {
   const services = useServices();
   const { today } = useClock();
-  const { showAlert, showDialog, showProgress } = useDialogs();
+  const { askQuestion, showAlert, showProgress } = useDialogs();
+  const { ensureCalendar } = useCalendarChoice();
   const showSnackbar = useShowSnackbar();
 
-  async function explainDeniedPermission() {
-    const shouldOpenSettings = await showAlert({
-      title: "カレンダーを使えません",
-      message: "予定を書き出すには、端末の設定でカレンダーへのアクセスを許可してください。",
-      answers: [{ label: "設定を開く" }]
-    });
-    if (shouldOpenSettings) await services.system.openSettings();
-  }
-
-  /** Resolves with true when the parent chose a calendar. */
-  async function askForCalendar() {
+  /** Resolves with whether to move entries out of an earlier export calendar, or undefined. */
+  async function askAboutMoving(eventIds) {
     const calendars = await services.calendar.listWritableCalendars();
-    if (calendars.length === 0) {
-      await showAlert({
-        title: "書き出し先がありません",
-        message: "端末のカレンダーアプリでカレンダーを追加してから、もう一度お試しください。"
-      });
-      return false;
-    }
-    const selectedValue = services.settings.get().exportCalendarId;
-    const hasGone = selectedValue !== null && !calendars.some(({ id }) => id === selectedValue);
-    const exportCalendarId = await showDialog(OptionDialog, {
-      title: "書き出し先のカレンダー",
-      message: hasGone
-        ? "前に選んだカレンダーが見つかりません。選び直してください。"
-        : "家族と共有しているカレンダーを選ぶと、家族も予定を見られます。",
-      options: calendars.map(toCalendarOption),
-      selectedValue
+    const { exportCalendarId } = services.settings.get();
+    const otherCalendars = calendars.filter(({ id }) => id !== exportCalendarId);
+    const sourceCalendars = (await listLinkedCalendarIds(services.database, eventIds)).flatMap(
+      (calendarId) => otherCalendars.filter(({ id }) => id === calendarId)
+    );
+    if (sourceCalendars.length === 0) return false;
+
+    const sourceNames = [...new Set(sourceCalendars)].map(({ title }) => `「${title}」`).join("");
+    const targetName = `「${calendars.find(({ id }) => id === exportCalendarId).title}」`;
+    return askQuestion({
+      title: `${targetName}へ移しますか？`,
+      message: `${sourceCalendars.length}件は${sourceNames}に書き出し済みです。移すと${sourceNames}からは削除され、共有している家族にも表示されなくなります。`,
+      answers: [
+        { label: "今のカレンダーに残す", value: false },
+        { label: "新しいカレンダーへ移す", variant: "danger" }
+      ]
     });
-    if (exportCalendarId) await services.settings.update({ exportCalendarId });
-    return Boolean(exportCalendarId);
   }
 
-  async function ensureCalendar({ shouldAlwaysAsk = false } = {}) {
-    const status = await prepareExport(services);
-    if (status === "permissionDenied") {
-      await explainDeniedPermission();
-      return false;
-    }
-    return status === "needsCalendar" || shouldAlwaysAsk ? askForCalendar() : true;
+  /** Resolves with the options for exporting `eventIds`, or null when the parent cancels. */
+  async function askForExportOptions(eventIds) {
+    if (!(await ensureCalendar())) return null;
+    const shouldMove = await askAboutMoving(eventIds);
+    return shouldMove === undefined ? null : { shouldMove };
   }
 
-  async function exportOneEvent(eventId) {
-    if (!(await ensureCalendar())) return;
-    const status = await exportEvent(services, eventId);
+  async function exportOneEvent(eventId, options) {
+    const status = await exportEvent(services, eventId, options);
     if (status !== "exported") throw new Error(`exportEvent returned status ${status}`);
     services.haptics.notifySuccess();
     showSnackbar("カレンダーに書き出しました");
@@ -96,9 +79,11 @@ export function useCalendarExport() {
   // React Compiler does not support a recursive function declaration here.
   /** Resolves with true when every event was exported. */
   const exportManyEvents = async (eventIds) => {
-    if (!(await ensureCalendar())) return false;
+    const options = await askForExportOptions(eventIds);
+    if (!options) return false;
     const { exportedCount, failedEvents } = await showProgress("書き出しています", (onProgress) =>
       exportEvents(services, eventIds, {
+        ...options,
         onProgress: (doneCount) => onProgress(doneCount, eventIds.length)
       })
     );
@@ -114,9 +99,5 @@ export function useCalendarExport() {
     return shouldRetry ? exportManyEvents(failedEvents.map(({ id }) => id)) : false;
   };
 
-  return {
-    chooseCalendar: () => ensureCalendar({ shouldAlwaysAsk: true }),
-    exportOneEvent,
-    exportManyEvents
-  };
+  return { askForExportOptions, exportOneEvent, exportManyEvents };
 }

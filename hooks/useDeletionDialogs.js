@@ -39,7 +39,7 @@ export function useDeletionDialogs() {
     if (failedEntryCount === 0) return showSnackbar(message);
     return showAlert({
       title: message,
-      message: `カレンダーの${failedEntryCount}件は削除できませんでした。端末のカレンダーアプリから削除してください。`
+      message: `カレンダーの${failedEntryCount}件は削除できませんでした。次にアプリを開いたときに再試行します。`
     });
   }
 

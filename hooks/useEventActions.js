@@ -1,4 +1,4 @@
-import { deleteEvent, setDeadlineSubmitted } from "../actions/events";
+import { deleteEvent } from "../actions/events";
 import { useClock } from "../contexts/ClockContext";
 import { useServices } from "../contexts/ServicesContext";
 import { formatDate } from "../utils/dates";
@@ -9,42 +9,40 @@ import { usePostponement } from "./usePostponement";
 import { useSaveFeedback } from "./useSaveFeedback";
 import { useTask } from "./useTask";
 
-/** The handlers of Event Detail. The second argument is the result of useEventForm for `event`. */
-export function useEventActions(event, { saveForm, saveEdits, leaveScreen }) {
+/** The handlers of Event Detail. `eventForm` is the result of useEventForm for `event`. */
+export function useEventActions(event, eventForm) {
+  const { hasEdits, getValidInput, saveForm, saveAndReset, leaveScreen } = eventForm;
   const services = useServices();
   const { today } = useClock();
   const reportSave = useSaveFeedback();
   const askAndPostpone = usePostponement();
-  const { exportOneEvent } = useCalendarExport();
+  const { askForExportOptions, exportOneEvent } = useCalendarExport();
   const { confirmDeletion, reportDeletion } = useDeletionDialogs();
 
+  /** Resolves with whether `save`, a function of the form, has saved the event. */
+  async function saveAndReport(save) {
+    const result = await save();
+    if (result) reportSave(result.isMerged ? "予定を1つにまとめました" : "保存しました", result);
+    return Boolean(result);
+  }
+
   const [saveAndClose, isSaving] = useTask(async () => {
-    const result = await saveForm();
-    if (!result) return;
-    const isOutdated = result.event.isCalendarOutdated;
-    reportSave(
-      isOutdated ? "保存しましたが、カレンダーは更新できませんでした" : "保存しました",
-      result
-    );
-    leaveScreen(goBack);
+    if (await saveAndReport(saveForm)) leaveScreen(goBack);
   }, "保存できませんでした");
 
+  // Pending edits are saved only after the last question, so cancelling one saves nothing.
   const [exportToCalendar, isExporting] = useExportTask(async () => {
-    if (await saveEdits()) await exportOneEvent(event.id);
+    if (hasEdits && !getValidInput()) return;
+    const options = await askForExportOptions([event.id]);
+    if (!options) return;
+    if (hasEdits && !(await saveAndReport(saveAndReset))) return;
+    await exportOneEvent(event.id, options);
   });
 
-  const [postponeAndClose] = useTask(async () => {
-    const savedEvent = await saveEdits();
-    const result = savedEvent && (await askAndPostpone(savedEvent));
-    if (!result) return;
-    reportSave(`${formatDate(result.event.date, today)}に延期しました`, result);
-    leaveScreen(goBack);
+  const [postponeAndClose, isPostponing] = useTask(async () => {
+    const edits = hasEdits ? getValidInput() : undefined;
+    if (edits !== null && (await askAndPostpone(event, edits))) leaveScreen(goBack);
   }, "延期できませんでした");
-
-  const [changeSubmitted] = useTask(
-    (isSubmitted) => setDeadlineSubmitted(services, event.id, isSubmitted),
-    "保存できませんでした"
-  );
 
   const [deleteAndClose] = useTask(async () => {
     const choice = await confirmDeletion({
@@ -63,7 +61,7 @@ export function useEventActions(event, { saveForm, saveEdits, leaveScreen }) {
     exportToCalendar,
     isExporting,
     postponeAndClose,
-    changeSubmitted,
+    isPostponing,
     deleteAndClose
   };
 }

@@ -1,14 +1,13 @@
 import { useRef, useState } from "react";
-import { saveEvent } from "../actions/events";
-import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { createEventForm, getFormInput } from "../utils/eventForm";
 import { validateEvent } from "../utils/validation";
 import { useDiscardGuard } from "./useDiscardGuard";
+import { useEventConflicts } from "./useEventConflicts";
 
 /** The state of the form for the saved `event`, or for a new one that starts as `blankForm`. */
 export function useEventForm({ event, blankForm }) {
-  const services = useServices();
+  const { askAndAddEvent, askAndEditEvent } = useEventConflicts();
   const showSnackbar = useShowSnackbar();
   const [savedForm, setSavedForm] = useState(() => blankForm ?? createEventForm(event));
   const [shownEvent, setShownEvent] = useState(event);
@@ -32,32 +31,40 @@ export function useEventForm({ event, blankForm }) {
     if (!hasEdits) resetForm(event);
   }
 
-  /** Resolves with the result of saveEvent, or null when a field is invalid. */
-  async function saveForm() {
+  /** Returns the input to save, or shows the first error and returns null. */
+  function getValidInput() {
     setHasTriedSaving(true);
-    if (Object.keys(errors).length > 0) {
-      if (errors.title || errors.endTime) scrollRef.current?.scrollTo({ y: 0 });
-      showSnackbar("入力内容を確認してください");
-      return null;
-    }
-    return saveEvent(services, getFormInput(form));
+    if (Object.keys(errors).length === 0) return getFormInput(form);
+    if (errors.title) scrollRef.current?.scrollTo({ y: 0 });
+    // The invalid field may be off screen, so the snackbar repeats its message.
+    const { items: itemErrors, ...fieldErrors } = errors;
+    showSnackbar(Object.values({ ...fieldErrors, ...itemErrors })[0]);
+    return null;
   }
 
-  /** Saves pending edits without leaving the form. Resolves with the event, or null if invalid. */
-  async function saveEdits() {
-    if (!hasEdits) return event;
+  /** Resolves with the result of saveEvent, or null when a field is invalid or the parent cancels. */
+  async function saveForm() {
+    const input = getValidInput();
+    if (!input) return null;
+    return event ? askAndEditEvent(event, input) : askAndAddEvent(input);
+  }
+
+  /** Like saveForm, for a form that stays open. */
+  async function saveAndReset() {
     const result = await saveForm();
     if (result) resetForm(result.event);
-    return result?.event ?? null;
+    return result;
   }
 
   return {
     form,
     errors: isTitleUntouched ? { ...errors, title: undefined } : errors,
+    hasEdits,
     scrollRef,
     changeForm: (patch) => setForm((current) => ({ ...current, ...patch })),
+    getValidInput,
     saveForm,
-    saveEdits,
+    saveAndReset,
     leaveScreen
   };
 }

@@ -2,45 +2,72 @@ import { postponeEvent } from "../actions/events";
 import { useClock } from "../contexts/ClockContext";
 import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
-import { findRainDateEvent } from "../database/events";
-import { addDaysToDate, formatDate } from "../utils/dates";
+import { listRainDates } from "../database/rainDates";
+import { formatDate } from "../utils/dates";
+import { formatEventTitle } from "../utils/eventText";
+import { getEarliestPostponementDate } from "../utils/postponement";
+import { parseEventInput } from "../utils/validation";
+import { useEventConflicts } from "./useEventConflicts";
 import { usePickers } from "./usePickers";
+import { useSaveFeedback } from "./useSaveFeedback";
 
-/** Returns a function that asks for the new date and moves the event. It resolves null if cancelled. */
+const MAX_OFFERED_DATE_COUNT = 3;
+
+/**
+ * Returns a function that asks for the new date, then moves the event and saves the form's `edits`
+ * with it. It resolves with false, and has saved nothing, when the parent cancels.
+ */
 export function usePostponement() {
   const services = useServices();
   const { today } = useClock();
   const { askQuestion, showAlert } = useDialogs();
   const { pickDate } = usePickers();
+  const { askForReplacedIds } = useEventConflicts();
+  const reportSave = useSaveFeedback();
 
-  async function askForDate(event) {
-    const pickOtherDate = () => pickDate("延期先の日付", addDaysToDate(event.date, 1));
-    const rainDate = await findRainDateEvent(services.database, event);
-    if (!rainDate) return pickOtherDate();
+  async function pickOtherDate(event) {
+    const earliestDate = getEarliestPostponementDate(event.date, today);
+    const date = await pickDate("延期先の日付", earliestDate);
+    if (!date) return null;
+    if (date >= earliestDate) return { date, confirmedIds: [] };
+    await showAlert({
+      title: "延期できません",
+      message: `${formatDate(earliestDate, today)}以降の日を選んでください。それより前の日には「日付」から変更できます。`
+    });
+    return null;
+  }
 
+  /** Resolves with the date, and the ids of the rain dates that choosing it confirms. */
+  async function askForDestination(event) {
+    const rainDates = await listRainDates(services.database, event);
+    const upcomingRainDates = rainDates.filter(({ date }) => date >= today);
+    if (upcomingRainDates.length === 0) return pickOtherDate(event);
+
+    const dates = [...new Set(upcomingRainDates.map(({ date }) => date))];
     const answer = await askQuestion({
       title: "予備日に延期しますか？",
-      message:
-        "持ち物・通知・カレンダーの予定も移動します。予備日に延期すると、予備日の予定はこの予定に置き換わります。",
+      message: `持ち物ごと移動し、「${formatEventTitle(upcomingRainDates[0])}」はこの予定に置き換わります。`,
       answers: [
-        { label: `${formatDate(rainDate.date, today)}に延期する`, value: "rainDate" },
+        ...dates
+          .slice(0, MAX_OFFERED_DATE_COUNT)
+          .map((date) => ({ label: `${formatDate(date, today)}に延期する`, value: date })),
         { label: "ほかの日を選ぶ", value: "otherDate", variant: "outline" }
       ]
     });
-    if (answer === "rainDate") return rainDate.date;
-    return answer && pickOtherDate();
+    if (answer === "otherDate") return pickOtherDate(event);
+    return answer && { date: answer, confirmedIds: rainDates.map(({ id }) => id) };
   }
 
-  return async function askAndPostpone(event) {
-    const date = await askForDate(event);
-    if (!date) return null;
-    if (date <= event.date) {
-      await showAlert({
-        title: "延期できません",
-        message: `${formatDate(event.date, today)}より後の日を選んでください。前の日に変えるときは「日付」から変更できます。`
-      });
-      return null;
-    }
-    return postponeEvent(services, event.id, date);
+  return async function askAndPostpone(event, edits) {
+    const fields = edits && parseEventInput(edits);
+    const destination = await askForDestination({ ...event, ...fields, date: event.date });
+    if (!destination) return false;
+    const { date, confirmedIds } = destination;
+    const replacedIds = await askForReplacedIds(event, { ...fields, date }, confirmedIds);
+    if (!replacedIds) return false;
+
+    const result = await postponeEvent(services, event.id, date, { edits, replacedIds });
+    reportSave(`${formatDate(date, today)}に延期しました`, result);
+    return true;
   };
 }

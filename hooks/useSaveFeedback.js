@@ -1,18 +1,23 @@
 import { useEventsView } from "../contexts/EventsViewContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
+import { useMorningReminderOffer } from "./useMorningReminderOffer";
 
-export const MISSED_REMINDER_TEXT = "通知の時刻を過ぎているため、明日の予定の通知は届きません。";
-
-/** Returns a function that confirms a saved event and brings it into view on the Events tab. */
+/**
+ * Returns a function that confirms a result of saveEvent, and brings the event into view on the
+ * Events tab. `message` ends in ました.
+ */
 export function useSaveFeedback() {
   const { haptics } = useServices();
   const { revealEvents } = useEventsView();
   const showSnackbar = useShowSnackbar();
+  const offerMorningReminder = useMorningReminderOffer();
 
-  return function reportSave(message, { event, hasMissedReminder }) {
+  return function reportSave(message, { event, failedEntryCount }) {
+    const hasCalendarFailed = event.isCalendarOutdated || failedEntryCount > 0;
     haptics.notifySuccess();
     revealEvents([event]);
-    showSnackbar(hasMissedReminder ? `${message}。${MISSED_REMINDER_TEXT}` : message);
+    showSnackbar(hasCalendarFailed ? `${message}が、カレンダーは更新できませんでした` : message);
+    offerMorningReminder([event]);
   };
 }

@@ -1,5 +1,4 @@
 import { listMissingLabels } from "./itemLabels";
-import { hasTimeChange } from "./savedMatch";
 import { normalizeLabel } from "./text";
 import { eventFields } from "./validation";
 
@@ -95,15 +94,4 @@ export function getMergeChanges(event, otherEvent) {
 export function canMergeEvents(events) {
   const note = events.map((event) => event.note).reduce(mergeNotes);
   return eventFields.note.safeParse(note).success;
-}
-
-/** Returns what a reissued sheet changes. It removes nothing that the parent may have added. */
-export function getReissueChanges(event, fields) {
-  const { startTime, endTime } = fields;
-  return {
-    date: fields.date,
-    items: mergeItems(event, fields),
-    note: event.note || fields.note,
-    ...(hasTimeChange(event, fields) && { allDay: false, startTime, endTime })
-  };
 }

@@ -1,10 +1,11 @@
+import { addDaysToDate } from "./dates";
 import { getMergeChanges, mergeItems, requestCalendarLink } from "./eventChanges";
 import { canBeOuting, hasRelatedTitle, isRainDate, scoreMatch, selectOuting } from "./rainDate";
 
 // `nearbyEvents` is a result of listNearbyEvents. `event` has its edits, but still its saved date.
 
-export function isValidPostponement(eventDate, newDate, today) {
-  return newDate > eventDate && newDate >= today;
+export function getEarliestPostponementDate(eventDate, today) {
+  return eventDate < today ? today : addDaysToDate(eventDate, 1);
 }
 
 /** Returns the rain dates that are reserved for `event`, in the order of `nearbyEvents`. */

@@ -1,35 +1,41 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import Copy from "lucide-react-native/icons/copy";
 import Umbrella from "lucide-react-native/icons/umbrella";
 import { StyleSheet } from "react-native";
-import { useClock } from "../../contexts/ClockContext";
 import { useEventActions } from "../../hooks/useEventActions";
+import { useEventCopy } from "../../hooks/useEventCopy";
 import { useEventForm } from "../../hooks/useEventForm";
-import { formatKindLabel } from "../../utils/eventKinds";
 import Button from "../common/Button";
 import Footer from "../common/Footer";
 import Notice from "../common/Notice";
 import Page from "../common/Page";
 import Row from "../common/Row";
 import Section from "../common/Section";
-import SwitchRow from "../common/SwitchRow";
 import TrashButton from "../common/TrashButton";
 import EventFields from "./EventFields";
 
+function describeExportButton(event, hasEdits) {
+  if (event.calendarEventId === null) return { label: "カレンダーに追加", icon: CalendarPlus };
+  if (hasEdits || event.isCalendarOutdated)
+    return { label: "カレンダーを更新", icon: CalendarSync };
+  return { label: "書き出し済み", icon: CalendarCheck };
+}
+
 export default function EventDetail({ event }) {
-  const { today } = useClock();
   const eventForm = useEventForm({ event });
-  const { form, errors, scrollRef, changeForm } = eventForm;
+  const { form, errors, hasEdits, scrollRef, changeForm } = eventForm;
   const actions = useEventActions(event, eventForm);
-  const isExported = event.calendarEventId !== null && !event.isCalendarOutdated;
+  const { siblings, copyToSibling } = useEventCopy(event, eventForm);
+  const canPostpone = event.kind === "event";
+  const isWriting = actions.isSaving || actions.isExporting || actions.isPostponing;
 
   const footer = (
     <Footer isRow>
       <Button
-        label={isExported ? "書き出し済み" : "カレンダーへ"}
-        icon={isExported ? CalendarCheck : CalendarPlus}
+        {...describeExportButton(event, hasEdits)}
         variant="outline"
         isBusy={actions.isExporting}
         onPress={actions.exportToCalendar}
@@ -50,7 +56,7 @@ export default function EventDetail({ event }) {
       footer={footer}
       trailing={<TrashButton label="予定を削除" onPress={actions.deleteAndClose} />}
     >
-      {event.isCalendarOutdated && (
+      {event.isCalendarOutdated && !isWriting && (
         <Notice
           icon={CalendarX}
           message="カレンダーが未更新です"
@@ -58,26 +64,25 @@ export default function EventDetail({ event }) {
           onAction={actions.exportToCalendar}
         />
       )}
-      {event.kind === "deadline" && (
-        <Section>
-          <SwitchRow
-            icon={CircleCheck}
-            label="提出済み"
-            detail={event.isSubmitted ? "前日の通知を止めました" : formatKindLabel(event, today)}
-            isOn={event.isSubmitted}
-            onChange={actions.changeSubmitted}
-          />
-        </Section>
-      )}
       <EventFields form={form} errors={errors} event={event} onChange={changeForm} />
-      {event.kind === "event" && (
+      {(canPostpone || siblings.length > 0) && (
         <Section>
-          <Row
-            icon={Umbrella}
-            label="延期する"
-            detail="持ち物ごと別の日へ移します"
-            onPress={actions.postponeAndClose}
-          />
+          {canPostpone && (
+            <Row
+              icon={Umbrella}
+              label="延期する"
+              detail="持ち物ごと別の日へ移します"
+              onPress={actions.postponeAndClose}
+            />
+          )}
+          {siblings.length > 0 && (
+            <Row
+              icon={Copy}
+              label={`${siblings.length === 1 ? siblings[0].name : "きょうだい"}にコピー`}
+              detail="同じ予定を持ち物ごと追加します"
+              onPress={copyToSibling}
+            />
+          )}
         </Section>
       )}
     </Page>

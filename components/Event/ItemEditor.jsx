@@ -2,10 +2,10 @@ import Plus from "lucide-react-native/icons/plus";
 import { useRef } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
-import { COLORS } from "../../constants/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
-import { moveItem } from "../../utils/eventForm";
+import { useTheme } from "../../contexts/ThemeContext";
+import { listTypedLabels, moveItem, updateItem } from "../../utils/eventForm";
 import IconButton from "../common/IconButton";
 import TextField from "../common/TextField";
 import ItemRow, { getItemError } from "./ItemRow";
@@ -13,15 +13,18 @@ import ItemRow, { getItemError } from "./ItemRow";
 // Only the handles take the drag gesture, so the rest of the list still scrolls the screen.
 const HANDLE_COLUMN = { left: 0, width: MIN_TOUCH_SIZE };
 
-export default function ItemEditor({ form: { items, newItemLabel }, onChange }) {
+/** `renderCheckbox(item)` is optional, and leads the label of each row. */
+export default function ItemEditor({ form: { items, newItemLabel }, renderCheckbox, onChange }) {
+  const { colors } = useTheme();
   const { createId } = useServices();
   const inputRef = useRef(null);
+  const typedLabels = listTypedLabels({ items, newItemLabel });
   const changeItems = (changedItems) => onChange({ items: changedItems });
 
-  function addItem() {
+  function addTypedItems() {
     inputRef.current.focus();
-    if (!newItemLabel.trim()) return;
-    onChange({ items: [...items, { key: createId(), label: newItemLabel }], newItemLabel: "" });
+    const addedItems = typedLabels.map((label) => ({ key: createId(), label }));
+    onChange({ items: [...items, ...addedItems], newItemLabel: "" });
   }
 
   function moveAndAnnounce(index, offset) {
@@ -34,13 +37,14 @@ export default function ItemEditor({ form: { items, newItemLabel }, onChange }) 
     return (
       <ItemRow
         label={item.label}
+        checkbox={renderCheckbox?.(item)}
         index={index}
         isLast={index === items.length - 1}
         isDragging={isActive}
         onDragStart={drag}
         onMove={(offset) => moveAndAnnounce(index, offset)}
         onRename={(label) =>
-          changeItems(items.map((other) => (other.key === item.key ? { ...other, label } : other)))
+          changeItems(updateItem(items, item.key, { label, shouldMarkPacked: undefined }))
         }
         onRemove={() => changeItems(items.filter(({ key }) => key !== item.key))}
       />
@@ -65,21 +69,21 @@ export default function ItemEditor({ form: { items, newItemLabel }, onChange }) 
           icon={Plus}
           size={19}
           label="持ち物を追加"
-          color={COLORS.primary}
-          onPress={addItem}
+          color={colors.primary}
+          onPress={addTypedItems}
         />
         <TextField
           inputRef={inputRef}
           label="新しい持ち物"
           isLabelHidden
           placeholder="持ち物を追加"
-          placeholderTextColor={COLORS.primary}
+          placeholderTextColor={colors.primary}
           returnKeyType="next"
           submitBehavior="submit"
           value={newItemLabel}
-          error={getItemError(newItemLabel)}
+          error={typedLabels.map(getItemError).find(Boolean)}
           onChangeText={(text) => onChange({ newItemLabel: text })}
-          onSubmitEditing={addItem}
+          onSubmitEditing={addTypedItems}
           style={styles.field}
         />
       </View>

@@ -1,8 +1,8 @@
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { SHADOWS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../contexts/ThemeContext";
 import { validateItemLabel } from "../../utils/validation";
 import IconButton from "../common/IconButton";
 import TextField from "../common/TextField";
@@ -17,6 +17,7 @@ export function getItemError(label) {
 
 export default function ItemRow({
   label,
+  checkbox,
   index,
   isLast,
   isDragging,
@@ -25,19 +26,22 @@ export default function ItemRow({
   onRename,
   onRemove
 }) {
+  const { colors, shadows } = useTheme();
+  const draggingStyle = { backgroundColor: colors.mutedSurface, boxShadow: shadows.card };
   return (
-    <View style={[styles.row, isDragging && styles.dragging]}>
+    <View style={[styles.row, isDragging && draggingStyle]}>
       <IconButton
         icon={GripVertical}
         size={18}
         label={`${label}を並べ替え`}
-        color={COLORS.outline}
+        color={colors.outline}
         onPressIn={onDragStart}
         accessibilityActions={[index > 0 && MOVE_UP, !isLast && MOVE_DOWN].filter(Boolean)}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(nativeEvent.actionName === MOVE_UP.name ? -1 : 1)
         }
       />
+      {checkbox}
       <TextField
         label={`持ち物${index + 1}`}
         isLabelHidden
@@ -51,10 +55,10 @@ export default function ItemRow({
         icon={X}
         size={17}
         label={`${label}を削除`}
-        color={COLORS.secondaryText}
+        color={colors.secondaryText}
         onPress={onRemove}
       />
-      <View style={styles.divider} />
+      <View style={[styles.divider, { backgroundColor: colors.divider }]} />
     </View>
   );
 }
@@ -70,9 +74,7 @@ const styles = StyleSheet.create({
     right: SPACING.md,
     bottom: 0,
     left: SPACING.md,
-    height: StyleSheet.hairlineWidth,
-    backgroundColor: COLORS.divider
+    height: StyleSheet.hairlineWidth
   },
-  dragging: { backgroundColor: COLORS.mutedSurface, boxShadow: SHADOWS.card },
   field: { flex: 1 }
 });

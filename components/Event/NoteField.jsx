@@ -4,7 +4,7 @@ export default function NoteField({ form, error, onChange }) {
   return (
     <TextField
       label="メモ"
-      placeholder="集合場所や服装など"
+      placeholder="集合場所や服装などを入力"
       multiline
       returnKeyType="default"
       submitBehavior="newline"

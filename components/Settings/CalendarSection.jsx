@@ -2,15 +2,19 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import CalendarArrowUp from "lucide-react-native/icons/calendar-arrow-up";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { useClock } from "../../contexts/ClockContext";
 import { useDialogs } from "../../contexts/DialogContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { listUpcomingEventIds } from "../../database/events";
+import { useCalendarChoice } from "../../hooks/useCalendarChoice";
 import { useCalendarExport, useExportTask } from "../../hooks/useCalendarExport";
 import { useSetting } from "../../hooks/useStores";
 import { useTask } from "../../hooks/useTask";
 import Row from "../common/Row";
 import Section from "../common/Section";
+import SwitchRow from "../common/SwitchRow";
+import WeekShareRow from "../Packing/WeekShareRow";
 
 const LOCAL_CALENDAR_NOTE = "この端末だけのカレンダーです。\n家族とは共有されません。";
 
@@ -24,13 +28,15 @@ async function describeExportCalendar(calendar, calendarId) {
 }
 
 export default function CalendarSection() {
-  const { calendar, database } = useServices();
+  const { calendar, database, settings } = useServices();
   const { today } = useClock();
   const { askQuestion, showAlert } = useDialogs();
-  const { chooseCalendar, exportManyEvents } = useCalendarExport();
+  const { ensureCalendar, chooseCalendar } = useCalendarChoice();
+  const { exportManyEvents } = useCalendarExport();
+  const isAutoExportOn = useSetting("shouldExportNewEvents");
   const calendarId = useSetting("exportCalendarId");
   const { data: exportCalendar } = useQuery({
-    queryKey: ["exportCalendar", calendarId],
+    queryKey: ["calendar", "exportCalendar", calendarId],
     queryFn: () => describeExportCalendar(calendar, calendarId),
     enabled: useIsFocused(),
     staleTime: 0
@@ -41,6 +47,11 @@ export default function CalendarSection() {
     "カレンダーを選べませんでした",
     "もう一度お試しください。"
   );
+
+  const [changeAutoExport] = useTask(async (shouldExportNewEvents) => {
+    if (shouldExportNewEvents && !(await ensureCalendar())) return;
+    await settings.update({ shouldExportNewEvents });
+  }, "設定を保存できませんでした");
 
   const [exportUpcoming] = useExportTask(async () => {
     const eventIds = await listUpcomingEventIds(database, { today });
@@ -66,12 +77,19 @@ export default function CalendarSection() {
         value={exportCalendar?.name}
         onPress={changeCalendar}
       />
+      <SwitchRow
+        icon={CalendarSync}
+        label="新しい予定を自動で書き出す"
+        isOn={isAutoExportOn}
+        onChange={changeAutoExport}
+      />
       <Row
         icon={CalendarArrowUp}
         label="これからの予定をすべて書き出す"
         trailingIcon={null}
         onPress={exportUpcoming}
       />
+      <WeekShareRow />
     </Section>
   );
 }

@@ -1,5 +1,12 @@
 import { createEvent } from "../../test/factories";
-import { createBlankEventForm, createEventForm, getFormInput, moveItem } from "../eventForm";
+import {
+  createBlankEventForm,
+  createEventForm,
+  getFormInput,
+  listDateShortcuts,
+  listItemSuggestions,
+  moveItem
+} from "../eventForm";
 import { validateEvent } from "../validation";
 
 test("a blank form lacks only its title", () => {
@@ -24,4 +31,21 @@ test.each([
   [2, 1, ["a", "b", "c"]]
 ])("moving item %i by %i gives %j", (index, offset, expected) => {
   expect(moveItem(["a", "b", "c"], index, offset)).toEqual(expected);
+});
+
+test.each([
+  ["", ["帽子", "エプロン"]],
+  ["えぷ", ["エプロン"]]
+])("with %j in the add field, the suggestions are %j", (newItemLabel, expected) => {
+  const form = { items: [{ label: "水筒" }], newItemLabel };
+
+  expect(listItemSuggestions(form, ["水筒", "帽子", "エプロン"])).toEqual(expected);
+});
+
+test.each([
+  ["2027-05-10", ["2027-05-10", "2027-05-11", "2027-05-17"]],
+  ["2027-05-15", ["2027-05-15", "2027-05-16", "2027-05-17"]],
+  ["2027-05-16", ["2027-05-16", "2027-05-17"]]
+])("on %s, the date shortcuts are %j", (today, expected) => {
+  expect(listDateShortcuts(today).map(({ date }) => date)).toEqual(expected);
 });

@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
-import { widenFilterToShow } from "../../../actions/eventFilter";
 import Button from "../../../components/common/Button";
 import Footer from "../../../components/common/Footer";
 import Page from "../../../components/common/Page";
 import EventFields from "../../../components/Event/EventFields";
 import { useChildren } from "../../../contexts/ChildrenContext";
 import { useClock } from "../../../contexts/ClockContext";
-import { useServices } from "../../../contexts/ServicesContext";
 import { returnToTab } from "../../../hooks/navigation";
 import { useEventForm } from "../../../hooks/useEventForm";
 import { useSaveFeedback } from "../../../hooks/useSaveFeedback";
@@ -16,7 +14,6 @@ import { createBlankEventForm } from "../../../utils/eventForm";
 import { eventFields } from "../../../utils/validation";
 
 export default function NewEventScreen() {
-  const services = useServices();
   const params = useLocalSearchParams();
   const { today } = useClock();
   const children = useChildren();
@@ -31,8 +28,7 @@ export default function NewEventScreen() {
   const [saveAndClose, isSaving] = useTask(async () => {
     const result = await saveForm();
     if (!result) return;
-    await widenFilterToShow(services, [result.event]);
-    reportSave("予定を追加しました", result);
+    reportSave(result.isMerged ? "予定を1つにまとめました" : "予定を追加しました", result);
     leaveScreen(() => returnToTab("/"));
   }, "保存できませんでした");
 

@@ -1,5 +1,11 @@
 import { fillField, patchFakes, press, selectControl } from "./steps";
 
+function chooseLocalCalendar(page) {
+  return page.evaluate(() =>
+    globalThis.ashitakuDev.services.settings.update({ exportCalendarId: "local" })
+  );
+}
+
 export const EVENT_FORM_STATES = [
   {
     name: "event",
@@ -8,10 +14,15 @@ export const EVENT_FORM_STATES = [
     isLong: true
   },
   { name: "event-photo", steps: [press("おたよりの写真を見る")], text: "おたよりの1ページ目" },
-  { name: "event-child-picker", steps: [press("閉じる", /^お子さま/)], text: "だれの予定ですか？" },
+  {
+    name: "event-copied",
+    steps: [press("閉じる", /^そらにコピー/)],
+    text: "そらの予定にコピーしました"
+  },
+  { name: "event-copy-refused", steps: [press(/^そらにコピー/)], text: "同じ予定がすでにあります" },
   {
     name: "event-postpone",
-    steps: [press("キャンセル", /^延期する/)],
+    steps: [press("閉じる", /^延期する/)],
     text: "予備日に延期しますか？"
   },
   { name: "event-postpone-date-picker", steps: [press("ほかの日を選ぶ")], text: "延期先の日付" },
@@ -25,7 +36,7 @@ export const EVENT_FORM_STATES = [
     steps: [
       press("閉じる"),
       patchFakes({ calendar: { permission: "denied" } }),
-      press("カレンダーへ")
+      press("カレンダーに追加")
     ],
     text: "カレンダーを使えません"
   },
@@ -34,7 +45,7 @@ export const EVENT_FORM_STATES = [
     steps: [
       press("閉じる"),
       patchFakes({ calendar: { permission: "granted" } }),
-      press("カレンダーへ")
+      press("カレンダーに追加")
     ],
     text: "書き出し先のカレンダー"
   },
@@ -43,7 +54,16 @@ export const EVENT_FORM_STATES = [
     steps: [selectControl("radio", /^家族/)],
     text: "カレンダーに書き出しました"
   },
-  { name: "event-delete", steps: [press("予定を削除")], text: "この予定を削除しますか？" },
+  {
+    name: "event-calendar-move",
+    steps: [chooseLocalCalendar, press("書き出し済み")],
+    text: "「カレンダー」へ移しますか？"
+  },
+  {
+    name: "event-delete",
+    steps: [press("キャンセル", "予定を削除")],
+    text: "この予定を削除しますか？"
+  },
   {
     name: "event-delete-entry",
     steps: [press("削除する")],
@@ -57,11 +77,12 @@ export const EVENT_FORM_STATES = [
       fillField("タイトル", "春の遠足"),
       press("保存")
     ],
-    text: "カレンダー未更新"
+    text: "カレンダーに未反映 1件"
   },
+  { name: "events-calendar-retry-failed", steps: [press("再試行")], text: "再試行をやめる" },
   {
     name: "event-calendar-outdated",
-    steps: [press(/カレンダー未更新$/)],
+    steps: [press("閉じる", /カレンダー未更新$/)],
     text: "カレンダーが未更新です"
   },
   {
@@ -78,17 +99,17 @@ export const EVENT_FORM_STATES = [
   {
     name: "event-deadline",
     launch: { path: "/event/event-2", sample: "family", now: "2027-05-11T20:00" },
-    text: "しめきり あと3日"
+    text: "提出した"
   },
   {
     name: "event-deadline-submitted",
-    steps: [selectControl("switch", /^提出済み/)],
-    text: "前日の通知を止めました"
+    steps: [selectControl("checkbox", /^提出した/)],
+    text: "提出済み"
   },
   {
     name: "event-new",
     steps: [press("戻る", "予定を追加")],
-    text: "通知の時刻を過ぎています",
+    text: "前に使った持ち物",
     isLong: true
   },
   {
@@ -104,7 +125,7 @@ export const EVENT_FORM_STATES = [
       fillField("メモ", "雨天の場合は中止します。".repeat(42)),
       press("保存")
     ],
-    text: "入力内容を確認してください",
+    text: "持ち物は40文字以内で入力してください",
     isLong: true
   },
   { name: "event-discard", steps: [press("戻る")], text: "編集した内容を破棄しますか？" },
@@ -119,8 +140,49 @@ export const EVENT_FORM_STATES = [
     text: "保存できませんでした"
   },
   {
-    name: "events-reminder-missed",
-    steps: [patchFakes({ preview: { isDatabaseWriteFailing: false } }), press("閉じる", "保存")],
-    text: "通知は届きません"
+    name: "event-duplicate",
+    steps: [
+      patchFakes({ preview: { isDatabaseWriteFailing: false } }),
+      press("閉じる"),
+      fillField("タイトル", "遠足"),
+      selectControl("radio", "はな"),
+      press("保存")
+    ],
+    text: "1つにまとめる"
+  },
+
+  {
+    name: "events-rain-date-question",
+    launch: { path: "/event/event-1", sample: "family" },
+    steps: [selectControl("radio", "今日"), press("保存")],
+    text: "遠足は予定どおりですか？"
+  },
+  { name: "events-rain-date-held", steps: [press("予定どおり")], text: "予備日を削除する" },
+  {
+    name: "event-unsure-rain-date",
+    steps: [
+      press("キャンセル", /^5月11日.*遠足/),
+      fillField("タイトル", "えんそく"),
+      press(/^延期する/, "2027年5月21日", "決定")
+    ],
+    text: "この予定の予備日ですか？"
+  },
+
+  {
+    name: "long-event",
+    launch: { path: "/event/event-3", sample: "longText" },
+    text: "持ち物1",
+    isLong: true
+  },
+  {
+    name: "long-event-copy",
+    steps: [press(/^きょうだいにコピー/)],
+    text: "だれにコピーしますか？",
+    isLong: true
+  },
+  {
+    name: "long-event-delete",
+    steps: [press("キャンセル", "予定を削除")],
+    text: "この予定を削除しますか？"
   }
 ];

@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { formatCalendarEntry } from "../../../utils/calendarEntry";
 import { createEvent } from "../../factories";
 import { openApp, returnToForeground, setUpScreenTests } from "../app";
 import { holdNextCall, listEntries, listStoredEvents } from "../device";
@@ -26,7 +27,7 @@ function openTrip(prepareDevice) {
 
 async function exportTrip() {
   const device = await openTrip();
-  await pressButtons("カレンダーへ");
+  await pressButtons("カレンダーに追加");
   return device;
 }
 
@@ -36,7 +37,7 @@ describe("before an export", () => {
       calendar.setPermission("undetermined", "denied")
     );
 
-    await pressButtons("カレンダーへ");
+    await pressButtons("カレンダーに追加");
     expect(getHeading("カレンダーを使えません")).toBeOnTheScreen();
     await pressButtons("設定を開く");
 
@@ -46,16 +47,16 @@ describe("before an export", () => {
   test("a device with no writable calendar says so", async () => {
     await openTrip(({ calendar }) => calendar.setCalendars([]));
 
-    await pressButtons("カレンダーへ");
+    await pressButtons("カレンダーに追加");
 
     expect(getHeading("書き出し先がありません")).toBeOnTheScreen();
   });
 
-  test("a calendar that has gone is chosen again", async () => {
+  test("a deleted calendar is chosen again", async () => {
     const settings = { exportCalendarId: "deleted" };
     const device = await openApp("/event/trip", { events: [TRIP], settings });
 
-    await pressButtons("カレンダーへ");
+    await pressButtons("カレンダーに追加");
     expect(screen.getByText(/前に選んだカレンダーが見つかりません/)).toBeOnTheScreen();
     await press("radio", "家族、iCloud");
 
@@ -89,15 +90,24 @@ describe("exporting one event", () => {
     const device = await openTrip();
     await typeText("タイトル", "親子遠足");
 
-    await pressTwice("カレンダーへ");
+    await pressTwice("カレンダーに追加");
 
     expect(listEntries(device)).toEqual(["family 2027-05-12 親子遠足"]);
+  });
+
+  test("saves no edits when the choice of calendar is cancelled", async () => {
+    const device = await openApp("/event/trip", { events: [TRIP] });
+    await typeText("タイトル", "親子遠足");
+
+    await pressButtons("カレンダーに追加", "キャンセル");
+
+    expect(await listStoredEvents(device)).toMatchObject([{ title: "遠足" }]);
   });
 
   test("reports a failure", async () => {
     await openTrip(({ calendar }) => calendar.setFailing(true));
 
-    await pressButtons("カレンダーへ");
+    await pressButtons("カレンダーに追加");
 
     expect(getHeading("書き出せませんでした")).toBeOnTheScreen();
   });
@@ -113,6 +123,15 @@ describe("exporting one event", () => {
 });
 
 describe("an exported event", () => {
+  test("does not say 書き出し済み beside unsaved edits", async () => {
+    await exportTrip();
+
+    await typeText("タイトル", "親子遠足");
+
+    expect(screen.queryByText("書き出し済み")).toBeNull();
+    expect(getButton("カレンダーを更新")).toBeOnTheScreen();
+  });
+
   test("is marked when its entry could not be updated, until a retry succeeds", async () => {
     const device = await exportTrip();
     device.calendar.setFailing(true);
@@ -144,9 +163,9 @@ describe("an exported event", () => {
     ["/settings", "すべてのデータを削除", "削除する"]
   ])("is asked about when %s deletes it", async (url, ...buttonNames) => {
     const link = { calendarId: "family", calendarEventId: "entry-1" };
-    const events = [{ ...TRIP, ...link, scanId: "sheet", childId: "hana" }];
+    const events = [{ ...TRIP, ...link, scanId: "sheet", originScanId: "sheet", childId: "hana" }];
     const device = await openApp(url, { children: [HANA], scans: [SHEET], events });
-    await device.calendar.createEntry("family", TRIP);
+    await device.calendar.createEntry("family", formatCalendarEntry(TRIP, HANA));
 
     await pressButtons(...buttonNames, "カレンダーからも削除する");
 
@@ -177,7 +196,7 @@ describe("exporting many events", () => {
   test("is offered after Register", async () => {
     const device = await openReview([{}, VISIT], { settings: FAMILY_CALENDAR });
 
-    await pressButtons("2件を登録する", "カレンダーへ");
+    await pressButtons("2件を登録する", "カレンダーに追加");
 
     expect(listEntries(device)).toEqual(BOTH_ENTRIES);
   });
@@ -186,7 +205,7 @@ describe("exporting many events", () => {
     await openReview([{}, VISIT], { settings: FAMILY_CALENDAR });
     await pressButtons("2件を登録する", "5月12日(水)、遠足", "予定を削除", "削除する");
 
-    await pressButtons("カレンダーへ");
+    await pressButtons("カレンダーに追加");
 
     expect(screen.getByText("1件をカレンダーに書き出しました")).toBeOnTheScreen();
   });

@@ -1,0 +1,102 @@
+import { mergeIntoEvent, saveEvent } from "../actions/events";
+import { MAX_NOTE_LENGTH } from "../constants/limits";
+import { useChildren } from "../contexts/ChildrenContext";
+import { useClock } from "../contexts/ClockContext";
+import { useDialogs } from "../contexts/DialogContext";
+import { useServices } from "../contexts/ServicesContext";
+import { listDuplicateEvents } from "../database/eventFormQueries";
+import { findObsoleteRainDates } from "../database/rainDates";
+import { formatDate } from "../utils/dates";
+import { canMergeEvents } from "../utils/eventChanges";
+import { addChildPrefix, formatEventTitle } from "../utils/eventText";
+import { parseEventInput } from "../utils/validation";
+
+/** The questions before a save that meets a rain date or a duplicate. Cancelling resolves null. */
+export function useEventConflicts() {
+  const services = useServices();
+  const { today } = useClock();
+  const children = useChildren();
+  const { askQuestion, showAlert } = useDialogs();
+
+  function describeEvent(event) {
+    const child = children.find(({ id }) => id === event.childId);
+    return `${formatDate(event.date, today)} ${addChildPrefix(formatEventTitle(event), child)}`;
+  }
+
+  function askAboutRainDate(rainDate) {
+    return askQuestion({
+      title: "この予定の予備日ですか？",
+      message: `${describeEvent(rainDate)}\n置き換えると、1つの予定にまとまります。`,
+      answers: [
+        { label: "予備日を置き換える" },
+        { label: "両方残す", value: false, variant: "outline" }
+      ]
+    });
+  }
+
+  function askAboutDuplicate(duplicate) {
+    return askQuestion({
+      title: "同じ予定がすでにあります",
+      message: `${describeEvent(duplicate)}\nまとめると、持ち物とメモは両方残ります。`,
+      answers: [{ label: "1つにまとめる" }, { label: "両方残す", value: false, variant: "outline" }]
+    });
+  }
+
+  async function checkNotesFit(events) {
+    if (canMergeEvents(events)) return true;
+    await showAlert({
+      title: "予定をまとめられません",
+      message: `メモが合わせて${MAX_NOTE_LENGTH}文字を超えます。どちらかを短くしてから、もう一度お試しください。`
+    });
+    return false;
+  }
+
+  /** Resolves with the `replacedIds` for saving `fields`. `confirmedIds` need no question. */
+  async function askForReplacedIds(savedEvent, fields, confirmedIds = []) {
+    const event = { ...savedEvent, ...fields };
+    const rainDates = await findObsoleteRainDates(services.database, savedEvent, fields);
+    const { sureRainDates, unsureRainDates } = rainDates;
+    const replacedEvents = [...sureRainDates];
+
+    for (const rainDate of unsureRainDates) {
+      const shouldReplace =
+        confirmedIds.includes(rainDate.id) || (await askAboutRainDate(rainDate));
+      if (shouldReplace === undefined) return null;
+      if (shouldReplace) replacedEvents.push(rainDate);
+    }
+
+    // The parent has already chosen to keep the duplicates that the saved event has.
+    const keptDuplicates = await listDuplicateEvents(services.database, savedEvent);
+    const settledIds = [...sureRainDates, ...unsureRainDates, ...keptDuplicates].map(
+      ({ id }) => id
+    );
+    const duplicates = await listDuplicateEvents(services.database, event);
+    const duplicate = duplicates.find(({ id }) => !settledIds.includes(id));
+    if (duplicate) {
+      const shouldMerge = await askAboutDuplicate(duplicate);
+      if (shouldMerge === undefined) return null;
+      if (shouldMerge) replacedEvents.push(duplicate);
+    }
+
+    const sameDayEvents = replacedEvents.filter(({ date }) => date === event.date);
+    const canMerge = await checkNotesFit([event, ...sameDayEvents]);
+    return canMerge ? replacedEvents.map(({ id }) => id) : null;
+  }
+
+  async function askAndAddEvent(input) {
+    const fields = parseEventInput(input);
+    const [duplicate] = await listDuplicateEvents(services.database, fields);
+    const shouldMerge = duplicate ? await askAboutDuplicate(duplicate) : false;
+    if (shouldMerge === undefined) return null;
+    if (!shouldMerge) return saveEvent(services, input);
+    const canMerge = await checkNotesFit([duplicate, fields]);
+    return canMerge ? mergeIntoEvent(services, duplicate.id, input) : null;
+  }
+
+  async function askAndEditEvent(savedEvent, input) {
+    const replacedIds = await askForReplacedIds(savedEvent, parseEventInput(input));
+    return replacedIds && saveEvent(services, input, { replacedIds });
+  }
+
+  return { askForReplacedIds, askAndAddEvent, askAndEditEvent };
+}
