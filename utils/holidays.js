@@ -1,14 +1,7 @@
 import holidayJp from "@holiday-jp/holiday_jp";
-import { COLORS } from "../constants/colors";
-import { getWeekdayName } from "./dates";
 
 /** Returns the name of the Japanese public holiday on `date`, or undefined. */
 export function getHolidayName(date) {
   // The library names a substitute holiday "春分の日 振替休日", which is too long for a day's cell.
   return holidayJp.holidays[date]?.name.split(" ").at(-1);
-}
-
-export function getDayColor(date) {
-  if (getWeekdayName(date) === "日" || getHolidayName(date)) return COLORS.holiday;
-  return getWeekdayName(date) === "土" ? COLORS.saturday : COLORS.text;
 }
