@@ -96,6 +96,15 @@ describe("the morning reminder", () => {
     ]);
   });
 
+  test("leaves out a weekly item that was packed as the item of an event whose reminder is off", () => {
+    const items = [{ label: "体操服", isPacked: true }];
+    const events = [createEvent({ items, remindEnabled: false })];
+
+    expect(listMorningTexts({ events, weeklyItems: [createWeeklyItem("体操服", [3])] })).toEqual(
+      []
+    );
+  });
+
   test("is not sent when everything is packed", () => {
     const events = [createEvent({ items: [{ label: "水筒", isPacked: true }] })];
 
