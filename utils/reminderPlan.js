@@ -2,10 +2,8 @@ import { isSameDay } from "date-fns/isSameDay";
 
 import { ADVANCE_REMINDER_DAY_COUNTS, MAX_REMINDER_COUNT } from "../constants/limits";
 import { addDaysToDate, toDateString } from "./dates";
-import { getReminderDate, listRemindersOn, needsReminder } from "./dayReminders";
+import { listRemindersOn } from "./dayReminders";
 import { OPEN_APP_TEXT } from "./reminderText";
-
-export { getReminderDate };
 
 function hasSameContent(first, second) {
   return first.id === second.id && first.title === second.title && first.body === second.body;
@@ -79,13 +77,4 @@ export function buildReminderPlan(inputs, { now, pendingReminders = [], schedule
 
   reminders.sort((first, second) => first.fireAt - second.fireAt);
   return { reminders: limitReminders(reminders), deliveredReminders };
-}
-
-/** Tells whether one of `events` is tomorrow and today's reminder time has already passed. */
-export function hasMissedReminder(events, reminderTime, now) {
-  const tomorrow = addDaysToDate(toDateString(now), 1);
-  return (
-    getReminderDate(tomorrow, reminderTime) <= now &&
-    events.some((event) => event.date === tomorrow && needsReminder(event))
-  );
 }
