@@ -5,6 +5,7 @@ import { FAILURE_STATES } from "./failures";
 import { LONG_TEXT_STATES } from "./longText";
 import { ONBOARDING_STATES } from "./onboarding";
 import { REVIEW_STATES } from "./review";
+import { ROUTINE_STATES } from "./routine";
 import { SCAN_STATES } from "./scan";
 import { SETTINGS_STATES } from "./settings";
 
@@ -23,6 +24,7 @@ export const CATALOGUE = [
   ...ONBOARDING_STATES,
   ...EVENTS_STATES,
   ...EVENT_FORM_STATES,
+  ...ROUTINE_STATES,
   ...SCAN_STATES,
   ...REVIEW_STATES,
   ...SETTINGS_STATES,
