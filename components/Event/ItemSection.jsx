@@ -19,7 +19,8 @@ export default function ItemSection({ form, event, onChange }) {
     ["items", "recentLabels"],
     listRecentItemLabels
   );
-  const suggestions = listItemSuggestions(form, usedLabels);
+  const { items, newItemLabel } = form;
+  const suggestions = listItemSuggestions({ items, newItemLabel }, usedLabels);
 
   function changePacked(item, isPacked) {
     if (findStoredItem(form, item, event)) {
@@ -27,7 +28,7 @@ export default function ItemSection({ form, event, onChange }) {
         showFailure(error, "保存できませんでした")
       );
     } else {
-      onChange({ items: updateItem(form.items, item.key, { shouldMarkPacked: isPacked }) });
+      onChange({ items: updateItem(items, item.key, { shouldMarkPacked: isPacked }) });
     }
   }
 
@@ -44,7 +45,7 @@ export default function ItemSection({ form, event, onChange }) {
   }
 
   function addSuggestion(label) {
-    onChange({ items: [...form.items, { key: services.createId(), label }], newItemLabel: "" });
+    onChange({ items: [...items, { key: services.createId(), label }], newItemLabel: "" });
   }
 
   return (
