@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { afterAll, describe, expect, test } from "vitest";
 import { buildPdf, drawImage, drawTable, drawText } from "../../dev/buildPdf.js";
+import { buildLines } from "../../src/document/pdf/buildLines.js";
 import { recognizePdfPage } from "../../src/document/pdf/recognizePdfPage.js";
 import { createPdfRenderer } from "../../src/workers/createPdfRenderer.js";
 import { createReadingPool } from "../../src/workers/createReadingPool.js";
@@ -53,6 +54,18 @@ test("one string that crosses a table's rules is divided between the cells", asy
   expect(tables[0].cells.slice(0, 3).map(listTexts)).toEqual([["12"], ["水"], ["遠足"]]);
 });
 
+test("radicals and vertical forms become the characters that they look like", () => {
+  const glyphs = [..."⽉⽇︓年⻑"].map((text, index) => ({
+    text,
+    left: 20 * index,
+    top: 0,
+    right: 20 * (index + 1),
+    bottom: 20
+  }));
+
+  expect(buildLines(glyphs)).toMatchObject([{ text: "月日:年長" }]);
+});
+
 describe("lines", () => {
   test("of two columns stay apart", async () => {
     const lines = await readLines(
@@ -82,6 +95,25 @@ describe("lines", () => {
     );
 
     expect(lines).toEqual(["あしたは遠足です"]);
+  });
+
+  test("that are staggered beside a centered label stay apart", async () => {
+    const lines = await readLines(
+      drawText("持ち物", 60, 106),
+      drawText("すいとう", 100, 100),
+      drawText("おべんとう", 100, 112)
+    );
+
+    expect(lines.sort()).toEqual(["おべんとう", "すいとう", "持ち物"]);
+  });
+
+  test("of a vertical sentence are joined", async () => {
+    const lines = await readLines(
+      drawText("あしたの遠足には水筒を持た", 300, 100, { isVertical: true }),
+      drawText("せてください", 282, 100, { isVertical: true })
+    );
+
+    expect(lines).toEqual(["あしたの遠足には水筒を持たせてください"]);
   });
 
   test("can be vertical", async () => {

@@ -12,6 +12,8 @@ import { removeRetractedGlyphs } from "./removeRetractedGlyphs.js";
 const INK_THRESHOLD = 200;
 // The ink of a character is smaller than its em square.
 const INK_SIZE_RATIO = 0.85;
+// In line heights. Outside a table, a single character in a picture is a piece of clip art.
+const MIN_PICTURE_LINE_LENGTH = 1.4;
 
 const convertToBounds = ({ x, y, width, height }) => ({
   left: x,
@@ -69,7 +71,7 @@ export function analyzeTextLayer(textLayer) {
     quarterTurnCount: 0,
     homography,
     sheets: [{ box: { x: 0, y: 0, width, height }, mapping: { homography } }],
-    lines,
+    lines: lines.filter(({ box }) => box.width >= MIN_PICTURE_LINE_LENGTH * box.height),
     exactLines: buildLines(glyphsByCell.get(null)),
     tables: tables.map((table) => ({ ...table, cells: table.cells.map(addExactLines) }))
   };

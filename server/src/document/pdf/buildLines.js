@@ -15,17 +15,24 @@ const MAX_WORD_GAP = 1.45;
 const MAX_RUN_GAP = 0.6;
 const MIN_IMPLIED_SPACE_WIDTH = 0.42;
 const MAX_LETTER_SPACING_DEVIATION = 0.1;
-const MIN_ROW_OVERLAP = 0.5;
+const MIN_ROW_OVERLAP = 0.75;
 const MAX_COLUMN_OFFSET = 0.35;
 const MAX_COLUMN_GAP = 0.3;
 const MAX_RUBY_SIZE = 0.65;
 const MAX_RUBY_GAP = 0.4;
 const MIN_VERTICAL_GLYPH_COUNT = 3;
+const MIN_WRAPPED_GLYPH_COUNT = 10;
 const RUBY_TEXT = /^[\p{sc=Hira}\p{sc=Kana}ー]+$/u;
 // A narrow column of days or weekdays is stacked like vertical text.
 const DAY_COLUMN_TEXT = /^[\p{Nd}日月火水木金土]+$/u;
-// Many PDFs map 月 and 日 to the radicals ⽉ and ⽇.
-const RADICAL = /[\u2E80-\u2FDF]/gu;
+// PDFs map a glyph to any character that shares it: 月 to the radical ⽉, or ： to its vertical form.
+const VARIANT_CHARACTER = /[\u2E80-\u2FDF\uFE10-\uFE48]/gu;
+// NFKC does not fold these radicals.
+const KANJI_BY_RADICAL = Object.fromEntries(
+  "⺠民 ⻁虎 ⻄西 ⻑長 ⻘青 ⻝食 ⻣骨 ⻤鬼 ⻨麦 ⻩黄 ⻫斉 ⻭歯 ⻯竜 ⻲亀"
+    .split(" ")
+    .map((pair) => [...pair])
+);
 
 const joinTexts = (glyphs) => glyphs.map(({ text }) => text).join("");
 const createRun = (glyphs) => ({ ...uniteBounds(glyphs), glyphs });
@@ -52,6 +59,23 @@ function findVerticalRuns(glyphs) {
       (run) => run.length >= MIN_VERTICAL_GLYPH_COUNT && !DAY_COLUMN_TEXT.test(joinTexts(run))
     )
     .map(createRun);
+}
+
+/** Vertical text wraps to the left. Later stages join only horizontal lines, so join it here. */
+function joinWrappedRuns(verticalRuns) {
+  const isWrapped = (run, next) => {
+    const size = getHeight(run.glyphs[0]);
+    return (
+      run.glyphs.length >= MIN_WRAPPED_GLYPH_COUNT &&
+      run.glyphs.at(-1).text !== "。" &&
+      run.bottom > next.bottom - size &&
+      next.left < run.left &&
+      getHorizontalGap(run, next) < MAX_WORD_GAP * size
+    );
+  };
+  return splitSequence(verticalRuns, (group, next) => !isWrapped(group.at(-1), next)).map((group) =>
+    createRun(group.flatMap((run) => run.glyphs))
+  );
 }
 
 function findHorizontalRuns(glyphs) {
@@ -94,7 +118,10 @@ function joinWithSpaces(glyphs) {
 }
 
 function createLine(bounds, printedText) {
-  const text = printedText.replace(RADICAL, (radical) => radical.normalize("NFKC"));
+  const text = printedText.replace(
+    VARIANT_CHARACTER,
+    (character) => KANJI_BY_RADICAL[character] ?? character.normalize("NFKC")
+  );
   const characterConfidences = Array(text.length).fill(1);
   return { box: convertToBox(bounds), text, confidence: 1, characterConfidences };
 }
@@ -108,7 +135,10 @@ export function buildLines(glyphs) {
     group.flatMap((run) => run.glyphs).sort((a, b) => getCenterX(a) - getCenterX(b))
   );
   return [
-    ...verticalRuns.map((run) => createLine(run, joinTexts(run.glyphs))),
+    ...joinWrappedRuns(verticalRuns).map((run) => ({
+      ...createLine(run, joinTexts(run.glyphs)),
+      textHeight: getHeight(run.glyphs[0])
+    })),
     ...rows.map((row) => createLine(uniteBounds(row), joinWithSpaces(row)))
   ];
 }

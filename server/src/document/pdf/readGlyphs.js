@@ -77,7 +77,7 @@ function measureCharacter(textPage, index, mapToPixels) {
   return { left: advance.left, top, right: advance.right, bottom: top + size, turn };
 }
 
-/** Returns the page's characters in content order, without spaces, each with its text `object`. */
+/** Returns the page's characters without spaces, each with its text `object`. */
 export function readCharacters(page, view) {
   const mapToPixels = createPixelMapper(page, view);
   const textPage = pdfium.FPDFText_LoadPage(page);
@@ -119,8 +119,13 @@ export function takeGlyphs(characters, objects) {
   for (const [{ object }] of groups) {
     pdfium.FPDFTextObj_SetTextRenderMode(object, INVISIBLE_RENDER_MODE);
   }
-  return groups.flat().map(({ object, turn: _turn, ...glyph }) => ({
+  const createGlyph = ({ object, turn: _turn, ...glyph }) => ({
     ...glyph,
     drawIndex: drawIndexes.get(object)
-  }));
+  });
+  // PDFium orders the objects of a row from the left, which reverses columns of vertical text.
+  return groups
+    .flat()
+    .map(createGlyph)
+    .sort((a, b) => a.drawIndex - b.drawIndex);
 }

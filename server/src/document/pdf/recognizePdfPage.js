@@ -4,6 +4,12 @@ import { recognizePage, recognizePageLines } from "../image/recognizePage.js";
 
 // With this many times more characters in pictures than in text, a page is a scan with a stamp.
 const MAX_PICTURE_TEXT_RATIO = 3;
+// Pictures in a digital page are mostly clip art, which must not intrude into its exact text.
+const MIN_PICTURE_LINE_CONFIDENCE = 0.8;
+
+function isLegible({ text, characterConfidences }) {
+  return calculateSum(characterConfidences, Number) >= MIN_PICTURE_LINE_CONFIDENCE * text.length;
+}
 
 /** Puts lines in the order of a photo's: by row, then from the left. */
 function compareLines({ box: a }, { box: b }) {
@@ -12,7 +18,7 @@ function compareLines({ box: a }, { box: b }) {
 }
 
 function mergeLines({ lines, exactLines, ...container }) {
-  return { ...container, lines: [...lines, ...exactLines].sort(compareLines) };
+  return { ...container, lines: [...lines.filter(isLegible), ...exactLines].sort(compareLines) };
 }
 
 /**
