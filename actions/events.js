@@ -1,28 +1,21 @@
 import { getEvent, listEventsByIds } from "../database/events";
 import {
-  deleteEventRows,
+  deleteEventsByIds,
   updateDeadlineSubmitted,
   updateItemPacked,
   writeEvents
 } from "../database/eventWrites";
-import { findObsoleteRainDates } from "../database/rainDates";
 import { toDateString } from "../utils/dates";
 import { applyEventChanges, buildNewEvent, getMergeChanges } from "../utils/eventChanges";
-import { getEarliestPostponementDate, inheritFromReplacedEvents } from "../utils/postponement";
+import { getEarliestPostponementDate } from "../utils/postponement";
 import { eventFields, parseEventInput } from "../utils/validation";
 import { deleteWithEntries } from "./calendarEntries";
-import { createChangeContext, finishEventChanges } from "./eventChanges";
+import { createChangeContext, finishEventChanges, writeEventChanges } from "./eventChanges";
 
 async function requireEvent(transaction, id) {
   const event = await getEvent(transaction, id);
   if (!event) throw new Error(`event ${id} does not exist`);
   return event;
-}
-
-async function deleteEventsByIds(transaction, ids) {
-  const entryReferences = [];
-  for (const id of ids) entryReferences.push(...(await deleteEventRows(transaction, { id })));
-  return entryReferences;
 }
 
 async function addEvent(services, fields, scanId) {
@@ -32,30 +25,19 @@ async function addEvent(services, fields, scanId) {
   return { event: events[0], isMerged: false, failedEntryCount: 0 };
 }
 
-/** The event replaces the rain dates that a new date surely makes obsolete, and `replacedIds`. */
-async function changeEvent(services, id, fields, replacedIds = []) {
-  let changedEvent;
-  let replacedEvents;
+async function changeEvent(services, id, fields, replacedIds) {
+  const context = createChangeContext(services);
+  let change;
 
   async function writeChanges(transaction) {
     const savedEvent = await requireEvent(transaction, id);
-    const { sureRainDates } = await findObsoleteRainDates(transaction, savedEvent, fields);
-    const sureIds = sureRainDates.map((rainDate) => rainDate.id);
-    replacedEvents = await listEventsByIds(transaction, [...sureIds, ...replacedIds]);
-
-    const changes = inheritFromReplacedEvents(savedEvent, fields, replacedEvents);
-    eventFields.note.parse(changes.note);
-    changedEvent = applyEventChanges(savedEvent, changes, createChangeContext(services));
-    await writeEvents(transaction, [changedEvent]);
-    return deleteEventsByIds(
-      transaction,
-      replacedEvents.map((event) => event.id)
-    );
+    change = await writeEventChanges(transaction, savedEvent, fields, context, replacedIds);
+    return change.entryReferences;
   }
 
   const { failedEntryCount } = await deleteWithEntries(services, writeChanges, true);
-  const { events } = await finishEventChanges(services, [changedEvent]);
-  return { event: events[0], isMerged: replacedEvents.length > 0, failedEntryCount };
+  const { events } = await finishEventChanges(services, [change.event]);
+  return { event: events[0], isMerged: change.isMerged, failedEntryCount };
 }
 
 /**
@@ -72,7 +54,8 @@ export async function saveEvent(services, input, { replacedIds } = {}) {
 /** Adds the items, note and times of `input` to the event `id`, which it would duplicate. */
 export async function mergeIntoEvent(services, id, input) {
   const event = await requireEvent(services.database, id);
-  const changes = { ...getMergeChanges(event, parseEventInput(input)), date: event.date };
+  const changes = getMergeChanges(event, parseEventInput(input));
+  eventFields.note.parse(changes.note);
   return { ...(await changeEvent(services, id, changes)), isMerged: true };
 }
 

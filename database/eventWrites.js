@@ -20,6 +20,13 @@ export async function deleteEventRows(transaction, scope) {
   return references;
 }
 
+/** Like deleteEventRows, for the events `ids`. */
+export async function deleteEventsByIds(transaction, ids) {
+  const references = [];
+  for (const id of ids) references.push(...(await deleteEventRows(transaction, { id })));
+  return references;
+}
+
 export function updateItemPacked(transaction, itemId, isPacked) {
   return transaction.run("UPDATE items SET is_packed = ? WHERE id = ?", [Number(isPacked), itemId]);
 }

@@ -79,6 +79,14 @@ test.each([
   await expect(postponeEvent(services, trip.id, newDate)).rejects.toThrow(`newDate is ${newDate}`);
 });
 
+test("a rain date stays when its note and the event's do not fit in one", async () => {
+  const services = await startWithRainDate({ note: "あ".repeat(500) });
+
+  await postponeEvent(services, trip.id, "2027-05-19");
+
+  expect(await describeEvents(services)).toEqual(["2027-05-19 遠足", "2027-05-19 遠足"]);
+});
+
 describe("on its rain date, the event", () => {
   test("has one reminder, without the rain date's label", async () => {
     const services = await startWithRainDate();

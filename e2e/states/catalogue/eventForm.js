@@ -1,10 +1,6 @@
 import { fillField, patchFakes, press, selectControl } from "./steps";
 
-function chooseLocalCalendar(page) {
-  return page.evaluate(() =>
-    globalThis.ashitakuDev.services.settings.update({ exportCalendarId: "local" })
-  );
-}
+const EXPORT_ALL = "これからの予定をすべて書き出す";
 
 export const EVENT_FORM_STATES = [
   {
@@ -54,16 +50,7 @@ export const EVENT_FORM_STATES = [
     steps: [selectControl("radio", /^家族/)],
     text: "カレンダーに書き出しました"
   },
-  {
-    name: "event-calendar-move",
-    steps: [chooseLocalCalendar, press("書き出し済み")],
-    text: "「カレンダー」へ移しますか？"
-  },
-  {
-    name: "event-delete",
-    steps: [press("キャンセル", "予定を削除")],
-    text: "この予定を削除しますか？"
-  },
+  { name: "event-delete", steps: [press("予定を削除")], text: "この予定を削除しますか？" },
   {
     name: "event-delete-entry",
     steps: [press("削除する")],
@@ -166,6 +153,22 @@ export const EVENT_FORM_STATES = [
       press(/^延期する/, "2027年5月21日", "決定")
     ],
     text: "この予定の予備日ですか？"
+  },
+
+  {
+    name: "settings-auto-export",
+    launch: { path: "/settings", sample: "family" },
+    steps: [selectControl("switch", "新しい予定を自動で書き出す"), selectControl("radio", /^家族/)],
+    text: "家族（iCloud）"
+  },
+  {
+    name: "settings-calendar-move",
+    steps: [
+      press(EXPORT_ALL, "書き出す", /^書き出し先/),
+      selectControl("radio", /^カレンダー/),
+      press(EXPORT_ALL, "書き出す")
+    ],
+    text: "「カレンダー」へ移しますか？"
   },
 
   {
