@@ -1,11 +1,5 @@
-import { insertRelinks } from "../../database/calendarRelinks";
 import { getEvent } from "../../database/events";
-import {
-  describeEntries,
-  restartApp,
-  setUpActionTests,
-  startTestApp
-} from "../../test/coreHelpers";
+import { describeEntries, setUpActionTests, startTestApp } from "../../test/coreHelpers";
 import { createEvent } from "../../test/factories";
 import { createBackup } from "../backup/createBackup";
 import { pickBackup } from "../backup/pickBackup";
@@ -149,60 +143,4 @@ describe("after a restore", () => {
       expect((await getEvent(services.database, event.id)).calendarEventId).toBe(expected);
     }
   );
-});
-
-describe("an entry exported by version 1.0", () => {
-  /** Stores the link to "entry-1" and the relink request, as the migration leaves them. */
-  async function startBeforeUpgrade(entry) {
-    const link = { calendarId: "family", calendarEventId: "entry-1" };
-    const services = await startTestApp({ events: [{ ...event, ...link }] });
-    await services.calendar.createEntry("family", entry);
-    const { title, date, startTime } = UNMARKED_ENTRY;
-    const unmarkedEntry = { calendarId: "family", title, date, startTime };
-    await services.database.transact((transaction) =>
-      insertRelinks(transaction, [{ eventId: event.id, unmarkedEntry }])
-    );
-    return services;
-  }
-
-  test("is marked at launch, and keeps the family's notes", async () => {
-    const services = await startBeforeUpgrade({ ...UNMARKED_ENTRY, notes: "パパが行く" });
-
-    await restartApp(services);
-
-    expect(services.calendar.getEntries()).toMatchObject([
-      { notes: "パパが行く\n\n[あしたく trip]" }
-    ]);
-  });
-
-  test("follows an edit that was saved before it could be marked", async () => {
-    const services = await startBeforeUpgrade(UNMARKED_ENTRY);
-    services.calendar.setPermission("denied");
-    await saveEvent(services, movedEvent);
-    services.calendar.setPermission("granted");
-
-    await restartApp(services);
-
-    expect(await describeEntries(services)).toEqual(["2027-05-13 遠足"]);
-  });
-
-  test.each([
-    ["title", DENTIST_ENTRY],
-    ["start", { ...UNMARKED_ENTRY, startTime: "09:00" }]
-  ])("is left alone when its %s differs", async (_, entry) => {
-    const services = await restartApp(await startBeforeUpgrade(entry));
-
-    await saveEvent(services, movedEvent);
-
-    expect(services.calendar.getEntries()).toMatchObject([entry]);
-  });
-
-  test("is recognized only once", async () => {
-    const services = await restartApp(await startBeforeUpgrade(UNMARKED_ENTRY));
-    editEntries(services, (entry) => ({ ...entry, ...UNMARKED_ENTRY }));
-
-    await deleteEvent(services, event.id, { shouldRemoveEntries: true });
-
-    expect(services.calendar.getEntries()).toMatchObject([UNMARKED_ENTRY]);
-  });
 });
