@@ -29,7 +29,7 @@ export function createReadService({ engine, pdfRenderer, clientHashSecret, quota
     try {
       await quotas.consumeClientRead(clientKey);
       const request = await receiveRequest();
-      const input = await prepareInput(request, { pdfRenderer, signal });
+      const input = await prepareInput(request, { pdfRenderer, clientKey, signal });
       await slot.waitForEngine(input.pages.length, signal);
       // The cap bounds the bill, so only pages that reach the engine count.
       await quotas.consumeGlobalPages(input.pages.length);

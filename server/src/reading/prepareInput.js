@@ -10,7 +10,7 @@ async function preparePhotos(jpegs) {
   return { type: "photos", pages: jpegs.map((jpeg) => ({ jpeg })), pageCount: jpegs.length };
 }
 
-async function preparePdf({ pdf, firstPageIndex = "0" }, { pdfRenderer, signal }) {
+async function preparePdf({ pdf, firstPageIndex = "0" }, { pdfRenderer, ...options }) {
   if (pdf.length === 0) throw new ProblemError("emptyPdf", "pdf is 0 bytes");
   if (pdf.length > MAX_PDF_BYTES) {
     throw new ProblemError(
@@ -21,7 +21,7 @@ async function preparePdf({ pdf, firstPageIndex = "0" }, { pdfRenderer, signal }
   if (!pdf.subarray(0, MAX_PDF_HEADER_OFFSET).includes("%PDF-")) {
     throw new ProblemError("notPdf", "pdf does not start with the PDF header");
   }
-  return { type: "pdf", ...(await pdfRenderer.renderPdf(pdf, Number(firstPageIndex), signal)) };
+  return { type: "pdf", ...(await pdfRenderer.renderPdf(pdf, Number(firstPageIndex), options)) };
 }
 
 function prepareText(uploadedText) {

@@ -2,7 +2,7 @@ import { ProblemError } from "../problems.js";
 import { createWorkerPool } from "./createWorkerPool.js";
 
 const RENDER_TIMEOUT_MS = 10_000;
-const MAX_WASM_BYTES = 256 * 1024 * 1024;
+const MAX_WASM_BYTES = 192 * 1024 * 1024;
 const WASM_PAGE_BYTES = 64 * 1024;
 
 /**
@@ -21,10 +21,14 @@ export async function createPdfRenderer({ timeoutMs = RENDER_TIMEOUT_MS } = {}) 
     env: {}
   });
 
-  /** Resolves to `{ pages, pageCount }`. Rejects with a ProblemError or `signal.reason`. */
-  async function renderPdf(pdf, firstPageIndex, signal) {
+  /**
+   * Resolves to `{ pages, pageCount }`. Rejects with a ProblemError or `signal.reason`. Clients take
+   * turns, so one client's slow PDFs delay another's by a single timeout.
+   */
+  async function renderPdf(pdf, firstPageIndex, { clientKey, signal } = {}) {
+    const job = (runTask) => runTask("renderPdf", { pdf, firstPageIndex });
     try {
-      return await pool.runJob((runTask) => runTask("renderPdf", { pdf, firstPageIndex }), signal);
+      return await pool.runJob(job, signal, clientKey);
     } catch (cause) {
       signal?.throwIfAborted();
       // An error loses its class between processes.

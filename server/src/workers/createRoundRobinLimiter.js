@@ -7,12 +7,17 @@ export function createRoundRobinLimiter(concurrency) {
   const queuesByKey = new Map();
   let runningCount = 0;
 
+  function moveToEnd(key) {
+    const queue = queuesByKey.get(key);
+    queuesByKey.delete(key);
+    if (queue?.length > 0) queuesByKey.set(key, queue);
+  }
+
   function startNextTask() {
     if (runningCount === concurrency || queuesByKey.size === 0) return;
     const [[key, queue]] = queuesByKey;
     const startTask = queue.shift();
-    queuesByKey.delete(key);
-    if (queue.length > 0) queuesByKey.set(key, queue);
+    moveToEnd(key);
     runningCount += 1;
     startTask();
   }
@@ -27,6 +32,8 @@ export function createRoundRobinLimiter(concurrency) {
       return await task();
     } finally {
       runningCount -= 1;
+      // A key that arrived while this task ran goes before its successor.
+      moveToEnd(key);
       startNextTask();
     }
   };

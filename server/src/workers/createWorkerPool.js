@@ -34,19 +34,19 @@ export async function createWorkerPool({ workerUrl, workerCount, taskTimeoutMs, 
 
   /**
    * Resolves to the result of `job(runTask)`, where `runTask(name, input)` runs an export in a
-   * worker. Jobs share the workers in turn.
+   * worker. Jobs share the workers in turn; jobs with the same `key` share one turn.
    *
    * Rejects as soon as `signal` aborts or the job fails, and then skips the job's queued tasks.
    * Running tasks finish: stopping one would terminate its worker, which is slow to start.
    */
-  async function runJob(job, signal) {
+  async function runJob(job, signal, key = Symbol()) {
     signal?.throwIfAborted();
     const ended = new AbortController();
     const aborted = new Promise((_, reject) => {
       signal?.addEventListener("abort", () => reject(signal.reason), { signal: ended.signal });
     });
     const runTask = (name, input) =>
-      runLimited(ended, () => {
+      runLimited(key, () => {
         ended.signal.throwIfAborted();
         return runWithTimeout(name, input);
       });

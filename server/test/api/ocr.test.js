@@ -1,7 +1,8 @@
+import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createOcrEngine } from "../../src/reading/createOcrEngine.js";
 import { postRead, startCancellableRead } from "../support/client.js";
-import { createBlankImage, JPEG_VARIANTS, OUTING_SHEET } from "../support/images.js";
+import { BLANK_PAGE, JPEG_VARIANTS, OUTING_SHEET } from "../support/images.js";
 import { startTestServer } from "../support/testServer.js";
 
 const OUTING = { date: "2027-05-12", title: "遠足", items: ["水筒", "お弁当", "レジャーシート"] };
@@ -21,11 +22,35 @@ test.each(Object.keys(JPEG_VARIANTS))("a JPEG that is %s reads like an ordinary 
   expect(await readPage(await JPEG_VARIANTS[name](OUTING_SHEET))).toMatchObject([OUTING]);
 });
 
-test.each([
-  [1, 1],
-  [20_000, 2]
-])("a blank page of %ix%i pixels has no candidates", async (width, height) => {
-  expect(await readPage(await createBlankImage(width, height).jpeg().toBuffer())).toEqual([]);
+test("a text gives its event, and its lines without boxes", async () => {
+  const text = "えんだより\r\n\r\n5月12日 遠足 水筒・お弁当・レジャーシート";
+
+  const { body } = await postRead(await startTestServer({ engine }), { text });
+
+  expect(body).toMatchObject({
+    candidates: [{ ...OUTING, source: { pageIndex: 0, boundingBox: null } }],
+    pageCount: 1,
+    pages: [{ quarterTurnCount: 0, jpegBase64: null, lines: [{ boundingBox: null }, {}] }]
+  });
+});
+
+test("a line's words join to its text, and separate its items", async () => {
+  const text = "空き箱とセロハンテープ 2個";
+
+  const { body } = await postRead(await startTestServer({ engine }), { text });
+
+  const [{ words }] = body.pages[0].lines;
+  expect(words.join("")).toBe(text);
+  expect(words).toEqual(expect.arrayContaining(["と", " "]));
+});
+
+test("each uploaded page has its own turn count and lines, even a blank one", async () => {
+  const pages = [BLANK_PAGE, await sharp(OUTING_SHEET).rotate(90).toBuffer()];
+
+  const { body } = await postRead(await startTestServer({ engine }), { pages });
+
+  expect(body.pages).toMatchObject([{ quarterTurnCount: 0, lines: [] }, { quarterTurnCount: 3 }]);
+  expect(body.pages[1].lines.flatMap(({ words }) => words)).toContain("遠足");
 });
 
 test("an OCR read that passes the deadline gets 504", async () => {

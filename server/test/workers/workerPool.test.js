@@ -57,5 +57,18 @@ test("runs the tasks of two jobs in turn", async () => {
 
   await Promise.all([runJob("A", 5), runJob("B", 2)]);
 
-  expect(finishedJobNames.join("")).toBe("AABABAA");
+  expect(finishedJobNames.join("")).toBe("ABABAAA");
+});
+
+test("gives jobs with the same key one turn together", async () => {
+  const pool = await createPool();
+  const finishedKeys = [];
+  const runJob = (key) =>
+    pool
+      .runJob((runTask) => runTask("getThreadId"), undefined, key)
+      .then(() => finishedKeys.push(key));
+
+  await Promise.all([..."AAAB"].map(runJob));
+
+  expect(finishedKeys.join("")).toBe("ABAA");
 });

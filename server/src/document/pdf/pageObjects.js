@@ -22,7 +22,7 @@ export function listObjects(page) {
   return listChildren(page, pdfium.FPDFPage_CountObjects, pdfium.FPDFPage_GetObject);
 }
 
-/** PDFium silently leaves out an image that it cannot hold, which would lose a scanned page. */
+/** PDFium silently leaves out an image of an extreme size, which would lose a scanned page. */
 export function checkImageSizes(objects) {
   for (const object of objects) {
     if (pdfium.FPDFPageObj_GetType(object) !== IMAGE_OBJECT_TYPE) continue;

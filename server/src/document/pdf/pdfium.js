@@ -10,11 +10,16 @@ const BYTE_COUNTS = { i32: 4, float: 4, double: 8 };
 
 const readPackageFile = (path) => readFileSync(createRequire(import.meta.url).resolve(path));
 
+/** After a failed allocation, PDFium would silently leave an image out: a scan would be blank. */
+function throwIfOutOfMemory(message) {
+  if (message.startsWith("Failed to grow the heap")) throw new WebAssembly.RuntimeError(message);
+}
+
 export const pdfium = await init({
   wasmBinary: readPackageFile("@embedpdf/pdfium/pdfium.wasm"),
   // By default, diagnostics would be mixed into the server's JSON log.
   print() {},
-  printErr() {}
+  printErr: throwIfOutOfMemory
 });
 const runtime = pdfium.pdfium;
 
