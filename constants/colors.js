@@ -125,7 +125,3 @@ export const DARK_CHILD_SHADES = {
   "#5568B4": { tint: "#2F365A", text: "#BBC5F4" },
   "#A47B5B": { tint: "#4A392B", text: "#E2C4AB" }
 };
-
-export function getChildColor(dot) {
-  return CHILD_COLORS.find((color) => color.dot === dot) ?? CHILD_COLORS[0];
-}

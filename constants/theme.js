@@ -26,11 +26,6 @@ export const COMPACT_FONT_SCALE = 1.3;
 
 export const MAX_FONT_SCALE = 2;
 
-export const SHADOWS = {
-  card: "0 2px 10px rgba(74, 56, 46, 0.06)",
-  floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
-};
-
 function createTheme({ isDark, colors, shadows, childColors }) {
   const tones = {
     info: { tint: colors.infoTint, text: colors.info },
@@ -51,7 +46,10 @@ function createTheme({ isDark, colors, shadows, childColors }) {
 export const LIGHT_THEME = createTheme({
   isDark: false,
   colors: LIGHT_COLORS,
-  shadows: SHADOWS,
+  shadows: {
+    card: "0 2px 10px rgba(74, 56, 46, 0.06)",
+    floating: "0 6px 16px rgba(176, 79, 92, 0.35)"
+  },
   childColors: CHILD_COLORS
 });
 

@@ -1,8 +1,4 @@
-import { RAIN_DATE_DAY_COUNT } from "../constants/limits";
-import { addDaysToDate } from "../utils/dates";
-import { selectRainDate } from "../utils/rainDate";
 import { getSearchTerms } from "../utils/search";
-import { normalizeLabel } from "../utils/text";
 import {
   buildScopeCondition,
   EARLIEST_FIRST,
@@ -98,19 +94,6 @@ export function listAllEvents(database) {
   return selectEvents(database, "ORDER BY rowid");
 }
 
-/** Lists events that match one of `ranges`, each { title, startDate, endDate }. */
-export function listEventsByTitle(database, ranges) {
-  const keys = ranges.map((range) => [normalizeLabel(range.title), range.startDate, range.endDate]);
-  return selectEvents(
-    database,
-    `WHERE rowid IN (
-      SELECT titled.rowid FROM json_each(?) CROSS JOIN events AS titled
-      WHERE title_key = value ->> 0 AND titled.date BETWEEN value ->> 1 AND value ->> 2
-    ) ORDER BY rowid`,
-    [JSON.stringify(keys)]
-  );
-}
-
 export async function listUpcomingEventIds(database, { today }) {
   const rows = await database.getAll(`SELECT id FROM events WHERE date >= ? ${EARLIEST_FIRST}`, [
     today
@@ -130,14 +113,4 @@ export function countEvents(database, scope = {}) {
 
 export async function hasEvents(database) {
   return (await database.getFirst("SELECT 1 FROM events LIMIT 1")) !== null;
-}
-
-/** Finds the rain date that is registered for `event`, after it and for the same child. */
-export async function findRainDateEvent(database, event) {
-  const rainDates = await selectEvents(
-    database,
-    `WHERE child_id IS ? AND date > ? AND date <= ? AND kind = 'rainDate' ${EARLIEST_FIRST}`,
-    [event.childId, event.date, addDaysToDate(event.date, RAIN_DATE_DAY_COUNT)]
-  );
-  return selectRainDate(event, rainDates);
 }

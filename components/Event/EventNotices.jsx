@@ -1,5 +1,7 @@
 import PromotionNotice from "../Child/PromotionNotice";
 import ReminderNotice from "../Settings/ReminderNotice";
+import CalendarNotice from "./CalendarNotice";
+import RainDateQuestions from "./RainDateQuestions";
 import RegisteredNotice from "./RegisteredNotice";
 
 export default function EventNotices() {
@@ -7,6 +9,8 @@ export default function EventNotices() {
     <>
       <RegisteredNotice />
       <ReminderNotice />
+      <CalendarNotice />
+      <RainDateQuestions />
       <PromotionNotice />
     </>
   );

@@ -1,13 +1,13 @@
 import { createSeededDatabase } from "../../test/createSeededDatabase";
 import { createEvent } from "../../test/factories";
 import { listOutdatedEventIds, markEntriesOutdated } from "../calendarLinks";
+import { listUnassignedDuplicates } from "../duplicateEvents";
 import {
   countEvents,
   getEvent,
   listEventsBetween,
   listEventsByIds,
   listEventsByScan,
-  listEventsByTitle,
   listPastEvents,
   listUpcomingEventIds,
   listUpcomingEvents,
@@ -15,6 +15,7 @@ import {
 } from "../events";
 import { deleteEventRows, updateItemPacked, writeEvents } from "../eventWrites";
 import { listSheets } from "../library";
+import { listUnansweredOutings } from "../rainDates";
 import { getNotificationIds, findLastReminderDate, updateNotificationIds } from "../reminders";
 import { hasScansInProgress, listBatchScans } from "../scans";
 
@@ -54,7 +55,8 @@ test.each([
   [getEvent, "id", "sqlite_autoindex_events_1"],
   [listEventsByIds, ["id"], "sqlite_autoindex_events_1"],
   [listEventsByScan, "id", "events_by_scan"],
-  [listEventsByTitle, [{ title: "遠足", ...range }], "events_by_title"],
+  [listUnassignedDuplicates, "id", "events_by_child"],
+  [listUnansweredOutings, { today }, "events_by_date"],
   [listUpcomingEventIds, { today }, "events_by_date"],
   [searchEvents, { query: "遠足", today, limit: 50 }, "events_by_date"],
   [countEvents, { childId: "id" }, "events_by_child"],
