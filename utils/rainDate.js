@@ -51,7 +51,3 @@ export function selectOuting(rainDate, events) {
   );
   return outings[0] ?? null;
 }
-
-export function selectRainDate(event, rainDates) {
-  return rainDates.find((rainDate) => selectOuting(rainDate, [event])) ?? null;
-}
