@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { getHeight } from "../../src/document/image/raster/bounds.js";
 import { transformPoint } from "../../src/document/image/raster/homography.js";
-import { warpImage } from "../../src/document/image/raster/grayImage.js";
+import { warpImage } from "../../src/document/image/raster/resampleImage.js";
 import { findLayout } from "../../src/document/image/layout/findLayout.js";
 import { estimateInkThreshold } from "../../src/document/image/normalize/estimateInkThreshold.js";
 import { findLevelingWarp } from "../../src/document/image/normalize/findLevelingWarp.js";

@@ -9,7 +9,11 @@ import { cropLine } from "./recognize/cropLine.js";
  */
 export function analyzeLayout(page) {
   const { image, lines, tables } = findLayout(page);
-  const describeLine = (line) => ({ box: convertToBox(line), parts: cropLine(image, line) });
+  const describeLine = (line) => ({
+    box: convertToBox(line),
+    parts: cropLine(image, line),
+    ...((page.isBent || line.isLayoutUncertain) && { isLayoutUncertain: true })
+  });
   const describeCell = (cell) => ({
     rowIndex: cell.rowIndex,
     columnIndex: cell.columnIndex,
@@ -37,6 +41,7 @@ export async function analyzePage({ jpeg, quarterTurnCount, sheetIndex }) {
     width,
     height,
     quarterTurnCount: page.quarterTurnCount,
+    isScreenshot: page.isScreenshot,
     sheetCount: page.sheetCount,
     sheets: [{ box: { x: 0, y: 0, width, height }, mapping: page.mapping }],
     ...analyzeLayout(page)

@@ -1,18 +1,14 @@
 import { uniteBounds } from "./raster/bounds.js";
 import { transformPoint } from "./raster/homography.js";
-import { getShift } from "./raster/shiftField.js";
+import { mapToBentImage } from "./raster/shiftField.js";
 
 // The sides of a box are curves on a bent sheet, so its corners alone would not bound it.
 const SIDE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 const clampFraction = (value) => Math.min(1, Math.max(0, value));
 
-/** Undoes the steps of normalization, last first. */
-function mapPoint({ columnField, rowField, homography }, point) {
-  const x = point.x + (columnField ? getShift(columnField, { x: point.y, y: point.x }) : 0);
-  const y = point.y + (rowField ? getShift(rowField, { x, y: point.y }) : 0);
-  return transformPoint(homography, { x, y });
-}
+const mapPoint = (mapping, point) =>
+  transformPoint(mapping.homography, mapToBentImage(mapping, point));
 
 /** Converts a `box` in pixels of a recognized `page` to fractions of the uploaded image. */
 export function mapToUploadedPage({ sheets }, box) {

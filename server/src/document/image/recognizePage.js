@@ -1,6 +1,6 @@
 import { calculateMedian, calculateSum, findMaximum, splitSequence } from "../../collections.js";
 import { listLines, mapLineLists } from "./pageLines.js";
-import { removeTimestamps } from "./removeTimestamps.js";
+import { removeTimestamps } from "./screenshots.js";
 import { stackSheets } from "./stackSheets.js";
 
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
@@ -86,9 +86,11 @@ function isText({ text, characterConfidences }) {
 export async function recognizePageLines(page, runTask, knownResults = new Map()) {
   const unreadLines = listLines(page).filter((line) => !knownResults.has(line));
   const results = new Map([...knownResults, ...(await recognizeLines(unreadLines, runTask))]);
-  return mapLineLists(page, (lines) =>
-    lines.map((line) => ({ box: line.box, ...results.get(line) })).filter(isText)
-  );
+  const addText = (line) => {
+    const { parts: _, ...layout } = line;
+    return { ...layout, ...results.get(line) };
+  };
+  return mapLineLists(page, (lines) => lines.map(addText).filter(isText));
 }
 
 async function recognizeSheet(sheet, runTask) {
@@ -96,7 +98,8 @@ async function recognizeSheet(sheet, runTask) {
   if (legibility < MIN_SHEET_LEGIBILITY) {
     return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
   }
-  return removeTimestamps(await recognizePageLines(page, runTask, results));
+  const recognizedPage = await recognizePageLines(page, runTask, results);
+  return page.isScreenshot ? removeTimestamps(recognizedPage) : recognizedPage;
 }
 
 /**

@@ -1,6 +1,7 @@
-import { calculateQuantile, calculateSum } from "../../../collections.js";
-import { createWhiteImage, transposeImage } from "../raster/grayImage.js";
-import { getShift } from "../raster/shiftField.js";
+import { calculateQuantile, calculateSum, countMatches } from "../../../collections.js";
+import { transposeImage } from "../raster/grayImage.js";
+import { resampleImage } from "../raster/resampleImage.js";
+import { mapToBentImage } from "../raster/shiftField.js";
 import { fitShiftField, straightenCurve } from "./fitShiftField.js";
 import { traceRules } from "./traceRules.js";
 import { traceTextRows } from "./traceTextRows.js";
@@ -11,6 +12,10 @@ const EXTREME_QUANTILE = 0.1;
 // A flat page has a few bent curves too, in its pictures, and no field straightens them together.
 const MIN_BENT_SHARE = 0.15;
 const MIN_BENT_CURVE_COUNT = 2;
+// Pixels. Rows that still rise by about half a character can be confused with their neighbors.
+const MIN_ROW_LENGTH = 400;
+const MAX_READABLE_RISE = 12;
+const MIN_UNREADABLE_COUNT = 3;
 
 function measureRise(curve) {
   const heights = curve.map(({ y }) => y);
@@ -34,40 +39,31 @@ function findShiftField(image, curves) {
   return measureLength(bentCurves) - measureLength(remainingCurves) >= minBentLength ? field : null;
 }
 
-function shiftRows({ data, width, height }, field) {
-  const result = createWhiteImage(width, height);
-  for (let y = 0; y < height; y++) {
-    for (let column = 0; column < field.columnCount - 1; column++) {
-      const [left, right] = [column, column + 1].map((index) =>
-        Math.round(index * field.cellWidth)
-      );
-      const leftY = y + getShift(field, { x: left, y });
-      const slope = (y + getShift(field, { x: right, y }) - leftY) / (right - left);
-      for (let x = left, sourceY = leftY; x < right; x++, sourceY += slope) {
-        if (sourceY < 0 || sourceY >= height - 1) continue;
-        const offset = (sourceY | 0) * width + x;
-        result.data[y * width + x] =
-          data[offset] + (data[offset + width] - data[offset]) * (sourceY - (sourceY | 0));
-      }
-    }
-  }
-  return result;
+function isStillBent(curves) {
+  const longCurves = curves.filter((curve) => measureLength([curve]) >= MIN_ROW_LENGTH);
+  const bentCount = countMatches(longCurves, (curve) => measureRise(curve) > MAX_READABLE_RISE);
+  return bentCount >= Math.max(MIN_UNREADABLE_COUNT, MIN_BENT_SHARE * longCurves.length);
 }
 
 /**
  * Straightens a bowed or folded sheet: its rows by their rules and text, then its columns by their
- * rules. `columnField` is in transposed coordinates, and either field is null when not needed.
+ * rules. Of the `fields`, `columnField` is in transposed coordinates, and either is null when not
+ * needed. `isBent` tells that the rows could not be straightened.
  */
-export function flattenSheet(bentImage, components, characterSize) {
-  const rowCurves = [...traceRules(bentImage), ...traceTextRows(components, characterSize)];
+export function flattenSheet(bentImage, components) {
+  const rowCurves = [...traceRules(bentImage), ...traceTextRows(components)];
   const rowField = findShiftField(bentImage, rowCurves);
-  const image = rowField ? shiftRows(bentImage, rowField) : bentImage;
+  const shiftImage = (fields) =>
+    resampleImage(bentImage, bentImage, (point) => mapToBentImage(fields, point));
+  const image = rowField ? shiftImage({ rowField }) : bentImage;
 
   const transposed = transposeImage(image);
-  const columnField = findShiftField(transposed, traceRules(transposed));
+  const fields = { rowField, columnField: findShiftField(transposed, traceRules(transposed)) };
   return {
-    image: columnField ? transposeImage(shiftRows(transposed, columnField)) : image,
-    rowField,
-    columnField
+    image: fields.columnField ? shiftImage(fields) : image,
+    fields,
+    isBent: isStillBent(
+      rowCurves.map((curve) => (rowField ? straightenCurve(rowField, curve) : curve))
+    )
   };
 }

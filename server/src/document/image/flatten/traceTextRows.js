@@ -1,5 +1,6 @@
 import { calculateMedian, splitSequence } from "../../../collections.js";
 import { getCenterX, getCenterY, getHeight, uniteBounds } from "../raster/bounds.js";
+import { estimateCharacterSize } from "../raster/components.js";
 import { findGlyphRows } from "../raster/glyphRows.js";
 
 // In character sizes.
@@ -12,7 +13,8 @@ const MAX_TEXT_HEIGHT = 48;
 const MIN_POINT_COUNT = 3;
 
 /** Returns a curve through the centers of the characters of each row of body text. */
-export function traceTextRows(components, characterSize) {
+export function traceTextRows(components) {
+  const characterSize = estimateCharacterSize(components);
   const isNextWindow = ([first], next) => next.left - first.left > WINDOW_WIDTH * characterSize;
   return findGlyphRows(components, characterSize, MAX_WORD_GAP)
     .map((glyphs) => {

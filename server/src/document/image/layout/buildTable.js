@@ -1,4 +1,4 @@
-import { getCenterY, getVerticalGap, transposeBounds, uniteBounds } from "../raster/bounds.js";
+import { getCenterY, getHeight, transposeBounds, uniteBounds } from "../raster/bounds.js";
 import { calculateSum, splitSequence } from "../../../collections.js";
 
 // In character sizes: no text fits between closer rules, so they are one (double or broken) line.
@@ -8,12 +8,23 @@ const MIN_COVERAGE = 0.6;
 // A table has at least two rows and two columns.
 const MIN_GRID_LINE_COUNT = 3;
 
-/** Clusters horizontal rules into grid lines, and adds each side of `bounds` that is not ruled. */
-function findGridLines(rules, bounds, characterSize) {
+/** Returns where the second longest of `crossingRules` ends on each side: a single one overshoots. */
+function findOpenSides(crossingRules) {
+  const tops = crossingRules.map(({ left }) => left).sort((a, b) => a - b);
+  const bottoms = crossingRules.map(({ right }) => right).sort((a, b) => b - a);
+  return crossingRules.length > 1 ? [tops[1], bottoms[1]] : [...tops, ...bottoms];
+}
+
+/** Clusters horizontal `rules` into grid lines, and adds one at each side that is not ruled. */
+function findGridLines(rules, crossingRules, characterSize) {
   const minDistance = MIN_CELL_SIZE * characterSize;
-  const openSides = [bounds.top, bounds.bottom]
-    .map((y) => ({ ...bounds, top: y, bottom: y }))
-    .filter((side) => rules.every((rule) => getVerticalGap(rule, side) > minDistance));
+  const isOutermost = (side) =>
+    [(rule) => rule.top - side.top, (rule) => side.top - rule.bottom].some((getDistance) =>
+      rules.every((rule) => getDistance(rule) > minDistance)
+    );
+  const openSides = findOpenSides(crossingRules)
+    .map((y) => ({ left: 0, right: 0, top: y, bottom: y }))
+    .filter(isOutermost);
   const sorted = [...rules, ...openSides].sort((a, b) => getCenterY(a) - getCenterY(b));
   const isNextLine = (cluster, rule) => getCenterY(rule) - getCenterY(cluster.at(-1)) > minDistance;
   return splitSequence(sorted, isNextLine).map((cluster) => ({
@@ -75,15 +86,37 @@ function findCellBounds(rows, columns) {
   );
 }
 
+/** Returns the bounds of each break in the left border, where a finger may cover the table. */
+function findBorderGaps({ position, rules }, characterSize) {
+  const sorted = rules.toSorted((a, b) => a.left - b.left);
+  return sorted
+    .slice(1)
+    .map((rule, index) => ({
+      left: position,
+      right: position,
+      top: Math.max(...sorted.slice(0, index + 1).map(({ right }) => right)),
+      bottom: rule.left
+    }))
+    .filter((gap) => getHeight(gap) > MIN_CELL_SIZE * characterSize);
+}
+
 /** Returns the table that a group of touching rules draws, or null for a frame or an underline. */
 export function buildTable(rules, characterSize) {
-  const bounds = uniteBounds(rules);
   const horizontals = rules.filter((rule) => !rule.isVertical);
   const verticals = rules.filter((rule) => rule.isVertical).map(transposeBounds);
-  const rowLines = findGridLines(horizontals, bounds, characterSize);
-  const columnLines = findGridLines(verticals, transposeBounds(bounds), characterSize);
+  const rowLines = findGridLines(horizontals, verticals, characterSize);
+  const columnLines = findGridLines(verticals, horizontals, characterSize);
+  if (Math.min(rowLines.length, columnLines.length) < MIN_GRID_LINE_COUNT) return null;
+
   const rows = addEdges(rowLines, columnLines);
   const columns = addEdges(columnLines, rowLines);
+  const borderGaps = findBorderGaps(columnLines[0], characterSize);
+  // What hides the border hides the ends of the rules there too.
+  for (const row of rows.filter(({ isLong }) => isLong)) {
+    row.edges[0] ||= borderGaps.some(
+      ({ top, bottom }) => row.position > top && row.position < bottom
+    );
+  }
   repairJunctions(rows, columns);
 
   const listPositions = (lines) =>
@@ -99,5 +132,11 @@ export function buildTable(rules, characterSize) {
     rowSpan: ys.indexOf(cell.bottom) - ys.indexOf(cell.top),
     columnSpan: xs.indexOf(cell.right) - xs.indexOf(cell.left)
   }));
-  return { ...bounds, rowCount: ys.length - 1, columnCount: xs.length - 1, cells };
+  return {
+    ...uniteBounds(cells),
+    rowCount: ys.length - 1,
+    columnCount: xs.length - 1,
+    cells,
+    borderGaps
+  };
 }

@@ -5,6 +5,7 @@ import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 import { findFolds, removeFolds } from "./folds.js";
+import { markUncertainRows } from "./markUncertainRows.js";
 
 // Pixels of area for each pixel of character size: noise is smaller than the dot of a colon.
 const MIN_GLYPH_AREA_PER_SIZE = 0.16;
@@ -87,6 +88,6 @@ export function findLayout(page) {
   return {
     image,
     lines: findLines(looseComponents, characterSize, verticalRules),
-    tables: tables.map((table) => ({ ...table, cells: table.cells.map(addLines) }))
+    tables: tables.map((table) => markUncertainRows({ ...table, cells: table.cells.map(addLines) }))
   };
 }

@@ -19,6 +19,7 @@ import { transposeImage, WHITE } from "../raster/grayImage.js";
 const HAIRLINE_THRESHOLD = 230;
 const HAIRLINE_CONTRAST = 20;
 const HAIRLINE_SIDE_DISTANCE = 3;
+const BLURRED_SIDE_DISTANCE = 7;
 // Bounds the time spent on a photo of a texture; a dense table has about 100 each way.
 const MAX_RULE_COUNT = 400;
 const MAX_RULE_THICKNESS = 9;
@@ -40,13 +41,15 @@ const MAX_DASH_GAP = 0.9;
 const MAX_DASH_OR_GAP_LENGTH = 0.4;
 
 function findLongRuns({ data, width, height }, inkThreshold, minLength) {
-  const sideOffset = HAIRLINE_SIDE_DISTANCE * width;
+  const measureContrast = (index, sideDistance) =>
+    Math.min(data[index - sideDistance * width], data[index + sideDistance * width]) - data[index];
   const isHairline = (index) =>
-    Math.min(data[index - sideOffset], data[index + sideOffset]) - data[index] > HAIRLINE_CONTRAST;
+    measureContrast(index, HAIRLINE_SIDE_DISTANCE) > HAIRLINE_CONTRAST ||
+    measureContrast(index, BLURRED_SIDE_DISTANCE) > HAIRLINE_CONTRAST;
   const isRulePixel = (index) =>
     data[index] < HAIRLINE_THRESHOLD && (data[index] < inkThreshold || isHairline(index));
   const runs = [];
-  for (let y = HAIRLINE_SIDE_DISTANCE; y < height - HAIRLINE_SIDE_DISTANCE; y++) {
+  for (let y = BLURRED_SIDE_DISTANCE; y < height - BLURRED_SIDE_DISTANCE; y++) {
     const offset = y * width;
     // A long run cannot fit between two samples.
     for (let x = 0; x < width; x += minLength) {

@@ -2,6 +2,7 @@ import {
   calculateMedian,
   calculateQuantile,
   calculateSum,
+  countMatches,
   groupBounds
 } from "../../../collections.js";
 import { getHorizontalGap, getVerticalGap, getWidth, transposeBounds } from "../raster/bounds.js";
@@ -11,18 +12,22 @@ import { transposeImage, WHITE } from "../raster/grayImage.js";
 // A fold runs from edge to edge of the sheet, so it is longer than the printed rules and, unlike
 // them, does not end at another rule. Shares are of the image's side, which may include some desk.
 const MIN_LENGTH_SHARE = 0.7;
+// Only parts of a faint fold show. A shorter line must run through a table, which no divider does.
+const MIN_CROSSING_LENGTH_SHARE = 0.4;
+const MIN_CROSSED_RULE_COUNT = 3;
 const MIN_OVERSHOOT_SHARE = 0.03;
 const MAX_FOLD_COUNT = 3;
 // Pixels. Text hides stretches of a faint fold.
 const MAX_BREAK_LENGTH = 120;
 const MAX_BREAK_OFFSET = 2;
 const JUNCTION_TOLERANCE = 10;
-const END_LENGTH = 20;
 const BAND_RADIUS = 7;
-const PROFILE_LENGTH = 40;
-// Print along the fold is darker than the fold's usual level by more than this.
-const MAX_LEVEL_VARIATION = 25;
-const BARE_FOLD_QUANTILE = 0.85;
+const STRETCH_LENGTH = 32;
+// A line darkens nearly all of a row, and text less.
+const LINE_QUANTILE = 0.9;
+// Gray levels that a printed rule along the fold adds to its darkest row, and to all of its rows.
+const MIN_RULE_PEAK = 45;
+const MIN_RULE_TOTAL = 170;
 
 /** Returns the folds among horizontal `rules`, as components. */
 function selectFolds(rules, crossingRules, pageWidth) {
@@ -32,10 +37,16 @@ function selectFolds(rules, crossingRules, pageWidth) {
     .map((chain) => createComponent(chain.flatMap(({ runs }) => runs)))
     .sort((a, b) => getWidth(b) - getWidth(a));
   const ruleLength = chains.length > MAX_FOLD_COUNT ? getWidth(chains[MAX_FOLD_COUNT]) : 0;
-  const minLength = Math.max(
-    MIN_LENGTH_SHARE * pageWidth,
-    ruleLength + MIN_OVERSHOOT_SHARE * pageWidth
-  );
+  const countCrossedRules = (chain) =>
+    countMatches(
+      crossingRules,
+      (rule) => getHorizontalGap(rule, chain) < 0 && getVerticalGap(rule, chain) < 0
+    );
+  const isLong = (chain) => {
+    const isCrossing = countCrossedRules(chain) >= MIN_CROSSED_RULE_COUNT;
+    const minLength = (isCrossing ? MIN_CROSSING_LENGTH_SHARE : MIN_LENGTH_SHARE) * pageWidth;
+    return getWidth(chain) >= Math.max(minLength, ruleLength + MIN_OVERSHOOT_SHARE * pageWidth);
+  };
   const endsAtRule = (chain) =>
     crossingRules.some(
       (rule) =>
@@ -43,7 +54,7 @@ function selectFolds(rules, crossingRules, pageWidth) {
         Math.min(Math.abs(rule.left - chain.left), Math.abs(rule.right - chain.right)) <=
           JUNCTION_TOLERANCE
     );
-  return chains.filter((chain) => getWidth(chain) >= minLength && !endsAtRule(chain));
+  return chains.filter((chain) => isLong(chain) && !endsAtRule(chain));
 }
 
 /** Returns the folds among a page's rules. The `vertical` ones are in transposed coordinates. */
@@ -52,43 +63,51 @@ export function findFolds(rules, { width, height }) {
   const verticals = rules.filter((rule) => rule.isVertical);
   return {
     horizontal: selectFolds(horizontals, verticals, width),
-    vertical: selectFolds(verticals, horizontals.map(transposeBounds), height)
+    vertical: selectFolds(
+      verticals.map((rule) => ({ ...rule, ...transposeBounds(rule) })),
+      horizontals.map(transposeBounds),
+      height
+    )
   };
 }
 
-/** Returns the straight line through the ends of `fold`, which lie in the blank margins. */
-function fitCenterLine({ runs, left, right }) {
-  const [leftY, rightY] = [left + END_LENGTH, right - END_LENGTH].map((x) => {
-    const endRuns = runs.filter((run) => run.left <= x + END_LENGTH && run.right >= x - END_LENGTH);
-    return calculateSum(endRuns, ({ y }) => y) / endRuns.length;
-  });
-  return (x) => Math.round(leftY + ((rightY - leftY) * (x - left)) / (right - left));
+/** Returns the row of `fold` near the column `x`, also where it is too faint to have been found. */
+function findCenterRow({ runs }, x) {
+  const getDistance = ({ left, right }) => Math.max(0, left - x, x - right);
+  const minDistance = runs.reduce((least, run) => Math.min(least, getDistance(run)), Infinity);
+  return calculateMedian(runs.filter((run) => getDistance(run) === minDistance).map(({ y }) => y));
+}
+
+/** Returns the `rows` of pixels around one stretch of a fold, and the darkness of the lines in it. */
+function describeStretch({ data, width, height }, left, centerY) {
+  const top = Math.max(0, centerY - BAND_RADIUS);
+  const rowCount = Math.min(height - 1, centerY + BAND_RADIUS) + 1 - top;
+  const right = Math.min(width, left + STRETCH_LENGTH);
+  const rows = Array.from({ length: rowCount }, (_, index) =>
+    data.subarray((top + index) * width + left, (top + index) * width + right)
+  );
+  const darknesses = rows.map((row) => WHITE - calculateQuantile(row, LINE_QUANTILE));
+  return { rows, peak: Math.max(...darknesses), total: calculateSum(darknesses, Number) };
 }
 
 /** Divides by the fold's own shading, which keeps the strokes that cross it. In place. */
-function removeFold({ data, width, height }, fold) {
-  const getCenterY = fitCenterLine(fold);
-  const stretches = [];
-  for (let left = 0; left < width; left += PROFILE_LENGTH) {
-    const centerY = getCenterY(left + PROFILE_LENGTH / 2);
-    const rows = [];
-    const bottom = Math.min(height - 1, centerY + BAND_RADIUS);
-    for (let y = Math.max(0, centerY - BAND_RADIUS); y <= bottom; y++) {
-      const pixels = data.subarray(
-        y * width + left,
-        y * width + Math.min(width, left + PROFILE_LENGTH)
-      );
-      rows.push({ pixels, level: calculateMedian(pixels) });
-    }
-    stretches.push({ rows, left, darkestLevel: Math.min(...rows.map(({ level }) => level)) });
-  }
-  const foldLevels = stretches
-    .filter(({ left }) => left >= fold.left && left + PROFILE_LENGTH <= fold.right)
-    .map(({ darkestLevel }) => darkestLevel);
-  const minLevel = calculateQuantile(foldLevels, BARE_FOLD_QUANTILE) - MAX_LEVEL_VARIATION;
-  for (const { pixels, level } of stretches.flatMap(({ rows }) => rows)) {
-    const gain = WHITE / Math.max(level, minLevel, 1);
-    pixels.set(pixels.map((value) => Math.min(WHITE, value * gain)));
+function removeFold(image, fold) {
+  const describeAt = (left) =>
+    describeStretch(image, left, findCenterRow(fold, left + STRETCH_LENGTH / 2));
+  const stretches = Array.from({ length: Math.ceil(image.width / STRETCH_LENGTH) }, (_, index) =>
+    describeAt(index * STRETCH_LENGTH)
+  );
+  // The ends of a fold lie in the blank margins.
+  const ends = [fold.left, fold.right - STRETCH_LENGTH].map(describeAt);
+  const barePeak = Math.max(...ends.map(({ peak }) => peak));
+  const bareTotal = Math.max(...ends.map(({ total }) => total));
+  const coversRule = ({ peak, total }) =>
+    peak > barePeak + MIN_RULE_PEAK || total > bareTotal + MIN_RULE_TOTAL;
+  for (const row of stretches
+    .filter((stretch) => !coversRule(stretch))
+    .flatMap(({ rows }) => rows)) {
+    const gain = WHITE / Math.max(calculateMedian(row), WHITE - barePeak - MIN_RULE_PEAK, 1);
+    row.set(row.map((level) => Math.min(WHITE, level * gain)));
   }
 }
 

@@ -25,6 +25,7 @@ const FIT_SEARCHES = [
 ];
 // A correction must improve alignment by this factor. Prose has rows but no columns to align.
 const MIN_ALIGNMENT_GAIN = 1.4;
+const MIN_PERSPECTIVE_GAIN = 1.25;
 const MIN_WEAKER_AXIS_SHARE = 0.08;
 
 /** Samples the edges of the ink. Any regular sampling grid would add rows of its own. */
@@ -83,8 +84,7 @@ function listSteps(center, { step, stepCount }) {
   );
 }
 
-function fitRows(points, skew) {
-  const showsPerspective = points.xs.length >= MIN_PERSPECTIVE_POINT_COUNT;
+function searchRows(points, skew, showsPerspective) {
   let best = { angle: skew, convergence: 0 };
   for (const search of FIT_SEARCHES) {
     const convergences = showsPerspective
@@ -96,6 +96,14 @@ function fitRows(points, skew) {
     best = findMaximum(candidates, (candidate) => measureAlignment(points, candidate, search));
   }
   return { ...best, points, score: measureAlignment(points, best) };
+}
+
+/** A single line, such as a fold, fits any perspective, so perspective must beat plain skew. */
+function fitRows(points, skew) {
+  const skewFit = searchRows(points, skew, false);
+  if (points.xs.length < MIN_PERSPECTIVE_POINT_COUNT) return skewFit;
+  const perspectiveFit = searchRows(points, skew, true);
+  return perspectiveFit.score > MIN_PERSPECTIVE_GAIN * skewFit.score ? perspectiveFit : skewFit;
 }
 
 /** Returns the fits of the rows and of the columns, or null when the page is level. */

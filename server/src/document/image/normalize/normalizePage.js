@@ -2,15 +2,21 @@ import { flattenSheet } from "../flatten/flattenSheet.js";
 import { createOutlineWarp } from "../outline/createOutlineWarp.js";
 import { findSheetOutlines } from "../outline/findSheetOutlines.js";
 import { getCenter } from "../outline/polygons.js";
-import { estimateCharacterSize, findComponents } from "../raster/components.js";
-import { warpImage } from "../raster/grayImage.js";
+import { findComponents } from "../raster/components.js";
+import { clearBorder } from "../raster/grayImage.js";
 import { composeHomographies, createScaling, transformPoint } from "../raster/homography.js";
+import { warpImage } from "../raster/resampleImage.js";
+import { hasScreenProportions } from "../screenshots.js";
 import { decodePage } from "./decodePage.js";
 import { estimateInkThreshold } from "./estimateInkThreshold.js";
 import { findLevelingWarp } from "./findLevelingWarp.js";
 import { invertDarkBands } from "./invertDarkBands.js";
 import { isSideways, turnImage } from "./quarterTurns.js";
+import { hasDarkGround } from "./removeDarkGround.js";
 import { whitenGround } from "./whitenGround.js";
+
+// Pixels. A sliver of desk that is thinner than this would be taken for a rule.
+const SLIVER_WIDTH = 12;
 
 /** Orders sheets from the top left of the upload, so that an index holds in every orientation. */
 function sortOutlines(outlines, homography) {
@@ -37,16 +43,20 @@ function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
   }
 
   const outlines = sortOutlines(findSheetOutlines(image), homography);
-  if (sheetIndex < outlines.length) applyWarp(createOutlineWarp(outlines[sheetIndex]));
+  const outline = outlines[sheetIndex];
+  if (outline) applyWarp(createOutlineWarp(outline));
 
+  const isScreenshot = !outline && (hasScreenProportions(image) || hasDarkGround(image));
   image = whitenGround(image);
+  if (outline) clearBorder(image, SLIVER_WIDTH);
   const inkThreshold = estimateInkThreshold(image);
 
   const levelingWarp = findLevelingWarp(image, inkThreshold);
   if (levelingWarp) applyWarp(levelingWarp);
 
   const components = findComponents(image, inkThreshold);
-  return { image, inkThreshold, homography, components, sheetCount: Math.max(1, outlines.length) };
+  const sheetCount = Math.max(1, outlines.length);
+  return { image, inkThreshold, homography, components, sheetCount, isScreenshot };
 }
 
 /**
@@ -63,18 +73,15 @@ export async function normalizePage(jpeg, quarterTurnCount = 0, sheetIndex = 0) 
   // Leveling samples pixels from the top left, so its result depends on the orientation. Turning
   // the decoded image, and not the level one, gives every orientation the upright page's pixels.
   const sheet = turnCount === 0 ? unturnedSheet : levelSheet(decodedImage, sheetIndex, turnCount);
-  const { components, inkThreshold, homography, sheetCount } = sheet;
-  const { image, ...fields } = flattenSheet(
-    sheet.image,
-    components,
-    estimateCharacterSize(components)
-  );
+  const { image, fields, isBent } = flattenSheet(sheet.image, sheet.components);
   invertDarkBands(image);
   return {
     image,
-    inkThreshold,
-    mapping: { homography, ...fields },
+    inkThreshold: sheet.inkThreshold,
+    mapping: { homography: sheet.homography, ...fields },
     quarterTurnCount: turnCount,
-    sheetCount
+    sheetCount: sheet.sheetCount,
+    isScreenshot: sheet.isScreenshot,
+    isBent
   };
 }

@@ -98,10 +98,11 @@ function areAdjoining(region, other) {
  * when cropping would lose text (a panel on a colored page, a sheet that is partly in view).
  */
 export function findSheetOutlines(image) {
-  const thumbnail = closeImage(createThumbnail(image), TEXT_KERNEL_SIZE);
+  const thumbnail = createThumbnail(image);
+  const ground = closeImage(thumbnail, TEXT_KERNEL_SIZE);
   const sheets = removeOverlaps(
-    findQuadrilaterals(thumbnail).filter(
-      (region) => resemblesPaper(thumbnail, region) && isSheetEdge(thumbnail, region)
+    findQuadrilaterals(ground).filter(
+      (region) => resemblesPaper(ground, region) && isSheetEdge(ground, region)
     )
   );
   if (sheets.length === 0) return [];
@@ -110,7 +111,7 @@ export function findSheetOutlines(image) {
   const outlines = sheets.map(({ corners, hull }) =>
     moveSides(corners, (side) => measureBulge(side, hull) - EDGE_INSET)
   );
-  if (hasTextOutside(image, thumbnail, outlines.map(listSides))) return [];
+  if (hasTextOutside(image, { thumbnail, ground }, outlines.map(listSides))) return [];
   return outlines.map((corners) =>
     corners.map(({ x, y }) => ({ x: (x + 0.5) * THUMBNAIL_SCALE, y: (y + 0.5) * THUMBNAIL_SCALE }))
   );

@@ -1,7 +1,7 @@
 import { calculateQuantile, countMatches } from "../../../collections.js";
 import { getHeight, getSize, getWidth } from "../raster/bounds.js";
 import { findComponents } from "../raster/components.js";
-import { createWhiteImage, THUMBNAIL_SCALE, WHITE } from "../raster/grayImage.js";
+import { createWhiteImage, samplePixels, THUMBNAIL_SCALE } from "../raster/grayImage.js";
 import { containsPoint } from "./polygons.js";
 
 const PAPER_QUANTILE = 0.9;
@@ -9,6 +9,7 @@ const PAPER_QUANTILE = 0.9;
 const MIN_GROUND_RATIO = 0.55;
 // Relative to the ground.
 const MAX_INK_RATIO = 0.72;
+const MIN_BLANK_RATIO = 0.97;
 const MIN_GLYPH_SIZE = 10;
 const MAX_GLYPH_SIZE = 240;
 const MAX_GLYPH_ASPECT_RATIO = 2;
@@ -16,13 +17,14 @@ const MAX_GLYPH_ASPECT_RATIO = 2;
 const MIN_RUNS_PER_ROW = 1.6;
 const MIN_GLYPH_COUNT = 2;
 
-function markInkOutside(image, thumbnail, outlines) {
+function markInkOutside(image, { thumbnail, ground }, outlines) {
   const ink = createWhiteImage(image.width, image.height);
-  const minGroundLevel = MIN_GROUND_RATIO * calculateQuantile(thumbnail.data, PAPER_QUANTILE);
-  thumbnail.data.forEach((groundLevel, index) => {
-    const point = { x: index % thumbnail.width, y: Math.floor(index / thumbnail.width) };
-    if (groundLevel < minGroundLevel || outlines.some((sides) => containsPoint(sides, point)))
+  const minGroundLevel = MIN_GROUND_RATIO * calculateQuantile(samplePixels(ground), PAPER_QUANTILE);
+  ground.data.forEach((groundLevel, index) => {
+    if (groundLevel < minGroundLevel || thumbnail.data[index] > MIN_BLANK_RATIO * groundLevel)
       return;
+    const point = { x: index % ground.width, y: Math.floor(index / ground.width) };
+    if (outlines.some((sides) => containsPoint(sides, point))) return;
     for (let row = 0; row < THUMBNAIL_SCALE; row++) {
       const start = (point.y * THUMBNAIL_SCALE + row) * image.width + point.x * THUMBNAIL_SCALE;
       for (let offset = start; offset < start + THUMBNAIL_SCALE; offset++) {
@@ -43,8 +45,8 @@ function isComplexGlyph(component) {
   );
 }
 
-/** `thumbnail` has the print of `image` removed, and `outlines` are lists of sides in its pixels. */
-export function hasTextOutside(image, thumbnail, outlines) {
-  const components = findComponents(markInkOutside(image, thumbnail, outlines), WHITE);
+/** `ground` is the `thumbnail` without its print, and `outlines` are lists of sides in its pixels. */
+export function hasTextOutside(image, thumbnails, outlines) {
+  const components = findComponents(markInkOutside(image, thumbnails, outlines), 1);
   return countMatches(components, isComplexGlyph) >= MIN_GLYPH_COUNT;
 }

@@ -8,6 +8,8 @@ import { calculateQuantile, createDisjointSets } from "../../../collections.js";
  * @typedef {import("./bounds.js").Bounds & { area: number, runs: Run[] }} Component
  */
 
+// Four pixels with these bits set are all 224 or lighter, which is never ink, and are skipped at once.
+const PAPER_BITS = 0xe0e0e0e0 | 0;
 const MIN_COMPONENT_AREA = 2;
 // A dense sheet has about 2,000. The limit drops halftone dots, and bounds the time of grouping.
 const MAX_COMPONENT_COUNT = 8000;
@@ -17,10 +19,12 @@ const MAX_CHARACTER_SIZE = 120;
 const CHARACTER_SIZE_QUANTILE = 0.75;
 
 function findInkRuns({ data, width, height }, inkThreshold) {
+  const words = new DataView(data.buffer, data.byteOffset, data.length);
   const runs = [];
   for (let y = 0; y < height; y++) {
     const offset = y * width;
     for (let x = 0; x < width; x++) {
+      while (x + 4 < width && (~words.getInt32(offset + x, true) & PAPER_BITS) === 0) x += 4;
       if (data[offset + x] >= inkThreshold) continue;
       const left = x;
       while (x < width && data[offset + x] < inkThreshold) x++;

@@ -4,6 +4,7 @@ import { cv, filterImage } from "./opencv.js";
 
 export const WHITE = 255;
 export const THUMBNAIL_SCALE = 4;
+const SAMPLE_STEP = 61;
 
 export function createWhiteImage(width, height) {
   return { data: new Uint8Array(width * height).fill(WHITE), width, height };
@@ -39,20 +40,17 @@ export const erodeImage = (image, kernelSize) => applyMorphology(image, cv.MORPH
 export const dilateImage = (image, kernelSize) =>
   applyMorphology(image, cv.MORPH_DILATE, kernelSize);
 
-/** Returns the `width` × `height` image whose pixel p is the pixel `homography`(p) of `image`. */
-export function warpImage(image, { homography, width, height }) {
-  return filterImage(image, (source, destination, track) => {
-    const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homography));
-    const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
-    const size = new cv.Size(width, height);
-    cv.warpPerspective(
-      source,
-      destination,
-      matrix,
-      size,
-      flags,
-      cv.BORDER_CONSTANT,
-      new cv.Scalar(WHITE)
-    );
-  });
+/** Returns enough pixels, evenly spread, for a histogram of the image. */
+export function samplePixels({ data }) {
+  const samples = new Uint8Array(Math.ceil(data.length / SAMPLE_STEP));
+  for (let index = 0; index < samples.length; index++) samples[index] = data[index * SAMPLE_STEP];
+  return samples;
+}
+
+/** Paints the outermost `borderWidth` pixels white, in place. */
+export function clearBorder({ data, width, height }, borderWidth) {
+  data.fill(WHITE, 0, borderWidth * width);
+  data.fill(WHITE, (height - borderWidth) * width);
+  for (let y = 1; y < height; y++)
+    data.fill(WHITE, y * width - borderWidth, y * width + borderWidth);
 }

@@ -29,3 +29,10 @@ export function getShift(field, point) {
     0
   );
 }
+
+/** Returns where a point of a flattened image lies in the bent one. Either field may be absent. */
+export function mapToBentImage({ rowField, columnField }, point) {
+  const x = point.x + (columnField ? getShift(columnField, { x: point.y, y: point.x }) : 0);
+  const y = point.y + (rowField ? getShift(rowField, { x, y: point.y }) : 0);
+  return { x, y };
+}

@@ -132,7 +132,9 @@ export function cropLine(page, line) {
     const { components } = glyphs[index];
     if (components.length > 1) return null;
     if (
-      [index - 1, index + 1].some((other) => isEleven(glyphs[index], glyphs[other], textHeight))
+      [index - 1, index + 1].some((other) =>
+        isEleven(glyphs[index], glyphs[other], textHeight, page)
+      )
     ) {
       return "1";
     }

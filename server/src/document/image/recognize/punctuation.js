@@ -14,6 +14,7 @@ const MAX_BAR_WIDTH = 0.25;
 const MAX_BAR_OFFSET = 0.08;
 const MAX_DOT_SIZE = 0.3;
 const MAX_DOT_OFFSET = 0.12;
+const MIN_BRIDGE_CONTRAST = 25;
 // Relative to the mark itself.
 const MIN_BAR_DENSITY = 0.75;
 const MIN_SLASH_LEAN = 0.18;
@@ -61,8 +62,18 @@ function isSlash(component, lineHeight) {
   return lean > MIN_SLASH_LEAN * height && runs.every(isOnDiagonal);
 }
 
+/** The thin horizontal strokes of 日 in a Mincho font can be too faint to count as ink. */
+function areBridged(first, second, { data, width }) {
+  const x = Math.floor((getCenterX(first) + getCenterX(second)) / 2);
+  const levels = Array.from(
+    { length: getHeight(first) },
+    (_, index) => data[(first.top + index) * width + x]
+  );
+  return Math.max(...levels) - Math.min(...levels) > MIN_BRIDGE_CONTRAST;
+}
+
 /** Textbook fonts print 1 as a bare stroke, and Tesseract reads two of them as 日 or 昌. */
-export function isEleven(first, second, lineHeight) {
+export function isEleven(first, second, lineHeight, page) {
   const isBar = (glyph) =>
     glyph?.components.length === 1 &&
     getHeight(glyph) > MIN_BAR_HEIGHT * lineHeight &&
@@ -72,7 +83,8 @@ export function isEleven(first, second, lineHeight) {
     isBar(first) &&
     isBar(second) &&
     Math.abs(first.top - second.top) + Math.abs(first.bottom - second.bottom) <
-      MAX_BAR_OFFSET * lineHeight
+      MAX_BAR_OFFSET * lineHeight &&
+    !areBridged(first, second, page)
   );
 }
 
