@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { appendDrafts, joinWithPrevious, splitBeforePage, splitEveryPage } from "../batch";
 import { buildDraft } from "../scan";
