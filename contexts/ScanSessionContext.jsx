@@ -18,7 +18,7 @@ export function ScanSessionProvider({ children }) {
     const result = await queue
       .takeNextResult(setPendingReading)
       .finally(() => setPendingReading(null));
-    if (result) setReview({ queue, result: { savedEvents: [], ...result, id: createId() } });
+    if (result) setReview({ queue, result: { ...result, id: createId() } });
     return result !== null;
   }
 

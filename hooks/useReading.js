@@ -42,8 +42,7 @@ export function useReading() {
   const { loadNextResult } = useScanSession();
   const reportFailures = useFailureReport();
 
-  const [readAndReview] = useTask(async (scanOrScans) => {
-    const scans = [scanOrScans].flat();
+  const [readAndReview] = useTask(async (scans) => {
     if (services.settings.get().readConsentVersion < CONSENT_VERSION) {
       if (!(await askQuestion(CONSENT_QUESTION))) return;
       await services.settings.update({ readConsentVersion: CONSENT_VERSION });

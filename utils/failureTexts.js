@@ -4,7 +4,7 @@ import { MAX_PDF_SIZE, MAX_TEXT_LENGTH } from "./sheetInputs";
 const RETRY_LATER = "時間をおいて再試行してください。";
 const RETAKE = "削除して撮り直してください。";
 const DOWNLOAD_AGAIN = "もう一度ダウンロードしてから選んでください。";
-const USE_SCREENSHOT = "必要なページのスクリーンショットを読み取ってください。";
+const USE_SCREENSHOT = "スクリーンショットでお試しください。";
 
 /** What the parent is told for each ReadError code. Stored scans keep their code, so remove none. */
 export const READ_FAILURE_TEXTS = {
@@ -23,7 +23,7 @@ export const READ_FAILURE_TEXTS = {
     detail: "電波のよい場所で再試行してください。"
   },
   serverTimeout: {
-    message: "サーバーの読み取りが間に合いませんでした",
+    message: "サーバーが時間切れになりました",
     detail: "時間をおくか、ページを減らして再試行してください。"
   },
   refused: { message: "しばらくしてから再試行してください", detail: "下書きは残っています。" },
@@ -48,9 +48,9 @@ export const READ_FAILURE_TEXTS = {
   emptyPdf: { message: "PDFの中身が空です", detail: DOWNLOAD_AGAIN },
   undecodablePdf: { message: "PDFが壊れているようです", detail: DOWNLOAD_AGAIN },
   notPdf: { message: "PDFではないファイルです", detail: DOWNLOAD_AGAIN },
-  encryptedPdf: { message: "パスワード付きのPDFは読み取れません", detail: USE_SCREENSHOT },
+  encryptedPdf: { message: "パスワード付きのPDFです", detail: USE_SCREENSHOT },
   pdfTooLarge: { message: `PDFは${MAX_PDF_SIZE / 2 ** 20}MBまでです`, detail: USE_SCREENSHOT },
-  pdfTooComplex: { message: "このPDFは複雑すぎて読み取れません", detail: USE_SCREENSHOT },
+  pdfTooComplex: { message: "このPDFは複雑すぎます", detail: USE_SCREENSHOT },
   emptyText: { message: "文章が入っていません", detail: "おたよりの文章を貼り付けてください。" },
   textTooLong: {
     message: `文章は${MAX_TEXT_LENGTH.toLocaleString("ja-JP")}文字までです`,

@@ -27,7 +27,7 @@ export default function SheetCard({ scan, width }) {
       style={[styles.card, { width, backgroundColor: colors.surface, boxShadow: shadows.card }]}
     >
       <View style={[styles.image, { borderBottomColor: colors.divider }]}>
-        <SheetImage scan={scan} size={{ width, height: width / IMAGE_ASPECT_RATIO }} />
+        <SheetImage scan={scan} size={{ width, height: width / IMAGE_ASPECT_RATIO }} textStyle={scan.isPinned && styles.textBesidePin} />
       </View>
       {scan.isPinned && (
         <View style={[styles.pin, { backgroundColor: colors.primary }]}>
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: RADIUS.pill
   },
+  textBesidePin: { marginRight: 28 },
   body: { flexGrow: 1, justifyContent: "space-between", gap: SPACING.xs, padding: SPACING.md },
   details: SPLIT_LINE_STYLE,
   caption: { marginLeft: "auto" }

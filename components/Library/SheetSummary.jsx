@@ -1,3 +1,4 @@
+import FileText from "lucide-react-native/icons/file-text";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet, View } from "react-native";
 import { setScanTitle } from "../../actions/scans";
@@ -14,6 +15,7 @@ import AppText from "../common/AppText";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";
+import PillButton from "../Scan/PillButton";
 import SheetThumbnail from "../Scan/SheetThumbnail";
 import SheetTitleDialog from "./SheetTitleDialog";
 
@@ -22,11 +24,12 @@ const THUMBNAIL_WIDTH = 72;
 function SheetContent({ scan }) {
   if (getSourceKind(scan) === "text") {
     return (
-      <Touchable label="文章を見る" onPress={() => openPhoto(scan.id)} style={styles.text}>
+      <View>
         <AppText size="caption" numberOfLines={5}>
           {scan.text}
         </AppText>
-      </Touchable>
+        <View style={styles.textLink}><PillButton icon={FileText} label="全文を見る" onPress={() => openPhoto(scan.id)} /></View>
+      </View>
     );
   }
   return (
@@ -86,6 +89,6 @@ export default function SheetSummary({ scan }) {
 const styles = StyleSheet.create({
   titles: { flexDirection: "row", alignItems: "flex-start" },
   texts: { flex: 1 },
-  text: { minHeight: 44 },
+  textLink: { alignItems: "flex-start", marginTop: SPACING.xs },
   pages: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm }
 });

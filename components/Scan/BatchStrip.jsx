@@ -80,7 +80,7 @@ export default function BatchStrip({ batch, onRemovePage, onRemoveDraft, onToggl
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={styles.caption}
     >
-      {batch.length > 0 ? describeBatch(batch) : "裏面も、ほかのおたよりも、続けて撮れます"}
+      {batch.length > 0 ? describeBatch(batch) : "裏面も、ほかのおたよりも、\n続けて撮れます"}
     </AppText>
   );
 
@@ -95,7 +95,7 @@ export default function BatchStrip({ batch, onRemovePage, onRemoveDraft, onToggl
     >
       {batch.flatMap(renderDraft)}
       {batch.length === 0 && <View style={[styles.placeholder, { borderColor: colors.outline }]} />}
-      {caption}
+      {batch.length <= 1 && caption}
     </ScrollView>
   );
 }
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderRadius: 10
   },
-  caption: { maxWidth: 210, paddingTop: 14 }
+  caption: { maxWidth: 220, paddingTop: 14 }
 });

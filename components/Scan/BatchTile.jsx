@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
   tile: { paddingTop: 14, paddingRight: 22 },
   badge: {
     position: "absolute",
-    left: 2,
-    bottom: 2,
+    left: -4,
+    top: 6,
     flexDirection: "row",
     alignItems: "center",
     gap: 2,

@@ -38,10 +38,7 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [containerSize, setContainerSize] = useState(null);
-  const pages = scan.pagePaths.map((path, index) => ({
-    path,
-    quarterTurnCount: getQuarterTurnCount(scan, index)
-  }));
+  const { pagePaths } = scan;
   useSwipeBackLock();
 
   function showPage(index) {
@@ -55,8 +52,7 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
   }, "回転できませんでした");
 
   const [shareShownPage] = useTask(async () => {
-    const { path, quarterTurnCount } = pages[pageIndex];
-    await services.photos.sharePage(path, quarterTurnCount);
+    await services.photos.sharePage(pagePaths[pageIndex], getQuarterTurnCount(scan, pageIndex));
   }, "共有できませんでした");
 
   function renderMark(getOverlayStyle) {
@@ -67,10 +63,12 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
     );
   }
 
-  function renderPage(page, index) {
+  // The gallery renders a page again only when this function changes, not when its item does.
+  function renderPage(path, index) {
     return (
       <UprightPage
-        {...page}
+        path={path}
+ quarterTurnCount={getQuarterTurnCount(scan, index)}
         pageNumber={index + 1}
         containerSize={containerSize}
         renderOverlay={markedBox && index === initialIndex ? renderMark : undefined}
@@ -93,9 +91,9 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
         {containerSize && (
           <Gallery
             ref={galleryRef}
-            data={pages}
+            data={pagePaths}
             initialIndex={initialIndex}
-            keyExtractor={(page) => page.path}
+            keyExtractor={(path) => path}
             onIndexChange={setPageIndex}
             renderItem={renderPage}
           />
@@ -103,7 +101,7 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
       </View>
       <View style={[styles.toolbar, { paddingBottom }]}>
         <ViewerButton icon={RotateCw} label="右に回転" onPress={rotateShownPage} />
-        {pages.length > 1 && (
+        {pagePaths.length > 1 && (
           <View style={styles.pager}>
             <ViewerButton
               icon={ChevronLeft}
@@ -112,12 +110,12 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
               onPress={() => showPage(pageIndex - 1)}
             />
             <AppText color={colors.onViewer} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {`${pageIndex + 1} / ${pages.length}`}
+              {`${pageIndex + 1} / ${pagePaths.length}`}
             </AppText>
             <ViewerButton
               icon={ChevronRight}
               label="次のページ"
-              isDisabled={pageIndex === pages.length - 1}
+              isDisabled={pageIndex === pagePaths.length - 1}
               onPress={() => showPage(pageIndex + 1)}
             />
           </View>

@@ -10,11 +10,11 @@ import RotatedPageImage from "./RotatedPageImage";
 
 // The edge of the stored photo that is on top once it is upright, by quarter turn count.
 const UPRIGHT_TOP_EDGES = ["top", "left", "bottom", "right"];
-const TEXT_COLUMN_COUNT = 16;
+const TEXT_COLUMN_COUNT = 18;
 const MAX_PREVIEW_LENGTH = 400;
 
 /** A picture of a sheet in `size`: the top of a page, a PDF that is not yet read, or a text. */
-export default function SheetImage({ scan, pageIndex = 0, size }) {
+export default function SheetImage({ scan, pageIndex = 0, size, textStyle }) {
   const { photos } = useServices();
   const { colors } = useTheme();
   const path = scan.pagePaths[pageIndex];
@@ -52,7 +52,7 @@ export default function SheetImage({ scan, pageIndex = 0, size }) {
         color={LIGHT_COLORS.text}
         maxFontSizeMultiplier={1}
         numberOfLines={Math.floor((size.height - 2 * fontSize) / lineHeight)}
-        style={{ fontSize, lineHeight }}
+        style={[{ fontSize, lineHeight }, textStyle]}
       >
         {scan.text.slice(0, MAX_PREVIEW_LENGTH)}
       </AppText>

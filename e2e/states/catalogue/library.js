@@ -53,9 +53,9 @@ export const LIBRARY_STATES = [
   {
     name: "sheet-text",
     steps: [press("キャンセル", "戻る", /^警報が出たときは/)],
-    text: "文章を見る"
+    text: "全文を見る"
   },
-  { name: "sheet-text-viewer", steps: [press("文章を見る")], text: "この文章を共有" },
+  { name: "sheet-text-viewer", steps: [press("全文を見る")], text: "この文章を共有" },
   {
     name: "sheet-unread",
     steps: [press("戻る", "戻る"), selectControl("radio", "未設定"), press(/^2026年12月10日/)],

@@ -90,7 +90,7 @@ describe("pages", () => {
     expect(getHeading("2件を取り込めませんでした")).toBeOnTheScreen();
     await pressButtons("閉じる");
 
-    expect(screen.getByText("10件のおたより")).toBeOnTheScreen();
+    expect(screen.getByText("10件を読み取る")).toBeOnTheScreen();
     expect(screen.getByLabelText("シャッター")).toBeDisabled();
   });
 

@@ -39,6 +39,15 @@ test("opens the first page, unmarked, when the given page does not exist", async
   expect(screen.queryByLabelText(MARK_LABEL)).toBeNull();
 });
 
+test("rotates the page that is shown", async () => {
+  await openViewer("pageIndex=1");
+
+  await pressButtons("右に回転");
+
+  const page = screen.getByLabelText("おたよりの2ページ目");
+  expect(page).toHaveStyle({ transform: [{ rotate: "90deg" }] });
+});
+
 test("remembers a page's rotation", async () => {
   const device = await openViewer("pageIndex=0");
 
