@@ -1,7 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
 
+// The first page fills one screen, so that a new list appears after rendering only those rows.
+const FIRST_PAGE = { offset: 0, limit: 8 };
 const PAGE_SIZE = 30;
 
 /**
@@ -28,8 +30,8 @@ export function useDatabaseRecord(keyPrefix, query, id) {
 
 const joinPages = ({ pages }) => pages.flat();
 
-function getNextOffset(lastPage, pages, lastOffset) {
-  return lastPage.length < PAGE_SIZE ? null : lastOffset + PAGE_SIZE;
+function getNextPage(lastRows, pages, { offset, limit }) {
+  return lastRows.length < limit ? null : { offset: offset + limit, limit: PAGE_SIZE };
 }
 
 /**
@@ -40,18 +42,21 @@ export function useDatabasePages(keyPrefix, query, params) {
   const { database } = useServices();
   const result = useInfiniteQuery({
     queryKey: [...keyPrefix, params],
-    queryFn: ({ pageParam }) => query(database, { ...params, limit: PAGE_SIZE, offset: pageParam }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    queryFn: ({ pageParam }) => query(database, { ...params, ...pageParam }),
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: getNextPage,
     select: joinPages,
     placeholderData: keepPreviousData
   });
-  const { hasNextPage, fetchNextPage } = result;
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = result;
+  const rowCount = data?.length;
 
-  function loadMore() {
-    // The default would cancel a refetch that a write has started, and keep its stale pages.
-    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
-  }
+  // A list reports its end only once, and a write cancels the fetch, so the request is kept as state.
+  const [endRowCount, setEndRowCount] = useState(null);
+  const isMoreRequested = rowCount === FIRST_PAGE.limit || rowCount === endRowCount;
+  useEffect(() => {
+    if (isMoreRequested && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [isMoreRequested, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return { query: result, loadMore };
+  return { query: result, loadMore: () => setEndRowCount(rowCount) };
 }

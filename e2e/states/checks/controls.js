@@ -6,7 +6,7 @@ export function findControlProblems(elements, { allowsEnglish }) {
   // The preview's stand-in for the system's date picker, which sizes its own cells on a phone.
   const PICKER_CELL = "[role=dialog] [aria-pressed]";
   const JAPANESE = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;
-  const PROPER_NOUNS = /AI|Anthropic|iCloud|Google|LINE/g;
+  const PROPER_NOUNS = /AI|Anthropic|iCloud|Google|LINE|PDF|Wi-Fi|MB/g;
   const problems = [];
 
   /** An explicit label hides the control's texts from a screen reader, so it must repeat them. */

@@ -9,6 +9,7 @@ import {
   runUntilIdle,
   setUpScreenTests
 } from "../app";
+import { holdNextCall } from "../device";
 import {
   getHeading,
   getRadio,
@@ -108,6 +109,19 @@ describe("the list", () => {
     await runUntilIdle(() => fireEvent(row, "endReached"));
 
     // Only the first rows are rendered, so the list's data shows what has loaded.
+    expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(50);
+  });
+
+  test("loads the next page although a refetch interrupts it", async () => {
+    const events = Array.from({ length: 50 }, () => createEvent());
+    const { connection } = await openApp("/", { events });
+    const releaseRead = holdNextCall(connection, "getAllAsync");
+    const [row] = screen.getAllByLabelText("5月12日(水)、遠足");
+
+    await runUntilIdle(() => fireEvent(row, "endReached"));
+    await returnToForeground();
+    await releaseRead();
+
     expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(50);
   });
 
