@@ -1,41 +1,52 @@
-import { listEventsByIds, listEventsByScan } from "../database/events";
-import { deleteEventRows, writeEvents } from "../database/eventWrites";
+import { insertRemovals } from "../database/calendarRemovals";
+import { getEvent, listEventsByScan } from "../database/events";
+import { deleteEventsByIds, writeEvents } from "../database/eventWrites";
 import { getScan, updateScanStatus } from "../database/scans";
-import { applyEventChanges, buildNewEvent } from "../utils/eventChanges";
+import { buildNewEvent } from "../utils/eventChanges";
 import { getDefaultAdvanceDayCount } from "../utils/eventKinds";
 import { getReissueChanges } from "../utils/reissue";
 import { toEventInput } from "../utils/review";
 import { parseEventInput } from "../utils/validation";
-import { deleteWithEntries } from "./calendarEntries";
-import { createChangeContext, finishEventChanges } from "./eventChanges";
+import { deleteWithEntries, removePendingEntries } from "./calendarEntries";
+import { createChangeContext, finishEventChanges, writeEventChanges } from "./eventChanges";
 import { widenFilterToShow } from "./eventFilter";
 
 function parseDay(day, settings) {
-  return parseEventInput({
+  const fields = parseEventInput({
     ...toEventInput(day),
     remindEnabled: day.remindEnabled,
     advanceReminderDayCount: getDefaultAdvanceDayCount(day.kind, settings)
   });
+  return { ...fields, reading: day.reading ?? null };
 }
 
-async function buildEvents(services, transaction, scanId, days) {
+/** Resolves with the updated event, or with null when the target of `day` has been deleted. */
+async function updateEvent(transaction, day, { scanId, fields, context }) {
+  const event = await getEvent(transaction, day.updateEventId);
+  if (!event) return null;
+
+  const items = fields.items.map((item) => item.label);
+  const changes = getReissueChanges(event, { ...fields, items, newItemLabel: "" });
+  const result = await writeEventChanges(transaction, event, { ...changes, scanId }, context);
+  // A move onto the event's rain date replaces that event.
+  await insertRemovals(transaction, result.entryReferences);
+  return result.event;
+}
+
+async function writeDays(services, transaction, scanId, days) {
   const context = createChangeContext(services);
-  const updateIds = days.map((day) => day.updateEventId).filter(Boolean);
-  const savedEvents = updateIds.length > 0 ? await listEventsByIds(transaction, updateIds) : [];
-  const updatableEvents = new Map(savedEvents.map((event) => [event.id, event]));
-
-  return days.map((day) => {
+  const updatedEvents = [];
+  const addedEvents = [];
+  for (const day of days) {
     const fields = parseDay(day, services.settings.get());
-    const reading = day.reading ?? null;
-    const event = updatableEvents.get(day.updateEventId);
-    // A day whose target has been deleted, or is updated by an earlier day, is added.
-    if (!event) return buildNewEvent({ ...fields, reading }, scanId, context);
-
-    updatableEvents.delete(event.id);
-    const items = fields.items.map((item) => item.label);
-    const changes = getReissueChanges(event, { ...fields, items, newItemLabel: "", reading });
-    return applyEventChanges(event, { ...changes, scanId }, context);
-  });
+    const canUpdate =
+      day.updateEventId && !updatedEvents.some(({ id }) => id === day.updateEventId);
+    const event = canUpdate && (await updateEvent(transaction, day, { scanId, fields, context }));
+    if (event) updatedEvents.push(event);
+    else addedEvents.push(buildNewEvent(fields, scanId, context));
+  }
+  await writeEvents(transaction, addedEvents);
+  return [...updatedEvents, ...addedEvents];
 }
 
 /**
@@ -58,17 +69,14 @@ export async function registerCandidates(
       return [];
     }
 
-    const entryReferences = [];
-    for (const id of deletedEventIds) {
-      entryReferences.push(...(await deleteEventRows(transaction, { id })));
-    }
-    events = await buildEvents(services, transaction, scanId, days);
-    await writeEvents(transaction, events);
+    const entryReferences = await deleteEventsByIds(transaction, deletedEventIds);
+    events = await writeDays(services, transaction, scanId, days);
     await updateScanStatus(transaction, scanId, "done");
     return entryReferences;
   }
 
   const { failedEntryCount } = await deleteWithEntries(services, writeChanges, shouldRemoveEntries);
+  if (days.some((day) => day.updateEventId)) await removePendingEntries(services);
   await widenFilterToShow(services, events);
   return { ...(await finishEventChanges(services, events)), failedEntryCount };
 }

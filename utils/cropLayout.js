@@ -6,7 +6,7 @@ const MAX_CROP_HEIGHT = 160;
 // Enlarging a short line to the full width would only show blurred pixels.
 const MAX_PAGE_ZOOM = 3;
 const MAX_EXCERPT_HEIGHT = 0.15;
-const CONTEXT_HEIGHT = 0.02;
+const CONTEXT_HEIGHT = 0.025;
 const EDGE_MARGIN = 0.003;
 // The boxes of neighbouring lines touch on a slightly tilted photo.
 const MIN_CUT_RATIO = 0.1;

@@ -6,6 +6,9 @@ import { normalizeLabel } from "./text";
 // `pageIndex`, a `text`, and a `boundingBox` that is null for text input.
 
 const MIN_OVERLAP_RATIO = 0.5;
+const WORD_PATTERN = /[\p{L}\p{N}]/u;
+// Punctuation within a phrase, as in 入学式・始業式, 1,850円 and 9:00.
+const CONNECTOR_PATTERN = /^[・、,，.．:：/／~〜～-]?$/;
 
 export function isMarkOnLine(mark, line) {
   if (mark.pageIndex !== line.pageIndex) return false;
@@ -79,21 +82,29 @@ export function findNearestMarks(marks, lines, lineIndex) {
   return [];
 }
 
-/** Returns the words of a page in reading order. Spaces and full stops are never worth a tap. */
+/** Returns the words of a page in reading order, each with the punctuation before it as `gap`. */
 export function listPageWords(lines) {
-  return lines
-    .flatMap(({ words }, lineIndex) => words.map((text) => ({ text, lineIndex })))
-    .map((word, index) => ({ ...word, index }))
-    .filter(({ text }) => /[^\s。]/.test(text));
+  const words = [];
+  let gap = "";
+  lines.forEach((line, lineIndex) => {
+    for (const text of line.words) {
+      const isWord = WORD_PATTERN.test(text);
+      if (isWord) words.push({ text, gap, lineIndex, index: words.length });
+      gap = isWord ? "" : gap + text;
+    }
+  });
+  return words;
 }
 
 /** Joins `words`, which are in reading order, into the phrases that they form on the page. */
 function joinAdjacentWords(words) {
   const phrases = [];
-  words.forEach(({ text, index }, arrayIndex) => {
-    if (words[arrayIndex - 1]?.index === index - 1) phrases.push(phrases.pop() + text);
-    else phrases.push(text);
-  });
+  let previousIndex = null;
+  for (const { text, gap, index } of words) {
+    const isAdjacent = previousIndex === index - 1 && CONNECTOR_PATTERN.test(gap);
+    phrases.push(isAdjacent ? phrases.pop() + gap + text : text);
+    previousIndex = index;
+  }
   return phrases;
 }
 

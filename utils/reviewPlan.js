@@ -2,6 +2,7 @@ import { formatDate } from "./dates";
 import { hasReissueChanges } from "./reissue";
 import { listAddedLabels, listRowItems, toEventInput } from "./review";
 import { getRowDay } from "./reviewStatus";
+import { isOwnRainDate } from "./savedMatch";
 import { normalizeLabel } from "./text";
 import { validateEvent } from "./validation";
 
@@ -16,7 +17,9 @@ export function planRow({ row, status: { days, match, offer } }) {
   const plannedDays = days.flatMap(({ date, event }, index) => {
     const remindEnabled = index === 0 || !row.isFirstDayReminderOnly;
     const day = { ...getRowDay(row, date), remindEnabled };
-    if (!event) return canAdd ? { ...day, updateEventId: movedEvents.shift()?.id } : [];
+    const isReplaced = event && movedEvents.length > 0 && isOwnRainDate(event, row);
+    if (!event || isReplaced)
+      return canAdd ? { ...day, updateEventId: movedEvents.shift()?.id } : [];
     if (offer?.isAccepted && hasReissueChanges(event, day)) {
       return { ...day, date: event.date, updateEventId: event.id };
     }

@@ -8,6 +8,7 @@ import {
 } from "./dates";
 import { compareReissue } from "./reissue";
 import { planRow } from "./reviewPlan";
+import { isOwnRainDate } from "./savedMatch";
 
 export function getRowName(row) {
   return row.title.trim() || "新しい予定";
@@ -66,7 +67,9 @@ export function listDifferences({ row, status }, today) {
   if (match.type === "cancelled") return [formatSavedEvents(match.events, today)];
 
   const { days } = planRow({ row, status: { ...status, offer: { ...offer, isAccepted: true } } });
-  const keptEvents = status.days.flatMap(({ event }) => event ?? []);
+  const keptEvents = status.days
+    .flatMap(({ event }) => event ?? [])
+    .filter((event) => !isOwnRainDate(event, row));
   const savedEvents = [...new Set([...match.events, ...keptEvents])].sort((first, second) =>
     first.date.localeCompare(second.date)
   );

@@ -94,10 +94,16 @@ function findSeries(row, { listByTitle, today }) {
   return seriesList.sort((first, second) => getDistance(first) - getDistance(second))[0] ?? [];
 }
 
+export function isOwnRainDate(event, row) {
+  return event.kind === "rainDate" && row.kind !== "rainDate";
+}
+
 function findMovedEvents(row, days, context) {
   // A title that the sheet lists several times is a recurring event, and each row is a new one.
   const isRecurring = context.countTitle(row) > 1 && !hasChangeMarker(row.title);
-  if (!row.date || isRecurring || (days.length === 1 && days[0].event)) return [];
+  if (!row.date || isRecurring) return [];
+  // A row on the date of its event's rain date still moves the event.
+  if (days.length === 1 && days[0].event && !isOwnRainDate(days[0].event, row)) return [];
   return findSeries(row, context).filter((event) => !context.listedIds.has(event.id));
 }
 

@@ -95,6 +95,18 @@ describe("a reissued sheet", () => {
     expect(await describeEntries(services)).toEqual(["2027-05-20 遠足"]);
   });
 
+  test("replaces the rain date that it moves the event to, with its calendar entry", async () => {
+    const rainDate = createEvent({ date: "2027-05-19", kind: "rainDate" });
+    const services = await startTestApp({ events: [event, rainDate] });
+    await exportEvent(services, event.id);
+    await exportEvent(services, rainDate.id);
+
+    await registerRows(services, [{ updateEventId, date: "2027-05-19" }]);
+
+    expect(await describeEvents(services)).toEqual(["2027-05-19 遠足"]);
+    expect(await describeEntries(services)).toEqual(["2027-05-19 遠足"]);
+  });
+
   test("adds the second of two rows that would move one event", async () => {
     const services = await startTestApp({ events: [event] });
 

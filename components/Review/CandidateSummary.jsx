@@ -77,7 +77,9 @@ export default function CandidateSummary({ row, status, hasOwnChild, isMerged, o
           ))}
         </View>
         <View style={styles.content}>
-          <AppText isBold>{getRowName(row)}</AppText>
+          <AppText isBold style={status.match?.type === "cancelled" && styles.cancelled}>
+            {getRowName(row)}
+          </AppText>
           {tags.length > 0 && (
             <View style={styles.tags}>
               {tags.map((tag, index) => (
@@ -122,5 +124,6 @@ const styles = StyleSheet.create({
   },
   date: { minWidth: 66 },
   content: { flexGrow: 1, flexBasis: 120, gap: 2 },
+  cancelled: { textDecorationLine: "line-through" },
   tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs }
 });

@@ -43,8 +43,6 @@ export default function DayChips({ row, status, onChange }) {
       <ChipLine>
         {renderPreset("all", "毎日")}
         {hasDaysOff && renderPreset("weekdays", "平日だけ")}
-      </ChipLine>
-      <ChipLine>
         {dates.map((date, index) => (
           <ToggleChip
             key={date}

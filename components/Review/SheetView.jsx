@@ -13,6 +13,9 @@ import PageText from "./PageText";
 import SheetToolbar from "./SheetToolbar";
 import WordPicker from "./WordPicker";
 
+// The page makes a fixed amount of room, so it does not move with each line's number of words.
+const PICKER_CLEARANCE = "35%";
+
 /**
  * おたよりで確認: the page with its marks, whose words go into a row. With `requestedRowKey` they
  * go into that row, and the view then closes.
@@ -116,7 +119,7 @@ export default function SheetView({ result, review, marks, requestedRowKey, onSh
             path={path}
             pageNumber={pageIndex + 1}
             quarterTurnCount={result.pages[pageIndex].quarterTurnCount}
-            style={[styles.page, { marginBottom: insets.bottom + SPACING.sm }]}
+            style={[styles.page, { backgroundColor: colors.track }]}
             renderOverlay={(getOverlayStyle) => (
               <PageMarks
                 lines={lines}
@@ -128,6 +131,7 @@ export default function SheetView({ result, review, marks, requestedRowKey, onSh
               />
             )}
           />
+          <View style={{ height: isPickerOpen ? PICKER_CLEARANCE : insets.bottom + SPACING.sm }} />
           {wordPicker && <BottomPanel>{wordPicker}</BottomPanel>}
         </>
       )}

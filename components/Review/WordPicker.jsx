@@ -3,7 +3,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { COMPACT_FONT_SCALE, SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { getItemsPatch, getTitlePatch } from "../../utils/review";
 import { joinItemWords, joinTitleWords, listPageWords } from "../../utils/reviewPage";
@@ -64,7 +64,12 @@ export default function WordPicker({
     <>
       <Body>
         <View style={styles.header}>
-          <AppText role="heading" isBold style={styles.title}>
+          <AppText
+            role="heading"
+            isBold
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             使う言葉をタップ
           </AppText>
           <IconButton

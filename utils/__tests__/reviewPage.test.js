@@ -9,7 +9,7 @@ function chooseWords(...texts) {
   return WORDS.filter(({ text }) => texts.includes(text));
 }
 
-test("offers no space or full stop as a word", () => {
+test("offers no space or punctuation as a word", () => {
   expect(WORDS.map(({ text }) => text).slice(-2)).toEqual(["テープ", "のり"]);
 });
 
@@ -20,7 +20,7 @@ test.each([
     ["空き箱", "セロハンテープ"]
   ],
   [
-    ["水筒", "、", "空き箱"],
+    ["水筒", "空き箱"],
     ["水筒", "空き箱"]
   ],
   [
@@ -29,6 +29,12 @@ test.each([
   ]
 ])("the words %j give the items %j", (texts, expected) => {
   expect(joinItemWords(chooseWords(...texts))).toEqual(expected);
+});
+
+test("a title keeps the punctuation between its words", () => {
+  expect(joinTitleWords(listPageWords([{ words: ["入学式", "・", "始業式"] }]))).toBe(
+    "入学式・始業式"
+  );
 });
 
 test("words that are apart give one title", () => {

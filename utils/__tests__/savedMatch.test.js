@@ -32,6 +32,12 @@ test.each([
   expect(listMatchTypes([overrides])).toEqual([expected]);
 });
 
+test("a row that the parent saved as a rain date is recognized by what was first read", () => {
+  expect(listMatchTypes([{}], [createScannedEvent({}, { kind: "rainDate" })])).toEqual([
+    "duplicate"
+  ]);
+});
+
 test("a sibling's event is no match", () => {
   expect(listMatchTypes([{}], [createEvent({ childId: "sibling" })])).toEqual(["new"]);
 });
@@ -84,6 +90,12 @@ describe("a move", () => {
     const [{ status }] = reviewCandidates(candidates, { savedEvents: twoEvents });
 
     expect(status.match).toEqual({ type: "moved", events: [event] });
+  });
+
+  test("is offered onto the event's saved rain date", () => {
+    const savedEvents = [event, createEvent({ ...NEW_DATE, kind: "rainDate" })];
+
+    expect(listMatchTypes([NEW_DATE], savedEvents)).toEqual(["moved"]);
   });
 
   test("is offered for an event whose days span a weekend", () => {

@@ -103,6 +103,16 @@ describe("a moved event", () => {
     expect(listEventRows()).toEqual(["5月19日(水)、遠足", "5月20日(木)、遠足"]);
   });
 
+  test("replaces its rain date when it is moved there", async () => {
+    const events = [...SAVED.events, createEvent({ ...NEW_DATE, kind: "rainDate" })];
+    await openReview([NEW_DATE], { events });
+    expect(screen.getByText("日付：5月12日(水) → 5月26日(水)")).toBeOnTheScreen();
+
+    await pressButtons("変更を確認する", "日付を変更する");
+
+    expect(listEventRows()).toEqual(["5月26日(水)、遠足、持ち物 水筒・お弁当"]);
+  });
+
   test("is not saved while Register's question is cancelled", async () => {
     const device = await openReview([NEW_DATE], SAVED);
 
