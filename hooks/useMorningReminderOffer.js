@@ -1,9 +1,9 @@
-import { listMissedEvents } from "../actions/reminders";
+import { changeReminderSettings, listMissedEvents } from "../actions/reminders";
 import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
 import { formatTime } from "../utils/dates";
-import { findEventReminder } from "../utils/reminderState";
+import { describeMorningReminder } from "../utils/reminderState";
 import { DEFAULT_MORNING_TIME, useReminderTimes } from "./useReminderTimes";
 import { useFailureAlert } from "./useTask";
 
@@ -29,28 +29,24 @@ export function useMorningReminderOffer() {
   const showFailure = useFailureAlert();
   const { changeMorningTime } = useReminderTimes();
 
+  /** Returns whether the parent turned the morning reminder on. */
   async function askToTurnOn() {
     const answer = await askQuestion(OFFER);
     if (answer === "pick") await changeMorningTime();
     if (answer === "default") {
-      await services.settings.update({ morningReminderTime: DEFAULT_MORNING_TIME });
+      await changeReminderSettings(services, { morningReminderTime: DEFAULT_MORNING_TIME });
     }
-    const time = services.settings.get().morningReminderTime;
-    if (time) showSnackbar(`朝の通知を${formatTime(time)}にしました`);
+    return services.settings.get().morningReminderTime !== null;
   }
 
   async function reportMissedEvents(events) {
     const missedEvents = await listMissedEvents(services, events);
     if (missedEvents.length === 0) return;
-    const time = services.settings.get().morningReminderTime;
-    if (time === null) return askToTurnOn();
+    const wasOn = services.settings.get().morningReminderTime !== null;
+    if (!wasOn && !(await askToTurnOn())) return;
 
-    const { upcomingReminders } = services.reminderStatus.get();
-    const isInMorning = missedEvents.every(({ id }) => findEventReminder(upcomingReminders, id, 0));
-    const outcome = isInMorning
-      ? `明日の朝${formatTime(time)}に通知します`
-      : "明日の予定の通知は届きません";
-    showSnackbar(`保存しました。通知の時刻を過ぎているため、${outcome}。`);
+    const cause = wasOn ? "今日の通知の時刻を過ぎています。" : "朝の通知をオンにしました。";
+    showSnackbar(cause + describeMorningReminder(services.reminderStatus.get(), missedEvents));
   }
 
   return function offerMorningReminder(events) {

@@ -43,3 +43,14 @@ export function describeEventReminder({ form, event, dayCount }, { status, remin
   if (!isSaved) return "保存すると有効になります";
   return status.hasFailed ? FAILED_TEXT : "日にちが近づいたら予約します";
 }
+
+/** Says whether a pending morning reminder covers `events`, which are tomorrow. */
+export function describeMorningReminder({ upcomingReminders, hasFailed }, events) {
+  const reminder = events
+    .map(({ id }) => findEventReminder(upcomingReminders, id, 0))
+    .find(Boolean);
+  if (reminder) return `持ち物は明日の朝${format(reminder.fireAt, "H:mm")}に通知します。`;
+  return hasFailed
+    ? `${FAILED_TEXT}。`
+    : "未チェックの持ち物がないため、この予定の通知は届きません。";
+}

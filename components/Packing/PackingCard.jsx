@@ -19,7 +19,7 @@ import CardLink from "./CardLink";
 import PackingSection from "./PackingSection";
 
 // A longer card would push the event list off the screen.
-const VISIBLE_SECTION_COUNT = 3;
+const VISIBLE_SECTION_COUNT = 4;
 
 /** The part of a day's `sections` that the child filter shows. `children` end the card. */
 export default function PackingCard({ title, date, sections, children }) {

@@ -17,10 +17,6 @@ export default function PackingSection({ date, section }) {
     setChecklistItemPacked(services, date, item, isPacked).catch(reportFailure);
   }
 
-  function changeSubmitted(isSubmitted) {
-    setDeadlineSubmitted(services, section.key, isSubmitted).catch(reportFailure);
-  }
-
   function deleteItem(item) {
     deleteOneOffItem(services, item.id).catch((error) =>
       showFailure(error, "削除できませんでした")
@@ -42,7 +38,13 @@ export default function PackingSection({ date, section }) {
           />
         ))}
         {event?.kind === "deadline" && (
-          <PackingItem label="提出した" isChecked={event.isSubmitted} onChange={changeSubmitted} />
+          <PackingItem
+            label="提出した"
+            isChecked={event.isSubmitted}
+            onChange={(isSubmitted) =>
+              setDeadlineSubmitted(services, event.id, isSubmitted).catch(reportFailure)
+            }
+          />
         )}
       </View>
     </View>

@@ -47,6 +47,7 @@ export default function AddItemDialog({ title, owners, onAdd, onClose }) {
     <Dialog title={title} onDismiss={() => onClose()}>
       <TextField
         label="持ち物の名前"
+        placeholder="持っていくものを入力"
         autoFocus
         value={text}
         error={error}

@@ -77,6 +77,7 @@ export default function PauseEditor({ pause }) {
       <Card>
         <TextField
           label="お休みの名前"
+          placeholder="入力するか、下から選択"
           size="heading"
           isBold
           value={form.name}

@@ -11,7 +11,8 @@ import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const WEEKEND = [6, 0];
 
 export default function WeeklyItemRow({ item }) {
   const services = useServices();
@@ -78,7 +79,10 @@ export default function WeeklyItemRow({ item }) {
           onPress={deleteItem}
         />
       </View>
-      <View style={styles.days}>{WEEKDAYS_FROM_MONDAY.map(renderDay)}</View>
+      <View style={styles.days}>
+        <View style={styles.mondayToFriday}>{MONDAY_TO_FRIDAY.map(renderDay)}</View>
+        <View style={styles.weekend}>{WEEKEND.map(renderDay)}</View>
+      </View>
     </View>
   );
 }
@@ -89,9 +93,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   labels: { flex: 1, paddingVertical: SPACING.xs },
   days: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -6 },
+  // Seven touch targets do not fit the narrowest phone, where the weekend wraps as a pair.
+  mondayToFriday: { width: "71.4%", minWidth: 5 * MIN_TOUCH_SIZE, flexDirection: "row" },
+  weekend: { width: "28.5%", minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: "row" },
   day: {
-    width: "14.28%",
-    minWidth: MIN_TOUCH_SIZE,
+    flex: 1,
     height: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center"

@@ -76,7 +76,7 @@ export default function ReminderSection() {
       <SwitchRow
         icon={Sunrise}
         label="朝の通知"
-        detail="未チェックの持ち物があるときだけ"
+        detail="未チェックがある日だけ"
         isOn={morningReminderTime !== null}
         onChange={switchMorningReminder}
       />

@@ -21,7 +21,12 @@ export default function SuggestionChip({ label, spokenLabel, hasIcon = true, onP
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: 2
+  },
   chip: {
     minHeight: 32,
     flexDirection: "row",

@@ -41,6 +41,7 @@ const BUSY_DAY_SAMPLE = {
     { dayOffset: 1, title: "調査票の提出", childIndex: 0, kind: "deadline" },
     { dayOffset: 1, title: "遠足", childIndex: 1, kind: "rainDate" },
     { dayOffset: 1, title: "資源回収", note: "8時までに出します。" },
+    { dayOffset: 1, title: "町内会" },
     { dayOffset: -6, title: "遠足", childIndex: 1, items: ["水筒", "お弁当"] }
   ]
 };

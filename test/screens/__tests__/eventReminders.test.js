@@ -112,6 +112,15 @@ describe("saving tomorrow's event", () => {
     expect(screen.getByText(/明日の朝6:30に通知します/)).toBeOnTheScreen();
   });
 
+  test("without items says that the morning reminder will not list it", async () => {
+    await openApp("/event/new?date=2027-05-12", { time: "2027-05-11T20:30" });
+    await typeText("タイトル", "遠足");
+
+    await pressButtons("保存", "朝7:00に通知する");
+
+    expect(screen.getByText(/この予定の通知は届きません/)).toBeOnTheScreen();
+  });
+
   test("from Review after the evening reminder offers the morning reminder", async () => {
     await openReview([{ date: "2027-05-12" }], { time: "2027-05-11T20:30" });
 
