@@ -56,7 +56,7 @@ export function useCalendarExport() {
       title: `${targetName}へ移しますか？`,
       message: `${sourceCalendars.length}件は${sourceNames}に書き出し済みです。移すと${sourceNames}からは削除され、共有している家族にも表示されなくなります。`,
       answers: [
-        { label: "今のカレンダーに残す", value: false },
+        { label: "元のカレンダーに残す", value: false },
         { label: "新しいカレンダーへ移す", variant: "danger" }
       ]
     });

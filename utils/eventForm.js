@@ -7,7 +7,7 @@ import { listMissingLabels, splitItemLabels } from "./itemLabels";
 import { cleanSingleLineText, normalizeForSearch } from "./text";
 import { eventFields } from "./validation";
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 8;
 
 // A form is an event whose items have list keys, plus `newItemLabel`, the text of the add field.
 

@@ -18,7 +18,8 @@ export function selectRainDates(event, nearbyEvents) {
 
 function couldBeReservedFor(event, rainDate, nearbyEvents) {
   if (hasRelatedTitle(event, rainDate)) return [event.childId, null].includes(rainDate.childId);
-  return rainDate.childId === event.childId && selectOuting(rainDate, nearbyEvents) === null;
+  const otherEvents = nearbyEvents.filter(({ id }) => id !== event.id);
+  return rainDate.childId === event.childId && selectOuting(rainDate, otherEvents) === null;
 }
 
 /**

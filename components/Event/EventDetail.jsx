@@ -39,6 +39,7 @@ export default function EventDetail({ event }) {
         variant="outline"
         isBusy={actions.isExporting}
         onPress={actions.exportToCalendar}
+        style={styles.export}
       />
       <Button
         label="保存"
@@ -80,6 +81,7 @@ export default function EventDetail({ event }) {
               icon={Copy}
               label={`${siblings.length === 1 ? siblings[0].name : "きょうだい"}にコピー`}
               detail="同じ予定を持ち物ごと追加します"
+              trailingIcon={null}
               onPress={copyToSibling}
             />
           )}
@@ -90,5 +92,6 @@ export default function EventDetail({ event }) {
 }
 
 const styles = StyleSheet.create({
-  save: { flexGrow: 1 }
+  export: { flexGrow: 1 },
+  save: { flexGrow: 8 }
 });

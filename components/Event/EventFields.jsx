@@ -19,6 +19,10 @@ import SourceThumbnail from "./SourceThumbnail";
 import SubmissionRow from "./SubmissionRow";
 import TimeRow from "./TimeRow";
 
+// In the saved title's large bold type, a placeholder would look like a value.
+const NEW_TITLE_PROPS = { placeholder: "予定の名前を入力" };
+const SAVED_TITLE_PROPS = { size: "title", isBold: true };
+
 /** The fields of Event Detail and Manual Add. `event` is the saved event, if there is one. */
 export default function EventFields({ form, errors, event, onChange }) {
   const { settings } = useServices();
@@ -37,9 +41,7 @@ export default function EventFields({ form, errors, event, onChange }) {
         <View style={styles.titleRow}>
           <TextField
             label="タイトル"
-            placeholder="予定の名前を入力"
-            size="title"
-            isBold
+            {...(event ? SAVED_TITLE_PROPS : NEW_TITLE_PROPS)}
             multiline
             value={form.title}
             error={errors.title}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { setItemPacked } from "../../actions/events";
 import { SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -17,7 +17,8 @@ export default function ItemSection({ form, event, onChange }) {
   const showFailure = useFailureAlert();
   const { data: usedLabels = [] } = useDatabaseQuery(
     ["items", "recentLabels"],
-    listRecentItemLabels
+    listRecentItemLabels,
+    form.title
   );
   const { items, newItemLabel } = form;
   const suggestions = listItemSuggestions({ items, newItemLabel }, usedLabels);
@@ -54,11 +55,19 @@ export default function ItemSection({ form, event, onChange }) {
         <ItemEditor form={form} renderCheckbox={renderCheckbox} onChange={onChange} />
       </Section>
       {suggestions.length > 0 && (
-        <View role="group" aria-label="前に使った持ち物" style={styles.suggestions}>
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label="前に使った持ち物"
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.suggestions}
+        >
           {suggestions.map((label) => (
             <SuggestionChip key={label} label={label} onPress={() => addSuggestion(label)} />
           ))}
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -66,10 +75,7 @@ export default function ItemSection({ form, event, onChange }) {
 
 const styles = StyleSheet.create({
   checkbox: { paddingLeft: SPACING.xs },
-  suggestions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: SPACING.sm,
-    marginTop: SPACING.xs
-  }
+  // The chips scroll to the edges of the screen.
+  scroller: { marginTop: SPACING.xs, marginHorizontal: -SPACING.lg },
+  suggestions: { gap: SPACING.sm, paddingHorizontal: SPACING.lg }
 });

@@ -36,6 +36,15 @@ test("the rain date of another event is unrelated", () => {
   expect(classifyRainDate(createRainDate({ title: "運動会" }), [sportsDay])).toBe("unrelated");
 });
 
+test("the rain date of an event that is being renamed is unsure", () => {
+  const rainDate = createRainDate({ title: "親子遠足" });
+  const renamedTrip = { ...trip, title: "えんそく" };
+
+  const result = selectObsoleteRainDates(renamedTrip, "2027-05-19", [trip, rainDate]);
+
+  expect(result.unsureRainDates).toEqual([rainDate]);
+});
+
 describe("selectOuting", () => {
   const rainDate = createRainDate({ title: "遠足予備日", scanId: "may" });
 

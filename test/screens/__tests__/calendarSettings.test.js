@@ -10,7 +10,7 @@ setUpScreenTests();
 const AUTO_EXPORT = { exportCalendarId: "family", shouldExportNewEvents: true };
 
 test.each([
-  ["今のカレンダーに残す", "family"],
+  ["元のカレンダーに残す", "family"],
   ["新しいカレンダーへ移す", "local"],
   ["キャンセル", "family"]
 ])(
