@@ -40,6 +40,8 @@ export function createReadHandler(readService, { deadlineMs, uploadTimeoutMs }) 
       signal
     });
     response.locals.candidateCount = result.candidates.length;
+    // The read's slot is free now, so a client that stops receiving must not hold a PDF's pages.
+    response.setTimeout(uploadTimeoutMs);
     response.set("Cache-Control", "no-store").json(result);
   };
 }
