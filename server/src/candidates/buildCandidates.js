@@ -14,7 +14,7 @@ function resolveIssueDate({ issueDate }) {
 }
 
 /** A page without an issue date, such as a back page, takes that of the page before it. */
-function buildPageContexts(pages, scanDate) {
+export function buildPageContexts(pages, scanDate) {
   let referenceDate = parseISO(scanDate);
   return pages.map((page) => {
     referenceDate = resolveIssueDate(page) ?? referenceDate;
@@ -39,7 +39,14 @@ function expandEntry(entry, pageContext, scanDate) {
       note: joinNotes([rangeNote, entry.note]),
       kind: entry.kind,
       audience: removeRepeatedTexts(entry.audience),
-      warnings: date && date < scanDate ? [...warnings, "pastDate"] : warnings,
+      warnings: [
+        ...warnings,
+        ...(date && date < scanDate ? ["pastDate"] : []),
+        ...(entry.isCancelled ? ["cancelled"] : [])
+      ],
+      titleSuggestions: entry.titleSuggestions ?? [],
+      itemSuggestions: entry.itemSuggestions ?? [],
+      dismissalTime: entry.dismissalTime ?? null,
       source: entry.source
     };
   });
@@ -59,7 +66,7 @@ function compareByDate(first, second) {
 export function buildCandidates({ pages, entries }, scanDate) {
   const pageContexts = buildPageContexts(pages, scanDate);
   const candidates = entries.flatMap((entry) =>
-    expandEntry(entry, pageContexts[entry.source.pageIndex], scanDate)
+    expandEntry(entry, pageContexts[entry.sheetIndex ?? entry.source.pageIndex], scanDate)
   );
   return mergeRepeats(candidates).map(applyLimits).sort(compareByDate);
 }

@@ -19,6 +19,15 @@ function mergePair(first, second) {
   return {
     ...primary,
     items: removeRepeatedTexts([...first.items, ...second.items]),
+    titleSuggestions: removeRepeatedTexts([
+      ...primary.titleSuggestions,
+      ...secondary.titleSuggestions
+    ]),
+    itemSuggestions: removeRepeatedTexts([
+      ...primary.itemSuggestions,
+      ...secondary.itemSuggestions
+    ]),
+    dismissalTime: primary.dismissalTime ?? secondary.dismissalTime,
     confidence: Math.min(primary.confidence, hasTimeConflict ? UNCERTAIN_CONFIDENCE : 1),
     startTime: timed[0]?.startTime ?? null,
     endTime: timed.find(({ endTime }) => endTime)?.endTime ?? null,

@@ -1,17 +1,11 @@
 /**
- * An engine reports what is printed. buildCandidates resolves the dates for every engine.
- *
- * @typedef {object} Engine
- * @property {(pages: Buffer[], options: { scanDate: string, signal: AbortSignal }) => Promise<PrintedSheet>} readSheet
- *   `pages` are validated JPEGs as uploaded.
- *   An abort stops the work and rejects with `signal.reason`.
- * @property {() => Promise<void>} close
+ * An engine reports what is printed. resolveSheet resolves the dates for every engine.
  *
  * @typedef {object} PrintedSheet
- * @property {PrintedPage[]} pages One for each uploaded page.
+ * @property {PrintedPage[]} pages One for each uploaded page, or for each sheet in it.
  * @property {PrintedEntry[]} entries
  * @property {string | null} [title] The sheet's heading.
- * @property {{ date: PrintedDate, source: Source }[]} [otherDates] Dates that are in no entry.
+ * @property {{ date: PrintedDate, sheetIndex?: number, source: Source }[]} [otherDates] Dates that are in no entry.
  *
  * @typedef {object} PrintedPage
  * @property {PrintedDate | null} issueDate
@@ -39,6 +33,7 @@
  * @property {string[]} [itemSuggestions] Best first.
  * @property {string | null} [dismissalTime] HH:mm.
  * @property {boolean} [isCancelled] True when the sheet calls the event off.
+ * @property {number} [sheetIndex] The index in `pages`, when it is not `source.pageIndex`.
  * @property {Source} source
  *
  * @typedef {{ pageIndex: number, text: string, boundingBox: object | null }} Source

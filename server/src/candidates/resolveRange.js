@@ -9,7 +9,13 @@ import {
   shiftMonth
 } from "./resolveDate.js";
 
-const NO_DATE = { dates: [null], warnings: [], isUncertain: false, rangeNote: null };
+const NO_DATE = {
+  dates: [null],
+  lastDate: null,
+  warnings: [],
+  isUncertain: false,
+  rangeNote: null
+};
 
 /** In "28日〜7月2日" only the end has a month, and the start is in that month or the one before. */
 function inheritStartMonth(printedStart, printedEnd) {
@@ -26,7 +32,8 @@ function resolveEndDate(printedEnd, startDate) {
 }
 
 /**
- * Resolves an entry's `date` and `endDate` to `{ dates, warnings, isUncertain, rangeNote }`.
+ * Resolves an entry's `date` and `endDate` to `{ dates, lastDate, warnings, isUncertain,
+ * rangeNote }`.
  * `dates` holds one Date a day, or a single null when the entry has no possible date.
  */
 export function resolveRange({ date: printedStart, endDate: printedEnd }, pageContext) {
@@ -46,6 +53,7 @@ export function resolveRange({ date: printedStart, endDate: printedEnd }, pageCo
     dates: Array.from({ length: Math.min(dayCount, MAX_RANGE_DAYS) }, (_, dayIndex) =>
       addDays(start.date, dayIndex)
     ),
+    lastDate: isEndValid ? endDate : start.date,
     warnings: [
       isWeekdayWrong && "weekdayMismatch",
       start.isYearUncertain && "uncertainYear",

@@ -131,13 +131,13 @@ describe("annual plans", () => {
     ]);
   });
 
-  test("overrules a misread month that no weekday fits", () => {
+  test("keeps a printed month that no weekday fits, and flags its days", () => {
     const rows = ["10月|2日(土) 運動会", "1月|9日(火) 遠足\n12日(金) 誕生会"];
 
     expect(summarizeTable(heading, rows, [3, 20])).toEqual([
       "10-02 運動会",
-      "11-09 遠足",
-      "11-12 誕生会"
+      "01-09 遠足 ?",
+      "01-12 誕生会 ?"
     ]);
   });
 

@@ -1,6 +1,5 @@
 import { readFileSync, readdirSync } from "node:fs";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { buildCandidates } from "../../src/candidates/buildCandidates.js";
 import { createOcrEngine } from "../../src/reading/createOcrEngine.js";
 
 const CASES_DIRECTORY = new URL("../sheets/cases/", import.meta.url);
@@ -26,7 +25,9 @@ afterAll(() => engine.close());
 test.each(CASE_NAMES)("reads every labeled field of the %s sheet", async (name) => {
   const { scanDate, events } = JSON.parse(readCaseFile(`${name}.json`));
 
-  const printedSheet = await engine.readSheet([readCaseFile(`${name}.jpg`)], { scanDate });
+  const input = { type: "photos", pages: [{ jpeg: readCaseFile(`${name}.jpg`) }] };
 
-  expect(buildCandidates(printedSheet, scanDate)).toMatchObject(events.map(createExpectation));
+  const { candidates } = await engine.readSheet(input, { scanDate });
+
+  expect(candidates).toMatchObject(events.map(createExpectation));
 });

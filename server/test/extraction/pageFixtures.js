@@ -1,6 +1,10 @@
-import { buildCandidates } from "../../src/candidates/buildCandidates.js";
+import { resolveSheet } from "../../src/candidates/resolveSheet.js";
+import { buildDocument } from "../../src/document/buildDocument.js";
+import { createScaling } from "../../src/document/image/raster/homography.js";
+import { parseTextDocument } from "../../src/document/text/parseTextDocument.js";
 import { extractSheet } from "../../src/extraction/extractSheet.js";
 
+const PAGE_BOX = { x: 0, y: 0, width: 1600, height: 2000 };
 const CHARACTER_SIZE = 24;
 const LINE_PITCH = 36;
 const TEXT_TOP = 600;
@@ -58,11 +62,20 @@ export function createTable(rowTexts, widths) {
   return { box, rowCount: grid.length, columnCount: widths.length, cells };
 }
 
-export const createPage = (lines, tables = []) => ({ width: 1414, height: 2000, lines, tables });
-
-export function readPages(pages, scanDate = SCAN_DATE) {
-  return buildCandidates(extractSheet(pages, { scanDate }), scanDate);
+export function createPage(lines, tables = []) {
+  const homography = createScaling(1 / PAGE_BOX.width, 1 / PAGE_BOX.height);
+  const sheets = [{ box: PAGE_BOX, mapping: { homography } }];
+  return { quarterTurnCount: 0, sheets, lines, tables };
 }
+
+export const readDocument = (document, scanDate = SCAN_DATE) =>
+  resolveSheet(extractSheet(document, { scanDate }), scanDate);
+
+export const readPages = (pages, scanDate) =>
+  readDocument(buildDocument(pages), scanDate).candidates;
+
+/** Reads lines as the `text` of a request, and returns `{ candidates, otherDates, title }`. */
+export const readPlainText = (...lines) => readDocument(parseTextDocument(lines.join("\n")));
 
 export const readTexts = (...texts) => readPages([createPage(createLines(texts))]);
 
@@ -76,7 +89,7 @@ export function readTable(heading, rowTexts, widths) {
 export function summarize(candidates) {
   return candidates.map(({ date, title, startTime, items, confidence, warnings }) =>
     [
-      date.slice(5),
+      date?.slice(5),
       title,
       startTime,
       items.length > 0 && `[${items}]`,

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { buildDocument } from "../../src/document/buildDocument.js";
 import { extractSheet } from "../../src/extraction/extractSheet.js";
 import {
   SCAN_DATE,
@@ -85,7 +86,9 @@ describe("sheet context", () => {
   test("reports the issue date", () => {
     const page = createPage([createLine("令和9年5月27日", { y: 60 })]);
 
-    expect(extractSheet([page], { scanDate: SCAN_DATE }).pages[0].issueDate).toMatchObject({
+    expect(
+      extractSheet(buildDocument([page]), { scanDate: SCAN_DATE }).pages[0].issueDate
+    ).toMatchObject({
       eraYear: 9,
       month: 5,
       day: 27
@@ -105,7 +108,12 @@ describe("sheet context", () => {
     expect(readTexts("6月9日 遠足")[0].source).toEqual({
       pageIndex: 0,
       text: "6月9日 遠足",
-      boundingBox: { x: 100, y: 600, width: 168, height: 24 }
+      boundingBox: {
+        x: 0.0625,
+        y: 0.3,
+        width: expect.closeTo(0.105),
+        height: expect.closeTo(0.012)
+      }
     });
   });
 
@@ -176,7 +184,7 @@ test("returns titled entries with a valid confidence for any mixture of fragment
   fc.assert(
     fc.property(fc.array(text), fc.array(row, { minLength: 2, maxLength: 6 }), (texts, rows) => {
       const page = createPage(createLines(texts, { y: 50 }), [createTable(rows, [4, 4, 4, 4, 4])]);
-      const { entries } = extractSheet([page], { scanDate: SCAN_DATE });
+      const { entries } = extractSheet(buildDocument([page]), { scanDate: SCAN_DATE });
 
       return entries.every(
         ({ title, confidence }) => title !== "" && confidence >= 0 && confidence <= 1

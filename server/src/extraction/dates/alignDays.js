@@ -1,14 +1,14 @@
 import { countMatches } from "../../collections.js";
-import { CERTAINTY } from "../drafts.js";
-import { createPrintedDate } from "../grammar/dates.js";
-import { LEGIBLE_CONFIDENCE } from "../text/legibility.js";
+import { createPrintedDate } from "../../japanese/dates.js";
+import { LEGIBLE_CONFIDENCE } from "../../document/document.js";
 import { listCalendarDays } from "./calendar.js";
-import { disagrees, findCheapestDays, getExpectedMonth } from "./findCheapestDays.js";
+import { isMismatch, findCheapestDays } from "./findCheapestDays.js";
 
 // A reading is what was recognized in one day cell of a table:
 //   day, month, weekday            as printed; null when not read
 //   confidence, weekdayConfidence  the recognizer's, in the day and in the weekday
 //   headingMonth                   the month of the nearest heading, or null
+//   isMonthGuessed                 true when that heading was misread
 //   step                           the expected number of days since the previous reading
 //   mayRepeat                      true when the cell may continue the previous reading's day
 
@@ -26,8 +26,8 @@ function isMonthConfirmed(readings, days) {
   );
   const mismatchCount = countMatches(readings, ({ weekday }) => weekday !== null) - matchCount;
   if (mismatchCount > Math.max(1, matchCount)) return false;
-  if (readings.some(getExpectedMonth)) {
-    return readings.some((reading, index) => getExpectedMonth(reading) === days[index].month);
+  if (readings.some(({ expectedMonth }) => expectedMonth)) {
+    return readings.some((reading, index) => reading.expectedMonth === days[index].month);
   }
   return matchCount > readings.length / 2 && Math.abs(days[0].offset) <= MAX_NEARBY_DAYS;
 }
@@ -46,7 +46,7 @@ function isDayConfirmed(readings, days, index) {
   }
   const followsPrevious = followsPreviousDay(readings, days, index);
   const precedesNext = followsPreviousDay(readings, days, index + 1);
-  if (disagrees(reading.month, month)) return followsPrevious && precedesNext;
+  if (isMismatch(reading.month, month)) return followsPrevious && precedesNext;
 
   const evidenceCount = countMatches(
     [followsPrevious, precedesNext, reading.weekday === weekday],
@@ -59,21 +59,39 @@ function isDayConfirmed(readings, days, index) {
 }
 
 /**
- * Finds the run of calendar days that best explains the day cells of a table, which repairs
- * misread digits and supplies the months. Returns `{ date, certainty }` for each reading.
+ * Adds the `expectedMonth`: the reading's own, its heading's or else the masthead's. A heading's
+ * month `isBinding` until a cell prints another.
  */
-export function alignDays(readings, context) {
-  if (readings.length === 0) return [];
+function addExpectedMonths(readings, sheetMonth) {
+  const firstPrintedIndex = readings.findIndex(
+    ({ month, headingMonth }) => month && month !== headingMonth
+  );
+  return readings.map((reading, index) => ({
+    ...reading,
+    expectedMonth: reading.month ?? reading.headingMonth ?? sheetMonth,
+    isBinding:
+      Boolean(reading.headingMonth) && (firstPrintedIndex === -1 || index < firstPrintedIndex)
+  }));
+}
+
+/**
+ * Finds the run of calendar days that best explains the day cells of a table, which repairs
+ * misread digits and supplies the months. Returns `{ date, isCertain }` for each reading.
+ */
+export function alignDays(printedReadings, context) {
+  if (printedReadings.length === 0) return [];
+  const readings = addExpectedMonths(printedReadings, context.month);
   const days = findCheapestDays(readings, listCalendarDays(context));
   const isMonthCertain = isMonthConfirmed(readings, days);
   return readings.map((reading, index) => {
     const { month, day } = days[index];
     // A legible weekday is passed on, so that a misprint on the sheet is flagged.
     const isLegible = reading.day === day && reading.weekdayConfidence >= MIN_WEEKDAY_CONFIDENCE;
-    const isCertain = isMonthCertain && isDayConfirmed(readings, days, index);
+    const isCertain =
+      isMonthCertain && !reading.isMonthGuessed && isDayConfirmed(readings, days, index);
     return {
       date: createPrintedDate({ month, day, weekday: isLegible ? reading.weekday : null }),
-      certainty: isCertain ? CERTAINTY.high : CERTAINTY.low
+      isCertain
     };
   });
 }

@@ -1,6 +1,6 @@
 import { getDay } from "date-fns";
 import { resolveDate } from "../../candidates/resolveDate.js";
-import { createPrintedDate } from "../grammar/dates.js";
+import { createPrintedDate } from "../../japanese/dates.js";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 

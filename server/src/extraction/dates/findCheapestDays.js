@@ -1,3 +1,5 @@
+import { shiftMonth } from "../../candidates/resolveDate.js";
+
 // Costs of the Viterbi search. Overruling a legible day number costs more than two skips, so a
 // sparse table is never pulled into a sequence.
 const COST = {
@@ -6,6 +8,8 @@ const COST = {
   wrongMonth: 3,
   wrongWeekday: 1.4,
   outsideHeadingMonth: 0.5,
+  // More than any weekday can outweigh.
+  farFromHeadingMonth: 10,
   // Slightly negative, so that a blank cell repeats the day unless the next day needs a step.
   repeat: -0.1,
   skip: 1,
@@ -15,27 +19,38 @@ const COST = {
 };
 // A sheet looks ahead, so a day in the past is less likely than one equally far in the future.
 const PAST_DISTANCE_FACTOR = 2;
+const MAX_OVERHANG_DAYS = 10;
 
 // A path is `{ index, cost, previous }`: the calendar day of the latest reading, the total cost,
 // and the path of the reading before it.
 
-export const disagrees = (printed, actual) => printed !== null && printed !== actual;
+export const isMismatch = (printed, actual) => printed !== null && printed !== actual;
 
-export const getExpectedMonth = (reading) => reading.month ?? reading.headingMonth;
+/** A table may start in the last days of the month before its heading's, and run into the next. */
+function isNearMonth({ month, day }, headingMonth) {
+  const nearestMonth = shiftMonth(
+    month,
+    day > 31 - MAX_OVERHANG_DAYS ? 1 : day <= MAX_OVERHANG_DAYS ? -1 : 0
+  );
+  return month === headingMonth || nearestMonth === headingMonth;
+}
 
-function getReadingCost(reading, { month, day, weekday }) {
+function getReadingCost(reading, calendarDay) {
+  const { month, day, weekday } = calendarDay;
   let cost = 0;
-  if (disagrees(reading.day, day)) {
+  if (reading.isBinding && !isNearMonth(calendarDay, reading.expectedMonth))
+    cost += COST.farFromHeadingMonth;
+  if (isMismatch(reading.day, day)) {
     cost += COST.wrongDay + COST.wrongLegibleDay * reading.confidence;
   }
-  if (disagrees(reading.month, month)) cost += COST.wrongMonth;
-  if (disagrees(reading.weekday, weekday)) cost += COST.wrongWeekday;
-  if (disagrees(getExpectedMonth(reading), month)) cost += COST.outsideHeadingMonth;
+  if (isMismatch(reading.month, month)) cost += COST.wrongMonth;
+  if (isMismatch(reading.weekday, weekday)) cost += COST.wrongWeekday;
+  if (isMismatch(reading.expectedMonth, month)) cost += COST.outsideHeadingMonth;
   return cost;
 }
 
 function getStartCost(reading, { month, offset }) {
-  if (getExpectedMonth(reading) === month) return 0;
+  if (reading.expectedMonth === month) return 0;
   const distance = offset < 0 ? -offset * PAST_DISTANCE_FACTOR : offset;
   return distance * COST.perDayFromReference;
 }

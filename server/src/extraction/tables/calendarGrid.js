@@ -1,14 +1,9 @@
 import { calculateMedian, countMatches, splitSequence } from "../../collections.js";
-import { alignDays } from "../dates/alignDays.js";
-import { isSentence } from "../grammar/phrases.js";
-import { DAYS_PER_WEEK } from "../grammar/weekdays.js";
-import { containsCenterX, getRight } from "../text/boxes.js";
-import { removeNoise } from "../text/passages.js";
-import { createRows, groupCells } from "./cells.js";
-import { readGridCell } from "./dayCell.js";
-import { createDayDrafts } from "./dayDrafts.js";
+import { containsCenterX, getRight } from "../../document/structure/boxes.js";
+import { isSentence } from "../../japanese/sentences.js";
+import { DAYS_PER_WEEK } from "../../japanese/weekdays.js";
+import { groupCells, readGridCell } from "./dayCell.js";
 import { findGridColumns } from "./gridColumns.js";
-import { joinTitleRows } from "./wrappedCell.js";
 
 const MIN_CELLS_PER_ROW = 3;
 const MIN_READ_DAY_COUNT = 5;
@@ -25,7 +20,7 @@ function getColumnRows(cells, column) {
     containsCenterX(column.box, box) &&
     box.x > column.box.x - tolerance &&
     getRight(box) < getRight(column.box) + tolerance;
-  return createRows(cells.flatMap((cell) => cell.lines).filter(isInside));
+  return cells.flatMap((cell) => cell.rows).filter(isInside);
 }
 
 /** Joins table rows into weeks: a row without day numbers continues the week above it. */
@@ -40,29 +35,28 @@ function groupWeeks(rows, columns) {
   return splitSequence(rows, (_week, row) => startsWeek(row)).map((weekRows) => weekRows.flat());
 }
 
-/** Returns `{ passages, titleTexts, reading }` for each column of a week's cells. */
-function readWeek(week, columns, context) {
+/** Returns the day in each column of a week's cells. */
+function readWeek(week, columns) {
   // A Monday-to-Friday grid skips the weekend between its rows.
   const skippedDayCount = DAYS_PER_WEEK - columns.length;
   return columns.map((column, index) => {
     const passages = getColumnRows(week, column);
     const { reading, titleRows } = readGridCell(passages);
     return {
-      passages,
-      titleTexts: joinTitleRows(removeNoise(titleRows), column.box),
+      dayPassage: passages[0] ?? column,
+      fieldRows: [[{ cell: { ...column, rows: titleRows }, role: "title" }]],
       reading: {
         ...reading,
         weekday: column.weekday ?? reading.weekday,
         weekdayConfidence: 0,
-        headingMonth: context.month,
         step: index === 0 ? 1 + skippedDayCount : 1
       }
     };
   });
 }
 
-/** Extracts a month calendar with five to seven columns. */
-export function extractCalendarGrid(cells, context) {
+/** Reads a month calendar with five to seven columns. */
+export function readCalendarGrid(cells) {
   const rows = groupCells(cells, "rowIndex");
   const grid = findGridColumns(rows);
   if (!grid) return null;
@@ -73,15 +67,11 @@ export function extractCalendarGrid(cells, context) {
     .slice(headerIndex + 1)
     .map((row) => row.filter((cell) => !isNoteCell(cell)))
     .filter((row) => row.length >= MIN_CELLS_PER_ROW);
-  const gridDays = groupWeeks(bodyRows, columns).flatMap((week) =>
-    readWeek(week, columns, context)
-  );
-  const readings = gridDays.map(({ reading }) => reading);
-  if (countMatches(readings, ({ day }) => day !== null) < MIN_READ_DAY_COUNT) return null;
+  const gridDays = groupWeeks(bodyRows, columns).flatMap((week) => readWeek(week, columns));
+  if (countMatches(gridDays, ({ reading }) => reading.day !== null) < MIN_READ_DAY_COUNT)
+    return null;
   return {
-    drafts: alignDays(readings, context).flatMap((day, index) =>
-      createDayDrafts({ ...gridDays[index], day })
-    ),
+    runs: [gridDays],
     usedCells: [...(rows[headerIndex] ?? []), ...bodyRows.flat()]
   };
 }

@@ -1,14 +1,13 @@
 import { calculateMedian } from "../../collections.js";
-import { containsCenterX } from "../text/boxes.js";
-import { getHeaderRole } from "./fieldRoles.js";
-import { getHeaderCells } from "./panels.js";
+import { containsCenterX } from "../../document/structure/boxes.js";
+import { getHeaderRole } from "../../japanese/tableHeaders.js";
 
-const MAX_HEADER_LENGTH = 12;
+const MAX_HEADER_LENGTH = 18;
 const MIN_TITLE_WIDTH_IN_LINE_HEIGHTS = 4.5;
 
 /** Returns the header above the left end of a cell, which may span several columns. */
-function findHeader(cell, panel) {
-  return getHeaderCells(panel).findLast((header) => {
+function findHeader(cell, panel, headerCells) {
+  return headerCells.findLast((header) => {
     const isTableTitle =
       header.text.length > MAX_HEADER_LENGTH || containsCenterX(header.box, panel.dayCells[0].box);
     const leftEnd = { x: cell.box.x, width: Math.min(cell.box.width, header.box.width) };
@@ -20,14 +19,14 @@ function findHeader(cell, panel) {
  * Returns `{ cell, header, role }` fields. Without a title header, the first wide cell is the
  * title.
  */
-export function assignColumnRoles(contentCells, dayCell, panel) {
+export function assignColumnRoles(contentCells, dayCell, panel, headerCells) {
   const fields = contentCells.map((cell) => {
-    const header = findHeader(cell, panel);
+    const header = findHeader(cell, panel, headerCells);
     return { cell, header, role: header ? getHeaderRole(header.text) : null };
   });
-  if (fields.some(({ role }) => role === "title")) return fields;
+  if (fields.some(({ role }) => role === "title" || role === "menu")) return fields;
   const lineHeight = calculateMedian(
-    panel.dayCells.flatMap(({ lines }) => lines.map(({ box }) => box.height))
+    panel.dayCells.flatMap(({ rows }) => rows.map((row) => row.lineHeight))
   );
   const isWide = ({ box }) => box.width > MIN_TITLE_WIDTH_IN_LINE_HEIGHTS * lineHeight;
   const wideCells = fields

@@ -1,7 +1,8 @@
 import { calculateMedian, countMatches } from "../../collections.js";
-import { isWeekday } from "../grammar/weekdays.js";
-import { groupCells, sharesRow } from "./cells.js";
-import { parseMonthCell, readDay } from "./dayCell.js";
+import { sharesRow } from "../../document/structure/boxes.js";
+import { DAY_HEADER } from "../../japanese/tableHeaders.js";
+import { isWeekday } from "../../japanese/weekdays.js";
+import { groupCells, parseMonthCell, readDay } from "./dayCell.js";
 
 const MIN_DAY_COUNT = 2;
 const MIN_BARE_DAY_COUNT = 8;
@@ -11,8 +12,6 @@ const MAX_LESSON_NUMBER = 14;
 const MAX_DAY_WIDTH = 1.5;
 const MAX_WEEKDAY_WIDTH = 2.5;
 
-// "日", "日にち", "日(曜)"
-export const DAY_HEADER = /^(?:日|日付|日にち|日時|日程|年?月日|期日|日\(?曜日?\)?)$/;
 const VAGUE_DAY = /[上中下初]旬|未定/;
 const WORD = /\p{L}{2}/u;
 // Text after a day that is no title: "(予備日", "まで", "10:00"
@@ -57,7 +56,7 @@ function isDayColumn(column, cells) {
   const dayCount = new Set(readings.map(({ month, day }) => `${month}/${day}`)).size;
   if (dayCount < MIN_DAY_COUNT || dayCells.length < filledCount / 2) return false;
   return (
-    coversHalf(readings.filter((reading) => reading.mention || reading.weekday)) ||
+    coversHalf(readings.filter((reading) => reading.expression || reading.weekday)) ||
     coversHalf(dayCells.filter((cell) => findWeekdayCell(cell, cells))) ||
     column.some((cell) => DAY_HEADER.test(cell.text)) ||
     (dayCount >= MIN_BARE_DAY_COUNT && readings.some(({ day }) => day > MAX_LESSON_NUMBER))

@@ -1,114 +1,94 @@
-import { alignDays } from "../dates/alignDays.js";
-import {
-  CERTAINTY,
-  createAlignedDraft,
-  createDeadlineDrafts,
-  createDrafts,
-  createRainDateDrafts
-} from "../drafts.js";
-import { findAudience } from "../grammar/audience.js";
-import { RAIN_DATE_HINT, findDates } from "../grammar/dates.js";
-import { DEADLINE_WORD } from "../grammar/deadlines.js";
-import { findTimes } from "../grammar/times.js";
-import { joinTexts } from "../text/passages.js";
-import { groupCells, sharesRow } from "./cells.js";
-import { findDayColumns } from "./dayColumns.js";
-import { createDayDrafts } from "./dayDrafts.js";
-import { readDayRows } from "./dayRows.js";
-import { readFields } from "./fieldRoles.js";
-import { findPanels } from "./panels.js";
+import { sharesRow } from "../../document/structure/boxes.js";
+import { isWeekday } from "../../japanese/weekdays.js";
+import { assignColumnRoles } from "./columnRoles.js";
+import { UNREAD_DAY, groupCells, readDay, readWeekday } from "./dayCell.js";
+import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
+import { findPanels, getContentCells, getHeaderCells, listMonthMarkers } from "./panels.js";
 
-const DITTO = /^[〃"]$/;
 // A cell this short is a mark or a class name, and not worth reading as prose.
 const MAX_MARK_LENGTH = 6;
+const MIN_MONTH_LENGTH = 28;
 
 /** Returns the cell that a ditto mark repeats, and any other cell as it is. */
 function resolveDitto(cell, cells) {
-  if (!DITTO.test(cell.text)) return cell;
+  if (cell.text !== "〃") return cell;
   const isAbove = (other) =>
     other.columnIndex === cell.columnIndex && other.rowIndex < cell.rowIndex;
-  return cells.findLast((other) => isAbove(other) && !DITTO.test(other.text)) ?? cell;
+  return cells.findLast((other) => isAbove(other) && other.text !== "〃") ?? cell;
 }
 
-/** A date cell can add days, a rain date or a deadline: "9日(水)(締切厳守11日)". */
-function createAdditionalDrafts(dayCell, draft) {
-  const [firstMention, ...laterMentions] = findDates(dayCell.text);
-  if (!firstMention) return [];
-  const fields = { ...draft, month: draft.date.month, titlePassage: draft.passage };
-  const listedMention = { ...firstMention, spans: firstMention.spans.slice(1) };
-  return [listedMention, ...laterMentions].flatMap((mention) => {
-    const textBefore = dayCell.text.slice(firstMention.end, mention.start);
-    if (RAIN_DATE_HINT.test(textBefore)) return createRainDateDrafts(mention, dayCell, draft);
-    if (DEADLINE_WORD.test(textBefore)) return createDeadlineDrafts(mention, dayCell, draft);
-    return createDrafts(mention, dayCell, fields);
-  });
+/** Returns the reading of a row for alignDays. `monthMarker` is the nearest one at or above it. */
+function createRowReading(dayCell, weekdayCell, monthMarker) {
+  const printedDay = readDay(dayCell) ?? UNREAD_DAY;
+  // A month on the day's own row is as good as one in the day cell.
+  const rowMonth = monthMarker?.rowIndex === dayCell.rowIndex ? monthMarker.month : null;
+  return {
+    ...printedDay,
+    ...(weekdayCell && readWeekday(weekdayCell)),
+    month: printedDay.month ?? rowMonth,
+    headingMonth: monthMarker?.month,
+    isMonthGuessed: monthMarker?.isGuessed,
+    step: 1,
+    // A blank day cell either continues the day above it or has a number that was not read.
+    mayRepeat: dayCell.text === "" && !weekdayCell
+  };
 }
 
 /** A day cell merged over several rows has one group of fields, and of events, for each row. */
-function createRowDrafts({ dayCell, reading, fields }, day, cells) {
+function splitFieldRows(fields) {
   const titleCells = fields.filter(({ role }) => role === "title").map(({ cell }) => cell);
-  const subRows = titleCells.length > 0 ? groupCells(titleCells, "rowIndex") : [[dayCell]];
-  const times = findTimes(reading.remainder ?? "");
-  const dayCellTimes = times.startTime ? times : {};
-  return subRows.flatMap(([rowCell]) => {
-    const { titleTexts, details, passages } = readFields(
-      fields
-        .filter(({ cell }) => sharesRow(cell, rowCell))
-        .map((field) => ({ ...field, cell: resolveDitto(field.cell, cells) }))
+  if (titleCells.length === 0) return [fields];
+  return groupCells(titleCells, "rowIndex").map(([titleCell]) =>
+    fields.filter(({ cell }) => sharesRow(cell, titleCell))
+  );
+}
+
+function readPanel(panel) {
+  const monthMarkers = listMonthMarkers(panel);
+  const headerCells = getHeaderCells(panel);
+  const days = panel.dayCells.map((dayCell) => {
+    const contentCells = getContentCells(dayCell, panel);
+    // In a planner the weekday is not beside the day, but is the first cell of its month.
+    const leadingCell = contentCells
+      .slice(0, 1)
+      .find(({ text }) => text.length === 1 && isWeekday(text));
+    const weekdayCell = findWeekdayCell(dayCell, panel.cells) ?? leadingCell;
+    const monthMarker = monthMarkers.findLast(({ rowIndex }) => rowIndex <= dayCell.rowIndex);
+    const fields = assignColumnRoles(
+      contentCells.filter((cell) => cell !== weekdayCell),
+      dayCell,
+      panel,
+      headerCells
     );
-    return createDayDrafts({
-      day: { ...day, endDate: reading.mention?.spans[0].endDate },
-      titleTexts,
-      details: { ...dayCellTimes, ...details },
-      passages: [...dayCell.rows, ...passages],
-      itemsTitle: fields.find(({ role }) => role === "items")?.header.text
-    });
+    // A long cell without a role is left to be read as prose.
+    const usedFields = fields.filter(
+      ({ role, cell }) => role || cell.text.length <= MAX_MARK_LENGTH
+    );
+    return {
+      reading: createRowReading(dayCell, weekdayCell, monthMarker),
+      dayPassage: dayCell,
+      fieldRows: splitFieldRows(
+        fields.map((field) => ({ ...field, cell: resolveDitto(field.cell, panel.cells) }))
+      ),
+      usedCells: [dayCell, weekdayCell, ...usedFields.map(({ cell }) => cell)],
+      isBlank: contentCells.every(({ text }) => text === "")
+    };
   });
+  // A planner has a row for the 31st in every month.
+  return days.filter(({ reading, isBlank }) => !isBlank || !(reading.day > MIN_MONTH_LENGTH));
 }
 
-function extractRow(row, day, cells) {
-  const { dayCell, reading } = row;
-  const drafts = createRowDrafts(row, day, cells);
-  const [mention] = findDates(dayCell.text);
-  // A cell such as "予備日 12日" starts with no day of its own.
-  if (reading.day === null && mention && RAIN_DATE_HINT.test(dayCell.text)) {
-    return drafts.flatMap((draft) => createRainDateDrafts(mention, dayCell, draft));
-  }
-  return drafts.flatMap((draft) => [draft, ...createAdditionalDrafts(dayCell, draft)]);
-}
-
-/** A table of dates, times and classes lists the sessions of the event in its heading. */
-function createTopicDrafts(rows, days, topic) {
-  return rows.flatMap(({ dayCell, reading, fields }, index) => {
-    if (!reading.mention) return [];
-    const rowText = joinTexts([dayCell, ...fields.map(({ cell }) => cell)], " ");
-    const certainty = Math.min(days[index].certainty, CERTAINTY.medium);
-    return createAlignedDraft(days[index], dayCell, {
-      ...topic,
-      ...findTimes(rowText),
-      audience: findAudience(rowText),
-      certainty
-    });
-  });
-}
-
-/** A long cell without a role is left to be read as prose. */
-function listUsedCells({ dayCell, weekdayCell, fields }) {
-  const usedFields = fields.filter(({ role, cell }) => role || cell.text.length <= MAX_MARK_LENGTH);
-  return [dayCell, weekdayCell, ...usedFields.map(({ cell }) => cell)];
-}
-
-/** Extracts a table with one row a day: 日 | 曜 | 行事 | 持ち物, or 日にち | 行事 | 時間. */
-export function extractDayTable(cells, context) {
+/** Reads a table with one row a day: 日 | 曜 | 行事 | 持ち物, or 日にち | 行事 | 時間. */
+export function readDayTable(cells) {
   const dayColumns = findDayColumns(cells);
   if (dayColumns.length === 0) return null;
-  const rows = findPanels(cells, dayColumns).flatMap((panel) => readDayRows(panel, context));
-  const readings = rows.map((row) => row.reading);
-  const days = alignDays(readings, context);
-  const drafts = rows.flatMap((row, index) => extractRow(row, days[index], cells));
-  const needsTopic = drafts.length === 0 && context.topic;
+  const panels = findPanels(cells, dayColumns);
+  const days = panels.flatMap(readPanel);
+  const headerCells = panels
+    .flatMap(getHeaderCells)
+    .filter(({ text }) => text.length <= MAX_MARK_LENGTH);
   return {
-    drafts: needsTopic ? createTopicDrafts(rows, days, context.topic) : drafts,
-    usedCells: rows.flatMap(listUsedCells)
+    runs: [days],
+    usedCells: [...dayColumns.flat(), ...headerCells, ...days.flatMap((day) => day.usedCells)]
   };
 }

@@ -1,5 +1,5 @@
 import { calculateMedian, countMatches, findMaximum } from "../../collections.js";
-import { DAYS_PER_WEEK, SCHOOL_DAYS_PER_WEEK, parseWeekday } from "../grammar/weekdays.js";
+import { DAYS_PER_WEEK, SCHOOL_DAYS_PER_WEEK, parseWeekday } from "../../japanese/weekdays.js";
 import { countConsecutiveDays, isMonthRow, readGridCell } from "./dayCell.js";
 
 // The weekdays, and sometimes a column of notes.

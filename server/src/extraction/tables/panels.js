@@ -1,6 +1,7 @@
-import { parseMonthHeading } from "../grammar/headings.js";
-import { containsCenterX } from "../text/boxes.js";
-import { sharesRow } from "./cells.js";
+import { shiftMonth } from "../../candidates/resolveDate.js";
+import { parseMonthHeading } from "../../japanese/headings.js";
+import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
+import { DAY_HEADER } from "../../japanese/tableHeaders.js";
 import { parseMonthCell } from "./dayCell.js";
 
 // A panel is `{ dayCells, cells }`, one run of days with the cells that describe them: a whole
@@ -15,6 +16,21 @@ const NUMBER = /^\d{1,2}$/;
 export const getHeaderCells = ({ cells, dayCells }) =>
   cells.filter((cell) => cell.rowIndex < dayCells[0].rowIndex);
 
+/** A header that was misread has the month that its position among the other headers implies. */
+function listPlannerMonths(cells, monthHeaders) {
+  const [first] = monthHeaders;
+  const headers = cells
+    .filter(({ rowIndex, box }) => rowIndex === first.rowIndex && box.width > first.box.width / 2)
+    .filter(({ text }) => !DAY_HEADER.test(text));
+  return headers.map((header, index) => ({
+    box: header.box,
+    rowIndex: header.rowIndex,
+    month:
+      parseMonthCell(header) ?? shiftMonth(parseMonthCell(first), index - headers.indexOf(first)),
+    isGuessed: parseMonthCell(header) === null
+  }));
+}
+
 export function findPanels(cells, dayColumns) {
   const createPanel = (dayCells, box) => ({
     dayCells,
@@ -25,7 +41,10 @@ export function findPanels(cells, dayColumns) {
     dayColumns.length <= MAX_PLANNER_DAY_COLUMN_COUNT &&
     monthHeaders.length > dayColumns.length + 1;
   if (isPlanner) {
-    return monthHeaders.map((header) => createPanel(dayColumns[0], header.box));
+    return listPlannerMonths(cells, monthHeaders).map(({ box, ...monthMarker }) => ({
+      ...createPanel(dayColumns[0], box),
+      monthMarker
+    }));
   }
   return dayColumns.map((dayCells, index) => {
     const left = index === 0 ? 0 : dayCells[0].box.x;
@@ -36,6 +55,7 @@ export function findPanels(cells, dayColumns) {
 
 /** Lists `{ rowIndex, month }` for the panel's band rows and the cells of its month column. */
 export function listMonthMarkers(panel) {
+  if (panel.monthMarker) return [panel.monthMarker];
   const monthColumnIndex = getHeaderCells(panel).find((cell) => cell.text === "月")?.columnIndex;
   const readMonth = (cell) => {
     if (cell.columnIndex === monthColumnIndex && MONTH_NUMBER.test(cell.text)) {

@@ -1,9 +1,9 @@
 import { countMatches } from "../../collections.js";
-import { isItemList } from "../grammar/items.js";
-import { getCenterX } from "../text/boxes.js";
-import { joinTexts } from "../text/passages.js";
-import { hasEventEnding } from "../vocabulary/words.js";
-import { getHeaderRole } from "./fieldRoles.js";
+import { isItemList } from "../../japanese/itemLists.js";
+import { getCenterX } from "../../document/structure/boxes.js";
+import { joinTexts } from "../../document/passages.js";
+import { hasEventEnding } from "../../japanese/words.js";
+import { getHeaderRole } from "../../japanese/tableHeaders.js";
 
 // Shorter text that ends like an event is a subject, such as 社会.
 const MIN_TITLE_LENGTH = 3;
@@ -19,10 +19,10 @@ function inferRole(cells, canBeTitle) {
 
 function getRowRole(label, cells, isFirstRow) {
   const role = getHeaderRole(label);
-  if (role === null) return inferRole(cells, isFirstRow) ?? "ignored";
+  if (role === null) return inferRole(cells, isFirstRow) ?? "lessons";
   // A 連絡 row often holds the events or the items; a 時刻 row holds dismissal times.
   if (role === "note") return inferRole(cells, true) ?? role;
-  return role === "time" ? "ignored" : role;
+  return role === "time" ? "dismissal" : role;
 }
 
 /** Returns the `{ cell, role }` fields of a weekly plan, whose rows have the labels. */

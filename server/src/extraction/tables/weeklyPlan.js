@@ -1,19 +1,18 @@
+import { setDay } from "date-fns";
 import { countMatches } from "../../collections.js";
-import { alignDays } from "../dates/alignDays.js";
-import { SCHOOL_DAYS_PER_WEEK, isWeekday } from "../grammar/weekdays.js";
-import { containsCenterX } from "../text/boxes.js";
-import { joinPassages } from "../text/passages.js";
-import { groupCells } from "./cells.js";
+import { SCHOOL_DAYS_PER_WEEK, isWeekday, parseWeekday } from "../../japanese/weekdays.js";
+import { containsCenterX } from "../../document/structure/boxes.js";
+import { joinPassages } from "../../document/passages.js";
 import {
   UNREAD_DAY,
   countConsecutiveDays,
+  groupCells,
   isMonthRow,
   parseMonthCell,
   readDay,
   readWeekday
 } from "./dayCell.js";
-import { createDayDrafts } from "./dayDrafts.js";
-import { getHeaderRole, readFields } from "./fieldRoles.js";
+import { getHeaderRole } from "../../japanese/tableHeaders.js";
 import { assignRowRoles } from "./rowRoles.js";
 
 const MIN_DAY_COUNT = 3;
@@ -37,7 +36,7 @@ function isDateRow(row, index, rows) {
   const readings = row.flatMap((cell) => readHeader(cell).reading ?? []);
   if (readings.length < MIN_DAY_COUNT || isMonthRow(row)) return false;
   if (countConsecutiveDays(readings.map(({ day }) => day)) === 0) return false;
-  const fullDateCount = countMatches(readings, ({ mention, weekday }) => mention || weekday);
+  const fullDateCount = countMatches(readings, ({ expression, weekday }) => expression || weekday);
   const isBesideWeekdays = isWeekdayRow(rows[index - 1]) || isWeekdayRow(rows[index + 1]);
   return fullDateCount >= MIN_FULL_DATE_COUNT || isBesideWeekdays;
 }
@@ -51,34 +50,50 @@ function removeLabelCells(dateRow) {
   return dateRow.slice(Math.min(firstDayIndex, maxLabelCount));
 }
 
-function extractWeek([dateRow, ...otherRows], weekdayRow, context) {
+function readWeek([dateRow, ...otherRows], weekdayRow) {
   const columns = removeLabelCells(dateRow);
-  const headers = columns.map(readHeader);
-  const readings = columns.map((column, index) => {
+  const fields = assignRowRoles(
+    otherRows.filter((row) => row !== weekdayRow),
+    columns
+  );
+  return columns.map((column) => {
+    const { reading, titleRows } = readHeader(column);
     const weekdayCell = weekdayRow?.find((cell) => containsCenterX(column.box, cell.box));
-    const weekday = weekdayCell && readWeekday(weekdayCell);
+    const headerField = { cell: { ...column, rows: titleRows }, role: "title" };
+    const ownFields = fields.filter(({ cell }) => containsCenterX(cell.box, column.box));
     return {
-      ...(headers[index].reading ?? UNREAD_DAY),
-      ...weekday,
-      step: 1,
-      headingMonth: context.month
+      reading: {
+        ...(reading ?? UNREAD_DAY),
+        ...(weekdayCell && readWeekday(weekdayCell)),
+        step: 1
+      },
+      dayPassage: column,
+      fieldRows: [[headerField, ...ownFields]]
     };
   });
-  const bodyRows = otherRows.filter((row) => row !== weekdayRow);
-  const fields = assignRowRoles(bodyRows, columns);
-  return alignDays(readings, context).flatMap((day, index) => {
-    const column = columns[index];
-    const headerField = { cell: { ...column, rows: headers[index].titleRows }, role: "title" };
-    const content = readFields([
-      headerField,
-      ...fields.filter(({ cell }) => containsCenterX(cell.box, column.box))
-    ]);
-    return createDayDrafts({
-      day,
-      ...content,
-      passages: [column.rows[0], ...content.passages].filter(Boolean)
-    });
+}
+
+/** A timetable may head its columns with weekdays only, and print the week's dates in its title. */
+function readUndatedWeek(rows, { weekDay }) {
+  const headerIndex = rows.findIndex(isWeekdayRow);
+  if (!weekDay || headerIndex === -1 || isWeekday(rows[headerIndex][0].text)) return null;
+  const columns = rows[headerIndex].filter((cell) => isWeekday(cell.text));
+  const fields = assignRowRoles(rows.slice(headerIndex + 1), columns);
+  const days = columns.map((column) => {
+    const date = setDay(weekDay, parseWeekday(column.text), { weekStartsOn: 1 });
+    return {
+      reading: {
+        ...UNREAD_DAY,
+        month: date.getMonth() + 1,
+        day: date.getDate(),
+        ...readWeekday(column),
+        step: 1
+      },
+      dayPassage: column,
+      fieldRows: [fields.filter(({ cell }) => containsCenterX(cell.box, column.box))]
+    };
   });
+  return { runs: [days], usedCells: rows.flat() };
 }
 
 /** A month calendar also has rows of dates, but no column of labels before its weekdays. */
@@ -93,14 +108,15 @@ function isMonthCalendar(rows, dateRowIndexes) {
   return weekCount > MAX_UNLABELED_WEEK_COUNT && !rows.some(([cell]) => isLabel(cell));
 }
 
-/** Extracts a timetable with one column a day, and labeled rows such as 行事 and 持ち物. */
-export function extractWeeklyPlan(cells, context) {
+/** Reads a timetable with one column a day, and labeled rows such as 行事 and 持ち物. */
+export function readWeeklyPlan(cells, page) {
   const rows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_DAY_COUNT);
   const dateRowIndexes = rows.flatMap((row, index) => (isDateRow(row, index, rows) ? [index] : []));
-  if (dateRowIndexes.length === 0 || isMonthCalendar(rows, dateRowIndexes)) return null;
-  const drafts = dateRowIndexes.flatMap((rowIndex, weekIndex) => {
+  if (dateRowIndexes.length === 0) return readUndatedWeek(rows, page);
+  if (isMonthCalendar(rows, dateRowIndexes)) return null;
+  const runs = dateRowIndexes.map((rowIndex, weekIndex) => {
     const weekdayRow = [rows[rowIndex + 1], rows[rowIndex - 1]].find(isWeekdayRow);
-    return extractWeek(rows.slice(rowIndex, dateRowIndexes[weekIndex + 1]), weekdayRow, context);
+    return readWeek(rows.slice(rowIndex, dateRowIndexes[weekIndex + 1]), weekdayRow);
   });
-  return { drafts, usedCells: rows.flat() };
+  return { runs, usedCells: rows.flat() };
 }

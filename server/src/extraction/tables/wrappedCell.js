@@ -1,18 +1,13 @@
-import { isAudienceOnly } from "../grammar/audience.js";
-import { parseItemList } from "../grammar/items.js";
-import { splitAtItemsLabel } from "../grammar/labels.js";
-import { LEADING_REMARK_MARK, hasOpenBracket, isSentence } from "../grammar/phrases.js";
-import { isTitleSuffix } from "../grammar/segments.js";
-import { containsStartTime, removeTimes } from "../grammar/times.js";
-import { getRight } from "../text/boxes.js";
-import {
-  EVENT_WORDS,
-  ITEM_WORDS,
-  coversRange,
-  endsWithWord,
-  findWords,
-  hasEventEnding
-} from "../vocabulary/words.js";
+import { splitSequence } from "../../collections.js";
+import { joinPassages, joinTexts } from "../../document/passages.js";
+import { getRight } from "../../document/structure/boxes.js";
+import { isAudienceOnly } from "../../japanese/audience.js";
+import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
+import { parseLabel } from "../../japanese/labels.js";
+import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
+import { containsStartTime, removeTimes } from "../../japanese/times.js";
+import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
+import { TITLE_SUFFIX } from "../parseRow.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
@@ -20,74 +15,59 @@ const MAX_WRAP_MARGIN = 2;
 const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
 // A bracket, a long vowel mark or a small kana: "ート"
 const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
-const SUBORDINATE_MARK = /^[※*●・]/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
-const isLeadingTime = (text) => containsStartTime(text) && isTimeOnly(text);
 
-function reachesBorder(row, cellBox) {
-  return getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
-}
+const reachesBorder = (row, cellBox) =>
+  getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
 
 /** Tells whether a listed word starts in `first` and ends in `second`. */
 function splitsWord(first, second, words) {
-  return findWords(first + second, words).some((match) =>
-    coversRange(match, first.length - 1, first.length + 1)
+  return findWords(first + second, words).some(
+    ({ word, index }) => index < first.length && index + word.length > first.length
   );
 }
 
-function continuesTitle(previous, row, cellBox) {
-  if (hasOpenBracket(previous.text) || UNFINISHED_TITLE.test(previous.text)) return true;
-  if (BULLET.test(row.text) || splitAtItemsLabel(row.text).leadingText === "") return false;
-  if (isTimeOnly(row.text) || isTimeOnly(previous.text)) return false;
-  if (isTitleSuffix(row.text) || isAudienceOnly(row.text) || isAudienceOnly(previous.text)) {
-    return true;
-  }
-  const isFull = reachesBorder(previous, cellBox);
-  if (splitsWord(previous.text, row.text, EVENT_WORDS)) {
-    return isFull || !EVENT_WORDS.has(previous.text);
-  }
+function continuesTitle(text, nextText, isFull) {
+  if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
+  if (BULLET.test(nextText) || isTimeOnly(nextText)) return false;
+  if (isTimeOnly(text)) return containsStartTime(text);
+  if (TITLE_SUFFIX.test(nextText) || isAudienceOnly(nextText) || isAudienceOnly(text)) return true;
+  if (splitsWord(text, nextText, EVENT_WORDS)) return isFull || !EVENT_WORDS.has(text);
   if (!isFull) return false;
-  if (isSentence(row.text)) return true;
-  return (
-    !hasEventEnding(previous.text) && !previous.text.endsWith(")") && !EVENT_WORDS.has(row.text)
+  if (hasEventEnding(text) || text.endsWith(")")) return false;
+  return isSentence(nextText) || !EVENT_WORDS.has(nextText);
+}
+
+function continuesItem(text, nextText, isFull) {
+  if (BULLET.test(nextText)) return false;
+  if (CANNOT_START_ITEM.test(nextText) || hasOpenBracket(text)) return true;
+  const isLastComplete = isKnownItem(text);
+  if (splitsWord(text, nextText, ITEM_WORDS)) return isFull || !isLastComplete;
+  return isFull && !isLastComplete && !ITEM_WORDS.has(parseItemList(nextText)[0]);
+}
+
+function joinRows(rows, cellBox, continues) {
+  const groups = splitSequence(
+    rows,
+    (group, row) => !continues(joinTexts(group, ""), row.text, reachesBorder(group.at(-1), cellBox))
   );
+  return groups.map((group) => joinPassages(group, ""));
 }
 
-function continuesItem(previous, row, cellBox) {
-  if (BULLET.test(row.text)) return false;
-  if (CANNOT_START_ITEM.test(row.text)) return true;
-  const isLastComplete = endsWithWord(previous.text, ITEM_WORDS);
-  const isFull = reachesBorder(previous, cellBox);
-  if (splitsWord(previous.text, row.text, ITEM_WORDS)) return isFull || !isLastComplete;
-  const isNextComplete = ITEM_WORDS.has(parseItemList(row.text)[0]);
-  return !isLastComplete && !isNextComplete && (isFull || hasOpenBracket(previous.text));
-}
-
-/** Returns the text of an item cell as one list, with wrapped items rejoined. */
+/** Returns the lines of an item cell, with wrapped items rejoined. */
 export function joinItemRows(rows, cellBox) {
-  let text = "";
-  rows.forEach((row, index) => {
-    // Under check boxes, a row with any other mark is a remark about the item above it.
-    const remarkMark = text.startsWith("□") ? SUBORDINATE_MARK : LEADING_REMARK_MARK;
-    if (index > 0 && remarkMark.test(row.text)) return;
-    const isWrapped = index === 0 || continuesItem({ ...rows[index - 1], text }, row, cellBox);
-    text += isWrapped ? row.text : ` ${row.text}`;
-  });
-  return text;
+  const lines = joinRows(rows, cellBox, continuesItem);
+  // Under check boxes, a line with any other mark is a remark about the item above it.
+  const hasCheckBoxes = lines[0].text.startsWith("□");
+  return lines.filter(({ text }) => !hasCheckBoxes || text.startsWith("□") || !BULLET.test(text));
 }
 
-/** Returns one text for each event of a cell. A line break alone is not an event boundary. */
+/** Returns one line for each event of a cell, and one for its items. A line break is no boundary. */
 export function joinTitleRows(rows, cellBox) {
-  const labelIndex = rows.findIndex((row) => splitAtItemsLabel(row.text).itemText !== null);
-  const titleRows = labelIndex === -1 ? rows : rows.slice(0, labelIndex);
-  const texts = [];
-  titleRows.forEach((row, index) => {
-    const previous = index > 0 ? { ...rows[index - 1], text: texts.at(-1) } : null;
-    if (previous && continuesTitle(previous, row, cellBox)) texts.push(texts.pop() + row.text);
-    else if (previous && isLeadingTime(previous.text)) texts.push(`${texts.pop()} ${row.text}`);
-    else texts.push(row.text);
-  });
-  return labelIndex === -1 ? texts : [...texts, joinItemRows(rows.slice(labelIndex), cellBox)];
+  const labelIndex = rows.findIndex((row) => parseLabel(row.text)?.name === "items");
+  if (labelIndex === -1) return joinRows(rows, cellBox, continuesTitle);
+  const items = joinPassages(joinItemRows(rows.slice(labelIndex), cellBox), " ");
+  return [...joinRows(rows.slice(0, labelIndex), cellBox, continuesTitle), items];
 }

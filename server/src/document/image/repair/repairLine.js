@@ -1,0 +1,101 @@
+import { calculateSum } from "../../../collections.js";
+import { CERTAIN_CONFIDENCE, ILLEGIBLE_CONFIDENCE } from "../../document.js";
+import { applyRule, normalizeSpelling, normalizeWidth } from "../../passages.js";
+import { repairMarks } from "./repairMarks.js";
+import { repairWords } from "./repairWords.js";
+
+// Each weekday, then the characters that it is misread as.
+const MISREAD_WEEKDAYS = [
+  "日曰目旦昌晶H",
+  "月用有朋肌",
+  "火炎人大灭",
+  "水氷永求",
+  "木本未末森",
+  "金全侖釜",
+  "土士寺圭上二+±"
+];
+const WEEKDAY_RULES = MISREAD_WEEKDAYS.map(([weekday, ...misreadings]) => [
+  new RegExp(`(?<=\\d日? ?\\()[${misreadings.join("")}](?=\\))|^[${misreadings.join("")}]$`, "g"),
+  weekday
+]);
+
+// Each rule rewrites text that no sheet prints. They apply in order.
+const BRACKET_RULES = [
+  [/\{|[〈《]\(|[〈《]{2}(?=.\))/g, "("],
+  [/\}|(?<=\([^()〈《<]{1,40})[〉》](?![^(]{0,40}\))/g, ")"],
+  [/(?<=\d日?) ?[([<〈【Cて]([月火水木金土日])[)\]>〉】」!]/g, "($1)"],
+  // A lost bracket: "9日(水", then "9日水)"
+  [/(?<=\d日?)\(([月火水木金土日](?![^(]{0,4}\))|[^\d()](?=[~〜]\d))/g, "($1)"],
+  [/(?<=\d日) ?て?([月火水木金土日]|(?<=月\d\d?日て?)[^\d()迄頃~〜])\)/g, "($1)"]
+];
+const WORD_RULES = [
+  [/[今合念信叙](?=和 ?\d{1,2} ?年)/g, "令"],
+  [/(?<=[年時期週])[問聞閒](?![題い合])/g, "間"],
+  [/(?<=\d)和年/g, "年"],
+  [/^(?:\/\/|′′|")$/g, "〃"],
+  [/(?<=\d ?下)[槻枚核検桜]/g, "校"],
+  [/(?<![ァ-ヶー])[メルンヌXx×/ゞ乄](?=切(?![れっら手符]))/g, "〆"],
+  [/(?<![ァ-ヶー])[ー―-](?=斉|輪車|年生)/g, "一"],
+  [/[特待侍](?=ち[物牧])/g, "持"],
+  [/(?<=持ち)牧/g, "物"],
+  [/□(?=[ーッ]|グ)/g, "ロ"],
+  [/(?<=図)エ/g, "工"],
+  [/(?<=\d)\.(?=\d{3}円)/g, ","]
+];
+const DIGIT_RULES = [
+  // A 1 read as a stroke, before a unit or another digit of a date: l2月
+  [
+    /(?<![A-Za-z])[lI|!](?= ?[lI|!\dOo]{0,2} ?(?:[月日年]|学[期年]|[:/] ?[\dlI|]|\([月火水木金土日]))/g,
+    "1"
+  ],
+  // The same after a digit, or in a number that stands alone: 2l日, l4
+  [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])|^[lI|!](?=\d$)/g, "1"],
+  [/(?<=\d[:/ ]?)[Oo〇]{1,3}(?![A-Za-z])/g, (letters) => "0".repeat(letters.length)],
+  [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
+  [/(?<=\d);(?=\d\d)/g, ":"],
+  // Small 月 and 日 between the large digits of a poster: 6且12g
+  [/(?<!\d)(1[0-2]|[1-9])[且』]([123]?\d)(?![\d日(])[^\d ]{0,4}/g, "$1月$2日"],
+  // A slash read as kana, read as 7, or lost: 9ノ13, 1/712(水), 1119(金)
+  [/(?<=\d)(?:[ノンプメ/]{2,3}|[ノンプメ])(?=\d)/g, "/"],
+  [/(?<![\d/月:])(1[0-2]|[1-9])(?:\/?7)?([12]\d|3[01])(?=\([月火水木金土日]\))/g, "$1/$2"],
+  // A dismissal time without its colon, as in 1340下校
+  [/(?<!\d)(1\d)['.・]?([0-5]\d)(?= ?下校)/g, "$1:$2"],
+  // A dismissal time with a digit lost is removed, so that it is not read as a day: 13:4下校
+  [/(?<![\d:])(?!\d{1,2}:\d\d ?下校)\d[\d:'.]{1,5} ?下校/g, " 下校 "],
+  // A circled number before a date, read as a digit: ①6月3日
+  [/(?<=^| )(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d|令和))/g, ""]
+];
+const RANGE_RULES = [
+  // A wave dash read as a kana or dots: "9日へ11日", then "9:00ー"
+  [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー一へ.~-]{1,4} ?(?=\d|午[前後])(?<!\d\.)/g, "〜"],
+  [/(?<=:\d\d)(?:[ー一へ]|\.{2,4})(?= |$)|(?<=\d)\.{3}(?=\d)/g, "〜"],
+  // A lost wave dash: 9:0011:00, then 9日(水)11日(金)
+  [/(?<=:\d\d)(?=\d{1,2}:\d\d)/g, "〜"],
+  [/(?<=\([月火水木金土日]\))(?=\d{1,2}日?\([月火水木金土日]\))/g, "〜"]
+];
+const RULES = [...BRACKET_RULES, ...WEEKDAY_RULES, ...WORD_RULES, ...DIGIT_RULES, ...RANGE_RULES];
+
+const MEANINGFUL_CHARACTER = /[\p{L}\d〜○〇〃]/u;
+// One dash of a dashed frame, read as a letter.
+const FRAME_DASH = /^[lI]$/;
+const NEVER_NOISE = /\d[月日/:]|切|^(?:\d\d?|[月火水木金土日〃])$|^[ぁ-ヶー一-龠]{3,}$/;
+
+/** Normalizes a recognized line and repairs its misread characters. Exact text is only normalized. */
+export function repairLine(line) {
+  const passage = normalizeWidth(line);
+  if (passage.confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)) {
+    return normalizeSpelling(passage);
+  }
+  const repaired = RULES.reduce(
+    (result, rule) => applyRule(result, rule, CERTAIN_CONFIDENCE),
+    repairMarks(passage)
+  );
+  return repairWords(normalizeSpelling(repaired));
+}
+
+/** Tells whether a repaired line is probably an illustration or a stain read as characters. */
+export function isNoise({ text, confidences }) {
+  if (!MEANINGFUL_CHARACTER.test(text) || FRAME_DASH.test(text)) return true;
+  const meanConfidence = calculateSum(confidences, Number) / confidences.length;
+  return meanConfidence < ILLEGIBLE_CONFIDENCE && !NEVER_NOISE.test(text);
+}

@@ -1,0 +1,61 @@
+import { calculateMedian, countMatches, splitSequence } from "../../collections.js";
+import { isDateOnly } from "../../japanese/dates.js";
+import { applyRule, joinPassages, joinRow } from "../passages.js";
+import { groupByRow, sharesRow } from "./boxes.js";
+import { classifyParagraphs } from "./headings.js";
+import { joinWrappedLines } from "./paragraphs.js";
+import { sortInReadingOrder } from "./readingOrder.js";
+import { joinRowFragments } from "./rows.js";
+import { findUnruledTables } from "./unruledTables.js";
+
+// A year planner has about 1,500 cells. Anything larger is graph paper or a pattern.
+const MAX_CELL_COUNT = 2000;
+const MIN_DAY_LIST_LENGTH = 3;
+const EMPTY_PASSAGE = { text: "", confidences: [], boundingBox: null, isLayoutUncertain: false };
+
+/** Turns whole lines, and any tables among them, into blocks. They are already in reading order. */
+export function buildTextBlocks(lines, bodyLineHeight = 1) {
+  return classifyParagraphs(joinWrappedLines(lines), bodyLineHeight);
+}
+
+function isDayList({ lines }) {
+  const dayCount = countMatches(lines, ({ text }) => isDateOnly(text) || /^\d\d?$/.test(text));
+  return dayCount >= MIN_DAY_LIST_LENGTH && dayCount > groupByRow(lines).length / 2;
+}
+
+/** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */
+function mergeDayLists(cells) {
+  const isBesideDayList = ([firstCell], cell) =>
+    sharesRow(firstCell, cell) && isDayList(firstCell) && !isDayList(cell);
+  const groups = splitSequence(cells, (group, cell) => !isBesideDayList(group, cell));
+  return groups.map((group) => ({ ...group[0], lines: group.flatMap((cell) => cell.lines) }));
+}
+
+function buildCell({ lines, ...cell }, bodyLineHeight) {
+  const rows = groupByRow(lines).map(joinRow);
+  const passage = rows.length > 0 ? applyRule(joinPassages(rows, ""), [/ /g, ""]) : EMPTY_PASSAGE;
+  const blocks = buildTextBlocks(sortInReadingOrder(joinRowFragments(lines)), bodyLineHeight);
+  return { ...passage, ...cell, rows, blocks };
+}
+
+function buildTable({ box, cells }, bodyLineHeight) {
+  const sortedCells = cells.toSorted(
+    (a, b) => a.rowIndex - b.rowIndex || a.columnIndex - b.columnIndex
+  );
+  return {
+    type: "table",
+    box,
+    cells: mergeDayLists(sortedCells).map((cell) => buildCell(cell, bodyLineHeight))
+  };
+}
+
+/** Turns the `lines` (passages) and the `ruledTables` of a page into blocks in reading order. */
+export function buildBlocks(lines, ruledTables) {
+  const bodyLineHeight = calculateMedian(lines.map(({ lineHeight }) => lineHeight)) ?? Infinity;
+  const unruled = findUnruledTables(lines);
+  const tables = [...ruledTables, ...unruled.tables]
+    .filter(({ cells }) => cells.length <= MAX_CELL_COUNT)
+    .map((table) => buildTable(table, bodyLineHeight));
+  const rows = joinRowFragments(unruled.lines);
+  return buildTextBlocks(sortInReadingOrder([...rows, ...tables]), bodyLineHeight);
+}

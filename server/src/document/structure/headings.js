@@ -1,0 +1,90 @@
+import { calculateMedian } from "../../collections.js";
+import { containsDate, removeDates, startsWithDate } from "../../japanese/dates.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import { canBeHeading, isHeadingText, parseMonthHeading } from "../../japanese/headings.js";
+import { findInlineLabels, parseLabel } from "../../japanese/labels.js";
+import { isSentence, removeBrackets, trimSymbols } from "../../japanese/sentences.js";
+import { removeTimes } from "../../japanese/times.js";
+import { LEGIBLE_CONFIDENCE } from "../document.js";
+import { slicePassage, trimPassage } from "../passages.js";
+import { isDirectlyBelow } from "./boxes.js";
+
+/** From this multiple of the body text's height, a line is in display type. */
+export const DISPLAY_TEXT_SIZE = 1.25;
+const SHORT_LABEL = /^(?:【[^】]{2,5}】|[◆■●○][^ :]{2,5}[ :])./;
+const PLAIN_NAME = /^(?:\(?\d[.) ] ?)?[\p{L}\d「」・]{2,16}$/u;
+// Pieces of pictures are read as symbols and stray letters.
+const WORD = /[ぁ-ヶ一-龠][ぁ-ヶー一-龠]|[A-Z]{3}/;
+// The start of "【遠足】6月9日に行きます" and "☆遠足について 6月9日に行きます"
+const RUN_IN_HEADING =
+  /^(?:【[^】]{2,20}】|\W?\d{1,2}月の.{0,4}(?:予定|行事)\W?(?= )|[^、。 \d]{2,20}について(?=[ :・\d])|[◆■●○◎★☆][^、。 \d:]{2,14}[ :](?=.*。))[ :・]*(?=.{6})/;
+
+/** Splits a paragraph that starts with its heading into the heading and the rest. */
+function splitRunInHeading(passage, isField) {
+  const [heading] = passage.text?.match(RUN_IN_HEADING) ?? [];
+  const isRunIn =
+    heading && !isField(passage.text) && !containsDate(heading) && !canBeHeading(passage.text);
+  if (!isRunIn) return [passage];
+  return [slicePassage(passage, 0, heading.length), slicePassage(passage, heading.length)].map(
+    trimPassage
+  );
+}
+
+/** Tells whether a line gives a date, and leaves the name of the event to the line above. */
+function isUntitledDate(text) {
+  const label = parseLabel(text);
+  if (label) return label.name === "date";
+  const ownText = removeBrackets(
+    removeTimes(removeDates(text.slice(0, findInlineLabels(text)[0])))
+  );
+  return startsWithDate(text) && trimSymbols(ownText) === "";
+}
+
+/** Bold type is invisible to the recognizer, so a plain heading is known by what follows it. */
+function isHeading({ text, confidences, textSize, hasGapAbove }, previousText, nextText) {
+  const label = parseLabel(text);
+  if (label) return label.name === "subject";
+  if (parseMonthHeading(text)) return true;
+  if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
+  if (isHeadingText(text)) return true;
+  if (!canBeHeading(text)) return false;
+  if (textSize >= DISPLAY_TEXT_SIZE) return true;
+  // A line under a date is the title of that date.
+  if (!hasGapAbove && startsWithDate(previousText) && isUntitledDate(previousText)) return false;
+  if (isUntitledDate(nextText)) return true;
+  const startsText = isSentence(nextText) || parseLabel(nextText) !== null;
+  const isBetweenSentences =
+    previousText.endsWith("。") && isSentence(nextText) && PLAIN_NAME.test(text);
+  return (
+    isBetweenSentences ||
+    (startsText && (isEventName(text) || (hasGapAbove && /^\(?\d|^[①-⑳]/.test(text))))
+  );
+}
+
+/** Gives each paragraph the fields of a TextBlock. Tables pass through. */
+export function classifyParagraphs(paragraphs, bodyLineHeight) {
+  // Among 【日時】 and 【場所】, an unknown 【行き方】 with a value is a field too.
+  const labelMarks = paragraphs
+    .filter(({ text = "" }) => parseLabel(text))
+    .map(({ text }) => text[0]);
+  const isField = (text) =>
+    parseLabel(text) !== null || (labelMarks.includes(text[0]) && SHORT_LABEL.test(text));
+  return paragraphs
+    .flatMap((passage) => splitRunInHeading(passage, isField))
+    .map((passage, index, passages) => {
+      if (passage.type === "table") return passage;
+      const [previous, next] = [passages[index - 1], passages[index + 1]];
+      const block = {
+        ...passage,
+        textSize: passage.lineHeight / bodyLineHeight,
+        hasGapAbove:
+          !previous || (previous.box !== passage.box && !isDirectlyBelow(previous, passage))
+      };
+      const isUnknownField = isField(block.text) && !parseLabel(block.text);
+      const type =
+        !isUnknownField && isHeading(block, previous?.text ?? "", next?.text ?? "")
+          ? "heading"
+          : "paragraph";
+      return { ...block, type };
+    });
+}

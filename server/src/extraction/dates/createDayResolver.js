@@ -1,0 +1,142 @@
+import { resolveRange } from "../../candidates/resolveRange.js";
+import { shiftMonth } from "../../candidates/resolveDate.js";
+import { ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../../document/document.js";
+import { listConfusableDays } from "../../document/image/repair/similarity.js";
+import { createPrintedDate } from "../../japanese/dates.js";
+import { resolveRelativeDate } from "../../japanese/relativeDates.js";
+import { matchesWeekday } from "./calendar.js";
+
+// Lower than for other text: a misread weekday is rarely another weekday.
+const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
+// "7月は、5日に"
+const MONTH_BEFORE = /(?<!\d)(1[0-2]|[1-9])月[はの].{0,12}$/;
+const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
+// "28日, 2日" has entered the next month, and "21日, 18日" is only out of order.
+const MIN_MONTH_CHANGE_DROP = 21;
+
+function countFromReference(relativeDate, { referenceDate }) {
+  const date = resolveRelativeDate(relativeDate, referenceDate);
+  const [year, month, day] = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return createPrintedDate({ year, month, day });
+}
+
+/** A row continues the month of the row above it, or else of its heading. */
+function completeRowDate(date, previousDate, { section, page }) {
+  const month = previousDate?.month ?? section.month;
+  if (!month) return completeImpliedDate(date, [page.month], page);
+  const fits = (other) => matchesWeekday({ ...date, month: other }, page);
+  const drop = (previousDate?.day ?? 0) - date.day;
+  const entersNextMonth =
+    date.weekday === null
+      ? drop >= MIN_MONTH_CHANGE_DROP
+      : drop > 0 && !fits(month) && fits(shiftMonth(month, 1));
+  return { date: { ...date, month: shiftMonth(month, Number(entersNextMonth)) } };
+}
+
+/** Takes the first of the likely `months` that the weekday allows. A neighboring month is a guess. */
+function completeImpliedDate(date, months, page) {
+  const options = months.filter(Boolean).map((month) => ({ ...date, month }));
+  const fits = (option) => date.weekday === null || matchesWeekday(option, page);
+  if (options.length === 0 || options.some(fits)) return { date: options.find(fits) ?? date };
+  const neighbors = [1, -1].map((offset) => ({
+    ...date,
+    month: shiftMonth(options[0].month, offset)
+  }));
+  return { date: neighbors.find(fits) ?? options[0], isUncertain: true };
+}
+
+/**
+ * Checks a date against its weekday. On a mismatch, whichever part was not legible is changed, and
+ * the date is uncertain. When every part is legible it stays as printed, and gets a warning later.
+ */
+function checkLegibility(date, { statement: { text, confidences, page }, start, end }) {
+  const getMinimum = (isSelected) =>
+    Math.min(1, ...confidences.slice(start, end).filter((_, index) => isSelected(start + index)));
+  const digitConfidence = getMinimum((index) => /\d/.test(text[index]));
+  const weekdayConfidence = getMinimum((index) => text[index - 1] === "(");
+  if (date.weekday === null) return { date, isUncertain: digitConfidence < ILLEGIBLE_CONFIDENCE };
+  if (date.month === null || matchesWeekday(date, page)) return { date };
+  if (weekdayConfidence < Math.min(digitConfidence, MIN_TRUSTED_WEEKDAY_CONFIDENCE)) {
+    return { date: { ...date, weekday: null }, isUncertain: true };
+  }
+  const days = digitConfidence < LEGIBLE_CONFIDENCE ? listConfusableDays(date.day) : [];
+  const repairedDate = days
+    .map((day) => ({ ...date, day }))
+    .find((other) => matchesWeekday(other, page));
+  return { date: repairedDate ?? date, isUncertain: repairedDate !== undefined };
+}
+
+/** A period for applications is due on its last day. */
+function keepLastDay(day) {
+  const { endDate, lastDay } = day;
+  if (!endDate || !lastDay) return day;
+  return {
+    ...day,
+    date: { ...endDate, month: lastDay.getMonth() + 1 },
+    endDate: null,
+    firstDay: lastDay
+  };
+}
+
+/**
+ * Returns a function that completes the `{ date, endDate }` pairs of each mention, in reading order.
+ * It adds `isUncertain`, and the `firstDay` and `lastDay` as Dates (null when impossible).
+ */
+export function createDayResolver() {
+  // The last date with a month, by paragraph, and for rows also by section.
+  const lastDates = new Map();
+  // The month in which each day number was first printed: "16日の参観" repeats a row of the schedule.
+  const monthsByDay = new Map();
+
+  function completeDate({ date, endDate }, { statement, before }) {
+    const { type, paragraph, section, page } = statement;
+    if (date.isRelative) return { date: countFromReference(date, page) };
+    if (date.month || endDate?.month) return { date };
+    const monthOffset = MONTH_OFFSETS[before.match(/(..)[のは]?、?$/)?.[1]];
+    if (monthOffset !== undefined) {
+      // A newsletter is often handed out before the month that it calls 今月.
+      const referenceMonth = page.referenceDate.getMonth() + 1;
+      const months = page.month ? [page.month] : [referenceMonth, shiftMonth(referenceMonth, 1)];
+      return completeImpliedDate(
+        date,
+        months.map((month) => shiftMonth(month, monthOffset)),
+        page
+      );
+    }
+    if (type === "line")
+      return completeRowDate(date, lastDates.get(paragraph) ?? lastDates.get(section), statement);
+    const months = [
+      Number(before.match(MONTH_BEFORE)?.[1]),
+      monthsByDay.get(date.day),
+      lastDates.get(paragraph)?.month,
+      section.month,
+      page.month
+    ];
+    return completeImpliedDate(date, months, page);
+  }
+
+  return (printedDays, mention) =>
+    printedDays.map((printedDay) => {
+      const { type, paragraph, section, page } = mention.statement;
+      const completed = completeDate(printedDay, mention);
+      const { date, isUncertain } = checkLegibility(completed.date, mention);
+      const { endDate } = printedDay;
+      const range = resolveRange({ date, endDate }, page);
+      if (date.month) {
+        lastDates.set(paragraph, date);
+        if (!monthsByDay.has(date.day)) monthsByDay.set(date.day, date.month);
+        if (type === "line" && mention.role === "event" && !paragraph.block.dayLines)
+          lastDates.set(section, date);
+      }
+      const day = {
+        date,
+        endDate,
+        isUncertain: Boolean(
+          completed.isUncertain || isUncertain || paragraph.block.isDateUncertain
+        ),
+        firstDay: range.dates[0],
+        lastDay: range.lastDate
+      };
+      return mention.role === "deadline" ? keepLastDay(day) : day;
+    });
+}

@@ -1,0 +1,143 @@
+import { differenceInCalendarDays } from "date-fns";
+import { calculateSum } from "../../collections.js";
+import { findDates, isBareDay } from "../../japanese/dates.js";
+import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
+import { combinePatterns } from "../../japanese/patterns.js";
+import { hasOpenBracket } from "../../japanese/sentences.js";
+import { listFeatures } from "../weights.js";
+import { createDayResolver } from "./createDayResolver.js";
+
+/**
+ * A Mention is one date expression, with what its statement says about it.
+ *
+ * @typedef {object} Mention
+ * @property {import("../listStatements.js").Statement} statement
+ * @property {number} start
+ * @property {number} end
+ * @property {string} before The masked text since the previous date.
+ * @property {string} after The masked text up to the next date.
+ * @property {string} rest The masked text up to the end of the statement.
+ * @property {"event" | "deadline" | "rainDate" | "superseded" | "exception"} role
+ * @property {boolean} isCancelled
+ * @property {string[]} doubts Keys of DATE_WEIGHTS.
+ * @property {object[]} days See createDayResolver.
+ */
+
+const RAIN_CONDITION =
+  /予備日|[順再]延日|(?:[雨荒]天|悪天候|天候不良|雨)(?:等|など)?(?:[の、]?(?:場合|際|とき|時)|なら|だったら|順延|延期|が降った)|[(※【]雨天/;
+// In characters.
+const RAIN_CONDITION_REACH = 20;
+// "予備日", "を予備日とします", but not "(予備日6/12)"
+const RAIN_DATE_AFTER = /^ ?(?:\(?予備日\)?$|[はをが]予備日)/;
+const DEADLINE_BEFORE = /(?:締め?切|〆切|しめ[切き]|期限|期日は).{0,5}$|\(以上[^()]*$/;
+const DEADLINE_AFTER = combinePatterns([
+  // "までに", "17時必着", but not "は9時までに登園"
+  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、]|、|!|。|持|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
+  // "の朝に担任へ提出"
+  /^[^、。を]{0,3}に(?:担任[へに])?ご?提出/,
+  // "が申込締切です"
+  /^ ?[がをは]?(?:提出|申し?込み?)?の?(?:締め?切|〆切|期限)(?!.{0,3}§)/
+]);
+// "申込は6/9まで"
+const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
+// A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
+const REPLACED = /^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替)/;
+/** The text after an event's name that calls it off, unless it is under a condition. */
+export const CANCELLATION =
+  /^(?![にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|取りやめ|(?:行い|実施し|開催し)ません)/;
+export const CONDITION =
+  /場合|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
+
+// The first verb is in the past tense: "に遠足へ行きました".
+const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
+// A past tense about the future: "行うことになりました".
+const FUTURE_DECISION =
+  /(?:こと|運び|予定|変更|延期|中止|§)[にと](?:なり|し|いたし)ました|決まりました|決定|[企計]画/;
+const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
+const PAST_PREFIX = /(?:先日|去る|さる|昨年)[の、]?$/;
+// A date that only locates something else: "以降", "に配布した", "に行われた".
+const REFERENCE = combinePatterns([
+  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|発行|分)/,
+  /^に?(?:配[布付]|お配り|お渡し|お知らせ)(?:した|しました|する|の|済)/,
+  /^に(?:行われた|行った|実施した)/
+]);
+// What follows 3日 when it is a date and not a duration: "に", "から"
+const BARE_DAY_PARTICLE = /^(?:[には、]|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
+const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
+const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?[\d①-⑳]?[ (]?$/;
+const BIRTH = /^(?:[ に]?(?:生|う)まれ|生(?![\p{L}]))/u;
+// "21日は通常どおり登校"
+const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも)(?:[どと]おり|通り)/;
+
+function getRole({ before, after, rest, statement }) {
+  const labelName = statement.label?.name;
+  const isConditional = RAIN_CONDITION.test(rest.split("§")[0]);
+  if (labelName === "oldDate" || (REPLACED.test(rest) && !isConditional)) return "superseded";
+  const isRainDate =
+    RAIN_CONDITION.test(before.slice(-RAIN_CONDITION_REACH)) || RAIN_DATE_AFTER.test(rest);
+  if (labelName === "rainDate" || isRainDate) return "rainDate";
+  if (labelName === "deadline" || (DEADLINE_BEFORE.test(before) && statement.type === "sentence"))
+    return "deadline";
+  if (DEADLINE_TOPIC.test(before)) return "deadline";
+  if (statement.type === "sentence") return DEADLINE_AFTER.test(after) ? "deadline" : "event";
+  if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
+    return "deadline";
+  return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
+}
+
+function listDoubts({ before, after, rest, statement, role, days }, printedDay) {
+  const { type, section, page, label } = statement;
+  const isInSentence = type === "sentence";
+  const isBare = isInSentence && !printedDay.date.isRelative && isBareDay(printedDay.date);
+  const isDuration =
+    !BARE_DAY_PARTICLE.test(after) || (printedDay.date.day <= 7 && DURATION_CONTEXT.test(before));
+  const lastDay = days.at(-1).lastDay;
+  return listFeatures({
+    pastReport:
+      PAST_PREFIX.test(before) ||
+      CONTEST_RESULT.test(after) ||
+      (isInSentence && PAST_REPORT.test(rest) && !FUTURE_DECISION.test(rest)),
+    beforeIssue:
+      isInSentence && lastDay && differenceInCalendarDays(lastDay, page.referenceDate) < 0,
+    reference: REFERENCE.test(after) || label?.name === "issueDate",
+    asUsual: AS_USUAL.test(after),
+    duration: isBare && isDuration,
+    bareDay: isBare,
+    superseded: role === "superseded",
+    exception: role === "exception",
+    inHeading: SCHEDULE_HEADING.test(before) || /^の?(?:学習|行事)?予定\W?$/.test(after),
+    birthDate: BIRTH.test(after) || BIRTHDAY_HEADING.test(section.heading?.text ?? "")
+  });
+}
+
+function listMentions(statement, resolveDays) {
+  const { text, maskedText } = statement;
+  return findDates(text).map(({ start, end, days: printedDays }, index, expressions) => {
+    const mention = {
+      statement,
+      start,
+      end,
+      before: maskedText.slice(expressions[index - 1]?.end ?? 0, start),
+      after: maskedText.slice(end, expressions[index + 1]?.start),
+      rest: maskedText.slice(end)
+    };
+    mention.role = getRole(mention);
+    mention.days = resolveDays(printedDays, mention);
+    mention.isCancelled =
+      mention.role === "superseded" ||
+      (statement.type === "sentence" && CANCELLATION.test(mention.rest) && !CONDITION.test(text));
+    mention.doubts = listDoubts(mention, printedDays[0]);
+    return mention;
+  });
+}
+
+/** Gives each statement its `mentions`, and each page its `datedRowCount`. */
+export function addMentions(statements) {
+  const resolveDays = createDayResolver();
+  for (const statement of statements) {
+    statement.mentions = listMentions(statement, resolveDays);
+    if (statement.type === "line" && !statement.label && statement.mentions.length > 0) {
+      statement.page.datedRowCount += calculateSum(statement.mentions, ({ days }) => days.length);
+    }
+  }
+}

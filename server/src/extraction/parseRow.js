@@ -1,0 +1,149 @@
+import { countMatches } from "../collections.js";
+import { isAudienceOnly } from "../japanese/audience.js";
+import { VARIANT_WORD, getBaseName, isEventName } from "../japanese/eventNames.js";
+import { isItemList } from "../japanese/itemLists.js";
+import { combinePatterns } from "../japanese/patterns.js";
+import {
+  hasOpenBracket,
+  hasPredicate,
+  removeBrackets,
+  trimSymbols
+} from "../japanese/sentences.js";
+import { removeTimes } from "../japanese/times.js";
+import { EVENT_WORDS, findWords } from "../japanese/words.js";
+
+// Words that belong to the title after them: "第3回", "2学期".
+const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;
+/** Words that belong to the title before them. */
+export const TITLE_SUFFIX = combinePatterns([
+  // A bracket, or one character
+  /^\(|^.$/,
+  // "申込締切", "申し込み"
+  /^(?:(?:申し?込み?|提出)?(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
+  /^(?:予備日|教室|訓練|検査|[検健]診|大会|練習|開始|終了|最終日|配[布付]|提出|週間|中止|延期|休[園所校館])$/
+]);
+// Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
+const FILLER =
+  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|\P{L}*|.)$/u;
+// One letter may be the first of a letter-spaced title, and digits may be grades.
+const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
+// One of several sessions of an event: "第2回", "後半", "午前の部"
+const SESSION_NAME =
+  /^(?:第?[\d・]+回目?|[前後][半期]|.{0,4}(?:グループ目?|班|の部|地区|方面).{0,1})$/;
+// "雨天決行", "別紙参照", "電話応対時間"
+const REMARK = /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|^予備日なし/;
+/** "於公民館", "体育館", "図書室" */
+export const LOCATION =
+  /^(?:於|場所|会場|@)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
+const SUBJECT =
+  /^.?(?:国語|算数|数学|理科|社会|生活科?|音楽|図工|体育|家庭科?|道徳|書写|英語|外国語|総合|学活|図書|こくご|さんすう|せいかつ|おんがく|ずこう|たいいく|どうとく|しょしゃ|がっかつ|朝の会|帰りの会|朝学習|朝読書|学級活動|[昼中]休み)(?:$|[ (「:・])/;
+export const MENU_HEADING = /献立|こんだて|メニュー/;
+const DISH =
+  /ご[は飯]|パン|牛乳|汁|スープ|サラダ|カレー|うどん|ライス|[煮丼麺]|和え|揚げ|炒め|焼き/g;
+const SPECIAL_ENDING =
+  /(?:テスト|検査|[健検]診|測定|訓練|参観|見学|遠足|[^の]会|[^の計公]式|の日|教室)$/;
+const MIN_ROUTINE_WORD_COUNT = 2;
+// "役員会:会計報告"
+const AGENDA = /^([^:()]+):(?=\D)(.+)/;
+// The position before the 4 in "始業式4時間"
+const LESSON_COUNT_AFTER_EVENT = /(?<=[式会定診査練])(?=\d時間)/;
+// "始業式", "誕生会", but not 生徒会, which starts the names of its events.
+const COMPLETE_EVENT = /.[式査定練診観]$|.(?<!生徒|児童)会$/;
+const MIN_UNLISTED_TITLE_LENGTH = 3;
+const MIN_CONCATENATED_EVENT_LENGTH = 4;
+
+function splitOutsideBrackets(text, separator) {
+  const parts = [];
+  for (const part of text.split(separator)) {
+    if (hasOpenBracket(parts.at(-1) ?? "")) parts[parts.length - 1] += separator + part;
+    else parts.push(part);
+  }
+  return parts;
+}
+
+/** Returns the separator that joins `word` to the segment before it, or null when it starts one. */
+function getJoinSeparator(previousSegment, word) {
+  if (!previousSegment) return null;
+  if (TITLE_SUFFIX.test(word) || previousSegment.length === 1) return "";
+  const isQualified =
+    TITLE_PREFIX.test(previousSegment) || isAudienceOnly(previousSegment) || isAudienceOnly(word);
+  return isQualified ? " " : null;
+}
+
+/** Splits a row at spaces, keeping a grade, a prefix or a suffix with the title it qualifies. */
+function splitSegments(text) {
+  const spacedText = text
+    .replace(LESSON_COUNT_AFTER_EVENT, " ")
+    .replace(/\([ 、・〜]*\)|[:。→【】]/g, " ")
+    .replace(/ +/g, " ");
+  const segments = [];
+  for (const word of splitOutsideBrackets(spacedText, " ")) {
+    if (FILLER.test(word) && !TITLE_FRAGMENT.test(word)) continue;
+    const separator = getJoinSeparator(segments.at(-1), word);
+    segments.push(separator === null ? word : segments.pop() + separator + word);
+  }
+  return segments.map(trimSymbols).filter((segment) => !FILLER.test(segment));
+}
+
+/** Separates two listed events whose narrow space the recognizer lost. */
+function splitConcatenatedEvents(text) {
+  const [first, second] = findWords(text, EVENT_WORDS).slice(-2);
+  const isConcatenated =
+    second?.word.length >= MIN_CONCATENATED_EVENT_LENGTH &&
+    first.index + first.word.length === second.index &&
+    COMPLETE_EVENT.test(first.word) &&
+    !VARIANT_WORD.test(second.word);
+  return isConcatenated ? [text.slice(0, second.index), text.slice(second.index)] : [text];
+}
+
+/** Splits a segment that lists several events. One with ・ stays whole: it is often one title. */
+function splitEventList(text, isExact) {
+  const isEvent = (part) =>
+    isEventName(part) && (part.length >= MIN_UNLISTED_TITLE_LENGTH || EVENT_WORDS.has(part));
+  for (const separator of "、/") {
+    const parts = splitOutsideBrackets(text, separator);
+    if (parts.length > 1 && parts.every(isEvent)) return parts;
+  }
+  return isExact ? [text] : splitConcatenatedEvents(text);
+}
+
+function isRemark(segment) {
+  const text = removeBrackets(segment);
+  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || SESSION_NAME.test(text);
+}
+
+/** Among lessons and dishes, only a listed event or a clear ending is believed. */
+function isSpecialEvent(title) {
+  const name = getBaseName(title);
+  return !SUBJECT.test(name) && (SPECIAL_ENDING.test(name) || EVENT_WORDS.has(name));
+}
+
+/** Tells whether the text lists lessons or dishes, which every day has. */
+export function listsRoutine(text) {
+  const subjectCount = countMatches(text.split(/[ 、・/]|\d/), (word) => SUBJECT.test(word));
+  return Math.max(subjectCount, text.match(DISH)?.length ?? 0) >= MIN_ROUTINE_WORD_COUNT;
+}
+
+/**
+ * Sorts what a row prints beside its date into `titles`, `itemLists` and `remarks`.
+ *
+ * @param {object} [options]
+ * @param {boolean} [options.followsTitle] The day already has a title, so the text may be none.
+ * @param {boolean} [options.isRoutine] The row lists lessons or dishes; only events are titles.
+ * @param {boolean} [options.isExact] No space between two titles can have been lost.
+ */
+export function parseRow(text, { followsTitle = false, isRoutine = false, isExact = false } = {}) {
+  const untimedText = removeTimes(text);
+  const [, name, agenda] = untimedText.match(AGENDA) ?? [];
+  const hasAgenda = name && isEventName(name.trim()) && !isItemList(agenda);
+  const row = { titles: [], itemLists: [], remarks: hasAgenda ? [agenda.trim()] : [] };
+  for (const segment of splitSegments(hasAgenda ? name : untimedText)) {
+    const isDetail = (followsTitle || isRoutine || row.titles.length > 0) && !isEventName(segment);
+    if (isRemark(segment) || (isDetail && LOCATION.test(removeBrackets(segment))))
+      row.remarks.push(segment);
+    else if (isDetail && isItemList(segment)) row.itemLists.push(segment);
+    else row.titles.push(...splitEventList(segment, isExact));
+  }
+  if (isRoutine) row.titles = row.titles.filter((title) => isSpecialEvent(title));
+  return row;
+}

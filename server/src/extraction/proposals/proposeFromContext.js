@@ -1,0 +1,127 @@
+import { DISPLAY_TEXT_SIZE } from "../../document/structure/headings.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import {
+  getHeadingTopic,
+  hasHeadingMark,
+  hasTopicSuffix,
+  removeTopicSuffix
+} from "../../japanese/headings.js";
+import { listFeatures } from "../weights.js";
+import { EXISTS, HELD } from "./proposeFromSentence.js";
+import { isGenericName } from "./scoreTitles.js";
+
+// What follows the subject of a request: "作品展に出品", "申込書を配布", "写真の注文"
+const SUBJECT_MARKER =
+  /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集))/;
+const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
+const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|新しい日|新たな日/;
+
+function listPhrases(statement, isSelected) {
+  return statement.phrases
+    .filter(({ text, end }) => isSelected(text, statement.maskedText.slice(end)))
+    .map(({ text }) => ({
+      name: removeTopicSuffix(text).replace(SUBJECT_SUFFIX, ""),
+      passage: statement
+    }))
+    .filter(({ name }) => !isGenericName(name));
+}
+
+function isPlainHeading({ text, textSize, hasGapAbove }) {
+  const isEmphasized =
+    hasHeadingMark(text) || hasTopicSuffix(text) || textSize >= DISPLAY_TEXT_SIZE;
+  return !isEmphasized && !hasGapAbove && !isEventName(text);
+}
+
+/** A bullet starts a new subject, unless a heading holds the paragraphs together. */
+const getSubjectScope = ({ paragraph, section }) =>
+  section.topic || !paragraph.hasBullet ? section : paragraph;
+
+/**
+ * Creates the memory of what earlier statements have named, from which titles are proposed for
+ * later dates. Events and statements are remembered in reading order.
+ */
+export function createContextProposer() {
+  // Each maps a scope (a page, a section or a paragraph) to its value.
+  const announcements = new Map();
+  const eventNames = new Map();
+  const subjects = new Map();
+  const firstEvents = new Map();
+  const lastEvents = new Map();
+
+  function rememberEvent(entry) {
+    const { page, section } = entry.mentions[0].statement;
+    if (!firstEvents.has(page)) firstEvents.set(page, entry);
+    lastEvents.set(section, entry);
+  }
+
+  function rememberStatement(statement) {
+    const scope = getSubjectScope(statement);
+    const [announcement] = listPhrases(
+      statement,
+      (name, tail) =>
+        HELD.test(tail) || hasTopicSuffix(name) || (EXISTS.test(tail) && isEventName(name))
+    );
+    if (announcement && statement.mentions.length === 0)
+      announcements.set(statement.page, announcement);
+    const eventName = listPhrases(statement, isEventName).at(-1);
+    if (eventName) eventNames.set(scope, eventName);
+    const [subject] = listPhrases(
+      statement,
+      (name, tail) => SUBJECT_MARKER.test(tail) || SUBJECT_SUFFIX.test(name)
+    );
+    if (subject && !subjects.has(statement.paragraph)) subjects.set(statement.paragraph, subject);
+  }
+
+  /** `isUntitled` tells that the date's own line or sentence names nothing. */
+  function propose({ statement, role }, { isUntitled, unrelatedVerb = false }) {
+    const { page, section, paragraph, text, label } = statement;
+    const { heading, topic } = section;
+    const sheetTopic = page.title && getHeadingTopic(page.title.text);
+    const firstSection = firstEvents.get(page)?.mentions[0].statement.section ?? section;
+    const alreadyUsed = role !== "deadline" && firstSection !== section;
+    const announcement = announcements.get(page);
+    const isAnnouncedHere = announcement?.passage.section === section;
+    const inSchedule = !label && lastEvents.get(section)?.titles[0].features.includes("row");
+    const sources = [
+      [
+        topic && { name: topic, passage: heading },
+        { heading: true, plainHeading: topic && isPlainHeading(heading) }
+      ],
+      [
+        sheetTopic && sheetTopic !== topic && { name: sheetTopic, passage: page.title },
+        { sheetTitle: true, alreadyUsed }
+      ],
+      [
+        (isAnnouncedHere || label) && announcement,
+        {
+          announcement: true,
+          announcedField: isAnnouncedHere && label?.name === "date",
+          alreadyUsed: alreadyUsed && !isAnnouncedHere
+        }
+      ],
+      [
+        eventNames.get(getSubjectScope(statement)),
+        { earlierPhrase: true, rescheduled: RESCHEDULING.test(text) }
+      ],
+      [role === "deadline" && subjects.get(paragraph), { paragraphSubject: true }]
+    ];
+    return sources
+      .filter(([proposal]) => proposal)
+      .map(([proposal, conditions]) => ({
+        ...proposal,
+        features: listFeatures({
+          ...conditions,
+          untitledDate: isUntitled,
+          unrelatedVerb,
+          inSchedule
+        })
+      }));
+  }
+
+  return {
+    propose,
+    rememberEvent,
+    rememberStatement,
+    getLastEvent: (section) => lastEvents.get(section)
+  };
+}

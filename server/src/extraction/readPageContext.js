@@ -1,0 +1,187 @@
+import { differenceInCalendarDays, subMonths } from "date-fns";
+import {
+  REIWA_YEAR_OFFSET,
+  createDate,
+  getPrintedYear,
+  resolveDate
+} from "../candidates/resolveDate.js";
+import { findMaximum } from "../collections.js";
+import { LEGIBLE_CONFIDENCE } from "../document/document.js";
+import { getMinConfidence, slicePassage } from "../document/passages.js";
+import { DISPLAY_TEXT_SIZE } from "../document/structure/headings.js";
+import { containsDate, findDates, parseDateNumber, removeDates } from "../japanese/dates.js";
+import { isEventName } from "../japanese/eventNames.js";
+import {
+  canBeHeading,
+  getHeadingTopic,
+  hasTopicSuffix,
+  parseMonthHeading
+} from "../japanese/headings.js";
+import { parseLabel } from "../japanese/labels.js";
+import { isSentence, trimSymbols } from "../japanese/sentences.js";
+import { containsStartTime } from "../japanese/times.js";
+import { parseMonthCell } from "./tables/dayCell.js";
+
+/**
+ * @typedef {object} PageContext
+ * @property {number} sheetIndex The index of the page in the Document.
+ * @property {number} pageIndex
+ * @property {object | null} issueDate The PrintedDate.
+ * @property {Set<object>} issueBlocks The blocks that print it.
+ * @property {Date} referenceDate The issue date, or else the scan date.
+ * @property {number | null} schoolYear Only on an annual plan.
+ * @property {number | null} month The month of the masthead: 6月号.
+ * @property {number} datedRowCount Counted by addMentions.
+ * @property {Date | null} weekDay A day of the week that a timetable is for.
+ * @property {object | null} title The block that heads the sheet.
+ */
+
+// The text beside an issue date: "発行", "第3号", "桜小学校"
+const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
+const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
+const MAX_ISSUE_TEXT_SIZE = 2;
+// Days from the scan date. A sheet can be dated a little ahead.
+const MAX_DAYS_AHEAD = { alone: 7, inMasthead: 45 };
+const MAX_RECENT_ISSUE_DAYS = 90;
+
+// "年間行事予定", "令和9年度 PTA活動計画"
+const ANNUAL_PLAN =
+  /年間.{0,4}(?:予定|計画|行事|スケジュール|カレンダー)|年度\D{0,12}(?:行事|活動|事業)(?:計画|予定)(?!.{0,4}月)|年度\D{0,4}スケジュール/;
+// "令和9年度", "2027年度"
+const SCHOOL_YEAR = /(?:(?:和|R)(?<eraYear>\d{1,2}|元)|(?<year>20\d\d))\)?年度/;
+const MIN_PLAN_MONTH_COUNT = 5;
+const MAX_PLAN_AGE_YEARS = 5;
+// A plan that is handed out in March is for the school year that starts in April.
+const MONTHS_BEFORE_MARCH = 2;
+
+const NEWSLETTER_TITLE = /だより|便り|通信|月号|予定|よてい|献立/;
+const WEEK_TITLE = /(?:予定|よてい|時間割|じかんわり).*〜|〜.*(?:予定|よてい|時間割|じかんわり)/;
+const MASTHEAD_BLOCK_COUNT = 12;
+const WORD = /[ぁ-ヶー一-龠]{3}|[一-龠]{2}/;
+
+/** Returns `{ printedDate, date }` when the block is only an issue date: "令和9年5月31日発行". */
+function parseIssue(block, scanDate) {
+  const expressions = isSentence(block.text) ? [] : findDates(block.text);
+  const [{ date: printedDate, endDate } = {}] = expressions[0]?.days ?? [];
+  const year = printedDate?.month && getPrintedYear(printedDate);
+  const date = year && createDate(year, printedDate.month, printedDate.day);
+  if (!date || endDate || expressions.length > 1) return null;
+
+  const label = parseLabel(block.text);
+  if (label) return label.name === "issueDate" ? { printedDate, date } : null;
+  const otherText = trimSymbols(removeDates(block.text));
+  const isEvent = isEventName(otherText) || containsStartTime(otherText);
+  if (isEvent || NOT_AN_ISSUE.test(otherText) || block.textSize > MAX_ISSUE_TEXT_SIZE) return null;
+  const daysAhead = differenceInCalendarDays(date, scanDate);
+  const isInMasthead = MASTHEAD_TEXT.test(otherText) && !otherText.endsWith("にて");
+  const maxDaysAhead = printedDate.weekday === null ? MAX_DAYS_AHEAD.alone : 0;
+  return daysAhead <= (isInMasthead ? MAX_DAYS_AHEAD.inMasthead : maxDaysAhead)
+    ? { printedDate, date }
+    : null;
+}
+
+/** One misread digit here would move every event by a year, so an old date must be legible. */
+function isTrusted({ block, date }, scanDate) {
+  const isRecent = differenceInCalendarDays(scanDate, date) <= MAX_RECENT_ISSUE_DAYS;
+  return isRecent || getMinConfidence(block, block.text.replace(/\D/g, "")) >= LEGIBLE_CONFIDENCE;
+}
+
+/** The back page of a plan has no title, but its months run in the order of a school year. */
+function listsSchoolYear(tables) {
+  const months = tables.flatMap(({ cells }) => cells.flatMap((cell) => parseMonthCell(cell) ?? []));
+  const crossesApril = months.some((month, index) => month === 4 && months[index - 1] === 3);
+  return new Set(months).size >= MIN_PLAN_MONTH_COUNT && !crossesApril;
+}
+
+/** A year that is absent or implausible is replaced by the current school year. */
+function readSchoolYear(blocks, tables, referenceDate) {
+  const texts = blocks.map(({ text }) => text).filter((text) => !isSentence(text));
+  const title = texts.find((text) => ANNUAL_PLAN.test(text));
+  if (!title && !listsSchoolYear(tables)) return null;
+  const { year, eraYear } =
+    [title ?? "", ...texts].map((text) => text.match(SCHOOL_YEAR)).find(Boolean)?.groups ?? {};
+  const printedYear = year ? Number(year) : parseDateNumber(eraYear) + REIWA_YEAR_OFFSET;
+  const currentYear = subMonths(referenceDate, MONTHS_BEFORE_MARCH).getFullYear();
+  const age = currentYear - printedYear;
+  return age >= -1 && age <= MAX_PLAN_AGE_YEARS ? printedYear : currentYear;
+}
+
+/** Reads the start of the range in "学習予定(6月7日〜11日)". */
+function findWeekDay(blocks, context) {
+  const title = blocks.find(({ text }) => WEEK_TITLE.test(text) && !isSentence(text));
+  const [{ date, endDate } = {}] = findDates(title?.text ?? "")[0]?.days ?? [];
+  return endDate && date.month ? resolveDate(date, context).date : null;
+}
+
+function scoreTitle({ text, textSize, type }, index) {
+  const isWordedAsTitle = NEWSLETTER_TITLE.test(text) || hasTopicSuffix(text);
+  const namesEvent = isEventName(getHeadingTopic(text) ?? "");
+  const isEmphasized = textSize >= DISPLAY_TEXT_SIZE || type === "heading";
+  if (!isWordedAsTitle && !namesEvent && !isEmphasized) return 0;
+  return (
+    2 * isWordedAsTitle + 2 * namesEvent + Math.min(textSize, 3) - index / MASTHEAD_BLOCK_COUNT
+  );
+}
+
+/** The title is the most prominent line above the first date, or a mail's subject. */
+function findTitle(blocks, issueBlocks) {
+  const subject = blocks.find(({ text }) => parseLabel(text)?.name === "subject");
+  if (subject) return slicePassage(subject, parseLabel(subject.text).valueStart);
+  const bodyIndex = blocks.findIndex(
+    (block) => containsDate(block.text) && !issueBlocks.has(block)
+  );
+  // A mark that several headings share is that of articles.
+  const marks = blocks
+    .filter(({ type, text }) => type === "heading" && /^(?:\P{L}|第)/u.test(text))
+    .map(({ text }) => text[0]);
+  const isArticle = ({ text }) => marks.indexOf(text[0]) !== marks.lastIndexOf(text[0]);
+  const options = blocks
+    .slice(0, bodyIndex === -1 ? undefined : bodyIndex)
+    .filter(({ text }) => canBeHeading(text) && WORD.test(text) && !parseLabel(text))
+    .filter((block, index) => index === 0 || !isArticle(block))
+    .map((block, index) => ({ block, score: scoreTitle(block, index) }))
+    .filter(({ score }) => score > 0);
+  const newsletter = options.find(({ block }) => NEWSLETTER_TITLE.test(block.text));
+  return options.length > 0
+    ? (newsletter ?? findMaximum(options, ({ score }) => score)).block
+    : null;
+}
+
+/**
+ * Reads the masthead of a page. A page with an issue date starts a new sheet, and a back page
+ * continues the one before it.
+ *
+ * @returns {PageContext}
+ */
+export function readPageContext(page, previousContext, scanDate) {
+  const tables = page.blocks.filter(({ type }) => type === "table");
+  const textBlocks = page.blocks.filter(({ type }) => type !== "table");
+  const blocks = [
+    ...textBlocks,
+    ...tables.flatMap(({ cells }) => cells.flatMap((cell) => cell.blocks))
+  ];
+  const issues = blocks
+    .map((block) => ({ block, ...parseIssue(block, scanDate) }))
+    .filter(({ date }) => date);
+  const issue = issues.find((option) => isTrusted(option, scanDate));
+  const issueBlocks = new Set(issues.map(({ block }) => block));
+  const isBackPage = !issue && previousContext?.pageIndex !== page.pageIndex;
+  const inherited = (isBackPage && previousContext) || {};
+  const referenceDate = issue?.date ?? inherited.referenceDate ?? scanDate;
+  const mastheadMonths = blocks
+    .toSorted((a, b) => a.box.y - b.box.y)
+    .slice(0, MASTHEAD_BLOCK_COUNT)
+    .map(({ text }) => parseMonthHeading(text));
+  return {
+    sheetIndex: (previousContext?.sheetIndex ?? -1) + 1,
+    pageIndex: page.pageIndex,
+    issueDate: issue?.printedDate ?? null,
+    issueBlocks,
+    datedRowCount: 0,
+    referenceDate,
+    schoolYear: inherited.schoolYear ?? readSchoolYear(blocks, tables, referenceDate),
+    month: mastheadMonths.find(Boolean) ?? inherited.month ?? null,
+    weekDay: findWeekDay(textBlocks, { referenceDate }),
+    title: findTitle(textBlocks, issueBlocks)
+  };
+}

@@ -1,0 +1,169 @@
+import { WEEKDAY_NAMES } from "../../candidates/printedSheet.js";
+import { getPrintedYear } from "../../candidates/resolveDate.js";
+import { countMatches } from "../../collections.js";
+import { applyRule, joinPassages, joinTexts } from "../../document/passages.js";
+import { findDates, removeDates } from "../../japanese/dates.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import { isItemList } from "../../japanese/itemLists.js";
+import { parseLabel } from "../../japanese/labels.js";
+import { hasPredicate } from "../../japanese/sentences.js";
+import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
+import { MENU_HEADING, listsRoutine, parseRow } from "../parseRow.js";
+import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
+
+const TITLE_ROLES = ["title", "menu", "lessons"];
+// "○" or "要" in a 弁当 column
+const CIRCLE = /^[○〇◯Oo0要]$/;
+// The end of an event that starts on the row's day: "宿泊学習 〜6/18", "作品展(16日まで)"
+const PERIOD_END = /〜$|\($/;
+const NOT_A_PERIOD = /締|〆|提出|開始|始ま|までに/;
+
+/** Returns `passage` with a text that was not recognized, and so is certain. */
+const replaceText = (passage, text) => ({
+  ...passage,
+  text,
+  confidences: Array(text.length).fill(1)
+});
+
+const addLabel = (label, passage) => joinPassages([replaceText(passage, label), passage], ":");
+
+function formatDate(date) {
+  const { month, day, weekday } = date;
+  const year = getPrintedYear(date);
+  const weekdayText = weekday === null ? "" : `(${WEEKDAY_NAMES[weekday]})`;
+  return `${year ? `${year}年` : ""}${month ? `${month}月` : ""}${day}日${weekdayText}`;
+}
+
+/** Formats the aligned date, with the other days that its cell prints. */
+function formatDays({ date, reading }) {
+  const [first = {}, ...others] = reading.expression?.days ?? [];
+  const { year = null, eraYear = null } = first.date ?? {};
+  return [{ ...first, date: { ...date, year, eraYear } }, ...others]
+    .map((day) => [day.date, day.endDate].filter(Boolean).map(formatDate).join("〜"))
+    .join("・");
+}
+
+/** Puts the day before a title. A title that ends a period extends the day to a range. */
+function createDatedLine(day, title) {
+  const [expression] = findDates(title.text);
+  const before = title.text.slice(0, expression?.start);
+  const after = title.text.slice(expression?.end);
+  const isPeriodEnd =
+    expression &&
+    !expression.days[0].endDate &&
+    !NOT_A_PERIOD.test(title.text) &&
+    (before.endsWith("〜") || after.startsWith("まで"));
+  if (!isPeriodEnd) return joinPassages([replaceText(day.dayPassage, formatDays(day)), title], " ");
+  const range = `${formatDays(day)}〜${formatDate(expression.days[0].date)}`;
+  return joinPassages(
+    [replaceText(day.dayPassage, range), replaceText(title, before.replace(PERIOD_END, ""))],
+    " "
+  );
+}
+
+/** Returns the lines of a field that is no title, each with a label that says what it is. */
+function listDetailLines({ cell, role, header }, dismissalCount) {
+  const line = joinPassages(cell.rows, " ");
+  if (role === "items" || (role === null && isItemList(line.text))) {
+    const label = parseLabel(header?.text ?? "");
+    return joinItemRows(cell.rows, cell.box).map((row) =>
+      addLabel(label?.name === "items" ? label.word : "持ち物", row)
+    );
+  }
+  if (role === "lunchBox")
+    return CIRCLE.test(cell.text) ? [replaceText(line, "持ち物:お弁当")] : [];
+  if (role === "audience") return [addLabel("対象", line)];
+  // Different times for different grades have no single answer.
+  if (role === "dismissal") return dismissalCount === 1 ? [addLabel("下校時刻", line)] : [];
+  if (role === "ignored" || (role === null && !line.text.includes("〜"))) return [];
+  if (containsStartTime(line.text) || findDismissalTime(line.text) || hasPredicate(line.text))
+    return [line];
+  if (isItemList(line.text)) return [addLabel("持ち物", line)];
+  return role === "note" ? [addLabel(header?.text.includes("場") ? "場所" : "備考", line)] : [];
+}
+
+/** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
+function sortTitleLines(fields, { isRoutineTable, isMenu }) {
+  const titleLines = [];
+  const otherLines = [];
+  for (const { cell, role } of fields.filter((field) => TITLE_ROLES.includes(field.role))) {
+    const isRoutine = isRoutineTable || role !== "title";
+    for (const line of joinTitleRows(cell.rows, cell.box)) {
+      const row = parseRow(removeDates(line.text), {
+        followsTitle: titleLines.length > 0,
+        isRoutine
+      });
+      const isRemark = /^[※*]/.test(line.text) && !row.titles.some(isEventName);
+      if (row.titles.length === 0 || isRemark || parseLabel(line.text)) {
+        if (!isRoutine || hasPredicate(line.text)) otherLines.push(line);
+        else if (role !== "menu" && !isMenu)
+          otherLines.push(...row.itemLists.map((list) => replaceText(line, `持ち物:${list}`)));
+      } else if (isRoutine) {
+        titleLines.push({ ...line, text: row.titles.join(" "), confidences: [], source: line });
+        otherLines.push(
+          ...row.remarks.filter(hasPredicate).map((remark) => replaceText(line, remark))
+        );
+      } else {
+        titleLines.push(applyRule(line, [/^[※*]/g, ""]));
+      }
+    }
+  }
+  return {
+    titleLines: titleLines.map((line) =>
+      line.source ? replaceText(line.source, line.text) : line
+    ),
+    otherLines
+  };
+}
+
+function createDayBlock(day, allFields, table) {
+  const fields = allFields.filter(({ cell }) => cell.rows.length > 0);
+  const { titleLines, otherLines } = sortTitleLines(fields, table);
+  const dismissalCount = new Set(
+    fields.filter(({ role }) => role === "dismissal").map(({ cell }) => cell.text)
+  ).size;
+  const isMenuRow = table.isMenu || fields.some(({ role }) => role === "menu");
+  const detailLines = fields
+    .filter(({ role }) => !TITLE_ROLES.includes(role) && (role || !isMenuRow))
+    .flatMap((field) => listDetailLines(field, dismissalCount));
+  const isItems = ({ text }) => parseLabel(text)?.name === "items";
+  const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
+  const remainder = replaceText(day.dayPassage, day.reading.remainder ?? "");
+
+  const dismissal = table.isDismissalDaily
+    ? undefined
+    : otherLines.find(({ text }) => findDismissalTime(text));
+  const isSession = !table.hasTitles && day.reading.expression;
+  if (titleLines.length === 0 && !isSession && !dismissal && !details.some(isItems)) return [];
+  const [firstTitle = dismissal ?? replaceText(day.dayPassage, ""), ...laterTitles] = titleLines;
+  const dayLines = [
+    createDatedLine(day, joinPassages([firstTitle, remainder], " ")),
+    ...details,
+    ...laterTitles.map((title) => createDatedLine(day, title))
+  ];
+  return [{ ...dayLines[0], dayLines, hasGapAbove: true, isDateUncertain: !day.isCertain }];
+}
+
+/**
+ * Writes the aligned days of a table as blocks. Each has `dayLines`, which are worded as a list
+ * would print them, and `isDateUncertain`.
+ */
+export function createDayBlocks(days, headingText) {
+  const titleCells = days
+    .flatMap(({ fieldRows }) => fieldRows.flat())
+    .filter(({ role, cell }) => TITLE_ROLES.includes(role) && cell.rows.length > 0);
+  const routineCount = countMatches(titleCells, ({ cell }) =>
+    listsRoutine(joinTexts(cell.rows, " "))
+  );
+  const isMenu = MENU_HEADING.test(headingText) && routineCount > 0;
+  const table = {
+    isMenu,
+    isRoutineTable: isMenu || routineCount > titleCells.length / 2,
+    hasTitles: titleCells.length > 0,
+    isDismissalDaily:
+      countMatches(titleCells, ({ cell }) => findDismissalTime(cell.text)) > days.length / 3
+  };
+  return days.flatMap((day) =>
+    day.fieldRows.flatMap((fields) => createDayBlock(day, fields, table))
+  );
+}

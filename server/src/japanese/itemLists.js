@@ -1,0 +1,65 @@
+import { countMatches } from "../collections.js";
+import { maskWords } from "./nounPhrases.js";
+import { hasPredicate, removeBrackets, trimSymbols } from "./sentences.js";
+import { ITEM_WORDS, hasItemEnding } from "./words.js";
+
+const MIN_ITEM_LENGTH = 2;
+const MAX_ITEM_LENGTH = 24;
+// In masked text. と and や are conjunctions only after a script other than hiragana.
+const ITEM_SEPARATOR = /[、・/ □■○〇●◎。+①-⑳]|\.(?!\d)|(?<=[^ぁ-ん])(?:と|や|または|および)(?=..)/g;
+const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
+// Marks a bracket as a sentence: "名前を書く".
+const INSTRUCTION = /[。はを]|ため|場合/;
+// "特になし", "水筒不要", the person who brings what follows, or text without a letter
+const NOT_AN_ITEM =
+  /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など)$|^[^\p{L}]*$/u;
+// "保護者:" before an item, and "など" or "持参" after it
+const ITEM_AFFIX = /^[^:]{1,8}:|(?:など|等|を?ご?(?:持参|着用)|必要)$/g;
+// "2枚", "8色組", "各1本"
+const QUANTITY =
+  /各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?$/;
+
+/** An amount of money: "1,500円". */
+export const AMOUNT = /\d[\d,]{0,6}円/;
+
+export const isKnownItem = (text) => hasItemEnding(text.replace(QUANTITY, ""));
+
+export const isPlausibleItem = (text) =>
+  (text.length >= MIN_ITEM_LENGTH || isKnownItem(text)) &&
+  text.length <= MAX_ITEM_LENGTH &&
+  !NOT_AN_ITEM.test(text);
+
+/** An item that names money is its amount: バス代260円 gives 260円. */
+export const getItemName = (text) => text.match(AMOUNT)?.[0] ?? text.replace(ITEM_AFFIX, "");
+
+function splitList(text) {
+  const separators = [...maskWords(text).matchAll(ITEM_SEPARATOR)];
+  const starts = [0, ...separators.map((match) => match.index + match[0].length)];
+  return starts.map((start, index) => text.slice(start, separators[index]?.index));
+}
+
+/** A bracket that lists known items names a container's contents; any other is an instruction. */
+function expandBrackets(text) {
+  return text.replace(BRACKETED_LIST, (_match, contents) => {
+    const parts = splitList(contents);
+    const knownCount = countMatches(parts, (part) => ITEM_WORDS.has(part));
+    const isList = parts.length >= 2 && knownCount >= parts.length / 2;
+    return isList && !INSTRUCTION.test(maskWords(contents)) ? `、${contents}、` : "";
+  });
+}
+
+/** Splits a printed list, such as the value of a 持ち物 label, into items. */
+export function parseItemList(text) {
+  return splitList(removeBrackets(expandBrackets(text)))
+    .map((part) => getItemName(trimSymbols(part)))
+    .filter(
+      (part) => isPlausibleItem(part) && !hasPredicate(part) && !maskWords(part).includes("を")
+    );
+}
+
+/** Tells whether unlabeled text is a list of things to bring. */
+export function isItemList(text) {
+  const items = parseItemList(text);
+  const knownCount = countMatches(items, isKnownItem);
+  return knownCount > 0 && knownCount >= items.length / 2 && !hasPredicate(text);
+}

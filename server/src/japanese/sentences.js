@@ -1,0 +1,50 @@
+const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
+const TRAILING_SYMBOL = /[^\p{L}\d)」』①-⑳]/u;
+// A polite or a spoken ending: "行います", "ください", "だよ", but not the ます of ますく.
+const PREDICATE =
+  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[ごお]?(?:持参|用意|準備|着用)|お願い[しい致]|(?:だ[よね]|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
+// A full stop inside brackets or quotation marks ends no sentence. The bounds keep the work for one
+// sentence constant, also when the text has no full stop.
+const SENTENCE =
+  /(?:\([^()]{0,80}\)|「[^「」]{0,40}」|[^。!?]|(?<![まで]す|せん|した|さい|ょう|[ねよか!?)])[!?]){1,200}[。!?]*/g;
+// A bracket also ends with the text, or at the next check box: "(記名)", "(記名".
+const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
+
+/** A bullet or a number at the start of a line: "●", "(1)", "2.", "③", but not the 1 of 1.5倍. */
+export const LIST_MARK =
+  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶※*・①-⑳-]+|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= [^\d(])) ?/;
+
+export const removeBrackets = (text) => text.replace(BRACKETED_TEXT, "");
+
+export const hasPredicate = (text) => PREDICATE.test(removeBrackets(text));
+
+export const isSentence = (text) => text.includes("。") || PREDICATE.test(text);
+
+/** Returns the `start` and `end` of each sentence. */
+export function findSentences(text) {
+  return [...text.matchAll(SENTENCE)].map(({ 0: sentence, index }) => ({
+    start: index,
+    end: index + sentence.length
+  }));
+}
+
+/** Removes bullets, rules and other symbols from both ends. */
+export function trimSymbols(text) {
+  const trimmedText = text.replace(LEADING_SYMBOLS, "");
+  let end = trimmedText.length;
+  while (end > 0 && TRAILING_SYMBOL.test(trimmedText[end - 1])) end--;
+  return trimmedText.slice(0, end);
+}
+
+/** Removes quotation marks that enclose the whole text. */
+export const unquote = (text) => text.replace(/^[「『]([^「」『』]*)[」』]$/, "$1");
+
+export const hasOpenBracket = (text) =>
+  text.lastIndexOf("(") > text.lastIndexOf(")") || text.lastIndexOf("「") > text.lastIndexOf("」");
+
+/** Overwrites each `{ start, end }` of `text` with `character`, which keeps all offsets. */
+export function maskSpans(text, spans, character) {
+  const characters = text.split("");
+  for (const { start, end } of spans) characters.fill(character, start, end);
+  return characters.join("");
+}

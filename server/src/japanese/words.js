@@ -1,0 +1,50 @@
+import { readFileSync } from "node:fs";
+
+function loadWords(fileName) {
+  const contents = readFileSync(new URL(fileName, import.meta.url), "utf8");
+  return new Set(contents.trim().split(/\s+/));
+}
+
+export const EVENT_WORDS = loadWords("events.txt");
+export const ITEM_WORDS = loadWords("items.txt");
+export const LISTED_WORDS = new Set([...EVENT_WORDS, ...ITEM_WORDS]);
+const EVENT_SUFFIXES = loadWords("eventEndings.txt");
+const EVENT_ENDINGS = new Set([...EVENT_WORDS, ...EVENT_SUFFIXES]);
+const ITEM_ENDINGS = new Set([...ITEM_WORDS, ...loadWords("itemEndings.txt")]);
+
+const MIN_WORD_LENGTH = 2;
+const MAX_WORD_LENGTH = 14;
+const WORD_PREFIXES = new Set([...LISTED_WORDS].map((word) => word.slice(0, MIN_WORD_LENGTH)));
+
+/** Returns `{ word, index }` for each of `words` in `text`, preferring the longest at each index. */
+export function findWords(text, words = LISTED_WORDS) {
+  const matches = [];
+  for (let index = 0; index < text.length; index++) {
+    if (!WORD_PREFIXES.has(text.slice(index, index + MIN_WORD_LENGTH))) continue;
+    let length = Math.min(MAX_WORD_LENGTH, text.length - index);
+    while (length >= MIN_WORD_LENGTH && !words.has(text.slice(index, index + length))) length--;
+    if (length < MIN_WORD_LENGTH) continue;
+    matches.push({ word: text.slice(index, index + length), index });
+    index += length - 1;
+  }
+  return matches;
+}
+
+/** Lists the suffixes of `text`, longest first, up to the length of the longest word. */
+export function listSuffixes(text) {
+  const ending = text.slice(-MAX_WORD_LENGTH);
+  return Array.from({ length: ending.length }, (_, index) => ending.slice(index));
+}
+
+/** The longest ending decides: 着替え一式 is no ceremony. */
+const findEnding = (text) =>
+  listSuffixes(text).find((end) => ITEM_ENDINGS.has(end) || EVENT_ENDINGS.has(end));
+
+/** Tells whether `text` ends with a listed event, or with a suffix such as 式 or 訓練. */
+export const hasEventEnding = (text) => EVENT_ENDINGS.has(findEnding(text));
+
+/** Tells whether `text` is only the suffix of a name, such as 見学 or 練習. */
+export const isEventSuffix = (text) => EVENT_SUFFIXES.has(text);
+
+/** Tells whether `text` ends with a listed item, or with a suffix such as 袋 or セット. */
+export const hasItemEnding = (text) => ITEM_ENDINGS.has(findEnding(text));
