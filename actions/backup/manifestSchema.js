@@ -1,8 +1,20 @@
 import { z } from "zod";
 
 import { MAX_CHILD_COUNT, MAX_PAGE_COUNT } from "../../constants/limits";
-import { oneOffItemFields, pauseFields, weeklyItemFields } from "../../utils/routineValidation";
-import { advanceDayCountSchema, childFields, eventFields, itemLabelSchema, timeSchema, validateTimeRange } from "../../utils/validation";
+import {
+  oneOffItemFields,
+  pauseFields,
+  pauseSchema,
+  weeklyItemFields
+} from "../../utils/routineValidation";
+import {
+  advanceDayCountSchema,
+  childFields,
+  eventFields,
+  itemLabelSchema,
+  timeSchema,
+  validateTimeRange
+} from "../../utils/validation";
 
 // A field with a default may be absent, as the newer fields are in version 1. Parsing drops unlisted
 // fields, among them this device's calendar and notification ids.
@@ -36,7 +48,11 @@ const scanSchema = z.object({
   batchIndex: indexSchema.nullable().default(null),
   pagePaths: z.array(z.string().regex(/^photos\/\d+\.jpg$/)).max(MAX_PAGE_COUNT),
   quarterTurnCounts: z.array(indexSchema.max(3)).max(MAX_PAGE_COUNT).default([]),
-  pdfPath: z.string().regex(/^documents\/\d+\.pdf$/).nullable().default(null),
+  pdfPath: z
+    .string()
+    .regex(/^documents\/\d+\.pdf$/)
+    .nullable()
+    .default(null),
   pdfFirstPageIndex: indexSchema.default(0),
   pdfPageCount: indexSchema.nullable().default(null),
   text: z.string().default(""),
@@ -47,7 +63,9 @@ const scanSchema = z.object({
 // These are the reader's values, which the form's limits do not bind.
 const readingSchema = z.object({
   pageIndex: indexSchema.nullable(),
-  boundingBox: z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }).nullable(),
+  boundingBox: z
+    .object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() })
+    .nullable(),
   date: z.string().nullable(),
   title: z.string(),
   items: z.array(z.string()),
@@ -106,7 +124,9 @@ function hasValidReferences({ children, scans, events, weeklyItems, pauses, oneO
   const childIds = new Set([null, ...getIds(children)]);
   const scanIds = new Set([null, ...getIds(scans)]);
   return (
-    [scans, events, weeklyItems, pauses, oneOffItems].flat().every(({ childId }) => childIds.has(childId)) &&
+    [scans, events, weeklyItems, pauses, oneOffItems]
+      .flat()
+      .every(({ childId }) => childIds.has(childId)) &&
     events.every((event) => scanIds.has(event.scanId) && scanIds.has(event.originScanId))
   );
 }
@@ -121,7 +141,9 @@ export const manifestSchema = z
     scans: z.array(scanSchema),
     events: z.array(eventSchema),
     weeklyItems: createListSchema(weeklyItemFields),
-    pauses: createListSchema(pauseFields),
+    pauses: createListSchema(pauseFields).refine((pauses) =>
+      pauses.every((pause) => z.validate(pauseSchema, pause))
+    ),
     oneOffItems: createListSchema(oneOffItemFields),
     packedMarks: z.array(z.object({ date: eventFields.date, itemId: idSchema })).default([])
   })

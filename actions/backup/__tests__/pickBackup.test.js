@@ -109,6 +109,13 @@ test.each([
   ["an end before the start", ({ events }) => (events[0].endTime = "08:00")],
   ["a title over the limit", ({ events }) => (events[0].title = "あ".repeat(61))],
   ["an invalid reminder time", ({ settings }) => (settings.reminderTime = "7pm")],
+  [
+    "a pause of thousands of years",
+    (manifest) =>
+      (manifest.pauses = [
+        { id: "pause", name: "休み", startDate: "2027-07-21", endDate: "9999-01-01" }
+      ])
+  ],
   ["a child with the id all", ({ children }) => children.push({ ...children[0], id: "all" })],
   [
     "11 children",
