@@ -23,7 +23,7 @@ export async function findOutings(database, rainDates) {
   return new Map(rainDates.map((rainDate) => [rainDate.id, selectOuting(rainDate, events)]));
 }
 
-/** Lists the events of the child, and those with no child, within a rain date's reach of `dates`. */
+/** Lists the events of `childId` or of no child within RAIN_DATE_DAY_COUNT of `dates`. */
 function listNearbyEvents(database, childId, dates) {
   const sortedDates = [...dates].sort();
   return selectEvents(
@@ -42,18 +42,18 @@ export async function listRainDates(database, event) {
   return selectRainDates(event, await listNearbyEvents(database, event.childId, [event.date]));
 }
 
-/** Finds the { sureRainDates, unsureRainDates } that saving `fields` would make obsolete. */
-export async function findObsoleteRainDates(database, savedEvent, fields) {
-  if (fields.date === savedEvent.date) return { sureRainDates: [], unsureRainDates: [] };
-  const event = { ...savedEvent, ...fields, date: savedEvent.date };
-  const nearbyEvents = await listNearbyEvents(database, event.childId, [event.date, fields.date]);
-  return selectObsoleteRainDates(event, fields.date, nearbyEvents);
+/** Finds the { sureRainDates, unsureRainDates } that saving `editedEvent` would make obsolete. */
+export async function findObsoleteRainDates(database, savedEvent, editedEvent) {
+  const { date: newDate, childId } = editedEvent;
+  if (newDate === savedEvent.date) return { sureRainDates: [], unsureRainDates: [] };
+  const nearbyEvents = await listNearbyEvents(database, childId, [savedEvent.date, newDate]);
+  return selectObsoleteRainDates({ ...editedEvent, date: savedEvent.date }, newDate, nearbyEvents);
 }
 
 /** Lists { outing, rainDates } for each outing whose day has come while a rain date still waits. */
 export async function listUnansweredOutings(database, { today }) {
   const endDate = addDaysToDate(today, RAIN_DATE_DAY_COUNT);
-  // SQL passes only the events that can satisfy isRainDate, since this runs after every write.
+  // This runs after every write, so SQL drops most events: each word of isRainDate contains 日.
   const events = await selectEvents(
     database,
     `WHERE date BETWEEN ? AND ? AND (kind = 'rainDate' OR instr(title, '日') > 0) ${EARLIEST_FIRST}`,

@@ -51,11 +51,23 @@ export function useEventConflicts() {
     return false;
   }
 
+  /** Leaves out `rainDates`, and duplicates of the saved event, which the parent chose to keep. */
+  async function findNewDuplicate(savedEvent, event, rainDates) {
+    const duplicates = await listDuplicateEvents(services.database, event);
+    if (duplicates.length === 0) return undefined;
+    const keptDuplicates = await listDuplicateEvents(services.database, savedEvent);
+    const answeredIds = [...rainDates, ...keptDuplicates].map(({ id }) => id);
+    return duplicates.find(({ id }) => !answeredIds.includes(id));
+  }
+
   /** Resolves with the `replacedIds` for saving `fields`. `confirmedIds` need no question. */
   async function askForReplacedIds(savedEvent, fields, confirmedIds = []) {
     const event = { ...savedEvent, ...fields };
-    const rainDates = await findObsoleteRainDates(services.database, savedEvent, fields);
-    const { sureRainDates, unsureRainDates } = rainDates;
+    const { sureRainDates, unsureRainDates } = await findObsoleteRainDates(
+      services.database,
+      savedEvent,
+      event
+    );
     const replacedEvents = [...sureRainDates];
 
     for (const rainDate of unsureRainDates) {
@@ -65,13 +77,10 @@ export function useEventConflicts() {
       if (shouldReplace) replacedEvents.push(rainDate);
     }
 
-    // The parent has already chosen to keep the duplicates that the saved event has.
-    const keptDuplicates = await listDuplicateEvents(services.database, savedEvent);
-    const settledIds = [...sureRainDates, ...unsureRainDates, ...keptDuplicates].map(
-      ({ id }) => id
-    );
-    const duplicates = await listDuplicateEvents(services.database, event);
-    const duplicate = duplicates.find(({ id }) => !settledIds.includes(id));
+    const duplicate = await findNewDuplicate(savedEvent, event, [
+      ...sureRainDates,
+      ...unsureRainDates
+    ]);
     if (duplicate) {
       const shouldMerge = await askAboutDuplicate(duplicate);
       if (shouldMerge === undefined) return null;

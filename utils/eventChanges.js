@@ -16,7 +16,7 @@ export function requestCalendarLink(calendarId) {
 // `context` is a result of createChangeContext. `fields` is a result of parseEventInput, or part
 // of one.
 
-/** Returns the item of `event` that `item` still is on `date`. A renamed item is another thing. */
+/** Returns the stored form of `item`, or null if its label or the event's `date` has changed. */
 export function findUnchangedItem(event, item, date) {
   const savedItem = event.date === date && event.items.find(({ id }) => id === item.id);
   return savedItem && normalizeLabel(savedItem.label) === normalizeLabel(item.label)

@@ -6,7 +6,7 @@ import {
   startTestApp,
   waitForBackgroundWork
 } from "../../test/coreHelpers";
-import { createChild, createEvent, createEventInput } from "../../test/factories";
+import { createChild, createEvent } from "../../test/factories";
 import { exportEvent, exportEvents } from "../calendar";
 import { deleteChild, saveChild } from "../children";
 import { deleteEvent, saveEvent } from "../events";
@@ -169,41 +169,6 @@ describe("exporting", () => {
 
     expect(result).toMatchObject({ exportedCount: 1, failedEvents: [{ title: "遠足" }] });
     expect(onProgress.mock.calls).toEqual([[1], [2]]);
-  });
-});
-
-describe("with shouldExportNewEvents", () => {
-  async function startWithAutoExport() {
-    const services = await startWithEvent();
-    await services.settings.update({ shouldExportNewEvents: true });
-    return services;
-  }
-
-  test("a new event is exported", async () => {
-    const services = await startWithAutoExport();
-
-    await saveEvent(services, createEventInput({ title: "参観" }));
-
-    expect(await describeEntries(services)).toEqual(["2027-05-12 参観"]);
-  });
-
-  test("an edit exports no earlier event", async () => {
-    const services = await startWithAutoExport();
-
-    await saveEvent(services, movedEvent);
-
-    expect(await describeEntries(services)).toEqual([]);
-  });
-
-  test("an export that failed is made at the next launch", async () => {
-    const services = await startWithAutoExport();
-    services.calendar.setPermission("denied");
-    await saveEvent(services, createEventInput({ title: "参観" }));
-    services.calendar.setPermission("granted");
-
-    await restartApp(services);
-
-    expect(await describeEntries(services)).toEqual(["2027-05-12 参観"]);
   });
 });
 

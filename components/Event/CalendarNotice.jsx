@@ -13,7 +13,7 @@ import Notice from "../common/Notice";
 // Every change is pending for a moment, until its entry has been written.
 const NOTICE_DELAY_MS = 2000;
 
-/** Says that the calendar lags behind the events, and offers to retry or to stop retrying. */
+/** Counts the pending calendar changes, and offers to retry or to stop retrying. */
 export default function CalendarNotice() {
   const services = useServices();
   const { showAlert, showProgress } = useDialogs();

@@ -22,7 +22,7 @@ const KEEP_ANSWER = { label: "持ち物の予定として残す", value: false, 
 const getId = (event) => event.id;
 const hasItems = (event) => event.items.length > 0;
 
-/** Asks whether `outing` was held or postponed. Either answer settles its `rainDates`. */
+/** Asks whether `outing` was held or postponed. Either answer ends its `rainDates`. */
 export default function RainDateQuestion({ outing, rainDates }) {
   const services = useServices();
   const { colors } = useTheme();
