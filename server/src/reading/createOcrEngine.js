@@ -1,4 +1,3 @@
-import { extractSheet } from "../extraction/extractSheet.js";
 import { createReadingPool } from "../workers/createReadingPool.js";
 import { readDocument } from "./readDocument.js";
 
@@ -12,11 +11,6 @@ export async function createOcrEngine({ workerCount } = {}) {
 
   function readSheet(input, { scanDate, signal }) {
     return pool.runJob(async (runTask) => {
-      // Until the last caller passes a ReadInput.
-      if (Array.isArray(input)) {
-        const pages = input.map((jpeg) => ({ jpeg }));
-        return extractSheet(await readDocument({ type: "photos", pages }, runTask), { scanDate });
-      }
       const document = await readDocument(input, runTask);
       return runTask("extractReadResult", { document, scanDate });
     }, signal);

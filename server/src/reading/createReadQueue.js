@@ -40,15 +40,18 @@ export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTime
     startWaiters();
   }
 
-  async function waitForEngine(read, pageCount, signal) {
+  async function waitForEngine(read, { pageCount, receivedAtMs, signal }) {
     signal.throwIfAborted();
     read.pageCount = pageCount;
     let timer;
     try {
       await new Promise((resolve, reject) => {
-        timer = setTimeout(() => {
-          reject(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
-        }, queueTimeoutMs);
+        timer = setTimeout(
+          () => {
+            reject(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
+          },
+          Math.max(0, receivedAtMs + queueTimeoutMs - Date.now())
+        );
         signal.addEventListener("abort", () => reject(signal.reason));
         waiters.set(read, resolve);
         startWaiters();
@@ -59,8 +62,9 @@ export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTime
   }
 
   /**
-   * Returns `{ waitForEngine(pageCount, signal), release() }`, or throws when the instance or the
-   * client's half of it is full. `release` must be called however the read ends.
+   * Returns `{ waitForEngine, release }`, or throws when the instance or the client's half of it is
+   * full. `release()` must be called however the read ends. The timeout of `waitForEngine` runs from
+   * `receivedAtMs`, so it includes the wait for a PDF's rendering.
    */
   function acquireSlot(clientKey) {
     if (reads.size >= maxPendingReads) {
@@ -72,7 +76,7 @@ export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTime
     const read = { clientKey, pageCount: 0, isRunning: false };
     reads.add(read);
     return {
-      waitForEngine: (pageCount, signal) => waitForEngine(read, pageCount, signal),
+      waitForEngine: (options) => waitForEngine(read, options),
       release() {
         reads.delete(read);
         waiters.delete(read);

@@ -29,8 +29,9 @@ export function createReadService({ engine, pdfRenderer, clientHashSecret, quota
     try {
       await quotas.consumeClientRead(clientKey);
       const request = await receiveRequest();
+      const receivedAtMs = Date.now();
       const input = await prepareInput(request, { pdfRenderer, clientKey, signal });
-      await slot.waitForEngine(input.pages.length, signal);
+      await slot.waitForEngine({ pageCount: input.pages.length, receivedAtMs, signal });
       // The cap bounds the bill, so only pages that reach the engine count.
       await quotas.consumeGlobalPages(input.pages.length);
       const result = await engine.readSheet(input, { scanDate: request.scanDate, signal });

@@ -69,7 +69,6 @@ export function analyzeTextLayer(textLayer) {
     width,
     height,
     quarterTurnCount: 0,
-    homography,
     sheets: [{ box: { x: 0, y: 0, width, height }, mapping: { homography } }],
     lines: lines.filter(({ box }) => box.width >= MIN_PICTURE_LINE_LENGTH * box.height),
     exactLines: buildLines(glyphsByCell.get(null)),
