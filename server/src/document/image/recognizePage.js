@@ -14,7 +14,7 @@ const IDEAL_PROBE_LENGTH = 8;
 const MAX_BATCH_LENGTH = 12;
 // Legibility is the share of letters that are read with LEGIBLE_CONFIDENCE.
 const UPRIGHT_LEGIBILITY = 0.6;
-const MIN_SHEET_LEGIBILITY = 0.25;
+const MIN_SHEET_LEGIBILITY = 0.12;
 const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
 

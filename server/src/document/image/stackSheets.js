@@ -19,7 +19,6 @@ export function stackSheets(pages) {
     width: Math.max(...pages.map(({ width }) => width)),
     height: measureHeight(pages),
     quarterTurnCount: pages[0].quarterTurnCount,
-    homography: pages[0].sheets[0].mapping.homography,
     sheets: moved.flatMap(({ sheets }) => sheets),
     lines: moved.flatMap(({ lines }) => lines),
     tables: moved.flatMap(({ tables }) => tables)

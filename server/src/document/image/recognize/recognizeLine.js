@@ -3,9 +3,9 @@ import { isWide, removeDoubledSymbols, restoreSeparators } from "./repairSymbols
 import { scalePhrase, SIDE_PADDING } from "./scalePhrase.js";
 
 // Pixels. Time is proportional to the height; accuracy falls quickly below the first value.
-const FIRST_TEXT_HEIGHT = 30;
-const SECOND_TEXT_HEIGHT = 35;
-const MIN_ACCEPTED_CONFIDENCE = 0.7;
+const FIRST_TEXT_HEIGHT = 27;
+const SECOND_TEXT_HEIGHT = 33;
+const MIN_ACCEPTED_CONFIDENCE = 0.45;
 // Longer phrases are prose, where a second reading costs much and an error rarely matters.
 const MAX_REREAD_LENGTH = 20;
 const DISAGREEMENT_PENALTY = 0.85;

@@ -5,8 +5,8 @@ export const SIDE_PADDING = 2;
 // Tesseract scales any line to this height; giving it that size avoids a second resampling.
 const NETWORK_INPUT_HEIGHT = 48;
 const MIN_CUBIC_SCALE = 0.8;
-const SHARPEN_SIGMA = 1.4;
-const SHARPEN_AMOUNT = 0.7;
+const SHARPEN_SIGMA = 1.2;
+const SHARPEN_AMOUNT = 1;
 const PAPER_LEVEL = 245;
 const MIN_CONTRAST = 40;
 
