@@ -1,12 +1,13 @@
 import { normalizeForSearch } from "../utils/text";
 import { upsertRows } from "./upsertRows";
 
-/** Every field but `text`, which a list does not load whole. */
-export const SCAN_COLUMNS = `id, child_id AS childId, page_paths AS pagePaths, status,
+export const SELECT_SCANS = `
+  SELECT id, child_id AS childId, page_paths AS pagePaths, status,
   error_code AS errorCode, created_at AS createdAt, title, is_pinned AS isPinned,
   batch_index AS batchIndex, quarter_turn_counts AS quarterTurnCounts, pdf_path AS pdfPath,
-  pdf_first_page_index AS pdfFirstPageIndex, pdf_page_count AS pdfPageCount,
-  (SELECT count(*) FROM events WHERE scan_id = scans.id) AS eventCount`;
+  pdf_first_page_index AS pdfFirstPageIndex, pdf_page_count AS pdfPageCount, text,
+  (SELECT count(*) FROM events WHERE scan_id = scans.id) AS eventCount
+  FROM scans`;
 const IS_IN_PROGRESS = "status IN ('reading', 'review')";
 
 export function parseScanRow(row) {
@@ -19,8 +20,7 @@ export function parseScanRow(row) {
 }
 
 async function selectScans(database, clauses, parameters) {
-  const sql = `SELECT ${SCAN_COLUMNS}, text FROM scans ${clauses}`;
-  return (await database.getAll(sql, parameters)).map(parseScanRow);
+  return (await database.getAll(`${SELECT_SCANS} ${clauses}`, parameters)).map(parseScanRow);
 }
 
 export async function getScan(database, id) {

@@ -11,6 +11,9 @@ import NoMatchMessage from "./NoMatchMessage";
 import SheetGridRow from "./SheetGridRow";
 import SheetMatchRow from "./SheetMatchRow";
 
+const renderMatch = ({ item }) => <SheetMatchRow scan={item} />;
+const renderGridRow = ({ item }) => <SheetGridRow row={item} />;
+
 function EmptyMessage({ query, isSearching, filter }) {
   if (!query.data) return <QueryFallback query={query} />;
   if (isSearching) return <NoMatchMessage />;
@@ -37,17 +40,17 @@ export default function SheetList({ filter, text }) {
   const params = { filter, query: text };
   const { query, loadMore } = useDatabasePages(["scans", "library"], listSheets, params);
   const listRef = useScrollReset(`${filter} ${text}`);
-  const isSearching = getSearchTerms(text).length > 0;
   const scans = query.data ?? [];
+  // The layout follows the rows, which are those of the previous text until the new ones load.
+  const isSearching = scans.length > 0 ? scans[0].search !== null : getSearchTerms(text).length > 0;
 
   return (
     <ListBody
       ref={listRef}
       data={isSearching ? scans : groupLibraryRows(scans)}
-      renderItem={({ item }) =>
-        isSearching ? <SheetMatchRow scan={item} query={text} /> : <SheetGridRow row={item} />
-      }
+      renderItem={isSearching ? renderMatch : renderGridRow}
       initialNumToRender={isSearching ? 6 : 4}
+      maxToRenderPerBatch={3}
       onEndReached={loadMore}
       keyboardDismissMode="on-drag"
       bottomPadding={SPACING.lg}

@@ -6,21 +6,20 @@ import { useClock } from "../../contexts/ClockContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatDate } from "../../utils/dates";
 import { formatSheetTitle, getScanDate } from "../../utils/scanText";
-import { findMatchingLine } from "../../utils/search";
 import ChildTag from "../Child/ChildTag";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Touchable from "../common/Touchable";
 import SheetThumbnail from "../Scan/SheetThumbnail";
 
-/** A sheet that a search for `query` found, with the line that matches. */
-export default function SheetMatchRow({ scan, query }) {
+/** A sheet that a search found, with the line that matches. */
+export default function SheetMatchRow({ scan }) {
   const { colors } = useTheme();
   const { today } = useClock();
   const child = useChild(scan.childId);
   const title = formatSheetTitle(scan, today);
   const caption = scan.status === "done" ? formatDate(getScanDate(scan), today) : "下書き";
-  const line = findMatchingLine(scan.text, query);
+  const line = scan.search.matchingLine;
   const lineText = line && line.before + line.match + line.after;
 
   return (

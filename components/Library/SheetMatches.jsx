@@ -12,7 +12,7 @@ export default function SheetMatches({ scans, query }) {
     <>
       <SectionHeading title="おたより" />
       {scans.slice(0, MAX_SHOWN_MATCH_COUNT).map((scan) => (
-        <SheetMatchRow key={scan.id} scan={scan} query={query} />
+        <SheetMatchRow key={scan.id} scan={scan} />
       ))}
       {scans.length > MAX_SHOWN_MATCH_COUNT && (
         <Button
