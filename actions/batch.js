@@ -98,7 +98,7 @@ export function addToBatch(services, inputs, options = {}) {
 /** The queue keeps the clean-up at launch from deleting the shared files' copies in the cache. */
 export function addIncomingShares(services) {
   return services.enqueuePhotoTask(async () => {
-    const inputs = await services.incomingShares.take();
+    const inputs = await services.incomingShares.takeInputs();
     return inputs.length > 0 ? appendInputs(services, inputs, {}) : { addedCount: 0, problems: [] };
   });
 }

@@ -46,7 +46,7 @@ export function createReadingQueue(services, scans) {
   }
 
   /** Candidates are never stored, so the scans that were read but not completed become drafts. */
-  async function stop() {
+  async function stopReading() {
     controller.abort();
     for (const { scan, outcome } of entries) {
       if ((await outcome).result) await returnScanToDraft(services, scan.id);
@@ -68,19 +68,19 @@ export function createReadingQueue(services, scans) {
       if (signal.aborted) break;
       if (result) return { ...result, progress };
       if (!(error instanceof ReadError)) {
-        await stop();
+        await stopReading();
         throw error;
       }
       failures.push({ scan: entry.scan, code: error.code });
     }
-    if (signal.aborted) await stop();
+    if (signal.aborted) await stopReading();
     return null;
   }
 
   return {
     failures,
     takeNextResult,
-    stop,
+    stopReading,
     hasNext: () => takenCount < entries.length,
     countScans: () => entries.length,
     addScan: (scan) => entries.push(createEntry(scan)),

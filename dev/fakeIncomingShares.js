@@ -5,7 +5,7 @@ export function createFakeIncomingShares() {
   const store = createStore({ inputs: [] });
 
   return {
-    async take() {
+    async takeInputs() {
       const { inputs } = store.get();
       if (inputs.length > 0) store.update({ inputs: [] });
       return inputs;
@@ -16,6 +16,6 @@ export function createFakeIncomingShares() {
       }),
 
     store,
-    share: (inputs) => store.update({ inputs })
+    shareInputs: (inputs) => store.update({ inputs })
   };
 }

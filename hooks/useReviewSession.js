@@ -20,7 +20,7 @@ export function useReviewResult() {
   const { queue, result } = useScanSession();
   useEffect(() => {
     if (!queue) return undefined;
-    return () => queue.stop().catch(logError);
+    return () => queue.stopReading().catch(logError);
   }, [queue]);
   return result;
 }

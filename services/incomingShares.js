@@ -37,10 +37,12 @@ export const incomingShares = {
    * Returns what the share sheet has handed over, once. It does not use
    * getResolvedSharedPayloadsAsync, which would fetch a shared URL.
    */
-  async take() {
+  async takeInputs() {
     const payloads = getSharedPayloads();
     if (payloads.length === 0) return [];
-    const inputs = await Promise.all(payloads.map(toSheetInput));
+    // An app may attach a link to the content that it shares. Only a lone link is refused.
+    const contents = payloads.filter(({ shareType }) => shareType !== "url");
+    const inputs = await Promise.all((contents.length > 0 ? contents : payloads).map(toSheetInput));
     clearSharedPayloads();
     return inputs;
   },

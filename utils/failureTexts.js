@@ -26,10 +26,10 @@ export const READ_FAILURE_TEXTS = {
     message: "サーバーが時間切れになりました",
     detail: "時間をおくか、ページを減らして再試行してください。"
   },
-  refused: { message: "しばらくしてから再試行してください", detail: "下書きは残っています。" },
+  refused: { message: "しばらくしてから再試行してください", detail: "おたよりは残っています。" },
   quotaExceeded: {
     message: "しばらくしてから再試行してください",
-    detail: "読み取りの回数が上限に達しました。下書きは残っています。"
+    detail: "読み取りの回数が上限に達しました。おたよりは残っています。"
   },
   server: { message: "サーバーで問題が起きています", detail: RETRY_LATER },
   invalidRequest: {

@@ -103,7 +103,7 @@ test("leaves every sheet a draft when it stops", async () => {
   const queue = createReadingQueue(services, scans);
   await takeText(queue);
 
-  await queue.stop();
+  await queue.stopReading();
 
   expect(await listStatuses()).toEqual(["draft", "draft", "draft"]);
 });

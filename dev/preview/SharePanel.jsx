@@ -17,7 +17,7 @@ const INPUT_SOURCES = {
 /** Buttons that hand something to the app as another app's share sheet does. */
 export default function SharePanel({ incomingShares }) {
   return Object.entries(INPUT_SOURCES).map(([label, getInputs]) => (
-    <button key={label} onClick={async () => incomingShares.share(await getInputs())}>
+    <button key={label} onClick={async () => incomingShares.shareInputs(await getInputs())}>
       {label}
     </button>
   ));

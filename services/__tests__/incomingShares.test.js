@@ -27,7 +27,7 @@ function createFilePayload(shareType, name, mimeType) {
 test("copies a file before clearing deletes it", async () => {
   mockNative.payloads = [createFilePayload("file", "news.pdf", "application/pdf")];
 
-  const [input] = await incomingShares.take();
+  const [input] = await incomingShares.takeInputs();
 
   expect(input).toMatchObject({ kind: "pdf", name: "news.pdf", size: 7 });
   expect(new File(input.uri).textSync()).toBe("content");
@@ -38,23 +38,33 @@ test("tells the kinds of payload apart, in order", async () => {
   mockNative.payloads = [
     createFilePayload("image", "1.heic", "image/heic"),
     createFilePayload("file", "1.docx", "application/msword"),
-    { shareType: "text", value: "5月12日 遠足", mimeType: "text/plain" },
-    { shareType: "url", value: "https://example.com/a.pdf", mimeType: "text/html" }
+    { shareType: "text", value: "5月12日 遠足", mimeType: "text/plain" }
   ];
 
-  expect(await incomingShares.take()).toMatchObject([
+  expect(await incomingShares.takeInputs()).toMatchObject([
     { kind: "image" },
     { kind: "unsupported" },
-    { kind: "text", text: "5月12日 遠足" },
-    { kind: "url" }
+    { kind: "text", text: "5月12日 遠足" }
   ]);
+});
+
+test.each([
+  ["alone", [], "url"],
+  ["with a text", [{ shareType: "text", value: "遠足" }], "text"]
+])("a link shared %s gives one input", async (_, otherPayloads, kind) => {
+  mockNative.payloads = [
+    { shareType: "url", value: "https://example.com/a.pdf" },
+    ...otherPayloads
+  ];
+
+  expect(await incomingShares.takeInputs()).toMatchObject([{ kind }]);
 });
 
 test("hands a share over only once", async () => {
   mockNative.payloads = [{ shareType: "text", value: "遠足" }];
-  await incomingShares.take();
+  await incomingShares.takeInputs();
 
-  expect(await incomingShares.take()).toEqual([]);
+  expect(await incomingShares.takeInputs()).toEqual([]);
 });
 
 test("reports a file that the system has already deleted", async () => {
@@ -62,7 +72,7 @@ test("reports a file that the system has already deleted", async () => {
   mockNative.payloads = [createFilePayload("image", "1.jpg", "image/jpeg")];
   mockNative.directory.delete();
 
-  expect(await incomingShares.take()).toEqual([{ kind: "unreadable" }]);
+  expect(await incomingShares.takeInputs()).toEqual([{ kind: "unreadable" }]);
 });
 
 test("notifies a subscriber of the link that a share opens", () => {

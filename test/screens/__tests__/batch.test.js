@@ -64,6 +64,15 @@ test("the sheets come back after a restart", async () => {
   expect(getButton("3件を読み取る")).toBeEnabled();
 });
 
+test("the first sheet takes five taps", async () => {
+  const device = await openApp("/", { children: [HANA], settings: { readConsentVersion: 0 } });
+
+  await selectTab("撮影");
+  await pressButtons("シャッター", "読み取る", "同意して読み取る", REGISTER);
+
+  expect(await listStoredEvents(device)).toMatchObject([{ title: "遠足", childId: "hana" }]);
+});
+
 test("ten one-page sheets for one child take 24 taps, consent included", async () => {
   const device = await openApp("/", { children: [HANA], settings: { readConsentVersion: 0 } });
   findOneEventPerSheet(device);

@@ -109,11 +109,12 @@ describe("a text", () => {
 });
 
 describe("the share sheet", () => {
-  const share = ({ incomingShares }, input) => runUntilIdle(() => incomingShares.share([input]));
+  const shareInput = ({ incomingShares }, input) =>
+    runUntilIdle(() => incomingShares.shareInputs([input]));
 
   test("opens the capture screen from a cold start", async () => {
     await openApp("/", {}, ({ incomingShares }) =>
-      incomingShares.share([{ kind: "text", text: MESSAGE }])
+      incomingShares.shareInputs([{ kind: "text", text: MESSAGE }])
     );
 
     expect(screen).toHavePathname("/scan");
@@ -123,7 +124,7 @@ describe("the share sheet", () => {
   test("adds a photo beside an open draft, not to it", async () => {
     const device = await openApp("/scan", { scans: [DRAFT] });
 
-    await share(device, { kind: "image", uri: "shared" });
+    await shareInput(device, { kind: "image", uri: "shared" });
 
     expect(getButton("2件を読み取る")).toBeEnabled();
   });
@@ -132,7 +133,7 @@ describe("the share sheet", () => {
     const device = await openApp("/event/new");
     await typeText("タイトル", "参観");
 
-    await share(device, { kind: "text", text: MESSAGE });
+    await shareInput(device, { kind: "text", text: MESSAGE });
 
     expect(screen.getByLabelText("タイトル")).toHaveDisplayValue("参観");
     expect(screen.getByText("おたよりを「撮影」の下書きに入れました")).toBeOnTheScreen();
@@ -141,7 +142,7 @@ describe("the share sheet", () => {
   test("refuses a link, and says what to share instead", async () => {
     const device = await openApp("/");
 
-    await share(device, { kind: "url" });
+    await shareInput(device, { kind: "url" });
 
     expect(getHeading("1件を取り込めませんでした")).toBeOnTheScreen();
     expect(screen.getByText(/^リンクの先は読み取れません/)).toBeOnTheScreen();
