@@ -21,7 +21,10 @@ export default function Agenda() {
   const { today } = useClock();
   const { mode, registeredIds } = useEventsView();
   const filter = useSetting("eventFilter");
-  const { query, loadMore } = useDatabasePages(["events", mode], QUERIES_BY_MODE[mode], { today, filter });
+  const { query, loadMore } = useDatabasePages(["events", mode], QUERIES_BY_MODE[mode], {
+    today,
+    filter
+  });
   const events = query.data;
   const firstDate = events?.[0]?.date;
   const listRef = useRef(null);
@@ -37,7 +40,8 @@ export default function Agenda() {
       <EventsToolbar>{firstDate && <MonthHeading date={firstDate} />}</EventsToolbar>
     </View>
   );
-  const emptyState = events ? <EmptyAgenda /> : <QueryFallback query={query} />;
+  // An empty placeholder is the previous view's result, and says nothing about this one.
+  const emptyState = firstDate || query.isPlaceholderData ? null : <EmptyAgenda />;
 
   return (
     <EventList
@@ -47,7 +51,7 @@ export default function Agenda() {
       bottomPadding={ADD_BUTTON_CLEARANCE}
       onEndReached={loadMore}
       ListHeaderComponent={header}
-      ListEmptyComponent={firstDate ? null : emptyState}
+      ListEmptyComponent={events ? emptyState : <QueryFallback query={query} />}
     />
   );
 }

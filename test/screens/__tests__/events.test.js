@@ -134,6 +134,16 @@ describe("the list", () => {
     expect(listEventRows()).toHaveLength(1);
   });
 
+  test("does not call the past empty before it has loaded", async () => {
+    const { connection } = await openApp("/", { events: [{ ...TRIP, date: "2027-04-07" }] });
+    const releaseRead = holdNextCall(connection, "getAllAsync");
+
+    await press("radio", "過去");
+
+    expect(screen.queryByText("過去の予定はありません")).toBeNull();
+    await releaseRead();
+  });
+
   test("says when there are no past events", async () => {
     await openApp("/", { events: [TRIP] });
 
