@@ -57,7 +57,8 @@ async function checkDisplay(page, state, display, screenshotDirectory) {
   await scrollToTop(page);
   if (!state.isLong) await revealElement(getExpectedContent(page, state));
 
-  for (let scrollCount = 0; scrollCount <= (state.isLong ? MAX_SCROLL_COUNT : 0); scrollCount++) {
+  const shouldScroll = state.isLong && (display.hasLayoutCheck || screenshotDirectory);
+  for (let scrollCount = 0; scrollCount <= (shouldScroll ? MAX_SCROLL_COUNT : 0); scrollCount++) {
     if (scrollCount > 0 && !(await scrollDown(page))) break;
     await waitForStableLayout(page);
     if (display.hasLayoutCheck) problems.push(...(await findProblems(page, state)));

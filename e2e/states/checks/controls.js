@@ -25,7 +25,8 @@ export function findControlProblems(elements, { allowsEnglish }) {
     const name = element.ariaLabel ?? element.textContent;
     const { width, height } = element.getBoundingClientRect();
     if (!element.matches(ROLE_SELECTOR)) problems.push(`control "${name}" has no role`);
-    if (!JAPANESE.test(name)) problems.push(`control "${name}" has no Japanese label`);
+    if (!allowsEnglish && !JAPANESE.test(name))
+      problems.push(`control "${name}" has no Japanese label`);
     for (const text of listUnlabelledTexts(element, name)) {
       problems.push(`label "${name}" omits "${text}"`);
     }
