@@ -31,14 +31,14 @@ export function useEventForm({ event, blankForm }) {
     if (!hasEdits) resetForm(event);
   }
 
-  /** Returns the input to save, or shows the first error and returns null. */
+  /** Returns the input to save, or shows an error and returns null. */
   function getValidInput() {
     setHasTriedSaving(true);
     if (Object.keys(errors).length === 0) return getFormInput(form);
     if (errors.title) scrollRef.current?.scrollTo({ y: 0 });
     // The invalid field may be off screen, so the snackbar repeats its message.
     const { items: itemErrors, ...fieldErrors } = errors;
-    showSnackbar(Object.values({ ...fieldErrors, ...itemErrors })[0]);
+    showSnackbar(Object.values(fieldErrors)[0] ?? Object.values(itemErrors)[0]);
     return null;
   }
 

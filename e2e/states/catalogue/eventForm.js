@@ -112,7 +112,7 @@ export const EVENT_FORM_STATES = [
       fillField("メモ", "雨天の場合は中止します。".repeat(42)),
       press("保存")
     ],
-    text: "持ち物は40文字以内で入力してください",
+    text: "タイトルを入力してください",
     isLong: true
   },
   { name: "event-discard", steps: [press("戻る")], text: "編集した内容を破棄しますか？" },
