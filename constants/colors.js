@@ -66,8 +66,8 @@ export const DARK_COLORS = {
   headerButton: "#5E3A41",
   mascotBackdrop: "#4A2C31",
   mascotOutline: "#B59A88",
-  track: "#2C2420",
-  thumb: "#4D4037",
+  track: "#372D28",
+  thumb: "#5A4B41",
   divider: "#463A33",
   outline: "#9A8574",
   warning: "#F5CF7A",
@@ -77,14 +77,12 @@ export const DARK_COLORS = {
   successTint: "#243D2A",
   info: "#A8D2F2",
   infoTint: "#233C50",
-  danger: "#FFB0A6",
+  danger: "#FF937F",
   dangerTint: "#542A26",
   saturday: "#A8D2F2",
   holiday: "#F0A3AE",
   scrim: "rgba(0, 0, 0, 0.62)"
 };
-
-export const COLORS = LIGHT_COLORS;
 
 export const MASCOT_COLORS = {
   line: "#6F5647",

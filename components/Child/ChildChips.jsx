@@ -5,8 +5,8 @@ import { useChildren } from "../../contexts/ChildrenContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import Chip from "../common/Chip";
 
-// A chip that starts within this distance is already visible on the narrowest phone.
-const VISIBLE_OFFSET = 200;
+// A chip that ends within this distance is already visible on the narrowest phone.
+const VISIBLE_WIDTH = 280;
 
 /** A chip for each child and one for 未設定, whose value is `noneValue`. `children` come first. */
 export default function ChildChips({
@@ -25,7 +25,7 @@ export default function ChildChips({
   ];
 
   function scrollIntoView({ nativeEvent }) {
-    const x = nativeEvent.layout.x - VISIBLE_OFFSET;
+    const x = nativeEvent.layout.x + nativeEvent.layout.width - VISIBLE_WIDTH;
     if (x > 0) scrollRef.current?.scrollTo({ x, animated: false });
   }
 

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACING } from "../../constants/theme";
-import { useTheme } from "../../contexts/ThemeContext";
+import { SPACING } from "../../constants/theme";
 import { getGradeLabel } from "../../utils/grades";
 import { validateChild } from "../../utils/validation";
 import Button from "../common/Button";
@@ -18,7 +17,6 @@ function createAnswer({ child, isClassOutdated }) {
 const getClassError = ({ className }) => validateChild({ className }).className;
 
 function PromotionFields({ promotion: { child, nextGrade }, answer, onChange }) {
-  const { colors } = useTheme();
   const change = nextGrade
     ? `${getGradeLabel(child.grade)} → ${getGradeLabel(nextGrade)}`
     : "クラスを更新";
@@ -33,13 +31,13 @@ function PromotionFields({ promotion: { child, nextGrade }, answer, onChange }) 
         <TextField
           label={`${child.name}の新しいクラス`}
           isLabelHidden
+          isFilled
           multiline
           placeholder="新しいクラス（任意）"
           value={answer.className}
           error={getClassError(answer)}
           onChangeText={(className) => onChange({ ...answer, className })}
           style={styles.className}
-          inputStyle={[styles.input, { backgroundColor: colors.mutedSurface }]}
         />
       )}
     </View>
@@ -87,6 +85,5 @@ export default function PromotionDialog({ promotions, onClose }) {
 
 const styles = StyleSheet.create({
   // Aligned with the checkbox's label.
-  className: { marginLeft: 32, marginBottom: SPACING.md },
-  input: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.field }
+  className: { marginLeft: 32, marginTop: -SPACING.sm, marginBottom: SPACING.xs }
 });

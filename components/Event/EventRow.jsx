@@ -40,11 +40,12 @@ function EventTags({ event }) {
   const { colors } = useTheme();
   const { childId, kind, dismissalTime, items, isCalendarOutdated } = event;
   const hiddenItemCount = items.length - VISIBLE_ITEM_COUNT;
-  const hasTags = childId || kind !== "event" || dismissalTime || items.length > 0 || isCalendarOutdated;
+  const hasTags =
+    childId || kind !== "event" || dismissalTime || items.length > 0 || isCalendarOutdated;
 
   if (!hasTags) return null;
   return (
-    <View style={styles.line}>
+    <View style={styles.tags}>
       {childId && <ChildTag childId={childId} />}
       {kind !== "event" && <KindTag event={event} />}
       {dismissalTime && <Tag tone="info" label={formatDismissal(event)} />}
@@ -52,7 +53,7 @@ function EventTags({ event }) {
         <Tag key={item.id} label={item.label} />
       ))}
       {hiddenItemCount > 0 && (
-        <AppText size="caption" color={colors.secondaryText}>{`+${hiddenItemCount}`}</AppText>
+        <AppText size="small" color={colors.secondaryText}>{`+${hiddenItemCount}`}</AppText>
       )}
       {isCalendarOutdated && <Tag icon={CalendarX} tone="warning" label="カレンダー未更新" />}
     </View>
@@ -75,7 +76,7 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
           onPress={() => openEvent(event.id)}
           style={styles.summary}
         >
-          <View style={styles.line}>
+          <View style={styles.heading}>
             <AppText size="heading" isBold style={styles.title}>
               {event.title}
             </AppText>
@@ -94,10 +95,22 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.xs, marginBottom: SPACING.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: SPACING.xs,
+    marginBottom: SPACING.sm
+  },
   day: { width: 50, alignItems: "center", marginLeft: -SPACING.xs, paddingTop: 6 },
   card: { flex: 1, flexDirection: "row", borderRadius: RADIUS.card },
   summary: { flex: 1, gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: SPACING.xs },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+    rowGap: SPACING.xs
+  },
+  tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
   title: { flexShrink: 1 }
 });

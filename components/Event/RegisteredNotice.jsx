@@ -7,6 +7,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import { listExistingEventIds } from "../../database/events";
 import { useCalendarExport, useExportTask } from "../../hooks/useCalendarExport";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { useSetting } from "../../hooks/useStores";
 import IconButton from "../common/IconButton";
 import Notice from "../common/Notice";
 
@@ -15,8 +16,13 @@ export default function RegisteredNotice() {
   const { colors } = useTheme();
   const { registeredIds, updateView } = useEventsView();
   const { exportManyEvents } = useCalendarExport();
+  const isExportAutomatic = useSetting("shouldExportNewEvents");
   // Some of the events may have been deleted since.
-  const { data: eventIds = [] } = useDatabaseQuery(["events", "existingIds"], listExistingEventIds, registeredIds);
+  const { data: eventIds = [] } = useDatabaseQuery(
+    ["events", "existingIds"],
+    listExistingEventIds,
+    registeredIds
+  );
   const dismissNotice = () => updateView({ registeredIds: [] });
   const [exportRegistered] = useExportTask(async () => {
     if (await exportManyEvents(eventIds)) dismissNotice();
@@ -29,7 +35,7 @@ export default function RegisteredNotice() {
       tone="success"
       message={`${eventIds.length}件を登録しました`}
       actionLabel="カレンダーに追加"
-      onAction={exportRegistered}
+      onAction={isExportAutomatic ? null : exportRegistered}
       trailing={
         <IconButton
           icon={X}

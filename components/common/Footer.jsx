@@ -27,10 +27,10 @@ export default function Footer({ isRow = false, children }) {
 
 const styles = StyleSheet.create({
   footer: {
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     borderTopWidth: StyleSheet.hairlineWidth
   },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm }
+  row: { flexDirection: "row", flexWrap: "wrap" }
 });

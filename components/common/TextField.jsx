@@ -1,15 +1,26 @@
 import { StyleSheet, TextInput, View } from "react-native";
-import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from "../../constants/theme";
+import {
+  FONTS,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TEXT_STYLES
+} from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
 
-/** Length limits appear as `error`: a native `maxLength` would interrupt IME composition. */
+/**
+ * `isFilled` marks a field that has no card around it. Length limits appear as `error`, because a
+ * native `maxLength`, or a rewritten `value`, would interrupt IME composition on iOS.
+ */
 export default function TextField({
   label,
   isLabelHidden = false,
   size = "body",
   isBold = false,
+  isFilled = false,
   error,
   inputRef,
   style,
@@ -37,6 +48,7 @@ export default function TextField({
           styles.input,
           { fontSize: TEXT_STYLES[size].fontSize, color: colors.text },
           isBold && styles.bold,
+          isFilled && [styles.filled, { backgroundColor: colors.mutedSurface }],
           inputStyle
         ]}
         {...inputProps}
@@ -55,5 +67,6 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     fontFamily: FONTS.regular
   },
+  filled: { marginVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
   bold: { fontFamily: FONTS.bold }
 });
