@@ -40,7 +40,7 @@ export default function BackupScreen() {
           <Button label="バックアップを作る" icon={Share} onPress={startBackup} />
           {backupFiles.saveToDirectory && (
             <Button
-              label="この端末に保存する"
+              label="この端末のフォルダに保存する"
               icon={Download}
               variant="outline"
               onPress={startLocalBackup}

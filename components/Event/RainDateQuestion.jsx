@@ -16,7 +16,7 @@ import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 
-const DELETE_ANSWER = { label: "予備日を削除する" };
+const DELETE_ANSWER = { label: "予備日を削除する", variant: "danger" };
 const KEEP_ANSWER = { label: "持ち物の予定として残す", value: false, variant: "outline" };
 
 const getId = (event) => event.id;

@@ -9,7 +9,11 @@ import { openPackingList } from "../../hooks/navigation";
 import { useChecklistShare } from "../../hooks/usePackingShare";
 import { useSetting } from "../../hooks/useStores";
 import { getPackingProgress, splitSectionsByFilter } from "../../utils/checklist";
-import { formatHiddenSections, formatRemainingCount } from "../../utils/checklistText";
+import {
+  formatHiddenSections,
+  formatRemainingCount,
+  NO_ITEMS_TEXT
+} from "../../utils/checklistText";
 import { formatDate } from "../../utils/dates";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -39,7 +43,9 @@ export default function PackingCard({ title, date, sections, children }) {
   ].filter(Boolean);
 
   return (
-    <Card style={[styles.card, { borderColor: colors.primary }]}>
+    <Card
+      style={[styles.card, { borderColor: remainingCount > 0 ? colors.primary : colors.divider }]}
+    >
       <View style={styles.header}>
         <Backpack size={20} color={colors.primary} />
         <View style={styles.titles}>
@@ -65,6 +71,11 @@ export default function PackingCard({ title, date, sections, children }) {
           />
         )}
       </View>
+      {sections.length === 0 && (
+        <AppText size="caption" color={colors.secondaryText} style={styles.emptyText}>
+          {NO_ITEMS_TEXT}
+        </AppText>
+      )}
       {shownSections.slice(0, VISIBLE_SECTION_COUNT).map((section) => (
         <PackingSection key={section.key} date={date} section={section} />
       ))}
@@ -91,5 +102,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm
   },
   titles: { ...SPLIT_LINE_STYLE, flex: 1, paddingVertical: SPACING.sm },
+  emptyText: { paddingBottom: SPACING.sm },
   share: { marginLeft: -SPACING.sm, marginRight: -SPACING.md }
 });

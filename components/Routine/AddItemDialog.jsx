@@ -1,7 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { RADIUS, SPACING } from "../../constants/theme";
-import { useTheme } from "../../contexts/ThemeContext";
 import { useTask } from "../../hooks/useTask";
 import { splitItemLabels } from "../../utils/itemLabels";
 import { logError } from "../../utils/logError";
@@ -19,7 +16,6 @@ function validateLabels(labels) {
  * labels)` resolves with the added items, with which the dialog then closes.
  */
 export default function AddItemDialog({ title, owners, onAdd, onClose }) {
-  const { colors } = useTheme();
   const [text, setText] = useState("");
   const [error, setError] = useState(null);
   const answers =
@@ -53,7 +49,7 @@ export default function AddItemDialog({ title, owners, onAdd, onClose }) {
         error={error}
         onChangeText={changeText}
         onSubmitEditing={() => answers.length === 1 && addItems(answers[0].childId)}
-        style={[styles.field, { backgroundColor: colors.mutedSurface }]}
+        isFilled
       />
       {answers.map(({ childId, label }) => (
         <Button
@@ -67,7 +63,3 @@ export default function AddItemDialog({ title, owners, onAdd, onClose }) {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { marginBottom: SPACING.xs, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.field }
-});

@@ -33,7 +33,7 @@ export const BACKUP_STATES = [
   },
   {
     name: "backup-saved",
-    steps: [press("この端末に保存する")],
+    steps: [press("この端末のフォルダに保存する")],
     text: "バックアップを保存しました"
   },
   {

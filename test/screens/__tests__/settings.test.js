@@ -157,7 +157,7 @@ describe("backup", () => {
   test("can be saved on the phone", async () => {
     const { backupFiles } = await openApp("/backup", { events: [TRIP] });
 
-    await pressButtons("この端末に保存する");
+    await pressButtons("この端末のフォルダに保存する");
 
     expect(backupFiles.getSavedFiles()).toHaveLength(1);
     expect(screen.getByText("バックアップを保存しました")).toBeOnTheScreen();
