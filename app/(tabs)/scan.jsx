@@ -57,6 +57,12 @@ export default function ScanScreen() {
           onCapture={capturePage}
           onPickImages={() => pickPages(freeCount)}
         />
+        <BatchStrip
+          batch={batch}
+          onRemovePage={deletePage}
+          onRemoveDraft={deleteDraft}
+          onToggleSheetStart={toggleSheetStart}
+        />
         <View style={styles.tools}>
           <PillButton icon={FileUp} label="ファイル" isDisabled={isFull} onPress={pickFiles} />
           <PillButton
@@ -69,12 +75,6 @@ export default function ScanScreen() {
             <PillButton icon={Scissors} label="1枚ずつ分ける" onPress={splitPages} />
           )}
         </View>
-        <BatchStrip
-          batch={batch}
-          onRemovePage={deletePage}
-          onRemoveDraft={deleteDraft}
-          onToggleSheetStart={toggleSheetStart}
-        />
         <SheetChildChips value={childId} onChange={changeChild} />
       </ScrollView>
       <View style={styles.actions}>
@@ -97,8 +97,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    marginBottom: -SPACING.xs
+    paddingTop: SPACING.xs
   },
   actions: {
     gap: SPACING.sm,

@@ -1,19 +1,22 @@
 import FileText from "lucide-react-native/icons/file-text";
 import ImageOff from "lucide-react-native/icons/image-off";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { StyleSheet, View } from "react-native";
 import { LIGHT_COLORS } from "../../constants/colors";
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getQuarterTurnCount } from "../../utils/scan";
+import { formatSheetExtent } from "../../utils/scanText";
 import AppText from "../common/AppText";
 import RotatedPageImage from "./RotatedPageImage";
 
 // The edge of the stored photo that is on top once it is upright, by quarter turn count.
 const UPRIGHT_TOP_EDGES = ["top", "left", "bottom", "right"];
 const TEXT_COLUMN_COUNT = 18;
+const MIN_LEGIBLE_WIDTH = 100;
 const MAX_PREVIEW_LENGTH = 400;
 
-/** A picture of a sheet in `size`: the top of a page, a PDF that is not yet read, or a text. */
+/** A picture of a sheet in `size`: the top of a page, the start of a text, or a symbol. */
 export default function SheetImage({ scan, pageIndex = 0, size, textStyle }) {
   const { photos } = useServices();
   const { colors } = useTheme();
@@ -33,12 +36,13 @@ export default function SheetImage({ scan, pageIndex = 0, size, textStyle }) {
     );
   }
 
-  if (scan.pdfPath) {
+  if (scan.pdfPath || size.width < MIN_LEGIBLE_WIDTH) {
+    const Icon = scan.pdfPath ? FileText : MessageSquareText;
     return (
-      <View aria-hidden style={[styles.pdf, size, { backgroundColor: colors.primaryTint }]}>
-        <FileText size={iconSize} color={colors.primaryText} />
+      <View aria-hidden style={[styles.symbol, size, { backgroundColor: colors.primaryTint }]}>
+        <Icon size={iconSize} color={colors.primaryText} />
         <AppText size="small" isBold color={colors.primaryText} maxFontSizeMultiplier={1}>
-          PDF
+          {formatSheetExtent(scan)}
         </AppText>
       </View>
     );
@@ -61,5 +65,5 @@ export default function SheetImage({ scan, pageIndex = 0, size, textStyle }) {
 }
 
 const styles = StyleSheet.create({
-  pdf: { alignItems: "center", justifyContent: "center" }
+  symbol: { alignItems: "center", justifyContent: "center" }
 });

@@ -21,11 +21,11 @@ import Page from "../common/Page";
 import TextField from "../common/TextField";
 import PillButton from "./PillButton";
 
-const EMPTY_CLIPBOARD_ERROR = "貼り付ける文章がありません。メールやLINEでコピーしてください。";
+const EMPTY_CLIPBOARD_ERROR = "貼り付ける文章がありません。\nメールやLINEでコピーしてください。";
 
 function formatProblem(code) {
   const { message, detail } = getInputProblemText(code);
-  return `${message}。${detail}`;
+  return `${message}。\n${detail}`;
 }
 
 /** Makes a draft from a mail or a message, or edits the text of `draft`. */
@@ -44,11 +44,15 @@ export default function TextDraftForm({ draft }) {
     setError(null);
   }
 
-  const [pasteText] = useTask(async () => {
-    const copiedText = await services.clipboard.getText();
-    if (copiedText.trim() === "") setError(EMPTY_CLIPBOARD_ERROR);
-    else changeText(text === "" ? copiedText : `${text}\n${copiedText}`);
-  }, "貼り付けられませんでした", "入力欄を長押しして、貼り付けてください。");
+  const [pasteText] = useTask(
+    async () => {
+      const copiedText = await services.clipboard.getText();
+      if (copiedText.trim() === "") setError(EMPTY_CLIPBOARD_ERROR);
+      else changeText(text === "" ? copiedText : `${text}\n${copiedText}`);
+    },
+    "貼り付けられませんでした",
+    "入力欄を長押しして、貼り付けてください。"
+  );
 
   /** Resolves with the code of the reason why the text is refused, if any. */
   async function saveText() {
@@ -91,7 +95,7 @@ export default function TextDraftForm({ draft }) {
         <TextField
           label="おたよりの文章"
           isLabelHidden
-          placeholder="メールやLINEの文章を、そのまま貼り付けてください"
+          placeholder="メールやLINEの文章を、ここに貼り付け"
           multiline
           returnKeyType="default"
           submitBehavior="newline"

@@ -41,15 +41,19 @@ function drawLines(...lines) {
   return lines.map((line, index) => drawText(line, 60, 160 + 30 * index, { size: 16 })).join("");
 }
 
+function listCards(page) {
+  return listAccessibleNames(getButton(page, /、はな、/));
+}
+
 async function expectLibrary(page) {
   await openTab(page, "予定");
   await pressButton(page, "おたより");
-  await expect.poll(() => listAccessibleNames(getButton(page, /、はな、/))).toEqual(EXPECTED_CARDS);
+  await expect.poll(() => listCards(page)).toEqual(EXPECTED_CARDS);
 
   await getField(page, "おたよりを検索").fill("かーど");
-  await expect(getButton(page, /、はな、/)).toHaveAccessibleName(
-    /^警報が出たときは、.*引き渡しカード/
-  );
+  await expect
+    .poll(() => listCards(page))
+    .toEqual([expect.stringMatching(/^警報が出たときは、.*引き渡しカード/)]);
   await pressButton(page, "入力を消す");
 
   await pressButton(page, /^園だより/);
