@@ -1,4 +1,6 @@
+import { countMatches } from "../collections.js";
 import { SPELLING_RULES } from "../japanese/spellings.js";
+import { LEGIBLE_CONFIDENCE } from "./document.js";
 import { uniteBoxes } from "./structure/boxes.js";
 
 // See document.js for the Passage type. These functions keep each character with its confidence.
@@ -9,6 +11,7 @@ const NORMALIZABLE_TEXT =
 
 export function slicePassage(passage, start, end) {
   const { text, confidences } = passage;
+  if (start === 0 && (end ?? Infinity) >= text.length) return passage;
   return { ...passage, text: text.slice(start, end), confidences: confidences.slice(start, end) };
 }
 
@@ -81,12 +84,21 @@ export const joinRow = (passages) =>
  * Returns the confidence of each character of `text`, which was derived from the passage. A
  * character that the passage does not contain was not recognized, and has 1.
  */
-export function getConfidences(passage, text) {
+function getConfidences(passage, text) {
   const start = passage.text.indexOf(text);
   if (start !== -1) return passage.confidences.slice(start, start + text.length);
   return text
     .split("")
     .map((character) => passage.confidences[passage.text.indexOf(character)] ?? 1);
+}
+
+/** Returns the share of the letters of `text` that are legible in the passage. */
+export function getLegibleShare(passage, text) {
+  const confidences = getConfidences(passage, text).filter((_, index) =>
+    /\p{L}/u.test(text[index])
+  );
+  const legibleCount = countMatches(confidences, (confidence) => confidence >= LEGIBLE_CONFIDENCE);
+  return confidences.length === 0 ? 1 : legibleCount / confidences.length;
 }
 
 export const getMinConfidence = (passage, text) => Math.min(1, ...getConfidences(passage, text));

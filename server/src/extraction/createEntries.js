@@ -1,10 +1,9 @@
 import { findAudience } from "../japanese/audience.js";
 import { DEADLINE_WORD, RAIN_DATE_WORD } from "../japanese/eventNames.js";
-import { describeRow } from "./describeRow.js";
+import { describeRow, parseClauses } from "./describeRow.js";
 import { describeQualifier, describeSentence } from "./describeSentence.js";
 import { createContextProposer } from "./proposals/proposeFromContext.js";
 import { scoreTitles } from "./proposals/scoreTitles.js";
-import { splitRowClauses } from "./splitRowClauses.js";
 import { DATE_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
 
 /**
@@ -23,7 +22,8 @@ import { DATE_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
 
 const MAX_SCORE = 100;
 
-function getKind(title, role) {
+function getKind(title, { role, isOpening }) {
+  if (isOpening) return "event";
   if (role === "rainDate" || RAIN_DATE_WORD.test(title)) return "rainDate";
   return role === "deadline" || DEADLINE_WORD.test(title) ? "deadline" : "event";
 }
@@ -41,7 +41,7 @@ function createEntry(mention, day, description) {
     titles,
     doubts,
     score: Math.min(score, MAX_SCORE) + sumWeights(doubts, DATE_WEIGHTS),
-    kind: getKind(title, mention.role),
+    kind: getKind(title, mention),
     isCancelled: mention.isCancelled || Boolean(description.isCancelled),
     startTime,
     endTime,
@@ -62,7 +62,7 @@ export function createEntries(statements) {
   const context = createContextProposer();
   const entries = [];
   for (const statement of statements) {
-    const rowClauses = splitRowClauses(statement);
+    const rowClauses = parseClauses(statement, context);
     for (const mention of statement.mentions) {
       for (const description of describeMention(mention, rowClauses, context)) {
         entries.push(...mention.days.map((day) => createEntry(mention, day, description)));

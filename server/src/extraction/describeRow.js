@@ -10,8 +10,9 @@ import {
   findOtherTimes,
   findTimes
 } from "../japanese/times.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "./parseRow.js";
+import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "./parseRow.js";
 import { proposeFallbacks, proposeFromNextSentences } from "./proposals/proposeFromSentence.js";
+import { splitRowClauses } from "./splitRowClauses.js";
 import { listFeatures } from "./weights.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
@@ -20,6 +21,8 @@ const CANCELLED_SUFFIX =
   /(?<=..)(?<![雨荒]天時?は?\(?)[(はの]?(?:中止|延期)\)?$|(?<=教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // "懇談会(各教室で担任と話します)"
 const LONG_BRACKET = /(?<=..)\(([^()]{11,})\)$/;
+
+const MIN_LIST_LENGTH = 3;
 
 /** Separates the `name` in a printed title from a `remark` in brackets and a cancellation. */
 function parseTitle(printedTitle) {
@@ -42,15 +45,17 @@ function proposeRowTitle(name, isFirstOfDay, mention, context) {
     const proposals = topics.map((topic) => ({ ...topic, title: `${topic.name} ${name}` }));
     return [...proposals, { name, features: ["dateField"], passage: statement }];
   }
+  // Under 日時, a list of dates may give each its own title.
+  const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
   const namesNoEvent = !isEventName(name) && !DEADLINE_WORD.test(name);
-  const isolatedRow = namesNoEvent && !paragraph.block.dayLines && page.datedRowCount < 2;
+  const isolatedRow = namesNoEvent && !label && !paragraph.block.dayLines && page.datedRowCount < 2;
   const features = listFeatures({
-    [label ? "dateField" : "row"]: true,
+    [isField ? "dateField" : "row"]: true,
     laterInRow: namesNoEvent && !isFirstOfDay,
     isolatedRow
   });
   const otherProposals =
-    label || isolatedRow ? context.propose(mention, { isUntitled: Boolean(label) }) : [];
+    isField || isolatedRow ? context.propose(mention, { isUntitled: isField }) : [];
   return [{ name, features, passage: statement }, ...otherProposals];
 }
 
@@ -63,37 +68,44 @@ function isRoutineRow(text, { section, page, paragraph }) {
 }
 
 function parseClause(text, statement, context) {
-  const titleAbove = removeBrackets(context.getLastEvent(statement.section)?.titles[0].title ?? "");
-  return parseRow(text.replace("〃", titleAbove), {
-    followsTitle: statement.label !== null,
-    isRoutine: isRoutineRow(text, statement),
-    isExact: statement.confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
+  const { label, section, paragraph, confidences } = statement;
+  const titleAbove = removeBrackets(context.getLastEvent(section)?.titles[0].title ?? "");
+  const isVenueOfTopic =
+    !paragraph.block.dayLines && isEventName(section.topic ?? "") && LOCATION.test(text.trim());
+  const isRoutine = isRoutineRow(text, statement);
+  const row = parseRow(text.replace("〃", titleAbove), {
+    followsTitle: label !== null || isVenueOfTopic,
+    isRoutine,
+    isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
   });
+  return { ...row, text, isRoutine, times: findTimes(text) };
 }
 
-function describeUntitledDate(mention, clauses, context) {
+/** Returns a Map from each date of a row that has an event of its own to its parsed clause. */
+export function parseClauses(statement, context) {
+  return new Map(
+    splitRowClauses(statement).map(([mention, text]) => [
+      mention,
+      parseClause(text, statement, context)
+    ])
+  );
+}
+
+function describeUntitledDate(mention, { text, isRoutine, times }, clauses, context) {
   const { statement } = mention;
-  const text = clauses.get(mention);
   const fallbacks = proposeFallbacks(mention, text);
-  if (isRoutineRow(text, statement)) {
+  if (isRoutine)
     return { proposals: fallbacks, doubts: listFeatures({ menuDay: fallbacks.length === 0 }) };
-  }
-  const otherTitles = statement.label
-    ? []
-    : [...clauses.values()].flatMap((clause) => parseClause(clause, statement, context).titles);
+  const [name] =
+    (!statement.label && clauses.find(({ titles }) => titles.length > 0)?.titles) || [];
   const proposals = [
-    ...otherTitles
-      .slice(0, 1)
-      .map((name) => ({ name, features: ["otherDateInRow"], passage: statement })),
+    ...(name ? [{ name, features: ["otherDateInRow"], passage: statement }] : []),
     ...fallbacks,
     ...proposeFromNextSentences(statement),
     ...context.propose(mention, { isUntitled: true })
   ];
   // A time printed once after several sessions applies to them all.
-  const times = [text, [...clauses.values()].at(-1)]
-    .map(findTimes)
-    .find(({ startTime }) => startTime);
-  return { ...times, proposals, audienceText: text };
+  return { ...(times.startTime ? times : clauses.at(-1).times), proposals, audienceText: text };
 }
 
 /** Each title of a row has the time after it, or before it when the row starts with a time. */
@@ -111,15 +123,16 @@ function findTitleTimes(text, titles, index) {
 /** Describes each event that a row or a field prints for one of its dates. */
 export function describeRow(mention, clauses, context) {
   const { statement } = mention;
-  const text = clauses.get(mention);
-  const row = parseClause(text, statement, context);
+  const row = clauses.get(mention);
+  const { text } = row;
   const remarks = [...findOtherTimes(text), ...row.remarks];
-  const details = { ...findTimes(text), dismissalTime: findDismissalTime(text), remarks };
-  if (row.titles.length === 0)
-    return [{ ...details, ...describeUntitledDate(mention, clauses, context) }];
-
+  const details = { dismissalTime: findDismissalTime(text), remarks };
+  if (row.titles.length === 0) {
+    return [{ ...details, ...describeUntitledDate(mention, row, [...clauses.values()], context) }];
+  }
+  const [firstLine, secondLine] = statement.paragraph.statements;
   const isFirstRow =
-    statement.paragraph.statements.find((other) => !isDateOnly(other.text)) === statement;
+    statement.label !== null || statement === (isDateOnly(firstLine.text) ? secondLine : firstLine);
   // A field has one event; its other words are remarks.
   return row.titles.slice(0, statement.label ? 1 : undefined).map((printedTitle, index) => {
     const { name, remark, isCancelled } = parseTitle(printedTitle);

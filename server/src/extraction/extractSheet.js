@@ -1,4 +1,5 @@
 import { parseISO } from "date-fns";
+import { convertToPrintedDate } from "../japanese/dates.js";
 import { applyCancellations } from "./applyCancellations.js";
 import { attachDetails } from "./attachDetails.js";
 import { createEntries } from "./createEntries.js";
@@ -6,16 +7,17 @@ import { addMentions } from "./dates/findMentions.js";
 import { listStatements } from "./listStatements.js";
 import { mergeEntries } from "./mergeEntries.js";
 import { readPageContext } from "./readPageContext.js";
-import { toPrintedEntry } from "./toPrintedEntry.js";
+import { getSource, toPrintedEntry } from "./toPrintedEntry.js";
 import { THRESHOLDS } from "./weights.js";
 
 // Dates with these doubts are certainly no event, and are not worth showing to the parent.
-const UNREPORTED_DOUBTS = ["birthDate", "menuDay", "duration"];
+const UNREPORTED_DOUBTS = ["birthDate", "menuDay", "duration", "anyWeek"];
 
 function listOtherDates(entry) {
   if (entry.doubts.some((doubt) => UNREPORTED_DOUBTS.includes(doubt))) return [];
-  const { date, endDate, sheetIndex, source } = toPrintedEntry(entry);
-  return [date, endDate].filter(Boolean).map((day) => ({ date: day, sheetIndex, source }));
+  const { date, endDate, lastDay } = entry.day;
+  const dates = endDate && lastDay ? [date, convertToPrintedDate(lastDay)] : [date];
+  return dates.map((day) => ({ date: day, ...getSource(entry) }));
 }
 
 /**
@@ -42,6 +44,7 @@ export function extractSheet(document, { scanDate }) {
       annualPlanSchoolYear: schoolYear
     })),
     entries: applyCancellations(candidates, statements).map(toPrintedEntry),
-    otherDates: entries.filter((entry) => !isCandidate(entry)).flatMap(listOtherDates)
+    // Those that a candidate has are removed later, which leaves the end of a long range.
+    otherDates: entries.flatMap(listOtherDates)
   };
 }

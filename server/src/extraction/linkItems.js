@@ -1,4 +1,8 @@
 import { BRING_REQUEST, SUBMIT_REQUEST } from "./proposals/proposeItems.js";
+import { ITEM_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
+
+// The verbs whose objects a later request may mean.
+const POSSIBLE_OBJECTS = ["use", "need", "bring", "handOut", "takeHome"];
 
 /**
  * Returns the mention that an item of the same statement is for: a deadline between the item and
@@ -15,22 +19,38 @@ function findItemMention({ start, verbStart }, mentions) {
   );
 }
 
+const isPossibleObject = ({ features }) =>
+  features.some((feature) => POSSIBLE_OBJECTS.includes(feature));
+
 /** Lists the item proposals of a mention's own sentence, and those that it refers back to. */
 export function listOwnItems(mention) {
   const { statement, rest } = mention;
   const proposals = statement.itemProposals.filter(
     (proposal) => findItemMention(proposal, statement.mentions) === mention
   );
-  const hasObject = proposals.some(({ features }) => !features.includes("mentioned"));
-  if (hasObject || !(BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest)) || rest.includes("を"))
-    return proposals;
+  if (mention.before.includes("以上")) {
+    const { statements } = statement.paragraph;
+    return statements
+      .slice(0, statements.indexOf(statement) + 1)
+      .flatMap(({ itemProposals }) => itemProposals);
+  }
+  const hasObject = proposals.some(
+    ({ features }) => sumWeights(features, ITEM_WEIGHTS) >= THRESHOLDS.item
+  );
+  if (hasObject || !(BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest))) return proposals;
   // "空き箱を使います。11日までに持たせてください。"
-  const earlierProposals = [statement.previous, statement.previous?.previous]
-    .filter((other) => other?.section === statement.section && other.type === "sentence")
-    .map((other) => other.itemProposals.filter(({ features }) => !features.includes("mentioned")))
+  const objects = [statement, statement.previous, statement.previous?.previous]
+    .filter(
+      (other) =>
+        other?.section === statement.section &&
+        (other === statement ||
+          !other.paragraph.hasBullet ||
+          other.paragraph === statement.paragraph)
+    )
+    .map((other) => other.itemProposals.filter(isPossibleObject))
     .find((list) => list.length > 0);
   return [
-    ...(earlierProposals ?? []).map((proposal) => ({
+    ...(objects ?? []).map((proposal) => ({
       ...proposal,
       features: [...proposal.features, "requestedLater"]
     })),

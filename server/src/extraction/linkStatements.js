@@ -1,6 +1,8 @@
 import { getBaseName } from "../japanese/eventNames.js";
+import { AMOUNT } from "../japanese/itemLists.js";
 import { listSuffixes } from "../japanese/words.js";
 import { areOverlapping, isGenericName } from "./proposals/scoreTitles.js";
+import { THRESHOLDS } from "./weights.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
@@ -17,6 +19,11 @@ const haveOneTitle = (entries) =>
 const isRequest = ({ itemProposals }) =>
   itemProposals.some(({ features }) => !features.includes("mentioned"));
 
+const hasOwnItems = ({ items }) =>
+  [...items.values()].some(
+    ({ name, score }) => score >= THRESHOLDS.item && !name.includes("袋") && !AMOUNT.test(name)
+  );
+
 function addToGroup(groups, key, entry) {
   const group = groups.get(key) ?? [];
   if (group.length < MAX_TARGET_COUNT && !group.includes(entry)) groups.set(key, [...group, entry]);
@@ -26,12 +33,17 @@ function addToGroup(groups, key, entry) {
 function indexEntries(entries) {
   const index = { byScope: new Map(), byName: new Map(), bySuffix: new Map() };
   for (const entry of entries.filter(({ kind }) => kind !== "rainDate")) {
-    for (const [mentionIndex, { statement }] of entry.mentions.entries()) {
+    for (const { statement } of entry.mentions) {
       const { paragraph, section, page } = statement;
       // An article about something else may mention the event in passing.
       const isInPassing =
-        mentionIndex > 0 && section.topic && !areOverlapping(section.topic, getTitle(entry));
-      for (const scope of isInPassing ? [statement] : [statement, paragraph, section, page]) {
+        entry.mentions.length > 1 &&
+        statement.type === "sentence" &&
+        section.topic &&
+        !areOverlapping(section.topic, getTitle(entry));
+      // A day that is only a list of items takes none from the text around it.
+      const scopeCount = isInPassing ? 1 : entry.titles[0].features.includes("itemsLabel") ? 2 : 4;
+      for (const scope of [statement, paragraph, section, page].slice(0, scopeCount)) {
         addToGroup(index.byScope, scope, entry);
       }
     }
@@ -58,7 +70,7 @@ function findNamedEvents(text, { byName, bySuffix }) {
 
 /** Lists the `{ targets, isWeak }` that a statement without a date may be about, likeliest first. */
 function listOptions(statement, index, { lastLink, lastEvents }) {
-  const { text, label, phrases, itemProposals, paragraph, section, page } = statement;
+  const { type, text, label, phrases, itemProposals, paragraph, section, page } = statement;
   const sectionEvents = selectEvents(index.byScope.get(section));
   const pageEvents = selectEvents(index.byScope.get(page));
   if (EVERY_EVENT.test(text)) {
@@ -71,10 +83,16 @@ function listOptions(statement, index, { lastLink, lastEvents }) {
   }
   const isExplicit = label !== null || text.includes("当日");
   const isNewSubject = !isExplicit && paragraph.hasBullet && !section.topic;
-  const isAdjacent = lastLink?.statement === statement.previous && !paragraph.block.hasGapAbove;
-  const namedEvents = phrases
+  const isAdjacent =
+    lastLink !== undefined &&
+    lastLink.statement === statement.previous &&
+    !paragraph.block.hasGapAbove;
+  const namedEvents = (type === "line" ? [{ text }] : phrases)
     .filter((phrase) => !label && itemProposals.every(({ name }) => name !== phrase.text))
     .map((phrase) => findNamedEvents(phrase.text, index));
+  const followsField = label && isAdjacent && lastLink.statement.label && !lastLink.isDated;
+  const continuesLink =
+    (lastLink?.statement.paragraph === paragraph || followsField) && !lastLink.isShared;
   const paragraphEntries = index.byScope.get(paragraph) ?? [];
   const deadlines = paragraphEntries.filter(({ kind }) => kind === "deadline");
   const laterEntries = deadlines.length > 0 && isRequest(statement) ? deadlines : paragraphEntries;
@@ -82,8 +100,13 @@ function listOptions(statement, index, { lastLink, lastEvents }) {
   const sharesFields = haveOneTitle(sectionEvents) && !(label && lastEvents?.isFollowedByDate);
   return [
     { targets: namedEvents.find(Boolean) },
-    lastLink?.statement.paragraph === paragraph && !lastLink.isShared ? lastLink : {},
-    { targets: laterEntries, isWeak: !haveOneTitle(laterEntries) },
+    continuesLink ? lastLink : {},
+    {
+      targets: laterEntries,
+      isWeak:
+        !haveOneTitle(laterEntries) ||
+        (!label && laterEntries[0]?.kind === "deadline" && hasOwnItems(laterEntries[0]))
+    },
     { targets: sharesFields ? sectionEvents : [], isWeak: isNewSubject },
     { targets: lastEvents?.entries, isWeak: !isExplicit && (isNewSubject || !isAdjacent) },
     { targets: section.topic ? findNamedEvents(section.topic, index) : [] },
@@ -128,6 +151,8 @@ export function linkStatements(entries, statements) {
       continue;
     }
     const ownEntries = index.byScope.get(statement);
+    // "(以上6/11締切)" is a remark inside a list of items.
+    if (ownEntries && statement.label?.name === "items") continue;
     if (ownEntries) {
       const sectionEvents = selectEvents(index.byScope.get(statement.section));
       const events = ownEntries.filter((entry) => sectionEvents.includes(entry));

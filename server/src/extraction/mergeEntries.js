@@ -3,12 +3,12 @@ import { THRESHOLDS } from "./weights.js";
 
 // "短縮日課", "5時間授業", "通常保育": a note, when the same row has an event.
 const TIMETABLE =
-  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$/;
+  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$|^給食(?:なし|あり)$/;
 const HANDING_IN = /提出|締|〆|返却|集金|支払|申/;
 // "2学期" and "第3回" have a digit, but make no variant of an event.
 const ORDINAL = /第?\d学期|第\d+回/;
 const MIN_SHARED_LENGTH = 2;
-const MIN_SHARED_ENDING_LENGTH = 6;
+const MIN_SHARED_ENDING_LENGTH = 5;
 // Bounds the comparisons on a page that has many entries on one day.
 const MAX_COMPARED_ENTRY_COUNT = 20;
 

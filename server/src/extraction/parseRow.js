@@ -29,12 +29,12 @@ const FILLER =
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 // One of several sessions of an event: "第2回", "後半", "午前の部"
 const SESSION_NAME =
-  /^(?:第?[\d・]+回目?|[前後][半期]|.{0,4}(?:グループ目?|班|の部|地区|方面).{0,1})$/;
+  /^(?:第?[\d・]+回目?|[前後][半期]|.{0,4}(?:グループ目?|班|の部).?|.{1,12}(?:地区|方面))$/;
 // "雨天決行", "別紙参照", "電話応対時間"
-const REMARK = /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|^予備日なし/;
+const REMARK = /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|^予備日なし|^於/;
 /** "於公民館", "体育館", "図書室" */
 export const LOCATION =
-  /^(?:於|場所|会場|@)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
+  /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
 const SUBJECT =
   /^.?(?:国語|算数|数学|理科|社会|生活科?|音楽|図工|体育|家庭科?|道徳|書写|英語|外国語|総合|学活|図書|こくご|さんすう|せいかつ|おんがく|ずこう|たいいく|どうとく|しょしゃ|がっかつ|朝の会|帰りの会|朝学習|朝読書|学級活動|[昼中]休み)(?:$|[ (「:・])/;
 export const MENU_HEADING = /献立|こんだて|メニュー/;
@@ -74,6 +74,7 @@ function getJoinSeparator(previousSegment, word) {
 function splitSegments(text) {
   const spacedText = text
     .replace(LESSON_COUNT_AFTER_EVENT, " ")
+    .replace("@", " 於")
     .replace(/\([ 、・〜]*\)|[:。→【】]/g, " ")
     .replace(/ +/g, " ");
   const segments = [];
@@ -113,7 +114,7 @@ function isRemark(segment) {
 }
 
 /** Among lessons and dishes, only a listed event or a clear ending is believed. */
-function isSpecialEvent(title) {
+export function isSpecialEvent(title) {
   const name = getBaseName(title);
   return !SUBJECT.test(name) && (SPECIAL_ENDING.test(name) || EVENT_WORDS.has(name));
 }

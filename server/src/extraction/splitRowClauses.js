@@ -4,7 +4,7 @@ import { trimSymbols, LIST_MARK, maskSpans } from "../japanese/sentences.js";
 const QUALIFIER_START = /[(【[][^()【】[\]]*$|(?:予備日|[雨荒]天|再?順延|延期日)[^ ]{0,8} ?$/;
 const QUALIFIER_END = /^[^()【】[\]§]{0,10}[)】\]]|^(?:[にへ](?:延期|順延))?/;
 // Text just after a date that is not part of its title: "まで)", "から"
-const DATE_SUFFIX = /^(?:〜|から|より|までに?|迄)?/;
+const DATE_SUFFIX = /^(?:〜|から|より|までに?|迄|[にへ](?:変更|延期))?/;
 const MIN_TITLE_LENGTH = 2;
 
 function getQualifierSpan({ start, end, before, after }) {
@@ -23,12 +23,12 @@ function getDateSpan({ start, end, before, after }) {
 }
 
 /**
- * Returns a Map from each date of a row that has an event of its own to the text that describes it.
+ * Returns `[mention, text]` for each date of a row that has an event of its own, with its words.
  * A rain date or a deadline in brackets has none.
  */
 export function splitRowClauses({ type, text, mentions }) {
   const owners = mentions.filter(({ role }) => role === "event");
-  if (type !== "line" || owners.length === 0) return new Map();
+  if (type !== "line" || owners.length === 0) return [];
   const spans = mentions.map((mention) =>
     mention.role === "event" || mention.role === "superseded"
       ? getDateSpan(mention)
@@ -45,11 +45,9 @@ export function splitRowClauses({ type, text, mentions }) {
     trimSymbols(leadingText).length >= MIN_TITLE_LENGTH &&
     owners.length > 1 &&
     !/\p{L}{2}/u.test(texts.at(-1));
-  return new Map(
-    owners.map((mention, index) => {
-      const before = index === 0 ? leadingText : areTitlesFirst ? texts[index] : "";
-      const isTitleOfNext = areTitlesFirst && index < owners.length - 1;
-      return [mention, `${before} ${isTitleOfNext ? "" : texts[index + 1]}`];
-    })
-  );
+  return owners.map((mention, index) => {
+    const before = index === 0 ? leadingText : areTitlesFirst ? texts[index] : "";
+    const isTitleOfNext = areTitlesFirst && index < owners.length - 1;
+    return [mention, `${before} ${isTitleOfNext ? "" : texts[index + 1]}`];
+  });
 }

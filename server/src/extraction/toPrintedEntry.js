@@ -1,46 +1,47 @@
-import { countMatches } from "../collections.js";
-import { LEGIBLE_CONFIDENCE } from "../document/document.js";
-import { getConfidences } from "../document/passages.js";
+import { getLegibleShare } from "../document/passages.js";
 import { UNCERTAIN_CONFIDENCE } from "../limits.js";
 import { areOverlapping } from "./proposals/scoreTitles.js";
-import { THRESHOLDS } from "./weights.js";
+import { CONFIRMING_FEATURES, THRESHOLDS } from "./weights.js";
 
 const MAX_CONFIDENCE = 0.98;
-// The share of a text's letters that must be legible.
-const MIN_LEGIBLE_SHARE = { title: 0.8, item: 0.6 };
+const MIN_ITEM_LEGIBLE_SHARE = 0.6;
 
-function isLegible({ name = "", passage }, minShare) {
-  const confidences = getConfidences(passage, name).filter((_, index) =>
-    /\p{L}/u.test(name[index])
-  );
-  return (
-    countMatches(confidences, (confidence) => confidence >= LEGIBLE_CONFIDENCE) >=
-    minShare * confidences.length
-  );
+/** A phrase that is only in the right position of a sentence is often not the event's name. */
+function isConfirmed({ features }) {
+  const isDoubtful = features.includes("bareSuffix") || features.includes("illegible");
+  return !isDoubtful && features.some((feature) => CONFIRMING_FEATURES.includes(feature));
 }
 
-/** Tells whether anything but the score makes the parent's check necessary. */
+/** A heading and a sentence often name one event in different words, so most sources do not compete. */
+function isRival(other, best) {
+  const [otherSource, bestSource] = [other.features[0], best.features[0]];
+  if (areOverlapping(other.name, best.name)) return false;
+  if (bestSource === "sheetTitle" && otherSource === "heading")
+    return other.score >= THRESHOLDS.checked && !other.features.includes("subtitle");
+  const competes = otherSource === bestSource || [otherSource, bestSource].includes("nextSentence");
+  return competes && other.score > best.score - THRESHOLDS.titleMargin;
+}
+
+/** Tells whether the parent must look at the entry, whatever its score. */
 function needsReview({ day, titles: [best, ...otherTitles], mentions: [{ statement }] }, items) {
-  // A heading and a sentence often name one event differently, so only one source can conflict.
-  const canConflict = ({ features: [source] }) =>
-    source === best.features[0] || source === "nextSentence" || best.features[0] === "nextSentence";
-  const rival = otherTitles.find(
-    (other) => canConflict(other) && !areOverlapping(other.name, best.name)
-  );
   return (
     day.isUncertain ||
     statement.isLayoutUncertain ||
     best.passage.isLayoutUncertain ||
-    rival?.score > best.score - THRESHOLDS.titleMargin ||
-    !isLegible(best, MIN_LEGIBLE_SHARE.title) ||
-    !items.every((item) => isLegible(item, MIN_LEGIBLE_SHARE.item))
+    !isConfirmed(best) ||
+    otherTitles.some((other) => isRival(other, best)) ||
+    items.some(({ name, passage }) => getLegibleShare(passage, name) < MIN_ITEM_LEGIBLE_SHARE)
   );
+}
+
+export function getSource({ mentions: [{ statement }] }) {
+  const { page, sourceText: text, boundingBox } = statement;
+  return { sheetIndex: page.sheetIndex, source: { pageIndex: page.pageIndex, text, boundingBox } };
 }
 
 /** @returns {import("../candidates/printedSheet.js").PrintedEntry} */
 export function toPrintedEntry(entry) {
   const { day, titles, score, remarks, startTime, endTime, dismissalTime, kind, audience } = entry;
-  const [{ statement }] = entry.mentions;
   const proposedItems = [...(entry.items?.values() ?? [])];
   const items = proposedItems.filter((item) => item.score >= THRESHOLDS.item);
   const maxConfidence = needsReview(entry, items) ? UNCERTAIN_CONFIDENCE : MAX_CONFIDENCE;
@@ -65,11 +66,6 @@ export function toPrintedEntry(entry) {
     audience,
     isCancelled: entry.isCancelled,
     confidence: Math.min(score / 100, maxConfidence),
-    sheetIndex: statement.page.sheetIndex,
-    source: {
-      pageIndex: statement.page.pageIndex,
-      text: statement.sourceText,
-      boundingBox: statement.boundingBox
-    }
+    ...getSource(entry)
   };
 }

@@ -14,7 +14,7 @@ export const THRESHOLDS = {
   /** A title needs this lead over an unrelated proposal to be checked. */
   titleMargin: 5,
   item: 70,
-  itemInTitle: 50,
+  itemInTitle: 55,
   itemSuggestion: 35
 };
 
@@ -24,9 +24,9 @@ export const TITLE_WEIGHTS = {
   otherDateInRow: 70, // "6/9 遠足、6/10"
   dateField: 50, // "日時 6/9 遠足"
   sentence: 30, // Any noun phrase of the date's sentence
-  dueObject: 82, // "申込書を6/9までに提出"
+  dueObject: 81, // "申込書を6/9までに提出"
   requestedItems: 52, // "6/9に空き箱を持たせて"
-  itemsLabel: 72, // A date with only a list of items
+  itemsLabel: 75, // A date with only a list of items
   dismissal: 55, // A date with only a dismissal time
   qualifiedEvent: 98, // The event of a rain date, or of a deadline in its row
   heading: 45,
@@ -45,6 +45,7 @@ export const TITLE_WEIGHTS = {
   modifiedByDate: 28, // "6/9の遠足"
   occasion: 25, // "図工で使います"
   otherClause: -25, // The phrase is beyond another date.
+  distantSubject: -8, // The subject is before an earlier date.
   untitledDate: 27, // The date's own line names nothing, so it relies on its context.
   announcedField: 15, // "下記のとおり書架整理を行います", and then a 日時 field
   due: 20, // The items are what a deadline asks for.
@@ -59,26 +60,46 @@ export const TITLE_WEIGHTS = {
   genericName: -60,
   personOrLocation: -25,
   unlistedKana: -10,
-  malformed: -20,
+  illegible: -10,
+  malformed: -25,
+  unknownAction: -15, // A deadline that does not say what to do
   tooLong: -15,
   staffOnly: -35,
 
   // The layout.
   isolatedRow: -10, // A row that is in no list, and names no event
   laterInRow: -15, // Text after a day's first title is often a remark.
+  subtitle: -15, // In smaller type, directly under the sheet's title
   plainHeading: -10, // No mark, no large type, no gap and no event name
   unrelatedVerb: -10, // The sentence does not say that something is held.
   inSchedule: -25, // The dates around this one have titles of their own.
   alreadyUsed: -25 // The sheet's title belongs to a date under another heading.
 };
 
+/** A title is checked only with one of these features. */
+export const CONFIRMING_FEATURES = [
+  "row",
+  "otherDateInRow",
+  "itemsLabel",
+  "dismissal",
+  "qualifiedEvent",
+  "heading",
+  "sheetTitle",
+  "action",
+  "repeated",
+  "eventName",
+  "knownItem"
+];
+
 /** Reasons to doubt that a date has an event at all. They are added to its title's score. */
 export const DATE_WEIGHTS = {
   pastReport: -70, // "5/22に運動会を行いました"
   beforeIssue: -35, // A sentence about a day before the sheet was issued
-  reference: -60, // "6/14以降", "6/1現在"
+  reference: -70, // "6/14以降", "6/1現在"
   asUsual: -35, // "21日は通常どおり登校"
+  fallback: -35, // "忘れた場合は9日に提出"
   duration: -70, // "1日3回"
+  anyWeek: -100, // "月曜日 朝会", under a heading that names no week
   bareDay: -3, // A day with no month and no weekday, in a sentence
   superseded: -100,
   inHeading: -70, // "学習予定(14日〜18日)"
@@ -99,14 +120,15 @@ export const ITEM_WEIGHTS = {
   need: 72, // "軍手が必要です"
   ask: 50, // "お弁当をお願いします"
   takeHome: 25, // "上ばきを持ち帰ります"
-  handOut: 25, // "調査票を配りました"
+  handOut: 28, // "調査票を配りました"
   amount: 45, // "集金額は1,500円"
   mentioned: 20, // A listed item, anywhere else
 
   negated: -100, // "水筒はいりません"
   knownItem: 20, // Most of its list are known items.
   payment: 30, // The sentence asks for the amount, or collects it.
-  requestedLater: 27, // A later sentence says 持たせてください, and has no object.
+  requestedLater: 42, // A later sentence says 持たせてください, and has no object.
+  indirect: -22, // Another verb comes first: "名前を書いて持たせて"
   topicOnly: -20, // Marked by は, and so only perhaps the object of the verb
   notAThing: -60, // "ご協力をお願いします"
   notRequested: -70, // "園で用意します", "持ってきました"

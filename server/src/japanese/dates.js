@@ -52,6 +52,9 @@ export const createPrintedDate = (parts) => ({
   ...parts
 });
 
+export const convertToPrintedDate = (date) =>
+  createPrintedDate({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
+
 /** Tells whether a PrintedDate has neither a month nor a weekday. */
 export const isBareDay = ({ month, weekday }) => month === null && weekday === null;
 
@@ -121,7 +124,9 @@ function listDays(tokens) {
  * a relative date is a RelativeDate.
  */
 export function findDates(text) {
-  const tokens = [...text.matchAll(DATE)].map((match) => createToken(match, text)).filter(Boolean);
+  const tokens = (/\d/.test(text) ? [...text.matchAll(DATE)] : [])
+    .map((match) => createToken(match, text))
+    .filter(Boolean);
   const printedDates = groupTokens(tokens, text).map((group) => ({
     start: group[0].start,
     end: group.at(-1).end,

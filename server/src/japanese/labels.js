@@ -4,7 +4,7 @@ import { LIST_MARK } from "./sentences.js";
 // The words of each label, by its name. No two names share a word.
 const LABEL_WORDS = {
   items: combinePatterns([
-    /(?:当日の|主な|お子さ[んま]の|保護者の)?(?:お?持ち?物|もちもの|持ちもの|もち物)(?:等|など|・服装)?/,
+    /(?:の|当日の|主な|お子さ[んま]の|保護者の)?(?:お?持ち?物|もちもの|持ちもの|もち物)(?:等|など|・服装)?/,
     /ご?持参(?:する|いただく)?(?:物|品|もの)|[持も](?:って(?:くる|いく|来る|行く)|たせる)(?:物|もの)/,
     /ご?(?:準備|用意|じゅんび|ようい)(?:する|して(?:いただく|ほしい)|いただく)?(?:物|品|もの)/,
     /必要な(?:物|もの)|提出(?:物|書類|するもの)|所持(?:品|用具)|携行品|服装(?:・持ち物)?|ふくそう/
@@ -32,22 +32,22 @@ const LABEL_WORDS = {
   audience: /(?:利用|参加)?対象(?:者|学年|児)?/,
   subject: /件名|題名|タイトル|Subject/,
   other: combinePatterns([
-    /内容|その他|備考|目的|ねらい|講師|解散|主催|連絡先|定員|献立|差出人|宛先|注意事項|提出先/,
+    /内容|その他|備考|目的|ねらい|講師|解散|主催|連絡先|定員|献立|差出人|宛先|注意事項|提出先|議題|宿題|(?:回収)?品目/,
     /(?:受付|解散|終了|開館|利用日?・?|[応対]{2})時[間刻]|お?問い?合わ?せ先?/
   ])
 };
 const NAMED_WORDS = Object.entries(LABEL_WORDS)
   .map(([name, words]) => `(?<${name}>${words.source})`)
   .join("|");
-const OPENING = "[【〈<《≪[(]{0,2}";
-const CLOSING = String.raw`[】〉>》≫\])]{1,2}:? ?`;
+const OPENING = "[【〈<《≪[(「]{0,2}";
+const CLOSING = String.raw`[】〉>》≫\])』]{1,2}:? ?`;
 // A label ends at a closing bracket, a separator, a date or a check box.
 const LABEL = new RegExp(
   String.raw`^${OPENING}(?:${NAMED_WORDS})(?:\([^()]{1,12}\))?(?:${CLOSING}|[:;.…・→ ]{1,6}|$|(?=\d|令和|□))`
 );
 // Inside a line a label needs a colon or brackets. 持ち物 needs only not to be part of a sentence.
 const INLINE_LABEL = new RegExp(
-  String.raw`(?:(?<=[ 、。/)])|(?=[【〈<《≪[]))${OPENING}(?:${NAMED_WORDS})(?::|[】〉>》≫\]])|${OPENING}(?<![のな・日])(?:持ち物|もちもの|準備物)(?![にはのをがもとや、。検等な・)])`,
+  String.raw`(?:(?<=[ 、。/)])|(?=[【〈<《≪[]))${OPENING}(?:${NAMED_WORDS})(?::|[】〉>》≫\]])|(?<!当日|さん|さま|保護者)の持ち物(?=[:→])|${OPENING}(?<![のな・日])(?:持ち物|もちもの|準備物)(?![にはのをがもとや、。検等な・)])`,
   "g"
 );
 
@@ -61,7 +61,11 @@ export function parseLabel(text) {
   const match = unmarkedText.match(LABEL);
   if (!match) return null;
   const [name, word] = Object.entries(match.groups).find(([, value]) => value !== undefined);
-  return { name, word, valueStart: text.length - unmarkedText.length + match[0].length };
+  return {
+    name,
+    word: word.replace(/^の/, ""),
+    valueStart: text.length - unmarkedText.length + match[0].length
+  };
 }
 
 export const isLabelOnly = (text) => parseLabel(text)?.valueStart === text.length;

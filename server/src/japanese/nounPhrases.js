@@ -16,7 +16,7 @@ const WORD_MASK = "字";
 const UNBREAKABLE = combinePatterns(
   [
     /「[^「」]{1,30}」|『[^『』]{1,30}』|\([^()]{1,80}\)/,
-    /[子こ]ども|[ただ]より|落と[しす]|ともだち|からだ|おでかけ|ふれあい|を[一-龠ぁ-ん]{1,3}[るうむ](?:会|集会|夕べ)/,
+    /[子こ]ども|[ただ]より|落と[しす]|[汚濡ぬ]れても(?:よ|い|良)い|[きぎし]やすい|慣れた|ともだち|からだ|おでかけ|ふれあい|を[一-龠ぁ-ん]{1,3}[るうむ](?:会|集会|夕べ)/,
     // A noun that says little without its modifier: "汚れてもよい服", "みかんを入れる袋"
     /(?<=^|[、 はとや])(?!あと)[^、。 はとや§¤]{2,12}[るたい](?:大きめの|大きな)?(?:ビニール)?(?:袋|服装?|靴|くつ|容器|入れ物|もの|物)(?=[、をとやでがも。]|$)/
   ],
@@ -33,6 +33,8 @@ const NOUN_BOUNDARIES = [
   "[^\\p{L}\\d・,&]+",
   "を|です|でした|および|及び|または|並びに|ならびに",
   "(?:に(?:ついて|つきまして|関して|おいて|て|より)|として|という|ので|の?ため|の?(?:うえ|際|場合)|の[時上](?=[に、 ])|から|より|まで|など|等(?![分学])|の?[とど]おり|ながら)[にのはもでが]{0,2}(?!す)",
+  // Speech drops the を: "水筒持ってきて"
+  "(?<=[^を、にはでもがてずり])(?=持(?:って|たせ)|持参)",
   // The verb of a verbal noun: "実施します"
   "(?<=C{2})(?:(?:し|いたし|致し|され|させ|でき)(?=[まてたな])|する|される|できる)",
   // A particle after a noun, which may end in one kana: "稲刈りは"
@@ -43,7 +45,7 @@ const NOUN_BOUNDARIES = [
 // Each ends a verb, which is no phrase.
 const VERB_BOUNDARIES = [
   "ま(?:す|せん|した|して|しょう)|ください|下さい",
-  "(?<=[しっれいきえめけせりじ見着来出])て|(?<=Cん)で|れば|[っし]たら",
+  "(?<=[しっれいきえめけせりじ見着来出])て|(?<=Cん)[でだ]|れば|[っし]たら",
   "(?:(?<=[しっれいきえめけせ])た|る|ない|ず|(?<=\\p{sc=Han})[うくす]|(?<=\\p{sc=Han}し?)く)(?=[おご]?C|[、 「]|こと|もの|よう|そう|ため|の)"
 ].map(createPattern);
 const BOUNDARY = new RegExp(
@@ -74,7 +76,9 @@ export function maskDatesAndTimes(text) {
 }
 
 function cleanPhrase(text) {
-  const name = trimSymbols(removeBrackets(text)).replace(DETERMINER, "").replace(/の$/, "");
+  const name = trimSymbols(removeBrackets(text))
+    .replace(DETERMINER, "")
+    .replace(/(?<!も)の$/, "");
   return unquote(name);
 }
 
@@ -85,7 +89,12 @@ function cleanPhrase(text) {
 export function findNounPhrases(sentence) {
   const phrases = [];
   let start = 0;
-  for (const boundary of maskWords(sentence).matchAll(BOUNDARY)) {
+  // A noun after a bracket starts a new phrase: "参観(9:30〜)スリッパ".
+  const closingBrackets = [...sentence.matchAll(/\)(?=[ァ-ヶ一-龠])/g)].map(({ index }) => ({
+    start: index,
+    end: index + 1
+  }));
+  for (const boundary of maskSpans(maskWords(sentence), closingBrackets, " ").matchAll(BOUNDARY)) {
     const end = boundary.index;
     const text = boundary.groups.verb ? "" : cleanPhrase(sentence.slice(start, end));
     // The の of "6/9の遠足" lies between the date and the phrase.

@@ -44,6 +44,7 @@ export const hasOpenBracket = (text) =>
 
 /** Overwrites each `{ start, end }` of `text` with `character`, which keeps all offsets. */
 export function maskSpans(text, spans, character) {
+  if (spans.length === 0) return text;
   const characters = text.split("");
   for (const { start, end } of spans) characters.fill(character, start, end);
   return characters.join("");

@@ -21,6 +21,8 @@ const START_WORD = "(?:集合|開始|開演|開会|出発)";
 const TIME_EXPRESSION = new RegExp(`${PREFIX}?${START}${END}?${SUFFIX}?${START_WORD}?`, "g");
 // "3・4校時", "5時間目"
 const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
+// Most text has no time, and this test is much faster than the full patterns.
+const TIME_HINT = /\d[:時校限]/;
 // Without 午前 or 午後, an hour up to this one is in the afternoon.
 const LAST_AFTERNOON_HOUR = 5;
 
@@ -36,13 +38,15 @@ function parseClock(text, isAfternoonImplied = false) {
   return `${String(hours).padStart(2, "0")}:${minute.replace("半", "30").padStart(2, "0")}`;
 }
 
+const matchTimes = (text) => (TIME_HINT.test(text) ? [...text.matchAll(TIME_EXPRESSION)] : []);
+
 function isStartTime({ groups }) {
   return !groups.prefix && (!groups.suffix || groups.end !== undefined);
 }
 
 /** Returns the first start time in the text, with its end. Dismissal times are not start times. */
 export function findTimes(text) {
-  const match = [...text.matchAll(TIME_EXPRESSION)].find(isStartTime);
+  const match = matchTimes(text).find(isStartTime);
   if (!match) return NO_TIMES;
   const startTime = parseClock(match.groups.start);
   if (!match.groups.end) return { startTime, endTime: null };
@@ -54,14 +58,14 @@ export const containsStartTime = (text) => findTimes(text).startTime !== null;
 
 /** Returns the printed times that are not a start time, such as 13:40下校. */
 export function findOtherTimes(text) {
-  return [...text.matchAll(TIME_EXPRESSION)]
+  return matchTimes(text)
     .filter((match) => !isStartTime(match))
     .map((match) => match[0]);
 }
 
 /** Returns the first 下校, 降園 or お迎え time in the text, or null. */
 export function findDismissalTime(text) {
-  const match = [...text.matchAll(TIME_EXPRESSION)].find(({ groups }) =>
+  const match = matchTimes(text).find(({ groups }) =>
     DISMISSAL_WORD.test(`${groups.prefix}${groups.suffix}`)
   );
   return match ? parseClock(match.groups.start) : null;
@@ -69,6 +73,7 @@ export function findDismissalTime(text) {
 
 /** Returns the `start` and `end` of each clock time and class period. */
 export function findTimeSpans(text) {
+  if (!TIME_HINT.test(text)) return [];
   return [...text.matchAll(TIME_EXPRESSION), ...text.matchAll(CLASS_PERIOD)].map(
     ({ 0: time, index }) => ({ start: index, end: index + time.length })
   );

@@ -44,7 +44,7 @@ const findEnding = (text) =>
 export const hasEventEnding = (text) => EVENT_ENDINGS.has(findEnding(text));
 
 /** Tells whether `text` is only the suffix of a name, such as 見学 or 練習. */
-export const isEventSuffix = (text) => EVENT_SUFFIXES.has(text);
+export const isEventSuffix = (text) => EVENT_SUFFIXES.has(text) && !EVENT_WORDS.has(text);
 
 /** Tells whether `text` ends with a listed item, or with a suffix such as 袋 or セット. */
 export const hasItemEnding = (text) => ITEM_ENDINGS.has(findEnding(text));

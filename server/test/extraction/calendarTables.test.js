@@ -1,14 +1,14 @@
 import { describe, expect, test } from "vitest";
-import { readTable, summarizeTable } from "./pageFixtures.js";
+import { readTable, readTableRows } from "./pageFixtures.js";
 
 describe("calendar grids", () => {
   const readGrid = (...rows) =>
-    summarizeTable("6月の予定", ["月|火|水|木|金", ...rows], [7, 7, 7, 7, 7]);
+    readTableRows("6月の予定", ["月|火|水|木|金", ...rows], [7, 7, 7, 7, 7]);
 
   test("reads seven columns", () => {
     const rows = ["日|月|火|水|木|金|土", "||1|2\n遠足|3|4|5", "6|7|8|9|10|11|12\n運動会"];
 
-    expect(summarizeTable("6月の予定", rows, Array(7).fill(14))).toEqual([
+    expect(readTableRows("6月の予定", rows, Array(7).fill(14))).toEqual([
       "06-02 遠足",
       "06-12 運動会"
     ]);
@@ -40,7 +40,7 @@ describe("calendar grids", () => {
   test("reads a grid whose header is unread", () => {
     const rows = ["||||", "7|8|9\n遠足|10|11", "14|15|16|17|18"];
 
-    expect(summarizeTable("6月の予定", rows, Array(5).fill(7))).toEqual(["06-09 遠足"]);
+    expect(readTableRows("6月の予定", rows, Array(5).fill(7))).toEqual(["06-09 遠足"]);
   });
 
   test("reads each line of a cell as an event", () => {
@@ -75,7 +75,7 @@ describe("weekly plans", () => {
       "下校|14:30|15:20|14:30"
     ];
 
-    expect(summarizeTable("来週の予定", rows, widths)).toEqual([
+    expect(readTableRows("来週の予定", rows, widths)).toEqual([
       "06-07 朝会",
       "06-09 遠足 [水筒,帽子]"
     ]);
@@ -84,13 +84,13 @@ describe("weekly plans", () => {
   test("finds the month from hiragana weekdays and the scan date", () => {
     const rows = ["|7|8|9", "|げつ|か|すい", "1|こくご|さんすう|たいいく", "もちもの||うわばき|"];
 
-    expect(summarizeTable("じかんわり", rows, widths)).toEqual(["06-08 持ち物 [うわばき]"]);
+    expect(readTableRows("じかんわり", rows, widths)).toEqual(["06-08 持ち物 [うわばき]"]);
   });
 
   test("reads an event printed under the date in the header", () => {
     const rows = ["|7日(月)\n全校朝会|8日(火)|9日(水)", "1|国語|算数|体育", "持ち物|||水筒"];
 
-    expect(summarizeTable("6月の予定", rows, widths)).toEqual([
+    expect(readTableRows("6月の予定", rows, widths)).toEqual([
       "06-07 全校朝会",
       "06-09 持ち物 [水筒]"
     ]);
@@ -124,7 +124,7 @@ describe("annual plans", () => {
       "1月|11日(火) 始業式"
     ];
 
-    expect(summarizeTable(heading, rows, [3, 20])).toEqual([
+    expect(readTableRows(heading, rows, [3, 20])).toEqual([
       "06-12 授業参観",
       "10-09 運動会",
       "01-11 始業式"
@@ -134,7 +134,7 @@ describe("annual plans", () => {
   test("keeps a printed month that no weekday fits, and flags its days", () => {
     const rows = ["10月|2日(土) 運動会", "1月|9日(火) 遠足\n12日(金) 誕生会"];
 
-    expect(summarizeTable(heading, rows, [3, 20])).toEqual([
+    expect(readTableRows(heading, rows, [3, 20])).toEqual([
       "10-02 運動会",
       "01-09 遠足 ?",
       "01-12 誕生会 ?"
@@ -144,7 +144,7 @@ describe("annual plans", () => {
   test("reads a month column beside a day column", () => {
     const rows = ["月|日|曜|行事", "6|9|水|遠足", "^|18|金|誕生会", "7|20|火|終業式"];
 
-    expect(summarizeTable(heading, rows, [2, 2, 2, 12])).toEqual([
+    expect(readTableRows(heading, rows, [2, 2, 2, 12])).toEqual([
       "06-09 遠足",
       "06-18 誕生会",
       "07-20 終業式"
@@ -159,7 +159,7 @@ describe("annual plans", () => {
       "3|木||土||火|登校日"
     ];
 
-    expect(summarizeTable(heading, rows, [2, 1, 6, 1, 6, 1, 6])).toEqual([
+    expect(readTableRows(heading, rows, [2, 1, 6, 1, 6, 1, 6])).toEqual([
       "06-01 朝会",
       "07-02 七夕会",
       "08-03 登校日"
@@ -170,7 +170,7 @@ describe("annual plans", () => {
 test("reads a notice whose fields are in a table", () => {
   const rows = ["日時|6月9日(水) 10:00〜", "場所|体育館", "持ち物|スリッパ"];
 
-  expect(summarizeTable("保護者会のお知らせ", rows, [4, 20])).toEqual([
+  expect(readTableRows("保護者会のお知らせ", rows, [4, 20])).toEqual([
     "06-09 保護者会 10:00 [スリッパ]"
   ]);
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readTexts, summarize } from "./pageFixtures.js";
+import { readTexts, formatCandidates } from "./pageFixtures.js";
 
 const readDates = (...texts) => readTexts(...texts).map(({ date }) => date);
 
@@ -26,11 +26,11 @@ describe("printed forms of a date", () => {
     "6/9 WED",
     "6/9㊌"
   ])("reads %s as 9 June", (text) => {
-    expect(summarize(readTexts(`${text} 歯科健診`))).toEqual(["06-09 歯科健診"]);
+    expect(formatCandidates(readTexts(`${text} 歯科健診`))).toEqual(["06-09 歯科健診"]);
   });
 
   test("reads a holiday mark beside the weekday", () => {
-    expect(summarize(readTexts("7月19日(月・祝) 夏まつり"))).toEqual(["07-19 夏まつり"]);
+    expect(formatCandidates(readTexts("7月19日(月・祝) 夏まつり"))).toEqual(["07-19 夏まつり"]);
   });
 
   test.each([
@@ -50,7 +50,7 @@ describe("printed forms of a date", () => {
     "6月14日から16日まで",
     "6月14日(月)ー16日(水)"
   ])("expands the range %s", (text) => {
-    expect(summarize(readTexts(`${text} 個人面談`))).toEqual([
+    expect(formatCandidates(readTexts(`${text} 個人面談`))).toEqual([
       "06-14 個人面談",
       "06-15 個人面談",
       "06-16 個人面談"
@@ -62,7 +62,7 @@ describe("printed forms of a date", () => {
   });
 
   test("gives only the first day of an open range", () => {
-    expect(summarize(readTexts("6月14日(月)〜 面談週間"))).toEqual(["06-14 面談週間"]);
+    expect(formatCandidates(readTexts("6月14日(月)〜 面談週間"))).toEqual(["06-14 面談週間"]);
   });
 });
 
@@ -91,7 +91,7 @@ describe("months of bare days", () => {
   });
 
   test("keeps the heading's month when the weekdays fit another, and flags the days", () => {
-    expect(summarize(readTexts("6月の予定", "2日(金) 七夕会", "20日(火) 終業式"))).toEqual([
+    expect(formatCandidates(readTexts("6月の予定", "2日(金) 七夕会", "20日(火) 終業式"))).toEqual([
       "06-02 七夕会 ?",
       "06-20 終業式 ?"
     ]);
@@ -140,7 +140,11 @@ describe("audiences", () => {
     ["体操教室(4・5歳児)", ["4歳児", "5歳児"]],
     ["お泊まり保育(長)", ["年長"]],
     ["保育参観(りす組)", ["りす組"]],
-    ["6年生を送る会", []]
+    ["6年生を送る会", []],
+    ["クラブ活動(4年生以上)", ["4年", "5年", "6年"]],
+    ["体操教室(年中以上)", ["年中", "年長"]],
+    ["5時間授業(6年以外)", []],
+    ["全校5時間授業(6年のみ6時間)", []]
   ])("reads %s as one event", (text, audience) => {
     expect(readTexts(`6月9日(水) ${text}`)).toMatchObject([{ audience }]);
   });
@@ -207,7 +211,7 @@ describe("rows", () => {
       ["06-03 親子教室 10:00", "06-17 親子教室 10:00"]
     ]
   ])("reads %s", (_name, texts, expected) => {
-    expect(summarize(readTexts(...texts))).toEqual(expected);
+    expect(formatCandidates(readTexts(...texts))).toEqual(expected);
   });
 
   test.each([

@@ -1,13 +1,13 @@
 import { describe, expect, test } from "vitest";
-import { summarizeTable } from "./pageFixtures.js";
+import { readTableRows } from "./pageFixtures.js";
 
 describe("day tables", () => {
-  const readDays = (...rows) => summarizeTable("6月行事予定", rows, [2, 2, 14]);
+  const readDays = (...rows) => readTableRows("6月行事予定", rows, [2, 2, 14]);
 
   test("reads title and item columns by their headers", () => {
     const rows = ["日|曜|行事|持ち物", "8|火||", "9|水|遠足|水筒、帽子", "10|木|誕生会|"];
 
-    expect(summarizeTable("6月行事予定", rows, [2, 2, 8, 12])).toEqual([
+    expect(readTableRows("6月行事予定", rows, [2, 2, 8, 12])).toEqual([
       "06-09 遠足 [水筒,帽子]",
       "06-10 誕生会"
     ]);
@@ -16,7 +16,7 @@ describe("day tables", () => {
   test("reads side-by-side halves", () => {
     const rows = ["1|火|朝会|17|木|", "2|水||18|金|遠足", "3|木||19|土|"];
 
-    expect(summarizeTable("6月行事予定", rows, [2, 2, 8, 2, 2, 8])).toEqual([
+    expect(readTableRows("6月行事予定", rows, [2, 2, 8, 2, 2, 8])).toEqual([
       "06-01 朝会",
       "06-18 遠足"
     ]);
@@ -65,7 +65,7 @@ describe("day tables", () => {
       "6月20日(日)|バザー|"
     ];
 
-    expect(summarizeTable("活動予定", rows, [9, 8, 8])).toEqual([
+    expect(readTableRows("活動予定", rows, [9, 8, 8])).toEqual([
       "06-06 清掃活動 09:00",
       "06-06 総会",
       "06-20 バザー"
@@ -75,7 +75,7 @@ describe("day tables", () => {
   test("reads a rain date in the date cell", () => {
     const rows = ["6月5日(土)\n【予備日6月12日(土)】|運動会", "6月20日(日)|バザー"];
 
-    expect(summarizeTable("活動予定", rows, [14, 8])).toEqual([
+    expect(readTableRows("活動予定", rows, [14, 8])).toEqual([
       "06-05 運動会",
       "06-12 運動会(予備日)",
       "06-20 バザー"
@@ -96,13 +96,13 @@ describe("day tables", () => {
   test("ignores lesson counts and dismissal times", () => {
     const rows = ["日|曜|行事|1年|2年", "8|火|朝会|5\n13:45|6\n14:30", "9|水||5\n13:45|5\n13:45"];
 
-    expect(summarizeTable("6月行事予定", rows, [2, 2, 8, 5, 5])).toEqual(["06-08 朝会"]);
+    expect(readTableRows("6月行事予定", rows, [2, 2, 8, 5, 5])).toEqual(["06-08 朝会"]);
   });
 
   test("reads a circle in a lunch box column as an item", () => {
     const rows = ["日|曜|行事|弁当", "8|火|遠足|○", "9|水|朝会|×"];
 
-    expect(summarizeTable("6月行事予定", rows, [2, 2, 8, 2])).toEqual([
+    expect(readTableRows("6月行事予定", rows, [2, 2, 8, 2])).toEqual([
       "06-08 遠足 [お弁当]",
       "06-09 朝会"
     ]);
@@ -111,7 +111,7 @@ describe("day tables", () => {
   test("titles a row of items after its header", () => {
     const rows = ["持ってくる日|準備物", "8日(火)|□はさみ\n□のり", "9日(水)|□ぞうきん(記名して)"];
 
-    expect(summarizeTable("6月の準備物", rows, [7, 14])).toEqual([
+    expect(readTableRows("6月の準備物", rows, [7, 14])).toEqual([
       "06-08 準備物 [はさみ,のり]",
       "06-09 準備物 [ぞうきん]"
     ]);
@@ -120,7 +120,7 @@ describe("day tables", () => {
   test("reads a title column to the left of the dates", () => {
     const rows = ["検査項目|実施日", "内科検診|6月8日(火)", "視力検査|6月10日(木)"];
 
-    expect(summarizeTable("健康診断の予定", rows, [8, 9])).toEqual([
+    expect(readTableRows("健康診断の予定", rows, [8, 9])).toEqual([
       "06-08 内科検診",
       "06-10 視力検査"
     ]);
@@ -129,7 +129,7 @@ describe("day tables", () => {
   test("matches days to titles by height when there are no horizontal rules", () => {
     const rows = ["日|行事", "8日(火)\n9日(水)\n11日(金)|朝会\n遠足\n誕生会"];
 
-    expect(summarizeTable("6月行事予定", rows, [6, 8])).toEqual([
+    expect(readTableRows("6月行事予定", rows, [6, 8])).toEqual([
       "06-08 朝会",
       "06-09 遠足",
       "06-11 誕生会"
@@ -139,7 +139,7 @@ describe("day tables", () => {
   test("titles a table of sessions after its heading", () => {
     const rows = ["日にち|時間|対象", "6月8日(火)|14:00〜|年少", "6月10日(木)|15:00〜|年長"];
 
-    expect(summarizeTable("個人面談について", rows, [9, 7, 4])).toEqual([
+    expect(readTableRows("個人面談について", rows, [9, 7, 4])).toEqual([
       "06-08 個人面談 14:00",
       "06-10 個人面談 15:00"
     ]);
@@ -147,7 +147,7 @@ describe("day tables", () => {
 
   test("finds no days in a numbered timetable", () => {
     expect(
-      summarizeTable("6月の時間割", ["1|国語|算数", "2|体育|音楽", "3|図工|生活"], [2, 4, 4])
+      readTableRows("6月の時間割", ["1|国語|算数", "2|体育|音楽", "3|図工|生活"], [2, 4, 4])
     ).toEqual([]);
   });
 });

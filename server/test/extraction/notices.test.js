@@ -6,7 +6,7 @@ import {
   readLines,
   readPages,
   readTexts,
-  summarizeTexts
+  readTextRows
 } from "./pageFixtures.js";
 
 /** Creates a line whose characters at `unclearIndexes` have a low confidence. */
@@ -20,7 +20,7 @@ describe("labels", () => {
   test.each(["1 実 施 日 ", "集合日時:", "にちじ:", "と き:", "<販売日> "])(
     "takes the date after %s for the notice's event",
     (label) => {
-      expect(summarizeTexts("バザーのお知らせ", `${label}6月12日(土) 小雨決行`)).toEqual([
+      expect(readTextRows("バザーのお知らせ", `${label}6月12日(土) 小雨決行`)).toEqual([
         "06-12 バザー"
       ]);
     }
@@ -28,18 +28,18 @@ describe("labels", () => {
 
   test("takes the date after 順延の場合は for a rain date", () => {
     expect(
-      summarizeTexts("草取りのお知らせ", "日時 6月12日(土)", "順延の場合は 6月19日(土)")
+      readTextRows("草取りのお知らせ", "日時 6月12日(土)", "順延の場合は 6月19日(土)")
     ).toEqual(["06-12 草取り", "06-19 草取り(予備日)"]);
   });
 
   test("reads check boxes under a label whose bracket was read as kana", () => {
-    expect(summarizeTexts("6月9日(水) 始業式", "ぐ持ってくるもの", "□あゆみ", "□上ばき")).toEqual([
+    expect(readTextRows("6月9日(水) 始業式", "ぐ持ってくるもの", "□あゆみ", "□上ばき")).toEqual([
       "06-09 始業式 [あゆみ,上ばき]"
     ]);
   });
 
   test("ends an item list at a contact label", () => {
-    expect(summarizeTexts("6月9日(水) 遠足", "持ち物", "水筒", "連絡先 職員室")).toEqual([
+    expect(readTextRows("6月9日(水) 遠足", "持ち物", "水筒", "連絡先 職員室")).toEqual([
       "06-09 遠足 [水筒]"
     ]);
   });
@@ -61,7 +61,7 @@ describe("titles", () => {
   test.each(["水泳教室の実施", "水泳教室のご連絡", "◆水泳教室参加者募集", "ゅ水泳教室ゅ"])(
     "takes the event from the heading %s",
     (heading) => {
-      expect(summarizeTexts(heading, "6月12日(土) 10:00〜")).toEqual(["06-12 水泳教室 10:00"]);
+      expect(readTextRows(heading, "6月12日(土) 10:00〜")).toEqual(["06-12 水泳教室 10:00"]);
     }
   );
 
@@ -86,13 +86,13 @@ describe("titles", () => {
   });
 
   test("takes a numbered line above a date field for its title", () => {
-    expect(summarizeTexts("1)倉庫の片づけ(詳細は後日です)", "日時 6月12日(土)")).toEqual([
+    expect(readTextRows("1)倉庫の片づけ(詳細は後日です)", "日時 6月12日(土)")).toEqual([
       "06-12 倉庫の片づけ"
     ]);
   });
 
   test("takes the title from an announcement that names the event first", () => {
-    expect(summarizeTexts("さて、総会を下記の日程で開催します。", "日時 6月12日(土)")).toEqual([
+    expect(readTextRows("さて、総会を下記の日程で開催します。", "日時 6月12日(土)")).toEqual([
       "06-12 総会"
     ]);
   });
@@ -100,7 +100,7 @@ describe("titles", () => {
   test("does not join a heading to the exclamation above it", () => {
     const texts = ["ぜひご家族みなさんでご参加ください!", "2.草取りについて", "日時 6月12日(土)"];
 
-    expect(summarizeTexts(...texts)).toEqual(["06-12 草取り"]);
+    expect(readTextRows(...texts)).toEqual(["06-12 草取り"]);
   });
 
   test.each(["後半 6月12日(土)", "6月12日(土) 10:00〜11:00くらい", "6且12g"])(
@@ -113,11 +113,11 @@ describe("titles", () => {
   );
 
   test("returns a flagged placeholder when the title was not read", () => {
-    expect(summarizeTexts("日時 6月12日(土) 10:00〜")).toEqual(["06-12 行事 10:00 ?"]);
+    expect(readTextRows("日時 6月12日(土) 10:00〜")).toEqual(["06-12 行事 10:00 ?"]);
   });
 
   test("flags words beside a date outside a list that name no event", () => {
-    expect(summarizeTexts("6月12日(土) 座席一覧")).toEqual(["06-12 座席一覧 ?"]);
+    expect(readTextRows("6月12日(土) 座席一覧")).toEqual(["06-12 座席一覧 ?"]);
   });
 
   test("flags an event with an illegible item", () => {
@@ -159,6 +159,6 @@ describe("dates that are not events", () => {
     "5/22 市民駅伝大会 男子3位",
     "5月21日の敬老会には多くの方が来てくださいました。"
   ])("skips %s", (text) => {
-    expect(summarizeTexts(text)).toEqual([]);
+    expect(readTextRows(text)).toEqual([]);
   });
 });

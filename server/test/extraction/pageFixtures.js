@@ -86,7 +86,7 @@ export function readTable(heading, rowTexts, widths) {
 }
 
 /** Formats candidates as "06-09 遠足 09:30 [水筒,帽子]", with "?" after one that Review leaves unchecked. */
-export function summarize(candidates) {
+export function formatCandidates(candidates) {
   return candidates.map(({ date, title, startTime, items, confidence, warnings }) =>
     [
       date?.slice(5),
@@ -100,8 +100,8 @@ export function summarize(candidates) {
   );
 }
 
-export const summarizeTable = (...parameters) => summarize(readTable(...parameters));
+export const readTableRows = (...parameters) => formatCandidates(readTable(...parameters));
 
-export const readLines = (...lines) => summarize(readPages([createPage(lines.flat())]));
+export const readLines = (...lines) => formatCandidates(readPages([createPage(lines.flat())]));
 
-export const summarizeTexts = (...texts) => summarize(readTexts(...texts));
+export const readTextRows = (...texts) => formatCandidates(readTexts(...texts));

@@ -11,7 +11,7 @@ import {
   readLines,
   readPages,
   readTexts,
-  summarize
+  formatCandidates
 } from "./pageFixtures.js";
 
 describe("reading order", () => {
@@ -61,7 +61,7 @@ describe("reading order", () => {
       "5日(火)に避難訓練を行います。"
     );
 
-    expect(summarize(candidates)).toEqual(["06-15 避難訓練"]);
+    expect(formatCandidates(candidates)).toEqual(["06-15 避難訓練"]);
   });
 
   test("takes a poster's title from its largest text", () => {
@@ -124,7 +124,7 @@ describe("sheet context", () => {
       "6月9日(水)は遠足です。水筒を持たせてください。"
     );
 
-    expect(summarize(candidates)).toEqual(["06-09 春の遠足 [水筒]"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 春の遠足 [水筒]"]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readTexts, summarize } from "./pageFixtures.js";
+import { readTexts, formatCandidates } from "./pageFixtures.js";
 
 describe("events in sentences", () => {
   test.each([
@@ -21,19 +21,19 @@ describe("events in sentences", () => {
     ["給食は7月15日(木)で終了です。", "07-15 給食終了"],
     ["6月5日(土)の運動会は6日(日)に延期します。", "06-06 運動会"]
   ])("reads %s", (text, expected) => {
-    expect(summarize(readTexts(text))).toEqual([expected]);
+    expect(formatCandidates(readTexts(text))).toEqual([expected]);
   });
 
   test("reads two events from one sentence", () => {
     const candidates = readTexts("6月9日(水)に内科検診、11日(金)に歯科検診を行います。");
 
-    expect(summarize(candidates)).toEqual(["06-09 内科検診", "06-11 歯科検診"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 内科検診", "06-11 歯科検診"]);
   });
 
   test("takes the title from the heading when the sentence has none", () => {
     const candidates = readTexts("◆町たんけんについて", "6月9日(水)に実施します。");
 
-    expect(summarize(candidates)).toEqual(["06-09 町たんけん"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 町たんけん"]);
   });
 
   test("inherits the month inside a paragraph", () => {
@@ -48,7 +48,7 @@ describe("events in sentences", () => {
   test("adds a rain date to the event before it", () => {
     const candidates = readTexts("6月9日(水)に遠足を行います。雨天の場合は11日(金)に延期します。");
 
-    expect(summarize(candidates)).toEqual(["06-09 遠足", "06-11 遠足(予備日)"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 遠足", "06-11 遠足(予備日)"]);
   });
 
   test.each([
@@ -76,7 +76,7 @@ describe("deadlines", () => {
   ])("reads %s", (text, expected) => {
     const candidates = readTexts(text);
 
-    expect([summarize(candidates), candidates[0].kind]).toEqual([[expected], "deadline"]);
+    expect([formatCandidates(candidates), candidates[0].kind]).toEqual([[expected], "deadline"]);
   });
 
   test("takes the items of a request from the sentence before it", () => {
@@ -93,7 +93,7 @@ describe("deadlines", () => {
       "6月11日(金)までに封筒に300円を入れて提出してください。"
     );
 
-    expect(summarize(candidates)).toEqual(["06-11 絵画コンクールの提出 [封筒,300円]"]);
+    expect(formatCandidates(candidates)).toEqual(["06-11 絵画コンクールの提出 [封筒,300円]"]);
   });
 });
 
@@ -140,7 +140,7 @@ describe("items", () => {
       "持ち物：水筒"
     );
 
-    expect(summarize(candidates)).toEqual(["06-09 春の遠足 [水筒]", "06-10 誕生会"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 春の遠足 [水筒]", "06-10 誕生会"]);
   });
 });
 
@@ -174,7 +174,7 @@ describe("notices", () => {
       "【時間】17:00〜19:00"
     );
 
-    expect(summarize(candidates)).toEqual(["07-17 夏まつり 17:00"]);
+    expect(formatCandidates(candidates)).toEqual(["07-17 夏まつり 17:00"]);
   });
 
   test("reads values on the lines under their labels", () => {
@@ -186,7 +186,7 @@ describe("notices", () => {
       "6月27日(日)"
     );
 
-    expect(summarize(candidates)).toEqual(["06-20 資源回収", "06-27 資源回収(予備日)"]);
+    expect(formatCandidates(candidates)).toEqual(["06-20 資源回収", "06-27 資源回収(予備日)"]);
   });
 
   test("names a labeled deadline after the notice", () => {
@@ -198,7 +198,7 @@ describe("notices", () => {
   test("takes the title from the announcement when there is no heading", () => {
     const candidates = readTexts("下記のとおり給食試食会を行います。", "日時 6月9日(水)");
 
-    expect(summarize(candidates)).toEqual(["06-09 給食試食会"]);
+    expect(formatCandidates(candidates)).toEqual(["06-09 給食試食会"]);
   });
 
   test("treats a timed program under one date as one event", () => {
@@ -209,6 +209,6 @@ describe("notices", () => {
       "9:40〜10:25 講演会"
     );
 
-    expect(summarize(candidates)).toEqual(["06-12 学校公開 08:45"]);
+    expect(formatCandidates(candidates)).toEqual(["06-12 学校公開 08:45"]);
   });
 });

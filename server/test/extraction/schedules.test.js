@@ -5,11 +5,11 @@ import {
   readLines,
   readTable,
   readTexts,
-  summarize,
-  summarizeTable
+  formatCandidates,
+  readTableRows
 } from "./pageFixtures.js";
 
-const readJune = (...texts) => summarize(readTexts("6月の予定", ...texts));
+const readJune = (...texts) => formatCandidates(readTexts("6月の予定", ...texts));
 
 describe("lists", () => {
   test("repeats the title above for a ditto mark", () => {
@@ -129,7 +129,7 @@ describe("tables", () => {
   test("skips rows that have only a month among full dates", () => {
     const rows = ["6月6日(日)|役員会", "7月|集金", "8月|清掃", "9月5日(日)|防災訓練", "10月|会議"];
 
-    expect(summarizeTable("活動予定", [...rows, "11月7日(日)|総会"], [8, 10])).toEqual([
+    expect(readTableRows("活動予定", [...rows, "11月7日(日)|総会"], [8, 10])).toEqual([
       "06-06 役員会",
       "09-05 防災訓練",
       "11-07 総会"
@@ -158,7 +158,7 @@ describe("tables", () => {
   test("flags every day when the weekdays contradict the month", () => {
     const rows = ["日|曜|行事", "7|木|朝会", "8|金|遠足", "9|土|誕生会"];
 
-    const summaries = summarizeTable("6月の予定", rows, [2, 2, 10]);
+    const summaries = readTableRows("6月の予定", rows, [2, 2, 10]);
 
     expect(summaries.map((summary) => summary.at(-1))).toEqual(["?", "?", "?"]);
   });
@@ -171,7 +171,7 @@ describe("tables", () => {
       "|||3日(木)\n豆まき|"
     ];
 
-    expect(summarizeTable("令和9年度 年間行事予定", rows, [8, 8, 8, 8, 8])).toEqual([
+    expect(readTableRows("令和9年度 年間行事予定", rows, [8, 8, 8, 8, 8])).toEqual([
       "06-09 遠足",
       "07-07 七夕会",
       "02-03 豆まき"
@@ -184,6 +184,6 @@ describe("tables", () => {
   ])("reads the two lines of the cell %j as one event", (cell, expected) => {
     const rows = ["日|曜|行事", `9|水|${cell}`, "10|木|"];
 
-    expect(summarizeTable("6月の予定", rows, [2, 2, 12])).toEqual([expected]);
+    expect(readTableRows("6月の予定", rows, [2, 2, 12])).toEqual([expected]);
   });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createLine, createLines, readLines, summarizeTexts } from "./pageFixtures.js";
+import { createLine, createLines, readLines, readTextRows } from "./pageFixtures.js";
 
 test("reads an indented outline from top to bottom", () => {
   const headings = [createLine("草取り", { y: 600 }), createLine("運動会", { y: 700 })];
@@ -14,33 +14,31 @@ test("reads an indented outline from top to bottom", () => {
 test("flags a second date field, and titles it with the line above", () => {
   const texts = ["◆草取り", "日時 6月5日(土)", "場所 校庭", "星を見る夕べ", "日時 6月12日(土)"];
 
-  expect(summarizeTexts(...texts)).toEqual(["06-05 草取り", "06-12 星を見る夕べ ?"]);
+  expect(readTextRows(...texts)).toEqual(["06-05 草取り", "06-12 星を見る夕べ ?"]);
 });
 
 test("flags the page's title on a date under a later heading", () => {
   const texts = ["草取りのお知らせ", "日時 6月5日(土)", "【その他の行事】", "6月12日(土)"];
 
-  expect(summarizeTexts(...texts)).toEqual(["06-05 草取り", "06-12 草取り ?"]);
+  expect(readTextRows(...texts)).toEqual(["06-05 草取り", "06-12 草取り ?"]);
 });
 
 test("takes the title from a sentence that announces the event", () => {
-  expect(summarizeTexts("生け花展が開催されます。", "日時 6月12日(土)")).toEqual([
-    "06-12 生け花展"
-  ]);
+  expect(readTextRows("生け花展が開催されます。", "日時 6月12日(土)")).toEqual(["06-12 生け花展"]);
 });
 
 test.each(["役員からのお知らせ", "◆登校時の注意"])("takes no title from the heading %s", (text) => {
-  expect(summarizeTexts(text, "6月12日(土)")).toEqual([]);
+  expect(readTextRows(text, "6月12日(土)")).toEqual([]);
 });
 
 test("does not take a row with a time for a heading", () => {
-  expect(summarizeTexts("◆夏祭り", "会場準備 8時30分より", "日時 6月12日(土)")).toEqual([
+  expect(readTextRows("◆夏祭り", "会場準備 8時30分より", "日時 6月12日(土)")).toEqual([
     "06-12 夏祭り"
   ]);
 });
 
 test("flags an event that is named only after something unknown that it needs", () => {
-  expect(summarizeTexts("6月12日(土)には、十分な休養が必要です。")).toEqual([
+  expect(readTextRows("6月12日(土)には、十分な休養が必要です。")).toEqual([
     "06-12 十分な休養 [十分な休養] ?"
   ]);
 });

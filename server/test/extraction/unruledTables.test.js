@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createLine, createPage, readPages, summarize } from "./pageFixtures.js";
+import { createLine, createPage, readPages, formatCandidates } from "./pageFixtures.js";
 
 const COLUMN_PITCH = 260;
 const ROW_PITCH = 60;
@@ -12,7 +12,7 @@ function readUnruledRows(rowTexts, { isCentered = false } = {}) {
       return text === "" ? [] : createLine(text, { x, y: 600 + rowIndex * ROW_PITCH });
     })
   );
-  return summarize(readPages([createPage([createLine("6月の予定", { y: 100 }), ...lines])]));
+  return formatCandidates(readPages([createPage([createLine("6月の予定", { y: 100 }), ...lines])]));
 }
 
 test("reads a calendar whose text is centered under the weekdays", () => {

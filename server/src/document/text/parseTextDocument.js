@@ -4,6 +4,8 @@ import { buildTextBlocks } from "../structure/buildBlocks.js";
 // Lines are laid out in a grid of square characters, so that the rules for pages apply to text. At
 // this pitch, only a blank line leaves a gap.
 const LINE_PITCH = 1.5;
+// A shorter text may only have paragraphs of one line.
+const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
 const EMOJI = String.raw`(?:(?![★♪〰➡])[\p{Extended_Pictographic}\p{Emoji_Modifier}][\ufe0f\u200d]*)+`;
 
 // What mail and chat apps add to a message.
@@ -19,6 +21,8 @@ const MESSAGE_RULES = [
   // Struck-out text is followed by its replacement.
   [/~~([^~]{1,30})~~[ →]*/g, "$1→"],
   [/((?:.\u0336)+)[ →]*/g, (_match, text) => `${text.replaceAll("\u0336", "")}→`],
+  // A drawn-out vowel: "くださーい"
+  [/(?<=くださ)[ー〜]+(?=い)|(?<=[まで])[ー〜]+(?=す)/g, ""],
   // An emoji is a bullet, a full stop or a space.
   [new RegExp(`^ *${EMOJI} *`, "gu"), "●"],
   [
@@ -44,7 +48,12 @@ function createLine(text, lineIndex) {
  * @returns {import("../document.js").Document}
  */
 export function parseTextDocument(text) {
-  const texts = text.split(/\r\n|[\r\n\u2028\u2029]/);
+  const allTexts = text.trim().split(/\r\n|[\r\n\u2028\u2029]/);
+  // Some apps put a blank line after every line, and those are no gaps.
+  const isDoubleSpaced =
+    allTexts.length > MIN_DOUBLE_SPACED_LINE_COUNT &&
+    allTexts.every((line, index) => index % 2 === 0 || line.trim() === "");
+  const texts = allTexts.filter((_, index) => !isDoubleSpaced || index % 2 === 0);
   const page = {
     pageIndex: 0,
     quarterTurnCount: 0,

@@ -35,6 +35,13 @@ function isMonthConfirmed(readings, days) {
 /** Tells whether the day at `index` is the expected step after the day before it. */
 function followsPreviousDay(readings, days, index) {
   if (index === 0 || index === days.length) return false;
+  // Two guesses do not confirm each other.
+  if (
+    [index - 1, index].every(
+      (other) => readings[other].day !== days[other].day && !readings[other].mayRepeat
+    )
+  )
+    return false;
   return days[index].offset - days[index - 1].offset === readings[index].step;
 }
 

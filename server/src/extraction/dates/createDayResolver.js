@@ -1,8 +1,12 @@
 import { resolveRange } from "../../candidates/resolveRange.js";
 import { shiftMonth } from "../../candidates/resolveDate.js";
-import { ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../../document/document.js";
+import {
+  CERTAIN_CONFIDENCE,
+  ILLEGIBLE_CONFIDENCE,
+  LEGIBLE_CONFIDENCE
+} from "../../document/document.js";
 import { listConfusableDays } from "../../document/image/repair/similarity.js";
-import { createPrintedDate } from "../../japanese/dates.js";
+import { convertToPrintedDate, isBareDay } from "../../japanese/dates.js";
 import { resolveRelativeDate } from "../../japanese/relativeDates.js";
 import { matchesWeekday } from "./calendar.js";
 
@@ -13,12 +17,6 @@ const MONTH_BEFORE = /(?<!\d)(1[0-2]|[1-9])月[はの].{0,12}$/;
 const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
 // "28日, 2日" has entered the next month, and "21日, 18日" is only out of order.
 const MIN_MONTH_CHANGE_DROP = 21;
-
-function countFromReference(relativeDate, { referenceDate }) {
-  const date = resolveRelativeDate(relativeDate, referenceDate);
-  const [year, month, day] = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return createPrintedDate({ year, month, day });
-}
 
 /** A row continues the month of the row above it, or else of its heading. */
 function completeRowDate(date, previousDate, { section, page }) {
@@ -33,16 +31,17 @@ function completeRowDate(date, previousDate, { section, page }) {
   return { date: { ...date, month: shiftMonth(month, Number(entersNextMonth)) } };
 }
 
-/** Takes the first of the likely `months` that the weekday allows. A neighboring month is a guess. */
+/**
+ * Takes the first of the likely `months` that the weekday allows. The month beside the masthead's
+ * is a guess. Without a masthead, the month is left to the rules for every engine.
+ */
 function completeImpliedDate(date, months, page) {
-  const options = months.filter(Boolean).map((month) => ({ ...date, month }));
-  const fits = (option) => date.weekday === null || matchesWeekday(option, page);
-  if (options.length === 0 || options.some(fits)) return { date: options.find(fits) ?? date };
-  const neighbors = [1, -1].map((offset) => ({
-    ...date,
-    month: shiftMonth(options[0].month, offset)
-  }));
-  return { date: neighbors.find(fits) ?? options[0], isUncertain: true };
+  const fits = (month) =>
+    month && (date.weekday === null || matchesWeekday({ ...date, month }, page));
+  const month = months.find(fits);
+  if (month || !page.month) return { date: { ...date, month: month ?? null } };
+  const neighbor = [1, -1].map((offset) => shiftMonth(page.month, offset)).find(fits);
+  return { date: { ...date, month: neighbor ?? page.month }, isUncertain: true };
 }
 
 /**
@@ -66,6 +65,13 @@ function checkLegibility(date, { statement: { text, confidences, page }, start, 
   return { date: repairedDate ?? date, isUncertain: repairedDate !== undefined };
 }
 
+/** The recognizer does not see a strike-through, and reads the old date beside the new one. */
+function mayBeStruckOut({ statement: { maskedText, confidences, paragraph }, start, end }) {
+  const isBesideDate =
+    /§ ?$/.test(maskedText.slice(0, start)) || /^ ?§/.test(maskedText.slice(end));
+  return isBesideDate && confidences[start] < CERTAIN_CONFIDENCE && !paragraph.block.dayLines;
+}
+
 /** A period for applications is due on its last day. */
 function keepLastDay(day) {
   const { endDate, lastDay } = day;
@@ -83,14 +89,21 @@ function keepLastDay(day) {
  * It adds `isUncertain`, and the `firstDay` and `lastDay` as Dates (null when impossible).
  */
 export function createDayResolver() {
-  // The last date with a month, by paragraph, and for rows also by section.
+  // The last date with a month, by paragraph and by page, and for rows also by section.
   const lastDates = new Map();
   // The month in which each day number was first printed: "16日の参観" repeats a row of the schedule.
   const monthsByDay = new Map();
 
   function completeDate({ date, endDate }, { statement, before }) {
     const { type, paragraph, section, page } = statement;
-    if (date.isRelative) return { date: countFromReference(date, page) };
+    if (date.isRelative) {
+      const weekOffset = date.isWeekOpen
+        ? Number(/来週/.test(section.heading?.text))
+        : date.weekOffset;
+      return {
+        date: convertToPrintedDate(resolveRelativeDate({ ...date, weekOffset }, page.referenceDate))
+      };
+    }
     if (date.month || endDate?.month) return { date };
     const monthOffset = MONTH_OFFSETS[before.match(/(..)[のは]?、?$/)?.[1]];
     if (monthOffset !== undefined) {
@@ -110,20 +123,34 @@ export function createDayResolver() {
       monthsByDay.get(date.day),
       lastDates.get(paragraph)?.month,
       section.month,
-      page.month
+      page.month,
+      date.weekday !== null && lastDates.get(page)?.month
     ];
     return completeImpliedDate(date, months, page);
+  }
+
+  /** In "6・13・20日(土)", the weekday of the last day tells the month of them all. */
+  function completeListedDate(printedDay, printedDays, mention) {
+    const last = printedDays.at(-1);
+    const followsLast =
+      last.date.weekday !== null &&
+      !last.date.month &&
+      isBareDay(printedDay.date) &&
+      printedDay.date.day < last.date.day;
+    if (!followsLast) return completeDate(printedDay, mention);
+    const completed = completeDate(last, mention);
+    return { ...completed, date: { ...printedDay.date, month: completed.date.month } };
   }
 
   return (printedDays, mention) =>
     printedDays.map((printedDay) => {
       const { type, paragraph, section, page } = mention.statement;
-      const completed = completeDate(printedDay, mention);
+      const completed = completeListedDate(printedDay, printedDays, mention);
       const { date, isUncertain } = checkLegibility(completed.date, mention);
       const { endDate } = printedDay;
       const range = resolveRange({ date, endDate }, page);
       if (date.month) {
-        lastDates.set(paragraph, date);
+        lastDates.set(paragraph, date).set(page, date);
         if (!monthsByDay.has(date.day)) monthsByDay.set(date.day, date.month);
         if (type === "line" && mention.role === "event" && !paragraph.block.dayLines)
           lastDates.set(section, date);
@@ -132,7 +159,10 @@ export function createDayResolver() {
         date,
         endDate,
         isUncertain: Boolean(
-          completed.isUncertain || isUncertain || paragraph.block.isDateUncertain
+          completed.isUncertain ||
+          isUncertain ||
+          paragraph.block.isDateUncertain ||
+          mayBeStruckOut(mention)
         ),
         firstDay: range.dates[0],
         lastDay: range.lastDate

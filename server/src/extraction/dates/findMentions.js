@@ -17,7 +17,8 @@ import { createDayResolver } from "./createDayResolver.js";
  * @property {string} before The masked text since the previous date.
  * @property {string} after The masked text up to the next date.
  * @property {string} rest The masked text up to the end of the statement.
- * @property {"event" | "deadline" | "rainDate" | "superseded" | "exception"} role
+ * @property {"event" | "deadline" | "rainDate" | "superseded" | "exception" | "periodEnd"} role
+ * @property {boolean} isOpening True for the first day of applications: "申込 6/1から".
  * @property {boolean} isCancelled
  * @property {string[]} doubts Keys of DATE_WEIGHTS.
  * @property {object[]} days See createDayResolver.
@@ -34,10 +35,15 @@ const DEADLINE_AFTER = combinePatterns([
   // "までに", "17時必着", but not "は9時までに登園"
   /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、]|、|!|。|持|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
   // "の朝に担任へ提出"
-  /^[^、。を]{0,3}に(?:担任[へに])?ご?提出/,
+  /^[^、。を]{0,3}に[^、。]{0,14}(?:提出|出し[てま])/,
   // "が申込締切です"
   /^ ?[がをは]?(?:提出|申し?込み?)?の?(?:締め?切|〆切|期限)(?!.{0,3}§)/
 ]);
+// Makes a range a period for handing something in, and not the days of an event.
+const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
+const OPENING = /^ ?¤*(?:〜|から|より)/;
+// With these words the event is on its first day only: "実習開始(〜25日)"
+const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
@@ -64,12 +70,15 @@ const REFERENCE = combinePatterns([
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE = /^(?:[には、]|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
 const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
-const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?[\d①-⑳]?[ (]?$/;
+const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
+const WEEK_HEADING = /[今来]週/;
 const BIRTH = /^(?:[ に]?(?:生|う)まれ|生(?![\p{L}]))/u;
+// "忘れた場合は9日に提出"
+const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 // "21日は通常どおり登校"
-const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも)(?:[どと]おり|通り)/;
+const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも)(?:[どと]おり|通り|の)/;
 
-function getRole({ before, after, rest, statement }) {
+function getRole({ before, after, rest, statement }, { endDate }) {
   const labelName = statement.label?.name;
   const isConditional = RAIN_CONDITION.test(rest.split("§")[0]);
   if (labelName === "oldDate" || (REPLACED.test(rest) && !isConditional)) return "superseded";
@@ -79,7 +88,8 @@ function getRole({ before, after, rest, statement }) {
   if (labelName === "deadline" || (DEADLINE_BEFORE.test(before) && statement.type === "sentence"))
     return "deadline";
   if (DEADLINE_TOPIC.test(before)) return "deadline";
-  if (statement.type === "sentence") return DEADLINE_AFTER.test(after) ? "deadline" : "event";
+  if (statement.type === "sentence")
+    return DEADLINE_AFTER.test(after) && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
     return "deadline";
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
@@ -99,9 +109,11 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
       (isInSentence && PAST_REPORT.test(rest) && !FUTURE_DECISION.test(rest)),
     beforeIssue:
       isInSentence && lastDay && differenceInCalendarDays(lastDay, page.referenceDate) < 0,
-    reference: REFERENCE.test(after) || label?.name === "issueDate",
+    reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
     asUsual: AS_USUAL.test(after),
+    fallback: role !== "rainDate" && FALLBACK.test(before),
     duration: isBare && isDuration,
+    anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
     bareDay: isBare,
     superseded: role === "superseded",
     exception: role === "exception",
@@ -110,32 +122,47 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
   });
 }
 
+/** In "17日 宿泊学習 〜18日" and "10日 作品展(16日まで)", the second date ends the first one's event. */
+function isPeriodEnd({ before, after, statement }, { endDate }) {
+  const isMarked = before.endsWith("〜") || (hasOpenBracket(before) && /^まで(?!に)/.test(after));
+  return isMarked && !endDate && statement.type === "line";
+}
+
 function listMentions(statement, resolveDays) {
   const { text, maskedText } = statement;
-  return findDates(text).map(({ start, end, days: printedDays }, index, expressions) => {
-    const mention = {
+  const expressions = findDates(text);
+  const mentions = expressions.map(({ start, end, days }, index) => {
+    const words = {
       statement,
-      start,
-      end,
       before: maskedText.slice(expressions[index - 1]?.end ?? 0, start),
       after: maskedText.slice(end, expressions[index + 1]?.start),
       rest: maskedText.slice(end)
     };
-    mention.role = getRole(mention);
-    mention.days = resolveDays(printedDays, mention);
-    mention.isCancelled =
-      mention.role === "superseded" ||
-      (statement.type === "sentence" && CANCELLATION.test(mention.rest) && !CONDITION.test(text));
-    mention.doubts = listDoubts(mention, printedDays[0]);
-    return mention;
+    const role = index > 0 && isPeriodEnd(words, days[0]) ? "periodEnd" : getRole(words, days[0]);
+    const isOpening = role === "deadline" && !days[0].endDate && OPENING.test(words.after);
+    const isCancelled =
+      role === "superseded" ||
+      (statement.type === "sentence" && CANCELLATION.test(words.rest) && !CONDITION.test(text));
+    return { ...words, start, end, role, isOpening, isCancelled };
   });
+  for (const [index, mention] of mentions.entries()) {
+    const [firstDay, ...otherDays] = expressions[index].days;
+    const hasPeriodEnd =
+      mentions[index + 1]?.role === "periodEnd" && !NOT_A_PERIOD.test(mention.after);
+    const endDate = firstDay.endDate ?? (hasPeriodEnd ? expressions[index + 1].days[0].date : null);
+    mention.days = resolveDays([{ ...firstDay, endDate }, ...otherDays], mention);
+    mention.doubts = listDoubts(mention, firstDay);
+  }
+  return mentions;
 }
 
-/** Gives each statement its `mentions`, and each page its `datedRowCount`. */
+/** Gives each statement its `mentions`, and counts the dated lines of each scope. */
 export function addMentions(statements) {
   const resolveDays = createDayResolver();
   for (const statement of statements) {
     statement.mentions = listMentions(statement, resolveDays);
+    if (statement.type === "line" && statement.mentions.length > 0)
+      statement.paragraph.datedLineCount++;
     if (statement.type === "line" && !statement.label && statement.mentions.length > 0) {
       statement.page.datedRowCount += calculateSum(statement.mentions, ({ days }) => days.length);
     }

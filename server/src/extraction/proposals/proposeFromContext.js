@@ -14,10 +14,13 @@ import { isGenericName } from "./scoreTitles.js";
 const SUBJECT_MARKER =
   /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集))/;
 const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
+// The end of "参観の日程"
+const ASPECT = /の?(?:日程|日時|詳細|当日)$/;
 const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|新しい日|新たな日/;
 
 function listPhrases(statement, isSelected) {
   return statement.phrases
+    .map((phrase) => ({ ...phrase, text: phrase.text.replace(ASPECT, "") }))
     .filter(({ text, end }) => isSelected(text, statement.maskedText.slice(end)))
     .map(({ text }) => ({
       name: removeTopicSuffix(text).replace(SUBJECT_SUFFIX, ""),
@@ -82,10 +85,23 @@ export function createContextProposer() {
     const announcement = announcements.get(page);
     const isAnnouncedHere = announcement?.passage.section === section;
     const inSchedule = !label && lastEvents.get(section)?.titles[0].features.includes("row");
+    const namesEvent =
+      role === "event" &&
+      statement.phrases.some((phrase) => isEventName(phrase.text) && !isGenericName(phrase.text));
     const sources = [
       [
         topic && { name: topic, passage: heading },
-        { heading: true, plainHeading: topic && isPlainHeading(heading) }
+        {
+          heading: true,
+          subtitle:
+            sheetTopic &&
+            section.followsTitle &&
+            (heading.text.startsWith("〜") ||
+              heading.textSize < page.title.textSize / DISPLAY_TEXT_SIZE),
+          alreadyUsed:
+            role === "event" && unrelatedVerb && lastEvents.get(section)?.titles[0].name === topic,
+          plainHeading: topic && isPlainHeading(heading)
+        }
       ],
       [
         sheetTopic && sheetTopic !== topic && { name: sheetTopic, passage: page.title },
@@ -100,8 +116,8 @@ export function createContextProposer() {
         }
       ],
       [
-        eventNames.get(getSubjectScope(statement)),
-        { earlierPhrase: true, rescheduled: RESCHEDULING.test(text) }
+        !namesEvent && eventNames.get(getSubjectScope(statement)),
+        { earlierPhrase: true, rescheduled: RESCHEDULING.test(text) || label?.name === "date" }
       ],
       [role === "deadline" && subjects.get(paragraph), { paragraphSubject: true }]
     ];

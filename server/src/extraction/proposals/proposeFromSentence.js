@@ -1,4 +1,4 @@
-import { isEventName } from "../../japanese/eventNames.js";
+import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
 import { AMOUNT, isKnownItem } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes } from "../../japanese/times.js";
@@ -20,22 +20,37 @@ export const HELD = combinePatterns([
 export const EXISTS = /^[がも]、?(?:[§¤]+.{0,3})?(?:あ[りる]|ござい)(?!ません)/;
 const PREDICATE =
   /^(?:です|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/;
-const SUBJECT = /^(?:[はがをも]|について|につきまして|ですが)/;
+const SUBJECT = /^(?:[はがをも]|について|につきまして|ですが|、? ?§)/;
 // "図工で", "参観の際に"
-const OCCASION = /^(?:で|から|には|の(?:時|際|ため))/;
+const OCCASION = /^(?:で|から|には|の(?:時|際))/;
 // The text between a date and the noun that it modifies: "の", "に予定していた"
 const MODIFIER =
   /^(?:まで)?の(?:¤+の)?$|^(?:に|から)?(?:予定|実施|開催|行われ|行う|始まる)[^、。]{0,10}$/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|販売|撮影|返却|受付|開始|終了|再開|持ち帰|お休み|ありません)/;
-const ACTION_NOUNS = { 配り: "配布", 持ち帰: "の持ち帰り", ありません: "なし" };
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|販売|撮影|返却|受付|開始|終了|再開|持ち帰|引き落と|お休み|ありません(?!ので|から|が))/;
+const ACTION_NOUNS = {
+  配り: "配布",
+  持ち帰: "の持ち帰り",
+  引き落と: "の引き落とし",
+  ありません: "なし"
+};
 const DAILY_SERVICE = /給食|バス|保育|活動?$|練習|学童/;
 const MILESTONE = /終了|再開|お休み|ありません/;
 // The end of "申込書の提出期限"
 const DEADLINE_SUFFIX =
-  /の?(?:ご?(?:提出|回答|返却|納入)|お?申し?込み?)?の?(?:締め?切り?|〆切|期限)?日?$/;
+  /の?(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?)?の?(?:締め?切り?|〆切|期限)?日?$/;
+// In phrases. Bounds the work on a sentence that has many dates.
+const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
+
+function listNearPhrases({ phrases }, { start }) {
+  const index = phrases.findLastIndex((phrase) => phrase.start <= start);
+  return phrases.slice(
+    Math.max(0, index + 1 - MAX_PHRASE_DISTANCE),
+    index + 1 + MAX_PHRASE_DISTANCE
+  );
+}
 
 /** Returns the noun of the verb whose object or subject the phrase is, or undefined. */
 function findAction(phrase, tail, isBeforeDate) {
@@ -73,16 +88,23 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const otherClause = (!isInClause && tie !== "subject") || introducesNextDate || followsOtherDate;
   return {
     name: phrase.text,
-    title: phrase.text + (action ?? ""),
+    title: action ? phrase.text.replace(AMOUNT, "") + action : phrase.text,
     isModified: modifiedByDate,
-    features: listFeatures({ sentence: true, [tie]: tie, otherClause }),
+    features: listFeatures({
+      sentence: true,
+      [tie]: tie,
+      otherClause,
+      distantSubject: tie === "subject" && !isInClause
+    }),
     passage: statement
   };
 }
 
 /** Proposes each noun phrase of a date's sentence. */
 export function proposePhrases(statement, mention) {
-  const proposals = statement.phrases.map((phrase) => proposePhrase(phrase, statement, mention));
+  const proposals = listNearPhrases(statement, mention).map((phrase) =>
+    proposePhrase(phrase, statement, mention)
+  );
   // In "19日の自然教室について説明会を開きます", the date says nothing about the 説明会.
   const owner = proposals.find(
     ({ name, isModified }) => isModified && isEventName(name) && !isEventSuffix(name)
@@ -114,9 +136,13 @@ export function proposeFromNextSentences({ next, section }) {
 
 /** A day with nothing but a dismissal time, a list of items or a label is named after that. */
 export function proposeFallbacks({ statement }, text) {
-  const { next, label, type } = statement;
+  const { next, label, type, paragraph, section } = statement;
   const [dismissal] = findDismissalTime(text) ? findOtherTimes(text) : [];
-  const isItemsDay = !label && type === "line" && next?.label?.name === "items";
+  const isItemsDay =
+    !label &&
+    (paragraph.block.dayLines || !section.topic) &&
+    type === "line" &&
+    next?.label?.name === "items";
   const placeholder = { date: "行事", deadline: label?.word }[label?.name];
   return [
     dismissal && {
@@ -132,16 +158,29 @@ export function proposeFallbacks({ statement }, text) {
 
 /** Proposes the noun phrases that name what is due: 申込書は, 写真の申込締切は. */
 export function proposeDueObjects({ statement, start, end, after }) {
-  return statement.phrases.flatMap((phrase) => {
+  return listNearPhrases(statement, { start }).flatMap((phrase) => {
     const name = phrase.text.replace(AMOUNT, "").replace(DEADLINE_SUFFIX, "");
     const tail = statement.maskedText.slice(phrase.end);
     const isObject =
       phrase.end <= start ? /^(?:は|を|について)[^を§]{0,16}§/.test(tail) : /^[をは]/.test(tail);
-    if (name === "" || phrase.start >= end + after.length) return [];
+    if (phrase.start >= end + after.length || (name === "" && !DEADLINE_WORD.test(phrase.text)))
+      return [];
+    if (name === "")
+      return {
+        name: phrase.text,
+        features: ["sentence", "subject"],
+        isMade: true,
+        passage: statement
+      };
     const features =
       isObject && !NOT_A_THING.test(name)
-        ? ["dueObject"]
-        : ["sentence", ...listFeatures({ occasion: isEventName(name) })];
+        ? listFeatures({ dueObject: true, knownItem: isKnownItem(name) })
+        : [
+            "sentence",
+            ...listFeatures({
+              occasion: isEventName(name) && /^(?:で|から|の(?:ため|時間))/.test(tail)
+            })
+          ];
     return { name, features, passage: statement };
   });
 }
@@ -153,7 +192,7 @@ export function proposeItemTitle(itemProposals, { statement, role }) {
       !AMOUNT.test(name) && sumWeights(features, ITEM_WEIGHTS) >= THRESHOLDS.itemInTitle
   );
   if (items.length === 0) return [];
-  const names = items.map(({ name }) => name);
+  const names = [...new Set(items.map(({ name }) => name))];
   return [
     {
       name: names.length > MAX_ITEM_COUNT_IN_TITLE ? `${names[0]}など` : names.join("・"),

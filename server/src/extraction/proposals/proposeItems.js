@@ -21,9 +21,9 @@ import { listFeatures } from "../weights.js";
 const VERBS = {
   takeHome: /持ち帰|持って帰|もちかえ/,
   bring:
-    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|忘れ(?:ず|ない|物)|わすれ(?:ず|ない)/,
+    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|集めて(?:おいて|くださ)|忘れ(?:ず|ない|物)|わすれ(?:ず|ない)/,
   submit:
-    /提出|返却|お出し|出して|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
+    /提出|返却|お出し|出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
   wear: /着用|着[てせ]|[履は][いか][てせ]|かぶ[っら]|つけて/,
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てた]|[添そ]えて/,
@@ -44,10 +44,11 @@ export const SUBMIT_REQUEST = VERBS.submit;
 const CONJUNCTION = /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|、(?:および|または))$/;
 // What marks a list as the object or the topic of a verb: "を", "のご用意"
 const OBJECT_MARKER =
-  /^(?:など|等)?(?:[をもが]|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却))/;
-const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|ほか|他)$/;
+  /^(?:など|等)?(?:[をもが]|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ))/;
+const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
 // "体操服で登校", "封筒に300円を入れて", "申込書にご記入のうえ提出", "リボンなどの飾りを"
 const WORN = /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い)/;
+const REPLY_FORM = /^(?:で|にて)[おご]?(?:知らせ|申|回答|連絡)/;
 const CONTAINER =
   /^に[^を、]{0,14}を(?:入れ|[添そ]え)|^に(?:必要事項を)?ご?(?:記入|記名|押印)|^など(?![をはがも、])[^、。]{0,20}を|^(?:、(?:あと|それから|そして)|、?の?(?:ほか|他)に)[^。]{0,30}(?:を|が必要)/;
 // Steps before the verb that have an object of their own.
@@ -62,10 +63,10 @@ const NEGATED_ITEM =
   /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|必要(?:あり|ござい)ません)/;
 const STATED_ITEMS =
   /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?$/;
-const STANDING_REQUEST = /毎[日週朝]|のある日|いつも|日頃/;
+const STANDING_REQUEST = /毎[日週朝]|のある日|いつも(?!より)|日頃/;
 export const NOT_A_THING = combinePatterns([
-  /^(?:ご|御)[一-龠]{2}$|(?:協力|理解|確認|連絡|注意|配慮|記名|記入|事項|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
-  /^(?:もの|物|また|なお|さて|ほか|他|その他|あと|必ず|各自|毎回|すべて|全て|それ|これ|どちら|いずれ|給食|子ども|児童|園児|担任)$/
+  /^(?:ご|御)[一-龠]{2}$|(?:協力|理解|確認|連絡|注意|配慮|記名|記入|事項|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
+  /^(?:(?:以下|次)の.+|もの|物|また|なお|さて|ほか|他|その他|あと|必ず|各自|毎回|すべて|全て|それ|これ|どちら|いずれ|給食|子ども|児童|園児|担任)$/
 ]);
 // The verb stem before a comma: "記入し、"
 const VERB_STEM = /[一-龠][しきりいみびえ]$/;
@@ -94,6 +95,9 @@ function findRequest(maskedText, start, end) {
   if (NEGATED_ITEM.test(tail)) return { features: ["negated"], verbStart: end };
   if (STATED_ITEMS.test(maskedText.slice(0, start))) return { features: ["bring"], verbStart: end };
   if (WORN.test(tail)) return { features: ["wear"], verbStart: end };
+  if (REPLY_FORM.test(tail) && /[書票紙]$/.test(maskedText.slice(0, end)))
+    return { features: ["submit"], verbStart: end };
+  if (/^をし[て、]/.test(tail)) return null;
   const isContainer = CONTAINER.test(maskedText.slice(end));
   const marker = tail.match(OBJECT_MARKER);
   if (!marker && !isContainer) return null;
@@ -114,6 +118,12 @@ function findRequest(maskedText, start, end) {
     return { features: ["negated"], verbStart: end };
   const features = listFeatures({
     [name]: true,
+    indirect:
+      !isContainer &&
+      /書いて|[記確][入認]し|見て|読んで/.test(
+        tail.slice(0, verb.index).replace(/・+書いて/, "")
+      ) &&
+      !isTopic,
     topicOnly: isTopic && name !== "submit" && !/^は、?§/.test(tail),
     notRequested:
       (name !== "handOut" && PAST_TENSE.test(afterVerb)) ||
@@ -189,16 +199,25 @@ function proposeFromLine({ maskedText, previous, paragraph }) {
 function proposeStatedItems(statement) {
   const { type, label, text } = statement;
   if (type === "heading") return [];
-  if (type === "sentence") return proposeFromSentence(statement);
+  // "持ち物(水筒、帽子)に変更はありません"
+  const [, list = ""] = text.match(/持ち物[^()]{0,10}\(([^()]+)\)/) ?? [];
+  const bracketedItems = isItemList(list)
+    ? createProposals(parseItemList(list), ["itemsField"])
+    : [];
+  if (type === "sentence") return [...proposeFromSentence(statement), ...bracketedItems];
   if (label?.name === "items") return createProposals(parseItemList(text), ["itemsField"]);
-  return label && label.name !== "other" ? [] : proposeFromLine(statement);
+  return label && !/その他|備考/.test(label.word) ? [] : proposeFromLine(statement);
 }
 
 /** Proposes the things that a statement may ask the family to bring. */
 export function proposeItems(statement) {
   const proposals = [...proposeStatedItems(statement), ...proposeAmounts(statement)];
   const mentionedItems = findWords(statement.text, ITEM_WORDS)
-    .filter(({ word }) => !proposals.some(({ name }) => name.includes(word)))
+    .filter(
+      ({ word, index }) =>
+        !/[ァ-ヶ一-龠]/.test(statement.text[index + word.length] ?? "") &&
+        !proposals.some(({ name }) => name.includes(word))
+    )
     .map(({ word, index }) => ({
       name: word,
       features: ["mentioned", "knownItem"],

@@ -1,14 +1,17 @@
-import { getBaseName, isEventName } from "../../japanese/eventNames.js";
+import { getLegibleShare } from "../../document/passages.js";
+import { getBaseName } from "../../japanese/eventNames.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { removeBrackets } from "../../japanese/sentences.js";
-import { EVENT_WORDS, isEventSuffix } from "../../japanese/words.js";
+import { EVENT_WORDS, hasEventEnding, isEventSuffix } from "../../japanese/words.js";
 import { LOCATION } from "../parseRow.js";
 import { TITLE_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 
 // A title proposal is `{ name, features, passage }`, and optionally a `title` made from the name.
+// A name that `isMade` by a rule is not judged by its wording, and `maxScore` caps the score.
 // `features` are keys of TITLE_WEIGHTS, and `passage` is where the name is printed.
 
 const MAX_TITLE_LENGTH = 22;
+const MIN_LEGIBLE_SHARE = 0.8;
 const GENERIC_NAME = combinePatterns([
   // Times, and the frame of a letter
   /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日|\d+日間|この日|その日|日)$/,
@@ -27,50 +30,56 @@ const MALFORMED_TITLE = combinePatterns([
   // Starting inside a word: "ール開き"
   /^[をんー々ぁぃぅぇぉっゃゅょ(]/,
   // With a misread symbol or an unclosed bracket: "遠足|", "遠足(年"
-  /[|[\]<>=_@#$;。]|\([^)]*$/
+  /[|[\]<>=_@#$;。]|\([^)]*$|[っッ]、/
 ]);
 // "職員会議", "校内研修"
 const STAFF_ONLY = /職員|教員|^(?:校内|園内)研|月末統計|運営協議会|評議員/;
 const WORD = /\p{L}.*[\p{L}ー]/u;
 
-/** Tells whether one name contains the other, so that both name the same thing. */
-export function areOverlapping(first, second) {
-  const [shorter, longer] = [first, second].map(getBaseName).sort((a, b) => a.length - b.length);
-  return shorter.length > 1 && longer.includes(shorter);
+function contains(first, second) {
+  return (
+    Math.min(first.length, second.length) > 1 && (first.includes(second) || second.includes(first))
+  );
 }
+
+/** Tells whether one name contains the other, so that both name the same thing. */
+export const areOverlapping = (first, second) => contains(getBaseName(first), getBaseName(second));
 
 export const isGenericName = (name) => GENERIC_NAME.test(removeBrackets(name)) || !WORD.test(name);
 
-function listWordingFeatures({ name, features, isMade }) {
+function listWordingFeatures({ name, features, passage, isMade }, baseName) {
   if (isMade) return [];
-  const eventName = isEventName(name);
+  const eventName = hasEventEnding(baseName);
   const isPhrase = !features.includes("row") && !eventName;
   return listFeatures({
     eventName: eventName && !features.includes("action"),
-    listedEvent: EVENT_WORDS.has(getBaseName(name)),
+    listedEvent: EVENT_WORDS.has(baseName),
     bareSuffix: isEventSuffix(name) && !features.includes("row") && !features.includes("action"),
     genericName: isGenericName(name),
     personOrLocation:
       isPhrase && ((features.includes("sentence") && PERSON.test(name)) || LOCATION.test(name)),
     unlistedKana: isPhrase && features.includes("sentence") && /^[ぁ-ん]+$/.test(name),
+    illegible: getLegibleShare(passage, name) < MIN_LEGIBLE_SHARE,
     malformed: MALFORMED_TITLE.test(name),
-    tooLong: getBaseName(name).length > MAX_TITLE_LENGTH,
+    tooLong: baseName.length > MAX_TITLE_LENGTH,
     staffOnly: STAFF_ONLY.test(name)
   });
 }
 
 /** Returns the proposals with a `score` and a `title`, best first. */
 export function scoreTitles(proposals) {
-  const isRepeated = ({ name, passage }) =>
-    proposals.some(
-      (other) => other.passage.box !== passage.box && areOverlapping(name, other.name)
-    );
+  const baseNames = proposals.map(({ name }) => getBaseName(name));
   return proposals
-    .map((proposal) => {
+    .map((proposal, index) => {
+      const repeated = proposals.some(
+        (other, otherIndex) =>
+          other.passage.box !== proposal.passage.box &&
+          contains(baseNames[index], baseNames[otherIndex])
+      );
       const features = [
         ...proposal.features,
-        ...listWordingFeatures(proposal),
-        ...listFeatures({ repeated: isRepeated(proposal) })
+        ...listWordingFeatures(proposal, baseNames[index]),
+        ...listFeatures({ repeated })
       ];
       const score = Math.min(sumWeights(features, TITLE_WEIGHTS), proposal.maxScore ?? Infinity);
       return { title: proposal.name, ...proposal, features, score };

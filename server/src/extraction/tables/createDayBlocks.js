@@ -2,7 +2,7 @@ import { WEEKDAY_NAMES } from "../../candidates/printedSheet.js";
 import { getPrintedYear } from "../../candidates/resolveDate.js";
 import { countMatches } from "../../collections.js";
 import { applyRule, joinPassages, joinTexts } from "../../document/passages.js";
-import { findDates, removeDates } from "../../japanese/dates.js";
+import { removeDates } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
@@ -14,9 +14,6 @@ import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 const TITLE_ROLES = ["title", "menu", "lessons"];
 // "○" or "要" in a 弁当 column
 const CIRCLE = /^[○〇◯Oo0要]$/;
-// The end of an event that starts on the row's day: "宿泊学習 〜6/18", "作品展(16日まで)"
-const PERIOD_END = /〜$|\($/;
-const NOT_A_PERIOD = /締|〆|提出|開始|始ま|までに/;
 
 /** Returns `passage` with a text that was not recognized, and so is certain. */
 const replaceText = (passage, text) => ({
@@ -26,6 +23,9 @@ const replaceText = (passage, text) => ({
 });
 
 const addLabel = (label, passage) => joinPassages([replaceText(passage, label), passage], ":");
+
+/** In a cell, ※ is also a bullet. */
+const removeRemarkMark = (line) => applyRule(line, [/^[※*]/g, ""]);
 
 function formatDate(date) {
   const { month, day, weekday } = date;
@@ -43,23 +43,8 @@ function formatDays({ date, reading }) {
     .join("・");
 }
 
-/** Puts the day before a title. A title that ends a period extends the day to a range. */
-function createDatedLine(day, title) {
-  const [expression] = findDates(title.text);
-  const before = title.text.slice(0, expression?.start);
-  const after = title.text.slice(expression?.end);
-  const isPeriodEnd =
-    expression &&
-    !expression.days[0].endDate &&
-    !NOT_A_PERIOD.test(title.text) &&
-    (before.endsWith("〜") || after.startsWith("まで"));
-  if (!isPeriodEnd) return joinPassages([replaceText(day.dayPassage, formatDays(day)), title], " ");
-  const range = `${formatDays(day)}〜${formatDate(expression.days[0].date)}`;
-  return joinPassages(
-    [replaceText(day.dayPassage, range), replaceText(title, before.replace(PERIOD_END, ""))],
-    " "
-  );
-}
+const createDatedLine = (day, title) =>
+  joinPassages([replaceText(day.dayPassage, formatDays(day)), title], " ");
 
 /** Returns the lines of a field that is no title, each with a label that says what it is. */
 function listDetailLines({ cell, role, header }, dismissalCount) {
@@ -67,7 +52,7 @@ function listDetailLines({ cell, role, header }, dismissalCount) {
   if (role === "items" || (role === null && isItemList(line.text))) {
     const label = parseLabel(header?.text ?? "");
     return joinItemRows(cell.rows, cell.box).map((row) =>
-      addLabel(label?.name === "items" ? label.word : "持ち物", row)
+      addLabel(label?.name === "items" ? label.word : "持ち物", removeRemarkMark(row))
     );
   }
   if (role === "lunchBox")
@@ -104,7 +89,7 @@ function sortTitleLines(fields, { isRoutineTable, isMenu }) {
           ...row.remarks.filter(hasPredicate).map((remark) => replaceText(line, remark))
         );
       } else {
-        titleLines.push(applyRule(line, [/^[※*]/g, ""]));
+        titleLines.push(removeRemarkMark(line));
       }
     }
   }

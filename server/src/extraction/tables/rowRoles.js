@@ -2,19 +2,15 @@ import { countMatches } from "../../collections.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { getCenterX } from "../../document/structure/boxes.js";
 import { joinTexts } from "../../document/passages.js";
-import { hasEventEnding } from "../../japanese/words.js";
+import { isSpecialEvent } from "../parseRow.js";
 import { getHeaderRole } from "../../japanese/tableHeaders.js";
-
-// Shorter text that ends like an event is a subject, such as 社会.
-const MIN_TITLE_LENGTH = 3;
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */
 function inferRole(cells, canBeTitle) {
   const texts = cells.filter((cell) => cell.text !== "").map((cell) => joinTexts(cell.rows, " "));
   const holdsMostly = (predicate) => countMatches(texts, predicate) > texts.length / 2;
   if (holdsMostly(isItemList)) return "items";
-  const isTitle = (text) => text.length >= MIN_TITLE_LENGTH && hasEventEnding(text);
-  return canBeTitle && holdsMostly(isTitle) ? "title" : null;
+  return canBeTitle && holdsMostly(isSpecialEvent) ? "title" : null;
 }
 
 function getRowRole(label, cells, isFirstRow) {

@@ -36,7 +36,7 @@ function continuesTitle(text, nextText, isFull) {
   if (TITLE_SUFFIX.test(nextText) || isAudienceOnly(nextText) || isAudienceOnly(text)) return true;
   if (splitsWord(text, nextText, EVENT_WORDS)) return isFull || !EVENT_WORDS.has(text);
   if (!isFull) return false;
-  if (hasEventEnding(text) || text.endsWith(")")) return false;
+  if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
   return isSentence(nextText) || !EVENT_WORDS.has(nextText);
 }
 

@@ -39,6 +39,7 @@ const WORD_RULES = [
   [/[特待侍](?=ち[物牧])/g, "持"],
   [/(?<=持ち)牧/g, "物"],
   [/□(?=[ーッ]|グ)/g, "ロ"],
+  [/(?<=[おこそとぼもろ]う)[1l]$/g, "!"],
   [/(?<=図)エ/g, "工"],
   [/(?<=\d)\.(?=\d{3}円)/g, ","]
 ];
@@ -63,7 +64,10 @@ const DIGIT_RULES = [
   // A dismissal time with a digit lost is removed, so that it is not read as a day: 13:4下校
   [/(?<![\d:])(?!\d{1,2}:\d\d ?下校)\d[\d:'.]{1,5} ?下校/g, " 下校 "],
   // A circled number before a date, read as a digit: ①6月3日
-  [/(?<=^| )(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d|令和))/g, ""]
+  [
+    /(?<=^| )(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d|令和))/g,
+    (digit) => "①②③④⑤⑥⑦⑧⑨"[digit - 1]
+  ]
 ];
 const RANGE_RULES = [
   // A wave dash read as a kana or dots: "9日へ11日", then "9:00ー"

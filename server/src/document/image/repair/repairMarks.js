@@ -15,7 +15,7 @@ const MARK_RULES = [
   // One bullet read twice: "の○遠足"
   [/^[^\d(]{1,2}(?=[〇○●◎◆■★☆] ?[^\d〇○])/g, ""],
   // A bullet read as a symbol
-  [/^[$@&%#*]*[$@&%#]+[ッゃる]?|^る[ッマ]?(?=[ァ-ヶ一-龠お])/g, "●"]
+  [/^[$@&%#*]*[$@&%#]+[ッゃる]?|^る+[ッマ]?(?=[ァ-ヶ一-龠お])/g, "●"]
 ];
 // Characters that ★, ◆ and ■ are read as even with some confidence.
 const BULLET_LOOKALIKE = /[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置衣和哀太eoOQ]/;

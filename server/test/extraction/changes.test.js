@@ -1,0 +1,85 @@
+import { describe, expect, test } from "vitest";
+import { formatCandidates, readPlainText, readTexts } from "./pageFixtures.js";
+
+const listOtherDates = (...lines) => readPlainText(...lines).otherDates.map(({ date }) => date);
+
+describe("cancellations", () => {
+  test.each([
+    ["6月9日(水) 親子遠足(中止)", "親子遠足"],
+    ["6月9日(水) 英語教室お休み", "英語教室"],
+    ["6月9日(水) マラソン大会は中止", "マラソン大会"],
+    ["6月9日(水)の遠足は中止します。", "遠足"]
+  ])("returns %s under the event's own title, with a warning", (text, title) => {
+    expect(readTexts(text)).toMatchObject([{ date: "2027-06-09", title, warnings: ["cancelled"] }]);
+  });
+
+  test("returns an event that is called off without a date", () => {
+    expect(readTexts("マラソン大会は中止")).toMatchObject([
+      { date: null, title: "マラソン大会", warnings: ["cancelled"] }
+    ]);
+  });
+
+  test("marks the row of an event that a later sentence calls off", () => {
+    expect(readTexts("6月9日(水) 遠足", "6月10日(木) 誕生会", "※遠足は中止します。")).toMatchObject(
+      [
+        { title: "遠足", warnings: ["cancelled"] },
+        { title: "誕生会", warnings: [] }
+      ]
+    );
+  });
+
+  test("does not cancel an event under a condition", () => {
+    expect(readTexts("6月9日(水)は遠足です。雨天の場合、遠足は中止します。")).toMatchObject([
+      { warnings: [] }
+    ]);
+  });
+});
+
+describe("a replaced date", () => {
+  const CHANGES = [
+    "遠足 6月9日(水)→6月16日(水)",
+    "遠足 ~~6月9日(水)~~ 6月16日(水)",
+    `遠足 ${[..."6月9日(水)"].join("\u0336")}\u0336 6月16日(水)`,
+    "遠足は6月9日(水)から6月16日(水)に変更します。",
+    "遠足について\n変更前 6月9日(水)\n変更後 6月16日(水)"
+  ];
+
+  test.each(CHANGES)("gives only the new date of %j", (text) => {
+    expect(formatCandidates(readPlainText(text).candidates)).toEqual(["06-16 遠足"]);
+  });
+
+  test.each(CHANGES)("lists the old date of %j among the other dates", (text) => {
+    expect(listOtherDates(text)).toEqual(["2027-06-09"]);
+  });
+
+  test("flags two dates with nothing between them, as one may be struck out", () => {
+    const candidates = readTexts("遠足について", "日時 6月9日(水) 6月16日(水)");
+
+    expect(formatCandidates(candidates)).toEqual(["06-09 遠足 ?", "06-16 遠足 ?"]);
+  });
+});
+
+describe("other dates", () => {
+  test("hold a future date that names no event, with its source", () => {
+    const text = "6月14日以降の予定は変更になる場合があります。";
+
+    expect(readPlainText(text).otherDates).toEqual([
+      { date: "2027-06-14", source: { pageIndex: 0, text, boundingBox: null } }
+    ]);
+  });
+
+  test("hold the end of a range that is too long to expand", () => {
+    expect(listOtherDates("6月14日(月)〜7月16日(金) 水泳指導")).toEqual(["2027-07-16"]);
+  });
+
+  test.each([
+    ["an issue date", ["令和9年5月31日"]],
+    ["a past date", ["5月22日(土)に運動会を行いました。"]],
+    ["a birth date", ["対象 4月2日生まれ以降"]],
+    ["a birthday", ["6月生まれのおともだち", "6月3日 やまだ はなこ"]],
+    ["a menu day", ["6月の献立", "1日(火) ごはん 牛乳 みそ汁"]],
+    ["a candidate's date", ["6月9日(水) 遠足", "6月9日以降は未定です。"]]
+  ])("do not hold %s", (_name, lines) => {
+    expect(listOtherDates(...lines)).toEqual([]);
+  });
+});
