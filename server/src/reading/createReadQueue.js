@@ -40,31 +40,29 @@ export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTime
     startWaiters();
   }
 
-  async function waitForEngine(read, { pageCount, receivedAtMs, signal }) {
-    signal.throwIfAborted();
-    read.pageCount = pageCount;
-    let timer;
-    try {
-      await new Promise((resolve, reject) => {
-        timer = setTimeout(
-          () => {
-            reject(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
-          },
-          Math.max(0, receivedAtMs + queueTimeoutMs - Date.now())
-        );
-        signal.addEventListener("abort", () => reject(signal.reason));
-        waiters.set(read, resolve);
-        startWaiters();
-      });
-    } finally {
-      clearTimeout(timer);
-    }
+  function waitForEngine(read, pageCount, signal) {
+    return new Promise((resolve, reject) => {
+      signal.throwIfAborted();
+      signal.addEventListener("abort", () => reject(signal.reason));
+      read.pageCount = pageCount;
+      waiters.set(read, resolve);
+      startWaiters();
+    });
+  }
+
+  function startTimeout(read, signal) {
+    const timeout = new AbortController();
+    read.timer = setTimeout(() => {
+      timeout.abort(createQueueFullError(`the read could not start within ${queueTimeoutMs} ms`));
+    }, queueTimeoutMs);
+    return AbortSignal.any([signal, timeout.signal]);
   }
 
   /**
-   * Returns `{ waitForEngine, release }`, or throws when the instance or the client's half of it is
-   * full. `release()` must be called however the read ends. The timeout of `waitForEngine` runs from
-   * `receivedAtMs`, so it includes the wait for a PDF's rendering.
+   * Throws when the instance or the client's half of it is full. Otherwise returns a slot:
+   * - `startTimeout(signal)` returns a signal that also aborts after `queueTimeoutMs`;
+   * - `waitForEngine(pageCount, signal)` resolves when the pages fit;
+   * - `release()` must be called however the read ends.
    */
   function acquireSlot(clientKey) {
     if (reads.size >= maxPendingReads) {
@@ -76,8 +74,10 @@ export function createReadQueue({ maxPendingReads, maxConcurrentPages, queueTime
     const read = { clientKey, pageCount: 0, isRunning: false };
     reads.add(read);
     return {
-      waitForEngine: (options) => waitForEngine(read, options),
+      startTimeout: (signal) => startTimeout(read, signal),
+      waitForEngine: (pageCount, signal) => waitForEngine(read, pageCount, signal),
       release() {
+        clearTimeout(read.timer);
         reads.delete(read);
         waiters.delete(read);
         startWaiters();

@@ -29,9 +29,10 @@ export function createReadService({ engine, pdfRenderer, clientHashSecret, quota
     try {
       await quotas.consumeClientRead(clientKey);
       const request = await receiveRequest();
-      const receivedAtMs = Date.now();
-      const input = await prepareInput(request, { pdfRenderer, clientKey, signal });
-      await slot.waitForEngine({ pageCount: input.pages.length, receivedAtMs, signal });
+      // The queue's timeout covers the wait for the PDF renderer as well as for the engine.
+      const queueSignal = slot.startTimeout(signal);
+      const input = await prepareInput(request, { pdfRenderer, clientKey, signal: queueSignal });
+      await slot.waitForEngine(input.pages.length, queueSignal);
       // The cap bounds the bill, so only pages that reach the engine count.
       await quotas.consumeGlobalPages(input.pages.length);
       const result = await engine.readSheet(input, { scanDate: request.scanDate, signal });

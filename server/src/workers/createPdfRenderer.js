@@ -1,7 +1,7 @@
 import { ProblemError } from "../problems.js";
 import { createWorkerPool } from "./createWorkerPool.js";
 
-const RENDER_TIMEOUT_MS = 10_000;
+const RENDER_TIMEOUT_MS = 15_000;
 const MAX_WASM_BYTES = 192 * 1024 * 1024;
 const WASM_PAGE_BYTES = 64 * 1024;
 
@@ -17,8 +17,9 @@ export async function createPdfRenderer({ timeoutMs = RENDER_TIMEOUT_MS } = {}) 
     runtime: "child_process",
     serialization: "advanced",
     execArgv: [`--wasm-max-mem-pages=${MAX_WASM_BYTES / WASM_PAGE_BYTES}`],
-    // The process that parses uploads needs none of the server's secrets.
-    env: {}
+    // This replaces the environment, so the process has none of the server's secrets. A fixed
+    // threshold makes glibc return freed page buffers to the system.
+    env: { MALLOC_MMAP_THRESHOLD_: "131072" }
   });
 
   /**

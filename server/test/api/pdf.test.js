@@ -125,6 +125,14 @@ test("content that takes too long to draw is refused", async () => {
   await expect(renderer.renderPdf(pdf, 0)).rejects.toMatchObject({ code: "pdfTooComplex" });
 });
 
+test("a PDF that waits too long for the renderer gets 429", async () => {
+  const server = await startTestServer({ pdfRenderer, timeouts: { queueTimeoutMs: 1 } });
+
+  const { body } = await postRead(server, { pdf: SIX_PAGE_PDF });
+
+  expect(body).toMatchObject({ status: 429, code: "queueFull" });
+});
+
 test("the provider gets a PDF's pages as images, and its entries get the text's boxes", async () => {
   const reply = createMessageReply({ ...EMPTY_OUTPUT, entries: [createOutputEntry({ page: 2 })] });
   const server = await startProviderServer([reply], { pdfRenderer });
