@@ -34,7 +34,7 @@ function createCounter(pool, { name, limit, windowSeconds, problemCode, unit }) 
     }
   }
 
-  return async function consume(key, count) {
+  return async function consumeQuota(key, count) {
     const rejection = await tryConsume(key, count).catch((cause) => {
       throw new ProblemError("databaseUnavailable", "the quota counters could not be updated", {
         retryAfterSeconds: DATABASE_RETRY_SECONDS,

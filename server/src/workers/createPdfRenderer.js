@@ -23,13 +23,13 @@ export async function createPdfRenderer({ timeoutMs = RENDER_TIMEOUT_MS } = {}) 
   });
 
   /**
-   * Resolves to `{ pages, pageCount }`. Rejects with a ProblemError or `signal.reason`. Clients take
-   * turns, so one client's slow PDFs delay another's by a single timeout.
+   * Resolves to `{ pages, pageCount }`. Rejects with a ProblemError or `signal.reason`. Clients
+   * take turns, so one client's slow PDFs delay another's by a single timeout.
    */
   async function renderPdf(pdf, firstPageIndex, { clientKey, signal } = {}) {
-    const job = (runTask) => runTask("renderPdf", { pdf, firstPageIndex });
+    const runRenderTask = (runTask) => runTask("renderPdf", { pdf, firstPageIndex });
     try {
-      return await pool.runJob(job, signal, clientKey);
+      return await pool.runJob(runRenderTask, signal, clientKey);
     } catch (cause) {
       signal?.throwIfAborted();
       // An error loses its class between processes.

@@ -149,6 +149,7 @@ describe("text that a reader of the page would not use is left out:", () => {
 
 test.each([
   ["an underline", "60 739.5 m 102 739.5 l S"],
+  ["a drawing behind it", "60 746 m 102 746 l S 0.5 g 86 730 3 30 re f"],
   ["a rule that passes behind it", "20 746.5 m 400 746.5 l S"]
 ])("text with %s is kept", async (_, line) => {
   expect(await readLines(drawText("5月12日", 60, 100), line)).toEqual(["5月12日"]);

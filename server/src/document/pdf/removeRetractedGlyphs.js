@@ -24,13 +24,14 @@ function findCoveredGlyphs(glyphs) {
   return coveredGlyphs;
 }
 
-/** A strike-through is thin and ends with the text. A rule or an arrow behind text goes on. */
+/** A strike-through is thin and ends with the text. A rule goes on, and a picture is thick. */
 function isStruckOut(glyph, glyphs, { data, width }) {
   const size = getHeight(glyph);
   const centerX = Math.round(getCenterX(glyph));
   const getY = (position) => Math.round(glyph.top + position * size);
   const isInk = (x, y) => x >= 0 && x < width && data[y * width + x] < MAX_INK_LEVEL;
-  if (CLEAR_POSITIONS.some((position) => isInk(centerX, getY(position)))) return false;
+  const isThinAt = (x) => CLEAR_POSITIONS.every((position) => !isInk(x, getY(position)));
+  if (!isThinAt(centerX)) return false;
 
   const margin = MAX_STRIKE_OVERHANG * size;
   const isAtText = (x, y) =>
@@ -43,7 +44,8 @@ function isStruckOut(glyph, glyphs, { data, width }) {
     let [left, right] = [centerX, centerX];
     while (isInk(left - 1, y)) left--;
     while (isInk(right + 1, y)) right++;
-    return right - left >= size && isAtText(left, y) && isAtText(right, y);
+    const xs = Array.from({ length: right - left }, (_, index) => left + index);
+    return xs.length >= size && xs.every(isThinAt) && isAtText(left, y) && isAtText(right, y);
   }
   return false;
 }
