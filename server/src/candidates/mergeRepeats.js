@@ -4,7 +4,7 @@ import { getComparisonKey, joinNotes, removeRepeatedTexts } from "./text.js";
 const getAudienceKey = ({ audience }) => audience.map(getComparisonKey).sort().join();
 
 /** Rows for different classes stay separate, because their items and times differ. */
-function haveSameAudience(first, second) {
+export function haveSameAudience(first, second) {
   const audienceKeys = [first, second].map(getAudienceKey);
   return audienceKeys.includes("") || audienceKeys[0] === audienceKeys[1];
 }

@@ -1,6 +1,6 @@
 import { isEventName } from "../japanese/eventNames.js";
 import { getHeadingTopic } from "../japanese/headings.js";
-import { CANCELLATION, CONDITION } from "./dates/findMentions.js";
+import { CANCELLATION, CONDITION } from "./dates/addMentions.js";
 import { isGenericName } from "./proposals/scoreTitles.js";
 import { THRESHOLDS } from "./weights.js";
 

@@ -10,7 +10,7 @@ import { DATE_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
  * An Entry is one event on one day or range, with its scored titles.
  *
  * @typedef {object} Entry
- * @property {import("./dates/findMentions.js").Mention[]} mentions The first one is the source.
+ * @property {import("./dates/addMentions.js").Mention[]} mentions The first one is the source.
  * @property {object} day One of the mention's `days`.
  * @property {object[]} titles See scoreTitles.
  * @property {string[]} doubts Keys of DATE_WEIGHTS.
@@ -47,7 +47,7 @@ function createEntry(mention, day, description) {
     endTime,
     dismissalTime,
     audience: findAudience(`${title} ${description.audienceText ?? ""}`),
-    remarks: description.remarks ?? []
+    remarks: [...(description.remarks ?? [])]
   };
 }
 

@@ -10,9 +10,9 @@ import {
   findOtherTimes,
   findTimes
 } from "../japanese/times.js";
-import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "./parseRow.js";
 import { proposeFallbacks, proposeFromNextSentences } from "./proposals/proposeFromSentence.js";
-import { splitRowClauses } from "./splitRowClauses.js";
+import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "./rows/parseRow.js";
+import { splitRowClauses } from "./rows/splitRowClauses.js";
 import { listFeatures } from "./weights.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;

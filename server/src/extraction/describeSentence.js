@@ -1,5 +1,5 @@
 import { findDismissalTime, findTimes } from "../japanese/times.js";
-import { listOwnItems } from "./linkItems.js";
+import { listOwnItems } from "./details/listOwnItems.js";
 import { nameDeadline } from "./proposals/nameDeadline.js";
 import {
   proposeDueObjects,

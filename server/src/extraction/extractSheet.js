@@ -1,12 +1,12 @@
 import { parseISO } from "date-fns";
 import { convertToPrintedDate } from "../japanese/dates.js";
 import { applyCancellations } from "./applyCancellations.js";
-import { attachDetails } from "./attachDetails.js";
 import { createEntries } from "./createEntries.js";
-import { addMentions } from "./dates/findMentions.js";
-import { listStatements } from "./listStatements.js";
+import { addMentions } from "./dates/addMentions.js";
+import { attachDetails } from "./details/attachDetails.js";
 import { mergeEntries } from "./mergeEntries.js";
 import { readPageContext } from "./readPageContext.js";
+import { listStatements } from "./statements/listStatements.js";
 import { getSource, toPrintedEntry } from "./toPrintedEntry.js";
 import { THRESHOLDS } from "./weights.js";
 

@@ -1,3 +1,4 @@
+import { haveSameAudience } from "../candidates/mergeRepeats.js";
 import { VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
 import { THRESHOLDS } from "./weights.js";
 
@@ -9,6 +10,7 @@ const HANDING_IN = /提出|締|〆|返却|集金|支払|申/;
 const ORDINAL = /第?\d学期|第\d+回/;
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
+const ROW_PRIORITY = 100;
 // Bounds the comparisons on a page that has many entries on one day.
 const MAX_COMPARED_ENTRY_COUNT = 20;
 
@@ -27,79 +29,63 @@ function isSameName(first, second) {
     .map(getComparedName)
     .sort((a, b) => a.length - b.length);
   // The start of a line is where a bullet is misread as a character.
-  if (
-    shorter.length >= MIN_SHARED_ENDING_LENGTH &&
-    longer.endsWith(shorter.slice(-MIN_SHARED_ENDING_LENGTH))
-  )
-    return true;
+  const ending = shorter.slice(-MIN_SHARED_ENDING_LENGTH);
+  if (ending.length === MIN_SHARED_ENDING_LENGTH && longer.endsWith(ending)) return true;
   if (shorter.length < MIN_SHARED_LENGTH || !longer.includes(shorter)) return false;
   return !VARIANT_WORD.test(longer.replace(shorter, "").replace(ORDINAL, ""));
 }
 
-/** Tells whether `entry` only says more about `target`, which has at least its score. */
-function describesSameEvent(entry, target) {
-  const [statement, targetStatement] = [entry, target].map(getStatement);
-  const [title, targetTitle] = [entry, target].map(({ titles }) => titles[0]);
-  if (statement.paragraph === targetStatement.paragraph && statement.type === "line") {
-    return (
-      title.title === targetTitle.title ||
-      TIMETABLE.test(title.title) ||
-      !title.features.some((feature) => feature === "row")
-    );
-  }
-  const hasOtherAudience =
-    entry.audience.length > 0 &&
-    target.audience.length > 0 &&
-    String(entry.audience) !== String(target.audience);
-  if (hasOtherAudience) return false;
-  const listNames = ({ titles, kind }) =>
-    titles
-      .filter(
-        (other, index) =>
-          index === 0 ||
-          (kind === "event" &&
-            other.features.includes("sentence") &&
-            other.score >= THRESHOLDS.candidate)
-      )
-      .map(({ name }) => name);
-  if (
-    entry.kind === target.kind ||
-    (entry.kind !== "rainDate" &&
-      HANDING_IN.test(targetTitle.title) &&
-      HANDING_IN.test(title.title))
-  ) {
-    const targetNames = listNames(target);
-    if (listNames(entry).some((name) => targetNames.some((other) => isSameName(name, other))))
-      return true;
-  }
-  // A sentence that names no event of its own is about the event of that day.
-  const namesNoEvent =
-    entry.score < THRESHOLDS.checked || title.features.includes("requestedItems");
-  return (
-    statement.type === "sentence" &&
-    entry.kind === "event" &&
-    !entry.isCancelled &&
-    entry.doubts.every((doubt) => doubt === "bareDay") &&
-    namesNoEvent &&
-    target.kind === "event" &&
-    target.score >= THRESHOLDS.candidate
+/** An event also goes by the other likely names in its sentence. */
+function listNames({ kind, titles: [best, ...others] }) {
+  const isAlias = ({ features, score }) =>
+    kind === "event" && features.includes("sentence") && score >= THRESHOLDS.candidate;
+  return [best, ...others.filter(isAlias)].map(({ name }) => name);
+}
+
+function haveSameName(entry, target) {
+  const areHandedIn = [entry, target].every(({ titles }) => HANDING_IN.test(titles[0].title));
+  if (entry.kind !== target.kind && !areHandedIn) return false;
+  return listNames(entry).some((name) =>
+    listNames(target).some((other) => isSameName(name, other))
   );
+}
+
+/** A sentence that names no event of its own is about the event of its day. */
+function isUnnamedSentence(entry) {
+  const { kind, score, doubts, isCancelled, titles } = entry;
+  const namesNoEvent = score < THRESHOLDS.checked || titles[0].features.includes("requestedItems");
+  const isCurrent = !isCancelled && doubts.every((doubt) => doubt === "bareDay");
+  return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
+}
+
+/** Tells whether `entry` only says more about `target`, which has at least its priority. */
+function describesSameEvent(entry, target) {
+  const { type, paragraph } = getStatement(entry);
+  const [{ title, features }] = entry.titles;
+  // One row lists different events, however alike their names are.
+  if (type === "line" && paragraph === getStatement(target).paragraph) {
+    return title === target.titles[0].title || TIMETABLE.test(title) || !features.includes("row");
+  }
+  if (!haveSameAudience(entry, target)) return false;
+  const isEvent = target.kind === "event" && target.score >= THRESHOLDS.candidate;
+  return haveSameName(entry, target) || (isEvent && isUnnamedSentence(entry));
 }
 
 function mergeInto(target, entry) {
   const [{ title }] = entry.titles;
   target.mentions.push(...entry.mentions);
-  target.remarks = [...target.remarks, ...entry.remarks, ...(TIMETABLE.test(title) ? [title] : [])];
+  target.remarks.push(...entry.remarks, ...(TIMETABLE.test(title) ? [title] : []));
   target.isCancelled ||= entry.isCancelled;
   target.dismissalTime ??= entry.dismissalTime;
-  if (!target.startTime)
-    Object.assign(target, { startTime: entry.startTime, endTime: entry.endTime });
+  if (target.startTime) return;
+  target.startTime = entry.startTime;
+  target.endTime = entry.endTime;
 }
 
 /** A schedule's own wording wins over that of a sentence, and an event over a timetable. */
 function getPriority({ score, titles: [{ title, features }] }) {
   if (TIMETABLE.test(title)) return THRESHOLDS.candidate;
-  return score + (features.includes("row") && score >= THRESHOLDS.checked ? 100 : 0);
+  return score + (features.includes("row") && score >= THRESHOLDS.checked ? ROW_PRIORITY : 0);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { countMatches } from "../../collections.js";
-import { createPrintedDate } from "../../japanese/dates.js";
 import { LEGIBLE_CONFIDENCE } from "../../document/document.js";
+import { createPrintedDate } from "../../japanese/dates.js";
 import { listCalendarDays } from "./calendar.js";
 import { isMismatch, findCheapestDays } from "./findCheapestDays.js";
 

@@ -1,5 +1,5 @@
-import { resolveRange } from "../../candidates/resolveRange.js";
 import { shiftMonth } from "../../candidates/resolveDate.js";
+import { resolveRange } from "../../candidates/resolveRange.js";
 import {
   CERTAIN_CONFIDENCE,
   ILLEGIBLE_CONFIDENCE,

@@ -3,7 +3,7 @@ import { AMOUNT, isKnownItem } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes } from "../../japanese/times.js";
 import { isEventSuffix } from "../../japanese/words.js";
-import { CONDITION } from "../dates/findMentions.js";
+import { CONDITION } from "../dates/addMentions.js";
 import { ITEM_WEIGHTS, THRESHOLDS, listFeatures, sumWeights } from "../weights.js";
 import { NOT_A_THING } from "./proposeItems.js";
 

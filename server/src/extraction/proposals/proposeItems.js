@@ -12,7 +12,7 @@ import {
 import { combinePatterns } from "../../japanese/patterns.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { ITEM_WORDS, findWords } from "../../japanese/words.js";
-import { LOCATION, parseRow } from "../parseRow.js";
+import { LOCATION, parseRow } from "../rows/parseRow.js";
 import { listFeatures } from "../weights.js";
 
 // An item proposal is `{ name, features, start, verbStart }`. `features` are keys of ITEM_WEIGHTS,

@@ -3,7 +3,7 @@ import { getBaseName } from "../../japanese/eventNames.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { EVENT_WORDS, hasEventEnding, isEventSuffix } from "../../japanese/words.js";
-import { LOCATION } from "../parseRow.js";
+import { LOCATION } from "../rows/parseRow.js";
 import { TITLE_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 
 // A title proposal is `{ name, features, passage }`, and optionally a `title` made from the name.

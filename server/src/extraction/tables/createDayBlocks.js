@@ -8,7 +8,7 @@ import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { hasPredicate } from "../../japanese/sentences.js";
 import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "../parseRow.js";
+import { MENU_HEADING, listsRoutine, parseRow } from "../rows/parseRow.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 const TITLE_ROLES = ["title", "menu", "lessons"];
@@ -67,38 +67,32 @@ function listDetailLines({ cell, role, header }, dismissalCount) {
   return role === "note" ? [addLabel(header?.text.includes("場") ? "場所" : "備考", line)] : [];
 }
 
+/** Of lessons and dishes, only a special event and a lesson's items are kept. */
+function removeRoutine(line, isMenu) {
+  const { titles, itemLists, remarks } = parseRow(removeDates(line.text), { isRoutine: true });
+  const itemTexts = isMenu ? [] : itemLists.map((list) => `持ち物:${list}`);
+  const texts = [...titles, ...remarks.filter(hasPredicate), ...itemTexts];
+  return parseLabel(line.text) ? [line] : texts.map((text) => replaceText(line, text));
+}
+
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
 function sortTitleLines(fields, { isRoutineTable, isMenu }) {
+  const lines = fields
+    .filter(({ role }) => TITLE_ROLES.includes(role))
+    .flatMap(({ cell, role }) =>
+      joinTitleRows(cell.rows, cell.box).flatMap((line) =>
+        isRoutineTable || role !== "title" ? removeRoutine(line, isMenu || role === "menu") : line
+      )
+    );
   const titleLines = [];
   const otherLines = [];
-  for (const { cell, role } of fields.filter((field) => TITLE_ROLES.includes(field.role))) {
-    const isRoutine = isRoutineTable || role !== "title";
-    for (const line of joinTitleRows(cell.rows, cell.box)) {
-      const row = parseRow(removeDates(line.text), {
-        followsTitle: titleLines.length > 0,
-        isRoutine
-      });
-      const isRemark = /^[※*]/.test(line.text) && !row.titles.some(isEventName);
-      if (row.titles.length === 0 || isRemark || parseLabel(line.text)) {
-        if (!isRoutine || hasPredicate(line.text)) otherLines.push(line);
-        else if (role !== "menu" && !isMenu)
-          otherLines.push(...row.itemLists.map((list) => replaceText(line, `持ち物:${list}`)));
-      } else if (isRoutine) {
-        titleLines.push({ ...line, text: row.titles.join(" "), confidences: [], source: line });
-        otherLines.push(
-          ...row.remarks.filter(hasPredicate).map((remark) => replaceText(line, remark))
-        );
-      } else {
-        titleLines.push(removeRemarkMark(line));
-      }
-    }
+  for (const line of lines) {
+    const { titles } = parseRow(removeDates(line.text), { followsTitle: titleLines.length > 0 });
+    const isRemark = /^[※*]/.test(line.text) && !titles.some(isEventName);
+    if (titles.length === 0 || isRemark || parseLabel(line.text)) otherLines.push(line);
+    else titleLines.push(removeRemarkMark(line));
   }
-  return {
-    titleLines: titleLines.map((line) =>
-      line.source ? replaceText(line.source, line.text) : line
-    ),
-    otherLines
-  };
+  return { titleLines, otherLines };
 }
 
 function createDayBlock(day, allFields, table) {

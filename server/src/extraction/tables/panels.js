@@ -1,6 +1,6 @@
 import { shiftMonth } from "../../candidates/resolveDate.js";
-import { parseMonthHeading } from "../../japanese/headings.js";
 import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
+import { parseMonthHeading } from "../../japanese/headings.js";
 import { DAY_HEADER } from "../../japanese/tableHeaders.js";
 import { parseMonthCell } from "./dayCell.js";
 

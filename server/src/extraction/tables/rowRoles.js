@@ -1,9 +1,9 @@
 import { countMatches } from "../../collections.js";
-import { isItemList } from "../../japanese/itemLists.js";
-import { getCenterX } from "../../document/structure/boxes.js";
 import { joinTexts } from "../../document/passages.js";
-import { isSpecialEvent } from "../parseRow.js";
+import { getCenterX } from "../../document/structure/boxes.js";
+import { isItemList } from "../../japanese/itemLists.js";
 import { getHeaderRole } from "../../japanese/tableHeaders.js";
+import { isSpecialEvent } from "../rows/parseRow.js";
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */
 function inferRole(cells, canBeTitle) {

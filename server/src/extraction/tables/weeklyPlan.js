@@ -1,8 +1,9 @@
 import { setDay } from "date-fns";
 import { countMatches } from "../../collections.js";
-import { SCHOOL_DAYS_PER_WEEK, isWeekday, parseWeekday } from "../../japanese/weekdays.js";
-import { containsCenterX } from "../../document/structure/boxes.js";
 import { joinPassages } from "../../document/passages.js";
+import { containsCenterX } from "../../document/structure/boxes.js";
+import { getHeaderRole } from "../../japanese/tableHeaders.js";
+import { SCHOOL_DAYS_PER_WEEK, isWeekday, parseWeekday } from "../../japanese/weekdays.js";
 import {
   UNREAD_DAY,
   countConsecutiveDays,
@@ -12,7 +13,6 @@ import {
   readDay,
   readWeekday
 } from "./dayCell.js";
-import { getHeaderRole } from "../../japanese/tableHeaders.js";
 import { assignRowRoles } from "./rowRoles.js";
 
 const MIN_DAY_COUNT = 3;

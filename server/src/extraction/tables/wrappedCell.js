@@ -7,7 +7,7 @@ import { parseLabel } from "../../japanese/labels.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
 import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
-import { TITLE_SUFFIX } from "../parseRow.js";
+import { TITLE_SUFFIX } from "../rows/parseRow.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;

@@ -1,8 +1,8 @@
-import { findAudience } from "../japanese/audience.js";
-import { findDismissalTime, findTimes } from "../japanese/times.js";
-import { listOwnItems } from "./linkItems.js";
+import { findAudience } from "../../japanese/audience.js";
+import { findDismissalTime, findTimes } from "../../japanese/times.js";
+import { ITEM_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 import { linkStatements } from "./linkStatements.js";
-import { ITEM_WEIGHTS, listFeatures, sumWeights } from "./weights.js";
+import { listOwnItems } from "./listOwnItems.js";
 
 // Makes a time in a sentence the start of the event: "9時に集合", "9時から"
 const STARTING_TIME =

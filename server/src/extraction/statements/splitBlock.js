@@ -1,8 +1,8 @@
-import { slicePassage, trimPassage } from "../document/passages.js";
-import { LEADING_PARTICLE } from "../document/structure/paragraphs.js";
-import { findInlineLabels } from "../japanese/labels.js";
-import { maskDatesAndTimes, maskWords } from "../japanese/nounPhrases.js";
-import { findSentences, hasPredicate } from "../japanese/sentences.js";
+import { slicePassage, trimPassage } from "../../document/passages.js";
+import { LEADING_PARTICLE } from "../../document/structure/paragraphs.js";
+import { findInlineLabels } from "../../japanese/labels.js";
+import { maskDatesAndTimes, maskWords } from "../../japanese/nounPhrases.js";
+import { findSentences, hasPredicate } from "../../japanese/sentences.js";
 
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_BEFORE_SENTENCE =

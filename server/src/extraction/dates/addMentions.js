@@ -11,7 +11,7 @@ import { createDayResolver } from "./createDayResolver.js";
  * A Mention is one date expression, with what its statement says about it.
  *
  * @typedef {object} Mention
- * @property {import("../listStatements.js").Statement} statement
+ * @property {import("../statements/listStatements.js").Statement} statement
  * @property {number} start
  * @property {number} end
  * @property {string} before The masked text since the previous date.

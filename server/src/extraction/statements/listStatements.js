@@ -1,11 +1,11 @@
-import { slicePassage } from "../document/passages.js";
-import { CUT_LINE, getHeadingTopic, parseMonthHeading } from "../japanese/headings.js";
-import { parseLabel } from "../japanese/labels.js";
-import { findNounPhrases, maskDatesAndTimes } from "../japanese/nounPhrases.js";
+import { slicePassage } from "../../document/passages.js";
+import { CUT_LINE, getHeadingTopic, parseMonthHeading } from "../../japanese/headings.js";
+import { parseLabel } from "../../japanese/labels.js";
+import { findNounPhrases, maskDatesAndTimes } from "../../japanese/nounPhrases.js";
+import { proposeItems } from "../proposals/proposeItems.js";
+import { flattenTable } from "../tables/flattenTable.js";
 import { addDateOfRowAbove, findContinuedLabel } from "./continuations.js";
-import { proposeItems } from "./proposals/proposeItems.js";
 import { isProse, splitBlock } from "./splitBlock.js";
-import { flattenTable } from "./tables/flattenTable.js";
 
 /**
  * A Statement is a Passage that says one thing: a sentence, a row of a list, a field or a heading.
@@ -21,7 +21,7 @@ import { flattenTable } from "./tables/flattenTable.js";
  * @property {object[]} itemProposals See proposeItems.
  * @property {{ block: object, statements: Statement[], datedLineCount: number, hasBullet: boolean }} paragraph
  * @property {Section} section
- * @property {import("./readPageContext.js").PageContext} page
+ * @property {import("../readPageContext.js").PageContext} page
  * @property {Statement | undefined} previous
  * @property {Statement | undefined} next
  *

@@ -1,10 +1,10 @@
-import { joinPassages, slicePassage } from "../document/passages.js";
-import { containsDate, findDates, isDateOnly, startsWithDate } from "../japanese/dates.js";
-import { isEventName } from "../japanese/eventNames.js";
-import { isItemList } from "../japanese/itemLists.js";
-import { parseLabel } from "../japanese/labels.js";
-import { LIST_MARK } from "../japanese/sentences.js";
-import { parseRow } from "./parseRow.js";
+import { joinPassages, slicePassage } from "../../document/passages.js";
+import { containsDate, findDates, isDateOnly, startsWithDate } from "../../japanese/dates.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import { isItemList } from "../../japanese/itemLists.js";
+import { parseLabel } from "../../japanese/labels.js";
+import { LIST_MARK } from "../../japanese/sentences.js";
+import { parseRow } from "../rows/parseRow.js";
 import { isProse } from "./splitBlock.js";
 
 // A block on its own line can still belong to the field or the row above it.

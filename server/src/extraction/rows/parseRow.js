@@ -1,16 +1,16 @@
-import { countMatches } from "../collections.js";
-import { isAudienceOnly } from "../japanese/audience.js";
-import { VARIANT_WORD, getBaseName, isEventName } from "../japanese/eventNames.js";
-import { isItemList } from "../japanese/itemLists.js";
-import { combinePatterns } from "../japanese/patterns.js";
+import { countMatches } from "../../collections.js";
+import { isAudienceOnly } from "../../japanese/audience.js";
+import { VARIANT_WORD, getBaseName, isEventName } from "../../japanese/eventNames.js";
+import { isItemList } from "../../japanese/itemLists.js";
+import { combinePatterns } from "../../japanese/patterns.js";
 import {
   hasOpenBracket,
   hasPredicate,
   removeBrackets,
   trimSymbols
-} from "../japanese/sentences.js";
-import { removeTimes } from "../japanese/times.js";
-import { EVENT_WORDS, findWords } from "../japanese/words.js";
+} from "../../japanese/sentences.js";
+import { removeTimes } from "../../japanese/times.js";
+import { EVENT_WORDS, findWords } from "../../japanese/words.js";
 
 // Words that belong to the title after them: "第3回", "2学期".
 const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;

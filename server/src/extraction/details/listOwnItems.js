@@ -1,5 +1,5 @@
-import { BRING_REQUEST, SUBMIT_REQUEST } from "./proposals/proposeItems.js";
-import { ITEM_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
+import { BRING_REQUEST, SUBMIT_REQUEST } from "../proposals/proposeItems.js";
+import { ITEM_WEIGHTS, THRESHOLDS, sumWeights } from "../weights.js";
 
 // The verbs whose objects a later request may mean.
 const POSSIBLE_OBJECTS = ["use", "need", "bring", "handOut", "takeHome"];

@@ -1,0 +1,51 @@
+import { getBaseName } from "../../japanese/eventNames.js";
+import { listSuffixes } from "../../japanese/words.js";
+import { areOverlapping, isGenericName } from "../proposals/scoreTitles.js";
+
+// Bounds the work for each statement. A month of daily sessions fits.
+const MAX_GROUP_SIZE = 31;
+// The end of "遠足当日"
+const ASPECT = /の?(?:当日|の日|持ち物|服装)$/;
+
+function addToGroup(groups, key, entry) {
+  const group = groups.get(key) ?? [];
+  if (group.length < MAX_GROUP_SIZE && !group.includes(entry)) groups.set(key, [...group, entry]);
+}
+
+/** Lists the scopes whose other statements may be about the entry. */
+function listScopes({ mentions, titles: [{ title, features }] }, statement) {
+  const { type, paragraph, section, page } = statement;
+  // An article about something else may mention the event in passing.
+  const isOtherArticle =
+    type === "sentence" && section.topic && !areOverlapping(section.topic, title);
+  if (isOtherArticle && mentions.length > 1) return [statement];
+  // A day that is only a list of items takes none from the text around it.
+  return features.includes("itemsLabel")
+    ? [statement, paragraph]
+    : [statement, paragraph, section, page];
+}
+
+/** Returns functions that find entries by their scope, and events by their name. */
+export function indexEntries(entries) {
+  const byScope = new Map();
+  const byName = new Map();
+  const bySuffix = new Map();
+  for (const entry of entries.filter(({ kind }) => kind !== "rainDate")) {
+    const scopes = entry.mentions.flatMap(({ statement }) => listScopes(entry, statement));
+    for (const scope of scopes) addToGroup(byScope, scope, entry);
+    if (entry.kind !== "event") continue;
+    const name = getBaseName(entry.titles[0].title);
+    addToGroup(byName, name, entry);
+    for (const suffix of listSuffixes(name)) addToGroup(bySuffix, suffix, entry);
+  }
+
+  /** 遠足 names 親子遠足, and 親子遠足 names 遠足, but 歯科検診 does not name 内科検診. */
+  function findByName(text) {
+    const name = getBaseName(text).replace(ASPECT, "");
+    if (isGenericName(name)) return [];
+    const suffix = listSuffixes(name).find((end) => end.length > 1 && byName.has(end));
+    return byName.get(name) ?? bySuffix.get(name) ?? byName.get(suffix) ?? [];
+  }
+
+  return { findByScope: (scope) => byScope.get(scope) ?? [], findByName };
+}
