@@ -1,5 +1,6 @@
 import "./preview.css";
 import "./accessibilityFocus";
+import "./dragClicks";
 
 import { registerRootComponent } from "expo";
 
