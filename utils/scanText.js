@@ -21,9 +21,10 @@ export function formatSheetExtent(scan) {
   return scan.pdfPath ? "PDF" : "文章";
 }
 
-/** Returns the number of the sheet's events, or its date as "4/28" when it has none. */
+/** Returns the number of the sheet's events, or else its date as "4/28" unless that is its title. */
 export function formatSheetCaption(scan) {
   if (scan.eventCount > 0) return `予定${scan.eventCount}件`;
+  if (scan.title === null) return formatSheetExtent(scan);
   const [, month, day] = getScanDate(scan).split("-").map(Number);
   return `${month}/${day}`;
 }

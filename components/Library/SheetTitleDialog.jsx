@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { MAX_TITLE_LENGTH } from "../../constants/limits";
-import { useTheme } from "../../contexts/ThemeContext";
 import { countCharacters } from "../../utils/text";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
@@ -8,7 +7,6 @@ import TextField from "../common/TextField";
 
 /** Closes with the new title, which may be blank, or with undefined when dismissed. */
 export default function SheetTitleDialog({ initialTitle, onClose }) {
-  const { colors } = useTheme();
   const [title, setTitle] = useState(initialTitle);
   const isTooLong = countCharacters(title.trim()) > MAX_TITLE_LENGTH;
 
@@ -22,7 +20,7 @@ export default function SheetTitleDialog({ initialTitle, onClose }) {
         label="タイトル"
         placeholder="例：5月の献立表"
         autoFocus
-        inputStyle={{ borderBottomWidth: 1, borderBottomColor: colors.outline }}
+        isFilled
         value={title}
         error={isTooLong ? `${MAX_TITLE_LENGTH}文字以内で入力してください` : null}
         onChangeText={setTitle}

@@ -38,7 +38,9 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [containerSize, setContainerSize] = useState(null);
+  const [missingPaths, setMissingPaths] = useState([]);
   const { pagePaths } = scan;
+  const isMissing = missingPaths.includes(pagePaths[pageIndex]);
   useSwipeBackLock();
 
   function showPage(index) {
@@ -57,7 +59,12 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
 
   function renderMark(getOverlayStyle) {
     return (
-      <View accessible role="img" aria-label="予定を読み取った場所" style={getOverlayStyle(markedBox)}>
+      <View
+        accessible
+        role="img"
+        aria-label="予定を読み取った場所"
+        style={getOverlayStyle(markedBox)}
+      >
         <View style={[styles.mark, MARK_COLORS]} />
       </View>
     );
@@ -68,9 +75,10 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
     return (
       <UprightPage
         path={path}
- quarterTurnCount={getQuarterTurnCount(scan, index)}
+        quarterTurnCount={getQuarterTurnCount(scan, index)}
         pageNumber={index + 1}
         containerSize={containerSize}
+        onMissing={() => setMissingPaths((paths) => [...paths, path])}
         renderOverlay={markedBox && index === initialIndex ? renderMark : undefined}
       />
     );
@@ -100,7 +108,12 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
         )}
       </View>
       <View style={[styles.toolbar, { paddingBottom }]}>
-        <ViewerButton icon={RotateCw} label="右に回転" onPress={rotateShownPage} />
+        <ViewerButton
+          icon={RotateCw}
+          label="右に回転"
+          isDisabled={isMissing}
+          onPress={rotateShownPage}
+        />
         {pagePaths.length > 1 && (
           <View style={styles.pager}>
             <ViewerButton
@@ -120,7 +133,12 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
             />
           </View>
         )}
-        <ViewerButton icon={Share} label="このページを共有" onPress={shareShownPage} />
+        <ViewerButton
+          icon={Share}
+          label="このページを共有"
+          isDisabled={isMissing}
+          onPress={shareShownPage}
+        />
       </View>
     </Screen>
   );

@@ -2,7 +2,6 @@ import FileText from "lucide-react-native/icons/file-text";
 import ImageOff from "lucide-react-native/icons/image-off";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { StyleSheet, View } from "react-native";
-import { LIGHT_COLORS } from "../../constants/colors";
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getQuarterTurnCount } from "../../utils/scan";
@@ -51,9 +50,8 @@ export default function SheetImage({ scan, pageIndex = 0, size, textStyle }) {
   const fontSize = size.width / (TEXT_COLUMN_COUNT + 2);
   const lineHeight = fontSize * 1.6;
   return (
-    <View aria-hidden style={[size, { padding: fontSize, backgroundColor: colors.paper }]}>
+    <View aria-hidden style={[size, { padding: fontSize, backgroundColor: colors.mutedSurface }]}>
       <AppText
-        color={LIGHT_COLORS.text}
         maxFontSizeMultiplier={1}
         numberOfLines={Math.floor((size.height - 2 * fontSize) / lineHeight)}
         style={[{ fontSize, lineHeight }, textStyle]}

@@ -21,7 +21,8 @@ export default function UprightPage({
   pageNumber,
   quarterTurnCount = 0,
   containerSize,
-  renderOverlay
+  renderOverlay,
+  onMissing
 }) {
   const { photos } = useServices();
   const { colors } = useTheme();
@@ -36,6 +37,7 @@ export default function UprightPage({
         size={size}
         quarterTurnCount={quarterTurnCount}
         onAspectRatioChange={setAspectRatio}
+        onError={onMissing}
         accessible
         accessibilityLabel={`おたよりの${pageNumber}ページ目`}
         contentFit="contain"

@@ -13,8 +13,9 @@ test.each([
 });
 
 test.each([
-  [3, "予定3件"],
-  [0, "5/10"]
-])("captions a sheet with %i events as %s", (eventCount, expected) => {
-  expect(formatSheetCaption({ createdAt, eventCount })).toBe(expected);
+  [{ eventCount: 3 }, "予定3件"],
+  [{ eventCount: 0, title: "献立表" }, "5/10"],
+  [{ eventCount: 0 }, "1ページ"]
+])("captions a sheet with %j as %s", (fields, expected) => {
+  expect(formatSheetCaption(createScan({ createdAt, ...fields }))).toBe(expected);
 });

@@ -1,8 +1,8 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createScan } from "../../factories";
-import { openApp, restartApp, setUpScreenTests } from "../app";
-import { layOutScreen, pressButtons } from "../interactions";
+import { openApp, restartApp, runUntilIdle, setUpScreenTests } from "../app";
+import { getButton, layOutScreen, pressButtons } from "../interactions";
 import { SHEET } from "../records";
 
 setUpScreenTests();
@@ -65,6 +65,15 @@ test("shares the page that is shown, upright", async () => {
   await pressButtons("このページを共有");
 
   expect(photos.sharedPages).toEqual([{ path: "photos/page-2.jpg", quarterTurnCount: 3 }]);
+});
+
+test("does not offer to share a page whose file is missing", async () => {
+  await openViewer("pageIndex=0");
+  const page = screen.getByLabelText("おたよりの1ページ目");
+
+  await runUntilIdle(() => fireEvent(page, "error", { nativeEvent: { error: "no such file" } }));
+
+  expect(getButton("このページを共有")).toBeDisabled();
 });
 
 test("turns off the back swipe of both stacks", async () => {
