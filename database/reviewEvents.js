@@ -2,9 +2,9 @@ import { selectEvents } from "./eventRows";
 
 /**
  * Lists the events, of any child, that Review compares with a sheet: those saved on or first read
- * for one of `dates`, and those within one of `titleRanges`, each [titleKey, startDate, endDate].
+ * for one of `dates`, and those with one of `titleKeys` from `startDate` to `endDate`.
  */
-export function listEventsForReview(database, { dates, titleRanges }) {
+export function listEventsForReview(database, { dates, titleKeys, startDate, endDate }) {
   return selectEvents(
     database,
     `WHERE rowid IN (
@@ -13,9 +13,9 @@ export function listEventsForReview(database, { dates, titleRanges }) {
       SELECT rowid FROM events
       WHERE reading IS NOT NULL AND reading ->> 'date' IN (SELECT value FROM json_each(?))
       UNION
-      SELECT titled.rowid FROM json_each(?) CROSS JOIN events AS titled
-      WHERE title_key = value ->> 0 AND titled.date BETWEEN value ->> 1 AND value ->> 2
+      SELECT rowid FROM events
+      WHERE title_key IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?
     ) ORDER BY date, rowid`,
-    [dates, dates, titleRanges].map((values) => JSON.stringify(values))
+    [...[dates, dates, titleKeys].map((values) => JSON.stringify(values)), startDate, endDate]
   );
 }

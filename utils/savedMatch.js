@@ -4,20 +4,23 @@ import { listRowDates } from "./review";
 import { areTitlesSimilar, getTitleKey, hasChangeMarker } from "./titleMatch";
 import { isSchoolDay } from "./weeklyItems";
 
-/** Returns the first and last date on which the event that `row` moves or cancels can be saved. */
-function getSearchRange(row, today) {
-  const date = row.date ?? today;
-  return [
-    addDaysToDate(date, -MOVED_EVENT_DAY_COUNT),
-    addDaysToDate(date, row.dayCount - 1 + MOVED_EVENT_DAY_COUNT)
-  ];
+/** Returns the range in which an event that is moved to `dates`, or cancelled, can be saved. */
+function getSearchRange(dates) {
+  const sortedDates = [...dates].sort();
+  return {
+    startDate: addDaysToDate(sortedDates[0], -MOVED_EVENT_DAY_COUNT),
+    endDate: addDaysToDate(sortedDates.at(-1), MOVED_EVENT_DAY_COUNT)
+  };
 }
 
 /** Returns the parameters of listEventsForReview that find every event which `rows` can match. */
 export function getMatchQuery(rows, today) {
+  const dates = rows.flatMap(listRowDates);
   return {
-    dates: rows.flatMap(listRowDates),
-    titleRanges: rows.map((row) => [getTitleKey(row.title), ...getSearchRange(row, today)])
+    dates,
+    titleKeys: rows.map((row) => getTitleKey(row.title)),
+    startDate: today,
+    endDate: getSearchRange([today, ...dates]).endDate
   };
 }
 
@@ -79,7 +82,7 @@ function findSeries(row, { listByTitle, today }) {
   const titledEvents = listByTitle(row.childId, getTitleKey(row.title));
   if (titledEvents.length === 0) return [];
 
-  const [startDate, endDate] = getSearchRange(row, today);
+  const { startDate, endDate } = getSearchRange(row.date ? listRowDates(row) : [today]);
   const seriesList = groupIntoSeries(
     titledEvents.filter(
       (event) =>

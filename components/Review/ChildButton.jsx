@@ -1,11 +1,14 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useChild, useChildren } from "../../contexts/ChildrenContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { usePickers } from "../../hooks/usePickers";
 import ChildTag from "../Child/ChildTag";
 import Touchable from "../common/Touchable";
 
-export default function ChildButton({ label, childId, onChange }) {
+export default function ChildButton({ label, childId, hasChevron = false, onChange }) {
+  const { colors } = useTheme();
   const { pickChildId } = usePickers();
   const child = useChild(childId);
   const hasChildren = useChildren().length > 0;
@@ -23,6 +26,7 @@ export default function ChildButton({ label, childId, onChange }) {
       style={styles.button}
     >
       <ChildTag childId={childId} shouldShowNone />
+      {hasChevron && <ChevronDown size={15} color={colors.secondaryText} />}
     </Touchable>
   );
 }
@@ -32,6 +36,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
-    alignItems: "center"
+    alignItems: "center",
+    gap: 2
   }
 });

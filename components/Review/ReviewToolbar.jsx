@@ -11,6 +11,7 @@ export default function ReviewToolbar({ title, review, list }) {
   const [readRowCount] = useState(review.entries.length);
   const summary =
     readRowCount > 0 ? `${readRowCount}件見つかりました` : "予定は見つかりませんでした";
+  const hasAttentionFilter = list.attentionCount > 0 || list.filter === "attention";
   useAnnouncement(summary);
 
   function renderFilter(value, label) {
@@ -33,15 +34,15 @@ export default function ReviewToolbar({ title, review, list }) {
         <ChildButton
           label="おたよりのお子さま"
           childId={review.childId}
+          hasChevron
           onChange={review.changeChild}
         />
       </View>
-      {list.rowCount > 0 && (
+      {(review.hasSelectableRows || hasAttentionFilter) && (
         <View style={SPLIT_LINE_STYLE}>
           <View role="radiogroup" aria-label="絞り込み" style={styles.filters}>
             {renderFilter("all", `すべて ${list.rowCount}`)}
-            {(list.attentionCount > 0 || list.filter === "attention") &&
-              renderFilter("attention", `要確認 ${list.attentionCount}`)}
+            {hasAttentionFilter && renderFilter("attention", `要確認 ${list.attentionCount}`)}
           </View>
           {review.hasSelectableRows && (
             <Checkbox
