@@ -1,8 +1,9 @@
 import { CERTAIN_CONFIDENCE } from "../document/document.js";
 import { isAudienceOnly } from "../japanese/audience.js";
 import { isDateOnly } from "../japanese/dates.js";
-import { DEADLINE_WORD, RAIN_DATE_WORD, isEventName } from "../japanese/eventNames.js";
+import { DEADLINE_WORD, RAIN_DATE_WORD, TIMETABLE, isEventName } from "../japanese/eventNames.js";
 import { hasTopicSuffix, removeTopicSuffix } from "../japanese/headings.js";
+import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "../japanese/rows.js";
 import { removeBrackets, unquote } from "../japanese/sentences.js";
 import {
   containsStartTime,
@@ -11,8 +12,7 @@ import {
   findTimes
 } from "../japanese/times.js";
 import { proposeFallbacks, proposeFromNextSentences } from "./proposals/proposeFromSentence.js";
-import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "./rows/parseRow.js";
-import { splitRowClauses } from "./rows/splitRowClauses.js";
+import { splitRowClauses } from "./splitRowClauses.js";
 import { listFeatures } from "./weights.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
@@ -71,14 +71,23 @@ function parseClause(text, statement, context) {
   const { label, section, paragraph, confidences } = statement;
   const titleAbove = removeBrackets(context.getLastEvent(section)?.titles[0].title ?? "");
   const isVenueOfTopic =
-    !paragraph.block.dayLines && isEventName(section.topic ?? "") && LOCATION.test(text.trim());
+    !paragraph.block.dayLines && section.topic !== null && LOCATION.test(text.trim());
   const isRoutine = isRoutineRow(text, statement);
   const row = parseRow(text.replace("〃", titleAbove), {
     followsTitle: label !== null || isVenueOfTopic,
     isRoutine,
     isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
   });
-  return { ...row, text, isRoutine, times: findTimes(text) };
+  // Under a heading that names the event, 給食あり is a remark about it.
+  const isRemark = (title) =>
+    section.topic && !paragraph.block.dayLines && /^給食/.test(title) && TIMETABLE.test(title);
+  return {
+    ...row,
+    titles: row.titles.filter((title) => !isRemark(title)),
+    text,
+    isRoutine,
+    times: findTimes(text)
+  };
 }
 
 /** Returns a Map from each date of a row that has an event of its own to its parsed clause. */

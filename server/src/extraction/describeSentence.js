@@ -1,3 +1,5 @@
+import { isKnownItem } from "../japanese/itemLists.js";
+import { parseRow } from "../japanese/rows.js";
 import { findDismissalTime, findTimes } from "../japanese/times.js";
 import { listOwnItems } from "./details/listOwnItems.js";
 import { nameDeadline } from "./proposals/nameDeadline.js";
@@ -8,7 +10,7 @@ import {
   proposePhrases
 } from "./proposals/proposeFromSentence.js";
 import { scoreTitles } from "./proposals/scoreTitles.js";
-import { THRESHOLDS } from "./weights.js";
+import { THRESHOLDS, listFeatures } from "./weights.js";
 
 // The text after a date whose event is understood: "に行います", "から始まります", "です"
 const HELD_WITHOUT_OBJECT =
@@ -23,9 +25,14 @@ function proposeForDeadline(mention, context) {
   const itemNames =
     itemTitles.length > 0 ? mention.statement.itemProposals.map(({ name }) => name) : [];
   const objects = proposeDueObjects(mention).filter(({ name }) => !itemNames.includes(name));
+  const { label } = mention.statement;
+  const fees =
+    label?.name === "fee"
+      ? [{ name: label.word, features: ["dueObject"], passage: mention.statement }]
+      : [];
   return nameDeadline(
     mention,
-    [...itemTitles, ...objects],
+    [...itemTitles, ...objects, ...fees],
     context.propose(mention, { isUntitled: true })
   );
 }
@@ -52,6 +59,21 @@ export function describeSentence(mention, context) {
   };
 }
 
+/** A row may be only a name and its deadline: "出欠票(6/9までに提出)". */
+function proposeLeadingName({ statement, start }) {
+  const [name] = parseRow(statement.text.slice(0, start).replace(/\([^()]*$/, "")).titles;
+  const isLeading = name && !statement.label && statement.mentions[0].start === start;
+  return isLeading
+    ? [
+        {
+          name,
+          features: listFeatures({ dueObject: true, knownItem: isKnownItem(name) }),
+          passage: statement
+        }
+      ]
+    : [];
+}
+
 /** Describes a rain date, an exception or a deadline that is named after the event before it. */
 export function describeQualifier(mention, context) {
   const { role, statement } = mention;
@@ -74,7 +96,10 @@ export function describeQualifier(mention, context) {
   }
   if (role === "deadline") {
     return {
-      proposals: [...nameDeadline(mention, [], proposals), ...proposeFallbacks(mention, "")]
+      proposals: [
+        ...nameDeadline(mention, proposeLeadingName(mention), proposals),
+        ...proposeFallbacks(mention, "")
+      ]
     };
   }
   const suffix = role === "rainDate" ? "(予備日)" : "";

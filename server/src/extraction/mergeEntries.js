@@ -1,10 +1,9 @@
 import { haveSameAudience } from "../candidates/mergeRepeats.js";
-import { VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
+import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
 import { THRESHOLDS } from "./weights.js";
 
-// "短縮日課", "5時間授業", "通常保育": a note, when the same row has an event.
-const TIMETABLE =
-  /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$|^給食(?:なし|あり)$/;
+// A timetable for children spells in kana what the text for parents spells in kanji.
+const KANA_TITLE = /^[ぁ-ん]{6,}$/;
 const HANDING_IN = /提出|締|〆|返却|集金|支払|申/;
 // "2学期" and "第3回" have a digit, but make no variant of an event.
 const ORDINAL = /第?\d学期|第\d+回/;
@@ -60,15 +59,22 @@ function isUnnamedSentence(entry) {
 
 /** Tells whether `entry` only says more about `target`, which has at least its priority. */
 function describesSameEvent(entry, target) {
-  const { type, paragraph } = getStatement(entry);
+  const { type, paragraph, section } = getStatement(entry);
   const [{ title, features }] = entry.titles;
   // One row lists different events, however alike their names are.
   if (type === "line" && paragraph === getStatement(target).paragraph) {
     return title === target.titles[0].title || TIMETABLE.test(title) || !features.includes("row");
   }
+  // A reply slip repeats the letter above it.
+  if (section.isReplySlip) return entry.kind === target.kind;
   if (!haveSameAudience(entry, target)) return false;
   const isEvent = target.kind === "event" && target.score >= THRESHOLDS.candidate;
-  return haveSameName(entry, target) || (isEvent && isUnnamedSentence(entry));
+  return (
+    haveSameName(entry, target) ||
+    (isEvent &&
+      (isUnnamedSentence(entry) ||
+        (type === "sentence" && KANA_TITLE.test(target.titles[0].title) && entry.kind === "event")))
+  );
 }
 
 function mergeInto(target, entry) {
@@ -83,8 +89,12 @@ function mergeInto(target, entry) {
 }
 
 /** A schedule's own wording wins over that of a sentence, and an event over a timetable. */
-function getPriority({ score, titles: [{ title, features }] }) {
-  if (TIMETABLE.test(title)) return THRESHOLDS.candidate;
+function getPriority(entry) {
+  const {
+    score,
+    titles: [{ title, features }]
+  } = entry;
+  if (TIMETABLE.test(title) || getStatement(entry).section.isReplySlip) return THRESHOLDS.candidate;
   return score + (features.includes("row") && score >= THRESHOLDS.checked ? ROW_PRIORITY : 0);
 }
 

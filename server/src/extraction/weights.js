@@ -63,12 +63,15 @@ export const TITLE_WEIGHTS = {
   illegible: -10,
   malformed: -25,
   unknownAction: -15, // A deadline that does not say what to do
+  tooShort: -16,
   tooLong: -15,
   staffOnly: -35,
 
   // The layout.
   isolatedRow: -10, // A row that is in no list, and names no event
   laterInRow: -15, // Text after a day's first title is often a remark.
+  displayType: 10, // The sheet's title is in large type.
+  closingRemark: -35, // A deadline after the last of several articles is for them all.
   subtitle: -15, // In smaller type, directly under the sheet's title
   plainHeading: -10, // No mark, no large type, no gap and no event name
   unrelatedVerb: -10, // The sentence does not say that something is held.
@@ -96,7 +99,7 @@ export const DATE_WEIGHTS = {
   pastReport: -70, // "5/22に運動会を行いました"
   beforeIssue: -35, // A sentence about a day before the sheet was issued
   reference: -70, // "6/14以降", "6/1現在"
-  asUsual: -35, // "21日は通常どおり登校"
+  asUsual: -45, // "21日は通常どおり登校"
   fallback: -35, // "忘れた場合は9日に提出"
   duration: -70, // "1日3回"
   anyWeek: -100, // "月曜日 朝会", under a heading that names no week

@@ -18,7 +18,7 @@ const BRACKETED_WEEKDAY =
 // "(水)", "水曜日", ":水"
 const WEEKDAY = combinePatterns([
   new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
-  / ?(?<longWeekday>[月火水木金土日]曜日?)/,
+  / ?(?<longWeekday>[月火水木金土日]曜日?)(?!日?課)/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
 // Excludes 3日間, 2日目 and 4日分.

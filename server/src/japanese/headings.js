@@ -1,7 +1,7 @@
 import { containsDate } from "./dates.js";
 import { combinePatterns } from "./patterns.js";
-import { LIST_MARK, isSentence, trimSymbols, unquote } from "./sentences.js";
-import { containsStartTime } from "./times.js";
+import { LIST_MARK, hasPredicate, isSentence, trimSymbols, unquote } from "./sentences.js";
+import { findTimeSpans } from "./times.js";
 
 export const MAX_HEADING_LENGTH = 36;
 // "◆遠足", "【遠足】", "第1回「…」"
@@ -11,19 +11,19 @@ const ANNOUNCEMENT_VERB = /(?:に行き|があり|が始まり|を(?:し|行い|
 // What follows the topic in "遠足について", "運動会開催のお知らせ" and "教室の参加者募集"
 const TOPIC_SUFFIX = combinePatterns([
   /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更))?(?:について|につきまして|に関して|に関する).{0,8}$/,
-  /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|件).{0,8}$/,
+  /(?:へ?の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|件).{0,8}$/,
   /(?:の(?:持ち物|準備物))(?:について)?$|の(?:開催|実施)$|の?(?:参加者|受講生)大?募集.?$/,
   ANNOUNCEMENT_VERB
 ]);
-// What surrounds the topic in "【重要】令和9年度 運動会(雨でも行います)" and "「秋祭り」"
+// What surrounds the topic in "【重要】令和9年度 運動会(雨でも行います)" and "料理教室〜プロに学ぶ〜"
 const TOPIC_DECORATION =
-  /^(?:【[^】]*】(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|\([^()]+[まで]す\)$|^[今来]月の/g;
+  /^(?:【[^】]*】(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|(?<=\p{L}{3}) ?[〜【][^〜】]{3,}[〜】].*|\([^()]+[まで]す\)$|^[今来]月の/gu;
 // Headings that name no event.
 const GENERIC_TOPIC = combinePatterns([
   // "6月の予定", "園だより"
-  /^\d+月$|予定|よてい|だより|便り|通信|カレンダー|スケジュール|月号|行事名?$|ぎょうじ|計画表|注意(?:事項|点)?$/,
+  /^\d+月$|(?<!利用)予定|よてい|だより|便り|通信|カレンダー|スケジュール|月号|行事名?$|ぎょうじ|計画表|注意(?:事項|点)?$/,
   // "お願い", "保護者各位"
-  /お知らせ|おしらせ|お願い|おねがい|^(?:ご?連絡|ご案内|その他|注意|重要|緊急|中止$|延期$|変更$|訂正|再送|[表裏]面|回覧|以上)|^(?:き.とり|切り?取|キリトリ)|各位|(?:様|さま|さん|方)へ$|皆(?:様|さま)|保護者 ?様|場合$/,
+  /お知らせ|おしらせ|お願い|おねがい|^(?:ご?連絡|ご案内|その他|注意|重要|緊急|中止$|延期$|変更$|訂正|再送|[表裏]面|回覧|以上)|各位|(?:様|さま|さん|方)へ$|皆(?:様|さま)|保護者 ?様|場合$/,
   // The issuer: "桜小学校長", "町内会", "保健室より"
   /(?:[小中]学校|[育稚も]園|保育所)長?$|(?:子供|[子こ]ども|自治|町内?|育成|おやじの|父母の)会$|PTA$|(?:学童|児童)クラブ$|(?:から|より)$/,
   // At most one character
@@ -39,7 +39,8 @@ const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り
 export const BIRTHDAY_HEADING =
   /(?:誕生日?|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)|誕生児/;
 /** The line above a reply slip. */
-export const CUT_LINE = /^\P{L}*(?:き.とり|切り?取り?|キリトリ)(?:線|せん)?\P{L}*$/u;
+export const CUT_LINE =
+  /^\P{L}*(?:き ?. ?と ?り|切 ?り? ?取 ?り?|キ ?リ ?ト ?リ) ?(?:線|せん)?\P{L}*$/u;
 
 export const hasHeadingMark = (text) => HEADING_MARK.test(text);
 
@@ -52,14 +53,13 @@ export const removeTopicSuffix = (text) => trimSymbols(trimSymbols(text).replace
 export function canBeHeading(text) {
   const topic = text.replace(TOPIC_DECORATION, "").replace(ANNOUNCEMENT_VERB, "");
   if (trimSymbols(topic).length > MAX_HEADING_LENGTH || isSentence(topic)) return false;
-  return !containsDate(text) && !containsStartTime(text);
+  return !containsDate(text) && findTimeSpans(text).length === 0 && !/^\([^()]{3,}\)$/.test(text);
 }
 
 /** Tells whether the wording or the decoration of a line makes it a heading. */
 export const isHeadingText = (text) =>
   canBeHeading(text) &&
-  (CUT_LINE.test(text) ||
-    BIRTHDAY_HEADING.test(text) ||
+  (BIRTHDAY_HEADING.test(text) ||
     hasHeadingMark(text) ||
     hasTopicSuffix(text) ||
     SCHEDULE_WORD.test(text));
@@ -69,7 +69,7 @@ export function getHeadingTopic(text) {
   const topic = unquote(
     removeTopicSuffix(text.replace(LIST_MARK, "").replace(TOPIC_DECORATION, ""))
   );
-  return GENERIC_TOPIC.test(topic) ? null : topic;
+  return GENERIC_TOPIC.test(topic) || CUT_LINE.test(topic) || hasPredicate(topic) ? null : topic;
 }
 
 /** Returns the month of a heading such as 6月号, 7月の予定 or a lone 8月, otherwise null. */

@@ -19,6 +19,8 @@ const ITEM_AFFIX = /^[^:]{1,8}:|(?:など|等|を?ご?(?:持参|着用)|必要)$
 const QUANTITY =
   /各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?$/;
 
+/** The end of the name of a paper to hand in. */
+export const FORM = /(?:[^図科辞]書|[票届]|用紙|調査|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 
@@ -53,7 +55,8 @@ export function parseItemList(text) {
   return splitList(removeBrackets(expandBrackets(text)))
     .map((part) => getItemName(trimSymbols(part)))
     .filter(
-      (part) => isPlausibleItem(part) && !hasPredicate(part) && !maskWords(part).includes("を")
+      (part) =>
+        isPlausibleItem(part) && !hasPredicate(part) && !/を|[^ぁ-ん]は./.test(maskWords(part))
     );
 }
 

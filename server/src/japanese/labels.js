@@ -43,7 +43,7 @@ const OPENING = "[【〈<《≪[(「]{0,2}";
 const CLOSING = String.raw`[】〉>》≫\])』]{1,2}:? ?`;
 // A label ends at a closing bracket, a separator, a date or a check box.
 const LABEL = new RegExp(
-  String.raw`^${OPENING}(?:${NAMED_WORDS})(?:\([^()]{1,12}\))?(?:${CLOSING}|[:;.…・→ ]{1,6}|$|(?=\d|令和|□))`
+  String.raw`^${OPENING}(?:${NAMED_WORDS})(?:\([^()]{1,12}\))?(?:${CLOSING}|[:;.…・→/ ]{1,6}|$|(?=\d|令和|□))`
 );
 // Inside a line a label needs a colon or brackets. 持ち物 needs only not to be part of a sentence.
 const INLINE_LABEL = new RegExp(

@@ -17,7 +17,7 @@ const START = `(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}`;
 const END = `(?:(?:〜|から|より|-)(?:(?:(?<end>${CLOCK})|正午)${APPROXIMATELY}(?:まで)?)?)`;
 // "に下校", "まで". A word that another time follows is the prefix of that time.
 const SUFFIX = `(?<suffix> ?[にの]?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで(?!に(?:登[園校]|集|お?[越来集]))|の?時点|現在|以降)`;
-const START_WORD = "(?:集合|開始|開演|開会|出発)";
+const START_WORD = "(?:集合|開始|開[演会式]|出発|スタート)";
 const TIME_EXPRESSION = new RegExp(`${PREFIX}?${START}${END}?${SUFFIX}?${START_WORD}?`, "g");
 // "3・4校時", "5時間目"
 const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;

@@ -1,10 +1,15 @@
 import { calculateMedian } from "../../collections.js";
 import { containsDate, removeDates, startsWithDate } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
-import { canBeHeading, isHeadingText, parseMonthHeading } from "../../japanese/headings.js";
+import {
+  CUT_LINE,
+  canBeHeading,
+  isHeadingText,
+  parseMonthHeading
+} from "../../japanese/headings.js";
 import { findInlineLabels, parseLabel } from "../../japanese/labels.js";
-import { isSentence, removeBrackets, trimSymbols } from "../../japanese/sentences.js";
-import { removeTimes } from "../../japanese/times.js";
+import { parseRow } from "../../japanese/rows.js";
+import { isSentence, removeBrackets } from "../../japanese/sentences.js";
 import { LEGIBLE_CONFIDENCE } from "../document.js";
 import { slicePassage, trimPassage } from "../passages.js";
 import { isDirectlyBelow } from "./boxes.js";
@@ -12,7 +17,9 @@ import { isDirectlyBelow } from "./boxes.js";
 /** From this multiple of the body text's height, a line is in display type. */
 export const DISPLAY_TEXT_SIZE = 1.25;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|[◆■●○][^ :]{2,5}[ :])./;
-const PLAIN_NAME = /^(?:\(?\d[.) ] ?)?[\p{L}\d「」・]{2,16}$/u;
+const SESSION_ROW = /^第?\d回目? \d/;
+const NUMBER = /^(?:\(?\d[.) ]|[①-⑳])/;
+const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?)?[\p{L}\d「」・]{2,16}$/u;
 // Pieces of pictures are read as symbols and stray letters.
 const WORD = /[ぁ-ヶ一-龠][ぁ-ヶー一-龠]|[A-Z]{3}/;
 // The start of "【遠足】6月9日に行きます" and "☆遠足について 6月9日に行きます"
@@ -34,30 +41,39 @@ function splitRunInHeading(passage, isField) {
 function isUntitledDate(text) {
   const label = parseLabel(text);
   if (label) return label.name === "date";
-  const ownText = removeBrackets(
-    removeTimes(removeDates(text.slice(0, findInlineLabels(text)[0])))
+  const ownText = removeDates(text.slice(0, findInlineLabels(text)[0]));
+  const isRow = startsWithDate(text) || SESSION_ROW.test(text);
+  return (
+    isRow &&
+    !isSentence(text) &&
+    parseRow(removeBrackets(ownText), { followsTitle: true }).titles.length === 0
   );
-  return startsWithDate(text) && trimSymbols(ownText) === "";
 }
 
 /** Bold type is invisible to the recognizer, so a plain heading is known by what follows it. */
-function isHeading({ text, confidences, textSize, hasGapAbove }, previousText, nextText) {
+function isHeading({ text, confidences, textSize, hasGapAbove, box }, previousText, next) {
+  const nextText = next?.text ?? "";
   const label = parseLabel(text);
   if (label) return label.name === "subject";
   if (parseMonthHeading(text)) return true;
+  if (CUT_LINE.test(text)) return true;
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
   if (isHeadingText(text)) return true;
   if (!canBeHeading(text)) return false;
   if (textSize >= DISPLAY_TEXT_SIZE) return true;
   // A line under a date is the title of that date.
   if (!hasGapAbove && startsWithDate(previousText) && isUntitledDate(previousText)) return false;
-  if (isUntitledDate(nextText)) return true;
+  const isOutlined =
+    NUMBER.test(text) &&
+    PLAIN_NAME.test(text) &&
+    (next?.box.x > box.x || startsWithDate(nextText)) &&
+    !NUMBER.test(nextText);
+  if (isOutlined || isUntitledDate(nextText)) return true;
   const startsText = isSentence(nextText) || parseLabel(nextText) !== null;
   const isBetweenSentences =
     previousText.endsWith("。") && isSentence(nextText) && PLAIN_NAME.test(text);
   return (
-    isBetweenSentences ||
-    (startsText && (isEventName(text) || (hasGapAbove && /^\(?\d|^[①-⑳]/.test(text))))
+    isBetweenSentences || (startsText && (isEventName(text) || (hasGapAbove && NUMBER.test(text))))
   );
 }
 
@@ -82,9 +98,7 @@ export function classifyParagraphs(paragraphs, bodyLineHeight) {
       };
       const isUnknownField = isField(block.text) && !parseLabel(block.text);
       const type =
-        !isUnknownField && isHeading(block, previous?.text ?? "", next?.text ?? "")
-          ? "heading"
-          : "paragraph";
+        !isUnknownField && isHeading(block, previous?.text ?? "", next) ? "heading" : "paragraph";
       return { ...block, type };
     });
 }

@@ -12,7 +12,7 @@ const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 
 const MAX_PARAGRAPH_LINE_COUNT = 20;
-const BULLET = /^(?:[◆◇■□●○〇◎★☆※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
+const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九]、|\(?\d{1,2}\)|\d{1,2}\. )/;
 const UNOPENED_BRACKET = /^[^(]*\)/;
 const SENTENCE_END = /[。!?]\)?$/;
 // Messages often have no full stop.
@@ -54,7 +54,7 @@ function wrapsInto(lines, nextLine) {
     return !startsWithDate(nextLine.text) || isSentence(nextLine.text) || isFull;
   }
   if (hasOpenBracket(line.text)) return isFull || UNOPENED_BRACKET.test(nextLine.text);
-  if (parseLabel(line.text) && !isSentence(line.text) && !maskedText.includes("を")) return false;
+  if (parseLabel(line.text) && !isSentence(line.text) && !/を|は\d/.test(maskedText)) return false;
   if (!isFull) return !isHeading && CLAUSE_MARK.test(maskedText) && /^[ぁ-ん]/.test(nextLine.text);
   if (isSentence(line.text) || lines.length > 1) return true;
   if (isHeading || startsWithDate(nextLine.text))

@@ -29,6 +29,7 @@ const MESSAGE_RULES = [
     new RegExp(`(?<=[まで]す[ねよ]?|ません|した|さいね?|ょう|てね)(?:${EMOJI}|[〜~♪]+)`, "gu"),
     "。"
   ],
+  [new RegExp(`(?<=[^ぁ-ん][はが].{1,80}|を.{1,80}[ぁ-ん])${EMOJI} *$`, "gu"), "。"],
   [new RegExp(EMOJI, "gu"), " "]
 ];
 

@@ -56,10 +56,8 @@ export const CONDITION =
 
 // The first verb is in the past tense: "に遠足へ行きました".
 const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
-// A past tense about the future: "行うことになりました".
-const FUTURE_DECISION =
-  /(?:こと|運び|予定|変更|延期|中止|§)[にと](?:なり|し|いたし)ました|決まりました|決定|[企計]画/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
+const MAX_UPCOMING_DAYS = 200;
 const PAST_PREFIX = /(?:先日|去る|さる|昨年)[の、]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
@@ -68,15 +66,18 @@ const REFERENCE = combinePatterns([
   /^に(?:行われた|行った|実施した)/
 ]);
 // What follows 3日 when it is a date and not a duration: "に", "から"
-const BARE_DAY_PARTICLE = /^(?:[には、]|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
+const BARE_DAY_PARTICLE =
+  /^(?:[には、]|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
 const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
+// "小さじ1/2"
+const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
 const BIRTH = /^(?:[ に]?(?:生|う)まれ|生(?![\p{L}]))/u;
 // "忘れた場合は9日に提出"
 const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 // "21日は通常どおり登校"
-const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも)(?:[どと]おり|通り|の)/;
+const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
 function getRole({ before, after, rest, statement }, { endDate }) {
   const labelName = statement.label?.name;
@@ -101,18 +102,20 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
   const isBare = isInSentence && !printedDay.date.isRelative && isBareDay(printedDay.date);
   const isDuration =
     !BARE_DAY_PARTICLE.test(after) || (printedDay.date.day <= 7 && DURATION_CONTEXT.test(before));
-  const lastDay = days.at(-1).lastDay;
+  const { lastDay } = days.at(-1);
+  const daysAhead = lastDay && differenceInCalendarDays(lastDay, page.referenceDate);
+  // The past tense about a day that is soon to come is a correction or a decision.
+  const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;
   return listFeatures({
     pastReport:
       PAST_PREFIX.test(before) ||
       CONTEST_RESULT.test(after) ||
-      (isInSentence && PAST_REPORT.test(rest) && !FUTURE_DECISION.test(rest)),
-    beforeIssue:
-      isInSentence && lastDay && differenceInCalendarDays(lastDay, page.referenceDate) < 0,
+      (isInSentence && !isUpcoming && PAST_REPORT.test(rest)),
+    beforeIssue: isInSentence && daysAhead < 0,
     reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
     asUsual: AS_USUAL.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
-    duration: isBare && isDuration,
+    duration: (isBare && isDuration) || MEASURE.test(before),
     anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
     bareDay: isBare,
     superseded: role === "superseded",

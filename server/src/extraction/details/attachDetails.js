@@ -1,4 +1,5 @@
 import { findAudience } from "../../japanese/audience.js";
+import { FORM } from "../../japanese/itemLists.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
 import { ITEM_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 import { linkStatements } from "./linkStatements.js";
@@ -22,11 +23,13 @@ function addItem(entry, { name, features }, passage, isWeak) {
   });
   const isNegated = features.includes("negated") && !isWeak;
   const score = sumWeights([...features, ...linkFeatures], ITEM_WEIGHTS);
-  const known = entry.items.get(name);
+  // お弁当 and 弁当 are one item.
+  const key = name.replace(/^お/, "");
+  const known = entry.items.get(key);
   const replaces = known
     ? !known.isNegated && (isNegated || score > known.score)
     : entry.items.size < MAX_DETAIL_COUNT;
-  if (replaces) entry.items.set(name, { name, score, passage, isNegated });
+  if (replaces) entry.items.set(key, { name, score, passage, isNegated });
 }
 
 /** The details of a row with several events belong to the first. */
@@ -61,6 +64,10 @@ function attachFields(entry, statement) {
 export function attachDetails(entries, statements) {
   for (const entry of entries) entry.items = new Map();
   for (const entry of selectFirstOfRow(entries)) {
+    // A form that gives a deadline its title is handed in.
+    const [{ name, title, passage }] = entry.titles;
+    if (title.endsWith("の提出") && FORM.test(name))
+      addItem(entry, { name, features: ["submit"] }, passage);
     for (const mention of entry.mentions) {
       for (const proposal of listOwnItems(mention)) addItem(entry, proposal, mention.statement);
     }

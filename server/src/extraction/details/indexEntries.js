@@ -4,8 +4,8 @@ import { areOverlapping, isGenericName } from "../proposals/scoreTitles.js";
 
 // Bounds the work for each statement. A month of daily sessions fits.
 const MAX_GROUP_SIZE = 31;
-// The end of "遠足当日"
-const ASPECT = /の?(?:当日|の日|持ち物|服装)$/;
+// The end of "遠足当日" and "始業式の日の持ち物"
+const ASPECT = /(?:の?当日|の日|の?(?:持ち物|服装|行き先|場所|集合.*|詳細))+$/;
 
 function addToGroup(groups, key, entry) {
   const group = groups.get(key) ?? [];
@@ -41,7 +41,8 @@ export function indexEntries(entries) {
 
   /** 遠足 names 親子遠足, and 親子遠足 names 遠足, but 歯科検診 does not name 内科検診. */
   function findByName(text) {
-    const name = getBaseName(text).replace(ASPECT, "");
+    const baseName = getBaseName(text);
+    const name = byName.has(baseName) ? baseName : baseName.replace(ASPECT, "");
     if (isGenericName(name)) return [];
     const suffix = listSuffixes(name).find((end) => end.length > 1 && byName.has(end));
     return byName.get(name) ?? bySuffix.get(name) ?? byName.get(suffix) ?? [];

@@ -7,7 +7,7 @@ import { indexEntries } from "./indexEntries.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
-  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|[日回]とも/;
+  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|[日回つ]とも/;
 const DAY_OFF = /休|閉[所園庁館]/;
 
 const getTitle = (entry) => entry.titles[0].title;
@@ -42,7 +42,7 @@ function linkByName({ type, text, label, phrases, itemProposals }, index) {
   const groups = names
     .filter((name) => !label && itemProposals.every((item) => item.name !== name))
     .map(index.findByName);
-  return { targets: groups.find((group) => group.length > 0) ?? [] };
+  return { targets: [...new Set(groups.flat())] };
 }
 
 /** A statement stays with the one before it in its paragraph, and a field with the field above. */
@@ -106,7 +106,11 @@ const LINK_RULES = [
 
 /** Fields, times and 当日 are about an event. Only a request for items may be about a deadline. */
 function chooseLink(statement, index, state) {
-  if (EVERY_EVENT.test(statement.text)) return linkToEverySession(statement, index);
+  if (
+    EVERY_EVENT.test(statement.text) ||
+    (statement.label && statement.section.heading?.text.includes("共通"))
+  )
+    return linkToEverySession(statement, index);
   const links = LINK_RULES.map((rule) => rule(statement, index, state));
   const isInDatedRow =
     statement.label?.name === "items" &&

@@ -19,6 +19,7 @@ function findItemMention({ start, verbStart }, mentions) {
   );
 }
 
+const isMentioned = ({ features }) => features.includes("mentioned");
 const isPossibleObject = ({ features }) =>
   features.some((feature) => POSSIBLE_OBJECTS.includes(feature));
 
@@ -39,16 +40,18 @@ export function listOwnItems(mention) {
   );
   if (hasObject || !(BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest))) return proposals;
   // "空き箱を使います。11日までに持たせてください。"
-  const objects = [statement, statement.previous, statement.previous?.previous]
-    .filter(
-      (other) =>
-        other?.section === statement.section &&
-        (other === statement ||
-          !other.paragraph.hasBullet ||
-          other.paragraph === statement.paragraph)
-    )
-    .map((other) => other.itemProposals.filter(isPossibleObject))
-    .find((list) => list.length > 0);
+  const isSameSubject = (other) =>
+    other?.paragraph === statement.paragraph ||
+    (other?.section === statement.section &&
+      other.mentions.length === 0 &&
+      !other.paragraph.hasBullet);
+  const lists = [statement, statement.previous, statement.previous?.previous]
+    .filter(isSameSubject)
+    .map(({ itemProposals }) => itemProposals);
+  const objects = [
+    ...lists.map((list) => list.filter(isPossibleObject)),
+    ...lists.map((list) => list.filter(isMentioned).slice(0, 1))
+  ].find((list) => list.length > 0);
   return [
     ...(objects ?? []).map((proposal) => ({
       ...proposal,

@@ -1,4 +1,5 @@
 import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
+import { FORM } from "../../japanese/itemLists.js";
 import { THRESHOLDS, listFeatures } from "../weights.js";
 import { BRING_REQUEST } from "./proposeItems.js";
 import { areOverlapping, scoreTitles } from "./scoreTitles.js";
@@ -7,9 +8,9 @@ const DEFAULT_SUFFIX = "の締め切り";
 const APPLICATION_SUFFIX = " 申込締切";
 // Each verb, with the words that it adds to the name of what is due.
 const DEADLINE_ACTIONS = [
-  [/提出|お出し|出し[てま]|必着/, "の提出"],
+  [/提出|返送|お出し|出し[てま]|必着/, "の提出"],
   [/申し?込み?(?:は|締|の締)/, "の申し込み"],
-  [/申し?込(?![書用票])|応募/, APPLICATION_SUFFIX],
+  [/申し?込(?![書用票])|応募|(?:受付|募集)期間/, APPLICATION_SUFFIX],
   [/注文(?!封筒)/, " 注文締切"],
   [/返却|返して|お返し/, "の返却"],
   [/入金|納入|納め|振り?込|支払/, "の支払い"],
@@ -17,9 +18,8 @@ const DEADLINE_ACTIONS = [
 ];
 // Every event has such a form, so the title needs the event's name too.
 const GENERIC_FORM = /^(?:(?:参加)?申し?込み?(?:書|用紙|票)|出欠|参加の可否|アンケート)/;
-const FORM = /[書票届紙]$/;
 // These say nothing about what is due.
-const PAYMENT_OBJECT = /^(?:(?:申し?込み?用|注文)?封筒|用紙|代金|お金|参加費)/;
+const PAYMENT_OBJECT = /^(?:(?:申し?込み?用|注文)?封筒|用紙|代金|お金)/;
 
 // A heading that says what the things to bring are for: "図工の材料"
 const PURPOSE = /材料|準備|用意|集金|学習/;
@@ -43,6 +43,7 @@ function nameObject({ name, features }, suffix, { topic, purpose }) {
   const isNew = (other) => other && !areOverlapping(name, other.name);
   if (GENERIC_FORM.test(name) && isNew(topic)) return `${topic.name} ${name}${ownSuffix}`;
   const isShort = isNew(purpose) && Math.max(name.length, purpose.name.length) <= MAX_PART_LENGTH;
+  if (isBrought && !isShort && isNew(purpose) && PURPOSE.test(purpose.name)) return purpose.name;
   return isBrought && isShort ? `${purpose.name}(${name})` : name + ownSuffix;
 }
 
@@ -72,10 +73,14 @@ export function nameDeadline(mention, objects, topics) {
       ),
     ...topics.map((other) => ({
       ...other,
-      title: other.name + suffix,
+      title: other.name.endsWith(suffix)
+        ? other.name
+        : other.name + (FORM.test(other.name) && suffix === DEFAULT_SUFFIX ? "の提出" : suffix),
       features: [
         ...other.features,
-        ...listFeatures({ unknownAction: suffix === DEFAULT_SUFFIX && !other.isMade })
+        ...listFeatures({
+          unknownAction: suffix === DEFAULT_SUFFIX && !other.isMade && !FORM.test(other.name)
+        })
       ],
       maxScore: Math.min(other.maxScore ?? Infinity, THRESHOLDS.maxDeadlineTopic)
     }))

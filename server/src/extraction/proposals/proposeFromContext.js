@@ -6,6 +6,8 @@ import {
   hasTopicSuffix,
   removeTopicSuffix
 } from "../../japanese/headings.js";
+import { FORM } from "../../japanese/itemLists.js";
+import { isEventSuffix } from "../../japanese/words.js";
 import { listFeatures } from "../weights.js";
 import { EXISTS, HELD } from "./proposeFromSentence.js";
 import { isGenericName } from "./scoreTitles.js";
@@ -16,6 +18,8 @@ const SUBJECT_MARKER =
 const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
 // The end of "参観の日程"
 const ASPECT = /の?(?:日程|日時|詳細|当日)$/;
+// Relative to the body text.
+const POSTER_TEXT_SIZE = 2;
 const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|新しい日|新たな日/;
 
 function listPhrases(statement, isSelected) {
@@ -70,7 +74,7 @@ export function createContextProposer() {
     if (eventName) eventNames.set(scope, eventName);
     const [subject] = listPhrases(
       statement,
-      (name, tail) => SUBJECT_MARKER.test(tail) || SUBJECT_SUFFIX.test(name)
+      (name, tail) => SUBJECT_MARKER.test(tail) || SUBJECT_SUFFIX.test(name) || FORM.test(name)
     );
     if (subject && !subjects.has(statement.paragraph)) subjects.set(statement.paragraph, subject);
   }
@@ -87,12 +91,21 @@ export function createContextProposer() {
     const inSchedule = !label && lastEvents.get(section)?.titles[0].features.includes("row");
     const namesEvent =
       role === "event" &&
-      statement.phrases.some((phrase) => isEventName(phrase.text) && !isGenericName(phrase.text));
+      statement.phrases.some(
+        (phrase) =>
+          isEventName(phrase.text) && !isGenericName(phrase.text) && !isEventSuffix(phrase.text)
+      );
     const sources = [
       [
         topic && { name: topic, passage: heading },
         {
           heading: true,
+          closingRemark:
+            role === "deadline" &&
+            !label &&
+            firstSection !== section &&
+            lastEvents.has(section) &&
+            paragraph.block.hasGapAbove,
           subtitle:
             sheetTopic &&
             section.followsTitle &&
@@ -105,7 +118,7 @@ export function createContextProposer() {
       ],
       [
         sheetTopic && sheetTopic !== topic && { name: sheetTopic, passage: page.title },
-        { sheetTitle: true, alreadyUsed }
+        { sheetTitle: true, displayType: page.title?.textSize >= POSTER_TEXT_SIZE, alreadyUsed }
       ],
       [
         (isAnnouncedHere || label) && announcement,
@@ -117,7 +130,10 @@ export function createContextProposer() {
       ],
       [
         !namesEvent && eventNames.get(getSubjectScope(statement)),
-        { earlierPhrase: true, rescheduled: RESCHEDULING.test(text) || label?.name === "date" }
+        {
+          earlierPhrase: true,
+          rescheduled: RESCHEDULING.test(text) || (label?.name === "date" && !topic)
+        }
       ],
       [role === "deadline" && subjects.get(paragraph), { paragraphSubject: true }]
     ];

@@ -11,15 +11,16 @@ import { NOT_A_THING } from "./proposeItems.js";
 
 /** "を行います", "が始まります", "へ行きます" */
 export const HELD = combinePatterns([
-  /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|予定|[計企]画|開[きく]|ひら[きく])/,
+  /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
   /^を、?(?:§+[にはのら]*)?(?:します|いたします|致します|する)/,
   /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま|はじま|スタート|予定)(?!ません)/,
   /^[にへ](?:行[きく]|いき|出かけ|でかけ|参加|出発)/
 ]);
 /** "があります" */
-export const EXISTS = /^[がも]、?(?:[§¤]+.{0,3})?(?:あ[りる]|ござい)(?!ません)/;
+export const EXISTS =
+  /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|やり)(?!ません|と)/;
 const PREDICATE =
-  /^(?:です|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/;
+  /^(?:です|なんだ|だって|らしい|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/;
 const SUBJECT = /^(?:[はがをも]|について|につきまして|ですが|、? ?§)/;
 // "図工で", "参観の際に"
 const OCCASION = /^(?:で|から|には|の(?:時|際))/;
@@ -75,6 +76,7 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const introducesNextDate = !isBefore && !modifiedByDate && /^[はが]、?§/.test(tail);
   const followsOtherDate =
     isBefore && /§の$/.test(maskedText.slice(0, phrase.start)) && !SUBJECT.test(tail);
+  const isInReason = isBefore && /ので、/.test(maskedText.slice(phrase.end, start));
   const action = findAction(phrase, tail, isBefore);
   // Only the strongest tie counts.
   const [tie] = listFeatures({
@@ -85,7 +87,8 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
     subject: isBefore && SUBJECT.test(tail),
     occasion: OCCASION.test(tail) && isEventName(phrase.text)
   });
-  const otherClause = (!isInClause && tie !== "subject") || introducesNextDate || followsOtherDate;
+  const otherClause =
+    (!isInClause && tie !== "subject") || introducesNextDate || isInReason || followsOtherDate;
   return {
     name: phrase.text,
     title: action ? phrase.text.replace(AMOUNT, "") + action : phrase.text,
@@ -162,7 +165,9 @@ export function proposeDueObjects({ statement, start, end, after }) {
     const name = phrase.text.replace(AMOUNT, "").replace(DEADLINE_SUFFIX, "");
     const tail = statement.maskedText.slice(phrase.end);
     const isObject =
-      phrase.end <= start ? /^(?:は|を|について)[^を§]{0,16}§/.test(tail) : /^[をは]/.test(tail);
+      phrase.end <= start
+        ? /^(?:は|を(?!書)|について)[^を§]{0,16}§/.test(tail)
+        : /^[をは]/.test(tail);
     if (phrase.start >= end + after.length || (name === "" && !DEADLINE_WORD.test(phrase.text)))
       return [];
     if (name === "")

@@ -1,9 +1,10 @@
+import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { getLegibleShare } from "../../document/passages.js";
 import { getBaseName } from "../../japanese/eventNames.js";
 import { combinePatterns } from "../../japanese/patterns.js";
+import { LOCATION } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { EVENT_WORDS, hasEventEnding, isEventSuffix } from "../../japanese/words.js";
-import { LOCATION } from "../rows/parseRow.js";
 import { TITLE_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 
 // A title proposal is `{ name, features, passage }`, and optionally a `title` made from the name.
@@ -11,11 +12,15 @@ import { TITLE_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 // `features` are keys of TITLE_WEIGHTS, and `passage` is where the name is printed.
 
 const MAX_TITLE_LENGTH = 22;
+// For words that are neither in a row nor the name of an event.
+const MAX_PHRASE_LENGTH = 16;
+// Pieces of pictures are read as words of up to this length.
+const MAX_NOISE_LENGTH = 2;
 const MIN_LEGIBLE_SHARE = 0.8;
 const GENERIC_NAME = combinePatterns([
   // Times, and the frame of a letter
-  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日|\d+日間|この日|その日|日)$/,
-  /(?:予定|よてい|日程|生まれ|現在|発行|号|こと|もの|場合|お知らせ|お願い|詳細|内容|機会|都合|関係|影響|予報|状況)$/,
+  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日?|再来週|\d+日間|この日|その日|日)$/,
+  /(?:予定|よてい|日程|生まれ|現在|発行|号|通信|ごう|だより|こと|もの|場合|お知らせ|お願い|詳細|内容|機会|都合|関係|影響|予報|状況)$/,
   // Verbal nouns and pronouns that need an object
   /^(?:[ご御].{2}|実施|開催|変更|延期|中止|参加|出席|利用|使用|用意|準備|持参|提出|返却|配[布付]|回収|開始|終了|再開|受付|連絡|確認|集合|出発|解散|登[校園]|下校|活動|学習|授業|指導|行事|必要|持ち物|申し?込み?|[会式]|[こそあど][れちの]ら?|なお|また|さて|No.*)$/,
   // A child's name: "はなちゃん"
@@ -30,7 +35,7 @@ const MALFORMED_TITLE = combinePatterns([
   // Starting inside a word: "ール開き"
   /^[をんー々ぁぃぅぇぉっゃゅょ(]/,
   // With a misread symbol or an unclosed bracket: "遠足|", "遠足(年"
-  /[|[\]<>=_@#$;。]|\([^)]*$|[っッ]、/
+  /[|[\]<>=_@#$;。]|\([^)]*$|^[^「]*」|[っッ]、|ーー/
 ]);
 // "職員会議", "校内研修"
 const STAFF_ONLY = /職員|教員|^(?:校内|園内)研|月末統計|運営協議会|評議員/;
@@ -61,7 +66,12 @@ function listWordingFeatures({ name, features, passage, isMade }, baseName) {
     unlistedKana: isPhrase && features.includes("sentence") && /^[ぁ-ん]+$/.test(name),
     illegible: getLegibleShare(passage, name) < MIN_LEGIBLE_SHARE,
     malformed: MALFORMED_TITLE.test(name),
-    tooLong: baseName.length > MAX_TITLE_LENGTH,
+    tooShort:
+      baseName.length <= MAX_NOISE_LENGTH &&
+      !eventName &&
+      features.includes("row") &&
+      passage.confidences.some((confidence) => confidence < CERTAIN_CONFIDENCE),
+    tooLong: baseName.length > (isPhrase ? MAX_PHRASE_LENGTH : MAX_TITLE_LENGTH),
     staffOnly: STAFF_ONLY.test(name)
   });
 }

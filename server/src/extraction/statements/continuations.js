@@ -3,15 +3,15 @@ import { containsDate, findDates, isDateOnly, startsWithDate } from "../../japan
 import { isEventName } from "../../japanese/eventNames.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
+import { parseRow } from "../../japanese/rows.js";
 import { LIST_MARK } from "../../japanese/sentences.js";
-import { parseRow } from "../rows/parseRow.js";
 import { isProse } from "./splitBlock.js";
 
 // A block on its own line can still belong to the field or the row above it.
 
 // "以下のものを持たせてください。", "持ち物は次のとおりです。"
 const LIST_INTRODUCTION =
-  /(?:持ち物|準備物)[はにをの].{0,8}(?:下記|以下|次|追加)|(?:下記|以下|次)の.{0,12}(?:持[たっ参ち]|用意|準備)/;
+  /(?:持ち物|準備物)(?:について)?\P{L}*$|(?:持ち物|準備物)[はにをの].{0,8}(?:下記|以下|次|追加)|(?:下記|以下|次)の.{0,12}(?:持[たっ参ち]|用意|準備)/u;
 const ITEMS_LABEL = { name: "items", word: "持ち物" };
 
 const isIndentedUnder = (block, upperBlock) =>
@@ -25,13 +25,14 @@ function continuesField(block, { label, text, maskedText, paragraph }) {
   if (text === "") {
     return block.type !== "heading" || (isItems && (!block.hasGapAbove || isItemList(block.text)));
   }
+  const isNextBullet =
+    getBullet(block.text) !== undefined && getBullet(block.text) === getBullet(text);
+  if (isItems && isNextBullet && isItemList(block.text)) return true;
   if (block.hasGapAbove || block.text.startsWith("※")) return false;
   if (isIndentedUnder(block, paragraph.block)) return true;
   if (label.name === "date")
     return maskedText.startsWith("§") && startsWithDate(block.text) && !isProse(block.text);
   if (!isItems || containsDate(block.text)) return false;
-  const isNextBullet =
-    getBullet(block.text) !== undefined && getBullet(block.text) === getBullet(text);
   return isNextBullet || text.endsWith("、") || isItemList(block.text);
 }
 

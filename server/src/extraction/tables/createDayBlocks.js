@@ -6,9 +6,9 @@ import { removeDates } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
+import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { hasPredicate } from "../../japanese/sentences.js";
 import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "../rows/parseRow.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 const TITLE_ROLES = ["title", "menu", "lessons"];

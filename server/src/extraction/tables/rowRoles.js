@@ -2,8 +2,8 @@ import { countMatches } from "../../collections.js";
 import { joinTexts } from "../../document/passages.js";
 import { getCenterX } from "../../document/structure/boxes.js";
 import { isItemList } from "../../japanese/itemLists.js";
+import { isSpecialEvent } from "../../japanese/rows.js";
 import { getHeaderRole } from "../../japanese/tableHeaders.js";
-import { isSpecialEvent } from "../rows/parseRow.js";
 
 /** A row whose label is missing or unread is recognized by what its cells hold. */
 function inferRole(cells, canBeTitle) {
@@ -23,10 +23,14 @@ function getRowRole(label, cells, isFirstRow) {
 
 /** Returns the `{ cell, role }` fields of a weekly plan, whose rows have the labels. */
 export function assignRowRoles(bodyRows, columns) {
-  return bodyRows.flatMap((row, index) => {
+  const fields = bodyRows.flatMap((row, index) => {
     const dayCells = row.filter((cell) => getCenterX(cell.box) > columns[0].box.x);
     const labelCells = row.filter((cell) => !dayCells.includes(cell));
     const role = getRowRole(joinTexts(labelCells, ""), dayCells, index === 0);
     return dayCells.map((cell) => ({ cell, role }));
   });
+  // Where events have a row of their own, the lessons hold none.
+  return fields.some(({ role }) => role === "title")
+    ? fields.filter(({ role }) => role !== "lessons")
+    : fields;
 }

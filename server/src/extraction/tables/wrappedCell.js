@@ -4,10 +4,16 @@ import { getRight } from "../../document/structure/boxes.js";
 import { isAudienceOnly } from "../../japanese/audience.js";
 import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
+import { TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
-import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
-import { TITLE_SUFFIX } from "../rows/parseRow.js";
+import {
+  EVENT_WORDS,
+  ITEM_WORDS,
+  findWords,
+  hasEventEnding,
+  isEventSuffix
+} from "../../japanese/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
@@ -15,6 +21,7 @@ const MAX_WRAP_MARGIN = 2;
 const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
 // A bracket, a long vowel mark or a small kana: "ート"
 const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
+const LESSON_COUNT = /^\(\d\)$/;
 const BULLET = /^[□■○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
@@ -31,9 +38,15 @@ function splitsWord(first, second, words) {
 
 function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
-  if (BULLET.test(nextText) || isTimeOnly(nextText)) return false;
+  if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (isTimeOnly(text)) return containsStartTime(text);
-  if (TITLE_SUFFIX.test(nextText) || isAudienceOnly(nextText) || isAudienceOnly(text)) return true;
+  if (
+    TITLE_SUFFIX.test(nextText) ||
+    (isEventSuffix(nextText) && !hasEventEnding(text)) ||
+    isAudienceOnly(nextText) ||
+    isAudienceOnly(text)
+  )
+    return true;
   if (splitsWord(text, nextText, EVENT_WORDS)) return isFull || !EVENT_WORDS.has(text);
   if (!isFull) return false;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;

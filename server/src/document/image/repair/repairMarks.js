@@ -18,7 +18,8 @@ const MARK_RULES = [
   [/^[$@&%#*]*[$@&%#]+[ッゃる]?|^る+[ッマ]?(?=[ァ-ヶ一-龠お])/g, "●"]
 ];
 // Characters that ★, ◆ and ■ are read as even with some confidence.
-const BULLET_LOOKALIKE = /[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置衣和哀太eoOQ]/;
+const BULLET_LOOKALIKE =
+  /[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置衣和哀太ぐりゆeoOQ]/;
 // "全6月9日", but not 本日6月9日 or 至6月9日
 const BULLET_BEFORE_DATE =
   /^(?![明本翌前当]日|[今来]月|期間|日時|[至自~〜]|[締〆]切)[^\d\s(R【]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/g;

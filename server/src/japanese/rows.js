@@ -1,16 +1,11 @@
-import { countMatches } from "../../collections.js";
-import { isAudienceOnly } from "../../japanese/audience.js";
-import { VARIANT_WORD, getBaseName, isEventName } from "../../japanese/eventNames.js";
-import { isItemList } from "../../japanese/itemLists.js";
-import { combinePatterns } from "../../japanese/patterns.js";
-import {
-  hasOpenBracket,
-  hasPredicate,
-  removeBrackets,
-  trimSymbols
-} from "../../japanese/sentences.js";
-import { removeTimes } from "../../japanese/times.js";
-import { EVENT_WORDS, findWords } from "../../japanese/words.js";
+import { countMatches } from "../collections.js";
+import { isAudienceOnly } from "./audience.js";
+import { VARIANT_WORD, getBaseName, isEventName } from "./eventNames.js";
+import { isItemList } from "./itemLists.js";
+import { combinePatterns } from "./patterns.js";
+import { hasOpenBracket, hasPredicate, removeBrackets, trimSymbols } from "./sentences.js";
+import { removeTimes } from "./times.js";
+import { EVENT_WORDS, findWords } from "./words.js";
 
 // Words that belong to the title after them: "第3回", "2学期".
 const TITLE_PREFIX = /^(?:令和\d{1,2}年度|第\d{1,3}回|第?\d学期|[前後]期|PTA)$/;
@@ -24,14 +19,14 @@ export const TITLE_SUFFIX = combinePatterns([
 ]);
 // Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
 const FILLER =
-  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|\P{L}*|.)$/u;
+  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日(?:とも)?|同時刻|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|\P{L}*|.)$/u;
 // One letter may be the first of a letter-spaced title, and digits may be grades.
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 // One of several sessions of an event: "第2回", "後半", "午前の部"
 const SESSION_NAME =
   /^(?:第?[\d・]+回目?|[前後][半期]|.{0,4}(?:グループ目?|班|の部).?|.{1,12}(?:地区|方面))$/;
 // "雨天決行", "別紙参照", "電話応対時間"
-const REMARK = /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|^予備日なし|^於/;
+const REMARK = /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|[にへ].*集合$|^予備日なし|^於/;
 /** "於公民館", "体育館", "図書室" */
 export const LOCATION =
   /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
@@ -43,6 +38,7 @@ const DISH =
 const SPECIAL_ENDING =
   /(?:テスト|検査|[健検]診|測定|訓練|参観|見学|遠足|[^の]会|[^の計公]式|の日|教室)$/;
 const MIN_ROUTINE_WORD_COUNT = 2;
+const DATE_CAPTION = /^.{0,4}(?:開講|開催|実施|予定)日時?$|^.?(?:日時|期日|日程)$/;
 // "役員会:会計報告"
 const AGENDA = /^([^:()]+):(?=\D)(.+)/;
 // The position before the 4 in "始業式4時間"
@@ -144,6 +140,10 @@ export function parseRow(text, { followsTitle = false, isRoutine = false, isExac
       row.remarks.push(segment);
     else if (isDetail && isItemList(segment)) row.itemLists.push(segment);
     else row.titles.push(...splitEventList(segment, isExact));
+  }
+  // "初回開講日" only labels the date, and so the words around it are decoration.
+  if (row.titles.some((title) => DATE_CAPTION.test(title))) {
+    row.titles = row.titles.filter((title) => isEventName(title) && !DATE_CAPTION.test(title));
   }
   if (isRoutine) row.titles = row.titles.filter((title) => isSpecialEvent(title));
   return row;
