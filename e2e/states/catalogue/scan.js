@@ -1,5 +1,8 @@
+import sharp from "sharp";
+
 import { READ_FAILURE_TEXTS } from "../../../utils/failureTexts";
 import { chooseFiles } from "../../support/controls";
+import { setFakeState } from "../../support/preview";
 import { LIBRARY_STATES } from "./library";
 import { chooseFile, fillField, patchFakes, press, selectControl } from "./steps";
 
@@ -20,6 +23,14 @@ const READ_ERROR_STATES = ["network", "serverTimeout", "quotaExceeded", "encrypt
     text: READ_FAILURE_TEXTS[mode].detail
   })
 );
+
+/** Makes the fake reader answer with the first 4 of a PDF's 6 pages, all blank. */
+async function fakeLongPdf(page) {
+  const create = { width: 70, height: 100, channels: 3, background: "white" };
+  const jpegBase64 = (await sharp({ create }).jpeg().toBuffer()).toString("base64");
+  const sheet = { pageCount: 6, pages: Array(4).fill({ jpegBase64 }) };
+  await setFakeState(page, { reader: { mode: "fixed", candidates: [], sheet } });
+}
 
 const CAPTURE_STATES = [
   {
@@ -135,6 +146,15 @@ const SOURCE_STATES = [
     name: "scan-reading-text",
     steps: [patchFakes({ reader: { mode: "pending" } }), press("閉じる", "2件を読み取る")],
     text: "おたよりを読んでいます"
+  },
+  {
+    name: "scan-pdf-rest",
+    steps: [
+      press("キャンセル", "1件目の文章を削除", "削除する"),
+      fakeLongPdf,
+      press("読み取る", "おたよりだけ保存")
+    ],
+    text: "続きのページも読み取りますか？"
   }
 ];
 
