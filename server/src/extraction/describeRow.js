@@ -39,7 +39,7 @@ function parseTitle(printedTitle) {
 
 function proposeRowTitle(name, isFirstOfDay, mention, context) {
   const { statement } = mention;
-  const { label, page, paragraph } = statement;
+  const { label, page, section, paragraph } = statement;
   if (BARE_DEADLINE_TITLE.test(name)) {
     const topics = context.propose(mention, { isUntitled: true });
     const proposals = topics.map((topic) => ({ ...topic, title: `${topic.name} ${name}` }));
@@ -49,13 +49,23 @@ function proposeRowTitle(name, isFirstOfDay, mention, context) {
   const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
   const namesNoEvent = !isEventName(name) && !DEADLINE_WORD.test(name);
   const isolatedRow = namesNoEvent && !label && !paragraph.block.dayLines && page.datedRowCount < 2;
+  // Under a heading that names the event, other words beside its date are more often a remark.
+  const underTopic =
+    namesNoEvent &&
+    !label &&
+    !paragraph.block.dayLines &&
+    section.topic !== null &&
+    section.datedLineCount === 1;
   const features = listFeatures({
     [isField ? "dateField" : "row"]: true,
     laterInRow: namesNoEvent && !isFirstOfDay,
-    isolatedRow
+    isolatedRow: isolatedRow && !underTopic,
+    underTopic
   });
   const otherProposals =
-    isField || isolatedRow ? context.propose(mention, { isUntitled: isField }) : [];
+    isField || isolatedRow || underTopic
+      ? context.propose(mention, { isUntitled: isField || underTopic })
+      : [];
   return [{ name, features, passage: statement }, ...otherProposals];
 }
 

@@ -4,6 +4,7 @@ import { findDismissalTime, findTimes } from "../japanese/times.js";
 import { listOwnItems } from "./details/listOwnItems.js";
 import { nameDeadline } from "./proposals/nameDeadline.js";
 import {
+  HELD_WITHOUT_OBJECT,
   proposeDueObjects,
   proposeFallbacks,
   proposeItemTitle,
@@ -12,13 +13,10 @@ import {
 import { scoreTitles } from "./proposals/scoreTitles.js";
 import { THRESHOLDS, listFeatures } from "./weights.js";
 
-// The text after a date whose event is understood: "に行います", "から始まります", "です"
-const HELD_WITHOUT_OBJECT =
-  /^[^を]*(?:行[いう]|おこな|実施|開催|予定|始ま|延期|変更)|^.{0,12}(?:です|になり)/;
 const namesEvent = ({ score, features }) =>
   score >= THRESHOLDS.checked &&
   !features.includes("bareSuffix") &&
-  ["eventName", "action", "dismissal"].some((feature) => features.includes(feature));
+  ["eventName", "action", "dismissal", "held"].some((feature) => features.includes(feature));
 
 function proposeForDeadline(mention, context) {
   const itemTitles = proposeItemTitle(listOwnItems(mention), mention);

@@ -81,6 +81,13 @@ function mergeInto(target, entry) {
   const [{ title }] = entry.titles;
   target.mentions.push(...entry.mentions);
   target.remarks.push(...entry.remarks, ...(TIMETABLE.test(title) ? [title] : []));
+  // The sentence that explains a change of date is not about an event on the old day.
+  if (
+    entry.doubts.includes("superseded") &&
+    getStatement(target).type === "sentence" &&
+    isSameName(title, target.titles[0].title)
+  )
+    target.score = entry.score;
   target.isCancelled ||= entry.isCancelled;
   target.dismissalTime ??= entry.dismissalTime;
   if (target.startTime) return;

@@ -18,6 +18,12 @@ function isRival(other, best) {
   if (areOverlapping(other.name, best.name)) return false;
   if (bestSource === "sheetTitle" && otherSource === "heading")
     return other.score >= THRESHOLDS.checked && !other.features.includes("subtitle");
+  // The sentence says in its own words what is held.
+  const isStated =
+    otherSource === "sentence" &&
+    other.score >= THRESHOLDS.checked &&
+    other.features.includes("held");
+  if (isStated && bestSource !== "sentence") return true;
   const competes = otherSource === bestSource || [otherSource, bestSource].includes("nextSentence");
   return competes && other.score > best.score - THRESHOLDS.titleMargin;
 }

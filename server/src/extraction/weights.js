@@ -54,9 +54,11 @@ export const TITLE_WEIGHTS = {
 
   // The wording.
   eventName: 20,
+  containsEvent: 10, // "送る会のボウリング"
   listedEvent: 3,
   bareSuffix: -8, // "見学", "練習"
   knownItem: 20,
+  fee: 2, // "検定料"
   genericName: -60,
   personOrLocation: -25,
   unlistedKana: -10,
@@ -69,6 +71,7 @@ export const TITLE_WEIGHTS = {
 
   // The layout.
   isolatedRow: -10, // A row that is in no list, and names no event
+  underTopic: -15, // The same, under a heading that names the event
   laterInRow: -15, // Text after a day's first title is often a remark.
   displayType: 10, // The sheet's title is in large type.
   closingRemark: -35, // A deadline after the last of several articles is for them all.
@@ -91,7 +94,8 @@ export const CONFIRMING_FEATURES = [
   "action",
   "repeated",
   "eventName",
-  "knownItem"
+  "knownItem",
+  "fee"
 ];
 
 /** Reasons to doubt that a date has an event at all. They are added to its title's score. */
@@ -101,6 +105,7 @@ export const DATE_WEIGHTS = {
   reference: -70, // "6/14以降", "6/1現在"
   asUsual: -45, // "21日は通常どおり登校"
   fallback: -35, // "忘れた場合は9日に提出"
+  farAhead: -40, // A sentence about last spring, which the year rule would move to next spring
   duration: -70, // "1日3回"
   anyWeek: -100, // "月曜日 朝会", under a heading that names no week
   bareDay: -3, // A day with no month and no weekday, in a sentence
@@ -117,9 +122,9 @@ export const ITEM_WEIGHTS = {
   unlabeledList: 60, // "遠足 水筒・帽子"
   bring: 75, // "水筒を持たせて"
   submit: 72, // "申込書を提出"
-  wear: 60, // "帽子をかぶって"
+  wear: 70, // "帽子をかぶって"
   enclose: 55, // "袋に入れて"
-  use: 55, // "のりを使います"
+  use: 70, // "のりを使います"
   need: 72, // "軍手が必要です"
   ask: 50, // "お弁当をお願いします"
   takeHome: 25, // "上ばきを持ち帰ります"

@@ -1,6 +1,6 @@
 import { removeAudience } from "./audience.js";
 import { removeBrackets, trimSymbols } from "./sentences.js";
-import { hasEventEnding } from "./words.js";
+import { EVENT_WORDS, findWords, hasEventEnding } from "./words.js";
 
 export const DEADLINE_WORD = /締め?切|〆切|しめ[切き]|期限/;
 export const RAIN_DATE_WORD = /予備日|順延日|延期日/;
@@ -16,3 +16,7 @@ export const getBaseName = (title) =>
 
 /** Tells whether a title ends as the names of events do. */
 export const isEventName = (title) => hasEventEnding(getBaseName(title));
+
+/** Tells whether a title is an event's name, or has a listed one of some length inside. */
+export const containsEventName = (title) =>
+  isEventName(title) || findWords(title, EVENT_WORDS).some(({ word }) => word.length > 2);

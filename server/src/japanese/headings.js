@@ -7,21 +7,21 @@ export const MAX_HEADING_LENGTH = 36;
 // "◆遠足", "【遠足】", "第1回「…」"
 const HEADING_MARK = /^[◆◇■●○〇◎★☆♪▼▽▶*]|^【|^[〈<《≪[〜].*[〉>》≫\]〜]$|^第\d+回|^「.*」$/;
 // The end of "遠足に行きます!"
-const ANNOUNCEMENT_VERB = /(?:に行き|があり|が始まり|を(?:し|行い|開催し))ます[!♪]*$/;
+const ANNOUNCEMENT_VERB = /(?:に行き|に入り|があり|が始まり|を(?:し|行い|開催し))ます[!♪]*$/;
 // What follows the topic in "遠足について", "運動会開催のお知らせ" and "教室の参加者募集"
 const TOPIC_SUFFIX = combinePatterns([
-  /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更))?(?:について|につきまして|に関して|に関する).{0,8}$/,
-  /(?:へ?の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|件).{0,8}$/,
+  /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更))?(?:について|につきまして|に向けて|に関して|に関する).{0,8}$/,
+  /(?:へ?の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|おさそい|ご招待|お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|件).{0,8}$/,
   /(?:の(?:持ち物|準備物))(?:について)?$|の(?:開催|実施)$|の?(?:参加者|受講生)大?募集.?$/,
   ANNOUNCEMENT_VERB
 ]);
 // What surrounds the topic in "【重要】令和9年度 運動会(雨でも行います)" and "料理教室〜プロに学ぶ〜"
 const TOPIC_DECORATION =
-  /^(?:【[^】]*】(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|(?<=\p{L}{3}) ?[〜【][^〜】]{3,}[〜】].*|\([^()]+[まで]す\)$|^[今来]月の/gu;
+  /^(?:[【[][^】\]]*[】\]] ?(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|(?<=\p{L}{3}) ?[〜【][^〜】]{3,}[〜】].*|\([^()]+[まで]す\)$|^(?:[今来]月|本日)の/gu;
 // Headings that name no event.
 const GENERIC_TOPIC = combinePatterns([
   // "6月の予定", "園だより"
-  /^\d+月$|(?<!利用)予定|よてい|だより|便り|通信|カレンダー|スケジュール|月号|行事名?$|ぎょうじ|計画表|注意(?:事項|点)?$/,
+  /^\d+月$|(?<!利用)予定|よてい|だより|便り|通信|つうしん|(?:^|[月事園校の ])(?:カレンダー|スケジュール)|月号|行事名?$|ぎょうじ|計画表|注意(?:事項|点)?$/,
   // "お願い", "保護者各位"
   /お知らせ|おしらせ|お願い|おねがい|^(?:ご?連絡|ご案内|その他|注意|重要|緊急|中止$|延期$|変更$|訂正|再送|[表裏]面|回覧|以上)|各位|(?:様|さま|さん|方)へ$|皆(?:様|さま)|保護者 ?様|場合$/,
   // The issuer: "桜小学校長", "町内会", "保健室より"
@@ -33,11 +33,14 @@ const GENERIC_TOPIC = combinePatterns([
 const MONTH_HEADING =
   /(?<![\d〜])(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
 const HEADING_YEAR = /(?:令和|20)\d{1,2}年度?/;
-const SCHEDULE_WORD = /予定|よてい|行事|ぎょうじ|号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
+const SCHEDULE_WORD =
+  /予定|よてい|行事|ぎょうじ|(?<!番)号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
 
 /** "お誕生日おめでとう", "6月生まれのおともだち" */
 export const BIRTHDAY_HEADING =
   /(?:誕生日?|たんじょうび)おめでとう|(?:生|う)まれの(?:お?友|おとも|子|みな)|誕生児/;
+/** The start of "講座名:親子ヨガ" */
+export const NAME_LABEL = /^.{0,4}(?:名|タイトル|テーマ|演題):/;
 /** The line above a reply slip. */
 export const CUT_LINE =
   /^\P{L}*(?:き ?. ?と ?り|切 ?り? ?取 ?り?|キ ?リ ?ト ?リ) ?(?:線|せん)?\P{L}*$/u;
@@ -67,7 +70,9 @@ export const isHeadingText = (text) =>
 /** Returns the event that a heading names (◆遠足について gives 遠足), or null for a generic one. */
 export function getHeadingTopic(text) {
   const topic = unquote(
-    removeTopicSuffix(text.replace(LIST_MARK, "").replace(TOPIC_DECORATION, ""))
+    removeTopicSuffix(
+      text.replace(LIST_MARK, "").replace(NAME_LABEL, "").replace(TOPIC_DECORATION, "")
+    )
   );
   return GENERIC_TOPIC.test(topic) || CUT_LINE.test(topic) || hasPredicate(topic) ? null : topic;
 }

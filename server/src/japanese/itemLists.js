@@ -14,13 +14,13 @@ const INSTRUCTION = /[。はを]|ため|場合/;
 const NOT_AN_ITEM =
   /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など)$|^[^\p{L}]*$/u;
 // "保護者:" before an item, and "など" or "持参" after it
-const ITEM_AFFIX = /^[^:]{1,8}:|(?:など|等|を?ご?(?:持参|着用)|必要)$/g;
+const ITEM_AFFIX = /^[^:]{1,8}:|(?:など|等|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)|必要)$/g;
 // "2枚", "8色組", "各1本"
 const QUANTITY =
   /各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?$/;
 
 /** The end of the name of a paper to hand in. */
-export const FORM = /(?:[^図科辞]書|[票届]|用紙|調査|名簿|アンケート)$/;
+export const FORM = /(?:[^図科辞]書|[票届状願]|用紙|カレンダー|調査|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 

@@ -5,7 +5,7 @@ import { LIST_MARK } from "./sentences.js";
 const LABEL_WORDS = {
   items: combinePatterns([
     /(?:の|当日の|主な|お子さ[んま]の|保護者の)?(?:お?持ち?物|もちもの|持ちもの|もち物)(?:等|など|・服装)?/,
-    /ご?持参(?:する|いただく)?(?:物|品|もの)|[持も](?:って(?:くる|いく|来る|行く)|たせる)(?:物|もの)/,
+    /ご?持参(?:する|いただく)?(?:物|品|もの|書類)等?|[持も](?:って(?:くる|いく|来る|行く)|たせる)(?:物|もの)/,
     /ご?(?:準備|用意|じゅんび|ようい)(?:する|して(?:いただく|ほしい)|いただく)?(?:物|品|もの)/,
     /必要な(?:物|もの)|提出(?:物|書類|するもの)|所持(?:品|用具)|携行品|服装(?:・持ち物)?|ふくそう/
   ]),
@@ -43,7 +43,7 @@ const OPENING = "[【〈<《≪[(「]{0,2}";
 const CLOSING = String.raw`[】〉>》≫\])』]{1,2}:? ?`;
 // A label ends at a closing bracket, a separator, a date or a check box.
 const LABEL = new RegExp(
-  String.raw`^${OPENING}(?:${NAMED_WORDS})(?:\([^()]{1,12}\))?(?:${CLOSING}|[:;.…・→/ ]{1,6}|$|(?=\d|令和|□))`
+  String.raw`^${OPENING}(?:${NAMED_WORDS})(?:\([^()\d]{1,12}\))?(?:${CLOSING}|[:;.…・→/ ]{1,6}|$|(?=\d|令和|□|\(\d\)))`
 );
 // Inside a line a label needs a colon or brackets. 持ち物 needs only not to be part of a sentence.
 const INLINE_LABEL = new RegExp(

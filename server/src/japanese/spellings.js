@@ -1,6 +1,7 @@
 import { WEEKDAY_NAMES } from "../candidates/printedSheet.js";
 
 const ENGLISH_WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
+const HEISEI_YEAR_OFFSET = 1988;
 const KANJI_DIGITS = "〇一二三四五六七八九";
 const KANJI_NUMBER = `[${KANJI_DIGITS}十]{1,3}`;
 
@@ -23,7 +24,8 @@ const PUNCTUATION_RULES = [
   // A comma, except in 1,200
   [/(?<!\d),|,(?!\d{3})/g, "、"],
   // Some letters are punctuated with ，and ．
-  [/(?<=[ぁ-ん])\.(?!\.)|(?<=[ァ-ヶー一-龠]\)?)\.(?![.\d])/g, "。"],
+  [/(?<=[ぁ-ん])\.(?!\.)|(?<=.[ァ-ヶー一-龠]\)?)\.(?![.\d])/g, "。"],
+  [/^(?![◆◇■□○◎★☆♪▼〒])\p{So}/gu, "●"],
   [/〔/g, "("],
   [/〕/g, ")"],
   [/ ?\( ?/g, "("],
@@ -40,6 +42,7 @@ const NUMBER_RULES = [
     ),
     (number) => String(parseKanjiNumber(number))
   ],
+  [/平成 ?(\d\d?) ?年/g, (_match, year) => `${HEISEI_YEAR_OFFSET + Number(year)}年`],
   [/(?<=\d)ねん/g, "年"],
   [/(?<=\d)くみ/g, "組"],
   [/ごぜん(?= ?\d)/g, "午前"],
@@ -83,6 +86,8 @@ const DATE_RULES = [
   [/(?<![\d.])(1[0-2]|[1-9])\.(\d{1,2})(?=\([月火水木金土日]\))/g, "$1/$2"],
   [/(?<=\d日?) ?[[<〈【]([月火水木金土日])[\]>〉】]/g, "($1)"],
   [/(?<!\d)(20\d\d)-(\d\d?)-(\d\d?)(?!\d)/g, "$1/$2/$3"],
+  // 火曜日(19日)
+  [/(?<!\d日?)([月火水木金土日])曜日?\((\d{1,2}日)\)/g, "$2($1)"],
   // A dash in place of a wave dash
   [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー―−–—-] ?(?=\d|午[前後])/g, "〜"],
   // A leader

@@ -3,7 +3,9 @@ import { containsDate, removeDates, startsWithDate } from "../../japanese/dates.
 import { isEventName } from "../../japanese/eventNames.js";
 import {
   CUT_LINE,
+  NAME_LABEL,
   canBeHeading,
+  hasHeadingMark,
   isHeadingText,
   parseMonthHeading
 } from "../../japanese/headings.js";
@@ -16,10 +18,12 @@ import { isDirectlyBelow } from "./boxes.js";
 
 /** From this multiple of the body text's height, a line is in display type. */
 export const DISPLAY_TEXT_SIZE = 1.25;
-const SHORT_LABEL = /^(?:【[^】]{2,5}】|[◆■●○][^ :]{2,5}[ :])./;
+const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])./u;
+// "●材料を集めています", above its article
+const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
 const SESSION_ROW = /^第?\d回目? \d/;
-const NUMBER = /^(?:\(?\d[.) ]|[①-⑳])/;
-const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?)?[\p{L}\d「」・]{2,16}$/u;
+const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
+const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}$/u;
 // Pieces of pictures are read as symbols and stray letters.
 const WORD = /[ぁ-ヶ一-龠][ぁ-ヶー一-龠]|[A-Z]{3}/;
 // The start of "【遠足】6月9日に行きます" and "☆遠足について 6月9日に行きます"
@@ -58,7 +62,16 @@ function isHeading({ text, confidences, textSize, hasGapAbove, box }, previousTe
   if (parseMonthHeading(text)) return true;
   if (CUT_LINE.test(text)) return true;
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
+  const isInList =
+    !hasGapAbove &&
+    /^\p{So}/u.test(text) &&
+    previousText[0] === text[0] &&
+    !isSentence(previousText) &&
+    !isSentence(nextText) &&
+    !isUntitledDate(nextText);
+  if (isInList || /:/.test(text.replace(NAME_LABEL, ""))) return false;
   if (isHeadingText(text)) return true;
+  if (MARKED_STATEMENT.test(text) && isSentence(nextText) && !hasHeadingMark(nextText)) return true;
   if (!canBeHeading(text)) return false;
   if (textSize >= DISPLAY_TEXT_SIZE) return true;
   // A line under a date is the title of that date.

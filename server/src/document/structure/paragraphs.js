@@ -12,7 +12,7 @@ const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 
 const MAX_PARAGRAPH_LINE_COUNT = 20;
-const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九]、|\(?\d{1,2}\)|\d{1,2}\. )/;
+const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}\. )/;
 const UNOPENED_BRACKET = /^[^(]*\)/;
 const SENTENCE_END = /[。!?]\)?$/;
 // Messages often have no full stop.
@@ -36,6 +36,8 @@ function isFullLine(line, nextLine) {
 const isListRow = (text) =>
   startsWithDate(text) && !LEADING_PARTICLE.test(maskWords(text.slice(findDates(text)[0].end)));
 
+const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
+
 function endsSentence(line, nextLine) {
   if (SENTENCE_END.test(line.text)) return !hasOpenBracket(line.text);
   return FINAL_VERB.test(line.text) && !VERB_CONTINUATION.test(nextLine.text);
@@ -47,6 +49,7 @@ function wrapsInto(lines, nextLine) {
   if (!isDirectlyBelow(line, nextLine) || endsSentence(line, nextLine)) return false;
   if (BULLET.test(nextLine.text) || parseLabel(nextLine.text)) return false;
   if (isListRow(line.text) && startsWithDate(nextLine.text)) return false;
+  if (endsWithDate(line.text) && !isSentence(line.text) && !isSentence(nextLine.text)) return false;
   const isFull = isFullLine(line, nextLine);
   const isHeading = lines.length === 1 && isHeadingText(line.text);
   const maskedText = maskWords(line.text);

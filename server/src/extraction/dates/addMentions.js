@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from "date-fns";
+import { getPrintedYear } from "../../candidates/resolveDate.js";
 import { calculateSum } from "../../collections.js";
 import { findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
@@ -47,7 +48,8 @@ const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
-const REPLACED = /^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替)/;
+const REPLACED =
+  /^に?予定(?:され|し)て(?:い|おりまし)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替)/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
   /^(?![にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|取りやめ|(?:行い|実施し|開催し)ません)/;
@@ -57,23 +59,23 @@ export const CONDITION =
 // The first verb is in the past tense: "に遠足へ行きました".
 const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
-const MAX_UPCOMING_DAYS = 200;
-const PAST_PREFIX = /(?:先日|去る|さる|昨年)[の、]?$/;
+const MAX_UPCOMING_DAYS = 150;
+const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
-  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|発行|分)/,
+  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分)/,
   /^に?(?:配[布付]|お配り|お渡し|お知らせ)(?:した|しました|する|の|済)/,
   /^に(?:行われた|行った|実施した)/
 ]);
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE =
-  /^(?:[には、]|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
+  /^(?!に\d[度回])(?:[には、]|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
 const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
 // "小さじ1/2"
 const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
-const BIRTH = /^(?:[ に]?(?:生|う)まれ|生(?![\p{L}]))/u;
+const BIRTH = /^(?:(?:まで)?[ にの]?(?:間に)?(?:生|う)まれ|生(?![\p{L}]))/u;
 // "忘れた場合は9日に提出"
 const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 // "21日は通常どおり登校"
@@ -110,9 +112,19 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
     pastReport:
       PAST_PREFIX.test(before) ||
       CONTEST_RESULT.test(after) ||
-      (isInSentence && !isUpcoming && PAST_REPORT.test(rest)),
+      (isInSentence && PAST_REPORT.test(rest) && (!isUpcoming || rest.includes("ませんでした"))),
     beforeIssue: isInSentence && daysAhead < 0,
-    reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
+    farAhead:
+      isInSentence &&
+      daysAhead >= MAX_UPCOMING_DAYS &&
+      printedDay.date.weekday === null &&
+      !getPrintedYear(printedDay.date) &&
+      !page.schoolYear,
+    reference:
+      REFERENCE.test(after) ||
+      /『[^』]*$/.test(before) ||
+      label?.name === "issueDate" ||
+      role === "periodEnd",
     asUsual: AS_USUAL.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
     duration: (isBare && isDuration) || MEASURE.test(before),
@@ -164,10 +176,10 @@ export function addMentions(statements) {
   const resolveDays = createDayResolver();
   for (const statement of statements) {
     statement.mentions = listMentions(statement, resolveDays);
-    if (statement.type === "line" && statement.mentions.length > 0)
-      statement.paragraph.datedLineCount++;
-    if (statement.type === "line" && !statement.label && statement.mentions.length > 0) {
-      statement.page.datedRowCount += calculateSum(statement.mentions, ({ days }) => days.length);
-    }
+    const { type, label, mentions, paragraph, section, page } = statement;
+    if (type !== "line" || mentions.length === 0) continue;
+    paragraph.datedLineCount++;
+    section.datedLineCount++;
+    if (!label) page.datedRowCount += calculateSum(mentions, ({ days }) => days.length);
   }
 }

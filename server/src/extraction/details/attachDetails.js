@@ -1,4 +1,5 @@
 import { findAudience } from "../../japanese/audience.js";
+import { isEventName } from "../../japanese/eventNames.js";
 import { FORM } from "../../japanese/itemLists.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
 import { ITEM_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
@@ -65,8 +66,15 @@ export function attachDetails(entries, statements) {
   for (const entry of entries) entry.items = new Map();
   for (const entry of selectFirstOfRow(entries)) {
     // A form that gives a deadline its title is handed in.
-    const [{ name, title, passage }] = entry.titles;
-    if (title.endsWith("の提出") && FORM.test(name))
+    const [{ title, passage }] = entry.titles;
+    const name = entry.titles[0].name.replace(/の?(?:提出|返却)$/, "");
+    const isHandedIn = /(?:提出|返却)$/.test(title) && !isEventName(name) && name !== "";
+    if (
+      isHandedIn &&
+      (FORM.test(name) ||
+        (name === entry.titles[0].name &&
+          listOwnItems(entry.mentions[0]).every(({ features }) => features.includes("notAThing"))))
+    )
       addItem(entry, { name, features: ["submit"] }, passage);
     for (const mention of entry.mentions) {
       for (const proposal of listOwnItems(mention)) addItem(entry, proposal, mention.statement);

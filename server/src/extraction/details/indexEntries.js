@@ -34,7 +34,7 @@ export function indexEntries(entries) {
     const scopes = entry.mentions.flatMap(({ statement }) => listScopes(entry, statement));
     for (const scope of scopes) addToGroup(byScope, scope, entry);
     if (entry.kind !== "event") continue;
-    const name = getBaseName(entry.titles[0].title);
+    const name = getBaseName(entry.titles[0].title).replace(/(?<=..)(?:開始|終了)$/, "");
     addToGroup(byName, name, entry);
     for (const suffix of listSuffixes(name)) addToGroup(bySuffix, suffix, entry);
   }

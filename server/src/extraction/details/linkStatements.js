@@ -1,3 +1,4 @@
+import { hasTopicSuffix } from "../../japanese/headings.js";
 import { AMOUNT } from "../../japanese/itemLists.js";
 import { THRESHOLDS } from "../weights.js";
 import { indexEntries } from "./indexEntries.js";
@@ -7,7 +8,7 @@ import { indexEntries } from "./indexEntries.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
-  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|[日回つ]とも/;
+  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の日|の回)|[日回つ]とも/;
 const DAY_OFF = /休|閉[所園庁館]/;
 
 const getTitle = (entry) => entry.titles[0].title;
@@ -49,7 +50,8 @@ function linkByName({ type, text, label, phrases, itemProposals }, index) {
 function continueLink({ label, paragraph }, _index, { lastLink, isAdjacent }) {
   const followsField = label && isAdjacent && lastLink.statement.label && !lastLink.isDated;
   const continues =
-    (lastLink?.statement.paragraph === paragraph || followsField) && !lastLink.isShared;
+    (lastLink?.statement.paragraph === paragraph || followsField) &&
+    (!lastLink.isShared || label !== null);
   return continues ? lastLink : { targets: [] };
 }
 
@@ -85,7 +87,10 @@ function linkToSection({ label, section }, index) {
 
 function linkToOnlyEventOfPage(statement, index) {
   const events = selectEvents(index.findByScope(statement.page));
-  const isOtherArticle = statement.section.topic !== null && !statement.text.includes("当日");
+  const isOtherArticle =
+    statement.section.topic !== null &&
+    !statement.text.includes("当日") &&
+    (!statement.label || hasTopicSuffix(statement.section.heading.text));
   return {
     targets: haveOneTitle(events) ? events : [],
     isWeak: isNewSubject(statement) || isOtherArticle

@@ -21,7 +21,7 @@ function findItemMention({ start, verbStart }, mentions) {
 
 const isMentioned = ({ features }) => features.includes("mentioned");
 const isPossibleObject = ({ features }) =>
-  features.some((feature) => POSSIBLE_OBJECTS.includes(feature));
+  POSSIBLE_OBJECTS.includes(features[0]) && !features.includes("notRequested");
 
 /** Lists the item proposals of a mention's own sentence, and those that it refers back to. */
 export function listOwnItems(mention) {
@@ -38,20 +38,28 @@ export function listOwnItems(mention) {
   const hasObject = proposals.some(
     ({ features }) => sumWeights(features, ITEM_WEIGHTS) >= THRESHOLDS.item
   );
-  if (hasObject || !(BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest))) return proposals;
+  if (
+    hasObject ||
+    statement.type !== "sentence" ||
+    !(BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest))
+  )
+    return proposals;
   // "空き箱を使います。11日までに持たせてください。"
   const isSameSubject = (other) =>
     other?.paragraph === statement.paragraph ||
     (other?.section === statement.section &&
       other.mentions.length === 0 &&
       !other.paragraph.hasBullet);
-  const lists = [statement, statement.previous, statement.previous?.previous]
+  const listObjects = ({ itemProposals }, index) => {
+    const objects = itemProposals.filter(isPossibleObject);
+    return objects.length > 0 || index !== 1
+      ? objects
+      : itemProposals.filter(isMentioned).slice(0, 1);
+  };
+  const objects = [statement, statement.previous, statement.previous?.previous]
     .filter(isSameSubject)
-    .map(({ itemProposals }) => itemProposals);
-  const objects = [
-    ...lists.map((list) => list.filter(isPossibleObject)),
-    ...lists.map((list) => list.filter(isMentioned).slice(0, 1))
-  ].find((list) => list.length > 0);
+    .map(listObjects)
+    .find((list) => list.length > 0);
   return [
     ...(objects ?? []).map((proposal) => ({
       ...proposal,

@@ -8,12 +8,12 @@ const DEFAULT_SUFFIX = "の締め切り";
 const APPLICATION_SUFFIX = " 申込締切";
 // Each verb, with the words that it adds to the name of what is due.
 const DEADLINE_ACTIONS = [
-  [/提出|返送|お出し|出し[てま]|必着/, "の提出"],
+  [/提出|返送|お渡し|お出し|出し[てま]|必着/, "の提出"],
   [/申し?込み?(?:は|締|の締)/, "の申し込み"],
-  [/申し?込(?![書用票])|応募|(?:受付|募集)期間/, APPLICATION_SUFFIX],
+  [/申し?込(?![書用票])|応募(?![票用])|(?:受付|募集)期間/, APPLICATION_SUFFIX],
   [/注文(?!封筒)/, " 注文締切"],
   [/返却|返して|お返し/, "の返却"],
-  [/入金|納入|納め|振り?込|支払/, "の支払い"],
+  [/入金|納入|納め|振り?込|支払|未納/, "の支払い"],
   [/回答|入力|返信|返事/, "の回答"]
 ];
 // Every event has such a form, so the title needs the event's name too.
@@ -25,6 +25,7 @@ const PAYMENT_OBJECT = /^(?:(?:申し?込み?用|注文)?封筒|用紙|代金|�
 const PURPOSE = /材料|準備|用意|集金|学習/;
 // Of each half of "図工(空き箱)".
 const MAX_PART_LENGTH = 8;
+const MAX_TOPIC_LENGTH = 10;
 
 function getDeadlineSuffix({ statement: { label, type }, before, rest, isOpening }) {
   if (isOpening) return " 受付開始";
@@ -41,7 +42,13 @@ function nameObject({ name, features }, suffix, { topic, purpose }) {
     !isForm && features.includes("requestedItems") && [DEFAULT_SUFFIX, ""].includes(suffix);
   const ownSuffix = isForm ? "の提出" : isBrought ? "" : suffix;
   const isNew = (other) => other && !areOverlapping(name, other.name);
-  if (GENERIC_FORM.test(name) && isNew(topic)) return `${topic.name} ${name}${ownSuffix}`;
+  if (
+    GENERIC_FORM.test(name) &&
+    isNew(topic) &&
+    topic.name.length <= MAX_TOPIC_LENGTH &&
+    !topic.features.includes("earlierPhrase")
+  )
+    return `${topic.name} ${name}${ownSuffix}`;
   const isShort = isNew(purpose) && Math.max(name.length, purpose.name.length) <= MAX_PART_LENGTH;
   if (isBrought && !isShort && isNew(purpose) && PURPOSE.test(purpose.name)) return purpose.name;
   return isBrought && isShort ? `${purpose.name}(${name})` : name + ownSuffix;

@@ -1,5 +1,5 @@
 import { DISPLAY_TEXT_SIZE } from "../../document/structure/headings.js";
-import { isEventName } from "../../japanese/eventNames.js";
+import { containsEventName, isEventName } from "../../japanese/eventNames.js";
 import {
   getHeadingTopic,
   hasHeadingMark,
@@ -17,10 +17,10 @@ const SUBJECT_MARKER =
   /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集))/;
 const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
 // The end of "参観の日程"
-const ASPECT = /の?(?:日程|日時|詳細|当日)$/;
+const ASPECT = /の?(?:日程|日時|詳細|当日)$|(?<=[診査会式観練])の日$/;
 // Relative to the body text.
 const POSTER_TEXT_SIZE = 2;
-const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|新しい日|新たな日/;
+const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|前倒|ずら|新しい日|新たな日/;
 
 function listPhrases(statement, isSelected) {
   return statement.phrases
@@ -38,6 +38,9 @@ function isPlainHeading({ text, textSize, hasGapAbove }) {
     hasHeadingMark(text) || hasTopicSuffix(text) || textSize >= DISPLAY_TEXT_SIZE;
   return !isEmphasized && !hasGapAbove && !isEventName(text);
 }
+
+const isHeadingTaken = (entry, topic) =>
+  entry?.titles[0].name === topic || entry?.mentions[0].statement.label?.name === "date";
 
 /** A bullet starts a new subject, unless a heading holds the paragraphs together. */
 const getSubjectScope = ({ paragraph, section }) =>
@@ -70,7 +73,10 @@ export function createContextProposer() {
     );
     if (announcement && statement.mentions.length === 0)
       announcements.set(statement.page, announcement);
-    const eventName = listPhrases(statement, isEventName).at(-1);
+    const eventName = listPhrases(
+      statement,
+      (name, tail) => containsEventName(name) || HELD.test(tail)
+    ).findLast(({ name }) => !isEventSuffix(name));
     if (eventName) eventNames.set(scope, eventName);
     const [subject] = listPhrases(
       statement,
@@ -112,7 +118,7 @@ export function createContextProposer() {
             (heading.text.startsWith("〜") ||
               heading.textSize < page.title.textSize / DISPLAY_TEXT_SIZE),
           alreadyUsed:
-            role === "event" && unrelatedVerb && lastEvents.get(section)?.titles[0].name === topic,
+            role === "event" && unrelatedVerb && isHeadingTaken(lastEvents.get(section), topic),
           plainHeading: topic && isPlainHeading(heading)
         }
       ],
@@ -132,7 +138,10 @@ export function createContextProposer() {
         !namesEvent && eventNames.get(getSubjectScope(statement)),
         {
           earlierPhrase: true,
-          rescheduled: RESCHEDULING.test(text) || (label?.name === "date" && !topic)
+          rescheduled:
+            RESCHEDULING.test(text) ||
+            statement.mentions.some((other) => other.role === "superseded") ||
+            (label?.name === "date" && !topic)
         }
       ],
       [role === "deadline" && subjects.get(paragraph), { paragraphSubject: true }]

@@ -1,5 +1,5 @@
 import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
-import { AMOUNT, isKnownItem } from "../../japanese/itemLists.js";
+import { AMOUNT, FORM, isKnownItem } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes } from "../../japanese/times.js";
 import { isEventSuffix } from "../../japanese/words.js";
@@ -9,19 +9,24 @@ import { NOT_A_THING } from "./proposeItems.js";
 
 // Each pattern matches the masked text after a phrase.
 
-/** "を行います", "が始まります", "へ行きます" */
+/** "を行います", "が始まります" */
 export const HELD = combinePatterns([
   /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
-  /^を、?(?:§+[にはのら]*)?(?:します|いたします|致します|する)/,
+  /^を、?(?:§+[にはのら]*)?(?:し(?:ます|たい)|いたします|致します|する)/,
   /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま|はじま|スタート|予定)(?!ません)/,
-  /^[にへ](?:行[きく]|いき|出かけ|でかけ|参加|出発)/
+  /^に参加/
 ]);
-/** "があります" */
+/** "があります", "へ行きます": these verbs also take things and places. */
 export const EXISTS =
-  /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|やり)(?!ません|と)/;
+  /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|やり)(?!ません|と)|^[にへ](?:行[きく]|いき|出かけ|でかけ|出発)/;
+/** The text after a date whose event is understood: "に行います", "から始まります", "です" */
+export const HELD_WITHOUT_OBJECT =
+  /^[^を]*(?:行[いうわ]|おこな|実施|開催|開き|予定|始ま|延期|変更|あり)|^[^を]{0,12}(?:です|になり|にし)/;
+// "は6/9から始まります"
+const HELD_SUBJECT = /^は、?§+[^を。§]{0,12}(?:始ま|はじま|行[いわ]|実施|開催)/;
 const PREDICATE =
   /^(?:です|なんだ|だって|らしい|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/;
-const SUBJECT = /^(?:[はがをも]|について|につきまして|ですが|、? ?§)/;
+const SUBJECT = /^(?:[はがをも]|について|につきまして|ですが|って|、? ?§)/;
 // "図工で", "参観の際に"
 const OCCASION = /^(?:で|から|には|の(?:時|際))/;
 // The text between a date and the noun that it modifies: "の", "に予定していた"
@@ -29,7 +34,7 @@ const MODIFIER =
   /^(?:まで)?の(?:¤+の)?$|^(?:に|から)?(?:予定|実施|開催|行われ|行う|始まる)[^、。]{0,10}$/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|販売|撮影|返却|受付|開始|終了|再開|持ち帰|引き落と|お休み|ありません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|販売|撮影|返却|受付|開始|終了|再開|持ち帰|引き落と|返金|お休み|ありません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   持ち帰: "の持ち帰り",
@@ -41,6 +46,7 @@ const MILESTONE = /終了|再開|お休み|ありません/;
 // The end of "申込書の提出期限"
 const DEADLINE_SUFFIX =
   /の?(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?)?の?(?:締め?切り?|〆切|期限)?日?$/;
+const FEE = /.[料費代]$/;
 // In phrases. Bounds the work on a sentence that has many dates.
 const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
@@ -77,14 +83,18 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const followsOtherDate =
     isBefore && /§の$/.test(maskedText.slice(0, phrase.start)) && !SUBJECT.test(tail);
   const isInReason = isBefore && /ので、/.test(maskedText.slice(phrase.end, start));
+  // In "委員会が6/9に呼びかけます", the subject is only who acts.
+  const isAgent = tail.startsWith("が") && !HELD_WITHOUT_OBJECT.test(maskedText.slice(end));
+  const isSubject =
+    (SUBJECT.test(tail) && !isAgent) || (tail.startsWith("、") && isEventName(phrase.text));
   const action = findAction(phrase, tail, isBefore);
   // Only the strongest tie counts.
   const [tie] = listFeatures({
     action,
-    held: HELD.test(tail) || sharesVerb,
+    held: HELD.test(tail) || sharesVerb || HELD_SUBJECT.test(tail),
     modifiedByDate,
     predicate: EXISTS.test(tail) || (!isBefore && PREDICATE.test(tail)),
-    subject: isBefore && SUBJECT.test(tail),
+    subject: isBefore && isSubject,
     occasion: OCCASION.test(tail) && isEventName(phrase.text)
   });
   const otherClause =
@@ -120,7 +130,8 @@ export function proposePhrases(statement, mention) {
 }
 
 /** Proposes what the sentences under a lone date say: "9/1〜9/3", and then "臨時休業とします". */
-export function proposeFromNextSentences({ next, section }) {
+export function proposeFromNextSentences({ next, section, page }) {
+  if (section.topic && section.heading !== page.title) return [];
   const isUndatedSentence = (other) =>
     other?.section === section &&
     !other.label &&
@@ -152,6 +163,8 @@ export function proposeFallbacks({ statement }, text) {
       name: dismissal.replace(/[には、 ]/g, ""),
       features: type === "sentence" ? ["dismissal", "predicate"] : ["dismissal"]
     },
+    type === "sentence" &&
+      /引き?落/.test(text) && { name: "引き落とし", features: ["sentence", "action"] },
     isItemsDay && { name: next.label.word, features: ["itemsLabel"] },
     placeholder && { name: placeholder, features: ["placeholder", "untitledDate"] }
   ]
@@ -178,8 +191,8 @@ export function proposeDueObjects({ statement, start, end, after }) {
         passage: statement
       };
     const features =
-      isObject && !NOT_A_THING.test(name)
-        ? listFeatures({ dueObject: true, knownItem: isKnownItem(name) })
+      (isObject || FEE.test(name) || FORM.test(name)) && !NOT_A_THING.test(name)
+        ? listFeatures({ dueObject: true, knownItem: isKnownItem(name), fee: FEE.test(name) })
         : [
             "sentence",
             ...listFeatures({
@@ -203,7 +216,8 @@ export function proposeItemTitle(itemProposals, { statement, role }) {
       name: names.length > MAX_ITEM_COUNT_IN_TITLE ? `${names[0]}など` : names.join("・"),
       features: listFeatures({
         requestedItems: true,
-        knownItem: names.some(isKnownItem),
+        knownItem:
+          names.some(isKnownItem) || items.some(({ features }) => features.includes("submit")),
         due: role === "deadline"
       }),
       passage: statement

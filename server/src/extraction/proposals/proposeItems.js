@@ -21,15 +21,15 @@ import { listFeatures } from "../weights.js";
 const VERBS = {
   takeHome: /持ち帰|持って帰|もちかえ/,
   bring:
-    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|運んで|届けて|集めて(?:おいて|くださ)|忘れ(?:ず|ない|物)|わすれ(?:ず|ない)/,
+    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|そろえて|運んで|届けて|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
-    /提出|返却|返送|お出し|出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
-  wear: /着用|着[てせ]|[履は][いか][てせ]|かぶ[っら]|つけて/,
+    /提出|返却|返送|お渡しくだ|お出し|出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
+  wear: /着用|着[てせ]|[履は](?:いて|かせ|きま)|かぶ[っら]|つけて/,
   handOut: /配[布付り]|お渡し/,
-  enclose: /入れ[てた]|[添そ]えて/,
+  enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
   need: /必要(?![なに事])|必要にな|[い要]りま|いる(?:らしい|って|よ)|ないと/,
-  ask: /お願い|おねがい|集めて?い?ま/
+  ask: /お預かり|お願い|おねがい|集めて?い?ま/
 };
 const VERB = new RegExp(
   Object.entries(VERBS)
@@ -44,7 +44,7 @@ export const SUBMIT_REQUEST = VERBS.submit;
 const CONJUNCTION = /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|、(?:および|または))$/;
 // What marks a list as the object or the topic of a verb: "を", "のご用意"
 const OBJECT_MARKER =
-  /^(?:など|等)?(?:[をもが]|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|あると|いる))/;
+  /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが]|、(?=お?忘れ)|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|あると|いる))/;
 const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
 // "体操服で登校", "封筒に300円を入れて", "申込書にご記入のうえ提出", "リボンなどの飾りを"
 const WORN = /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い)/;
@@ -53,7 +53,7 @@ const CONTAINER =
   /^に、?[^を、]{0,14}を(?:入れ|書[いき]|[添そ]え)|^に(?:必要事項を)?ご?(?:記入|記名|押印)|^など(?![をはがも、])[^、。]{0,20}を|^(?:、(?:あと|それから|そして)|、?の?(?:ほか|他)に)[^。]{0,30}(?:を|が必要)/;
 // Only after a known item: "リュックに入れて", "うちわ、先日お配りしたチケットを"
 const KNOWN_CONTAINER =
-  /^に入れ|^と(?:あわせ|合わせ|一緒に)|^(?:と、|[、とや])[^、。を]{2,20}(?:を|でお願)/;
+  /^に入れ|^と(?:、|ともに|あわせ|合わせ|一緒に)|^[、とや][^、。を]{2,20}(?:を|でお願)/;
 // Steps before the verb that have an object of their own.
 const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイン)を/g;
 const CLAUSE_END = /を|[人方]は|ま(?:す|せん|した)/;
@@ -67,15 +67,15 @@ const NEGATED_ITEM =
   /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|必要(?:あり|ござい)ません)/;
 const STATED_ITEMS =
   /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?$/;
-const STANDING_REQUEST = /毎[日週朝]|のある日|いつも(?!より)|日頃/;
+const STANDING_REQUEST = /毎[日週朝]|のある日|いつも(?!より|の)|日頃/;
 export const NOT_A_THING = combinePatterns([
-  /^(?:ご|御)[一-龠]{2}$|(?:協力|理解|確認|連絡|注意|配慮|記名|記入|事項|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
+  /^(?:ご|御)[一-龠]{2}$|(?:協力|理解|確認|連絡|注意|配慮|記名|記入|事項|内容|いただき|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
   /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もの|物|また|なお|さて|ほか|他|その他|あと|必ず|各自|毎回|すべて|全て|それ|これ|どちら|いずれ|給食|子ども|児童|園児|担任)$/
 ]);
 // The verb stem before a comma: "記入し、"
 const VERB_STEM = /[一-龠][しきりいみびえ]$/;
 const PAYMENT =
-  /集金|集め|持たせ|持参|お持ち(?!帰|の)|持って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|お渡し/;
+  /集金|集め|持たせ|持参|お持ち(?!帰|の)|持って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|渡し|届け|未納/;
 const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|無料/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
@@ -98,12 +98,14 @@ function findRequest(maskedText, { start, end, isKnown }) {
   const tail = maskedText.slice(end).replace(PREPARATION, (step) => "・".repeat(step.length));
   if (NEGATED_ITEM.test(tail)) return { features: ["negated"], verbStart: end };
   if (STATED_ITEMS.test(maskedText.slice(0, start))) return { features: ["bring"], verbStart: end };
-  if (WORN.test(tail)) return { features: ["wear"], verbStart: end };
+  if (isKnown && WORN.test(tail)) return { features: ["wear"], verbStart: end };
   if (REPLY_FORM.test(tail) && /[書票紙]$/.test(maskedText.slice(0, end)))
     return { features: ["submit"], verbStart: end };
   if (/^をし[て、]/.test(tail)) return null;
   const isContainer =
-    CONTAINER.test(maskedText.slice(end)) || (isKnown && KNOWN_CONTAINER.test(tail));
+    CONTAINER.test(maskedText.slice(end)) ||
+    (isKnown && tail.startsWith("を、")) ||
+    (isKnown && KNOWN_CONTAINER.test(tail));
   const marker = tail.match(OBJECT_MARKER);
   if (!marker && !isContainer) return null;
 
@@ -132,7 +134,7 @@ function findRequest(maskedText, { start, end, isKnown }) {
         tail.slice(0, verb.index).replace(/・+書いて/, "")
       ) &&
       !isTopic,
-    topicOnly: isTopic && name !== "submit" && !(isKnown && /^は、?§/.test(tail)),
+    topicOnly: isTopic && !isKnown && name !== "submit",
     notRequested:
       (name !== "handOut" && PAST_TENSE.test(afterVerb)) ||
       (["bring", "enclose"].includes(name) && SUPPLIED.test(afterVerb))
@@ -150,7 +152,7 @@ function proposeFromSentence(statement) {
     const request = findRequest(maskedText, {
       start,
       end: end - (lastName.match(VERBAL_NOUN)?.[0].length ?? 0),
-      isKnown: isKnownItem(lastName) && lastName.length > 1
+      isKnown: list.some((phrase) => phrase.text.length > 1 && isKnownItem(phrase.text))
     });
     const names = list
       .flatMap((phrase) => phrase.text.split("・"))
@@ -158,7 +160,7 @@ function proposeFromSentence(statement) {
       .filter((name) => isPlausibleItem(name) && !AMOUNT.test(name));
     // "Tシャツを園で染めます" asks for nothing, but a later request may mean it.
     if (!request)
-      return maskedText[end] === "を"
+      return /[をが]/.test(maskedText[end])
         ? createProposals(names.filter(isKnownItem), ["mentioned", "knownItem"], {
             start,
             verbStart: start
@@ -233,7 +235,9 @@ export function proposeItems(statement) {
     .filter(
       ({ word, index }) =>
         !/[ァ-ヶ一-龠]/.test(statement.text[index + word.length] ?? "") &&
-        !proposals.some(({ name }) => name.includes(word) && !name.endsWith(`の${word}`))
+        !proposals.some(
+          ({ name }) => name.includes(word) && !name.endsWith(`の${word}`) && !/\d/.test(name)
+        )
     )
     .map(({ word, index }) => ({
       name: word,

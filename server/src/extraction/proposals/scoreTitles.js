@@ -1,6 +1,6 @@
 import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { getLegibleShare } from "../../document/passages.js";
-import { getBaseName } from "../../japanese/eventNames.js";
+import { containsEventName, getBaseName } from "../../japanese/eventNames.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { LOCATION } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
@@ -58,6 +58,7 @@ function listWordingFeatures({ name, features, passage, isMade }, baseName) {
   const isPhrase = !features.includes("row") && !eventName;
   return listFeatures({
     eventName: eventName && !features.includes("action"),
+    containsEvent: !eventName && containsEventName(name),
     listedEvent: EVENT_WORDS.has(baseName),
     bareSuffix: isEventSuffix(name) && !features.includes("row") && !features.includes("action"),
     genericName: isGenericName(name),

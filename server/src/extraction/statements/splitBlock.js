@@ -21,7 +21,7 @@ export function isProse(text, maskedText = maskDatesAndTimes(text)) {
   const afterDate = maskedText.match(/§+ ?¤*(.*)/)?.[1] ?? "";
   return (
     hasPredicate(text) ||
-    /[^ぁ-ん]は、/.test(text) ||
+    /[^ぁ-ん]は(?:、|.{6,}。$)/.test(text) ||
     TERSE_DEADLINE.test(maskedText) ||
     LEADING_PARTICLE.test(maskWords(afterDate))
   );

@@ -9,8 +9,7 @@ import { EVENT_WORDS } from "../../japanese/words.js";
 const DAY_NUMBER =
   /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土])?[^\p{L}\d]?$/u;
 // "6月", "令和9年6月"
-const MONTH_CELL =
-  /^(?:(?:令和|R|20)\d{1,2}年)?[^\p{L}\d]?(1[0-2]|[1-9])[^\p{L}\d]?(?:月|がつ)[^\p{L}\d]?$/u;
+const MONTH_CELL = /^(?:(?:令和|R|20)\d{1,2}年)?[^\p{L}\d]?(1[0-2]|[1-9])(?:月|がつ)[^\p{L}\d]?$/u;
 // "9 遠足", "9遠足", but not a grade, a time or a lesson count.
 const NUMBER_AND_TITLE = /^(\d{1,2})(?: |(?=[^\d\s年時:・/〜月日校学歳(.、]{2}))(.+)/;
 // "3〜12". Ranges that end below 7 are more often grades or periods.

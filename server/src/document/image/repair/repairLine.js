@@ -54,6 +54,8 @@ const DIGIT_RULES = [
   [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])|^[lI|!](?=\d$)/g, "1"],
   [/(?<=\d[:/ ]?)[Oo〇]{1,3}(?![A-Za-z])/g, (letters) => "0".repeat(letters.length)],
   [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
+  // A round digit read twice: 6@月
+  [/(?<=\d)[@&$]+(?=[月日])/g, ""],
   [/(?<=\d);(?=\d\d)/g, ":"],
   // Small 月 and 日 between the large digits of a poster: 6且12g
   [/(?<!\d)(1[0-2]|[1-9])[且』]([123]?\d)(?![\d日(])[^\d ]{0,4}/g, "$1月$2日"],
