@@ -73,13 +73,21 @@ export function listPageLines({ pages, candidates, otherDates }, pageIndex) {
   return lines;
 }
 
-/** Returns the marks of the nearest line that has any, at or before `lineIndex` in reading order. */
-export function findNearestMarks(marks, lines, lineIndex) {
+/** Returns the mark that a tap on `line` means. A date that is not chosen and covers it comes first. */
+export function findLineMark(marks, line) {
+  const lineMarks = marks.filter((mark) => isMarkOnLine(mark, line));
+  const isCovering = ({ boundingBox }) =>
+    !boundingBox || !line.boundingBox || getBoxArea(boundingBox) >= getBoxArea(line.boundingBox);
+  return lineMarks.find((mark) => mark.state === "unchosen" && isCovering(mark)) ?? lineMarks[0];
+}
+
+/** Returns the mark of the nearest line that has one, at or before `lineIndex` in reading order. */
+export function findNearestMark(marks, lines, lineIndex) {
   for (let index = lineIndex; index >= 0; index--) {
-    const lineMarks = marks.filter((mark) => isMarkOnLine(mark, lines[index]));
-    if (lineMarks.length > 0) return lineMarks;
+    const mark = findLineMark(marks, lines[index]);
+    if (mark) return mark;
   }
-  return [];
+  return undefined;
 }
 
 /** Returns the words of a page in reading order, each with the punctuation before it as `gap`. */

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useSwipeBackLock } from "../../hooks/useSwipeBackLock";
-import { findNearestMarks, isMarkOnLine, listPageLines } from "../../utils/reviewPage";
+import { findLineMark, findNearestMark, isMarkOnLine, listPageLines } from "../../utils/reviewPage";
 import ZoomablePage from "../Scan/ZoomablePage";
 import BottomPanel from "./BottomPanel";
 import PageMarks from "./PageMarks";
@@ -53,10 +53,10 @@ export default function SheetView({ result, review, marks, requestedRowKey, onSh
   /** A line without a date, such as a heading or a list of items, keeps the current row. */
   function findTargetKey(lineIndex, tappedMark) {
     if (requestedRowKey) return requestedRowKey;
-    const mark = tappedMark ?? pageMarks.find((other) => isMarkOnLine(other, lines[lineIndex]));
+    const mark = tappedMark ?? findLineMark(pageMarks, lines[lineIndex]);
     if (mark) return getRowKey(mark);
     const rowMarks = pageMarks.filter(({ otherDate }) => !otherDate);
-    return selection.rowKey ?? findNearestMarks(rowMarks, lines, lineIndex)[0]?.rowKey ?? null;
+    return selection.rowKey ?? findNearestMark(rowMarks, lines, lineIndex)?.rowKey ?? null;
   }
 
   function selectLine(lineIndex, tappedMark) {

@@ -83,7 +83,7 @@ async function registerMonthlyTable(page) {
   await selectOption(page, "はな");
 
   await expectEventRows(page, [
-    "5月7日(金)、健康調査票の提出、はな、しめきり あと9日、持ち物 健康調査票",
+    "5月7日(金)、健康調査票の提出、はな、あと9日、持ち物 健康調査票",
     "5月12日(水)、遠足(年中)、はな、持ち物 水筒・お弁当",
     "5月19日(水)、遠足予備日(年中)、はな、予備日",
     "5月25日(火)、保育参観、はな、持ち物 スリッパ",
@@ -95,9 +95,7 @@ async function submitDeadline(page) {
   const getNextReminder = async () => (await listReminderTitles(page))[0];
   await expect.poll(getNextReminder).toMatch(/^2027-05-06 19:00 はな：明日は健康調査票/);
 
-  await pressButton(page, /^5月7日/);
-  await getControl(page, "switch", /^提出済み/).click();
-  await pressButton(page, "戻る");
+  await getControl(page, "checkbox", "健康調査票の提出を提出した").click();
 
   await expect(getButton(page, /^5月7日.*提出済み/)).toBeVisible();
   await expect.poll(getNextReminder).toBe("2027-05-11 19:00 はな：明日は遠足(年中)");

@@ -1,4 +1,4 @@
-import { joinItemWords, joinTitleWords, listPageLines, listPageWords } from "../reviewPage";
+import { findLineMark, joinItemWords, joinTitleWords, listPageLines, listPageWords } from "../reviewPage";
 
 const WORDS = listPageWords([
   { words: ["水筒", "、", "空き箱", "と", "セロハン"] },
@@ -39,6 +39,19 @@ test("a title keeps the punctuation between its words", () => {
 
 test("words that are apart give one title", () => {
   expect(joinTitleWords(chooseWords("空き箱", "のり"))).toBe("空き箱のり");
+});
+
+test.each([
+  [0.8, "unchosen"],
+  [0.1, "chosen"]
+])("a tap on a line with an unchosen date of width %d means the %s mark", (width, expected) => {
+  const line = { pageIndex: 0, boundingBox: { x: 0.1, y: 0.1, width: 0.8, height: 0.02 } };
+  const marks = [
+    { ...line, state: "chosen" },
+    { ...line, state: "unchosen", boundingBox: { ...line.boundingBox, width } }
+  ];
+
+  expect(findLineMark(marks, line).state).toBe(expected);
 });
 
 test("a source that is on no line becomes one line", () => {
