@@ -35,6 +35,23 @@ async function chooseWords(page, ...words) {
   for (const word of words) await getControl(page, "checkbox", word).click();
 }
 
+/** Opens Review with 28 plain rows, and one date that is not chosen. */
+async function openLongReview(page) {
+  const candidates = Array.from({ length: 28 }, (_, index) => ({
+    date: `2027-06-${String(index + 1).padStart(2, "0")}`,
+    title: `行事${index + 1}`,
+    items: [],
+    confidence: 0.9
+  }));
+  const boundingBox = { x: 0.3, y: 0.48, width: 0.4, height: 0.04 };
+  const source = { pageIndex: 0, text: "7月1日", boundingBox };
+  const sheet = { otherDates: [{ date: "2027-07-01", source }] };
+  await openPreview(page, LAUNCH);
+  await setFakeState(page, { reader: { mode: "fixed", candidates, sheet } });
+  await pressButton(page, "シャッター");
+  await readDraft(page);
+}
+
 test("a parent corrects a title, adds an item and adds a date, without typing", async ({
   page
 }) => {
@@ -75,20 +92,21 @@ test("a parent corrects a title, adds an item and adds a date, without typing", 
 
 test("eight plain rows fit the first screen, between a phone's safe areas", async ({ page }) => {
   const safeAreaHeight = 47 + 34;
-  const candidates = Array.from({ length: 12 }, (_, index) => ({
-    date: `2027-06-${10 + index}`,
-    title: `行事${index + 1}`,
-    items: [],
-    confidence: 0.9
-  }));
-  const source = { pageIndex: 0, text: "7月1日", boundingBox: null };
-  const sheet = { otherDates: [{ date: "2027-07-01", source }] };
   await page.setViewportSize({ width: 390, height: 844 - safeAreaHeight });
-  await openPreview(page, LAUNCH);
-  await setFakeState(page, { reader: { mode: "fixed", candidates, sheet } });
 
-  await pressButton(page, "シャッター");
-  await readDraft(page);
+  await openLongReview(page);
 
   await expect(getButton(page, /^行事8、/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a date that is tapped on the page opens its row at the end of a long list", async ({
+  page
+}) => {
+  await openLongReview(page);
+  await selectOption(page, "おたよりで確認");
+
+  await page.getByTestId("line-7月1日").click();
+  await pressButton(page, "リストで開く");
+
+  await expect(getButton(page, "日付、7月1日(木)")).toBeInViewport();
 });

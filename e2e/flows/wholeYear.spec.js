@@ -149,7 +149,7 @@ async function restoreBackup(page, backupPath) {
   await openTab(page, "設定");
   await pressButton(page, "機種変更・バックアップ");
   await chooseFiles(page, "ファイルから復元する", backupPath);
-  await expect(page.getByRole("dialog")).toContainText("お子さま2人・予定8件・写真3枚");
+  await expect(page.getByRole("dialog")).toContainText("お子さま2人・予定8件・おたより3件");
   await pressButton(page, "復元する");
 
   await expectEventRows(page, [...REISSUED_ROWS, ...SCHOOL_ROWS]);

@@ -1,4 +1,10 @@
-import { findLineMark, joinItemWords, joinTitleWords, listPageLines, listPageWords } from "../reviewPage";
+import {
+  findLineMark,
+  joinItemWords,
+  joinTitleWords,
+  listPageLines,
+  listPageWords
+} from "../reviewPage";
 
 const WORDS = listPageWords([
   { words: ["水筒", "、", "空き箱", "と", "セロハン"] },
