@@ -38,7 +38,8 @@ export async function saveChild(services, input) {
     const children = await listChildren(transaction);
     const savedChild = children.find(({ id }) => id === input.id);
     if (input.id && !savedChild) throw new Error(`child ${input.id} does not exist`);
-    if (validateChildName(input, children)) throw new Error("name is reserved or belongs to another child");
+    if (validateChildName(input, children))
+      throw new Error("name is reserved or belongs to another child");
 
     const child = {
       ...(savedChild ?? buildNewChild(fields, children, services.createId())),
@@ -61,14 +62,20 @@ export async function deleteChild(
   { shouldDeleteEvents = false, shouldRemoveEntries = false } = {}
 ) {
   async function deleteRows(transaction) {
-    const entryReferences = shouldDeleteEvents ? await deleteEventRows(transaction, { childId: id }) : await mergeUnassignedDuplicates(transaction, id, createChangeContext(services));
+    const entryReferences = shouldDeleteEvents
+      ? await deleteEventRows(transaction, { childId: id })
+      : await mergeUnassignedDuplicates(transaction, id, createChangeContext(services));
     await markEntriesOutdated(transaction, { childId: id });
     await deleteChildRow(transaction, id);
     return entryReferences;
   }
 
   // The entry of a merged event would repeat the one that stays.
-  const result = await deleteWithEntries(services, deleteRows, shouldRemoveEntries || !shouldDeleteEvents);
+  const result = await deleteWithEntries(
+    services,
+    deleteRows,
+    shouldRemoveEntries || !shouldDeleteEvents
+  );
   await resetStaleFilter(services);
   refreshOutdatedEntries(services);
   return result;
@@ -84,7 +91,10 @@ export async function promoteChildren({ database }, classNamesById) {
 
   function promoteChild(child) {
     const grade = getPromotedGrade(child, today) ?? child.grade;
-    return { ...child, ...parseChildInput({ ...child, grade, className: classNamesById[child.id] }) };
+    return {
+      ...child,
+      ...parseChildInput({ ...child, grade, className: classNamesById[child.id] })
+    };
   }
 
   function answerOffer(savedChild) {

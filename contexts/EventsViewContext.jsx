@@ -25,7 +25,10 @@ export function EventsViewProvider({ children }) {
     const dates = events.map((event) => event.date).sort();
     const selectedDate = dates.find((date) => date >= today) ?? dates.at(-1);
     const mode = events.some((event) => isUpcoming(event, today)) ? "upcoming" : "past";
-    setView((current) => ({ ...current, ...(current.mode === "month" ? { selectedDate } : { mode }) }));
+    setView((current) => ({
+      ...current,
+      ...(current.mode === "month" ? { selectedDate } : { mode })
+    }));
   }
 
   const value = {

@@ -46,7 +46,8 @@ export function useChildForm(child) {
     savedChildren,
     errors: { ...fieldErrors, name: isNameUntouched ? null : nameError },
     hasEdits: JSON.stringify(form) !== JSON.stringify(initialForm),
-    updateForm: (patch) => setState((current) => ({ ...current, form: { ...current.form, ...patch } })),
+    updateForm: (patch) =>
+      setState((current) => ({ ...current, form: { ...current.form, ...patch } })),
     saveForm,
     startNextChild: (savedChild) => setState(createState(null, [...savedChildren, savedChild]))
   };

@@ -53,10 +53,10 @@ export function useDatabasePages(keyPrefix, query, params) {
 
   // A list reports its end only once, and a write cancels the fetch, so the request is kept as state.
   const [endRowCount, setEndRowCount] = useState(null);
-  const isMoreRequested = rowCount === FIRST_PAGE.limit || rowCount === endRowCount;
   useEffect(() => {
+    const isMoreRequested = rowCount === FIRST_PAGE.limit || rowCount === endRowCount;
     if (isMoreRequested && hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [isMoreRequested, hasNextPage, isFetching, isError, fetchNextPage]);
+  }, [rowCount, endRowCount, hasNextPage, isFetching, isError, fetchNextPage]);
 
   return { query: result, loadMore: () => setEndRowCount(rowCount) };
 }

@@ -5,7 +5,10 @@ import { useSetting } from "./useStores";
 
 function useMonthQuery(date) {
   const filter = useSetting("eventFilter");
-  return useDatabaseQuery(["events", "between"], listEventsBetween, { ...getMonthRange(date), filter });
+  return useDatabaseQuery(["events", "between"], listEventsBetween, {
+    ...getMonthRange(date),
+    filter
+  });
 }
 
 /** Queries the month of `date`, and keeps both neighbours loaded so that a step needs no read. */

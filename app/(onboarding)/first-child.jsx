@@ -15,7 +15,8 @@ import { useTask } from "../../hooks/useTask";
 const openNotifications = () => router.replace("/notifications");
 
 export default function FirstChildScreen() {
-  const { form, savedChildren, errors, hasEdits, updateForm, saveForm, startNextChild } = useChildForm();
+  const { form, savedChildren, errors, hasEdits, updateForm, saveForm, startNextChild } =
+    useChildForm();
   const leaveScreen = useDiscardGuard(hasEdits);
   const scrollRef = useRef(null);
   const hasChild = savedChildren.length > 0;
@@ -34,9 +35,18 @@ export default function FirstChildScreen() {
         <Button label="追加せずに進む" variant="outline" onPress={openNotifications} />
       ) : (
         <>
-          <Button label="保存" isBusy={isSaving} onPress={() => saveAndContinue({ shouldAddAnother: false })} />
+          <Button
+            label="保存"
+            isBusy={isSaving}
+            onPress={() => saveAndContinue({ shouldAddAnother: false })}
+          />
           {savedChildren.length + 1 < MAX_CHILD_COUNT && (
-            <Button label="もう1人追加" icon={Plus} variant="plain" onPress={() => saveAndContinue({ shouldAddAnother: true })} />
+            <Button
+              label="もう1人追加"
+              icon={Plus}
+              variant="plain"
+              onPress={() => saveAndContinue({ shouldAddAnother: true })}
+            />
           )}
         </>
       )}

@@ -34,7 +34,12 @@ export default function WelcomeScreen() {
           title={["おたよりを撮るだけ。", "あしたの支度を忘れない。"]}
         />
         <FeatureList features={FEATURES} />
-        <Button label="バックアップから復元する" icon={ArchiveRestore} variant="plain" onPress={startRestore} />
+        <Button
+          label="バックアップから復元する"
+          icon={ArchiveRestore}
+          variant="plain"
+          onPress={startRestore}
+        />
       </ScrollBody>
       <Footer>
         {hasChild ? (

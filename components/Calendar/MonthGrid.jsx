@@ -48,7 +48,10 @@ export default function MonthGrid({ selectedDate, events, onSelect }) {
       <WeekdayNames />
       <View role="radiogroup" aria-label="日付">
         {listMonthWeeks(selectedDate).map((week, weekIndex) => (
-          <View key={weekIndex} style={[styles.week, styles.divided, { borderTopColor: colors.divider }]}>
+          <View
+            key={weekIndex}
+            style={[styles.week, styles.divided, { borderTopColor: colors.divider }]}
+          >
             {week.map(renderCell)}
           </View>
         ))}

@@ -13,7 +13,12 @@ export default function TodayButton({ onPress }) {
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors.inverseSurface }]}
     >
-      <AppText size="caption" isBold color={colors.onInverseSurface} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText
+        size="caption"
+        isBold
+        color={colors.onInverseSurface}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         今日
       </AppText>
     </Touchable>

@@ -13,7 +13,10 @@ export default function DayLabel({ date }) {
   const { colors } = useTheme();
   const { today } = useClock();
   const relativeName = ["今日", "明日"][countDaysBetween(today, date)];
-  const textProps = { color: getDayColor(date, colors), maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  const textProps = {
+    color: getDayColor(date, colors),
+    maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE
+  };
   return (
     <>
       <AppText size="title" isBold style={styles.day} {...textProps}>

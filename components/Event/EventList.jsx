@@ -24,7 +24,5 @@ export default function EventList({
     );
   }
 
-  return (
-    <ListBody data={events} renderItem={renderEvent} {...listProps} />
-  );
+  return <ListBody data={events} renderItem={renderEvent} {...listProps} />;
 }

@@ -40,7 +40,10 @@ export default function Dialog({ title, message, onDismiss, children }) {
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View testID={isInputEnabled ? undefined : "openingDialog"} style={[styles.safeArea, safePadding, !isInputEnabled && styles.inputDisabled]}>
+        <View
+          testID={isInputEnabled ? undefined : "openingDialog"}
+          style={[styles.safeArea, safePadding, !isInputEnabled && styles.inputDisabled]}
+        >
           <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
           <View
             role="dialog"

@@ -46,7 +46,9 @@ describe("lists", () => {
     ["hana", ["allDay", "tomorrow"]],
     ["none", ["lastYear", "overdue", "morning", "afternoon"]]
   ])("upcoming events with filter %s are %j", async (filter, expected) => {
-    expect(getIds(await listUpcomingEvents(database, { today, filter, limit: 10 }))).toEqual(expected);
+    expect(getIds(await listUpcomingEvents(database, { today, filter, limit: 10 }))).toEqual(
+      expected
+    );
   });
 
   test.each([

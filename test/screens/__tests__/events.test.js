@@ -14,6 +14,7 @@ import {
   getHeading,
   getRadio,
   listEventRows,
+  openReview,
   press,
   pressButtons,
   selectTab,
@@ -152,6 +153,21 @@ describe("the list", () => {
     expect(getHeading("過去の予定はありません")).toBeOnTheScreen();
   });
 });
+
+test.each([
+  [false, 1],
+  [true, 0]
+])(
+  "with shouldExportNewEvents %s, Register leaves %i export buttons",
+  async (shouldExportNewEvents, expected) => {
+    await openReview([{}], { settings: { shouldExportNewEvents, exportCalendarId: "family" } });
+
+    await pressButtons("1件を登録する");
+
+    expect(screen.getByText("1件を登録しました")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button", { name: "カレンダーに追加" })).toHaveLength(expected);
+  }
+);
 
 describe("failures", () => {
   test.each([

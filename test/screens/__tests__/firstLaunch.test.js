@@ -7,40 +7,40 @@ import { getButton, getRadio, pressButtons, typeText } from "../interactions";
 
 setUpScreenTests();
 
-  const FIRST_LAUNCH = { settings: { onboarded: false } };
+const FIRST_LAUNCH = { settings: { onboarded: false } };
 
-  test("explains where photos go, and asks for notifications only after Add Child", async () => {
-    const { notifier } = await openApp("/", FIRST_LAUNCH, (device) =>
-      device.notifier.setPermission("undetermined")
-    );
-    expect(screen.getByText("AIに送るのは読み取り時だけ")).toBeOnTheScreen();
+test("explains where photos go, and asks for notifications only after Add Child", async () => {
+  const { notifier } = await openApp("/", FIRST_LAUNCH, (device) =>
+    device.notifier.setPermission("undetermined")
+  );
+  expect(screen.getByText("AIに送るのは読み取り時だけ")).toBeOnTheScreen();
 
-    await pressButtons("お子さまを登録する");
-    await typeText("名前", "はな");
-    await pressButtons("保存");
-    expect(await notifier.getPermission()).toBe("undetermined");
-    await pressButtons("次へ");
+  await pressButtons("お子さまを登録する");
+  await typeText("名前", "はな");
+  await pressButtons("保存");
+  expect(await notifier.getPermission()).toBe("undetermined");
+  await pressButtons("次へ");
 
-    expect(await notifier.getPermission()).toBe("granted");
-    expect(getRadio("はな")).toBeOnTheScreen();
-  });
+  expect(await notifier.getPermission()).toBe("granted");
+  expect(getRadio("はな")).toBeOnTheScreen();
+});
 
-  test("is not shown again after a refusal, which leaves a banner", async () => {
-    const device = await openApp("/", FIRST_LAUNCH, ({ notifier }) =>
-      notifier.setPermission("undetermined", "denied")
-    );
-    await pressButtons("あとで登録する", "次へ");
+test("is not shown again after a refusal, which leaves a banner", async () => {
+  const device = await openApp("/", FIRST_LAUNCH, ({ notifier }) =>
+    notifier.setPermission("undetermined", "denied")
+  );
+  await pressButtons("あとで登録する", "次へ");
 
-    await restartApp(device);
+  await restartApp(device);
 
-    expect(screen.getByText("通知がオフです")).toBeOnTheScreen();
-  });
+  expect(screen.getByText("通知がオフです")).toBeOnTheScreen();
+});
 
-  test("cannot be skipped by a link", async () => {
-    await openApp("/event/new", FIRST_LAUNCH);
+test("cannot be skipped by a link", async () => {
+  await openApp("/event/new", FIRST_LAUNCH);
 
-    expect(getButton("お子さまを登録する")).toBeOnTheScreen();
-  });
+  expect(getButton("お子さまを登録する")).toBeOnTheScreen();
+});
 
 describe("もう1人追加", () => {
   async function addFirstChild() {

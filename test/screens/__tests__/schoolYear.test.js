@@ -7,7 +7,12 @@ import { getButton, press, pressButtons, selectTab, typeText } from "../interact
 setUpScreenTests();
 
 const APRIL = "2028-04-05T08:00";
-const PUPIL = createChild({ id: "hana", grade: "elementary2", className: "1組", classSchoolYear: 2027 });
+const PUPIL = createChild({
+  id: "hana",
+  grade: "elementary2",
+  className: "1組",
+  classSchoolYear: 2027
+});
 
 test("a new school year offers once to move the chosen children up", async () => {
   const children = [PUPIL, createChild({ name: "そら", grade: "age4" })];
