@@ -39,7 +39,7 @@ function parseTitle(printedTitle) {
 
 function proposeRowTitle(name, isFirstOfDay, mention, context) {
   const { statement } = mention;
-  const { label, page, section, paragraph } = statement;
+  const { label, section, paragraph } = statement;
   if (BARE_DEADLINE_TITLE.test(name)) {
     const topics = context.propose(mention, { isUntitled: true });
     const proposals = topics.map((topic) => ({ ...topic, title: `${topic.name} ${name}` }));
@@ -47,25 +47,19 @@ function proposeRowTitle(name, isFirstOfDay, mention, context) {
   }
   // Under 日時, a list of dates may give each its own title.
   const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
+  const inList =
+    paragraph.block.dayLines !== undefined || section.datedLineCount >= MIN_LIST_LENGTH;
   const namesNoEvent = !isEventName(name) && !DEADLINE_WORD.test(name);
-  const isolatedRow = namesNoEvent && !label && !paragraph.block.dayLines && page.datedRowCount < 2;
-  // Under a heading that names the event, other words beside its date are more often a remark.
-  const underTopic =
-    namesNoEvent &&
-    !label &&
-    !paragraph.block.dayLines &&
-    section.topic !== null &&
-    section.datedLineCount === 1;
+  const isolatedRow = namesNoEvent && !label && !inList;
   const features = listFeatures({
     [isField ? "dateField" : "row"]: true,
+    inList: (inList && !isField) || DEADLINE_WORD.test(name),
     laterInRow: namesNoEvent && !isFirstOfDay,
-    isolatedRow: isolatedRow && !underTopic,
-    underTopic
+    isolatedRow
   });
-  const otherProposals =
-    isField || isolatedRow || underTopic
-      ? context.propose(mention, { isUntitled: isField || underTopic })
-      : [];
+  // Beside the only date under a heading, other words are more often a remark.
+  const isUntitled = isField || section.datedLineCount === 1;
+  const otherProposals = isField || isolatedRow ? context.propose(mention, { isUntitled }) : [];
   return [{ name, features, passage: statement }, ...otherProposals];
 }
 

@@ -16,6 +16,7 @@ import { THRESHOLDS, listFeatures } from "./weights.js";
 const namesEvent = ({ score, features }) =>
   score >= THRESHOLDS.checked &&
   !features.includes("bareSuffix") &&
+  !features.includes("occasion") &&
   ["eventName", "action", "dismissal", "held"].some((feature) => features.includes(feature));
 
 function proposeForDeadline(mention, context) {

@@ -31,7 +31,6 @@ import { parseMonthCell } from "./tables/dayCell.js";
  * @property {Date} referenceDate The issue date, or else the scan date.
  * @property {number | null} schoolYear Only on an annual plan.
  * @property {number | null} month The month of the masthead: 6月号.
- * @property {number} datedRowCount Counted by addMentions.
  * @property {Date | null} weekDay A day of the week that a timetable is for.
  * @property {object | null} title The block that heads the sheet.
  */
@@ -70,7 +69,8 @@ function parseIssue(block, scanDate) {
   const label = parseLabel(block.text);
   if (label) return label.name === "issueDate" ? { printedDate, date } : null;
   const otherText = trimSymbols(removeDates(block.text));
-  const isEvent = isEventName(otherText) || containsStartTime(otherText);
+  const isEvent =
+    isEventName(otherText) || (containsStartTime(otherText) && !/[配送]信/.test(otherText));
   if (isEvent || NOT_AN_ISSUE.test(otherText) || block.textSize > MAX_ISSUE_TEXT_SIZE) return null;
   const daysAhead = differenceInCalendarDays(date, scanDate);
   const isInMasthead = MASTHEAD_TEXT.test(otherText) && !otherText.endsWith("にて");
@@ -177,7 +177,6 @@ export function readPageContext(page, previousContext, scanDate) {
     pageIndex: page.pageIndex,
     issueDate: issue?.printedDate ?? null,
     issueBlocks,
-    datedRowCount: 0,
     referenceDate,
     schoolYear: inherited.schoolYear ?? readSchoolYear(blocks, tables, referenceDate),
     month: mastheadMonths.find(Boolean) ?? inherited.month ?? null,

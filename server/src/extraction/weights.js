@@ -12,7 +12,7 @@ export const THRESHOLDS = {
   maxDeadlineTopic: 80,
   titleSuggestion: 30,
   /** A title needs this lead over an unrelated proposal to be checked. */
-  titleMargin: 5,
+  titleMargin: 10,
   item: 70,
   itemInTitle: 55,
   itemSuggestion: 35
@@ -70,8 +70,8 @@ export const TITLE_WEIGHTS = {
   staffOnly: -35,
 
   // The layout.
-  isolatedRow: -10, // A row that is in no list, and names no event
-  underTopic: -15, // The same, under a heading that names the event
+  inList: 0, // A row among other dated rows. It only confirms the title.
+  isolatedRow: -15, // Any other row that names no event
   laterInRow: -15, // Text after a day's first title is often a remark.
   displayType: 10, // The sheet's title is in large type.
   closingRemark: -35, // A deadline after the last of several articles is for them all.
@@ -79,24 +79,9 @@ export const TITLE_WEIGHTS = {
   plainHeading: -10, // No mark, no large type, no gap and no event name
   unrelatedVerb: -10, // The sentence does not say that something is held.
   inSchedule: -25, // The dates around this one have titles of their own.
+  hasOwnHeading: -25, // The date is under a bulleted or numbered heading.
   alreadyUsed: -25 // The sheet's title belongs to a date under another heading.
 };
-
-/** A title is checked only with one of these features. */
-export const CONFIRMING_FEATURES = [
-  "row",
-  "otherDateInRow",
-  "itemsLabel",
-  "dismissal",
-  "qualifiedEvent",
-  "heading",
-  "sheetTitle",
-  "action",
-  "repeated",
-  "eventName",
-  "knownItem",
-  "fee"
-];
 
 /** Reasons to doubt that a date has an event at all. They are added to its title's score. */
 export const DATE_WEIGHTS = {

@@ -29,7 +29,7 @@ export const isKnownItem = (text) => hasItemEnding(text.replace(QUANTITY, ""));
 export const isPlausibleItem = (text) =>
   (text.length >= MIN_ITEM_LENGTH || isKnownItem(text)) &&
   text.length <= MAX_ITEM_LENGTH &&
-  !NOT_AN_ITEM.test(text);
+  !NOT_AN_ITEM.test(text.replace(QUANTITY, ""));
 
 /** An item that names money is its amount: バス代260円 gives 260円. */
 export const getItemName = (text) => text.match(AMOUNT)?.[0] ?? text.replace(ITEM_AFFIX, "");

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns";
 import { getPrintedYear } from "../../candidates/resolveDate.js";
-import { calculateSum } from "../../collections.js";
 import { findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
@@ -176,10 +175,9 @@ export function addMentions(statements) {
   const resolveDays = createDayResolver();
   for (const statement of statements) {
     statement.mentions = listMentions(statement, resolveDays);
-    const { type, label, mentions, paragraph, section, page } = statement;
+    const { type, mentions, paragraph, section } = statement;
     if (type !== "line" || mentions.length === 0) continue;
     paragraph.datedLineCount++;
     section.datedLineCount++;
-    if (!label) page.datedRowCount += calculateSum(mentions, ({ days }) => days.length);
   }
 }

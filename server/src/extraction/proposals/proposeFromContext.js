@@ -7,6 +7,7 @@ import {
   removeTopicSuffix
 } from "../../japanese/headings.js";
 import { FORM } from "../../japanese/itemLists.js";
+import { LIST_MARK } from "../../japanese/sentences.js";
 import { isEventSuffix } from "../../japanese/words.js";
 import { listFeatures } from "../weights.js";
 import { EXISTS, HELD } from "./proposeFromSentence.js";
@@ -124,7 +125,12 @@ export function createContextProposer() {
       ],
       [
         sheetTopic && sheetTopic !== topic && { name: sheetTopic, passage: page.title },
-        { sheetTitle: true, displayType: page.title?.textSize >= POSTER_TEXT_SIZE, alreadyUsed }
+        {
+          sheetTitle: true,
+          hasOwnHeading: topic && LIST_MARK.test(heading.text),
+          displayType: page.title?.textSize >= POSTER_TEXT_SIZE,
+          alreadyUsed
+        }
       ],
       [
         (isAnnouncedHere || label) && announcement,

@@ -1,0 +1,59 @@
+import { getLegibleShare } from "../document/passages.js";
+import { areOverlapping } from "./proposals/scoreTitles.js";
+import { THRESHOLDS } from "./weights.js";
+
+// The score chooses a title, and these rules decide whether it may be checked. Each excludes a kind
+// of row that was wrong more than one time in five on sheets read for the first time.
+
+const CONFIRMING_FEATURES = [
+  "eventName",
+  "knownItem",
+  "fee",
+  "action",
+  "dismissal",
+  "itemsLabel",
+  "qualifiedEvent",
+  "inList"
+];
+const DOUBTFUL_FEATURES = ["bareSuffix", "illegible", "unknownAction"];
+const OWN_OBJECT_SOURCES = ["dueObject", "requestedItems"];
+const MIN_ITEM_LEGIBLE_SHARE = 0.6;
+
+/** Words that are only in the right position are often not the name of the event. */
+function isConfirmed({ features }, { label }) {
+  const hasFeature = (names) => features.some((feature) => names.includes(feature));
+  const headsField = label !== null && hasFeature(["heading", "sheetTitle"]);
+  return !hasFeature(DOUBTFUL_FEATURES) && (headsField || hasFeature(CONFIRMING_FEATURES));
+}
+
+function isRival(other, best) {
+  if (
+    best.isMade ||
+    other.isMade ||
+    areOverlapping(other.name, best.name) ||
+    other.features.includes("subtitle")
+  )
+    return false;
+  const [otherSource, bestSource] = [other.features[0], best.features[0]];
+  // What to bring and what it is for are both good titles.
+  if (OWN_OBJECT_SOURCES.includes(bestSource) && otherSource !== bestSource) return false;
+  if (otherSource === "requestedItems" && !other.features.includes("due")) return false;
+  const isStated = OWN_OBJECT_SOURCES.includes(otherSource) || other.features.includes("held");
+  const beatsOwnWords = isStated && bestSource !== "sentence" && other.score >= THRESHOLDS.topic;
+  return beatsOwnWords || other.score > best.score - THRESHOLDS.titleMargin;
+}
+
+/** Tells whether the parent must look at the entry, whatever its score. */
+export function needsReview(
+  { day, titles: [best, ...otherTitles], mentions: [{ statement }] },
+  items
+) {
+  return (
+    day.isUncertain ||
+    statement.isLayoutUncertain ||
+    best.passage.isLayoutUncertain ||
+    !isConfirmed(best, statement) ||
+    otherTitles.some((other) => isRival(other, best)) ||
+    items.some(({ name, passage }) => getLegibleShare(passage, name) < MIN_ITEM_LEGIBLE_SHARE)
+  );
+}
