@@ -8,10 +8,10 @@ import { cropLine } from "./recognize/cropLine.js";
  * inkThreshold, characterSize? }`. Each line holds the `parts` to recognize in place of its text.
  */
 export function analyzeLayout(page) {
-  const { image, lines, tables } = findLayout(page);
+  const { image, lines, tables, characterSize } = findLayout(page);
   const describeLine = (line) => ({
     box: convertToBox(line),
-    parts: cropLine(image, line),
+    parts: cropLine(image, line, characterSize),
     ...((page.isBent || line.isLayoutUncertain) && { isLayoutUncertain: true })
   });
   const describeCell = (cell) => ({

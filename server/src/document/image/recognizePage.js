@@ -1,4 +1,5 @@
 import { calculateMedian, calculateSum, findMaximum, splitSequence } from "../../collections.js";
+import { dissolveFrames } from "./dissolveFrames.js";
 import { listLines, mapLineLists } from "./pageLines.js";
 import { removeTimestamps } from "./screenshots.js";
 import { stackSheets } from "./stackSheets.js";
@@ -98,7 +99,7 @@ async function recognizeSheet(sheet, runTask) {
   if (legibility < MIN_SHEET_LEGIBILITY) {
     return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
   }
-  const recognizedPage = await recognizePageLines(page, runTask, results);
+  const recognizedPage = dissolveFrames(await recognizePageLines(page, runTask, results));
   return page.isScreenshot ? removeTimestamps(recognizedPage) : recognizedPage;
 }
 

@@ -5,6 +5,7 @@ import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 import { findFolds, removeFolds } from "./folds.js";
+import { isFrameCorner, listFreeEnds } from "./frameCorners.js";
 import { markUncertainRows } from "./markUncertainRows.js";
 
 // Pixels of area for each pixel of character size: noise is smaller than the dot of a colon.
@@ -72,10 +73,11 @@ export function findLayout(page) {
 
   // Smallest first, so that a table inside a cell keeps its own text.
   const cells = tables.flatMap((table) => table.cells).sort((a, b) => getArea(a) - getArea(b));
+  const freeEnds = listFreeEnds(ruleGroups.flat());
   const looseComponents = [];
   const componentsByCell = new Map(cells.map((cell) => [cell, []]));
   for (const component of findComponents(image, page.inkThreshold)) {
-    if (!isGlyph(component, characterSize)) continue;
+    if (!isGlyph(component, characterSize) || isFrameCorner(component, freeEnds)) continue;
     const cell = cells.find((candidate) => containsCenter(candidate, component));
     (cell ? componentsByCell.get(cell) : looseComponents).push(component);
   }
@@ -87,6 +89,7 @@ export function findLayout(page) {
   });
   return {
     image,
+    characterSize,
     lines: findLines(looseComponents, characterSize, verticalRules),
     tables: tables.map((table) => markUncertainRows({ ...table, cells: table.cells.map(addLines) }))
   };

@@ -6,6 +6,7 @@ import {
   uniteBounds
 } from "../raster/bounds.js";
 import { calculateSum, groupBounds } from "../../../collections.js";
+import { separateAbsorbedRows } from "./separateAbsorbedRows.js";
 import { splitTouchingLines } from "./splitTouchingLines.js";
 
 /** @typedef {import("../raster/bounds.js").Bounds & { components: object[] }} Line */
@@ -100,8 +101,7 @@ function isRuby(line, lines) {
   );
 }
 
-/** Groups the components of one cell, or of the page outside its tables, into lines of text. */
-export function findLines(components, characterSize, verticalRules) {
+function groupLines(components, characterSize, verticalRules) {
   // Gaps are measured by the shorter piece, so that a picture does not reach the text beside it.
   const areInRow = (maxGap) => (a, b) => {
     const height = Math.min(getHeight(a), getHeight(b));
@@ -128,7 +128,16 @@ export function findLines(components, characterSize, verticalRules) {
     .map(createLine);
   lines = mergeLines(lines, areInLine);
   // Last, when body text has formed lines that are too long to be taken for strokes.
-  lines = mergeLines(lines, areInHeadline);
+  return mergeLines(lines, areInHeadline);
+}
+
+/** Groups the components of one cell, or of the page outside its tables, into lines of text. */
+export function findLines(components, characterSize, verticalRules) {
+  const regroup = (group) => groupLines(group, characterSize, verticalRules);
+  const lines = regroup(components).flatMap((line) => {
+    const groups = separateAbsorbedRows(line, characterSize);
+    return groups.length > 1 ? groups.flatMap(regroup) : [line];
+  });
   return lines
     .filter((line) => hasTextShape(line, characterSize) && hasStrokes(line) && !isRuby(line, lines))
     .sort((a, b) => (getVerticalGap(a, b) < -getHeight(a) / 2 ? a.left - b.left : a.top - b.top));

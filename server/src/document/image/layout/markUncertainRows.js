@@ -1,10 +1,13 @@
 import { calculateMedian, countMatches } from "../../../collections.js";
-import { getHeight, getVerticalGap } from "../raster/bounds.js";
+import { getCenterY, getHeight, getVerticalGap } from "../raster/bounds.js";
 
 // A schedule names each row, such as a day, with one line in its first column.
 const MIN_ROW_COUNT = 6;
 const MIN_LABELED_SHARE = 0.8;
-const MIN_DOUBLE_ROW_HEIGHT = 1.7;
+// In row heights.
+const MAX_PITCH_DEVIATION = 0.2;
+// In line heights.
+const MIN_LABEL_GAP = 0.5;
 
 /** Returns the cells of the first column whose label is hidden, or that hold two rows' labels. */
 function findSuspectLabels({ cells, borderGaps }) {
@@ -16,11 +19,13 @@ function findSuspectLabels({ cells, borderGaps }) {
     return [];
   }
   const rowHeight = calculateMedian(labelCells.map(getHeight));
-  const isDouble = (cell) => getHeight(cell) >= MIN_DOUBLE_ROW_HEIGHT * rowHeight;
+  // The lines of a wrapped label are close together; two labels are a row apart.
+  const holdsTwoRows = ({ lines }) =>
+    lines.length === 2 &&
+    Math.abs((getCenterY(lines[1]) - getCenterY(lines[0])) / rowHeight - 1) < MAX_PITCH_DEVIATION &&
+    getVerticalGap(lines[0], lines[1]) > MIN_LABEL_GAP * getHeight(lines[0]);
   return labelCells.filter((cell) =>
-    isCovered(cell)
-      ? cell.lines.length !== 1 || cell.rowSpan > 1
-      : cell.lines.length > 1 && isDouble(cell)
+    isCovered(cell) ? cell.lines.length !== 1 || cell.rowSpan > 1 : holdsTwoRows(cell)
   );
 }
 

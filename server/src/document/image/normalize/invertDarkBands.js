@@ -1,27 +1,36 @@
 import { getHeight, getWidth } from "../raster/bounds.js";
-import { calculateMedian, calculateQuantile } from "../../../collections.js";
+import { calculateQuantile, countMatches } from "../../../collections.js";
 import { findComponents } from "../raster/components.js";
-import { createThumbnail, THUMBNAIL_SCALE, WHITE } from "../raster/grayImage.js";
-import { cv, filterImage } from "../raster/opencv.js";
+import {
+  createThumbnail,
+  dilateImage,
+  samplePixels,
+  THUMBNAIL_SCALE,
+  WHITE
+} from "../raster/grayImage.js";
 
 const MIN_BAND_HEIGHT = 20;
 // A heavy 田 or 口 is also a dark rectangle with light marks in it.
 const MIN_BAND_ASPECT_RATIO = 3.2;
 const MIN_PANEL_WIDTH = 400;
 const MAX_BAND_LEVEL = 178;
+// Relative to the paper.
+const MAX_TINT_RATIO = 0.85;
+const MIN_TINT_RATIO = 0.5;
+const PAPER_QUANTILE = 0.9;
 // The band's edge stays dark, and serves as a rule when the band is a row of a table.
 const EDGE_WIDTH = 5;
 const MIN_EDGE_COVERAGE = 0.85;
+const MIN_ROW_SHARE = 0.7;
 const MIN_TEXT_SHARE = 0.004;
-const MIN_TEXT_CONTRAST = 50;
+const MIN_TEXT_CONTRAST = 40;
+// Light that falls into a shadow crosses a row of pixels once or twice, and text many times.
+const MIN_STROKE_COUNT = 6;
 
 /** Returns the inner bounds of the dark areas that are thicker than any rule or body text. */
-function findDarkAreas(image) {
+function findDarkAreas(image, maxLevel) {
   // A 2 × 2 dilation also takes one pixel from the top and the left of each area.
-  const areas = filterImage(createThumbnail(image), (source, destination, track) =>
-    cv.dilate(source, destination, track(cv.Mat.ones(2, 2, cv.CV_8UC1)))
-  );
-  return findComponents(areas, MAX_BAND_LEVEL)
+  return findComponents(dilateImage(createThumbnail(image), 2), maxLevel)
     .map(({ left, top, right, bottom }) => ({
       left: Math.max(0, left - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
       top: Math.max(0, top - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
@@ -35,40 +44,77 @@ function findDarkAreas(image) {
     );
 }
 
-function listRows({ data, width }, bounds) {
+/** Returns the rows of pixels of a band, without the paper beside its rounded or notched ends. */
+function listRows({ data, width }, bounds, maxLevel) {
+  const isFill = (level) => level < maxLevel;
   return Array.from({ length: getHeight(bounds) }, (_, index) => {
     const offset = (bounds.top + index) * width + bounds.left;
-    return data.subarray(offset, offset + getWidth(bounds));
+    const row = data.subarray(offset, offset + getWidth(bounds));
+    const [first, last] = [row.findIndex(isFill), row.findLastIndex(isFill)];
+    return row.subarray(
+      first > 0 ? first + EDGE_WIDTH : 0,
+      last < row.length - 1 ? Math.max(0, last - EDGE_WIDTH) : row.length
+    );
   });
 }
 
 /** Returns the rows between the first and last solid one; bold text and pictures have none. */
-function trimToSolidRows(rows) {
-  const isSolid = (row) => calculateQuantile(row, MIN_EDGE_COVERAGE) < MAX_BAND_LEVEL;
+function trimToSolidRows(rows, minLength, maxLevel) {
+  const isSolid = (row) => {
+    let fillCount = 0;
+    for (const level of row) if (level < maxLevel) fillCount++;
+    return row.length >= minLength && fillCount > MIN_EDGE_COVERAGE * row.length;
+  };
   return rows.slice(rows.findIndex(isSolid), rows.findLastIndex(isSolid) + 1);
 }
 
 /** Returns the gray levels of a band's `fill` and of its `text`, or null when it has no text. */
 function measureBandLevels(rows) {
-  const samples = Buffer.concat(rows.filter((_, index) => index % THUMBNAIL_SCALE === 0));
-  const darkest = calculateQuantile(samples, MIN_TEXT_SHARE);
-  const fill = calculateMedian(samples);
-  const lightest = calculateQuantile(samples, 1 - MIN_TEXT_SHARE);
+  const samples = samplePixels({ data: Buffer.concat(rows) }, THUMBNAIL_SCALE + 1).sort();
+  const [darkest, fill, lightest] = [MIN_TEXT_SHARE, 0.5, 1 - MIN_TEXT_SHARE].map(
+    (fraction) => samples[Math.floor(fraction * samples.length)]
+  );
   const hasDarkText = fill - darkest > Math.max(MIN_TEXT_CONTRAST, (lightest - fill) / 2);
   if (hasDarkText) return { fill, text: darkest };
-  return lightest - fill >= MIN_TEXT_CONTRAST ? { fill, text: WHITE } : null;
+  return lightest - fill >= MIN_TEXT_CONTRAST ? { fill, text: lightest } : null;
+}
+
+/** Returns the `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
+function findBands(image, maxLevel) {
+  return findDarkAreas(image, maxLevel)
+    .map((bounds) =>
+      trimToSolidRows(listRows(image, bounds, maxLevel), MIN_ROW_SHARE * getWidth(bounds), maxLevel)
+    )
+    .filter(({ length }) => length >= MIN_BAND_HEIGHT)
+    .map((rows) => ({ rows, ...measureBandLevels(rows) }))
+    .filter(({ fill }) => fill !== undefined);
+}
+
+function repaintBand({ rows, fill, text }, paperLevel) {
+  const lookupTable = Uint8Array.from(
+    { length: WHITE + 1 },
+    (_, level) => paperLevel * Math.min(1, Math.max(0, (level - text) / (fill - text)))
+  );
+  for (const row of rows) row.set(row.map((level) => lookupTable[level]));
+}
+
+function hasLightStrokes({ rows, fill, text }) {
+  const threshold = (fill + text) / 2;
+  const countStrokes = (row) =>
+    countMatches(row, (level, index) => level > threshold && row[index - 1] <= threshold);
+  return text > fill && rows.some((row) => countStrokes(row) >= MIN_STROKE_COUNT);
 }
 
 /** Repaints banners, panels and table rows with a dark fill as dark text on white, in place. */
 export function invertDarkBands(image) {
-  const bands = findDarkAreas(image).map((bounds) => trimToSolidRows(listRows(image, bounds)));
-  for (const rows of bands.filter(({ length }) => length >= MIN_BAND_HEIGHT)) {
-    const levels = measureBandLevels(rows);
-    if (!levels) continue;
-    const lookupTable = Uint8ClampedArray.from(
-      { length: WHITE + 1 },
-      (_, level) => (WHITE * (level - levels.text)) / (levels.fill - levels.text)
-    );
-    for (const row of rows) row.set(row.map((level) => lookupTable[level]));
+  for (const band of findBands(image, MAX_BAND_LEVEL)) repaintBand(band, WHITE);
+}
+
+/** Repaints white text on a pale fill, which shadow removal would erase, as dark text. In place. */
+export function invertTintedBands(image) {
+  const paperLevel = calculateQuantile(samplePixels(image), PAPER_QUANTILE);
+  for (const band of findBands(image, MAX_TINT_RATIO * paperLevel)) {
+    if (band.fill > MIN_TINT_RATIO * paperLevel && hasLightStrokes(band))
+      repaintBand(band, paperLevel);
   }
 }

@@ -1,7 +1,11 @@
+import { invertTintedBands } from "./invertDarkBands.js";
 import { hasDarkGround, removeDarkGround } from "./removeDarkGround.js";
 import { removeShadow } from "./removeShadow.js";
 
-/** Returns dark print on a white ground. Banners stay dark until `invertDarkBands`. */
+/** Returns dark print on a white ground. Dark banners stay dark until `invertDarkBands`. */
 export function whitenGround(image) {
-  return hasDarkGround(image) ? removeDarkGround(image) : removeShadow(image);
+  if (hasDarkGround(image)) return removeDarkGround(image);
+  const copy = { ...image, data: Uint8Array.from(image.data) };
+  invertTintedBands(copy);
+  return removeShadow(copy);
 }

@@ -41,9 +41,9 @@ export const dilateImage = (image, kernelSize) =>
   applyMorphology(image, cv.MORPH_DILATE, kernelSize);
 
 /** Returns enough pixels, evenly spread, for a histogram of the image. */
-export function samplePixels({ data }) {
-  const samples = new Uint8Array(Math.ceil(data.length / SAMPLE_STEP));
-  for (let index = 0; index < samples.length; index++) samples[index] = data[index * SAMPLE_STEP];
+export function samplePixels({ data }, step = SAMPLE_STEP) {
+  const samples = new Uint8Array(Math.ceil(data.length / step));
+  for (let index = 0; index < samples.length; index++) samples[index] = data[index * step];
   return samples;
 }
 

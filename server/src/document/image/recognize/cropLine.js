@@ -1,8 +1,9 @@
 import { getCenterY, getHeight, getWidth, uniteBounds } from "../raster/bounds.js";
 import { calculateMedian, splitSequence } from "../../../collections.js";
 import { createWhiteImage } from "../raster/grayImage.js";
-import { classifyBullet } from "./classifyBullet.js";
-import { findSeparators, isEleven, isWaveDash } from "./punctuation.js";
+import { findSeparators } from "./punctuation.js";
+import { replaceMarks } from "./replaceMarks.js";
+import { measureStrokeWidth } from "./thinStrokes.js";
 
 /**
  * A stretch of a line that Tesseract reads in one call. A separator's `x` is in text heights.
@@ -10,6 +11,8 @@ import { findSeparators, isEleven, isWaveDash } from "./punctuation.js";
  */
 
 const INK_MARGIN = 2;
+// In type sizes.
+const DIGIT_HEIGHT = 0.72;
 const MIN_ENLARGED_TEXT_HEIGHT = 42;
 const MAX_OTHER_GLYPH_SHARE = 0.15;
 // In text heights. Narrowing wide gaps saves time, and joins full-width digits into one number.
@@ -17,7 +20,6 @@ const MAX_CROPPED_GAP = 0.35;
 const MIN_SPACE_WIDTH = 0.42;
 const MAX_PUNCTUATION_WIDTH = 0.42;
 const PUNCTUATION_BEARING = 0.7;
-const MIN_BULLETED_LINE_WIDTH = 2;
 const MIN_CHARACTER_SIZE = 0.35;
 const MAX_SMALL_GLYPH_HEIGHT = 0.74;
 const MIN_LARGE_DIGIT_HEIGHT = 0.82;
@@ -118,39 +120,27 @@ function cropPhrase(page, { glyphs, textHeight }) {
       x: (x - shifts[index]) / textHeight
     }))
   );
-  return { image, textHeight, separators };
+  return { image, textHeight, separators, strokeWidth: measureStrokeWidth(glyphs, textHeight) };
 }
 
 /**
  * Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between.
  */
-export function cropLine(page, line) {
+export function cropLine(page, line, characterSize = 0) {
   const glyphs = findGlyphs(line.components);
   const { textHeight, tops } = trackLine(line, glyphs);
-  const canHaveBullet = getWidth(line) > MIN_BULLETED_LINE_WIDTH * textHeight;
-  function classifyMark(index, startsPhrase) {
-    const { components } = glyphs[index];
-    if (components.length > 1) return null;
-    if (
-      [index - 1, index + 1].some((other) =>
-        isEleven(glyphs[index], glyphs[other], textHeight, page)
-      )
-    ) {
-      return "1";
-    }
-    if (isWaveDash(components[0], textHeight)) return "~";
-    return startsPhrase && canHaveBullet ? classifyBullet(components[0], textHeight, page) : null;
-  }
-
-  const tokens = glyphs.flatMap((glyph, index) => {
-    const followsSpace = index > 0 && isSpaceBetween(glyphs[index - 1], glyph, textHeight);
-    const text = classifyMark(index, index === 0 || followsSpace);
-    const token = text ? { text } : { ...glyph, lineTop: tops[index] };
+  // A line of digits is lower than its type size, and full-width digits stand far apart.
+  const typeSize = Math.min(Math.max(textHeight, characterSize), textHeight / DIGIT_HEIGHT);
+  const spacedGlyphs = glyphs.flatMap((glyph, index) => {
+    const token = { ...glyph, lineTop: tops[index] };
+    const followsSpace = index > 0 && isSpaceBetween(glyphs[index - 1], glyph, typeSize);
     return followsSpace ? [{ text: " " }, token] : [token];
   });
-  return splitSequence(tokens, (group, next) => group[0].text || next.text).flatMap((group) =>
-    group[0].text
-      ? group
-      : splitAtEnlargedDigits(group, textHeight).map((phrase) => cropPhrase(page, phrase))
-  );
+  const tokens = replaceMarks(spacedGlyphs, { line, textHeight, page });
+  return splitSequence(tokens, (group, next) => group[0].text || next.text).flatMap((glyphs) => {
+    const [first] = glyphs;
+    if (first.text) return glyphs;
+    if (first.isEnclosed) return cropPhrase(page, { glyphs, textHeight: getHeight(first) });
+    return splitAtEnlargedDigits(glyphs, textHeight).map((phrase) => cropPhrase(page, phrase));
+  });
 }

@@ -8,6 +8,10 @@ const ENTITIES = { "&lt;": "<", "&gt;": ">", "&amp;": "&", "&quot;": '"', "&#39;
 const TOKEN_PATTERN =
   /x_conf (-?[\d.]+)'>([^<]*)<|id='timestep[^>]*>(?:\s*<span[^>]*x_confs \d+'>([^<]*)<)?/g;
 
+/** NFKC alone would join ② to the number after it. */
+const decodeSymbol = (text) =>
+  (ENTITIES[text] ?? text).replace(/[①-⑳]/, "($&)").normalize("NFKC").trim();
+
 /**
  * Reads the symbols of hOCR written with `hocr_char_boxes=1` and `lstm_choice_mode=1`. Their boxes
  * can be off by several characters, so `x` comes from the timesteps at which the network fired.
@@ -27,7 +31,7 @@ export function parseSymbols(hocr) {
     const first = activeIndexes[0] ?? start;
     const last = activeIndexes.at(-1) ?? (symbols[index + 1]?.start ?? timestepIndex) - 1;
     return {
-      text: (ENTITIES[text] ?? text).normalize("NFKC").trim(),
+      text: decodeSymbol(text),
       x: ((first + last + 1) / 2) * TIMESTEP_WIDTH,
       confidence: Math.exp((Math.min(score, 100) - 100) / CONFIDENCE_SCALE)
     };

@@ -17,6 +17,11 @@ const MAX_DOT_OFFSET = 0.12;
 const MIN_BRIDGE_CONTRAST = 25;
 // Relative to the mark itself.
 const MIN_BAR_DENSITY = 0.75;
+const STEM_TOP = 0.45;
+const STEM_BOTTOM = 0.9;
+const MAX_ONE_WIDTH = 0.6;
+const MIN_FLAG_LENGTH = 0.1;
+const MAX_STEM_LEAN = 0.22;
 const MIN_SLASH_LEAN = 0.18;
 const MAX_SLASH_BEND = 0.07;
 const MAX_SLASH_WIDTH_VARIATION = 1.5;
@@ -86,6 +91,22 @@ export function isEleven(first, second, lineHeight, page) {
       MAX_BAR_OFFSET * lineHeight &&
     !areBridged(first, second, page)
   );
+}
+
+/** Poster fonts print 1 as a leaning stem with a short flag, which Tesseract reads as 7 or drops. */
+export function isFlaggedOne({ components }, lineHeight) {
+  const [component, ...others] = components;
+  const height = getHeight(component);
+  if (others.length > 0 || height < MIN_SLASH_HEIGHT * lineHeight) return false;
+  const stem = component.runs.filter(
+    ({ y }) => y > component.top + STEM_TOP * height && y < component.top + STEM_BOTTOM * height
+  );
+  if (stem.length < 2 || getWidth(component) > MAX_ONE_WIDTH * height) return false;
+  const lean = (getCenterX(stem[0]) - getCenterX(stem.at(-1))) / stem.length;
+  const hasFlag = stem[0].left - component.left > MIN_FLAG_LENGTH * height;
+  const hasFoot = component.runs.some(({ y, left }) => y > stem[0].y && left === component.left);
+  const isSingleStroke = stem.length === stem.at(-1).y - stem[0].y + 1;
+  return isSingleStroke && hasFlag && !hasFoot && lean >= 0 && lean < MAX_STEM_LEAN;
 }
 
 /** Returns the `{ text, x }` of each slash, colon or middle dot in a glyph. */

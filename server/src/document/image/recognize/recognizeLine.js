@@ -1,6 +1,7 @@
 import { calculateQuantile, calculateSum } from "../../../collections.js";
 import { isWide, removeDoubledSymbols, restoreSeparators } from "./repairSymbols.js";
 import { scalePhrase, SIDE_PADDING } from "./scalePhrase.js";
+import { thinStrokes } from "./thinStrokes.js";
 
 // Pixels. Time is proportional to the height; accuracy falls quickly below the first value.
 const FIRST_TEXT_HEIGHT = 27;
@@ -12,6 +13,9 @@ const DISAGREEMENT_PENALTY = 0.85;
 // In text heights. Spreadsheets condense text to fit a cell.
 const MAX_CONDENSED_PITCH = 0.88;
 const MIN_CONDENSED_PITCH = 0.6;
+// Word processors stretch headings.
+const MIN_EXPANDED_PITCH = 1.35;
+const MAX_EXPANDED_PITCH = 2;
 // Below the median, because each character that the first reading dropped widens a pitch.
 const PITCH_QUANTILE = 0.3;
 
@@ -25,7 +29,7 @@ async function readPhrase(phrase, readSymbols, { textHeight, pitch }) {
   return restoreSeparators(removeDoubledSymbols(symbols, pitch), phrase.separators);
 }
 
-/** Returns the width of a character of condensed text in text heights, and 1 for ordinary text. */
+/** Returns the width of a character of condensed or expanded text in text heights, and 1 for ordinary text. */
 function estimatePitch(symbols) {
   const pitches = symbols
     .slice(1)
@@ -33,6 +37,7 @@ function estimatePitch(symbols) {
       isWide(symbol) && isWide(symbols[index]) ? [symbol.x - symbols[index].x] : []
     );
   const pitch = pitches.length >= 2 ? calculateQuantile(pitches, PITCH_QUANTILE) : 1;
+  if (pitch > MIN_EXPANDED_PITCH) return Math.min(MAX_EXPANDED_PITCH, pitch);
   return pitch < MAX_CONDENSED_PITCH ? Math.max(MIN_CONDENSED_PITCH, pitch) : 1;
 }
 
@@ -42,7 +47,10 @@ function getMeanConfidence(symbols) {
 
 /** Reads a phrase, and once more at another scale when any of it has a low confidence. */
 async function recognizePhrase(phrase, readSymbols) {
-  const first = await readPhrase(phrase, readSymbols, { textHeight: FIRST_TEXT_HEIGHT, pitch: 1 });
+  const first = await readPhrase(thinStrokes(phrase), readSymbols, {
+    textHeight: FIRST_TEXT_HEIGHT,
+    pitch: 1
+  });
   const isAccepted =
     first.length > 0 && first.every(({ confidence }) => confidence >= MIN_ACCEPTED_CONFIDENCE);
   if (isAccepted || first.length > MAX_REREAD_LENGTH) return first;

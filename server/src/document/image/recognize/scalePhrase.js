@@ -1,3 +1,4 @@
+import { calculateQuantile } from "../../../collections.js";
 import { WHITE } from "../raster/grayImage.js";
 import { cv, filterImage } from "../raster/opencv.js";
 
@@ -8,7 +9,17 @@ const MIN_CUBIC_SCALE = 0.8;
 const SHARPEN_SIGMA = 1.2;
 const SHARPEN_AMOUNT = 1;
 const PAPER_LEVEL = 245;
+const INK_QUANTILE = 0.25;
 const MIN_CONTRAST = 40;
+
+/** The darkest pixel would leave most strokes of a grainy scan gray. */
+function measureInkLevel(matrix) {
+  const maxInkLevel = (cv.minMaxLoc(matrix).minVal + WHITE) / 2;
+  return calculateQuantile(
+    matrix.data.filter((level) => level <= maxInkLevel),
+    INK_QUANTILE
+  );
+}
 
 /** Returns a phrase's `image` as the network's input: scaled, sharpened and at full contrast. */
 export function scalePhrase(image, scaleX, scaleY) {
@@ -23,7 +34,7 @@ export function scalePhrase(image, scaleX, scaleY) {
     cv.GaussianBlur(scaled, blurred, new cv.Size(0, 0), SHARPEN_SIGMA);
     cv.addWeighted(scaled, 1 + SHARPEN_AMOUNT, blurred, -SHARPEN_AMOUNT, 0, scaled);
 
-    const inkLevel = Math.min(cv.minMaxLoc(scaled).minVal, PAPER_LEVEL - MIN_CONTRAST);
+    const inkLevel = Math.min(measureInkLevel(scaled), PAPER_LEVEL - MIN_CONTRAST);
     const gain = WHITE / (PAPER_LEVEL - inkLevel);
     scaled.convertTo(scaled, -1, gain, -gain * inkLevel);
 
