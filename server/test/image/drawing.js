@@ -37,6 +37,15 @@ export function drawRectangle(x, y, width, height, color) {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}"/>`;
 }
 
+/** Draws a table of 8 rows from (100, 100) to (900, 500), with a label and a title in each. */
+export function drawSchedule() {
+  const rows = Array.from({ length: 8 }, (_, index) => {
+    const y = 100 + index * 50;
+    return drawPath(`M100 ${y}h800v50h-800z`) + drawText(130, y + 13, 1) + drawText(220, y + 13, 6);
+  });
+  return rows.join("") + drawPath("M200 100V500");
+}
+
 function renderShapes(shapes, width, height) {
   const content = [drawRectangle(0, 0, width, height, "white"), ...shapes].join("");
   return sharp(

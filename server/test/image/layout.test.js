@@ -117,6 +117,24 @@ describe("lines", () => {
     expect(lines.map(({ left }) => left)).toEqual(Array(10).fill(90));
   });
 
+  test("leaves the corners of a rounded frame out of its line", async () => {
+    const frame = drawPath("M110 88H370a24 24 0 0 1 0 48H110a24 24 0 0 1 0 -48");
+
+    const { lines } = await findLayoutOf([frame, drawText(104, 100, 10)]);
+
+    expect(describeLines(lines)).toEqual([[104, 100, 380]]);
+  });
+
+  test("keeps a line that the pieces of a picture reach", async () => {
+    const pieces = [40, 80, 160].map((size, index) =>
+      drawRectangle(390 + index * 50, 112 - size / 2, 44, size, "black")
+    );
+
+    const { lines } = await findLayoutOf([drawText(100, 100, 10), ...pieces]);
+
+    expect(describeLines(lines)).toContainEqual([100, 100, 376]);
+  });
+
   test("drops furigana", async () => {
     const { lines } = await findLayoutOf([
       drawText(100, 86, 4, { size: 12 }),

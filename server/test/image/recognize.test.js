@@ -7,6 +7,7 @@ import {
   removeDoubledSymbols,
   restoreSeparators
 } from "../../src/document/image/recognize/repairSymbols.js";
+import { thinStrokes } from "../../src/document/image/recognize/thinStrokes.js";
 import { createImage, drawPath, drawRectangle, drawText, findInk } from "./drawing.js";
 
 const createSymbol = (text, x, confidence = 0.95) => ({ text, x, confidence });
@@ -42,6 +43,33 @@ describe("cropping", () => {
     expect(describeParts(parts)).toEqual(["1", "1", "phrase"]);
   });
 
+  test("does not read the sides of a 日 with faint bars as 11", async () => {
+    const bars = [102, 111, 120].map((y) => drawRectangle(100, y, 19, 2, "#ccc"));
+    const sides = [100, 116].map((x) => drawRectangle(x, 102, 3, 20, "black"));
+
+    const parts = await cropShapes([...bars, ...sides, drawText(128, 100, 2)]);
+
+    expect(describeParts(parts)).toEqual(["phrase"]);
+  });
+
+  test("reads a circled character apart, in brackets", async () => {
+    const ring = `<circle cx="112" cy="112" r="11.5" fill="none" stroke="black" stroke-width="1.5"/>`;
+
+    const parts = await cropShapes([
+      ring,
+      drawText(106, 106, 1, { size: 12 }),
+      drawText(128, 100, 3)
+    ]);
+
+    expect(describeParts(parts)).toEqual(["(", "phrase", ")", "phrase"]);
+  });
+
+  test("does not take a heavy 1 for a bullet", async () => {
+    const one = `<path d="M105 100h6v20h5v4h-16v-4h5z"/>`;
+
+    expect(describeParts(await cropShapes([one, drawText(120, 100, 4)]))).toEqual(["phrase"]);
+  });
+
   test("leaves a straight dash to the recognizer", async () => {
     const parts = await cropShapes([
       drawText(100, 100, 2),
@@ -54,6 +82,13 @@ describe("cropping", () => {
 
   test.each([
     ["●", `<path d="M112 101l11 11l-11 11l-11 -11z"/>`],
+    ["●", `<path d="M112 100l9 12l-9 12l-9 -12z"/>`],
+    [
+      "○",
+      drawPath(
+        "M112 101l2.6 8.4h8.4l-6.8 5.2l2.6 8.4l-6.8 -5.2l-6.8 5.2l2.6 -8.4l-6.8 -5.2h8.4z"
+      ).replace('"2"', '"1.5"')
+    ],
     ["○", `<circle cx="112" cy="112" r="10" fill="none" stroke="black" stroke-width="2"/>`],
     ["□", drawPath("M102 102h20v20h-20z")]
   ])("tells the bullet %s by its shape", async (expected, bullet) => {
@@ -123,6 +158,15 @@ describe("symbol repair", () => {
 
     expect(joinSymbols(restoreSeparators(symbols, [{ text: separator, x }]))).toBe(expected);
   });
+});
+
+test("thins the strokes of heavy display type", () => {
+  const image = createWhiteImage(40, 50);
+  image.data.fill(0, 20 * 40, 30 * 40);
+
+  const thinned = thinStrokes({ image, excessWeight: 3 });
+
+  expect(findInk(thinned.image).map(({ top, bottom }) => bottom - top)).toEqual([7]);
 });
 
 describe("second reading", () => {

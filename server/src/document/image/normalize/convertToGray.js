@@ -2,8 +2,8 @@ import { calculateSum, findMaximum } from "../../../collections.js";
 
 const LUMA_WEIGHTS = [0.3, 0.59, 0.11];
 const CHANNELS = [0, 1, 2];
-// In bytes: every 37th pixel is compared with the one 3 pixels to its right, about a stroke away.
-const SAMPLE_STEP = 37 * CHANNELS.length;
+// In bytes: every 101st pixel is compared with the one 3 pixels to its right, about a stroke away.
+const SAMPLE_STEP = 101 * CHANNELS.length;
 const STROKE_OFFSET = 3 * CHANNELS.length;
 const WEIGHT_BIT_COUNT = 4;
 
@@ -34,7 +34,7 @@ function chooseWeights(rgb) {
   );
   const scale = 2 ** WEIGHT_BIT_COUNT / calculateSum(weights, Number);
   const [red, , blue] = weights.map((weight) => Math.round(weight * scale));
-  return [red, 2 ** WEIGHT_BIT_COUNT - red - blue, blue];
+  return Int32Array.of(red, 2 ** WEIGHT_BIT_COUNT - red - blue, blue);
 }
 
 /** Returns the gray levels that best separate print from ground: magenta and green share a luma. */

@@ -11,7 +11,7 @@ import {
 
 const MIN_BAND_HEIGHT = 20;
 // A heavy 田 or 口 is also a dark rectangle with light marks in it.
-const MIN_BAND_ASPECT_RATIO = 3.2;
+const MIN_BAND_ASPECT_RATIO = 3.4;
 const MIN_PANEL_WIDTH = 400;
 const MAX_BAND_LEVEL = 178;
 // Relative to the paper.
@@ -27,14 +27,14 @@ const MIN_TEXT_CONTRAST = 40;
 // Light that falls into a shadow crosses a row of pixels once or twice, and text many times.
 const MIN_STROKE_COUNT = 6;
 
-/** Returns the inner bounds of the dark areas that are thicker than any rule or body text. */
+/** Returns the dark areas that are thicker than any rule or text, less their top and bottom edges. */
 function findDarkAreas(image, maxLevel) {
   // A 2 × 2 dilation also takes one pixel from the top and the left of each area.
   return findComponents(dilateImage(createThumbnail(image), 2), maxLevel)
     .map(({ left, top, right, bottom }) => ({
-      left: Math.max(0, left - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
+      left: Math.max(0, left - 1) * THUMBNAIL_SCALE,
       top: Math.max(0, top - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
-      right: Math.min(image.width, right * THUMBNAIL_SCALE) - EDGE_WIDTH,
+      right: Math.min(image.width, right * THUMBNAIL_SCALE),
       bottom: Math.min(image.height, bottom * THUMBNAIL_SCALE) - EDGE_WIDTH
     }))
     .filter(
@@ -44,17 +44,14 @@ function findDarkAreas(image, maxLevel) {
     );
 }
 
-/** Returns the rows of pixels of a band, without the paper beside its rounded or notched ends. */
+/** Returns the rows of pixels of a band, between its left and right edges, which may be rounded. */
 function listRows({ data, width }, bounds, maxLevel) {
   const isFill = (level) => level < maxLevel;
   return Array.from({ length: getHeight(bounds) }, (_, index) => {
     const offset = (bounds.top + index) * width + bounds.left;
     const row = data.subarray(offset, offset + getWidth(bounds));
-    const [first, last] = [row.findIndex(isFill), row.findLastIndex(isFill)];
-    return row.subarray(
-      first > 0 ? first + EDGE_WIDTH : 0,
-      last < row.length - 1 ? Math.max(0, last - EDGE_WIDTH) : row.length
-    );
+    const end = Math.max(0, row.findLastIndex(isFill) + 1 - EDGE_WIDTH);
+    return row.subarray(row.findIndex(isFill) + EDGE_WIDTH, end);
   });
 }
 

@@ -5,7 +5,7 @@ import { removeShadow } from "./removeShadow.js";
 /** Returns dark print on a white ground. Dark banners stay dark until `invertDarkBands`. */
 export function whitenGround(image) {
   if (hasDarkGround(image)) return removeDarkGround(image);
-  const copy = { ...image, data: Uint8Array.from(image.data) };
+  const copy = { ...image, data: new Uint8Array(image.data) };
   invertTintedBands(copy);
   return removeShadow(copy);
 }

@@ -3,11 +3,15 @@ import { calculateMedian, splitSequence } from "../../../collections.js";
 import { createWhiteImage } from "../raster/grayImage.js";
 import { findSeparators } from "./punctuation.js";
 import { replaceMarks } from "./replaceMarks.js";
-import { measureStrokeWidth } from "./thinStrokes.js";
+import { measureExcessWeight } from "./thinStrokes.js";
 
 /**
  * A stretch of a line that Tesseract reads in one call. A separator's `x` is in text heights.
- * @typedef {{ image: object, textHeight: number, separators: { text: string, x: number }[] }} Phrase
+ * @typedef {object} Phrase
+ * @property {import("../raster/grayImage.js").GrayImage} image
+ * @property {number} textHeight
+ * @property {{ text: string, x: number }[]} separators
+ * @property {number} excessWeight See thinStrokes.js.
  */
 
 const INK_MARGIN = 2;
@@ -120,7 +124,7 @@ function cropPhrase(page, { glyphs, textHeight }) {
       x: (x - shifts[index]) / textHeight
     }))
   );
-  return { image, textHeight, separators, strokeWidth: measureStrokeWidth(glyphs, textHeight) };
+  return { image, textHeight, separators, excessWeight: measureExcessWeight(glyphs, textHeight) };
 }
 
 /**

@@ -2,7 +2,7 @@ import { calculateQuantile, findMaximum } from "../../../collections.js";
 import { getCenterX, getSize, getWidth, uniteBounds } from "../raster/bounds.js";
 import { classifyBullet, isRing } from "./classifyBullet.js";
 import { isEleven, isFlaggedOne, isWaveDash } from "./punctuation.js";
-import { isHeavyType, measureStrokeWidth } from "./thinStrokes.js";
+import { measureExcessWeight } from "./thinStrokes.js";
 
 // In text heights.
 const MIN_BULLETED_LINE_WIDTH = 2;
@@ -38,7 +38,7 @@ export function replaceMarks(tokens, { line, textHeight, page }) {
   const canHaveBullet = getWidth(line) > MIN_BULLETED_LINE_WIDTH * textHeight;
   const inkLevel = measureInkLevel(line, page);
   const glyphs = tokens.filter(({ text }) => !text);
-  const isHeavy = isHeavyType({ textHeight, strokeWidth: measureStrokeWidth(glyphs, textHeight) });
+  const isHeavy = measureExcessWeight(glyphs, textHeight) > 0;
   function classifyMark(glyph, previousToken) {
     const [component, ...others] = glyph.components;
     if (others.length > 0) return null;

@@ -10,21 +10,18 @@ const ORDINARY_STROKE_WIDTH = 0.11;
 // Brackets and the circle of ピ are thin already, and must not vanish.
 const MAX_THINNING = 0.06;
 
-/** In text heights. Most runs cross a stroke; the few that lie along one do not move the median. */
-export function measureStrokeWidth(glyphs, textHeight) {
-  const runs = glyphs.flatMap(({ components }) =>
-    components.flatMap((component) => component.runs)
-  );
-  return calculateMedian(runs.map(getWidth)) / textHeight;
+/** Returns the pixels by which the strokes of heavy display type are too wide, or 0. */
+export function measureExcessWeight(glyphs, textHeight) {
+  if (textHeight < MIN_TEXT_HEIGHT) return 0;
+  // Most runs cross a stroke; the few that lie along one do not move the median.
+  const runs = glyphs.flatMap(({ components }) => components.flatMap(({ runs }) => runs));
+  const strokeWidth = calculateMedian(runs.map(getWidth)) / textHeight;
+  if (strokeWidth < MIN_HEAVY_STROKE_WIDTH) return 0;
+  return Math.round(Math.min(MAX_THINNING, strokeWidth - ORDINARY_STROKE_WIDTH) * textHeight);
 }
-
-export const isHeavyType = ({ textHeight, strokeWidth }) =>
-  textHeight >= MIN_TEXT_HEIGHT && strokeWidth >= MIN_HEAVY_STROKE_WIDTH;
 
 /** Thins heavy display type, which Tesseract was not trained on. Other phrases are returned as is. */
 export function thinStrokes(phrase) {
-  if (!isHeavyType(phrase)) return phrase;
-  const { image, textHeight, strokeWidth } = phrase;
-  const thinning = Math.min(MAX_THINNING, strokeWidth - ORDINARY_STROKE_WIDTH);
-  return { ...phrase, image: dilateImage(image, Math.round(thinning * textHeight) + 1) };
+  const { image, excessWeight } = phrase;
+  return excessWeight > 0 ? { ...phrase, image: dilateImage(image, excessWeight + 1) } : phrase;
 }
