@@ -33,24 +33,64 @@ const VERSION_1_RECORDS = {
   ]
 };
 
-test("opens and searches a version 1 database", async () => {
+const VERSION_2_RECORDS = {
+  children: [{ name: "はな", className: "うさぎ組", classSchoolYear: 2027 }],
+  scans: [
+    { title: "園だより", isPinned: true, quarterTurnCounts: [1], text: "5月12日 遠足" },
+    { title: "台風", pagePaths: [], text: "警報の日は休園です" },
+    { status: "draft", batchIndex: 0, pdfPath: expect.stringMatching(/\.pdf$/) }
+  ],
+  events: [
+    {
+      title: "遠足",
+      originScanId: "scan-1",
+      dismissalTime: "13:30",
+      advanceReminderDayCount: 3,
+      reading: { pageIndex: 0, title: "遠定", items: ["水筒"] },
+      items: [{ label: "水筒", isPacked: true }]
+    }
+  ],
+  weeklyItems: [{ childId: "child-1", label: "上履き", weekdays: [1, 4] }],
+  pauses: [{ name: "夏休み", startDate: "2027-07-21", endDate: "2027-08-31" }],
+  oneOffItems: [{ date: "2027-05-11", label: "牛乳パック" }],
+  packedMarks: [{ date: "2027-05-11", itemId: "one-off-1" }]
+};
+
+async function openDatabaseFixture(version) {
   const deviceServices = await createTestServices();
   const connection = await deviceServices.openDatabase();
-  await connection.execAsync(new TextDecoder().decode(readFixture("database-v1.sql")));
+  await connection.execAsync(new TextDecoder().decode(readFixture(`database-v${version}.sql`)));
+  return (await restartApp(deviceServices)).database;
+}
 
-  const { database } = await restartApp(deviceServices);
-
-  expect(await readAllRecords(database)).toMatchObject(VERSION_1_RECORDS);
-  const search = { query: "弁当", today: "2027-05-10", limit: 10 };
-  expect(await searchEvents(database, search)).toHaveLength(1);
-});
-
-test("restores a version 1 backup", async () => {
+async function restoreBackupFixture(version) {
   const services = await startTestApp();
-  services.backupFiles.setPickedBytes(readFixture("backup-v1.zip"));
-
+  services.backupFiles.setPickedBytes(readFixture(`backup-v${version}.zip`));
   await restoreBackup(services, await pickBackup(services));
+  return services;
+}
 
-  expect(await readAllRecords(services.database)).toMatchObject(VERSION_1_RECORDS);
-  expect(services.settings.get().reminderTime).toBe("20:30");
+describe.each([
+  [1, VERSION_1_RECORDS, { reminderTime: "20:30" }],
+  [2, VERSION_2_RECORDS, { reminderTime: "20:30", morningReminderTime: "06:45" }]
+])("version %i", (version, expectedRecords, expectedSettings) => {
+  test("of the database opens whole", async () => {
+    const database = await openDatabaseFixture(version);
+
+    expect(await readAllRecords(database)).toMatchObject(expectedRecords);
+  });
+
+  test("of the database can be searched", async () => {
+    const database = await openDatabaseFixture(version);
+
+    const search = { query: "水筒", today: "2027-05-10", limit: 10 };
+    expect(await searchEvents(database, search)).toHaveLength(1);
+  });
+
+  test("of the backup restores whole", async () => {
+    const { database, settings } = await restoreBackupFixture(version);
+
+    expect(await readAllRecords(database)).toMatchObject(expectedRecords);
+    expect(settings.get()).toMatchObject(expectedSettings);
+  });
 });

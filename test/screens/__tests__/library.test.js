@@ -53,6 +53,14 @@ describe("the library", () => {
     ]);
   });
 
+  test("shows a sheet's events", async () => {
+    await openApp("/sheets", RECORDS);
+
+    await pressButtons(/予定1件/);
+
+    expect(listEventRows()).toEqual([expect.stringContaining("5月12日(水)、遠足")]);
+  });
+
   test("filters by child", async () => {
     await openApp("/sheets", RECORDS);
 
