@@ -80,10 +80,6 @@ export function deleteEvents(services, ids, { shouldRemoveEntries = false } = {}
   return deleteWithEntries(services, deleteRows, shouldRemoveEntries);
 }
 
-export function deleteEvent(services, id, options) {
-  return deleteEvents(services, [id], options);
-}
-
 /**
  * Keeps rain dates whose items are needed although the outing was held. Each becomes an ordinary
  * event that is named after its first item, such as お弁当の日.

@@ -22,6 +22,10 @@ export async function getEntryReference(database, id) {
   return reference ?? null;
 }
 
+export function listLinkedReferences(database) {
+  return selectEntryReferences(database, "calendar_event_id IS NOT NULL", []);
+}
+
 export async function updateCalendarLink(transaction, id, link) {
   await transaction.run(
     `UPDATE events SET calendar_event_id = ?, calendar_id = ?, is_calendar_outdated = ?

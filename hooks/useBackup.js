@@ -2,12 +2,11 @@ import { format } from "date-fns/format";
 import { BackupError } from "../actions/backup/backupError";
 import { createBackup, saveBackup } from "../actions/backup/createBackup";
 import { pickBackup } from "../actions/backup/pickBackup";
-import { restoreBackup } from "../actions/backup/restoreBackup";
+import { countDroppedEntries, restoreBackup } from "../actions/backup/restoreBackup";
 import { useDialogs } from "../contexts/DialogContext";
 import { useEventsView } from "../contexts/EventsViewContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useShowSnackbar } from "../contexts/SnackbarContext";
-import { countEvents } from "../database/events";
 import { returnToTab } from "./navigation";
 import { useDeletionDialogs } from "./useDeletionDialogs";
 import { useTask } from "./useTask";
@@ -54,8 +53,11 @@ export function useBackup({ onRestored = () => returnToTab("/") } = {}) {
       answers: [{ label: "復元する" }]
     });
     if (!isConfirmed) return;
-    const { exportedCount } = await countEvents(services.database);
-    const shouldRemoveEntries = await askAboutEntries(exportedCount);
+    const droppedCount = await countDroppedEntries(services, picked);
+    const shouldRemoveEntries = await askAboutEntries(
+      droppedCount,
+      `バックアップにない予定が${droppedCount}件、カレンダーに書き出してあります。`
+    );
     if (shouldRemoveEntries === undefined) return;
 
     const result = await showProgress("復元しています", (onProgress) =>

@@ -6,11 +6,14 @@ export function useDeletionDialogs() {
   const { askQuestion, showAlert } = useDialogs();
   const showSnackbar = useShowSnackbar();
 
-  async function askAboutEntries(exportedCount) {
+  async function askAboutEntries(
+    exportedCount,
+    message = `書き出し済みの予定が${exportedCount}件あります。`
+  ) {
     if (exportedCount === 0) return false;
     return askQuestion({
       title: "カレンダーからも削除しますか？",
-      message: `書き出し済みの予定が${exportedCount}件あります。`,
+      message,
       answers: [
         { label: "カレンダーには残す", value: false },
         { label: "カレンダーからも削除する", variant: "danger" }

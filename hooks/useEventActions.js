@@ -1,6 +1,8 @@
-import { deleteEvent } from "../actions/events";
+import { deleteEvents } from "../actions/events";
 import { useClock } from "../contexts/ClockContext";
+import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
+import { listRainDates } from "../database/rainDates";
 import { formatDate } from "../utils/dates";
 import { goBack } from "./navigation";
 import { useCalendarExport, useExportTask } from "./useCalendarExport";
@@ -14,10 +16,11 @@ export function useEventActions(event, eventForm) {
   const { hasEdits, getValidInput, saveForm, saveAndReset, leaveScreen } = eventForm;
   const services = useServices();
   const { today } = useClock();
+  const { askQuestion } = useDialogs();
   const reportSave = useSaveFeedback();
   const askAndPostpone = usePostponement();
   const { askForExportOptions, exportOneEvent } = useCalendarExport();
-  const { confirmDeletion, reportDeletion } = useDeletionDialogs();
+  const { askAboutEntries, reportDeletion } = useDeletionDialogs();
 
   /** Resolves with whether `save`, a function of the form, has saved the event. */
   async function saveAndReport(save) {
@@ -44,14 +47,36 @@ export function useEventActions(event, eventForm) {
     if (edits !== null && (await askAndPostpone(event, edits))) leaveScreen(goBack);
   }, "延期できませんでした");
 
+  /** Resolves with the events to delete, which may include the rain dates, or with undefined. */
+  async function askWhatToDelete() {
+    const rainDates = await listRainDates(services.database, event);
+    const rainDateText = rainDates.map(({ date }) => formatDate(date, today)).join("・");
+    const answers =
+      rainDates.length > 0
+        ? [
+            {
+              label: `予備日（${rainDateText}）も削除する`,
+              value: [event, ...rainDates],
+              variant: "danger"
+            },
+            { label: "この予定だけ削除する", value: [event], variant: "danger" }
+          ]
+        : [{ label: "削除する", value: [event], variant: "danger" }];
+    const message = `${formatDate(event.date, today)} ${event.title}`;
+    return askQuestion({ title: "この予定を削除しますか？", message, answers });
+  }
+
   const [deleteAndClose] = useTask(async () => {
-    const choice = await confirmDeletion({
-      title: "この予定を削除しますか？",
-      message: `${formatDate(event.date, today)} ${event.title}`,
-      exportedCount: event.calendarEventId ? 1 : 0
-    });
-    if (!choice) return;
-    reportDeletion("予定を削除しました", await deleteEvent(services, event.id, choice));
+    const events = await askWhatToDelete();
+    if (!events) return;
+    const exportedCount = events.filter(({ calendarEventId }) => calendarEventId).length;
+    const shouldRemoveEntries = await askAboutEntries(exportedCount);
+    if (shouldRemoveEntries === undefined) return;
+    const ids = events.map(({ id }) => id);
+    reportDeletion(
+      "予定を削除しました",
+      await deleteEvents(services, ids, { shouldRemoveEntries })
+    );
     leaveScreen(goBack);
   }, "削除できませんでした");
 

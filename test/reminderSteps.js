@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 
 import { deleteChild, saveChild } from "../actions/children";
 import { deleteAllData } from "../actions/deleteAllData";
-import { deleteEvent, saveEvent, setDeadlineSubmitted } from "../actions/events";
+import { deleteEvents, saveEvent, setDeadlineSubmitted } from "../actions/events";
 import { changeDeadlineAdvance, syncReminders } from "../actions/reminders";
 import {
   addOneOffItems,
@@ -67,7 +67,7 @@ const EVENT_STEPS = {
   editEvent: createRecordStep("events", (services, { id }, values, records) =>
     saveEvent(services, { ...buildEventInput(values, records), id })
   ),
-  deleteEvent: createRecordStep("events", (services, { id }) => deleteEvent(services, id)),
+  deleteEvent: createRecordStep("events", (services, { id }) => deleteEvents(services, [id])),
   submitDeadline: createRecordStep("events", (services, { id }, { flag }) =>
     setDeadlineSubmitted(services, id, flag)
   ),

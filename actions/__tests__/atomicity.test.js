@@ -16,7 +16,7 @@ import { addToBatch, removePage } from "../batch";
 import { exportEvent } from "../calendar";
 import { deleteChild, saveChild } from "../children";
 import { deleteAllData } from "../deleteAllData";
-import { deleteEvent, postponeEvent, saveEvent } from "../events";
+import { deleteEvents, postponeEvent, saveEvent } from "../events";
 import { registerCandidates } from "../registerCandidates";
 import { deleteScan } from "../scans";
 
@@ -34,7 +34,7 @@ const DELETE_EVERYTHING = { shouldDeleteEvents: true, shouldRemoveEntries: true 
 const ACTIONS = {
   saveEvent: (services) => saveEvent(services, { ...event, date: "2027-05-13", items: [] }),
   postponeEvent: (services) => postponeEvent(services, event.id, rainDate.date),
-  deleteEvent: (services) => deleteEvent(services, event.id, DELETE_EVERYTHING),
+  deleteEvent: (services) => deleteEvents(services, [event.id], DELETE_EVERYTHING),
   saveChild: (services) => saveChild(services, { ...child, name: "そら" }),
   deleteChild: (services) => deleteChild(services, child.id),
   addToBatch: (services) =>

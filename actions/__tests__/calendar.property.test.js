@@ -11,7 +11,7 @@ import { restoreBackup } from "../backup/restoreBackup";
 import { exportEvents, prepareExport } from "../calendar";
 import { refreshOutdatedEntries } from "../calendarEntries";
 import { saveChild } from "../children";
-import { deleteEvent, postponeEvent, saveEvent } from "../events";
+import { deleteEvents, postponeEvent, saveEvent } from "../events";
 
 setUpActionTests();
 
@@ -38,7 +38,7 @@ const STEPS = {
   async deleteEvent({ services, keptIds }, event, { flag: shouldRemoveEntries }) {
     // An event that awaits relinking is not known to be exported, so the parent is not asked.
     if (!shouldRemoveEntries || !event.calendarId) keptIds.add(event.id);
-    await deleteEvent(services, event.id, { shouldRemoveEntries });
+    await deleteEvents(services, [event.id], { shouldRemoveEntries });
   },
   renameChild: ({ services }, _, { flag }) =>
     saveChild(services, { ...child, name: flag ? "そら" : "はな" }),

@@ -9,7 +9,7 @@ import {
 import { createChild, createEvent } from "../../test/factories";
 import { exportEvent, exportEvents } from "../calendar";
 import { deleteChild, saveChild } from "../children";
-import { deleteEvent, saveEvent } from "../events";
+import { deleteEvents, saveEvent } from "../events";
 
 setUpActionTests();
 
@@ -239,7 +239,7 @@ describe("deleting an exported event", () => {
   ])("with shouldRemoveEntries %s leaves %j", async (shouldRemoveEntries, expected) => {
     const services = await startWithExportedEvent();
 
-    await deleteEvent(services, event.id, { shouldRemoveEntries });
+    await deleteEvents(services, [event.id], { shouldRemoveEntries });
 
     expect(await describeEntries(services)).toEqual(expected);
   });
@@ -248,7 +248,7 @@ describe("deleting an exported event", () => {
     const services = await startWithExportedEvent();
     services.calendar.setFailing(true);
 
-    const result = await deleteEvent(services, event.id, { shouldRemoveEntries: true });
+    const result = await deleteEvents(services, [event.id], { shouldRemoveEntries: true });
 
     expect(result).toEqual({ failedEntryCount: 1 });
   });

@@ -7,7 +7,7 @@ import { restoreBackup } from "../backup/restoreBackup";
 import { exportEvent } from "../calendar";
 import { relinkRestoredEvents } from "../calendarEntries";
 import { deleteAllData } from "../deleteAllData";
-import { deleteEvent, saveEvent } from "../events";
+import { deleteEvents, saveEvent } from "../events";
 
 setUpActionTests();
 
@@ -63,7 +63,7 @@ test("an identical entry that the partner made outlives the event", async () => 
   const partnerEntryId = await services.calendar.createEntry("family", UNMARKED_ENTRY);
   await exportEvent(services, event.id);
 
-  await deleteEvent(services, event.id, { shouldRemoveEntries: true });
+  await deleteEvents(services, [event.id], { shouldRemoveEntries: true });
 
   expect(services.calendar.getEntries()).toMatchObject([{ id: partnerEntryId }]);
 });

@@ -2,7 +2,7 @@ import { getEvent } from "../../database/events";
 import { describeEntries, restartApp, setUpActionTests } from "../../test/coreHelpers";
 import { createTestServices } from "../../test/createTestServices";
 import { readFixture } from "../../test/readFixture";
-import { deleteEvent, saveEvent } from "../events";
+import { deleteEvents, saveEvent } from "../events";
 
 setUpActionTests();
 
@@ -75,7 +75,7 @@ test("an unmarked entry is recognized only once", async () => {
   const services = await upgradeApp(UNMARKED_ENTRY);
   await services.calendar.updateEntry("entry-1", UNMARKED_ENTRY);
 
-  await deleteEvent(services, EVENT_ID, { shouldRemoveEntries: true });
+  await deleteEvents(services, [EVENT_ID], { shouldRemoveEntries: true });
 
   expect(services.calendar.getEntries()).toMatchObject([UNMARKED_ENTRY]);
 });

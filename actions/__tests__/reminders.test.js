@@ -9,7 +9,7 @@ import {
 import { createChild, createEvent, createEventInput } from "../../test/factories";
 import { addDaysToDate } from "../../utils/dates";
 import { saveChild } from "../children";
-import { deleteEvent, saveEvent, setDeadlineSubmitted } from "../events";
+import { deleteEvents, saveEvent, setDeadlineSubmitted } from "../events";
 import {
   changeDeadlineAdvance,
   requestNotificationPermission,
@@ -61,7 +61,7 @@ test("cancels the reminder of a deleted event", async () => {
   const event = createEvent();
   const services = await startTestApp({ events: [event] });
 
-  await deleteEvent(services, event.id);
+  await deleteEvents(services, [event.id]);
 
   expect(await describeReminders(services)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { deleteAllRecords, writeAllRecords } from "../../database/allData";
+import { listLinkedReferences } from "../../database/calendarLinks";
 import { NO_CALENDAR_LINK } from "../../utils/eventChanges";
 import { logError } from "../../utils/logError";
 import { deleteWithEntries, relinkRestoredEvents } from "../calendarEntries";
@@ -25,6 +26,16 @@ function toRecords(manifest, pathsByName) {
   };
 }
 
+function excludeRestoredEvents(entryReferences, manifest) {
+  const restoredIds = new Set(manifest.events.map((event) => event.id));
+  return entryReferences.filter(({ eventId }) => !restoredIds.has(eventId));
+}
+
+/** Counts the exported events that restoring `picked` would delete. */
+export async function countDroppedEntries({ database }, picked) {
+  return excludeRestoredEvents(await listLinkedReferences(database), picked.manifest).length;
+}
+
 /** Photos get new paths, so the current data is untouched until the one transaction commits. */
 async function replaceData(services, picked, { onProgress, shouldRemoveEntries }) {
   const { photos, settings } = services;
@@ -37,7 +48,7 @@ async function replaceData(services, picked, { onProgress, shouldRemoveEntries }
     await writeAllRecords(transaction, toRecords(manifest, pathsByName));
     // Settings are stored outside SQLite. Writing them last lets a failure roll back the rows.
     await settings.update(manifest.settings);
-    return entryReferences;
+    return excludeRestoredEvents(entryReferences, manifest);
   }
 
   try {
@@ -60,7 +71,7 @@ async function replaceData(services, picked, { onProgress, shouldRemoveEntries }
 
 /**
  * Replaces all data with the result of pickBackup, or rejects and changes nothing.
- * `shouldRemoveEntries` removes the calendar entries of the events that are replaced.
+ * `shouldRemoveEntries` removes the calendar entries of the events that the backup lacks.
  */
 export async function restoreBackup(services, picked, options = {}) {
   const result = await services.enqueuePhotoTask(() => replaceData(services, picked, options));

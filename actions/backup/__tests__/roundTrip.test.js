@@ -72,7 +72,9 @@ test("brings every record and photo to a new phone", async () => {
 test("brings weekly items, pauses, one-off items and their packed marks to a new phone", async () => {
   const routine = {
     weeklyItems: [{ id: "weekly", childId: child.id, label: "上履き", weekdays: [1] }],
-    pauses: [{ id: "pause", childId: null, name: "夏休み", startDate: "2027-07-21", endDate: "2027-08-31" }],
+    pauses: [
+      { id: "pause", childId: null, name: "夏休み", startDate: "2027-07-21", endDate: "2027-08-31" }
+    ],
     oneOffItems: [{ id: "one-off", childId: child.id, date: "2027-05-11", label: "牛乳パック" }],
     packedMarks: [{ date: "2027-05-11", itemId: "one-off" }]
   };
@@ -98,7 +100,10 @@ test("brings an unread PDF to a new phone", async () => {
   const scans = [createScan({ pagePaths: [], pdfPath, status: "draft" })];
   await insertRecords(oldPhone.database, { scans });
 
-  const { database, photos } = await restoreBytes(await startTestApp(), await createBackupBytes(oldPhone));
+  const { database, photos } = await restoreBytes(
+    await startTestApp(),
+    await createBackupBytes(oldPhone)
+  );
 
   const [scan] = (await readAllRecords(database)).scans;
   expect(await photos.readBytes(scan.pdfPath)).toEqual(Uint8Array.of(37, 80, 68, 70));
@@ -166,6 +171,14 @@ test("replaces the current rows, photos, filter and, on request, calendar entrie
   expect(await services.photos.list()).toEqual([]);
   expect(services.settings.get().eventFilter).toBe("all");
   expect(await describeEntries(services)).toEqual([]);
+});
+
+test("keeps the calendar entries of the events that the backup holds", async () => {
+  const services = await startOldPhone();
+
+  await restoreBytes(services, await createBackupBytes(services), { shouldRemoveEntries: true });
+
+  expect(await describeEntries(services)).toEqual([`2027-05-14 ${deadline.title}`]);
 });
 
 test("restores a backup that another tool has compressed and added files to", async () => {

@@ -53,7 +53,7 @@ export const EVENT_FORM_STATES = [
   { name: "event-delete", steps: [press("予定を削除")], text: "この予定を削除しますか？" },
   {
     name: "event-delete-entry",
-    steps: [press("削除する")],
+    steps: [press("この予定だけ削除する")],
     text: "カレンダーからも削除しますか？"
   },
   {
@@ -79,7 +79,7 @@ export const EVENT_FORM_STATES = [
   },
   {
     name: "event-deleted-entry-kept",
-    steps: [press("閉じる", "予定を削除", "削除する", "カレンダーからも削除する")],
+    steps: [press("閉じる", "予定を削除", "この予定だけ削除する", "カレンダーからも削除する")],
     text: "1件は削除できませんでした"
   },
 

@@ -15,6 +15,17 @@ async function describeStoredEvents(device) {
   return (await listStoredEvents(device)).map(({ date, title }) => `${date} ${title}`);
 }
 
+test.each([
+  ["予備日（5月19日(水)）も削除する", []],
+  ["この予定だけ削除する", ["2027-05-19 遠足"]]
+])("deleting an outing with %s leaves %j", async (answer, expectedEvents) => {
+  const device = await openApp("/event/trip", { events: [TRIP, RAIN_DATE] });
+
+  await pressButtons("予定を削除", answer);
+
+  expect(await describeStoredEvents(device)).toEqual(expectedEvents);
+});
+
 describe("延期する", () => {
   function openTrip(otherEvents, deviceOptions) {
     const events = [TRIP, ...otherEvents];
