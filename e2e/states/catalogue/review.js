@@ -42,8 +42,8 @@ const PAST_CANDIDATES = [
 ];
 
 const MERGED_CANDIDATES = [
-  createCandidate("2027-06-25", "保育参観", { items: ["スリッパ"] }),
-  createCandidate("2027-06-25", "持ち物", { items: ["名札"] })
+  createCandidate("2027-05-26", "保育参観", { items: ["スリッパ"] }),
+  createCandidate("2027-05-26", "持ち物", { items: ["名札"] })
 ];
 
 const LONG_NAME = "じゅげむじゅげむごこうのすりきれかいじゃ";
@@ -191,6 +191,11 @@ export const REVIEW_STATES = [
     steps: [press(/件を削除する$/)],
     text: "「いもほり」をどうしますか？"
   },
+  {
+    name: "events-updated",
+    steps: [press("更新する", "日付を変更する")],
+    text: "2件を更新、1件を削除しました"
+  },
 
   {
     name: "review-whose",
@@ -202,6 +207,11 @@ export const REVIEW_STATES = [
     name: "review-merged",
     steps: [selectControl("radio", "はな"), fillField("タイトル", "保育参観")],
     text: "1件にまとめます"
+  },
+  {
+    name: "review-past-date",
+    steps: [press(/^日付、/, "2027年5月3日", "決定")],
+    text: "すでに過ぎた日付です"
   },
 
   {

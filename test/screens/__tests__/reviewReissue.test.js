@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { createCandidate, createEvent } from "../../factories";
 import { createMayDays, createScannedEvent } from "../../reviewHelpers";
-import { setUpScreenTests } from "../app";
+import { restartApp, setUpScreenTests } from "../app";
 import { listEntries, listReminders, listStoredEvents } from "../device";
 import {
   getButton,
@@ -16,6 +16,7 @@ import {
   selectTab,
   typeText
 } from "../interactions";
+import { DRAFT, SHEET } from "../records";
 
 setUpScreenTests();
 
@@ -162,6 +163,18 @@ describe("a cancelled event", () => {
     expect(screen.getByText("おたよりに中止と書かれています")).toBeOnTheScreen();
     expect(getButton("予定を選んでください")).toBeDisabled();
   });
+});
+
+test("deleting a reissued sheet with its events keeps those of the original", async () => {
+  const event = createScannedEvent({}, { scanId: "sheet" });
+  const candidates = [{ items: ["帽子"] }, { title: "参観", date: "2027-05-20" }];
+  const device = await openReview(candidates, { scans: [SHEET, DRAFT], events: [event] });
+  await pressButtons("1件を登録する", "更新する");
+  await restartApp(device, "/sheets/draft");
+
+  await pressButtons("おたよりを削除", "予定も削除する");
+
+  expect(await listStoredEvents(device)).toMatchObject([{ title: "遠足" }]);
 });
 
 describe("a second photo of one sheet", () => {
