@@ -61,7 +61,10 @@ export function describeSentence(mention, context) {
 /** A row may be only a name and its deadline: "出欠票(6/9までに提出)". */
 function proposeLeadingName({ statement, start }) {
   const [name] = parseRow(statement.text.slice(0, start).replace(/\([^()]*$/, "")).titles;
-  const isLeading = name && !statement.label && statement.mentions[0].start === start;
+  const isLeading =
+    name &&
+    (!statement.label || statement.label.name === "items") &&
+    statement.mentions[0].start === start;
   return isLeading
     ? [
         {

@@ -17,13 +17,23 @@ const CONFIRMING_FEATURES = [
 ];
 const DOUBTFUL_FEATURES = ["bareSuffix", "illegible", "unknownAction"];
 const OWN_OBJECT_SOURCES = ["dueObject", "requestedItems"];
+// "ロケットを飛ばそう"
+const SLOGAN = /を.*う$/;
 const MIN_ITEM_LEGIBLE_SHARE = 0.6;
 
 /** Words that are only in the right position are often not the name of the event. */
-function isConfirmed({ features }, { label }) {
+function isConfirmed({ name, features, passage }, { label, type, previous, section }) {
   const hasFeature = (names) => features.some((feature) => names.includes(feature));
-  const headsField = label !== null && hasFeature(["heading", "sheetTitle"]);
-  return !hasFeature(DOUBTFUL_FEATURES) && (headsField || hasFeature(CONFIRMING_FEATURES));
+  const isUnderHeading =
+    type === "line" &&
+    previous?.type === "heading" &&
+    passage === section.heading &&
+    !hasFeature(["plainHeading"]);
+  const headsField = isUnderHeading || (label !== null && hasFeature(["heading", "sheetTitle"]));
+  return (
+    !hasFeature(DOUBTFUL_FEATURES) &&
+    ((headsField && !SLOGAN.test(name)) || hasFeature(CONFIRMING_FEATURES))
+  );
 }
 
 function isRival(other, best) {

@@ -38,6 +38,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
 // The text beside an issue date: "発行", "第3号", "桜小学校"
 const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
+const TIMESTAMP = /[配送]信|^\d\d?:\d\d$/;
 const MAX_ISSUE_TEXT_SIZE = 2;
 // Days from the scan date. A sheet can be dated a little ahead.
 const MAX_DAYS_AHEAD = { alone: 7, inMasthead: 45 };
@@ -69,10 +70,10 @@ function parseIssue(block, scanDate) {
   const label = parseLabel(block.text);
   if (label) return label.name === "issueDate" ? { printedDate, date } : null;
   const otherText = trimSymbols(removeDates(block.text));
-  const isEvent =
-    isEventName(otherText) || (containsStartTime(otherText) && !/[配送]信/.test(otherText));
-  if (isEvent || NOT_AN_ISSUE.test(otherText) || block.textSize > MAX_ISSUE_TEXT_SIZE) return null;
   const daysAhead = differenceInCalendarDays(date, scanDate);
+  const isTimestamp = daysAhead <= 0 && TIMESTAMP.test(otherText);
+  const isEvent = isEventName(otherText) || (containsStartTime(otherText) && !isTimestamp);
+  if (isEvent || NOT_AN_ISSUE.test(otherText) || block.textSize > MAX_ISSUE_TEXT_SIZE) return null;
   const isInMasthead = MASTHEAD_TEXT.test(otherText) && !otherText.endsWith("にて");
   const maxDaysAhead = printedDate.weekday === null ? MAX_DAYS_AHEAD.alone : 0;
   return daysAhead <= (isInMasthead ? MAX_DAYS_AHEAD.inMasthead : maxDaysAhead)

@@ -4,7 +4,8 @@ import { trimSymbols, LIST_MARK, maskSpans } from "../japanese/sentences.js";
 const QUALIFIER_START = /[(【[][^()【】[\]]*$|(?:予備日|[雨荒]天|再?順延|延期日)[^ ]{0,8} ?$/;
 const QUALIFIER_END = /^[^()【】[\]§]{0,10}[)】\]]|^(?:[にへ](?:延期|順延))?/;
 // Text just after a date that is not part of its title: "まで)", "から"
-const DATE_SUFFIX = /^(?:〜|から|より|までに?|迄|[にへ](?:変更|延期))?/;
+const DATE_SUFFIX =
+  /^(?:〜|から|より|までに?|迄|[にへ](?:変更|延期)|は(?:いよいよ|(?=[^ぁ-んー])))?/;
 const MIN_TITLE_LENGTH = 2;
 
 function getQualifierSpan({ start, end, before, after }) {

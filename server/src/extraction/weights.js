@@ -90,6 +90,7 @@ export const DATE_WEIGHTS = {
   reference: -70, // "6/14以降", "6/1現在"
   asUsual: -45, // "21日は通常どおり登校"
   fallback: -35, // "忘れた場合は9日に提出"
+  formerPlan: -30, // "6/9に予定していた面談ですが"
   farAhead: -40, // A sentence about last spring, which the year rule would move to next spring
   duration: -70, // "1日3回"
   anyWeek: -100, // "月曜日 朝会", under a heading that names no week

@@ -38,7 +38,7 @@ const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[
 const LEADING_WEEKDAY = /^.[〜・](?=[月火水木金土日]$)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
 // "9日から16日に変更" is no range.
-const CHANGE = /^[にへ](?:変更|延期)/;
+const CHANGE = /^[にへ](?:変更|繰り?[上下]|延期)/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|又は) ?)$/;
 
 // A bullet or a number may precede the date that starts a row.

@@ -83,3 +83,17 @@ describe("other dates", () => {
     expect(listOtherDates(...lines)).toEqual([]);
   });
 });
+
+test("reads から and へ as a change of date, and not as a range", () => {
+  const [candidate] = readPlainText("発表会は6月1日(火)から6月15日(火)へ繰り下げます。").candidates;
+
+  expect(candidate).toMatchObject({ date: "2027-06-15", title: "発表会", warnings: [] });
+});
+
+test("does not check a date that was only planned", () => {
+  const [candidate] = readPlainText(
+    "6月9日(水)に予定していた個人面談ですが、出張が入りました。"
+  ).candidates;
+
+  expect(candidate.confidence).toBeLessThan(0.7);
+});

@@ -115,3 +115,27 @@ test("offers the other names of an event as suggestions", () => {
     { title: "町たんけん", titleSuggestions: ["秋を見つけよう"] }
   ]);
 });
+
+test("ends a list of items at a dismissal time", () => {
+  expect(
+    readCandidates("6月9日(水) 終業式", "持ち物:連絡帳、筆箱 下校 11:40ごろ")[0].items
+  ).toEqual(["連絡帳", "筆箱"]);
+});
+
+test("continues a list of check boxes after a remark", () => {
+  const lines = [
+    "6月9日(水) おとまり会",
+    "持ち物",
+    "□パジャマ",
+    "※名前を書いてください。",
+    "□コップ"
+  ];
+
+  expect(readCandidates(...lines)[0].items).toEqual(["パジャマ", "コップ"]);
+});
+
+test("reads a form with its deadline in a field", () => {
+  expect(
+    readNotice("遠足のお知らせ", "日時 6月9日(水)", "提出物 健康調査票 6月1日(火)締切")
+  ).toEqual(["06-01 健康調査票の提出 [健康調査票]", "06-09 遠足"]);
+});

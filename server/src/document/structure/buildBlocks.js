@@ -1,7 +1,7 @@
 import { calculateMedian, countMatches, splitSequence } from "../../collections.js";
 import { isDateOnly } from "../../japanese/dates.js";
 import { applyRule, joinPassages, joinRow } from "../passages.js";
-import { groupByRow, sharesRow } from "./boxes.js";
+import { getBottom, getRight, groupByRow, sharesRow } from "./boxes.js";
 import { classifyParagraphs } from "./headings.js";
 import { joinWrappedLines } from "./paragraphs.js";
 import { sortInReadingOrder } from "./readingOrder.js";
@@ -13,9 +13,22 @@ const MAX_CELL_COUNT = 2000;
 const MIN_DAY_LIST_LENGTH = 3;
 const EMPTY_PASSAGE = { text: "", confidences: [], boundingBox: null, isLayoutUncertain: false };
 
+/** Two headings on one row, with no text between them, head columns that were not separated. */
+function flagAdjacentHeading(block, index, blocks) {
+  const previous = blocks[index - 1];
+  const isAdjacent =
+    block.type === "heading" &&
+    previous?.type === "heading" &&
+    block.box.x > getRight(previous.box) &&
+    block.box.y < getBottom(previous.box);
+  return isAdjacent ? { ...block, isLayoutUncertain: true } : block;
+}
+
 /** Turns whole lines, and any tables among them, into blocks. They are already in reading order. */
 export function buildTextBlocks(lines, bodyLineHeight = 1) {
-  return classifyParagraphs(joinWrappedLines(lines), bodyLineHeight);
+  return classifyParagraphs(joinWrappedLines(lines, bodyLineHeight), bodyLineHeight).map(
+    flagAdjacentHeading
+  );
 }
 
 function isDayList({ lines }) {

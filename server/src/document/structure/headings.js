@@ -18,6 +18,8 @@ import { isDirectlyBelow } from "./boxes.js";
 
 /** From this multiple of the body text's height, a line is in display type. */
 export const DISPLAY_TEXT_SIZE = 1.25;
+/** From this multiple, it is a poster's title. */
+export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])./u;
 // "●材料を集めています", above its article
 const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
@@ -25,7 +27,7 @@ const SESSION_ROW = /^第?\d回目? \d/;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
 const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}$/u;
 // Pieces of pictures are read as symbols and stray letters.
-const WORD = /[ぁ-ヶ一-龠][ぁ-ヶー一-龠]|[A-Z]{3}/;
+const WORD = /[ァ-ヶ一-龠][ぁ-ヶー一-龠]|[ぁ-ん][ァ-ヶ一-龠]|[ぁ-ん]{4}|よてい|[A-Z]{3}/;
 // The start of "【遠足】6月9日に行きます" and "☆遠足について 6月9日に行きます"
 const RUN_IN_HEADING =
   /^(?:【[^】]{2,20}】|\W?\d{1,2}月の.{0,4}(?:予定|行事)\W?(?= )|[^、。 \d]{2,20}について(?=[ :・\d])|[◆■●○◎★☆][^、。 \d:]{2,14}[ :](?=.*。))[ :・]*(?=.{6})/;

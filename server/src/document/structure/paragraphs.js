@@ -1,16 +1,19 @@
 import { splitSequence } from "../../collections.js";
 import { findDates, startsWithDate } from "../../japanese/dates.js";
-import { isHeadingText } from "../../japanese/headings.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import { canBeHeading, isHeadingText } from "../../japanese/headings.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { maskWords } from "../../japanese/nounPhrases.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
 import { joinPassages, normalizeSpelling } from "../passages.js";
 import { getRight, isDirectlyBelow } from "./boxes.js";
+import { POSTER_TEXT_SIZE } from "./headings.js";
 
 // Distances are in line heights.
 const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 
+const MAX_TITLE_ENDING_LENGTH = 4;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}\. )/;
 const UNOPENED_BRACKET = /^[^(]*\)/;
@@ -65,14 +68,29 @@ function wrapsInto(lines, nextLine) {
   return PARTICLE.test(maskedText) && !isListRow(line.text);
 }
 
-function continuesParagraph(group, block) {
+/** A poster breaks its title before the kind of event: "夏の星空", and then "観察会". */
+function wrapsTitle(line, nextLine, bodyLineHeight) {
+  return (
+    Math.min(line.lineHeight, nextLine.lineHeight) >= POSTER_TEXT_SIZE * bodyLineHeight &&
+    isDirectlyBelow(line, nextLine) &&
+    nextLine.text.length <= MAX_TITLE_ENDING_LENGTH &&
+    isEventName(nextLine.text) &&
+    canBeHeading(line.text)
+  );
+}
+
+function continuesParagraph(group, block, bodyLineHeight) {
   const hasTable = [group[0], block].some(({ type }) => type === "table");
-  return !hasTable && group.length < MAX_PARAGRAPH_LINE_COUNT && wrapsInto(group, block);
+  if (hasTable || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
+  return wrapsInto(group, block) || wrapsTitle(group.at(-1), block, bodyLineHeight);
 }
 
 /** Joins the wrapped lines among `blocks`, which are in reading order. Tables pass through. */
-export function joinWrappedLines(blocks) {
-  const groups = splitSequence(blocks, (group, block) => !continuesParagraph(group, block));
+export function joinWrappedLines(blocks, bodyLineHeight) {
+  const groups = splitSequence(
+    blocks,
+    (group, block) => !continuesParagraph(group, block, bodyLineHeight)
+  );
   // A line break can split a date, so the joined text is normalized again.
   return groups.map((group) =>
     group.length === 1 ? group[0] : normalizeSpelling(joinPassages(group, ""))

@@ -88,6 +88,9 @@ export function listColumnHints(printedRows) {
 export function continuesRow(left, right, columnHints) {
   const { laterFields, sentences, dates } = columnHints;
   if (isSentence(left.text)) return false;
+  // The same field twice is in two columns.
+  const rightLabel = parseLabel(right.text);
+  if (rightLabel && rightLabel.name === parseLabel(left.text)?.name) return false;
   const gap = getGapInLineHeights(left, right);
   if (containsDate(left.text) && containsDate(right.text)) {
     return gap <= MAX_FIELD_GAP && (left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text));

@@ -48,7 +48,7 @@ const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
 const REPLACED =
-  /^に?予定(?:され|し)て(?:い|おりまし)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替)/;
+  /^に?予定(?:され|し)て(?:い|おりまし)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替|繰り?[上下])/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
   /^(?![にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|取りやめ|(?:行い|実施し|開催し)ません)/;
@@ -77,6 +77,8 @@ const WEEK_HEADING = /[今来]週/;
 const BIRTH = /^(?:(?:まで)?[ にの]?(?:間に)?(?:生|う)まれ|生(?![\p{L}]))/u;
 // "忘れた場合は9日に提出"
 const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
+// "15時にお約束していた面談ですが"
+const FORMER_PLAN = /^[^、。§]{0,10}(?:予定|お約束)(?:され|し)て(?:い|おりまし)た/;
 // "21日は通常どおり登校"
 const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
@@ -90,14 +92,14 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   if (labelName === "deadline" || (DEADLINE_BEFORE.test(before) && statement.type === "sentence"))
     return "deadline";
   if (DEADLINE_TOPIC.test(before)) return "deadline";
-  if (statement.type === "sentence")
+  if (statement.type === "sentence" || labelName === "items")
     return DEADLINE_AFTER.test(after) && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
     return "deadline";
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
 }
 
-function listDoubts({ before, after, rest, statement, role, days }, printedDay) {
+function listDoubts({ before, after, rest, statement, role, days, isCancelled }, printedDay) {
   const { type, section, page, label } = statement;
   const isInSentence = type === "sentence";
   const isBare = isInSentence && !printedDay.date.isRelative && isBareDay(printedDay.date);
@@ -125,6 +127,7 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
       label?.name === "issueDate" ||
       role === "periodEnd",
     asUsual: AS_USUAL.test(after),
+    formerPlan: !isCancelled && FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
     duration: (isBare && isDuration) || MEASURE.test(before),
     anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),

@@ -8,7 +8,7 @@ import { listOwnItems } from "./listOwnItems.js";
 
 // Makes a time in a sentence the start of the event: "9時に集合", "9時から"
 const STARTING_TIME =
-  /集合|集ま|開始|開[演会]|出発|出ます|から|より|〜|登[園校]|お越し|お願い|始ま/;
+  /集合|集ま|開始|開[演会式]|スタート|分に.{2,6}へ|出発|出ます|から|より|〜|登[園校]|お越し|お願い|始ま/;
 const OTHER_TIME = /場合|電話|連絡|問い?合|TEL|平日|開館/i;
 const PAYMENT_DAY = /集金|振替日|口座|引き?落|納入|支払|[代費料]の/;
 const NOTE_LABELS = ["location", "rainDate"];

@@ -19,7 +19,7 @@ const DEADLINE_ACTIONS = [
 // Every event has such a form, so the title needs the event's name too.
 const GENERIC_FORM = /^(?:(?:参加)?申し?込み?(?:書|用紙|票)|出欠|参加の可否|アンケート)/;
 // These say nothing about what is due.
-const PAYMENT_OBJECT = /^(?:(?:申し?込み?用|注文)?封筒|用紙|代金|お金)/;
+const PAYMENT_OBJECT = /^(?:(?:申し?込み?用?|注文)?(?:封筒|袋)|用紙|代金|お金|残金|容器)/;
 
 // A heading that says what the things to bring are for: "図工の材料"
 const PURPOSE = /材料|準備|用意|集金|学習/;

@@ -1,4 +1,4 @@
-import { DISPLAY_TEXT_SIZE } from "../../document/structure/headings.js";
+import { DISPLAY_TEXT_SIZE, POSTER_TEXT_SIZE } from "../../document/structure/headings.js";
 import { containsEventName, isEventName } from "../../japanese/eventNames.js";
 import {
   getHeadingTopic,
@@ -19,8 +19,7 @@ const SUBJECT_MARKER =
 const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
 // The end of "参観の日程"
 const ASPECT = /の?(?:日程|日時|詳細|当日)$|(?<=[診査会式観練])の日$/;
-// Relative to the body text.
-const POSTER_TEXT_SIZE = 2;
+
 const RESCHEDULING = /あらためて|改めて|延期|変更|振り?替|前倒|ずら|新しい日|新たな日/;
 
 function listPhrases(statement, isSelected) {
@@ -70,7 +69,9 @@ export function createContextProposer() {
     const [announcement] = listPhrases(
       statement,
       (name, tail) =>
-        HELD.test(tail) || hasTopicSuffix(name) || (EXISTS.test(tail) && isEventName(name))
+        HELD.test(tail) ||
+        (hasTopicSuffix(name) && !tail.startsWith("で")) ||
+        (EXISTS.test(tail) && isEventName(name))
     );
     if (announcement && statement.mentions.length === 0)
       announcements.set(statement.page, announcement);
@@ -136,7 +137,8 @@ export function createContextProposer() {
         (isAnnouncedHere || label) && announcement,
         {
           announcement: true,
-          announcedField: isAnnouncedHere && label?.name === "date",
+          announcedField:
+            isAnnouncedHere && label?.name === "date" && !isEventName(topic ?? sheetTopic ?? ""),
           alreadyUsed: alreadyUsed && !isAnnouncedHere
         }
       ],

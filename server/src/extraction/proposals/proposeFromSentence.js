@@ -63,7 +63,8 @@ function listNearPhrases({ phrases }, { start }) {
 function findAction(phrase, tail, isBeforeDate) {
   const [clause, action] = tail.match(ACTION) ?? [];
   if (!action || (isBeforeDate && !clause.includes("§"))) return undefined;
-  const isRedundant = isEventName(phrase.text) && !MILESTONE.test(action);
+  const isRedundant =
+    isEventName(phrase.text) && !MILESTONE.test(action) && !DAILY_SERVICE.test(phrase.text);
   // 集金はありません and 変更はありません call nothing off.
   const isIdle = action === "ありません" && !DAILY_SERVICE.test(phrase.text);
   return !isRedundant && !isIdle ? (ACTION_NOUNS[action] ?? action) : undefined;
@@ -87,6 +88,7 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const isAgent = tail.startsWith("が") && !HELD_WITHOUT_OBJECT.test(maskedText.slice(end));
   const isSubject =
     (SUBJECT.test(tail) && !isAgent) || (tail.startsWith("、") && isEventName(phrase.text));
+  const name = phrase.text.replace(AMOUNT, "");
   const action = findAction(phrase, tail, isBefore);
   // Only the strongest tie counts.
   const [tie] = listFeatures({
@@ -100,8 +102,8 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const otherClause =
     (!isInClause && tie !== "subject") || introducesNextDate || isInReason || followsOtherDate;
   return {
-    name: phrase.text,
-    title: action ? phrase.text.replace(AMOUNT, "") + action : phrase.text,
+    name,
+    title: name + (action ?? ""),
     isModified: modifiedByDate,
     features: listFeatures({
       sentence: true,

@@ -12,6 +12,7 @@ import {
 import { combinePatterns } from "../../japanese/patterns.js";
 import { LOCATION, parseRow } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
+
 import { ITEM_WORDS, findWords } from "../../japanese/words.js";
 import { listFeatures } from "../weights.js";
 
@@ -44,13 +45,13 @@ export const SUBMIT_REQUEST = VERBS.submit;
 const CONJUNCTION = /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|、(?:および|または))$/;
 // What marks a list as the object or the topic of a verb: "を", "のご用意"
 const OBJECT_MARKER =
-  /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが]|、(?=お?忘れ)|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|あると|いる))/;
+  /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが]|、(?=お?忘れ)|(?<topic>(?:について)?は)|の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|お願いし|あると|いる))/;
 const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
 // "体操服で登校", "封筒に300円を入れて", "申込書にご記入のうえ提出", "リボンなどの飾りを"
 const WORN = /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い)/;
 const REPLY_FORM = /^(?:で|にて)[おご]?(?:知らせ|申|回答|連絡)/;
 const CONTAINER =
-  /^に、?[^を、]{0,14}を(?:入れ|書[いき]|[添そ]え)|^に(?:必要事項を)?ご?(?:記入|記名|押印)|^など(?![をはがも、])[^、。]{0,20}を|^(?:、(?:あと|それから|そして)|、?の?(?:ほか|他)に)[^。]{0,30}(?:を|が必要)/;
+  /^に、?[^を、]{0,14}を(?:入れ|書[いき]|[添そ]え)|^に(?:必要事項を)?ご?(?:記入|記名|押印|署名|サイン)|^など(?![をはがも、])[^、。]{0,20}を|^(?:、(?:あと|それから|そして)|、?の?(?:ほか|他)に)[^。]{0,30}(?:を|が必要)/;
 // Only after a known item: "リュックに入れて", "うちわ、先日お配りしたチケットを"
 const KNOWN_CONTAINER =
   /^に入れ|^と(?:、|ともに|あわせ|合わせ|一緒に)|^[、とや][^、。を]{2,20}(?:を|でお願)/;
@@ -59,24 +60,24 @@ const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイ�
 const CLAUSE_END = /を|[人方]は|場合|ま(?:す|せん|した)/;
 // Each matches the text after the verb.
 const BARE_REQUEST = /^[^を§]{0,24}(?:持たせ|ご持参|お持ちくだ|持ってき)/;
-const NEGATION = /^.{0,7}?(?:ないで|ません|なくて|不要|必要は|ず[、に]|遠慮)/;
+const NEGATION = /^.{0,7}?(?:ないで|(?<!かまい|構い)ません|なくて|不要|必要は|ず[、に]|遠慮)/;
 const PAST_TENSE = /^.{0,5}(?:ました|ありがと)/;
 // "用意します", "入れてあります": the school does it.
 const SUPPLIED = /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^あり/;
 const NEGATED_ITEM =
   /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|必要(?:あり|ござい)ません)/;
 const STATED_ITEMS =
-  /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?$/;
+  /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/;
 const STANDING_REQUEST = /毎[日週朝]|のある日|いつも(?!より|の)|日頃/;
 export const NOT_A_THING = combinePatterns([
-  /^(?:ご|御)[一-龠]{2}$|(?:協力|理解|確認|連絡|注意|配慮|記名|記入|事項|内容|いただき|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
+  /^(?:ご|御)[一-龠]{2}$|(?:予定|都合上|サイン|署名|[校園]の(?:もの|物)|協力|理解|確認|連絡|注意|配慮|記名|記入|事項|内容|いただき|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
   /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もの|物|また|なお|さて|ほか|他|その他|あと|必ず|各自|毎回|すべて|全て|それ|これ|どちら|いずれ|給食|子ども|児童|園児|担任)$/
 ]);
 // The verb stem before a comma: "記入し、"
-const VERB_STEM = /[一-龠][しきりいみびえ]$/;
+const VERB_STEM = /[一-龠](?:[しきりいみびえ]|か?く)$/;
 const PAYMENT =
-  /集金|集め|持たせ|持参|お持ち(?!帰|の)|持って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|渡し|届け|未納/;
-const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|無料/;
+  /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|渡し|届け|未納/;
+const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 
@@ -111,8 +112,8 @@ function findRequest(maskedText, { start, end, isKnown }) {
 
   const isTopic = marker?.groups.topic !== undefined;
   const reaches = ({ index }) => {
-    const between = tail.slice(marker?.[0].length, index).replace("ありましたら", "");
-    if (marker?.[0] === "が" && !/^(?:あれば|あり|.{0,3}$)/.test(tail.slice(1, index)))
+    const between = tail.slice(marker?.[0].length, index).replace(/ありましたら|ある[方人]は/, "");
+    if (marker?.[0] === "が" && !/^(?:あれば|あり|ある[方人]|.{0,3}$)/.test(tail.slice(1, index)))
       return false;
     return isContainer || !(isTopic ? /を/ : CLAUSE_END).test(between);
   };
@@ -216,7 +217,7 @@ function proposeFromLine({ maskedText, previous, paragraph }) {
 }
 
 function proposeStatedItems(statement) {
-  const { type, label, text } = statement;
+  const { type, label, text, maskedText } = statement;
   if (type === "heading") return [];
   // "持ち物(水筒、帽子)に変更はありません"
   const [, list = ""] = text.match(/持ち物[^()]{0,10}\(([^()]+)\)/) ?? [];
@@ -224,7 +225,8 @@ function proposeStatedItems(statement) {
     ? createProposals(parseItemList(list), ["itemsField"])
     : [];
   if (type === "sentence") return [...proposeFromSentence(statement), ...bracketedItems];
-  if (label?.name === "items") return createProposals(parseItemList(text), ["itemsField"]);
+  if (label?.name === "items")
+    return createProposals(parseItemList(maskedText.replace(/§+[^、 ]*|¤/g, " ")), ["itemsField"]);
   return label && !/その他|備考/.test(label.word) ? [] : proposeFromLine(statement);
 }
 

@@ -19,7 +19,7 @@ const MAX_NOISE_LENGTH = 2;
 const MIN_LEGIBLE_SHARE = 0.8;
 const GENERIC_NAME = combinePatterns([
   // Times, and the frame of a letter
-  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日?|再来週|\d+日間|この日|その日|日)$/,
+  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日?|再来週|\d+日間|\d学期|新年|残金|代金|この日|その日|日)$/,
   /(?:予定|よてい|日程|生まれ|現在|発行|号|通信|ごう|だより|こと|もの|場合|お知らせ|お願い|詳細|内容|機会|都合|関係|影響|予報|状況)$/,
   // Verbal nouns and pronouns that need an object
   /^(?:[ご御].{2}|実施|開催|変更|延期|中止|参加|出席|利用|使用|用意|準備|持参|提出|返却|配[布付]|回収|開始|終了|再開|受付|連絡|確認|集合|出発|解散|登[校園]|下校|活動|学習|授業|指導|行事|必要|持ち物|申し?込み?|[会式]|[こそあど][れちの]ら?|なお|また|さて|No.*)$/,
@@ -70,7 +70,7 @@ function listWordingFeatures({ name, features, passage, isMade }, baseName) {
     tooShort:
       baseName.length <= MAX_NOISE_LENGTH &&
       !eventName &&
-      features.includes("row") &&
+      (features.includes("row") || features.includes("heading")) &&
       passage.confidences.some((confidence) => confidence < CERTAIN_CONFIDENCE),
     tooLong: baseName.length > (isPhrase ? MAX_PHRASE_LENGTH : MAX_TITLE_LENGTH),
     staffOnly: STAFF_ONLY.test(name)

@@ -39,6 +39,7 @@ function continuesField(block, { label, text, maskedText, paragraph }) {
 /** Returns the label whose value `block` continues after the statement `previous`, or null. */
 export function findContinuedLabel(block, previous) {
   if (!previous || parseLabel(block.text)) return null;
+  if (block.text.startsWith("□") && isItemList(block.text)) return ITEMS_LABEL;
   if (previous.label) return continuesField(block, previous) ? previous.label : null;
   const isList =
     (getBullet(block.text) && !isProse(block.text) && !containsDate(block.text)) ||

@@ -2,6 +2,7 @@ import { calculateMedian, countMatches } from "../../collections.js";
 import { sharesRow } from "../../document/structure/boxes.js";
 import { DAY_HEADER } from "../../japanese/tableHeaders.js";
 import { isWeekday } from "../../japanese/weekdays.js";
+import { EVENT_WORDS } from "../../japanese/words.js";
 import { groupCells, parseMonthCell, readDay } from "./dayCell.js";
 
 const MIN_DAY_COUNT = 2;
@@ -17,12 +18,13 @@ const WORD = /\p{L}{2}/u;
 // Text after a day that is no title: "(予備日", "まで", "10:00"
 const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
-/** A day cell holds a day and at most a qualifier. With a title, it is a dated line. */
+/** A day cell holds a day and at most a qualifier or a caption under it. With a title, it is a dated line. */
 function isDayCell(cell) {
   const reading = readDay(cell);
-  return (
-    reading !== null && (!WORD.test(reading.remainder) || DATE_QUALIFIER.test(reading.remainder))
-  );
+  if (reading === null) return false;
+  const { remainder } = reading;
+  const isCaption = cell.rows[1]?.text === remainder && EVENT_WORDS.has(remainder);
+  return !WORD.test(remainder) || DATE_QUALIFIER.test(remainder) || isCaption;
 }
 
 /** Returns the narrow cell to the right of a day when it holds a weekday. */

@@ -1,10 +1,11 @@
 import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
 import { containsDate } from "../../japanese/dates.js";
 import { parseMonthHeading } from "../../japanese/headings.js";
+import { isLabelOnly } from "../../japanese/labels.js";
 import { alignDays } from "../dates/alignDays.js";
 import { readCalendarGrid } from "./calendarGrid.js";
 import { createDayBlocks } from "./createDayBlocks.js";
-import { parseMonthCell } from "./dayCell.js";
+import { groupCells, parseMonthCell } from "./dayCell.js";
 import { readDayTable } from "./dayTable.js";
 import { readWeeklyPlan } from "./weeklyPlan.js";
 
@@ -40,8 +41,14 @@ function listTextBlocks(cells) {
     });
 }
 
+/** "実施日 | 6/9" above "場所 | 校庭" lists the fields of one event, and no days. */
+function isFieldTable(cells) {
+  const [firstColumn, ...otherColumns] = groupCells(cells, "columnIndex");
+  return otherColumns.length === 1 && firstColumn.every(({ text }) => isLabelOnly(text));
+}
+
 function readLayout(cells, page) {
-  for (const readTable of LAYOUT_READERS) {
+  for (const readTable of isFieldTable(cells) ? [] : LAYOUT_READERS) {
     const layout = readTable(cells, page);
     if (layout) return layout;
   }

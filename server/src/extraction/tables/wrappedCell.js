@@ -22,7 +22,7 @@ const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)
 // A bracket, a long vowel mark or a small kana: "ート"
 const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
 const LESSON_COUNT = /^\(\d\)$/;
-const BULLET = /^[□■○〇●◎・※*☆★]/;
+const BULLET = /^[□■◇◆○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
 
@@ -40,6 +40,7 @@ function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (isTimeOnly(text)) return containsStartTime(text);
+  if (/^\p{So}/u.test(text) && !hasEventEnding(text) && !/\d/.test(nextText)) return true;
   if (
     TITLE_SUFFIX.test(nextText) ||
     (isEventSuffix(nextText) && !hasEventEnding(text)) ||
