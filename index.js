@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { createLauncher } from "./actions/createLauncher";
-import { topUpReminders } from "./actions/reminders";
+import { runBackgroundSync } from "./actions/reminders";
 import AppRoot from "./components/AppRoot";
 import { registerBackgroundTask } from "./services/backgroundTask";
 import { createDeviceServices } from "./services/createDeviceServices";
@@ -9,5 +9,5 @@ import { createDeviceServices } from "./services/createDeviceServices";
 const services = createDeviceServices({ readerUrl: process.env.EXPO_PUBLIC_READER_URL });
 const launchApp = createLauncher(services);
 
-registerBackgroundTask(() => launchApp().then(topUpReminders));
+registerBackgroundTask(() => launchApp().then(runBackgroundSync));
 registerRootComponent(() => <AppRoot launchApp={launchApp} />);

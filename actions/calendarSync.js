@@ -9,7 +9,7 @@ import { NO_CALENDAR_LINK, requestCalendarLink } from "../utils/eventChanges";
 // Each function here runs inside a calendar task. `findEntry` is a result of createEntryFinder.
 
 /** Returns the event with the entry that it should have. Both are null once it has been deleted. */
-export async function loadEntry(database, id) {
+async function loadEntry(database, id) {
   const event = await getEvent(database, id);
   const child = event?.childId ? await getChild(database, event.childId) : null;
   return { event, entry: event && formatCalendarEntry(event, child) };

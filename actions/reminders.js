@@ -61,7 +61,7 @@ export async function sendTestNotification(services) {
 }
 
 /** The background task. Returns whether every planned reminder is now pending. */
-export async function topUpReminders(services) {
+export async function runBackgroundSync(services) {
   await syncReminders(services);
   return !services.reminderStatus.get().hasFailed;
 }

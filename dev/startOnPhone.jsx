@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import { createLauncher } from "../actions/createLauncher";
-import { topUpReminders } from "../actions/reminders";
+import { runBackgroundSync } from "../actions/reminders";
 import AppRoot from "../components/AppRoot";
 import { registerBackgroundTask } from "../services/backgroundTask";
 import { createDeviceServices } from "../services/createDeviceServices";
@@ -13,6 +13,6 @@ export function startOnPhone() {
   const services = createDeviceServices({ readerUrl: getDevReaderUrl(hostname) });
   const launchApp = createLauncher(services);
 
-  registerBackgroundTask(() => launchApp().then(topUpReminders));
+  registerBackgroundTask(() => launchApp().then(runBackgroundSync));
   registerRootComponent(() => <AppRoot launchApp={launchApp} />);
 }

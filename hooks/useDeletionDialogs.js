@@ -6,14 +6,11 @@ export function useDeletionDialogs() {
   const { askQuestion, showAlert } = useDialogs();
   const showSnackbar = useShowSnackbar();
 
-  async function askAboutEntries(
-    exportedCount,
-    message = `書き出し済みの予定が${exportedCount}件あります。`
-  ) {
+  async function askAboutEntries(exportedCount, message) {
     if (exportedCount === 0) return false;
     return askQuestion({
       title: "カレンダーからも削除しますか？",
-      message,
+      message: message ?? `書き出し済みの予定が${exportedCount}件あります。`,
       answers: [
         { label: "カレンダーには残す", value: false },
         { label: "カレンダーからも削除する", variant: "danger" }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { createReadingQueue } from "../actions/readingQueue";
 import { useDialogs } from "../contexts/DialogContext";
+import { useEventsView } from "../contexts/EventsViewContext";
 import { useScanSession } from "../contexts/ScanSessionContext";
 import { useServices } from "../contexts/ServicesContext";
 import { getReadFailureText } from "../utils/failureTexts";
@@ -40,6 +41,7 @@ export function useReading() {
   const services = useServices();
   const { askQuestion } = useDialogs();
   const { loadNextResult } = useScanSession();
+  const { updateView } = useEventsView();
   const reportFailures = useFailureReport();
 
   const [readAndReview] = useTask(async (scans) => {
@@ -47,6 +49,7 @@ export function useReading() {
       if (!(await askQuestion(CONSENT_QUESTION))) return;
       await services.settings.update({ readConsentVersion: CONSENT_VERSION });
     }
+    updateView({ registeredIds: [] });
     const queue = createReadingQueue(services, scans);
     if (await loadNextResult(queue)) {
       router.navigate("/review");

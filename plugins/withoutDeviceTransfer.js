@@ -15,7 +15,7 @@ async function copyRules(modConfig) {
   return modConfig;
 }
 
-function referenceRules(modConfig) {
+function addRulesAttribute(modConfig) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
   application.$["android:dataExtractionRules"] = `@xml/${RULES_NAME}`;
   return modConfig;
@@ -26,5 +26,5 @@ function referenceRules(modConfig) {
  * calendar and notification ids that are valid on one phone only.
  */
 module.exports = function withoutDeviceTransfer(config) {
-  return withAndroidManifest(withDangerousMod(config, ["android", copyRules]), referenceRules);
+  return withAndroidManifest(withDangerousMod(config, ["android", copyRules]), addRulesAttribute);
 };

@@ -3,7 +3,7 @@ import { defineTask } from "expo-task-manager";
 
 import { logError } from "../utils/logError";
 
-const TASK_NAME = "top-up-reminders";
+const TASK_NAME = "sync-reminders";
 const MINIMUM_INTERVAL_MINUTES = 12 * 60;
 
 /**

@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { sleep } from "../utils/sleep";
 import { deleteIfExists } from "./fileSystem";
 
 export const BACKUP_DIRECTORY_NAME = "backup";
@@ -25,7 +26,7 @@ function withHandle(file, mode, operation) {
 
 async function readFileRange(file, offset, length) {
   // Handles are synchronous, so checking a large backup would otherwise freeze the screen.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await sleep(0);
   return withHandle(file, FileMode.ReadOnly, (handle) => {
     handle.offset = offset;
     return handle.readBytes(length);

@@ -13,6 +13,7 @@ import { getEventAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
 import { toEntry, toEventDetails } from "./calendarEventDetails";
+import { toPermission } from "./permission";
 
 function findAndroidEvent(entryId) {
   return ExpoCalendarEvent.get(entryId).catch((error) => {
@@ -58,11 +59,6 @@ function describeCalendar({ id, title, color, source }) {
   const isLocal = !source || source.isLocalAccount === true || source.type === SourceType.LOCAL;
   // A local account's name is a system string such as "Default".
   return { id, title, accountName: isLocal ? "この端末" : source.name, color, isLocal };
-}
-
-/** Android lets an app ask again after the first refusal. */
-function toPermission({ status, canAskAgain }) {
-  return status === "denied" && canAskAgain ? "undetermined" : status;
 }
 
 export const calendar = {

@@ -1,6 +1,8 @@
 import { Camera, CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
 
+import { toPermission } from "./permission";
+
 function Preview({ ref, style, isTorchOn, onReady, onError }) {
   const cameraRef = useRef(null);
 
@@ -23,14 +25,8 @@ function Preview({ ref, style, isTorchOn, onReady, onError }) {
   );
 }
 
-/** Android reports an expired one-time grant (今回のみ) as denied, although it would prompt again. */
-async function getPermission() {
-  const { status, canAskAgain } = await Camera.getCameraPermissionsAsync();
-  return status === "denied" && canAskAgain ? "undetermined" : status;
-}
-
 export const camera = {
-  getPermission,
+  getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   Preview
 };

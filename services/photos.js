@@ -12,7 +12,14 @@ import { createPrivateDirectory } from "./privateDirectory";
 const PAGE_DIRECTORY_NAME = "photos";
 const THUMBNAIL_DIRECTORY_NAME = "thumbnails";
 // The literal names belong to the Expo modules that they are named after.
-const CACHE_DIRECTORY_NAMES = ["Camera", "DocumentPicker", "ImagePicker", "ImageManipulator", BACKUP_DIRECTORY_NAME, SHARE_DIRECTORY_NAME];
+const CACHE_DIRECTORY_NAMES = [
+  "Camera",
+  "DocumentPicker",
+  "ImagePicker",
+  "ImageManipulator",
+  BACKUP_DIRECTORY_NAME,
+  SHARE_DIRECTORY_NAME
+];
 
 // Paths are relative to the documents directory, whose absolute path changes on iOS updates.
 function getPageFile(path) {
@@ -28,7 +35,7 @@ export function findPageFile(path) {
   return file.exists ? file : null;
 }
 
-// The page is written first and removed last, so that list() also covers every stray thumbnail.
+// The page is written first and removed last, so that list() also covers every orphaned thumbnail.
 async function removePage(path) {
   deleteIfExists(getThumbnailFile(path));
   deleteIfExists(getPageFile(path));

@@ -1,3 +1,4 @@
+import { matchesFilter } from "./childFilter";
 import { findItem, removeRepeatedItems } from "./itemKeys";
 import { listDueWeeklyItems } from "./weeklyItems";
 
@@ -94,7 +95,7 @@ export function getPackingProgress(sections) {
 
 /** `filter` is "all", "none" or a child's id. */
 export function splitSectionsByFilter(sections, filter) {
-  const isShown = ({ child }) => filter === "all" || filter === (child?.id ?? "none");
+  const isShown = ({ child }) => matchesFilter(child?.id, filter);
   return {
     shownSections: sections.filter(isShown),
     hiddenSections: sections.filter((section) => !isShown(section))

@@ -33,9 +33,18 @@ export function getDayOfMonth(date) {
   return Number(date.slice(8));
 }
 
+/** 0 is Sunday. */
+export function getWeekday(date) {
+  return new Date(date).getUTCDay();
+}
+
 export function getWeekdayName(date) {
-  // A date-only string parses as UTC.
-  return WEEKDAY_NAMES[new Date(date).getUTCDay()];
+  return WEEKDAY_NAMES[getWeekday(date)];
+}
+
+/** Formats `date` as "7/21". */
+export function formatMonthAndDay(date) {
+  return `${Number(date.slice(5, 7))}/${getDayOfMonth(date)}`;
 }
 
 export function formatYearAndMonth(date) {

@@ -43,7 +43,7 @@ export function listTypedLabels({ items, newItemLabel }) {
 }
 
 /** Returns the items to save: blank ones are dropped, and text in the add field is kept. */
-export function listFormItems(form) {
+function listFormItems(form) {
   return [...form.items, ...listTypedLabels(form).map((label) => ({ label }))]
     .filter(({ label }) => cleanSingleLineText(label))
     .map(({ id, label, shouldMarkPacked }) => ({ id, label, shouldMarkPacked }));

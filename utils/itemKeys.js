@@ -15,7 +15,7 @@ const KEYS_BY_SPELLING = new Map(
 );
 
 /** Returns a key that is equal for labels of the same item, such as 上履き and うわばき. */
-function getItemKey(label) {
+export function getItemKey(label) {
   const spelling = normalizeForSearch(label);
   return KEYS_BY_SPELLING.get(spelling) ?? spelling;
 }

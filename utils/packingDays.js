@@ -1,5 +1,5 @@
-import { addDaysToDate } from "./dates";
-import { getWeekday, isSchoolDay, WEEKDAYS } from "./weeklyItems";
+import { addDaysToDate, getWeekday } from "./dates";
+import { isSchoolDay, WEEKDAYS } from "./weeklyItems";
 
 const NOON_HOUR = 12;
 

@@ -28,9 +28,14 @@ export function hasRelatedTitle(event, rainDate) {
   return shorterTitle !== "" && longerTitle.includes(shorterTitle);
 }
 
+/** A reissue changes an event's scanId, and keeps its originScanId. */
+function listScanIds({ scanId, originScanId }) {
+  return [scanId, originScanId].filter(Boolean);
+}
+
 /** Ranks a related title: 2 for the same sheet, plus 1 for the same title. 0 is unsure. */
 export function scoreMatch(event, rainDate) {
-  const isSameSheet = event.scanId !== null && event.scanId === rainDate.scanId;
+  const isSameSheet = listScanIds(event).some((id) => listScanIds(rainDate).includes(id));
   return (isSameSheet ? 2 : 0) + (getBaseTitle(event) === getBaseTitle(rainDate) ? 1 : 0);
 }
 

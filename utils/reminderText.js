@@ -1,13 +1,13 @@
+import { daysInWeek } from "date-fns/constants";
+
 import { listRemainingLabels } from "./checklist";
 import { formatRemainingCount, formatSectionTitle, NO_ITEMS_TEXT } from "./checklistText";
 import { addChildPrefix, formatDismissal, formatItemList } from "./eventText";
 
 export const OPEN_APP_TEXT = "この先も通知を受け取るには、あしたくを開いてください";
 
-const DAYS_PER_WEEK = 7;
-
 function formatDayCount(dayCount) {
-  return dayCount === DAYS_PER_WEEK ? "1週間" : `${dayCount}日`;
+  return dayCount === daysInWeek ? "1週間" : `${dayCount}日`;
 }
 
 /** `dayCount` is an event's advanceReminderDayCount. */

@@ -1,4 +1,4 @@
-import { formatDate, toDateString } from "./dates";
+import { formatDate, formatMonthAndDay, toDateString } from "./dates";
 import { getSourceKind } from "./scan";
 
 export function getScanDate({ createdAt }) {
@@ -25,6 +25,5 @@ export function formatSheetExtent(scan) {
 export function formatSheetCaption(scan) {
   if (scan.eventCount > 0) return `予定${scan.eventCount}件`;
   if (scan.title === null) return formatSheetExtent(scan);
-  const [, month, day] = getScanDate(scan).split("-").map(Number);
-  return `${month}/${day}`;
+  return formatMonthAndDay(getScanDate(scan));
 }

@@ -1,12 +1,7 @@
-import { addDaysToDate } from "./dates";
+import { addDaysToDate, getWeekday } from "./dates";
 import { getHolidayName } from "./holidays";
 
 export const WEEKDAYS = { sunday: 0, monday: 1, friday: 5, saturday: 6 };
-
-export function getWeekday(date) {
-  // A date-only string parses as UTC.
-  return new Date(date).getUTCDay();
-}
 
 function isWeekend(date) {
   return [WEEKDAYS.saturday, WEEKDAYS.sunday].includes(getWeekday(date));

@@ -58,7 +58,7 @@ describe("when the stored id names another entry, as after a phone-to-phone tran
   });
 });
 
-test("an identical entry that the partner made outlives the event", async () => {
+test("an identical entry that the partner made is not deleted with the event", async () => {
   const services = await startTestApp({ events: [event] });
   const partnerEntryId = await services.calendar.createEntry("family", UNMARKED_ENTRY);
   await exportEvent(services, event.id);

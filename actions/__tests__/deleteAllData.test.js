@@ -3,12 +3,13 @@ import {
   addDraft,
   describeEntries,
   describeReminders,
+  insertRecords,
   restartApp,
   setUpActionTests,
   startTestApp
 } from "../../test/coreHelpers";
 import { createTestDatabase } from "../../test/createTestDatabase";
-import { createChild, createEvent, createEventInput } from "../../test/factories";
+import { createChild, createEvent, createEventInput, createScan } from "../../test/factories";
 import { exportEvent } from "../calendar";
 import { deleteAllData } from "../deleteAllData";
 import { saveEvent } from "../events";
@@ -17,7 +18,16 @@ setUpActionTests();
 
 async function startWithData() {
   const event = createEvent({ labels: ["水筒"] });
-  const services = await startTestApp({ children: [createChild()], events: [event] });
+  const services = await startTestApp({
+    children: [createChild()],
+    events: [event],
+    weeklyItems: [{ id: "weekly", childId: null, label: "上履き", weekdays: [1] }],
+    pauses: [
+      { id: "pause", childId: null, name: "夏休み", startDate: "2027-07-21", endDate: "2027-08-31" }
+    ],
+    oneOffItems: [{ id: "one-off", childId: null, date: "2027-05-11", label: "牛乳パック" }],
+    packedMarks: [{ date: "2027-05-11", itemId: "one-off" }]
+  });
   await addDraft(services);
   await exportEvent(services, event.id);
   await services.notifier.showNow("明日は遠足", "持ち物：水筒");
@@ -71,10 +81,22 @@ test("leaves no deleted text in the database file", async () => {
   for (let index = 0; index < 30; index++) {
     await saveEvent(services, createEventInput({ note: "secret".repeat(80) }));
   }
+  await insertRecords(services.database, {
+    scans: [createScan({ pagePaths: [], text: "secret" })]
+  });
 
   await deleteAllData(services);
 
   expect(new TextDecoder().decode(getFileBytes())).not.toContain("secret");
+});
+
+test("removes cached copies of picked and shared files", async () => {
+  const services = await startWithData();
+  const clearCache = jest.spyOn(services.photos, "clearCache");
+
+  await deleteAllData(services);
+
+  expect(clearCache).toHaveBeenCalled();
 });
 
 test("runs the remaining steps and rejects when the photos cannot be removed", async () => {

@@ -63,7 +63,7 @@ test("skips a sheet that fails, and reports it", async () => {
   expect(queue.failures).toMatchObject([{ scan: { text: "a" }, code: "server" }]);
 });
 
-test("waits out the per-minute quota before it sends anything more", async () => {
+test("waits for the per-minute quota's Retry-After before it sends anything more", async () => {
   read.mockRejectedValueOnce(createQuotaError(30_000));
   const queue = createReadingQueue(services, scans);
   await waitForBackgroundWork();
@@ -75,7 +75,7 @@ test("waits out the per-minute quota before it sends anything more", async () =>
   expect(await takeText(queue)).toBe("a");
 });
 
-test("sends nothing more once the daily quota is used up", async () => {
+test("sends nothing more once the daily quota is exceeded", async () => {
   read.mockRejectedValueOnce(createQuotaError(3_600_000));
   const queue = createReadingQueue(services, scans);
 

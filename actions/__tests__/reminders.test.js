@@ -15,7 +15,7 @@ import {
   requestNotificationPermission,
   sendTestNotification,
   syncReminders,
-  topUpReminders
+  runBackgroundSync
 } from "../reminders";
 
 setUpActionTests();
@@ -84,7 +84,7 @@ test("stores the reminder's id on its event", async () => {
   expect((await getEvent(database, event.id)).notificationId).toBe("reminder_2027-05-12_none");
 });
 
-test("schedules the nearest 60 and tops up at the next launch", async () => {
+test("schedules the nearest 60 and the rest at the next launch", async () => {
   const services = await startTestApp({ events: createDailyEvents(70) });
   expect((await describeReminders(services)).at(-1)).toBe("2027-07-08 19:00 明日は遠足");
 
@@ -233,21 +233,21 @@ test("applies the default for deadlines to the coming ones that had the previous
   expect(storedEvents.map((event) => event.advanceReminderDayCount)).toEqual([3, 7, null]);
 });
 
-test("tops the schedule up from the background task", async () => {
+test("syncs reminders from the background task", async () => {
   const services = await startTestApp({ events: createDailyEvents(70) });
   setLocalTime("2027-05-15T12:00");
   services.notifier.deliverDue();
 
-  expect(await topUpReminders(services)).toBe(true);
+  expect(await runBackgroundSync(services)).toBe(true);
   expect(await services.notifier.pending()).toHaveLength(60);
 });
 
-test("reports a failed top-up to the background task", async () => {
+test("reports a failed sync to the background task", async () => {
   const services = await startTestApp({ events: createDailyEvents(70) });
   setLocalTime("2027-05-15T12:00");
   services.notifier.setFailing(true);
 
-  expect(await topUpReminders(services)).toBe(false);
+  expect(await runBackgroundSync(services)).toBe(false);
 });
 
 test.each([

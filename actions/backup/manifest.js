@@ -14,7 +14,7 @@ export function encodeManifest(contents) {
   return strToU8(JSON.stringify(manifest));
 }
 
-function parseJson(bytes) {
+function parseManifestJson(bytes) {
   try {
     return JSON.parse(strFromU8(bytes));
   } catch (cause) {
@@ -26,13 +26,15 @@ function parseJson(bytes) {
 function upgradeVersion1(manifest) {
   const scanTimestamps = new Map(manifest.scans.map((scan) => [scan.id, scan.createdAt]));
   const events = manifest.events.map((event) =>
-    event.createdAt >= scanTimestamps.get(event.scanId) ? { ...event, originScanId: event.scanId } : event
+    event.createdAt >= scanTimestamps.get(event.scanId)
+      ? { ...event, originScanId: event.scanId }
+      : event
   );
   return { ...manifest, events };
 }
 
 export function decodeManifest(bytes) {
-  const json = parseJson(bytes);
+  const json = parseManifestJson(bytes);
   if (json?.format !== FORMAT) throw new BackupError("foreign", `format is not ${FORMAT}`);
   if (typeof json.version === "number" && json.version > VERSION) {
     throw new BackupError("newer", `version is ${json.version}; this app reads up to ${VERSION}`);

@@ -32,7 +32,7 @@ export default function WeeklyItemsScreen() {
 
   const { weeklyItems, pauses } = query.data;
   const items = weeklyItems.filter((item) => item.childId === childId);
-  // Items that were entered before any child was registered must stay within reach.
+  // Items that were entered before any child was registered must stay accessible.
   const hasNoneChip = childId === null || weeklyItems.some((item) => item.childId === null);
 
   return (

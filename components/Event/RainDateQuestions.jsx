@@ -2,6 +2,7 @@ import { useClock } from "../../contexts/ClockContext";
 import { listUnansweredOutings } from "../../database/rainDates";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useSetting } from "../../hooks/useStores";
+import { matchesFilter } from "../../utils/childFilter";
 import RainDateQuestion from "./RainDateQuestion";
 
 /** One question for each outing in the child filter whose day has come before its rain date. */
@@ -15,7 +16,7 @@ export default function RainDateQuestions() {
   );
 
   return questions
-    .filter(({ outing }) => filter === "all" || filter === (outing.childId ?? "none"))
+    .filter(({ outing }) => matchesFilter(outing.childId, filter))
     .map(({ outing, rainDates }) => (
       <RainDateQuestion key={outing.id} outing={outing} rainDates={rainDates} />
     ));

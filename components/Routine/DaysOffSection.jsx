@@ -5,7 +5,7 @@ import { useClock } from "../../contexts/ClockContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSetting } from "../../hooks/useStores";
 import { useTask } from "../../hooks/useTask";
-import { getDayOfMonth } from "../../utils/dates";
+import { formatMonthAndDay } from "../../utils/dates";
 import Row from "../common/Row";
 import Section from "../common/Section";
 import SwitchRow from "../common/SwitchRow";
@@ -13,7 +13,7 @@ import SwitchRow from "../common/SwitchRow";
 /** Formats `date` as "7/21", with the year when it differs from the year of `today`. */
 function formatShortDate(date, today) {
   const year = date.slice(0, 4) === today.slice(0, 4) ? "" : `${date.slice(0, 4)}/`;
-  return `${year}${Number(date.slice(5, 7))}/${getDayOfMonth(date)}`;
+  return year + formatMonthAndDay(date);
 }
 
 /** The holiday setting, and those of one child's `pauses` that have not ended. */

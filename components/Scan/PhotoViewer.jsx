@@ -24,7 +24,10 @@ import ScreenHeader from "../common/ScreenHeader";
 import UprightPage from "./UprightPage";
 
 // Paper is white in both themes.
-const MARK_COLORS = { borderColor: LIGHT_COLORS.primary, backgroundColor: LIGHT_COLORS.scanBand };
+const SOURCE_BOX_COLORS = {
+  borderColor: LIGHT_COLORS.primary,
+  backgroundColor: LIGHT_COLORS.scanBand
+};
 
 function ViewerButton(props) {
   return <IconButton color={useTheme().colors.onViewer} {...props} />;
@@ -65,7 +68,7 @@ export default function PhotoViewer({ scan, initialIndex, markedBox }) {
         aria-label="予定を読み取った場所"
         style={getOverlayStyle(markedBox)}
       >
-        <View style={[styles.mark, MARK_COLORS]} />
+        <View style={[styles.mark, SOURCE_BOX_COLORS]} />
       </View>
     );
   }

@@ -31,7 +31,7 @@ test("splitting every page leaves a PDF whole", () => {
   expect(listSheets(batch)).toEqual(["a", "b", "c", "xy"]);
 });
 
-test("a draft whose pages change forgets its earlier reading", () => {
+test("a draft whose pages change clears its earlier reading", () => {
   const draft = buildDraft({ pagePaths: ["a", "b"], status: "failed", title: "園", text: "遠足" });
 
   const [firstDraft] = splitBeforePage([draft], "b", buildDraft);

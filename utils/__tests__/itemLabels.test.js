@@ -16,3 +16,7 @@ test("lists each missing label once, ignoring width and spaces", () => {
 
   expect(listMissingLabels([{ label: "タオル" }], labels)).toEqual(["帽子"]);
 });
+
+test("does not list another spelling of an item as missing", () => {
+  expect(listMissingLabels([{ label: "お弁当" }], ["弁当"])).toEqual([]);
+});

@@ -25,7 +25,7 @@ const READ_ERROR_STATES = ["network", "serverTimeout", "quotaExceeded", "encrypt
 );
 
 /** Makes the fake reader answer with the first 4 of a PDF's 6 pages, all blank. */
-async function fakeLongPdf(page) {
+async function stubLongPdfResponse(page) {
   const create = { width: 70, height: 100, channels: 3, background: "white" };
   const jpegBase64 = (await sharp({ create }).jpeg().toBuffer()).toString("base64");
   const sheet = { pageCount: 6, pages: Array(4).fill({ jpegBase64 }) };
@@ -151,7 +151,7 @@ const SOURCE_STATES = [
     name: "scan-pdf-rest",
     steps: [
       press("キャンセル", "1件目の文章を削除", "削除する"),
-      fakeLongPdf,
+      stubLongPdfResponse,
       press("読み取る", "おたよりだけ保存")
     ],
     text: "続きのページも読み取りますか？"

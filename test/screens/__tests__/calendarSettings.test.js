@@ -77,7 +77,7 @@ describe("an automatic export that fails", () => {
     expect(listEntries(device)).toEqual(["family 2027-05-11 参観"]);
   });
 
-  test("can be given up, which keeps the event", async () => {
+  test("can be discarded, which keeps the event", async () => {
     const device = await addEventWithFailingCalendar();
 
     await pressButtons("再試行", "再試行をやめる");

@@ -32,6 +32,15 @@ describe("a PDF", () => {
     expect(read).not.toHaveBeenCalled();
   });
 
+  test("waits as a draft while the phone is offline", async () => {
+    await openApp("/scan", {}, ({ network }) => network.setOffline(true));
+
+    await pressButtons("ファイル");
+
+    expect(screen.getByText("園だより")).toBeOnTheScreen();
+    expect(getButton("読み取る")).toBeDisabled();
+  });
+
   test("over the limit is refused at once", async () => {
     const { filePicker } = await openApp("/scan");
     filePicker.setSelection([{ kind: "pdf", uri: "a", name: "a.pdf", size: 30_000_000 }]);
@@ -52,7 +61,7 @@ describe("a PDF", () => {
     expect(screen).toHavePathname("/");
   });
 
-  test("whose rest was put off offers it in the library", async () => {
+  test("whose remaining pages were deferred offers it in the library", async () => {
     const read = await registerFirstPages();
 
     await pressButtons("あとで", "おたより", /^園だより/, "続きを読み取る（あと2ページ）");

@@ -48,7 +48,7 @@ test("rotates the page that is shown", async () => {
   expect(page).toHaveStyle({ transform: [{ rotate: "90deg" }] });
 });
 
-test("remembers a page's rotation", async () => {
+test("stores a page's rotation", async () => {
   const device = await openViewer("pageIndex=0");
 
   await pressButtons("右に回転");

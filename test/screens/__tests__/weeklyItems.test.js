@@ -50,7 +50,7 @@ test("adds a typed item when no child is registered", async () => {
   expect(await getFirstReminder(device)).toBe("2027-05-16 19:00 明日の持ち物");
 });
 
-test("keeps the items of 未設定 within reach after a child is registered", async () => {
+test("keeps the items of 未設定 accessible after a child is registered", async () => {
   await openEditor({ weeklyItems: [createWeeklyItem("図書バッグ", [1])] });
 
   await press("radio", "未設定");
