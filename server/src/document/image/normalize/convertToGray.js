@@ -41,9 +41,14 @@ function chooseWeights(rgb) {
 export function convertToGray(rgb) {
   const [red, green, blue] = chooseWeights(rgb);
   const gray = new Uint8Array(rgb.length / CHANNELS.length);
-  for (let index = 0, offset = 0; index < gray.length; index++, offset += 3) {
-    gray[index] =
-      (red * rgb[offset] + green * rgb[offset + 1] + blue * rgb[offset + 2]) >> WEIGHT_BIT_COUNT;
+  const { length } = gray;
+  for (let index = 0; index < length; index++) {
+    const offset = Math.imul(index, 3);
+    const sum =
+      Math.imul(red, rgb[offset]) +
+      Math.imul(green, rgb[offset + 1]) +
+      Math.imul(blue, rgb[offset + 2]);
+    gray[index] = sum >> WEIGHT_BIT_COUNT;
   }
   return gray;
 }

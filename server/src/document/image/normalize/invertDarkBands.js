@@ -18,9 +18,12 @@ const MAX_BAND_LEVEL = 178;
 const MAX_TINT_RATIO = 0.85;
 const MIN_TINT_RATIO = 0.5;
 const PAPER_QUANTILE = 0.9;
+// A taller area of that brightness is a shadow or the desk.
+const MAX_TINTED_BAND_HEIGHT = 500;
 // The band's edge stays dark, and serves as a rule when the band is a row of a table.
 const EDGE_WIDTH = 5;
 const MIN_EDGE_COVERAGE = 0.85;
+const SAMPLE_STEP = 3;
 const MIN_ROW_SHARE = 0.7;
 const MIN_TEXT_SHARE = 0.004;
 const MIN_TEXT_CONTRAST = 40;
@@ -57,17 +60,16 @@ function listRows({ data, width }, bounds, maxLevel) {
 
 /** Returns the rows between the first and last solid one; bold text and pictures have none. */
 function trimToSolidRows(rows, minLength, maxLevel) {
-  const isSolid = (row) => {
-    let fillCount = 0;
-    for (const level of row) if (level < maxLevel) fillCount++;
-    return row.length >= minLength && fillCount > MIN_EDGE_COVERAGE * row.length;
-  };
+  const isSolid = (row) =>
+    row.length >= minLength &&
+    calculateQuantile(samplePixels({ data: row }, SAMPLE_STEP), MIN_EDGE_COVERAGE) < maxLevel;
   return rows.slice(rows.findIndex(isSolid), rows.findLastIndex(isSolid) + 1);
 }
 
 /** Returns the gray levels of a band's `fill` and of its `text`, or null when it has no text. */
 function measureBandLevels(rows) {
-  const samples = samplePixels({ data: Buffer.concat(rows) }, THUMBNAIL_SCALE + 1).sort();
+  const sampledRows = rows.filter((_, index) => index % SAMPLE_STEP === 0);
+  const samples = samplePixels({ data: Buffer.concat(sampledRows) }, SAMPLE_STEP).sort();
   const [darkest, fill, lightest] = [MIN_TEXT_SHARE, 0.5, 1 - MIN_TEXT_SHARE].map(
     (fraction) => samples[Math.floor(fraction * samples.length)]
   );
@@ -77,8 +79,9 @@ function measureBandLevels(rows) {
 }
 
 /** Returns the `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
-function findBands(image, maxLevel) {
+function findBands(image, maxLevel, maxHeight = Infinity) {
   return findDarkAreas(image, maxLevel)
+    .filter((bounds) => getHeight(bounds) <= maxHeight)
     .map((bounds) =>
       trimToSolidRows(listRows(image, bounds, maxLevel), MIN_ROW_SHARE * getWidth(bounds), maxLevel)
     )
@@ -110,7 +113,7 @@ export function invertDarkBands(image) {
 /** Repaints white text on a pale fill, which shadow removal would erase, as dark text. In place. */
 export function invertTintedBands(image) {
   const paperLevel = calculateQuantile(samplePixels(image), PAPER_QUANTILE);
-  for (const band of findBands(image, MAX_TINT_RATIO * paperLevel)) {
+  for (const band of findBands(image, MAX_TINT_RATIO * paperLevel, MAX_TINTED_BAND_HEIGHT)) {
     if (band.fill > MIN_TINT_RATIO * paperLevel && hasLightStrokes(band))
       repaintBand(band, paperLevel);
   }

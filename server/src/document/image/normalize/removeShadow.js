@@ -22,10 +22,9 @@ const MAX_OBJECT_RATIO = 0.8;
 // In thumbnail pixels. Light print leaves many short gaps in the rows of a banner.
 const MAX_PRINT_GAP = 12;
 const MIN_PRINT_GAP_COUNT = 20;
-// Multiplying by a fixed-point reciprocal is faster than dividing.
-const GAIN_BITS = 12;
-const GAINS = Int32Array.from({ length: WHITE + 1 }, (_, level) =>
-  Math.ceil((WHITE << GAIN_BITS) / (level + 1))
+// Indexed by (white level << 8) | pixel. A lookup is several times faster than a division.
+const QUOTIENTS = Uint8Array.from({ length: 2 ** 16 }, (_, index) =>
+  Math.min(WHITE, (((index & WHITE) + 1) * WHITE) / ((index >> 8) + 1))
 );
 
 function hasLightPrint({ runs }) {
@@ -76,7 +75,7 @@ export function removeShadow(image) {
   const { data } = result;
   const pixels = image.data;
   for (let index = 0; index < data.length; index++) {
-    data[index] = Math.min(WHITE, ((pixels[index] + 1) * GAINS[data[index]]) >> GAIN_BITS);
+    data[index] = QUOTIENTS[(data[index] << 8) | pixels[index]];
   }
   return result;
 }
