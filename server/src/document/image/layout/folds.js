@@ -18,13 +18,14 @@ const MIN_CROSSED_RULE_COUNT = 3;
 const MIN_OVERSHOOT_SHARE = 0.03;
 const MAX_FOLD_COUNT = 3;
 // Pixels. Text hides stretches of a faint fold.
-const MAX_BREAK_LENGTH = 120;
-const MAX_BREAK_OFFSET = 2;
+const MAX_BREAK_LENGTH = 400;
+const MAX_BREAK_OFFSET = 3;
 const JUNCTION_TOLERANCE = 10;
 const BAND_RADIUS = 7;
 const STRETCH_LENGTH = 32;
 // A line darkens nearly all of a row, and text less.
 const LINE_QUANTILE = 0.9;
+const MIN_LINE_DARKNESS = 12;
 // Gray levels that a printed rule along the fold adds to its darkest row, and to all of its rows.
 const MIN_RULE_PEAK = 45;
 const MIN_RULE_TOTAL = 170;
@@ -87,7 +88,14 @@ function describeStretch({ data, width, height }, left, centerY) {
     data.subarray((top + index) * width + left, (top + index) * width + right)
   );
   const darknesses = rows.map((row) => WHITE - calculateQuantile(row, LINE_QUANTILE));
-  return { rows, peak: Math.max(...darknesses), total: calculateSum(darknesses, Number) };
+  // A stroke of text near the fold, but apart from it, must not be divided out.
+  const isInLine = (_, index) =>
+    Math.max(...darknesses.slice(Math.max(0, index - 1), index + 2)) > MIN_LINE_DARKNESS;
+  return {
+    rows: rows.filter(isInLine),
+    peak: Math.max(...darknesses),
+    total: calculateSum(darknesses, Number)
+  };
 }
 
 /** Divides by the fold's own shading, which keeps the strokes that cross it. In place. */

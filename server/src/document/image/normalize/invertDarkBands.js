@@ -11,7 +11,7 @@ import {
 
 const MIN_BAND_HEIGHT = 20;
 // A heavy 田 or 口 is also a dark rectangle with light marks in it.
-const MIN_BAND_ASPECT_RATIO = 3.4;
+const MIN_BAND_ASPECT_RATIO = 3.2;
 const MIN_PANEL_WIDTH = 400;
 const MAX_BAND_LEVEL = 178;
 // Relative to the paper.
@@ -27,8 +27,9 @@ const SAMPLE_STEP = 3;
 const MIN_ROW_SHARE = 0.7;
 const MIN_TEXT_SHARE = 0.004;
 const MIN_TEXT_CONTRAST = 40;
-// Light that falls into a shadow crosses a row of pixels once or twice, and text many times.
-const MIN_STROKE_COUNT = 6;
+// Text crosses a row of pixels more often than the holes of one heavy character, or a ray of light.
+const MIN_STROKE_COUNT = 5;
+const MIN_TEXT_ROW_COUNT = 8;
 
 /** Returns the dark areas that are thicker than any rule or text, less their top and bottom edges. */
 function findDarkAreas(image, maxLevel) {
@@ -40,11 +41,7 @@ function findDarkAreas(image, maxLevel) {
       right: Math.min(image.width, right * THUMBNAIL_SCALE),
       bottom: Math.min(image.height, bottom * THUMBNAIL_SCALE) - EDGE_WIDTH
     }))
-    .filter(
-      (bounds) =>
-        getHeight(bounds) >= MIN_BAND_HEIGHT &&
-        getWidth(bounds) > Math.min(MIN_PANEL_WIDTH, MIN_BAND_ASPECT_RATIO * getHeight(bounds))
-    );
+    .filter((bounds) => Math.min(getWidth(bounds), getHeight(bounds)) >= MIN_BAND_HEIGHT);
 }
 
 /** Returns the rows of pixels of a band, between its left and right edges, which may be rounded. */
@@ -78,15 +75,16 @@ function measureBandLevels(rows) {
   return lightest - fill >= MIN_TEXT_CONTRAST ? { fill, text: lightest } : null;
 }
 
-/** Returns the `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
+/** Returns the `bounds`, `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
 function findBands(image, maxLevel, maxHeight = Infinity) {
   return findDarkAreas(image, maxLevel)
     .filter((bounds) => getHeight(bounds) <= maxHeight)
-    .map((bounds) =>
-      trimToSolidRows(listRows(image, bounds, maxLevel), MIN_ROW_SHARE * getWidth(bounds), maxLevel)
-    )
-    .filter(({ length }) => length >= MIN_BAND_HEIGHT)
-    .map((rows) => ({ rows, ...measureBandLevels(rows) }))
+    .map((bounds) => {
+      const rows = listRows(image, bounds, maxLevel);
+      return { bounds, rows: trimToSolidRows(rows, MIN_ROW_SHARE * getWidth(bounds), maxLevel) };
+    })
+    .filter(({ rows }) => rows.length >= MIN_BAND_HEIGHT)
+    .map((band) => ({ ...band, ...measureBandLevels(band.rows) }))
     .filter(({ fill }) => fill !== undefined);
 }
 
@@ -98,16 +96,24 @@ function repaintBand({ rows, fill, text }, paperLevel) {
   for (const row of rows) row.set(row.map((level) => lookupTable[level]));
 }
 
+const isWide = ({ bounds }) =>
+  getWidth(bounds) > Math.min(MIN_PANEL_WIDTH, MIN_BAND_ASPECT_RATIO * getHeight(bounds));
+
 function hasLightStrokes({ rows, fill, text }) {
   const threshold = (fill + text) / 2;
   const countStrokes = (row) =>
     countMatches(row, (level, index) => level > threshold && row[index - 1] <= threshold);
-  return text > fill && rows.some((row) => countStrokes(row) >= MIN_STROKE_COUNT);
+  return (
+    text > fill &&
+    countMatches(rows, (row) => countStrokes(row) >= MIN_STROKE_COUNT) >= MIN_TEXT_ROW_COUNT
+  );
 }
 
 /** Repaints banners, panels and table rows with a dark fill as dark text on white, in place. */
 export function invertDarkBands(image) {
-  for (const band of findBands(image, MAX_BAND_LEVEL)) repaintBand(band, WHITE);
+  for (const band of findBands(image, MAX_BAND_LEVEL)) {
+    if (isWide(band) || hasLightStrokes(band)) repaintBand(band, WHITE);
+  }
 }
 
 /** Repaints white text on a pale fill, which shadow removal would erase, as dark text. In place. */

@@ -20,6 +20,7 @@ const MAX_SOLID_RUNS_PER_ROW = 1.35;
 // A blurred kanji can be one blob too, but is gray inside.
 const MAX_SOLID_CORE_LEVEL = 110;
 const MAX_CORE_LEVEL_ABOVE_INK = 25;
+const MAX_CORE_VARIATION = 40;
 const MIN_STAR_HOLE_AREA_RATIO = 0.06;
 // The feet of a star are closer together than those of 文 or 女.
 const MAX_STAR_FOOT_SPAN = 0.8;
@@ -47,13 +48,13 @@ function hasSolidCore(component, page, inkLevel) {
   const centerY = Math.round(
     calculateSum(component.runs, (run) => run.y * getWidth(run)) / component.area
   );
+  const levels = [];
   for (let y = centerY - radius; y <= centerY + radius; y++) {
     const offset = y * page.width + centerX;
-    if (Math.max(...page.data.subarray(offset - radius, offset + radius)) > maxLevel) {
-      return false;
-    }
+    levels.push(...page.data.subarray(offset - radius, offset + radius));
   }
-  return true;
+  const lightest = Math.max(...levels);
+  return lightest <= maxLevel && lightest - Math.min(...levels) <= MAX_CORE_VARIATION;
 }
 
 function hasCentralHole(component, rows, minAreaRatio) {
