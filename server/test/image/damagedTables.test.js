@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { analyzeLayout } from "../../src/document/image/analyzePage.js";
+import { invertDarkBands } from "../../src/document/image/normalize/invertDarkBands.js";
 import { removeShadow } from "../../src/document/image/normalize/removeShadow.js";
 import { listLines } from "../../src/document/image/pageLines.js";
 import {
@@ -56,6 +57,15 @@ describe("a finger", () => {
       3, 4
     ]);
   });
+});
+
+test("a blank dark cell hides no rule", async () => {
+  const image = await createImage([drawSchedule(), drawRectangle(200, 300, 700, 50, "black")]);
+  invertDarkBands(image);
+
+  const { tables } = analyzeLayout({ image, inkThreshold: INK_THRESHOLD });
+
+  expect(tables).toMatchObject([{ rowCount: 8, columnCount: 2 }]);
 });
 
 describe("uncertain rows", () => {

@@ -125,6 +125,14 @@ describe("lines", () => {
     expect(describeLines(lines)).toEqual([[104, 100, 380]]);
   });
 
+  test("leaves the box around a word out of its line", async () => {
+    const box = `<rect x="90" y="90" width="100" height="44" rx="12" fill="none" stroke="black" stroke-width="3"/>`;
+
+    const { lines } = await findLayoutOf([box, drawText(100, 100, 3), drawText(100, 300, 9)]);
+
+    expect(describeLines(lines)[0]).toEqual([100, 100, 180]);
+  });
+
   test("keeps a line that the pieces of a picture reach", async () => {
     const pieces = [40, 80, 160].map((size, index) =>
       drawRectangle(390 + index * 50, 112 - size / 2, 44, size, "black")

@@ -5,7 +5,7 @@ import { buildTable } from "./buildTable.js";
 import { findLines } from "./findLines.js";
 import { eraseRules, findRuleGroups } from "./findRules.js";
 import { findFolds, removeFolds } from "./folds.js";
-import { isFrameCorner, listFreeEnds } from "./frameCorners.js";
+import { isFrameCorner, isWordFrame, listFreeEnds } from "./frames.js";
 import { markUncertainRows } from "./markUncertainRows.js";
 
 // Pixels of area for each pixel of character size: noise is smaller than the dot of a colon.
@@ -26,7 +26,11 @@ function isGlyph(component, characterSize) {
     return component.area >= MIN_GLYPH_AREA_PER_SIZE * characterSize;
   }
   const maxHeight = Math.min(MAX_DISPLAY_TYPE_HEIGHT, MAX_GLYPH_ASPECT_RATIO * getWidth(component));
-  return getHeight(component) <= maxHeight && getDensity(component) >= MIN_DISPLAY_TYPE_DENSITY;
+  return (
+    getHeight(component) <= maxHeight &&
+    getDensity(component) >= MIN_DISPLAY_TYPE_DENSITY &&
+    !isWordFrame(component)
+  );
 }
 
 /** Returns the page's `image` without the lines of its folds, and the `ruleGroups` of that image. */

@@ -1,6 +1,6 @@
 import { getHeight, getWidth } from "../raster/bounds.js";
 import { calculateQuantile, countMatches } from "../../../collections.js";
-import { findComponents } from "../raster/components.js";
+import { findComponents, getDensity } from "../raster/components.js";
 import {
   createThumbnail,
   dilateImage,
@@ -13,6 +13,10 @@ const MIN_BAND_HEIGHT = 20;
 // A heavy 田 or 口 is also a dark rectangle with light marks in it.
 const MIN_BAND_ASPECT_RATIO = 3.2;
 const MIN_PANEL_WIDTH = 400;
+// Pixels. A smaller solid area can be a stroke of display type.
+const MIN_BLANK_CELL_SIZE = { width: 160, height: 36 };
+// Also bounds the time: sparse areas, such as diagonal stripes, overlap many times.
+const MIN_BAND_DENSITY = 0.25;
 const MAX_BAND_LEVEL = 178;
 // Relative to the paper.
 const MAX_TINT_RATIO = 0.85;
@@ -35,6 +39,7 @@ const MIN_TEXT_ROW_COUNT = 8;
 function findDarkAreas(image, maxLevel) {
   // A 2 × 2 dilation also takes one pixel from the top and the left of each area.
   return findComponents(dilateImage(createThumbnail(image), 2), maxLevel)
+    .filter((area) => getDensity(area) >= MIN_BAND_DENSITY)
     .map(({ left, top, right, bottom }) => ({
       left: Math.max(0, left - 1) * THUMBNAIL_SCALE,
       top: Math.max(0, top - 1) * THUMBNAIL_SCALE + EDGE_WIDTH,
@@ -63,7 +68,7 @@ function trimToSolidRows(rows, minLength, maxLevel) {
   return rows.slice(rows.findIndex(isSolid), rows.findLastIndex(isSolid) + 1);
 }
 
-/** Returns the gray levels of a band's `fill` and of its `text`, or null when it has no text. */
+/** Returns the gray levels of a band's `fill` and of its `text`, which is null when it has none. */
 function measureBandLevels(rows) {
   const sampledRows = rows.filter((_, index) => index % SAMPLE_STEP === 0);
   const samples = samplePixels({ data: Buffer.concat(sampledRows) }, SAMPLE_STEP).sort();
@@ -72,7 +77,7 @@ function measureBandLevels(rows) {
   );
   const hasDarkText = fill - darkest > Math.max(MIN_TEXT_CONTRAST, (lightest - fill) / 2);
   if (hasDarkText) return { fill, text: darkest };
-  return lightest - fill >= MIN_TEXT_CONTRAST ? { fill, text: lightest } : null;
+  return { fill, text: lightest - fill >= MIN_TEXT_CONTRAST ? lightest : null };
 }
 
 /** Returns the `bounds`, `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
@@ -84,8 +89,7 @@ function findBands(image, maxLevel, maxHeight = Infinity) {
       return { bounds, rows: trimToSolidRows(rows, MIN_ROW_SHARE * getWidth(bounds), maxLevel) };
     })
     .filter(({ rows }) => rows.length >= MIN_BAND_HEIGHT)
-    .map((band) => ({ ...band, ...measureBandLevels(band.rows) }))
-    .filter(({ fill }) => fill !== undefined);
+    .map((band) => ({ ...band, ...measureBandLevels(band.rows) }));
 }
 
 function repaintBand({ rows, fill, text }, paperLevel) {
@@ -94,6 +98,13 @@ function repaintBand({ rows, fill, text }, paperLevel) {
     (_, level) => paperLevel * Math.min(1, Math.max(0, (level - text) / (fill - text)))
   );
   for (const row of rows) row.set(row.map((level) => lookupTable[level]));
+}
+
+/** A filled cell would hide the rules around it. */
+function clearBlankCell({ bounds, rows }) {
+  const { width, height } = MIN_BLANK_CELL_SIZE;
+  if (getWidth(bounds) < width || rows.length < height) return;
+  for (const row of rows) row.fill(WHITE);
 }
 
 const isWide = ({ bounds }) =>
@@ -112,7 +123,8 @@ function hasLightStrokes({ rows, fill, text }) {
 /** Repaints banners, panels and table rows with a dark fill as dark text on white, in place. */
 export function invertDarkBands(image) {
   for (const band of findBands(image, MAX_BAND_LEVEL)) {
-    if (isWide(band) || hasLightStrokes(band)) repaintBand(band, WHITE);
+    if (band.text === null) clearBlankCell(band);
+    else if (isWide(band) || hasLightStrokes(band)) repaintBand(band, WHITE);
   }
 }
 
