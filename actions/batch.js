@@ -159,6 +159,7 @@ export async function addRemainingPdfPages(services, scanId) {
     const draft = createDraftFactory(services)({
       childId: scan.childId,
       title: scan.title,
+      createdAt: scan.createdAt,
       pdfPath: scan.pdfPath,
       pdfFirstPageIndex: scan.pdfFirstPageIndex + scan.pagePaths.length
     });

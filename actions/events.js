@@ -5,6 +5,7 @@ import {
   updateItemPacked,
   writeEvents
 } from "../database/eventWrites";
+import { listRainDates } from "../database/rainDates";
 import { toDateString } from "../utils/dates";
 import { applyEventChanges, buildNewEvent, getMergeChanges } from "../utils/eventChanges";
 import { getEarliestPostponementDate } from "../utils/postponement";
@@ -18,10 +19,10 @@ async function requireEvent(transaction, id) {
   return event;
 }
 
-async function addEvent(services, fields, scanId) {
-  const event = buildNewEvent(fields, scanId, createChangeContext(services));
-  await services.database.transact((transaction) => writeEvents(transaction, [event]));
-  const { events } = await finishEventChanges(services, [event]);
+/** Resolves with the result of a save for the first of `newEvents`. */
+async function addEvents(services, newEvents) {
+  await services.database.transact((transaction) => writeEvents(transaction, newEvents));
+  const { events } = await finishEventChanges(services, newEvents);
   return { event: events[0], isMerged: false, failedEntryCount: 0 };
 }
 
@@ -48,7 +49,7 @@ export async function saveEvent(services, input, { replacedIds } = {}) {
   const fields = parseEventInput(input);
   return input.id
     ? changeEvent(services, input.id, fields, replacedIds)
-    : addEvent(services, fields, null);
+    : addEvents(services, [buildNewEvent(fields, null, createChangeContext(services))]);
 }
 
 /** Adds the items, note and times of `input` to the event `id`, which it would duplicate. */
@@ -59,11 +60,20 @@ export async function mergeIntoEvent(services, id, input) {
   return { ...(await changeEvent(services, id, changes)), isMerged: true };
 }
 
-/** Adds `input` as a new event of `childId`, with the sheet of `event` and nothing packed. */
+/** Adds `input`, and the rain dates of `event`, for `childId`, with their sheet and nothing packed. */
 export async function copyEvent(services, event, input, childId) {
-  const items = input.items.map(({ label }) => ({ label }));
-  const fields = parseEventInput({ ...input, childId, items });
-  return addEvent(services, { ...fields, reading: event.reading }, event.scanId);
+  const context = createChangeContext(services);
+  function buildCopy(source, sourceInput = source) {
+    const items = sourceInput.items.map(({ label }) => ({ label }));
+    const fields = parseEventInput({ ...sourceInput, childId, items });
+    return buildNewEvent({ ...fields, reading: source.reading }, source.scanId, context);
+  }
+
+  const copy = buildCopy(event, input);
+  const hasOwnRainDate = (await listRainDates(services.database, copy)).length > 0;
+  const rainDates = hasOwnRainDate ? [] : await listRainDates(services.database, event);
+  const laterRainDates = rainDates.filter(({ date }) => date > copy.date);
+  return addEvents(services, [copy, ...laterRainDates.map((rainDate) => buildCopy(rainDate))]);
 }
 
 /** Moves an event to `newDate` as saveEvent would, together with the form's unsaved `edits`. */

@@ -1,6 +1,6 @@
-import { toDateString } from "../utils/dates";
 import { logError } from "../utils/logError";
 import { getReaderSource } from "../utils/scan";
+import { getScanDate } from "../utils/scanText";
 
 // How a request ends when the phone suspends the app.
 const INTERRUPTION_CODES = ["network", "timeout"];
@@ -22,8 +22,8 @@ function waitForForeground(appActivity) {
  * app, so the screen is kept on, and an interrupted request is repeated once on return.
  */
 export async function requestReading({ reader, appActivity }, scan, signal) {
-  const sendRequest = () =>
-    reader.read(getReaderSource(scan), toDateString(new Date()), { signal });
+  // 明日 and a missing year count from the day that the sheet arrived, however late it is read.
+  const sendRequest = () => reader.read(getReaderSource(scan), getScanDate(scan), { signal });
   let hasLeftApp = appActivity.isInBackground();
   const unsubscribe = appActivity.subscribe(() => {
     if (appActivity.isInBackground()) hasLeftApp = true;

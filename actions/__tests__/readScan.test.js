@@ -2,6 +2,7 @@ import { getScan, listBatchScans } from "../../database/scans";
 import {
   addDraft,
   restartApp,
+  setLocalTime,
   setUpActionTests,
   startTestApp,
   waitForBackgroundWork
@@ -225,4 +226,13 @@ describe("the phone", () => {
 
     expect((await readUntilReturn()).outcome).toBe("network");
   });
+});
+
+test("sends the day on which the sheet was added, also when it is read later", async () => {
+  const draft = await addDraft(services);
+  setLocalTime("2027-05-13T12:00");
+
+  await readScan(services, draft.id);
+
+  expect(read.mock.lastCall[1]).toBe("2027-05-10");
 });

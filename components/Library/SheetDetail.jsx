@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { resumeDraft } from "../../actions/batch";
+import { listReassignableEvents, reassignSheetEvents } from "../../actions/reassignSheetEvents";
 import { setScanChild } from "../../actions/scans";
 import { SPACING } from "../../constants/theme";
+import { useDialogs } from "../../contexts/DialogContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import { listEventsByScan } from "../../database/events";
 import { returnToTab } from "../../hooks/navigation";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
@@ -22,14 +23,30 @@ import SheetSummary from "./SheetSummary";
 
 export default function SheetDetail({ scan }) {
   const services = useServices();
-  const showSnackbar = useShowSnackbar();
+  const { askQuestion } = useDialogs();
   const query = useDatabaseQuery(["events", "byScan"], listEventsByScan, scan.id);
   const isDraft = scan.status !== "done";
 
+  /** Resolves with undefined when the parent cancels. */
+  async function askAboutEvents(childId) {
+    const events = await listReassignableEvents(services.database, scan, childId);
+    if (events.length === 0) return false;
+    return askQuestion({
+      title: `予定${events.length}件も変更しますか？`,
+      message: "このおたよりから登録した予定のお子さまも、まとめて変更できます。",
+      answers: [
+        { label: "予定も変更する" },
+        { label: "おたよりだけ変更する", value: false, variant: "outline" }
+      ]
+    });
+  }
+
   const [changeChild] = useTask(async (childId) => {
     if (childId === scan.childId) return;
+    const shouldChangeEvents = await askAboutEvents(childId);
+    if (shouldChangeEvents === undefined) return;
+    if (shouldChangeEvents) await reassignSheetEvents(services, scan, childId);
     await setScanChild(services, scan.id, childId);
-    if (scan.eventCount > 0) showSnackbar("変更しました。登録済みの予定はそのままです");
   }, "保存できませんでした");
 
   const [resumeAndClose] = useTask(async () => {

@@ -91,6 +91,19 @@ describe("the library", () => {
     expect(listSheetLabels()[0]).toBe("給食、そら、5/3");
   });
 
+  test.each([
+    ["予定も変更する", "hana"],
+    ["おたよりだけ変更する", "sora"]
+  ])("changing a sheet's child with %s leaves its event with %s", async (answer, childId) => {
+    const events = [createEvent({ scanId: "sheet", childId: "sora" })];
+    const device = await openApp("/sheets/sheet", { ...RECORDS, events });
+
+    await press("radio", "はな");
+    await pressButtons(answer);
+
+    expect(await listStoredEvents(device)).toMatchObject([{ childId }]);
+  });
+
   test("resumes a draft that is not on the capture screen", async () => {
     await openApp("/sheets", { scans: [{ ...DRAFT, batchIndex: null }] });
 

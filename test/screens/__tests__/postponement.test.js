@@ -26,6 +26,16 @@ test.each([
   expect(await describeStoredEvents(device)).toEqual(expectedEvents);
 });
 
+test("copying an outing to a sibling copies its rain date", async () => {
+  const events = [TRIP, RAIN_DATE].map((event) => ({ ...event, childId: "hana" }));
+  const device = await openApp("/event/trip", { children: [HANA, SORA], events });
+
+  await pressButtons(/そらにコピー/);
+
+  const copies = (await listStoredEvents(device)).filter(({ childId }) => childId === "sora");
+  expect(copies).toMatchObject([{ date: "2027-05-12" }, { date: "2027-05-19", kind: "rainDate" }]);
+});
+
 describe("延期する", () => {
   function openTrip(otherEvents, deviceOptions) {
     const events = [TRIP, ...otherEvents];
