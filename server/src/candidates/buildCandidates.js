@@ -7,6 +7,8 @@ import { resolveRange } from "./resolveRange.js";
 import { joinNotes, removeRepeatedTexts } from "./text.js";
 
 const DEFAULT_TITLE = "予定";
+// The times of such an event are those of its departure and its return, and not of each day.
+const OVERNIGHT_TITLE = /泊|とまり|旅行|合宿|キャンプ|自然教室|(?:林間|臨海)学/;
 
 function resolveIssueDate({ issueDate }) {
   const year = issueDate && getPrintedYear(issueDate);
@@ -24,10 +26,12 @@ export function buildPageContexts(pages, scanDate) {
 
 function expandEntry(entry, pageContext, scanDate) {
   const { dates, warnings, isUncertain, rangeNote } = resolveRange(entry, pageContext);
-  const { startTime, endTime } = entry;
   const title = entry.title.trim();
   const maxConfidence = isUncertain || !title ? UNCERTAIN_CONFIDENCE : 1;
-  return dates.map((day) => {
+  const isOvernight = dates.length > 1 && OVERNIGHT_TITLE.test(title);
+  const endTime = isOvernight ? null : entry.endTime;
+  return dates.map((day, index) => {
+    const startTime = isOvernight && index > 0 ? null : entry.startTime;
     const date = day && format(day, "yyyy-MM-dd");
     return {
       date,

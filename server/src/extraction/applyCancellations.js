@@ -48,8 +48,7 @@ export function applyCancellations(entries, statements) {
   const results = [...entries];
   for (const [name, statement] of statementsByName) {
     const events = results.filter(
-      ({ kind, titles: [{ title }] }) =>
-        kind === "event" && (title.endsWith(name) || name.endsWith(title))
+      ({ kind, titles: [{ title }] }) => kind === "event" && title.endsWith(name)
     );
     for (const event of events) event.isCancelled = true;
     if (events.length === 0) results.push(createUndatedEntry(name, statement));

@@ -1,9 +1,9 @@
 import { CERTAIN_CONFIDENCE } from "../document/document.js";
 import { isAudienceOnly } from "../japanese/audience.js";
 import { isDateOnly } from "../japanese/dates.js";
-import { DEADLINE_WORD, RAIN_DATE_WORD, TIMETABLE, isEventName } from "../japanese/eventNames.js";
+import { DEADLINE_WORD, TIMETABLE, isEventName } from "../japanese/eventNames.js";
 import { hasTopicSuffix, removeTopicSuffix } from "../japanese/headings.js";
-import { LOCATION, MENU_HEADING, listsRoutine, parseRow } from "../japanese/rows.js";
+import { MENU_HEADING, listsRoutine, parseRow } from "../japanese/rows.js";
 import { removeBrackets, unquote } from "../japanese/sentences.js";
 import {
   containsStartTime,
@@ -27,7 +27,7 @@ const MIN_LIST_LENGTH = 3;
 /** Separates the `name` in a printed title from a `remark` in brackets and a cancellation. */
 function parseTitle(printedTitle) {
   const [, bracket] = printedTitle.match(LONG_BRACKET) ?? [];
-  const remark = bracket && !isAudienceOnly(bracket) && !RAIN_DATE_WORD.test(bracket) && bracket;
+  const remark = bracket && !isAudienceOnly(bracket) && bracket;
   const text = remark ? printedTitle.replace(LONG_BRACKET, "") : printedTitle;
   const name = unquote(text.replace(CANCELLED_SUFFIX, ""));
   return {
@@ -50,7 +50,7 @@ function proposeRowTitle(name, isFirstOfDay, mention, context) {
   const inList =
     paragraph.block.dayLines !== undefined || section.datedLineCount >= MIN_LIST_LENGTH;
   const namesNoEvent = !isEventName(name) && !DEADLINE_WORD.test(name);
-  const isolatedRow = namesNoEvent && !label && !inList;
+  const isolatedRow = namesNoEvent && !inList;
   const features = listFeatures({
     [isField ? "dateField" : "row"]: true,
     inList: (inList && !isField) || DEADLINE_WORD.test(name),
@@ -74,11 +74,9 @@ function isRoutineRow(text, { section, page, paragraph }) {
 function parseClause(text, statement, context) {
   const { label, section, paragraph, confidences } = statement;
   const titleAbove = removeBrackets(context.getLastEvent(section)?.titles[0].title ?? "");
-  const isVenueOfTopic =
-    !paragraph.block.dayLines && section.topic !== null && LOCATION.test(text.trim());
   const isRoutine = isRoutineRow(text, statement);
   const row = parseRow(text.replace("〃", titleAbove), {
-    followsTitle: label !== null || isVenueOfTopic,
+    followsTitle: label !== null,
     isRoutine,
     isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
   });

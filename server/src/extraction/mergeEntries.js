@@ -4,7 +4,6 @@ import { THRESHOLDS } from "./weights.js";
 
 // A timetable for children spells in kana what the text for parents spells in kanji.
 const KANA_TITLE = /^[ぁ-ん]{6,}$/;
-const HANDING_IN = /提出|締|〆|返却|集金|支払|申/;
 // "2学期" and "第3回" have a digit, but make no variant of an event.
 const ORDINAL = /第?\d学期|第\d+回/;
 const MIN_SHARED_LENGTH = 2;
@@ -42,8 +41,7 @@ function listNames({ kind, titles: [best, ...others] }) {
 }
 
 function haveSameName(entry, target) {
-  const areHandedIn = [entry, target].every(({ titles }) => HANDING_IN.test(titles[0].title));
-  if (entry.kind !== target.kind && !areHandedIn) return false;
+  if (entry.kind !== target.kind) return false;
   return listNames(entry).some((name) =>
     listNames(target).some((other) => isSameName(name, other))
   );
@@ -60,15 +58,15 @@ function isUnnamedSentence(entry) {
 /** Tells whether `entry` only says more about `target`, which has at least its priority. */
 function describesSameEvent(entry, target) {
   const { type, paragraph, section } = getStatement(entry);
-  const [{ title, features }] = entry.titles;
+  const [{ title }] = entry.titles;
   // One row lists different events, however alike their names are.
   if (type === "line" && paragraph === getStatement(target).paragraph) {
-    return title === target.titles[0].title || TIMETABLE.test(title) || !features.includes("row");
+    return title === target.titles[0].title || TIMETABLE.test(title);
   }
   // A reply slip repeats the letter above it.
   if (section.isReplySlip) return entry.kind === target.kind;
   if (!haveSameAudience(entry, target)) return false;
-  const isEvent = target.kind === "event" && target.score >= THRESHOLDS.candidate;
+  const isEvent = target.kind === "event";
   return (
     haveSameName(entry, target) ||
     (isEvent &&

@@ -37,20 +37,12 @@ function isConfirmed({ name, features, passage }, { label, type, previous, secti
 }
 
 function isRival(other, best) {
-  if (
-    best.isMade ||
-    other.isMade ||
-    areOverlapping(other.name, best.name) ||
-    other.features.includes("subtitle")
-  )
-    return false;
+  if (best.isMade || other.isMade || areOverlapping(other.name, best.name)) return false;
   const [otherSource, bestSource] = [other.features[0], best.features[0]];
   // What to bring and what it is for are both good titles.
   if (OWN_OBJECT_SOURCES.includes(bestSource) && otherSource !== bestSource) return false;
   if (otherSource === "requestedItems" && !other.features.includes("due")) return false;
-  const isStated = OWN_OBJECT_SOURCES.includes(otherSource) || other.features.includes("held");
-  const beatsOwnWords = isStated && bestSource !== "sentence" && other.score >= THRESHOLDS.topic;
-  return beatsOwnWords || other.score > best.score - THRESHOLDS.titleMargin;
+  return other.score > best.score - THRESHOLDS.titleMargin;
 }
 
 /** Tells whether the parent must look at the entry, whatever its score. */

@@ -8,7 +8,7 @@ import {
 import { findMaximum } from "../collections.js";
 import { LEGIBLE_CONFIDENCE } from "../document/document.js";
 import { getMinConfidence, slicePassage } from "../document/passages.js";
-import { DISPLAY_TEXT_SIZE } from "../document/structure/headings.js";
+
 import { containsDate, findDates, parseDateNumber, removeDates } from "../japanese/dates.js";
 import { isEventName } from "../japanese/eventNames.js";
 import {
@@ -39,7 +39,6 @@ import { parseMonthCell } from "./tables/dayCell.js";
 const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
 const TIMESTAMP = /[配送]信|^\d\d?:\d\d$/;
-const MAX_ISSUE_TEXT_SIZE = 2;
 // Days from the scan date. A sheet can be dated a little ahead.
 const MAX_DAYS_AHEAD = { alone: 7, inMasthead: 45 };
 const MAX_RECENT_ISSUE_DAYS = 90;
@@ -73,7 +72,7 @@ function parseIssue(block, scanDate) {
   const daysAhead = differenceInCalendarDays(date, scanDate);
   const isTimestamp = daysAhead <= 0 && TIMESTAMP.test(otherText);
   const isEvent = isEventName(otherText) || (containsStartTime(otherText) && !isTimestamp);
-  if (isEvent || NOT_AN_ISSUE.test(otherText) || block.textSize > MAX_ISSUE_TEXT_SIZE) return null;
+  if (isEvent || NOT_AN_ISSUE.test(otherText)) return null;
   const isInMasthead = MASTHEAD_TEXT.test(otherText) && !otherText.endsWith("にて");
   const maxDaysAhead = printedDate.weekday === null ? MAX_DAYS_AHEAD.alone : 0;
   return daysAhead <= (isInMasthead ? MAX_DAYS_AHEAD.inMasthead : maxDaysAhead)
@@ -117,7 +116,7 @@ function findWeekDay(blocks, context) {
 function scoreTitle({ text, textSize, type }, index) {
   const isWordedAsTitle = NEWSLETTER_TITLE.test(text) || hasTopicSuffix(text);
   const namesEvent = isEventName(getHeadingTopic(text) ?? "");
-  const isEmphasized = textSize >= DISPLAY_TEXT_SIZE || type === "heading";
+  const isEmphasized = type === "heading";
   if (!isWordedAsTitle && !namesEvent && !isEmphasized) return 0;
   return (
     2 * isWordedAsTitle + 2 * namesEvent + Math.min(textSize, 3) - index / MASTHEAD_BLOCK_COUNT

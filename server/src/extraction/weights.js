@@ -45,7 +45,7 @@ export const TITLE_WEIGHTS = {
   modifiedByDate: 28, // "6/9の遠足"
   occasion: 25, // "図工で使います"
   otherClause: -25, // The phrase is beyond another date.
-  distantSubject: -8, // The subject is before an earlier date.
+
   untitledDate: 27, // The date's own line names nothing, so it relies on its context.
   announcedField: 15, // "下記のとおり書架整理を行います", and then a 日時 field
   due: 20, // The items are what a deadline asks for.

@@ -74,7 +74,7 @@ export function getHeadingTopic(text) {
       text.replace(LIST_MARK, "").replace(NAME_LABEL, "").replace(TOPIC_DECORATION, "")
     )
   );
-  return GENERIC_TOPIC.test(topic) || CUT_LINE.test(topic) || hasPredicate(topic) ? null : topic;
+  return GENERIC_TOPIC.test(topic) || hasPredicate(topic) ? null : topic;
 }
 
 /** Returns the month of a heading such as 6月号, 7月の予定 or a lone 8月, otherwise null. */

@@ -12,7 +12,7 @@ const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
 
 /** A bullet or a number at the start of a line: "●", "(1)", "2.", "③", but not the 1 of 1.5倍. */
 export const LIST_MARK =
-  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|その\d(?= )|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= [^\d(])) ?/;
+  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|その\d(?= )|[A-F](?= \S{4})|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= [^\d(])) ?/;
 
 export const removeBrackets = (text) => text.replace(BRACKETED_TEXT, "");
 

@@ -26,6 +26,9 @@ const PUNCTUATION_RULES = [
   // Some letters are punctuated with ，and ．
   [/(?<=[ぁ-ん])\.(?!\.)|(?<=.[ァ-ヶー一-龠]\)?)\.(?![.\d])/g, "。"],
   [/^(?![◆◇■□○◎★☆♪▼〒])\p{So}/gu, "●"],
+  // A heading at the start of a line, and a message that is quoted whole
+  [/^〔([^〕\d]+)〕/g, "【$1】"],
+  [/^「([^「」]*(?:ます|ください)[^「」]*)」$/g, "$1"],
   [/〔/g, "("],
   [/〕/g, ")"],
   [/ ?\( ?/g, "("],

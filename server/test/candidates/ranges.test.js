@@ -50,3 +50,13 @@ test.each([
 ])("an end %s gives only the first day, as uncertain", (_, end) => {
   expect(expandRange([6, 14], end)).toMatchObject([{ date: "2027-06-14", confidence: 0.6 }]);
 });
+
+test.each([
+  ["修学旅行", ["07:00", null]],
+  ["個人面談", ["07:00", "07:00"]]
+])("gives the days of %s the start times %j", (title, expected) => {
+  const [date, endDate] = [createPrintedDate(6, 14), createPrintedDate(6, 15)];
+  const sheet = createSheet([createEntry({ date, endDate, title, startTime: "07:00" })]);
+
+  expect(buildCandidates(sheet, "2027-06-01").map(({ startTime }) => startTime)).toEqual(expected);
+});

@@ -174,3 +174,17 @@ test("reads a notice whose fields are in a table", () => {
     "06-09 保護者会 10:00 [スリッパ]"
   ]);
 });
+
+test("gives a daily dismissal time to each event of its day, and makes no row of it", () => {
+  const rows = [
+    "月|火|水|木|金",
+    "5/31\n14:40下校|6/1\n朝会\n14:40下校|2\n歯科検診\n避難訓練\n13:50下校|3\n14:40下校|4\n14:40下校",
+    "7\n14:40下校|8\n14:40下校|9\n13:50下校|10\n14:40下校|11\n14:40下校"
+  ];
+
+  expect(readTable("6月の予定", rows, [9, 9, 9, 9, 9])).toMatchObject([
+    { title: "朝会", dismissalTime: "14:40" },
+    { title: "歯科検診", dismissalTime: "13:50" },
+    { title: "避難訓練", dismissalTime: "13:50" }
+  ]);
+});

@@ -139,3 +139,9 @@ test("reads a form with its deadline in a field", () => {
     readNotice("遠足のお知らせ", "日時 6月9日(水)", "提出物 健康調査票 6月1日(火)締切")
   ).toEqual(["06-01 健康調査票の提出 [健康調査票]", "06-09 遠足"]);
 });
+
+test("does not suggest the other words of a sentence as titles", () => {
+  const [candidate] = readCandidates("6月9日(水)は、バスで朝から遠足に行きます。");
+
+  expect(candidate).toMatchObject({ title: "遠足", titleSuggestions: [] });
+});

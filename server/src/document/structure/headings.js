@@ -5,7 +5,6 @@ import {
   CUT_LINE,
   NAME_LABEL,
   canBeHeading,
-  hasHeadingMark,
   isHeadingText,
   parseMonthHeading
 } from "../../japanese/headings.js";
@@ -23,7 +22,6 @@ export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])./u;
 // "●材料を集めています", above its article
 const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
-const SESSION_ROW = /^第?\d回目? \d/;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
 const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}$/u;
 // Pieces of pictures are read as symbols and stray letters.
@@ -48,9 +46,8 @@ function isUntitledDate(text) {
   const label = parseLabel(text);
   if (label) return label.name === "date";
   const ownText = removeDates(text.slice(0, findInlineLabels(text)[0]));
-  const isRow = startsWithDate(text) || SESSION_ROW.test(text);
   return (
-    isRow &&
+    startsWithDate(text) &&
     !isSentence(text) &&
     parseRow(removeBrackets(ownText), { followsTitle: true }).titles.length === 0
   );
@@ -64,16 +61,9 @@ function isHeading({ text, confidences, textSize, hasGapAbove, box }, previousTe
   if (parseMonthHeading(text)) return true;
   if (CUT_LINE.test(text)) return true;
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
-  const isInList =
-    !hasGapAbove &&
-    /^\p{So}/u.test(text) &&
-    previousText[0] === text[0] &&
-    !isSentence(previousText) &&
-    !isSentence(nextText) &&
-    !isUntitledDate(nextText);
-  if (isInList || /:/.test(text.replace(NAME_LABEL, ""))) return false;
+  if (/:/.test(text.replace(NAME_LABEL, ""))) return false;
   if (isHeadingText(text)) return true;
-  if (MARKED_STATEMENT.test(text) && isSentence(nextText) && !hasHeadingMark(nextText)) return true;
+  if (MARKED_STATEMENT.test(text) && isSentence(nextText)) return true;
   if (!canBeHeading(text)) return false;
   if (textSize >= DISPLAY_TEXT_SIZE) return true;
   // A line under a date is the title of that date.
@@ -87,9 +77,7 @@ function isHeading({ text, confidences, textSize, hasGapAbove, box }, previousTe
   const startsText = isSentence(nextText) || parseLabel(nextText) !== null;
   const isBetweenSentences =
     previousText.endsWith("。") && isSentence(nextText) && PLAIN_NAME.test(text);
-  return (
-    isBetweenSentences || (startsText && (isEventName(text) || (hasGapAbove && NUMBER.test(text))))
-  );
+  return isBetweenSentences || (startsText && isEventName(text));
 }
 
 /** Gives each paragraph the fields of a TextBlock. Tables pass through. */

@@ -42,8 +42,6 @@ const DEADLINE_AFTER = combinePatterns([
 // Makes a range a period for handing something in, and not the days of an event.
 const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
 const OPENING = /^ ?¤*(?:〜|から|より)/;
-// With these words the event is on its first day only: "実習開始(〜25日)"
-const NOT_A_PERIOD = /締|〆|提出|開始|始ま/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
@@ -51,7 +49,7 @@ const REPLACED =
   /^に?予定(?:され|し)て(?:い|おりまし)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替|繰り?[上下])/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?![にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|取りやめ|(?:行い|実施し|開催し)ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|見送り|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
 export const CONDITION =
   /場合|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
@@ -92,7 +90,8 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   if (labelName === "deadline" || (DEADLINE_BEFORE.test(before) && statement.type === "sentence"))
     return "deadline";
   if (DEADLINE_TOPIC.test(before)) return "deadline";
-  if (statement.type === "sentence" || labelName === "items")
+  if (labelName === "items" && DEADLINE_AFTER.test(after)) return "deadline";
+  if (statement.type === "sentence")
     return DEADLINE_AFTER.test(after) && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
     return "deadline";
@@ -103,8 +102,7 @@ function listDoubts({ before, after, rest, statement, role, days, isCancelled },
   const { type, section, page, label } = statement;
   const isInSentence = type === "sentence";
   const isBare = isInSentence && !printedDay.date.isRelative && isBareDay(printedDay.date);
-  const isDuration =
-    !BARE_DAY_PARTICLE.test(after) || (printedDay.date.day <= 7 && DURATION_CONTEXT.test(before));
+  const isDuration = !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before);
   const { lastDay } = days.at(-1);
   const daysAhead = lastDay && differenceInCalendarDays(lastDay, page.referenceDate);
   // The past tense about a day that is soon to come is a correction or a decision.
@@ -113,7 +111,7 @@ function listDoubts({ before, after, rest, statement, role, days, isCancelled },
     pastReport:
       PAST_PREFIX.test(before) ||
       CONTEST_RESULT.test(after) ||
-      (isInSentence && PAST_REPORT.test(rest) && (!isUpcoming || rest.includes("ませんでした"))),
+      (isInSentence && PAST_REPORT.test(rest) && !isUpcoming),
     beforeIssue: isInSentence && daysAhead < 0,
     farAhead:
       isInSentence &&
@@ -141,7 +139,7 @@ function listDoubts({ before, after, rest, statement, role, days, isCancelled },
 
 /** In "17日 宿泊学習 〜18日" and "10日 作品展(16日まで)", the second date ends the first one's event. */
 function isPeriodEnd({ before, after, statement }, { endDate }) {
-  const isMarked = before.endsWith("〜") || (hasOpenBracket(before) && /^まで(?!に)/.test(after));
+  const isMarked = before.endsWith("〜") || /^まで(?!に)/.test(after);
   return isMarked && !endDate && statement.type === "line";
 }
 
@@ -164,8 +162,7 @@ function listMentions(statement, resolveDays) {
   });
   for (const [index, mention] of mentions.entries()) {
     const [firstDay, ...otherDays] = expressions[index].days;
-    const hasPeriodEnd =
-      mentions[index + 1]?.role === "periodEnd" && !NOT_A_PERIOD.test(mention.after);
+    const hasPeriodEnd = mentions[index + 1]?.role === "periodEnd";
     const endDate = firstDay.endDate ?? (hasPeriodEnd ? expressions[index + 1].days[0].date : null);
     mention.days = resolveDays([{ ...firstDay, endDate }, ...otherDays], mention);
     mention.doubts = listDoubts(mention, firstDay);

@@ -1,6 +1,6 @@
 import { findAudience } from "../../japanese/audience.js";
 import { isEventName } from "../../japanese/eventNames.js";
-import { FORM } from "../../japanese/itemLists.js";
+import { AMOUNT, FORM } from "../../japanese/itemLists.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
 import { ITEM_WEIGHTS, listFeatures, sumWeights } from "../weights.js";
 import { linkStatements } from "./linkStatements.js";
@@ -61,14 +61,35 @@ function attachFields(entry, statement) {
   }
 }
 
+/** "申込書に参加費を添えて" asks for the amount that the 参加費 field prints. */
+function attachFees(entries, statements) {
+  const fees = statements.filter(({ label, text }) => label?.name === "fee" && AMOUNT.test(text));
+  if (fees.length !== 1) return;
+  const [{ label, text }] = fees;
+  for (const entry of entries) {
+    const { statement } = entry.mentions[0];
+    if (
+      entry.kind !== "deadline" ||
+      !statement.text.includes(label.word) ||
+      AMOUNT.test(statement.text)
+    )
+      continue;
+    entry.items.delete(label.word);
+    addItem(entry, { name: text.match(AMOUNT)[0], features: ["amount", "payment"] }, fees[0]);
+  }
+}
+
 /** Gives each entry the `items`, times, audience and notes of the statements that are about it. */
 export function attachDetails(entries, statements) {
   for (const entry of entries) entry.items = new Map();
   for (const entry of selectFirstOfRow(entries)) {
     // A form that gives a deadline its title is handed in.
-    const [{ title, passage }] = entry.titles;
+    const [{ title, passage, features: titleFeatures }] = entry.titles;
     const name = entry.titles[0].name.replace(/の?(?:提出|返却)$/, "");
-    const isHandedIn = /(?:提出|返却)$/.test(title) && !isEventName(name) && name !== "";
+    const isHandedIn =
+      /(?:提出|返却)$/.test(title) &&
+      !isEventName(name) &&
+      !titleFeatures.includes("requestedItems");
     if (
       isHandedIn &&
       (FORM.test(name) ||
@@ -86,4 +107,5 @@ export function attachDetails(entries, statements) {
       if (!isWeak) attachFields(entry, statement);
     }
   }
+  attachFees(entries, statements);
 }

@@ -1,5 +1,4 @@
 import { hasTopicSuffix } from "../../japanese/headings.js";
-import { AMOUNT } from "../../japanese/itemLists.js";
 import { THRESHOLDS } from "../weights.js";
 import { indexEntries } from "./indexEntries.js";
 
@@ -22,24 +21,22 @@ const isExplicit = ({ label, text }) => label !== null || text.includes("当日"
 const isNewSubject = (statement) =>
   !isExplicit(statement) && statement.paragraph.hasBullet && !statement.section.topic;
 
-/** An envelope or an amount may be only half of what a deadline asks for. */
 const hasOwnItems = ({ items }) =>
-  [...items.values()].some(
-    ({ name, score }) => score >= THRESHOLDS.item && !name.includes("袋") && !AMOUNT.test(name)
-  );
+  [...items.values()].some(({ score }) => score >= THRESHOLDS.item);
 
 function linkToEverySession({ section, page }, index) {
   const [inSection, onPage] = [section, page].map((scope) =>
     selectEvents(index.findByScope(scope)).filter((entry) => !DAY_OFF.test(getTitle(entry)))
   );
   return {
-    targets: inSection.length > 1 || inSection[0]?.day.endDate ? inSection : onPage,
+    targets: inSection.length > 1 ? inSection : onPage,
     isShared: true
   };
 }
 
 function linkByName({ type, text, label, phrases, itemProposals }, index) {
-  const names = type === "line" ? [text] : phrases.map((phrase) => phrase.text);
+  const names =
+    type === "line" ? [text] : [text.split("は、")[0], ...phrases.map((phrase) => phrase.text)];
   const groups = names
     .filter((name) => !label && itemProposals.every((item) => item.name !== name))
     .map(index.findByName);

@@ -8,7 +8,7 @@ const DEFAULT_SUFFIX = "の締め切り";
 const APPLICATION_SUFFIX = " 申込締切";
 // Each verb, with the words that it adds to the name of what is due.
 const DEADLINE_ACTIONS = [
-  [/提出|返送|お渡し|お出し|出し[てま]|必着/, "の提出"],
+  [/提出|返送|お渡し|お出し|お寄せ|出し[てま]|必着/, "の提出"],
   [/申し?込み?(?:は|締|の締)/, "の申し込み"],
   [/申し?込(?![書用票])|応募(?![票用])|(?:受付|募集)期間/, APPLICATION_SUFFIX],
   [/注文(?!封筒)/, " 注文締切"],
@@ -27,12 +27,12 @@ const PURPOSE = /材料|準備|用意|集金|学習/;
 const MAX_PART_LENGTH = 8;
 const MAX_TOPIC_LENGTH = 10;
 
-function getDeadlineSuffix({ statement: { label, type }, before, rest, isOpening }) {
+function getDeadlineSuffix({ statement: { label }, before, rest, isOpening }) {
   if (isOpening) return " 受付開始";
   if (label && DEADLINE_WORD.test(label.word)) return ` ${label.word}`;
   const findAction = (text) => DEADLINE_ACTIONS.find(([verb]) => verb.test(text))?.[1];
   const suffix = [rest, before, label?.word ?? ""].map(findAction).find(Boolean);
-  return suffix ?? (type === "sentence" && BRING_REQUEST.test(rest) ? "" : DEFAULT_SUFFIX);
+  return suffix ?? (BRING_REQUEST.test(rest) ? "" : DEFAULT_SUFFIX);
 }
 
 /** Titles a deadline after one thing that is due: 申込書の提出, 遠足 出欠票の提出, 図工(空き箱). */
@@ -64,9 +64,7 @@ export function nameDeadline(mention, objects, topics) {
     ...likelyTopics
   ].find(
     ({ name, features }) =>
-      !features.includes("sheetTitle") &&
-      !name.includes("休") &&
-      (PURPOSE.test(name) || isEventName(name))
+      !features.includes("sheetTitle") && (PURPOSE.test(name) || isEventName(name))
   );
   const isRedundant = ({ name }) =>
     PAYMENT_OBJECT.test(name) || (suffix.includes("申") && name.includes("申"));
@@ -86,7 +84,7 @@ export function nameDeadline(mention, objects, topics) {
       features: [
         ...other.features,
         ...listFeatures({
-          unknownAction: suffix === DEFAULT_SUFFIX && !other.isMade && !FORM.test(other.name)
+          unknownAction: suffix === DEFAULT_SUFFIX && !other.isMade
         })
       ],
       maxScore: Math.min(other.maxScore ?? Infinity, THRESHOLDS.maxDeadlineTopic)

@@ -6,14 +6,14 @@ import {
   hasTopicSuffix,
   removeTopicSuffix
 } from "../../japanese/headings.js";
-import { FORM } from "../../japanese/itemLists.js";
+
 import { LIST_MARK } from "../../japanese/sentences.js";
 import { isEventSuffix } from "../../japanese/words.js";
 import { listFeatures } from "../weights.js";
 import { EXISTS, HELD } from "./proposeFromSentence.js";
 import { isGenericName } from "./scoreTitles.js";
 
-// What follows the subject of a request: "作品展に出品", "申込書を配布", "写真の注文"
+// What follows the subject of a request: "作品展に出品", "申込書を配布"
 const SUBJECT_MARKER =
   /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集))/;
 const SUBJECT_SUFFIX = /の(?:申し?込|参加|注文|購入|販売).*/;
@@ -33,14 +33,10 @@ function listPhrases(statement, isSelected) {
     .filter(({ name }) => !isGenericName(name));
 }
 
-function isPlainHeading({ text, textSize, hasGapAbove }) {
-  const isEmphasized =
-    hasHeadingMark(text) || hasTopicSuffix(text) || textSize >= DISPLAY_TEXT_SIZE;
+function isPlainHeading({ text, hasGapAbove }) {
+  const isEmphasized = hasHeadingMark(text) || hasTopicSuffix(text);
   return !isEmphasized && !hasGapAbove && !isEventName(text);
 }
-
-const isHeadingTaken = (entry, topic) =>
-  entry?.titles[0].name === topic || entry?.mentions[0].statement.label?.name === "date";
 
 /** A bullet starts a new subject, unless a heading holds the paragraphs together. */
 const getSubjectScope = ({ paragraph, section }) =>
@@ -75,15 +71,11 @@ export function createContextProposer() {
     );
     if (announcement && statement.mentions.length === 0)
       announcements.set(statement.page, announcement);
-    const eventName = listPhrases(
-      statement,
-      (name, tail) => containsEventName(name) || HELD.test(tail)
-    ).findLast(({ name }) => !isEventSuffix(name));
-    if (eventName) eventNames.set(scope, eventName);
-    const [subject] = listPhrases(
-      statement,
-      (name, tail) => SUBJECT_MARKER.test(tail) || SUBJECT_SUFFIX.test(name) || FORM.test(name)
+    const eventName = listPhrases(statement, containsEventName).findLast(
+      ({ name }) => !isEventSuffix(name)
     );
+    if (eventName) eventNames.set(scope, eventName);
+    const [subject] = listPhrases(statement, (_name, tail) => SUBJECT_MARKER.test(tail));
     if (subject && !subjects.has(statement.paragraph)) subjects.set(statement.paragraph, subject);
   }
 
@@ -109,18 +101,13 @@ export function createContextProposer() {
         {
           heading: true,
           closingRemark:
-            role === "deadline" &&
-            !label &&
-            firstSection !== section &&
-            lastEvents.has(section) &&
-            paragraph.block.hasGapAbove,
+            role === "deadline" && firstSection !== section && paragraph.block.hasGapAbove,
           subtitle:
             sheetTopic &&
             section.followsTitle &&
-            (heading.text.startsWith("〜") ||
-              heading.textSize < page.title.textSize / DISPLAY_TEXT_SIZE),
+            heading.textSize < page.title.textSize / DISPLAY_TEXT_SIZE,
           alreadyUsed:
-            role === "event" && unrelatedVerb && isHeadingTaken(lastEvents.get(section), topic),
+            role === "event" && unrelatedVerb && lastEvents.get(section)?.titles[0].name === topic,
           plainHeading: topic && isPlainHeading(heading)
         }
       ],
@@ -134,12 +121,10 @@ export function createContextProposer() {
         }
       ],
       [
-        (isAnnouncedHere || label) && announcement,
+        isAnnouncedHere && announcement,
         {
           announcement: true,
-          announcedField:
-            isAnnouncedHere && label?.name === "date" && !isEventName(topic ?? sheetTopic ?? ""),
-          alreadyUsed: alreadyUsed && !isAnnouncedHere
+          announcedField: label?.name === "date" && !isEventName(topic ?? sheetTopic ?? "")
         }
       ],
       [

@@ -11,14 +11,14 @@ import { NOT_A_THING } from "./proposeItems.js";
 
 /** "を行います", "が始まります" */
 export const HELD = combinePatterns([
-  /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
+  /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
   /^を、?(?:§+[にはのら]*)?(?:し(?:ます|たい)|いたします|致します|する)/,
   /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま|はじま|スタート|予定)(?!ません)/,
   /^に参加/
 ]);
 /** "があります", "へ行きます": these verbs also take things and places. */
 export const EXISTS =
-  /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|やり)(?!ません|と)|^[にへ](?:行[きく]|いき|出かけ|でかけ|出発)/;
+  /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|や[りる])(?!ません|と)|^[にへ](?:行[きく]|いき|出かけ|でかけ|出発)/;
 /** The text after a date whose event is understood: "に行います", "から始まります", "です" */
 export const HELD_WITHOUT_OBJECT =
   /^[^を]*(?:行[いうわ]|おこな|実施|開催|開き|予定|始ま|延期|変更|あり)|^[^を]{0,12}(?:です|になり|にし)/;
@@ -75,14 +75,9 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
   const tail = maskedText.slice(phrase.end);
   const isBefore = phrase.end <= start;
   const isInClause = phrase.end > start - before.length && phrase.start < end + after.length;
-  const containsDate = phrase.start <= start && phrase.end >= end;
-  const modifiedByDate =
-    containsDate || (!isBefore && MODIFIER.test(maskedText.slice(end, phrase.start)));
+  const modifiedByDate = !isBefore && MODIFIER.test(maskedText.slice(end, phrase.start));
   // In "9日に内科検診、11日に歯科検診を行います", the verb is shared.
   const sharesVerb = !isBefore && /^を?、§/.test(tail);
-  const introducesNextDate = !isBefore && !modifiedByDate && /^[はが]、?§/.test(tail);
-  const followsOtherDate =
-    isBefore && /§の$/.test(maskedText.slice(0, phrase.start)) && !SUBJECT.test(tail);
   const isInReason = isBefore && /ので、/.test(maskedText.slice(phrase.end, start));
   // In "委員会が6/9に呼びかけます", the subject is only who acts.
   const isAgent = tail.startsWith("が") && !HELD_WITHOUT_OBJECT.test(maskedText.slice(end));
@@ -99,8 +94,7 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
     subject: isBefore && isSubject,
     occasion: OCCASION.test(tail) && isEventName(phrase.text)
   });
-  const otherClause =
-    (!isInClause && tie !== "subject") || introducesNextDate || isInReason || followsOtherDate;
+  const otherClause = (!isInClause && tie !== "subject") || isInReason;
   return {
     name,
     title: name + (action ?? ""),
@@ -108,8 +102,7 @@ function proposePhrase(phrase, statement, { start, end, before, after }) {
     features: listFeatures({
       sentence: true,
       [tie]: tie,
-      otherClause,
-      distantSubject: tie === "subject" && !isInClause
+      otherClause
     }),
     passage: statement
   };

@@ -24,7 +24,7 @@ const VERBS = {
   bring:
     /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|そろえて|運んで|届けて|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
-    /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
+    /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|お寄せくだ|(?<!貸し)出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
   wear: /着用|着[てせ]|[履は](?:いて|かせ|きま)|かぶ[っら]|[つか]けて/,
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てたま、]|[添そ]えて/,
@@ -63,14 +63,14 @@ const BARE_REQUEST = /^[^を§]{0,24}(?:持たせ|ご持参|お持ちくだ|持�
 const NEGATION = /^.{0,7}?(?:ないで|(?<!かまい|構い)ません|なくて|不要|必要は|ず[、に]|遠慮)/;
 const PAST_TENSE = /^.{0,5}(?:ました|ありがと)/;
 // "用意します", "入れてあります": the school does it.
-const SUPPLIED = /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^あり/;
+const SUPPLIED = /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^が?(?:あり|ござい)/;
 const NEGATED_ITEM =
   /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|必要(?:あり|ござい)ません)/;
 const STATED_ITEMS =
   /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/;
 const STANDING_REQUEST = /毎[日週朝]|のある日|いつも(?!より|の)|日頃/;
 export const NOT_A_THING = combinePatterns([
-  /^(?:ご|御)[一-龠]{2}$|(?:予定|都合上|サイン|署名|[校園]の(?:もの|物)|協力|理解|確認|連絡|注意|配慮|記名|記入|事項|内容|いただき|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
+  /^(?:ご|御)[一-龠]{2}$|(?:予定|都合上|サイン|署名|[校園館]の(?:もの|物)|ひとつ|協力|理解|確認|連絡|注意|配慮|記名|記入|事項|内容|いただき|購入|希望|注文|ずつ|申し?込み?|名前|保管|管理|対応|参加|出席|時間|余裕|気持ち|興味|関心|自信|目標|準備|用意|持ち物|提出|お迎え|送迎|声かけ|方|者|人|生徒|年生|\d組|さん|さま|様|こと|場合|家庭|学校|たち|[年月週日朝])$/,
   /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もの|物|また|なお|さて|ほか|他|その他|あと|必ず|各自|毎回|すべて|全て|それ|これ|どちら|いずれ|給食|子ども|児童|園児|担任)$/
 ]);
 // The verb stem before a comma: "記入し、"
@@ -130,15 +130,13 @@ function findRequest(maskedText, { start, end, isKnown }) {
     [name]: true,
     requestedLater: ["use", "handOut"].includes(name) && BARE_REQUEST.test(afterVerb),
     indirect:
-      !isContainer &&
       /書いて|[記確][入認]し|見て|読んで/.test(
         tail.slice(0, verb.index).replace(/・+書いて/, "")
-      ) &&
-      !isTopic,
+      ) && !isTopic,
     topicOnly: isTopic && !isKnown && name !== "submit",
     notRequested:
       (name !== "handOut" && PAST_TENSE.test(afterVerb)) ||
-      (["bring", "enclose"].includes(name) && SUPPLIED.test(afterVerb))
+      (["bring", "enclose"].includes(name) && verb[0] !== "持参" && SUPPLIED.test(afterVerb))
   });
   return { features, verbStart: end + verb.index };
 }
@@ -179,7 +177,7 @@ function proposeFromSentence(statement) {
 
 /** An amount in brackets is a part of the total, or a price. */
 function proposeAmounts({ text, label }) {
-  const isStated = label?.name === "amount" || label?.name === "items" || /金額は/.test(text);
+  const isStated = label?.name === "amount" || label?.name === "items";
   const payment = (isStated || PAYMENT.test(text)) && !NO_PAYMENT.test(text);
   const amounts = [removeBrackets(text), text]
     .map((part) => part.match(new RegExp(AMOUNT, "g")))

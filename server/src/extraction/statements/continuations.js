@@ -23,7 +23,7 @@ const getBullet = (text) => text.match(LIST_MARK)?.[0].replace(/\d+|[①-⑳]/, 
 function continuesField(block, { label, text, maskedText, paragraph }) {
   const isItems = label.name === "items";
   if (text === "") {
-    return block.type !== "heading" || (isItems && (!block.hasGapAbove || isItemList(block.text)));
+    return block.type !== "heading" || (isItems && !block.hasGapAbove);
   }
   const isNextBullet =
     getBullet(block.text) !== undefined && getBullet(block.text) === getBullet(text);
@@ -60,7 +60,7 @@ export function addDateOfRowAbove(block, previous) {
   if (!awaitsTitle && !isIndentedUnder(block, row.paragraph.block)) return null;
   // Under a heading that names the event, the line more likely describes it.
   if (isUntitled && row.section.topic && !isEventName(block.text)) return null;
-  const isTitle = !isProse(block.text) && !/^[※*(]/.test(block.text) && !isItemList(block.text);
+  const isTitle = !isProse(block.text) && !/^[※*(]/.test(block.text);
   if (!isTitle || parseRow(block.text, { followsTitle: true }).titles.length === 0) return null;
   const [{ start, end }] = findDates(row.text);
   return joinPassages([slicePassage(row, start, end), block], " ");

@@ -95,6 +95,8 @@ function sortTitleLines(fields, { isRoutineTable, isMenu }) {
   return { titleLines, otherLines };
 }
 
+const isDismissal = ({ text }) => findDismissalTime(text) || parseLabel(text)?.name === "dismissal";
+
 function createDayBlock(day, allFields, table) {
   const fields = allFields.filter(({ cell }) => cell.rows.length > 0);
   const { titleLines, otherLines } = sortTitleLines(fields, table);
@@ -109,16 +111,14 @@ function createDayBlock(day, allFields, table) {
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
   const remainder = replaceText(day.dayPassage, day.reading.remainder ?? "");
 
-  const dismissal = table.isDismissalDaily
-    ? undefined
-    : otherLines.find(({ text }) => findDismissalTime(text));
+  const dismissal = table.isDismissalDaily ? undefined : otherLines.find(isDismissal);
   const isSession = !table.hasTitles && day.reading.expression;
   if (titleLines.length === 0 && !isSession && !dismissal && !details.some(isItems)) return [];
   const [firstTitle = dismissal ?? replaceText(day.dayPassage, ""), ...laterTitles] = titleLines;
   const dayLines = [
     createDatedLine(day, joinPassages([firstTitle, remainder], " ")),
     ...details,
-    ...laterTitles.map((title) => createDatedLine(day, title))
+    ...laterTitles.flatMap((title) => [createDatedLine(day, title), ...details.filter(isDismissal)])
   ];
   return [{ ...dayLines[0], dayLines, hasGapAbove: true, isDateUncertain: !day.isCertain }];
 }
@@ -140,7 +140,8 @@ export function createDayBlocks(days, headingText) {
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,
     hasTitles: titleCells.length > 0,
     isDismissalDaily:
-      countMatches(titleCells, ({ cell }) => findDismissalTime(cell.text)) > days.length / 3
+      countMatches(titleCells, ({ cell }) => findDismissalTime(joinTexts(cell.rows, " "))) >
+      days.length / 3
   };
   return days.flatMap((day) =>
     day.fieldRows.flatMap((fields) => createDayBlock(day, fields, table))

@@ -52,7 +52,7 @@ function isDayColumn(column, cells) {
   const dayCells = column.filter(isDayCell);
   const coversHalf = (list) => list.length >= dayCells.length / 2;
   // "4月" also reads as the 4th, a Monday; it is a month when half of the column looks like that.
-  if (coversHalf(column.filter(parseMonthCell)) || column[0].text === "月") return false;
+  if (coversHalf(column.filter(parseMonthCell))) return false;
   const filledCount = countMatches(column, (cell) => cell.text !== "" && !parseMonthCell(cell));
   const readings = dayCells.map(readDay);
   const dayCount = new Set(readings.map(({ month, day }) => `${month}/${day}`)).size;

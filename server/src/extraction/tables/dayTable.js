@@ -49,9 +49,7 @@ function readPanel(panel) {
   const days = panel.dayCells.map((dayCell) => {
     const contentCells = getContentCells(dayCell, panel);
     // In a planner the weekday is not beside the day, but is the first cell of its month.
-    const leadingCell = contentCells
-      .slice(0, 1)
-      .find(({ text }) => text.length === 1 && isWeekday(text));
+    const leadingCell = contentCells.slice(0, 1).find(({ text }) => isWeekday(text));
     const weekdayCell = findWeekdayCell(dayCell, panel.cells) ?? leadingCell;
     const monthMarker = monthMarkers.findLast(({ rowIndex }) => rowIndex <= dayCell.rowIndex);
     const fields = assignColumnRoles(

@@ -61,7 +61,7 @@ export function listMonthMarkers(panel) {
     if (cell.columnIndex === monthColumnIndex && MONTH_NUMBER.test(cell.text)) {
       return Number(cell.text);
     }
-    const isBand = cell.columnSpan > 1 && cell.columnIndex <= panel.dayCells[0].columnIndex;
+    const isBand = cell.columnIndex <= panel.dayCells[0].columnIndex;
     return parseMonthCell(cell) ?? (isBand ? parseMonthHeading(cell.text) : null);
   };
   return panel.cells

@@ -5,7 +5,7 @@ import { isAudienceOnly } from "../../japanese/audience.js";
 import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { TITLE_SUFFIX } from "../../japanese/rows.js";
-import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
+import { hasOpenBracket } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
 import {
   EVENT_WORDS,
@@ -51,7 +51,7 @@ function continuesTitle(text, nextText, isFull) {
   if (splitsWord(text, nextText, EVENT_WORDS)) return isFull || !EVENT_WORDS.has(text);
   if (!isFull) return false;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
-  return isSentence(nextText) || !EVENT_WORDS.has(nextText);
+  return !EVENT_WORDS.has(nextText);
 }
 
 function continuesItem(text, nextText, isFull) {
