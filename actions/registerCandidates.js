@@ -1,15 +1,14 @@
 import { insertRemovals } from "../database/calendarRemovals";
-import { getEvent, listEventsByScan } from "../database/events";
+import { getEvent, listEventsByIds, listEventsByScan } from "../database/events";
 import { deleteEventsByIds, writeEvents } from "../database/eventWrites";
 import { getScan, updateScanStatus } from "../database/scans";
-import { buildNewEvent } from "../utils/eventChanges";
+import { applyEventChanges, buildNewEvent } from "../utils/eventChanges";
 import { getDefaultAdvanceDayCount } from "../utils/eventKinds";
 import { getReissueChanges } from "../utils/reissue";
 import { toEventInput } from "../utils/review";
 import { parseEventInput } from "../utils/validation";
 import { deleteWithEntries, removePendingEntries } from "./calendarEntries";
 import { createChangeContext, finishEventChanges, writeEventChanges } from "./eventChanges";
-import { widenFilterToShow } from "./eventFilter";
 
 function parseDay(day, settings) {
   const fields = parseEventInput({
@@ -26,8 +25,15 @@ async function updateEvent(transaction, day, { scanId, fields, context }) {
   if (!event) return null;
 
   const items = fields.items.map((item) => item.label);
-  const changes = getReissueChanges(event, { ...fields, items, newItemLabel: "" });
-  const result = await writeEventChanges(transaction, event, { ...changes, scanId }, context);
+  const changes = getReissueChanges(event, { ...day, ...fields, items, newItemLabel: "" });
+  const remindEnabled = day.shouldResumeReminder ? fields.remindEnabled : event.remindEnabled;
+  const result = await writeEventChanges(
+    transaction,
+    event,
+    { ...changes, scanId, remindEnabled },
+    context,
+    day.replacedIds
+  );
   // A move onto the event's rain date replaces that event.
   await insertRemovals(transaction, result.entryReferences);
   return result.event;
@@ -49,15 +55,24 @@ async function writeDays(services, transaction, scanId, days) {
   return [...updatedEvents, ...addedEvents];
 }
 
+async function muteEvents(services, transaction, ids) {
+  const context = createChangeContext(services);
+  const savedEvents = ids.length > 0 ? await listEventsByIds(transaction, ids) : [];
+  const changes = { remindEnabled: false, advanceReminderDayCount: null };
+  const events = savedEvents.map((event) => applyEventChanges(event, changes, context));
+  await writeEvents(transaction, events);
+  return events;
+}
+
 /**
- * Saves the `days` of planRegistration, deletes `deletedEventIds` and completes the scan, all
+ * Saves the `days` of planRegistration, deletes and mutes events, and completes the scan, all
  * atomically. A repeated call returns the saved events, unless the sheet has been read again.
  */
 export async function registerCandidates(
   services,
   scanId,
   days,
-  { deletedEventIds = [], shouldRemoveEntries = false, isReread = false } = {}
+  { deletedEventIds = [], mutedEventIds = [], shouldRemoveEntries = false, isReread = false } = {}
 ) {
   let events;
 
@@ -70,13 +85,15 @@ export async function registerCandidates(
     }
 
     const entryReferences = await deleteEventsByIds(transaction, deletedEventIds);
-    events = await writeDays(services, transaction, scanId, days);
+    events = [
+      ...(await muteEvents(services, transaction, mutedEventIds)),
+      ...(await writeDays(services, transaction, scanId, days))
+    ];
     await updateScanStatus(transaction, scanId, "done");
     return entryReferences;
   }
 
   const { failedEntryCount } = await deleteWithEntries(services, writeChanges, shouldRemoveEntries);
   if (days.some((day) => day.updateEventId)) await removePendingEntries(services);
-  await widenFilterToShow(services, events);
   return { ...(await finishEventChanges(services, events)), failedEntryCount };
 }

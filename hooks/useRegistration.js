@@ -4,18 +4,25 @@ import { useDialogs } from "../contexts/DialogContext";
 import { useEventsView } from "../contexts/EventsViewContext";
 import { useServices } from "../contexts/ServicesContext";
 import { countChanges, findBlockingProblem, planRegistration } from "../utils/reviewPlan";
-import { formatChangeCounts, getRowName, listDifferences, OFFER_TEXTS } from "../utils/reviewText";
+import {
+  describeOffer,
+  formatChangeCounts,
+  getRowName,
+  listDifferences
+} from "../utils/reviewText";
 import { useDeletionDialogs } from "./useDeletionDialogs";
+import { useEventConflicts } from "./useEventConflicts";
 import { useMorningReminderOffer } from "./useMorningReminderOffer";
 import { usePickers } from "./usePickers";
 import { useTask } from "./useTask";
 
 /** Returns [register, isBusy]. Register first asks whatever the parent has left unanswered. */
-export function useRegistration({ scan, review, exit, onProblem, onClosingChange }) {
+export function useRegistration({ scan, review, exit, onProblem }) {
   const services = useServices();
   const { today } = useClock();
   const { askQuestion, showAlert } = useDialogs();
   const { pickChildId } = usePickers();
+  const { askForReplacedIds } = useEventConflicts();
   const { askAboutEntries, reportDeletion } = useDeletionDialogs();
   const { registeredIds, revealEvents, updateView } = useEventsView();
   const offerMorningReminder = useMorningReminderOffer();
@@ -30,12 +37,28 @@ export function useRegistration({ scan, review, exit, onProblem, onClosingChange
   }
 
   function askOffer(entry) {
-    const { title, acceptLabel, declineLabel } = OFFER_TEXTS[entry.status.match.type];
+    const { title, answers } = describeOffer(entry);
     return askQuestion({
       title: `「${getRowName(entry.row)}」をどうしますか？`,
       message: [`${title}。`, ...listDifferences(entry, today)].join("\n"),
-      answers: [{ label: acceptLabel }, { label: declineLabel, variant: "outline", value: false }]
+      answers: answers.map((answer, index) => ({
+        ...answer,
+        variant: index === 0 ? "primary" : "outline"
+      }))
     });
+  }
+
+  /** Resolves with `days`, each moved one with the events that it replaces, or null if cancelled. */
+  async function confirmMoves(days) {
+    const confirmedDays = [];
+    for (const day of days) {
+      const replacedIds = day.movedEvent
+        ? await askForReplacedIds(day.movedEvent, { date: day.date })
+        : [];
+      if (!replacedIds) return null;
+      confirmedDays.push({ ...day, replacedIds });
+    }
+    return confirmedDays;
   }
 
   /** Resolves with the plan to save, or with null when there is none or the parent cancels. */
@@ -51,14 +74,20 @@ export function useRegistration({ scan, review, exit, onProblem, onClosingChange
     }
 
     const plan = planRegistration(entries);
-    if (plan.days.length + plan.deletedEvents.length === 0) return null;
+    const hasChanges = Object.values(countChanges(plan)).some((count) => count > 0);
+    const days = hasChanges && (await confirmMoves(plan.days));
+    if (!days) return null;
+
     const exportedCount = plan.deletedEvents.filter((event) => event.calendarEventId).length;
     const shouldRemoveEntries = await askAboutEntries(exportedCount);
-    return shouldRemoveEntries === undefined ? null : { ...plan, shouldRemoveEntries };
+    return shouldRemoveEntries === undefined ? null : { ...plan, days, shouldRemoveEntries };
   }
 
   function reportResult(plan, result) {
-    const updatedIds = plan.days.map((day) => day.updateEventId);
+    const updatedIds = [
+      ...plan.days.map((day) => day.updateEventId),
+      ...plan.mutedEvents.map(({ id }) => id)
+    ];
     const addedIds = result.events.map(({ id }) => id).filter((id) => !updatedIds.includes(id));
     const { progress } = exit;
     const isLastSheet = !progress || progress.number === progress.count;
@@ -69,7 +98,7 @@ export function useRegistration({ scan, review, exit, onProblem, onClosingChange
     services.haptics.notifySuccess();
     if (result.events.length > 0) revealEvents(result.events);
     updateView({
-      registeredIds: progress?.number > 1 ? [...registeredIds, ...addedIds] : addedIds
+      registeredIds: [...registeredIds, ...addedIds]
     });
     if (summary) reportDeletion(`${summary}しました`, result);
     offerMorningReminder(result.events);
@@ -79,13 +108,14 @@ export function useRegistration({ scan, review, exit, onProblem, onClosingChange
     const plan = await confirmPlan();
     if (!plan) return;
 
-    onClosingChange(true);
+    review.setFrozen(true);
     const result = await registerCandidates(services, scan.id, plan.days, {
       deletedEventIds: plan.deletedEvents.map((event) => event.id),
+      mutedEventIds: plan.mutedEvents.map((event) => event.id),
       shouldRemoveEntries: plan.shouldRemoveEntries,
       isReread: exit.isReread
     }).catch((error) => {
-      onClosingChange(false);
+      review.setFrozen(false);
       throw error;
     });
     reportResult(plan, result);

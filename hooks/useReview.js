@@ -11,6 +11,8 @@ import { getAnswerPatch, getCheckPatch, getReviewEntries } from "../utils/review
 import { getMatchQuery } from "../utils/savedMatch";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
+const NO_EVENTS = [];
+
 function patchRow(rows, key, patch) {
   return rows.map((row) => (row.key === key ? { ...row, ...patch } : row));
 }
@@ -18,24 +20,27 @@ function patchRow(rows, key, patch) {
 const isUnanswered = ({ status }) => status.isUnanswered;
 
 /** The editable rows of one reading. Each of `entries` is a row with its derived status. */
-export function useReview({ scan, candidates }, { isClosing }) {
+export function useReview(result) {
+  const { scan } = result;
   const services = useServices();
   const { today } = useClock();
   const children = useChildren();
-  const [initialRows] = useState(() => createReviewRows(candidates, scan.childId));
+  const [initialRows] = useState(() => createReviewRows(result, scan.childId));
   const [rows, setRows] = useState(initialRows);
   // Undefined until the parent says whose sheet it is; null is the answer 未設定.
   const [chosenChildId, setChosenChildId] = useState(scan.childId ?? undefined);
   const childId = chosenChildId ?? null;
 
   // Once Register has saved them, every row would turn into a duplicate as the screen closes.
+  const [frozenEvents, setFrozenEvents] = useState(null);
   const savedEventsQuery = useDatabaseQuery(
     ["events", "forReview"],
     listEventsForReview,
     getMatchQuery(rows, today),
-    { enabled: !isClosing, gcTime: 0 }
+    { enabled: !frozenEvents, gcTime: 0 }
   );
-  const context = { childId, children, savedEvents: savedEventsQuery.data ?? [], today };
+  const savedEvents = frozenEvents ?? savedEventsQuery.data ?? NO_EVENTS;
+  const context = { childId, children, savedEvents, today };
   const entries = getReviewEntries(rows, context);
   const selectableEntries = entries.filter(({ status }) => status.isNew && !status.foldGroup);
 
@@ -86,9 +91,9 @@ export function useReview({ scan, candidates }, { isClosing }) {
     let currentEntries = entries;
     while (currentEntries.some(isUnanswered)) {
       const entry = currentEntries.find(isUnanswered);
-      const isAccepted = await askOffer(entry);
-      if (isAccepted === undefined) return null;
-      currentRows = patchRow(currentRows, entry.row.key, getAnswerPatch(entry.status, isAccepted));
+      const answer = await askOffer(entry);
+      if (answer === undefined) return null;
+      currentRows = patchRow(currentRows, entry.row.key, getAnswerPatch(entry.status, answer));
       currentEntries = getReviewEntries(currentRows, context);
       setRows(currentRows);
     }
@@ -101,6 +106,7 @@ export function useReview({ scan, candidates }, { isClosing }) {
     hasEdits: rows !== initialRows,
     hasSelectableRows: selectableEntries.length > 0,
     isAllChecked: selectableEntries.every(({ status }) => status.isChecked),
+    setFrozen: (isFrozen) => setFrozenEvents(isFrozen ? savedEvents : null),
     ...{ changeRow, checkAll, changeChild, addRow, answerOffers }
   };
 }

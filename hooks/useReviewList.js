@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 
 const MAX_OPEN_ROW_COUNT = 3;
-const FOLD_GROUPS = ["otherAudience", "pastOrHoliday"];
+const FOLD_GROUPS = ["dismissalOnly", "otherAudience", "pastOrHoliday"];
 
 /** Marks the ends of each run of closed rows and of fold toggles, which share one card. */
 function markCardEdges(items) {
@@ -69,7 +69,7 @@ export function useReviewList(entries) {
   return {
     items: markCardEdges(items),
     filter: attentionKeys ? "attention" : "all",
-    rowCount: ownEntries.length,
+    rowCount: entries.length,
     attentionCount: attentionEntries.length,
     setGroupUnfolded: (group, isUnfolded) =>
       setIsUnfoldedByGroup({ ...isUnfoldedByGroup, [group]: isUnfolded }),

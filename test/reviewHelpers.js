@@ -2,8 +2,15 @@ import { createReviewRows } from "../utils/review";
 import { getAnswerPatch, getReviewEntries } from "../utils/reviewStatus";
 import { createCandidate, createEvent } from "./factories";
 
+export function createRows(candidates, { childId = null, otherDates = [], pages = [] } = {}) {
+  return createReviewRows(
+    { candidates: candidates.map(createCandidate), otherDates, pages },
+    childId
+  );
+}
+
 export function createReading(overrides) {
-  return { ...createReviewRows([createCandidate()], null)[0].readings[0], ...overrides };
+  return { ...createRows([{}])[0].readings[0], ...overrides };
 }
 
 /** Returns an event that was registered as `readFields` were read, and then got `edits`. */
@@ -19,18 +26,16 @@ export function createMayDays(days, fields) {
 
 /**
  * Returns Review's entries for `candidates` on 2027-05-10. `edits` has the parent's change to each
- * row, and `isAccepted` is the answer to every offer.
+ * row, and `answer` is the answer to every offer.
  */
-export function reviewCandidates(candidates, { edits = [], isAccepted, ...options } = {}) {
+export function reviewCandidates(candidates, { edits = [], answer, ...options } = {}) {
   const context = { childId: null, children: [], savedEvents: [], today: "2027-05-10", ...options };
-  const rows = createReviewRows(candidates.map(createCandidate), context.childId).map(
-    (row, index) => ({ ...row, ...edits[index] })
-  );
+  const rows = createRows(candidates, context).map((row, index) => ({ ...row, ...edits[index] }));
   const entries = getReviewEntries(rows, context);
-  if (isAccepted === undefined) return entries;
+  if (answer === undefined) return entries;
 
   const answeredRows = entries.map(({ row, status }) =>
-    status.offer ? { ...row, ...getAnswerPatch(status, isAccepted) } : row
+    status.offer ? { ...row, ...getAnswerPatch(status, answer) } : row
   );
   return getReviewEntries(answeredRows, context);
 }

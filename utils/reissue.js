@@ -1,6 +1,8 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { MAX_NOTE_LENGTH } from "../constants/limits";
+import { getItemKey } from "./itemKeys";
 import { listAddedLabels, listRowItems } from "./review";
+import { removeRainDateRemarks } from "./reviewWording";
 import { countCharacters, normalizeLabel } from "./text";
 
 // A reissue is a three-way merge of the saved event, the new row, and what was read for the event
@@ -17,7 +19,7 @@ function getPreviousReading(event) {
 }
 
 function includesLabel(labels, label) {
-  return labels.some((other) => normalizeLabel(other) === normalizeLabel(label));
+  return labels.some((other) => getItemKey(other) === getItemKey(label));
 }
 
 function compareItems(event, day, previous) {
@@ -28,11 +30,15 @@ function compareItems(event, day, previous) {
     includesLabel(previous.items, label) && includesLabel(readLabels, label);
   const isOmittedLabel = (label) =>
     includesLabel(previous.items, label) && !includesLabel(labels, label);
+  const isUnneededLabel = (label) =>
+    day.unneededText.includes(label) && !includesLabel(labels, label);
   // A schedule that only names the event says nothing about its items.
-  const hasItemList = labels.length > 0 || readLabels.length > 0;
+  const hasItemList = !day.shouldKeepSavedItems && labels.length + readLabels.length > 0;
   return {
     addedLabels: listAddedLabels(savedLabels, labels).filter((label) => !isRereadLabel(label)),
-    removedLabels: hasItemList ? savedLabels.filter(isOmittedLabel) : []
+    removedLabels: savedLabels.filter(
+      (label) => isUnneededLabel(label) || (hasItemList && isOmittedLabel(label))
+    )
   };
 }
 
@@ -55,8 +61,14 @@ function truncateNote(note) {
 }
 
 /** The parent's own text comes first, so that the length limit never cuts it. */
-function mergeNote(event, day, previous) {
-  if (!hasNewValue(day, previous, "note")) return event.note;
+function mergeReissuedNote(event, day, previous) {
+  if (!hasNewValue(day, previous, "note")) {
+    // The rain date that was printed for the old date does not hold for a new one.
+    const isStale = day.date !== event.date && !day.note;
+    return isStale
+      ? event.note.replace(previous.note, () => removeRainDateRemarks(previous.note)).trim()
+      : event.note;
+  }
   const ownNote = event.note.replace(previous.note, "").trim();
   const [savedKey, ownKey, previousKey, newKey] = [
     event.note,
@@ -74,22 +86,26 @@ export function compareReissue(event, day) {
   return {
     ...mergeTimes(event, day, previous),
     ...compareItems(event, day, previous),
-    note: mergeNote(event, day, previous)
+    note: mergeReissuedNote(event, day, previous)
   };
 }
 
+/** Ignores the date, which differs when the parent has corrected it. */
 export function hasReissueChanges(event, day) {
-  const { addedLabels, removedLabels, ...fields } = compareReissue(event, day);
+  const { addedLabels, removedLabels, ...fields } = compareReissue(event, {
+    ...day,
+    date: event.date
+  });
   return (
     addedLabels.length + removedLabels.length > 0 ||
     Object.entries(fields).some(([field, value]) => value !== event[field])
   );
 }
 
-/** A field that the new sheet omits still counts as read, from the earlier sheet. */
-function mergeReadings(previous, reading) {
+/** A field that the new sheet omits, or a list that it only adds to, keeps its earlier reading. */
+function mergeReadings(previous, { reading, shouldKeepSavedItems }) {
   const inheritedFields = Object.keys(EMPTY_READING)
-    .filter((field) => !reading[field]?.length)
+    .filter((field) => !reading[field]?.length || (field === "items" && shouldKeepSavedItems))
     .map((field) => [field, previous[field]]);
   return { ...reading, ...Object.fromEntries(inheritedFields) };
 }
@@ -106,6 +122,6 @@ export function getReissueChanges(event, day) {
       ...event.items.filter((item) => !removedLabels.includes(item.label)),
       ...addedLabels.map((label) => ({ label }))
     ],
-    reading: day.reading ? mergeReadings(previous, day.reading) : null
+    reading: day.reading ? mergeReadings(previous, day) : null
   };
 }

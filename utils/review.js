@@ -1,6 +1,7 @@
 import { MAX_NOTE_LENGTH, MIN_CONFIDENCE } from "../constants/limits";
 import { addDaysToDate } from "./dates";
 import { listMissingLabels, splitItemLabels } from "./itemLabels";
+import { findUnneededText, isItemAddition, listFormerDates } from "./reviewWording";
 import { cleanSingleLineText, countCharacters } from "./text";
 import { validateTimeRange } from "./validation";
 import { isSchoolDay } from "./weeklyItems";
@@ -32,13 +33,17 @@ export function createBlankRow(key, childId) {
     // A range is `dayCount` consecutive days from `date`, with one element of `readings` for each.
     dayCount: 1,
     readings: [],
-    // "all", "weekdays", or the indexes of the days that the parent has selected.
-    daySelection: "all",
+    // "all", "weekdays" or the indexes of days, once the parent has selected. Null acts as "all".
+    daySelection: null,
     isFirstDayReminderOnly: false,
     isAddedByParent: false,
+    // From the sheet's wording: see reviewWording.js.
+    shouldKeepSavedItems: false,
+    formerDates: [],
+    unneededText: "",
     // Null until the parent sets the checkbox.
     isCheckedByParent: null,
-    // { offerKey, isAccepted } once the parent has answered an offer to change saved events.
+    // { offerKey, value } once the parent has answered an offer to change saved events.
     answer: null
   };
 }
@@ -78,12 +83,22 @@ function getRangeKey(row) {
   return JSON.stringify([...fields, row.confidence < MIN_CONFIDENCE]);
 }
 
-/** Returns a row for each of `candidates`, which are in date order, and one row for a range. */
-export function createReviewRows(candidates, childId) {
+/** Returns a row for each of a response's `candidates`, which are in date order, or for a range. */
+export function createReviewRows({ candidates, otherDates, pages }, childId) {
+  const lineTexts = pages.flatMap(({ lines }) => lines.map(({ words }) => words.join("")));
   const rows = [];
   const lastRowsByKey = new Map();
   candidates.forEach((candidate, index) => {
-    const row = createDayRow(candidate, `candidate-${index}`, childId);
+    const row = {
+      ...createDayRow(candidate, `candidate-${index}`, childId),
+      shouldKeepSavedItems: isItemAddition(candidate, lineTexts),
+      formerDates: listFormerDates(candidate, otherDates),
+      // On a sheet with several events, another line may be about another event.
+      unneededText: findUnneededText([
+        candidate.source?.text ?? "",
+        ...(candidates.length === 1 ? lineTexts : [])
+      ])
+    };
     const rangeKey = getRangeKey(row);
     const range = lastRowsByKey.get(rangeKey);
     if (range?.date && addDaysToDate(range.date, range.dayCount) === row.date) {

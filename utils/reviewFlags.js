@@ -2,6 +2,7 @@ import { MIN_CONFIDENCE } from "../constants/limits";
 import { doesAudienceExclude } from "./audience";
 import { getPromotedGrade } from "./grades";
 import { getHolidayName } from "./holidays";
+import { isDismissalOnly } from "./reviewWording";
 import { normalizeLabel } from "./text";
 
 // A flag's `topic` fits a closed row, and its `message` is shown when the row is open.
@@ -20,7 +21,7 @@ const WARNING_FLAGS = new Map([
     { topic: "年", message: "何年の予定かはっきりしません。日付を確認してください" }
   ],
   ["rangeTruncated", { topic: "期間", message: "期間が長いため、最初の7日分だけを表示しています" }],
-  ["cancelled", { topic: "中止", message: "おたよりに中止と書かれています" }]
+  ["cancelled", { topic: "中止・延期", message: "おたよりに中止か延期と書かれています" }]
 ]);
 
 const CLOSURE_PATTERN = /\(.*?\)|祝日|休園日?|休校日?|休業日?|お?休み|[・、]/g;
@@ -62,5 +63,6 @@ export function getFoldGroup(row, child, today) {
     return "otherAudience";
   }
   const isPastOrHoliday = (day) => day.date !== null && (day.date < today || isHolidayName(day));
-  return row.readings.every(isPastOrHoliday) ? "pastOrHoliday" : null;
+  if (row.readings.every(isPastOrHoliday)) return "pastOrHoliday";
+  return row.readings.every(isDismissalOnly) ? "dismissalOnly" : null;
 }

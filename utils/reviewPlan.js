@@ -6,26 +6,41 @@ import { isOwnRainDate } from "./savedMatch";
 import { normalizeLabel } from "./text";
 import { validateEvent } from "./validation";
 
+const EMPTY_PLAN = { days: [], deletedEvents: [], mutedEvents: [] };
+
+function planCancellation({ match, offer }) {
+  return offer.answer === "mute"
+    ? { ...EMPTY_PLAN, mutedEvents: match.events }
+    : { ...EMPTY_PLAN, deletedEvents: [...match.events, ...match.rainDates] };
+}
+
 /** Returns what Register does for one row if it is checked. */
-export function planRow({ row, status: { days, match, offer } }) {
-  if (match?.type === "cancelled") return { days: [], deletedEvents: match.events };
+export function planRow({ row, status }) {
+  const { days, match, offer } = status;
+  if (match?.type === "cancelled") return planCancellation(status);
 
   const movedEvents = match?.type === "moved" && offer.isAccepted ? [...match.events] : [];
+  // An event that was muted until its new date was known must remind again.
+  const shouldResumeReminder = movedEvents.every((event) => !event.remindEnabled);
+  const shouldKeepSavedItems = row.shouldKeepSavedItems || offer?.answer === "addOnly";
   // Updating the one day that the parent kept of a range must not bring back the others.
   const hasOneKeptDay = match?.type === "changed" && days.filter(({ event }) => event).length === 1;
-  const canAdd = !hasOneKeptDay || Array.isArray(row.daySelection);
+  const canAdd = !hasOneKeptDay || row.daySelection !== null;
+
   const plannedDays = days.flatMap(({ date, event }, index) => {
     const remindEnabled = index === 0 || !row.isFirstDayReminderOnly;
-    const day = { ...getRowDay(row, date), remindEnabled };
-    const isReplaced = event && movedEvents.length > 0 && isOwnRainDate(event, row);
-    if (!event || isReplaced)
-      return canAdd ? { ...day, updateEventId: movedEvents.shift()?.id } : [];
+    const day = { ...getRowDay(row, date), remindEnabled, shouldKeepSavedItems };
+    if (movedEvents.length > 0 && (!event || isOwnRainDate(event, row))) {
+      const movedEvent = movedEvents.shift();
+      return { ...day, updateEventId: movedEvent.id, movedEvent, shouldResumeReminder };
+    }
+    if (!event) return canAdd ? day : [];
     if (offer?.isAccepted && hasReissueChanges(event, day)) {
       return { ...day, date: event.date, updateEventId: event.id };
     }
     return match.type === "corrected" ? day : [];
   });
-  return { days: plannedDays, deletedEvents: movedEvents };
+  return { ...EMPTY_PLAN, days: plannedDays, deletedEvents: movedEvents };
 }
 
 function mergeDays(first, second) {
@@ -41,7 +56,7 @@ function mergeDays(first, second) {
 
 /**
  * Returns what Register does for `entries`: the `days` to add or, with an `updateEventId`, to
- * update, and the `deletedEvents`. Days that would be the same event are merged, and their rows
+ * update, the `deletedEvents` and the `mutedEvents`. Days that would be the same event are merged, and their rows
  * are in `mergedKeys`.
  */
 export function planRegistration(entries) {
@@ -54,17 +69,28 @@ export function planRegistration(entries) {
     if (firstDay) mergedKeys.add(firstDay.key).add(day.key);
     daysByIdentity.set(identity, firstDay ? mergeDays(firstDay, day) : day);
   }
-  const deletedEvents = [...new Set(rowPlans.flatMap((plan) => plan.deletedEvents))];
-  return { days: [...daysByIdentity.values()], deletedEvents, mergedKeys };
+  const listEvents = (name) => [...new Set(rowPlans.flatMap((plan) => plan[name]))];
+  return {
+    days: [...daysByIdentity.values()],
+    deletedEvents: listEvents("deletedEvents"),
+    mutedEvents: listEvents("mutedEvents"),
+    mergedKeys
+  };
 }
 
-export function countChanges({ days, deletedEvents }) {
-  const updatedCount = days.filter((day) => day.updateEventId).length;
+export function countChanges({ days, deletedEvents, mutedEvents }) {
+  const updatedDayCount = days.filter((day) => day.updateEventId).length;
   return {
-    addedCount: days.length - updatedCount,
-    updatedCount,
+    addedCount: days.length - updatedDayCount,
+    updatedCount: updatedDayCount + mutedEvents.length,
     deletedCount: deletedEvents.length
   };
+}
+
+/** The parent may have kept one day of the old range, and then wants one day of the new. */
+function needsDaySelection({ row, status: { isChecked, match, offer } }) {
+  const isOneDayMoved = match?.type === "moved" && offer.isAccepted && match.events.length === 1;
+  return isChecked && isOneDayMoved && row.dayCount > 1 && row.daySelection === null;
 }
 
 function getFirstErrorMessage(day) {
@@ -79,6 +105,12 @@ export function findBlockingProblem(entries, today) {
   const { row } =
     entries.find(({ row }) => row.isAddedByParent && !row.date && row.title.trim()) ?? {};
   if (row) return { rowKey: row.key, message: `「${row.title}」の日付を選んでください` };
+
+  const { row: rangeRow } = entries.find(needsDaySelection) ?? {};
+  if (rangeRow) {
+    const message = `「${rangeRow.title}」を登録する日か、「毎日」をタップしてください`;
+    return { rowKey: rangeRow.key, message };
+  }
 
   for (const day of planRegistration(entries).days) {
     const message = getFirstErrorMessage(day);

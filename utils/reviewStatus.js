@@ -1,9 +1,14 @@
+import { countDaysBetween } from "./dates";
+import { isSameMonth } from "./monthGrid";
 import { hasReissueChanges } from "./reissue";
 import { listRowDates, listRowItems, listSelectedDates } from "./review";
 import { getFoldGroup, isForOtherChild, isHolidayName, listFlags } from "./reviewFlags";
+import { hasDateChangeWording, isPostponementNotice } from "./reviewWording";
 import { findSavedEvents, isCancellation, isExactDuplicate } from "./savedMatch";
 
 const OFFER_TYPES = ["changed", "moved", "cancelled"];
+const REGISTERED_TYPES = ["duplicate", "corrected", "usedRainDate"];
+const MIN_MONTHLY_DAY_COUNT = 14;
 // Checking such a row would save an exact duplicate.
 const LOCKED_TYPES = ["duplicate", "postponed"];
 
@@ -13,11 +18,12 @@ export function getRowDay(row, date) {
 }
 
 /**
- * Returns { type, events } for the saved events that `row` refers to, or null if it is new:
+ * Returns { type, events, rainDates } for the saved events that `row` refers to, or null if it is new:
  * - cancelled, moved, changed: the sheet would change them, so the parent is asked;
  * - postponed: the row cancels them, and another row moves them to a new date;
  * - duplicate: they are exactly the row's days;
  * - corrected: they were read as the row, and the parent has corrected their title or date;
+ * - usedRainDate: the row is the rain date to which they have been postponed;
  * - partial: they are some days of the row's range;
  * - similar: their titles differ slightly.
  */
@@ -38,18 +44,34 @@ function classifyMatch(row, found, selectedDays) {
         ["changed", listEvents(selectedDays.filter(isChanged))],
         ["duplicate", selectedDays.every(isDuplicate) ? selectedEvents : []],
         ["corrected", selectedEvents.length === selectedDays.length ? selectedEvents : []],
+        ["usedRainDate", found.postponedOutings],
         ["partial", listEvents(days)],
         ["similar", similarEvents]
       ];
   const [type, events] = eventsByType.find((entry) => entry[1].length > 0) ?? [];
-  return type ? { type, events } : null;
+  return type ? { type, events, rainDates: found.rainDates } : null;
 }
 
-/** An answer holds only for the offer that it was given to, which an edit can replace. */
+/** Next month's schedule repeats 誕生会 and 避難訓練, so such a row starts as another event. */
+function getDefaultAnswer(row, { type, events: [event] }) {
+  const isMonthlyEvent =
+    type === "moved" &&
+    !hasDateChangeWording(row) &&
+    !isSameMonth(event.date, row.date) &&
+    countDaysBetween(event.date, row.date) >= MIN_MONTHLY_DAY_COUNT;
+  return isMonthlyEvent ? "decline" : null;
+}
+
+/**
+ * The `answer` is "accept", "addOnly" (accept, but remove no item), "mute" (keep a postponed event
+ * without its reminder), "decline" or null. It holds only for the offer that it was given to.
+ */
 function getOffer(row, match) {
   if (!OFFER_TYPES.includes(match?.type)) return null;
   const key = [match.type, ...match.events.map((event) => event.id)].join(" ");
-  return { key, isAccepted: row.answer?.offerKey === key ? row.answer.isAccepted : null };
+  const answer = row.answer?.offerKey === key ? row.answer.value : getDefaultAnswer(row, match);
+  const isPostponement = match.type === "cancelled" && isPostponementNotice(row);
+  return { key, answer, isPostponement, isAccepted: answer && answer !== "decline" };
 }
 
 /** Tells whether `row` is a new event for its child, which すべて選択 may check. */
@@ -81,9 +103,9 @@ function getStatus(row, found, { foldGroup, child, today }) {
     : canCheck && (row.isCheckedByParent ?? (isNew && flags.length === 0));
   const isUnanswered = offer?.isAccepted === null && (isOfferOnly ? !foldGroup : isChecked);
 
-  const isRegistered = match?.type === "duplicate" || match?.type === "corrected";
+  const isRegistered = REGISTERED_TYPES.includes(match?.type);
   const isDecided = isLocked || row.isCheckedByParent !== null || row.answer !== null;
-  const hasOpenDays = row.dayCount > 1 && row.daySelection === "all";
+  const hasOpenDays = row.dayCount > 1 && row.daySelection === null;
   const isDoubtful = flags.length > 0 || match !== null || hasOpenDays;
   const needsAttention = isUnanswered || (isDoubtful && !isRegistered && !isDecided && !foldGroup);
 
@@ -93,7 +115,7 @@ function getStatus(row, found, { foldGroup, child, today }) {
   };
 }
 
-/** A sheet that calls off one date and names another postpones the event: it is moved, not deleted. */
+/** A sheet that cancels one date and names another postpones the event: it is moved, not deleted. */
 function omitMovedEvents(foundList, statuses) {
   const movedEvents = statuses
     .filter(({ match, offer }) => match?.type === "moved" && offer.isAccepted !== false)
@@ -125,14 +147,16 @@ export function getReviewEntries(rows, { childId, children, savedEvents, today }
 }
 
 /** Returns the change to a row for the parent's answer to its offer. */
-export function getAnswerPatch({ offer, isOfferOnly }, isAccepted) {
-  const answer = { offerKey: offer.key, isAccepted };
+export function getAnswerPatch({ offer, isOfferOnly }, value) {
+  const answer = { offerKey: offer.key, value };
   return isOfferOnly ? { answer } : { answer, isCheckedByParent: true };
 }
 
 /** Returns the change to a row for a tap on its checkbox. */
 export function getCheckPatch(status, isChecked) {
-  return status.isOfferOnly ? getAnswerPatch(status, isChecked) : { isCheckedByParent: isChecked };
+  if (!status.isOfferOnly) return { isCheckedByParent: isChecked };
+  const checkedAnswer = status.offer.isPostponement ? "mute" : "accept";
+  return getAnswerPatch(status, isChecked ? checkedAnswer : "decline");
 }
 
 function isEveryListedRow(entries, predicate) {

@@ -10,8 +10,9 @@ export function listTitleSuggestions(row, { match }) {
 }
 
 /** The saved event's items come first: choosing one keeps a reissue from removing it. */
-export function listItemSuggestions(row, { offer, match }) {
-  const savedItems = offer && row.items.length > 0 ? match.events[0].items : [];
+export function listRowItemSuggestions(row, { offer, match }) {
+  const canRemoveItems = offer && row.items.length > 0 && !row.shouldKeepSavedItems;
+  const savedItems = canRemoveItems ? match.events[0].items : [];
   return listAddedLabels(
     [...row.items, row.newItemLabel],
     [

@@ -1,29 +1,46 @@
 import {
   countDaysBetween,
   formatDate,
+  formatMonthAndDay,
   formatTime,
   formatTimeRange,
   getDayOfMonth,
   getWeekdayName
 } from "./dates";
+import { KIND_OPTIONS } from "./eventKinds";
+import { formatDismissal } from "./eventText";
+import { isSameMonth } from "./monthGrid";
 import { compareReissue } from "./reissue";
 import { planRow } from "./reviewPlan";
 import { isOwnRainDate } from "./savedMatch";
+import { getTitleKey } from "./titleMatch";
+
+export function getKindName({ kind }) {
+  return KIND_OPTIONS.find(({ value }) => value === kind).label;
+}
+
+/** Returns the note, unless it only repeats the title or the dismissal time. */
+export function getShownNote(row) {
+  return [row.title, formatDismissal(row)].includes(row.note) ? "" : row.note;
+}
+
+/** Returns the fields of `row` that an open row folds away, in one line. */
+export function formatDetails(row) {
+  const kindName = row.kind === "event" ? "" : getKindName(row);
+  return [kindName, formatTimeRange(row), formatDismissal(row), getShownNote(row)]
+    .filter(Boolean)
+    .join("・");
+}
 
 export function getRowName(row) {
   return row.title.trim() || "新しい予定";
-}
-
-function formatMonthAndDay(date) {
-  return `${Number(date.slice(5, 7))}/${getDayOfMonth(date)}`;
 }
 
 /** Formats `dates`, which are in order, as "5/6(木)", "5/17〜21" or "5/31〜6/4". */
 export function formatShortSpan(dates) {
   const [first, last] = [dates[0], dates.at(-1)];
   if (first === last) return `${formatMonthAndDay(first)}(${getWeekdayName(first)})`;
-  const isSameMonth = first.slice(0, 7) === last.slice(0, 7);
-  return `${formatMonthAndDay(first)}〜${isSameMonth ? getDayOfMonth(last) : formatMonthAndDay(last)}`;
+  return `${formatMonthAndDay(first)}〜${isSameMonth(first, last) ? getDayOfMonth(last) : formatMonthAndDay(last)}`;
 }
 
 function areConsecutive(dates) {
@@ -31,7 +48,7 @@ function areConsecutive(dates) {
 }
 
 /** Formats several `dates` as "5日間", or as "17・19・21日" when they skip a day. */
-export function formatDayCount(dates) {
+export function formatSelectedDays(dates) {
   return areConsecutive(dates) ? `${dates.length}日間` : `${dates.map(getDayOfMonth).join("・")}日`;
 }
 
@@ -42,7 +59,7 @@ function formatDates(records, today) {
 }
 
 /** Names the days of one saved event, as in 5月12日(水)「遠足」. */
-export function formatSavedEvents(events, today) {
+function formatSavedEvents(events, today) {
   const titledEvents = events.filter((event) => event.title === events[0].title);
   return `${formatDates(titledEvents, today)}「${events[0].title}」`;
 }
@@ -57,16 +74,31 @@ function listFieldDifferences(event, day) {
       `下校：${savedDismissal} → ${formatTime(dismissalTime)}`,
     addedLabels.length > 0 && `持ち物を追加：${addedLabels.join("・")}`,
     removedLabels.length > 0 && `持ち物を削除：${removedLabels.join("・")}`,
-    note !== event.note && `メモ：${event.note || "なし"} → ${note}`
+    note !== event.note && `メモ：${event.note || "なし"} → ${note || "なし"}`,
+    day.shouldResumeReminder && "通知：オフ → オン"
   ];
 }
 
-/** Returns a line for each change that accepting the offer of `row` makes to the saved events. */
-export function listDifferences({ row, status }, today) {
-  const { match, offer } = status;
-  if (match.type === "cancelled") return [formatSavedEvents(match.events, today)];
+/** Returns the days that accepting the offer of `row` saves, as far as its answer allows. */
+function planAcceptedDays({ row, status }, answer) {
+  const offer = { ...status.offer, answer, isAccepted: true };
+  return planRow({ row, status: { ...status, offer } }).days;
+}
 
-  const { days } = planRow({ row, status: { ...status, offer: { ...offer, isAccepted: true } } });
+/** Returns a line for each change that accepting the offer of `row` makes to the saved events. */
+export function listDifferences(entry, today) {
+  const { row, status } = entry;
+  const { match, offer } = status;
+  const rainDateLine =
+    match.rainDates.length > 0 &&
+    offer.answer !== "mute" &&
+    `予備日も削除：${formatDates(match.rainDates, today)}`;
+  if (match.type === "cancelled") {
+    return [formatSavedEvents(match.events, today), rainDateLine].filter(Boolean);
+  }
+
+  const days = planAcceptedDays(entry, offer.answer);
+  const [{ title }] = match.events;
   const keptEvents = status.days
     .flatMap(({ event }) => event ?? [])
     .filter((event) => !isOwnRainDate(event, row));
@@ -79,30 +111,52 @@ export function listDifferences({ row, status }, today) {
     return day ? listFieldDifferences(event, day) : [];
   });
   const lines = [
+    getTitleKey(title) !== getTitleKey(row.title) && `登録済みの名前：${title}`,
     hasDateChange &&
       `日付：${formatDates(savedEvents, today)} → ${formatDates(status.days, today)}`,
-    ...fieldDifferences
+    ...fieldDifferences,
+    rainDateLine
   ];
   return [...new Set(lines.filter(Boolean))];
 }
 
-export const OFFER_TEXTS = {
+const OFFER_TEXTS = {
   changed: {
     title: "登録済みの予定から変わっています",
-    acceptLabel: "更新する",
-    declineLabel: "そのままにする"
+    labels: { accept: "更新する", addOnly: "追加だけする", decline: "そのままにする" }
   },
   moved: {
     title: "同じ予定が別の日に登録されています",
-    acceptLabel: "日付を変更する",
-    declineLabel: "別の予定にする"
+    labels: { accept: "日付を変更する", addOnly: "持ち物を残して変更", decline: "別の予定にする" }
   },
   cancelled: {
     title: "登録済みの予定が中止になりました",
-    acceptLabel: "予定を削除する",
-    declineLabel: "残しておく"
+    labels: { accept: "予定を削除する", decline: "残しておく" }
+  },
+  postponement: {
+    title: "登録済みの予定が延期になりました",
+    labels: { mute: "通知を止めて残す", accept: "予定を削除する", decline: "そのままにする" }
   }
 };
+
+/** Tells whether the offer both adds and removes items, so the sheet may mean only to add. */
+function hasItemReplacement(entry) {
+  return planAcceptedDays(entry, "accept").some((day) => {
+    const event = entry.status.match.events.find(({ id }) => id === day.updateEventId);
+    const changes = event && compareReissue(event, day);
+    return changes?.addedLabels.length > 0 && changes.removedLabels.length > 0;
+  });
+}
+
+/** Returns the `title` of an entry's offer, and its `answers`, each { value, label }. */
+export function describeOffer(entry) {
+  const { match, offer } = entry.status;
+  const { title, labels } = OFFER_TEXTS[offer.isPostponement ? "postponement" : match.type];
+  const answers = Object.entries(labels)
+    .map(([value, label]) => ({ value, label }))
+    .filter(({ value }) => value !== "addOnly" || hasItemReplacement(entry));
+  return { title, answers };
+}
 
 /** Formats the result of countChanges as "3件を登録、1件を更新", which a verb ending completes. */
 export function formatChangeCounts({ addedCount, updatedCount, deletedCount }) {
@@ -120,6 +174,7 @@ export const MERGED_ROW_TEXT = "同じ予定がもう1件あるため、1件に�
 const MATCH_PREFIXES = {
   corrected: "直して登録済み",
   postponed: "新しい日付に変更します",
+  usedRainDate: "延期済み",
   partial: "一部の日は登録済み",
   similar: "似た予定が登録済み"
 };

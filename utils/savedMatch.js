@@ -1,5 +1,7 @@
-import { MOVED_EVENT_DAY_COUNT } from "../constants/limits";
+import { MOVED_EVENT_DAY_COUNT, RAIN_DATE_DAY_COUNT } from "../constants/limits";
 import { addDaysToDate, countDaysBetween } from "./dates";
+import { selectObsoleteRainDates, selectRainDates } from "./postponement";
+import { canBeOuting, hasRelatedTitle, isRainDate } from "./rainDate";
 import { listRowDates } from "./review";
 import { areTitlesSimilar, getTitleKey, hasChangeMarker } from "./titleMatch";
 import { isSchoolDay } from "./weeklyItems";
@@ -15,25 +17,41 @@ function getSearchRange(dates) {
 
 /** Returns the parameters of listEventsForReview that find every event which `rows` can match. */
 export function getMatchQuery(rows, today) {
-  const dates = rows.flatMap(listRowDates);
+  const dates = rows.flatMap((row) => [...listRowDates(row), ...row.formerDates]);
   return {
+    childIds: [...new Set(rows.map((row) => row.childId))],
     dates,
-    titleKeys: rows.map((row) => getTitleKey(row.title)),
     startDate: today,
-    endDate: getSearchRange([today, ...dates]).endDate
+    endDate: addDaysToDate(getSearchRange([today, ...dates]).endDate, RAIN_DATE_DAY_COUNT)
   };
 }
 
-/** Returns a lookup by child and key. An event has both its saved and its first-read key. */
-function indexEvents(events, getKey) {
+/** Returns a lookup by child and key. An event has the keys of both its saved and its read form. */
+function indexEvents(events, listKeys) {
   const eventsByKey = new Map();
   for (const event of events) {
-    for (const key of new Set([event, event.reading ?? event].map(getKey))) {
+    for (const key of new Set([event, event.reading ?? event].flatMap(listKeys))) {
       const childKey = `${event.childId} ${key}`;
       eventsByKey.set(childKey, [...(eventsByKey.get(childKey) ?? []), event]);
     }
   }
   return (childId, key) => eventsByKey.get(`${childId} ${key}`) ?? [];
+}
+
+// Review matches its rows again on each edit, while the saved events stay the same array.
+const indexesByEvents = new WeakMap();
+
+function getIndexes(savedEvents) {
+  if (!indexesByEvents.has(savedEvents)) {
+    indexesByEvents.set(savedEvents, {
+      listByDate: indexEvents(savedEvents, ({ date }) => date),
+      // A notice about 授業参観 is also one about 授業参観・懇談会.
+      listByTitle: indexEvents(savedEvents, ({ title }) =>
+        [title, ...title.split("・")].map(getTitleKey).filter(Boolean)
+      )
+    });
+  }
+  return indexesByEvents.get(savedEvents);
 }
 
 function listTitles(event) {
@@ -45,11 +63,16 @@ export function isExactDuplicate(event, row, date) {
   return event.date === date && getTitleKey(event.title) === getTitleKey(row.title);
 }
 
-function findSameEvent(events, row, date) {
-  const duplicates = events.filter((event) => isExactDuplicate(event, row, date));
+/** Tells whether `row` is `event` down to its start time, and so no other row's event. */
+function isSameSession(event, row, date) {
+  return event.startTime === row.startTime && isExactDuplicate(event, row, date);
+}
+
+function findSameEvent(dateEvents, row, date, sessionIds) {
+  const events = dateEvents.filter((event) => !row.startTime || !sessionIds.has(event.id));
   return (
-    duplicates.find((event) => event.startTime === row.startTime) ??
-    duplicates[0] ??
+    dateEvents.find((event) => isSameSession(event, row, date)) ??
+    events.find((event) => isExactDuplicate(event, row, date)) ??
     events.find((event) => listTitles(event).map(getTitleKey).includes(getTitleKey(row.title))) ??
     null
   );
@@ -102,12 +125,18 @@ export function isOwnRainDate(event, row) {
 }
 
 function findMovedEvents(row, days, context) {
+  const formerDays = row.formerDates.map((date) => ({ date }));
+  const formerEvents = findSimilarEvents(row, formerDays, context);
+  if (formerEvents.length > 0 && days.every(({ event }) => !event)) return formerEvents.slice(0, 1);
+
   // A title that the sheet lists several times is a recurring event, and each row is a new one.
   const isRecurring = context.countTitle(row) > 1 && !hasChangeMarker(row.title);
   if (!row.date || isRecurring) return [];
   // A row on the date of its event's rain date still moves the event.
   if (days.length === 1 && days[0].event && !isOwnRainDate(days[0].event, row)) return [];
-  return findSeries(row, context).filter((event) => !context.listedIds.has(event.id));
+  return findSeries(row, context).filter(
+    (event) => !context.listedIds.has(event.id) && !days.some(({ date }) => date === event.date)
+  );
 }
 
 function findSimilarEvents(row, days, { listByDate, listedIds }) {
@@ -125,6 +154,30 @@ function findCancelledEvents(row, days, context) {
   return (events.length > 0 ? events : findSimilarEvents(row, days, context)).filter(isOnRowDate);
 }
 
+/** Finds the outing of a rain date `row` that has already been postponed to it or past it. */
+function findPostponedOutings(row, { savedEvents }) {
+  if (!row.date || !isRainDate(row)) return [];
+  return savedEvents.filter(
+    (event) =>
+      event.childId === row.childId &&
+      (event.date === row.date || (event.reading?.date < row.date && row.date < event.date)) &&
+      canBeOuting(event) &&
+      hasRelatedTitle(event, row)
+  );
+}
+
+/** Returns the rain dates that go when `cancelledEvents` are deleted or `movedEvents` are moved. */
+function findRainDates(row, { cancelledEvents, movedEvents }, { savedEvents, listedIds }) {
+  return [
+    ...cancelledEvents
+      .flatMap((event) => selectRainDates(event, savedEvents))
+      .filter(({ id }) => !listedIds.has(id)),
+    ...movedEvents.flatMap(
+      (event) => selectObsoleteRainDates(event, row.date, savedEvents).sureRainDates
+    )
+  ];
+}
+
 function createTitleCounter(rows) {
   const getKey = (row) => `${row.childId} ${row.kind} ${getTitleKey(row.title)}`;
   const counts = new Map();
@@ -140,35 +193,50 @@ export function isCancellation(row) {
  * Finds the saved events that each of a sheet's `rows` refers to:
  * - `days`: each of its dates with the same event, as it is saved or as it was first read, or null;
  * - `movedEvents`: the days of its event that the sheet no longer lists;
+ * - `postponedOutings`: for a rain date, its outing if that is already postponed;
  * - `similarEvents`: events on its dates with almost its title;
- * - `cancelledEvents`: what it calls off.
+ * - `cancelledEvents`: what it cancels;
+ * - `rainDates`: the rain dates that go with the moved or cancelled events.
  * A row in `foldedKeys` moves nothing. `savedEvents` are in date order.
  */
 export function findSavedEvents(rows, { savedEvents, foldedKeys, today }) {
-  const listByDate = indexEvents(savedEvents, ({ date }) => date);
+  const indexes = getIndexes(savedEvents);
+  const listDays = (row) =>
+    listRowDates(row).map((date) => ({ date, events: indexes.listByDate(row.childId, date) }));
+  const sessionIds = new Set(
+    rows
+      .filter((row) => row.startTime)
+      .flatMap((row) =>
+        listDays(row).map(
+          ({ date, events }) => events.find((event) => isSameSession(event, row, date))?.id
+        )
+      )
+  );
   const daysByRow = rows.map((row) =>
-    listRowDates(row).map((date) => ({
+    listDays(row).map(({ date, events }) => ({
       date,
-      event: findSameEvent(listByDate(row.childId, date), row, date)
+      event: findSameEvent(events, row, date, sessionIds)
     }))
   );
   const canMove = (row) => !isCancellation(row) && !foldedKeys.has(row.key);
   const listedDays = daysByRow.filter((_, index) => !isCancellation(rows[index])).flat();
   const context = {
     today,
-    listByDate,
-    listByTitle: indexEvents(savedEvents, ({ title }) => getTitleKey(title)),
+    savedEvents,
+    ...indexes,
     listedIds: new Set(listedDays.map(({ event }) => event?.id)),
     countTitle: createTitleCounter(rows.filter(canMove))
   };
 
   return rows.map((row, index) => {
     const days = daysByRow[index];
-    return {
+    const found = {
       days,
       movedEvents: canMove(row) ? findMovedEvents(row, days, context) : [],
+      postponedOutings: findPostponedOutings(row, context),
       similarEvents: findSimilarEvents(row, days, context),
       cancelledEvents: isCancellation(row) ? findCancelledEvents(row, days, context) : []
     };
+    return { ...found, rainDates: findRainDates(row, found, context) };
   });
 }

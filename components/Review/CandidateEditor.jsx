@@ -3,7 +3,7 @@ import { SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getTitlePatch, toEventInput } from "../../utils/review";
-import { listItemSuggestions, listTitleSuggestions } from "../../utils/reviewSuggestions";
+import { listRowItemSuggestions, listTitleSuggestions } from "../../utils/reviewSuggestions";
 import { describeSavedMatch, MERGED_ROW_TEXT } from "../../utils/reviewText";
 import { validateEvent } from "../../utils/validation";
 import SuggestionChip from "../common/SuggestionChip";
@@ -70,7 +70,7 @@ export default function CandidateEditor({
       </ChipLine>
       <CandidateItems
         row={row}
-        suggestions={listItemSuggestions(row, status)}
+        suggestions={listRowItemSuggestions(row, status)}
         error={Object.values(errors.items ?? {})[0]}
         onChange={onChange}
       />

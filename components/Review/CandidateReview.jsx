@@ -23,18 +23,16 @@ const VIEW_OPTIONS = [
 ];
 
 export default function CandidateReview({ result }) {
-  const [isClosing, setIsClosing] = useState(false);
   // Null while the list is shown. With a `rowKey`, the parent is picking words for that row.
   const [sheetRequest, setSheetRequest] = useState(null);
-  const review = useReview(result, { isClosing });
+  const review = useReview(result);
   const list = useReviewList(review.entries);
   const exit = useReviewExit(result.scan, review.hasEdits);
   const [register, isRegistering] = useRegistration({
     scan: result.scan,
     review,
     exit,
-    onProblem: list.revealRow,
-    onClosingChange: setIsClosing
+    onProblem: list.revealRow
   });
   const plan = planRegistration(review.entries);
   const marks = listMarks(review.entries, result.otherDates);

@@ -12,29 +12,29 @@ import { formatDismissal } from "../../utils/eventText";
 import { listRowItems } from "../../utils/review";
 import {
   describeSavedMatch,
-  formatDayCount,
+  formatSelectedDays,
   formatShortSpan,
+  getKindName,
   getRowName,
+  getShownNote,
   MERGED_ROW_TEXT
 } from "../../utils/reviewText";
+import { isDismissalOnly } from "../../utils/reviewWording";
 import AppText from "../common/AppText";
 import Tag from "../common/Tag";
 import Touchable from "../common/Touchable";
 
-const KIND_TAGS = {
-  deadline: { label: "しめきり", tone: "warning" },
-  rainDate: { label: "予備日", tone: "info" }
-};
+const KIND_TONES = { deadline: "warning", rainDate: "info" };
 
 function listTags(row, status, dates) {
   return [
     status.isRegistered && { label: "登録済み", tone: "success" },
-    KIND_TAGS[row.kind],
-    dates.length > 1 && { label: formatDayCount(dates) },
+    row.kind !== "event" && { label: getKindName(row), tone: KIND_TONES[row.kind] },
+    dates.length > 1 && { label: formatSelectedDays(dates) },
     dates.length > 1 && row.isFirstDayReminderOnly && { label: "通知は初日だけ", icon: BellMinus },
     row.audience.length > 0 && { label: row.audience.join("・"), icon: Users },
     row.startTime && { label: formatTimeRange(row), icon: Clock },
-    row.dismissalTime && { label: formatDismissal(row), tone: "info" },
+    row.dismissalTime && !isDismissalOnly(row) && { label: formatDismissal(row), tone: "info" },
     ...listRowItems(row).map((label) => ({ label }))
   ].filter(Boolean);
 }
@@ -59,7 +59,8 @@ export default function CandidateSummary({ row, status, hasOwnChild, isMerged, o
     describeSavedMatch(status.match, today),
     isMerged && MERGED_ROW_TEXT
   ].filter(Boolean);
-  const texts = [getRowName(row), ...dateLines, ...tags.map(({ label }) => label), row.note];
+  const note = getShownNote(row);
+  const texts = [getRowName(row), ...dateLines, ...tags.map(({ label }) => label), note];
 
   return (
     <Touchable
@@ -87,9 +88,9 @@ export default function CandidateSummary({ row, status, hasOwnChild, isMerged, o
               ))}
             </View>
           )}
-          {row.note !== "" && (
+          {note !== "" && (
             <AppText size="small" color={colors.secondaryText}>
-              {row.note}
+              {note}
             </AppText>
           )}
           {remarks.map((remark) => (

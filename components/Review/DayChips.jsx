@@ -29,7 +29,7 @@ export default function DayChips({ row, status, onChange }) {
     return (
       <ToggleChip
         label={label}
-        isSelected={row.daySelection === value}
+        isSelected={(row.daySelection ?? "all") === value}
         onPress={() => selectDays(value)}
       />
     );
@@ -46,7 +46,7 @@ export default function DayChips({ row, status, onChange }) {
         {dates.map((date, index) => (
           <ToggleChip
             key={date}
-            label={`${getDayOfMonth(date)} ${getWeekdayName(date)}`}
+            label={`${getDayOfMonth(date)}(${getWeekdayName(date)})`}
             isSelected={selectedIndexes.includes(index)}
             isImplied={status.days.some((day) => day.date === date)}
             onPress={() => toggleDay(index)}

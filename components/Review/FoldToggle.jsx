@@ -5,7 +5,11 @@ import { SPACING } from "../../constants/theme";
 import Row from "../common/Row";
 import CardSegment from "./CardSegment";
 
-const GROUP_LABELS = { otherAudience: "ほかの学年・クラス", pastOrHoliday: "祝日・過ぎた日" };
+const GROUP_LABELS = {
+  dismissalOnly: "下校時刻だけの日",
+  otherAudience: "ほかの学年・クラス",
+  pastOrHoliday: "祝日・過ぎた日"
+};
 
 export default function FoldToggle({ group, rowCount, isUnfolded, isFirst, isLast, onChange }) {
   return (

@@ -6,6 +6,7 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import { useReviewExit } from "../../hooks/useReviewExit";
 import { useReviewSession } from "../../hooks/useReviewSession";
 import { useTask } from "../../hooks/useTask";
+import { getSourceKind } from "../../utils/scan";
 import Button from "../common/Button";
 import MascotMessage from "../common/MascotMessage";
 import Screen from "../common/Screen";
@@ -17,7 +18,9 @@ export default function NothingFound({ scan }) {
   const { keepSheet, retakeSheet, readAgain } = useReviewSession(scan);
   const { progress, isReread, keepAndClose, discardAndClose } = useReviewExit(scan, false);
   const isOffline = useIsOffline();
-  const canRetake = scan.pagePaths.length > 0 && !isReread && !progress;
+  const canRetake = getSourceKind(scan) === "photos" && !isReread && !progress;
+  // Leaving for the form would stop the batch, and drop the sheets that are already read.
+  const hasNextSheet = progress !== null && progress.number < progress.count;
 
   const [addManually] = useTask(async () => {
     await keepSheet();
@@ -46,7 +49,7 @@ export default function NothingFound({ scan }) {
           {canRetake && (
             <Button label="撮り直す" icon={Camera} variant="outline" onPress={retakeSheet} />
           )}
-          <Button label="手入力で追加" variant="outline" onPress={addManually} />
+          {!hasNextSheet && <Button label="手入力で追加" variant="outline" onPress={addManually} />}
           <View style={styles.links}>
             <Button
               label="再試行"

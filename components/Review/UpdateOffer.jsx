@@ -3,7 +3,7 @@ import { RADIUS, SPACING } from "../../constants/theme";
 import { useClock } from "../../contexts/ClockContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getAnswerPatch } from "../../utils/reviewStatus";
-import { listDifferences, OFFER_TEXTS } from "../../utils/reviewText";
+import { describeOffer, listDifferences } from "../../utils/reviewText";
 import AppText from "../common/AppText";
 import ChipLine from "./ChipLine";
 import ToggleChip from "./ToggleChip";
@@ -12,22 +12,10 @@ import ToggleChip from "./ToggleChip";
 export default function UpdateOffer({ row, status, onChange, style }) {
   const { getToneColors } = useTheme();
   const { today } = useClock();
-  const { type } = status.match;
-  const { title, acceptLabel, declineLabel } = OFFER_TEXTS[type];
-  const { tint, text } = getToneColors(type === "cancelled" ? "danger" : "info");
+  const { title, answers } = describeOffer({ row, status });
+  const { tint, text } = getToneColors(status.match.type === "cancelled" ? "danger" : "info");
   // An unchecked row neither moves the saved event nor adds another.
-  const answer = status.isOfferOnly || status.isChecked ? status.offer.isAccepted : null;
-
-  function renderAnswer(label, isAccepted) {
-    return (
-      <ToggleChip
-        role="radio"
-        label={label}
-        isSelected={answer === isAccepted}
-        onPress={() => onChange(getAnswerPatch(status, isAccepted))}
-      />
-    );
-  }
+  const selectedValue = status.isOfferOnly || status.isChecked ? status.offer.answer : null;
 
   return (
     <View style={[styles.offer, { backgroundColor: tint }, style]}>
@@ -36,8 +24,15 @@ export default function UpdateOffer({ row, status, onChange, style }) {
       </AppText>
       <AppText size="caption">{listDifferences({ row, status }, today).join("\n")}</AppText>
       <ChipLine role="radiogroup" aria-label={title}>
-        {renderAnswer(acceptLabel, true)}
-        {renderAnswer(declineLabel, false)}
+        {answers.map(({ value, label }) => (
+          <ToggleChip
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(getAnswerPatch(status, value))}
+          />
+        ))}
       </ChipLine>
     </View>
   );

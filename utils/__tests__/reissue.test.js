@@ -22,6 +22,19 @@ test.each([
   expect(reissueEvent(event, { items }).labels).toEqual(expected);
 });
 
+test("another spelling of an item changes nothing", () => {
+  const event = createScannedEvent({ items: ["お弁当", "水筒"] });
+
+  expect(reissueEvent(event, { items: ["おべんとう", "すいとう"] }).items).toEqual(event.items);
+});
+
+test("a move drops the sheet's remark on the rain date, and keeps the rest of the note", () => {
+  const note = "駅に集合。雨天の場合は14日(金)に行います。";
+  const event = createScannedEvent({ note }, { note: `${note}\n父が送る` });
+
+  expect(reissueEvent(event, { date: "2027-05-19" }).note).toBe("駅に集合。\n父が送る");
+});
+
 test("adds an item that the parent once removed and now adds to the row", () => {
   const event = createScannedEvent({ items: ["水筒", "帽子"] }, { labels: ["水筒"] });
 
@@ -77,7 +90,7 @@ test("cuts the sheet's note, not the parent's, at the length limit", () => {
   expect(reissueEvent(event, { note: "9時に集合" }).note).toBe(`${"あ".repeat(496)}\n9時…`);
 });
 
-test("remembers the earlier items when the new sheet lists none", () => {
+test("retains the earlier items when the new sheet lists none", () => {
   const event = createScannedEvent({ items: ["水筒"] });
 
   const { reading } = reissueEvent(event, { date: "2027-05-19" });

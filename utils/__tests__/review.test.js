@@ -1,13 +1,10 @@
-import { createCandidate, createReviewRow } from "../../test/factories";
-import { createReviewRows, listRowItems, listSelectedDates, toEventInput } from "../review";
+import { createReviewRow } from "../../test/factories";
+import { createRows } from "../../test/reviewHelpers";
+import { listRowItems, listSelectedDates, toEventInput } from "../review";
 import { validateEvent } from "../validation";
 
-function createRows(...candidateOverrides) {
-  return createReviewRows(candidateOverrides.map(createCandidate), null);
-}
-
 test("moves an end time without a start to the note, so that the row can be registered", () => {
-  const [row] = createRows({ endTime: "11:30", note: "給食なし" });
+  const [row] = createRows([{ endTime: "11:30", note: "給食なし" }]);
 
   expect(row.note).toBe("給食なし\n終了 11:30");
   expect(validateEvent(toEventInput(row))).toEqual({});
@@ -16,10 +13,12 @@ test("moves an end time without a start to the note, so that the row can be regi
 test("keeps what was read, with its page and box", () => {
   const boundingBox = { x: 0.1, y: 0.2, width: 0.3, height: 0.4 };
 
-  const [row] = createRows({
-    items: ["水筒"],
-    source: { pageIndex: 1, text: "遠足", boundingBox }
-  });
+  const [row] = createRows([
+    {
+      items: ["水筒"],
+      source: { pageIndex: 1, text: "遠足", boundingBox }
+    }
+  ]);
 
   expect(row.readings).toEqual([
     {
@@ -30,7 +29,7 @@ test("keeps what was read, with its page and box", () => {
 });
 
 test("groups consecutive days into one row, past another event between them", () => {
-  const rows = createRows({ date: "2027-05-31" }, { title: "健診" }, { date: "2027-06-01" });
+  const rows = createRows([{ date: "2027-05-31" }, { title: "健診" }, { date: "2027-06-01" }]);
 
   expect(rows).toMatchObject([{ date: "2027-05-31", dayCount: 2 }, { title: "健診" }]);
 });
@@ -44,7 +43,7 @@ test.each([
   { confidence: 0.5 },
   { warnings: ["cancelled"] }
 ])("a next day with %j is a row of its own", (overrides) => {
-  expect(createRows({}, { date: "2027-05-13", ...overrides })).toHaveLength(2);
+  expect(createRows([{}, { date: "2027-05-13", ...overrides }])).toHaveLength(2);
 });
 
 test.each([

@@ -29,13 +29,13 @@ test.each([
   [[17, 18], [18, 19], ["update 17 to 19"]],
   [[17, 18, 19], [17, 18], ["delete 19"]]
 ])("moving the days %j to %j plans %j", (savedDays, newDays, expected) => {
-  const options = { savedEvents: createMayEvents(savedDays), isAccepted: true };
+  const options = { savedEvents: createMayEvents(savedDays), answer: "accept" };
 
   expect(describePlan(createMayDays(newDays), options)).toEqual(expected);
 });
 
 test("a declined move adds the row", () => {
-  const options = { savedEvents: createMayEvents([17]), isAccepted: false };
+  const options = { savedEvents: createMayEvents([17]), answer: "decline" };
 
   expect(describePlan(createMayDays([24]), options)).toEqual(["add 24"]);
 });
@@ -47,7 +47,7 @@ test.each([
     ["update 17 to 17", "update 18 to 18", "add 19"]
   ]
 ])("a new item for a range saved on the days %j plans %j", (savedDays, expected) => {
-  const options = { savedEvents: createMayEvents(savedDays), isAccepted: true };
+  const options = { savedEvents: createMayEvents(savedDays), answer: "accept" };
 
   expect(describePlan(createMayDays([17, 18, 19], { items: ["名札"] }), options)).toEqual(expected);
 });
@@ -61,7 +61,7 @@ test("checking a partly saved range adds only its other days", () => {
 test("an update keeps the date that the parent corrected", () => {
   const savedEvents = [createScannedEvent({}, { id: "13", date: "2027-05-13" })];
 
-  const steps = describePlan([{ items: ["名札"] }], { savedEvents, isAccepted: true });
+  const steps = describePlan([{ items: ["名札"] }], { savedEvents, answer: "accept" });
 
   expect(steps).toEqual(["update 13 to 13"]);
 });

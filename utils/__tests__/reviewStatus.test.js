@@ -60,7 +60,7 @@ test("an exact duplicate is unchecked, whatever the parent set", () => {
 
 test("an answer does not carry over to an offer about another event", () => {
   const savedEvents = [createEvent({ id: "other", childId: child.id })];
-  const answer = { offerKey: "changed saved", isAccepted: true };
+  const answer = { offerKey: "changed saved", value: "accept" };
 
   const status = getStatus({ items: ["水筒"] }, { savedEvents, edits: [{ answer }] });
 

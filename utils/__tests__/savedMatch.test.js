@@ -64,6 +64,13 @@ test("a range of which the parent kept one day is partly saved", () => {
   expect(listMatchTypes(createMayDays([17, 18, 19]), savedEvents)).toEqual(["partial"]);
 });
 
+test("a second session of a saved event on the same day is new", () => {
+  expect(listMatchTypes([{ startTime: "09:00" }, { startTime: "13:00" }])).toEqual([
+    "duplicate",
+    "new"
+  ]);
+});
+
 describe("a move", () => {
   const NEW_DATE = { date: "2027-05-19" };
   const twoEvents = [event, createEvent({ date: "2027-05-31" })];
@@ -89,7 +96,21 @@ describe("a move", () => {
 
     const [{ status }] = reviewCandidates(candidates, { savedEvents: twoEvents });
 
-    expect(status.match).toEqual({ type: "moved", events: [event] });
+    expect(status.match).toMatchObject({ type: "moved", events: [event] });
+  });
+
+  test("is offered for one part of a joined title", () => {
+    expect(listMatchTypes([NEW_DATE], [createEvent({ title: "遠足・写生会" })])).toEqual(["moved"]);
+  });
+
+  test("is offered for a similar title on the date that the sentence replaces", () => {
+    const source = { pageIndex: 0, text: "12日の遠足は7月9日に変更します", boundingBox: null };
+    const otherDates = [{ date: "2027-05-12", source }];
+    const savedEvents = [createEvent({ title: "親子遠足" })];
+
+    expect(listMatchTypes([{ date: "2027-07-09", source }], savedEvents, { otherDates })).toEqual([
+      "moved"
+    ]);
   });
 
   test("is offered onto the event's saved rain date", () => {
@@ -103,7 +124,7 @@ describe("a move", () => {
 
     const [{ status }] = reviewCandidates(createMayDays([24, 25, 26]), { savedEvents });
 
-    expect(status.match).toEqual({ type: "moved", events: savedEvents });
+    expect(status.match).toMatchObject({ type: "moved", events: savedEvents });
   });
 
   test("replaces the deletion when the sheet cancels one date and names another", () => {

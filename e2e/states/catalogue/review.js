@@ -23,6 +23,7 @@ const FLAGGED_CANDIDATES = [
     source: { pageIndex: 0, text: "6月1日(火) 避難訓練 防災ずきん", boundingBox: null }
   }),
   createCandidate("2027-06-08", "交通安全教室", { warnings: ["cancelled"] }),
+  createCandidate("2027-06-09", "14:40下校", { dismissalTime: "14:40", confidence: 0.5 }),
   ...SUMMER_DAYS,
   createCandidate("2028-03-21", "卒園式", { warnings: ["uncertainYear"] }),
   createCandidate(null, "誕生会")
@@ -33,6 +34,10 @@ const REISSUED_CANDIDATES = [
   createCandidate("2027-05-18", "発音測定"),
   createCandidate("2027-05-20", "遠足", { warnings: ["cancelled"] }),
   createCandidate("2027-05-24", "いもほり", { items: ["長靴"], startTime: "10:00" }),
+  createCandidate("2027-05-26", "保育参観", {
+    warnings: ["cancelled"],
+    source: { pageIndex: 0, text: "26日の保育参観は延期します。", boundingBox: null }
+  }),
   createCandidate("2027-06-04", "プール開き（変更）")
 ];
 
@@ -42,8 +47,8 @@ const PAST_CANDIDATES = [
 ];
 
 const MERGED_CANDIDATES = [
-  createCandidate("2027-05-26", "保育参観", { items: ["スリッパ"] }),
-  createCandidate("2027-05-26", "持ち物", { items: ["名札"] })
+  createCandidate("2027-05-31", "親子教室", { items: ["スリッパ"] }),
+  createCandidate("2027-05-31", "持ち物", { items: ["名札"] })
 ];
 
 const LONG_NAME = "じゅげむじゅげむごこうのすりきれかいじゃ";
@@ -67,6 +72,8 @@ const SAVED_EVENTS = [
   { date: "2027-05-18", title: "発育測定" },
   { date: "2027-05-20", title: "遠足" },
   { date: "2027-05-24", title: "いもほり", items: ["軍手"], startTime: "09:30", scanIndex: 0 },
+  { date: "2027-05-21", title: "遠足", kind: "rainDate" },
+  { date: "2027-05-26", title: "保育参観" },
   { date: "2027-05-28", title: "プール開き" }
 ].map((event) => ({ ...event, childIndex: 0 }));
 
@@ -92,7 +99,7 @@ export const REVIEW_STATES = [
   },
   {
     name: "review-attention",
-    steps: [selectControl("radio", "要確認 2"), selectControl("checkbox", "19 水")],
+    steps: [selectControl("radio", "要確認 2"), selectControl("checkbox", "19(水)")],
     text: "タイトルを図工の材料にする",
     isLong: true
   },
@@ -193,8 +200,8 @@ export const REVIEW_STATES = [
   },
   {
     name: "events-updated",
-    steps: [press("更新する", "日付を変更する")],
-    text: "2件を更新、1件を削除しました"
+    steps: [press("更新する", "通知を止めて残す", "日付を変更する")],
+    text: "3件を更新、2件を削除しました"
   },
 
   {
@@ -205,7 +212,7 @@ export const REVIEW_STATES = [
   },
   {
     name: "review-merged",
-    steps: [selectControl("radio", "はな"), fillField("タイトル", "保育参観")],
+    steps: [selectControl("radio", "はな"), fillField("タイトル", "親子教室")],
     text: "1件にまとめます"
   },
   {
@@ -221,6 +228,7 @@ export const REVIEW_STATES = [
     text: "2件見つかりました",
     isLong: true
   },
+  { name: "long-review-details", steps: [press("時刻・メモ")], text: "開始時刻", isLong: true },
   {
     name: "long-review",
     steps: [press(/の編集を閉じる$/)],

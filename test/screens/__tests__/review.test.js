@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { listAllScans } from "../../../database/scans";
 import { setUpScreenTests } from "../app";
-import { failNextWrite, listReminders, listStoredEvents } from "../device";
+import { failNextWrite, holdNextCall, listReminders, listStoredEvents } from "../device";
 import {
   getButton,
   getCheckbox,
@@ -211,6 +211,17 @@ describe("Register", () => {
     await pressButtons("閉じる", "1件を登録する");
 
     expect(listEventRows()).toEqual(["5月12日(水)、親子遠足"]);
+  });
+
+  test("does not show the rows as 登録済み while they are exported", async () => {
+    const settings = { shouldExportNewEvents: true, exportCalendarId: "family" };
+    const device = await openReview([{}], { settings });
+    const releaseExport = holdNextCall(device.calendar, "createEntry");
+
+    await pressButtons("1件を登録する");
+
+    expect(getCheckbox("遠足を登録する")).toBeChecked();
+    await releaseExport();
   });
 
   test("saves the dismissal time", async () => {

@@ -44,6 +44,12 @@ describe("rows", () => {
     );
   });
 
+  test("an open row shows its kind and time in one line", async () => {
+    await openReview([{ kind: "deadline", startTime: "08:10" }]);
+
+    expect(screen.getByText("しめきり・8:10")).toBeOnTheScreen();
+  });
+
   test("three rows start open", async () => {
     await openReview(FILLER_CANDIDATES.slice(0, 3));
 
@@ -123,6 +129,15 @@ describe("folded rows", () => {
     expect(getCheckbox("修学旅行を登録する")).toBeChecked();
   });
 
+  test("a doubtful day with only a dismissal time is folded, and names the time once", async () => {
+    const day = { title: "14:40下校", note: "14:40下校", dismissalTime: "14:40", confidence: 0.5 };
+    await openReview([day, ...FILLER_CANDIDATES]);
+
+    await pressButtons("下校時刻だけの日、1件");
+
+    expect(listClosedRows().at(-1)).toBe("14:40下校、5/12(水)");
+  });
+
   test("past dates and holidays give no reminder, even after すべて選択", async () => {
     const device = await openReview([
       { date: "2027-05-07", title: "健診" },
@@ -155,9 +170,9 @@ describe("a range", () => {
   });
 
   test.each([
-    [["14 金"], [14]],
+    [["14(金)"], [14]],
     [
-      ["14 金", "17 月"],
+      ["14(金)", "17(月)"],
       [14, 17]
     ],
     [["平日だけ"], [13, 14, 17]]

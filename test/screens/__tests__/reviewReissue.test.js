@@ -7,6 +7,7 @@ import { listEntries, listReminders, listStoredEvents } from "../device";
 import {
   getButton,
   getCheckbox,
+  getRadio,
   listAnnouncements,
   listEventRows,
   openReview,
@@ -21,6 +22,12 @@ import { DRAFT, SHEET } from "../records";
 setUpScreenTests();
 
 const SAVED = { events: [createScannedEvent({ items: ["水筒", "お弁当"] })] };
+
+const RAIN_DATE = createEvent({ date: "2027-05-19", kind: "rainDate" });
+
+function createSource(text) {
+  return { pageIndex: 0, text, boundingBox: null };
+}
 
 async function scanAgain(device, candidates) {
   device.reader.setCandidates(candidates.map(createCandidate));
@@ -38,6 +45,30 @@ describe("a changed event", () => {
     await pressButtons("1件を更新する");
 
     expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 酔い止め・小麦粉"]);
+  });
+
+  test("loses no item to a notice that only adds one", async () => {
+    await openReview([{ items: ["帽子"], source: createSource("帽子も持たせてください") }], SAVED);
+
+    await pressButtons("変更を確認する", "更新する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 水筒・お弁当・帽子"]);
+  });
+
+  test("loses an item that a notice says is not needed", async () => {
+    await openReview([{ source: createSource("遠足の水筒は不要になりました") }], SAVED);
+
+    await pressButtons("変更を確認する", "更新する");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 お弁当"]);
+  });
+
+  test("can take only the added items", async () => {
+    await openReview([{ items: ["帽子"] }], SAVED);
+
+    await pressButtons("変更を確認する", "追加だけする");
+
+    expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 水筒・お弁当・帽子"]);
   });
 
   test("can keep an item that the new sheet omits", async () => {
@@ -107,11 +138,45 @@ describe("a moved event", () => {
   test("replaces its rain date when it is moved there", async () => {
     const events = [...SAVED.events, createEvent({ ...NEW_DATE, kind: "rainDate" })];
     await openReview([NEW_DATE], { events });
-    expect(screen.getByText("日付：5月12日(水) → 5月26日(水)")).toBeOnTheScreen();
+    expect(screen.getByText(/→ 5月26日\(水\)\s予備日も削除：5月26日/)).toBeOnTheScreen();
 
     await pressButtons("変更を確認する", "日付を変更する");
 
     expect(listEventRows()).toEqual(["5月26日(水)、遠足、持ち物 水筒・お弁当"]);
+  });
+
+  test("is found by its first-read title after the parent renamed it", async () => {
+    await openReview([NEW_DATE], { events: [createScannedEvent({}, { title: "動物園" })] });
+
+    await pressButtons("1件を登録する", "日付を変更する");
+
+    expect(listEventRows()).toEqual(["5月26日(水)、動物園"]);
+  });
+
+  test("asks about a rain date on its new date that may not be its own", async () => {
+    const rainDate = createEvent({ ...NEW_DATE, title: "校外学習", kind: "rainDate" });
+    await openReview([NEW_DATE], { events: [...SAVED.events, rainDate] });
+
+    await pressButtons("1件を登録する", "日付を変更する");
+
+    expect(screen.getAllByText(/校外学習/)).not.toHaveLength(0);
+    expect(screen).toHavePathname("/review");
+  });
+
+  test("that was kept as one day of a range needs its new day selected", async () => {
+    await openReview(createMayDays([24, 25, 26]), SAVED);
+
+    await pressButtons("3件を登録する", "日付を変更する");
+    expect(screen.getByText(/登録する日か、「毎日」をタップ/)).toBeOnTheScreen();
+  });
+
+  test("is taken for a monthly event, without a question, on next month's schedule", async () => {
+    const device = await openReview([{ date: "2027-06-09" }], SAVED);
+    expect(getRadio("別の予定にする")).toBeChecked();
+
+    await pressButtons("1件を登録する");
+
+    expect(await listStoredEvents(device)).toHaveLength(2);
   });
 
   test("is not saved while Register's question is cancelled", async () => {
@@ -146,6 +211,28 @@ describe("a cancelled event", () => {
     expect(await listReminders(device)).toEqual([]);
   });
 
+  test("names its rain date, which is deleted with it", async () => {
+    const device = await openReview([CANCELLED], { events: [...SAVED.events, RAIN_DATE] });
+    expect(screen.getByText(/予備日も削除：5月19日/)).toBeOnTheScreen();
+
+    await pressButtons("変更を確認する", "予定を削除する");
+
+    expect(await listStoredEvents(device)).toEqual([]);
+  });
+
+  test("that is only postponed can stay without a reminder, until its new date arrives", async () => {
+    const source = createSource("12日の遠足は延期します");
+    const device = await openReview([{ ...CANCELLED, source }], SAVED);
+    expect(screen.getByText("登録済みの予定が延期になりました")).toBeOnTheScreen();
+    await pressButtons("変更を確認する", "通知を止めて残す");
+    expect(await listReminders(device)).toEqual([]);
+
+    await scanAgain(device, [{ date: "2027-05-26" }]);
+    await pressButtons("1件を登録する", "日付を変更する");
+
+    expect(await listReminders(device)).toEqual(["2027-05-25 19:00 明日は遠足"]);
+  });
+
   test("takes its calendar entry with it on request", async () => {
     const device = await openReview([{}], { settings: { exportCalendarId: "family" } });
     await pressButtons("1件を登録する", "カレンダーに追加");
@@ -160,7 +247,7 @@ describe("a cancelled event", () => {
   test("that was never saved is unchecked, and says why", async () => {
     await openReview([CANCELLED]);
 
-    expect(screen.getByText("おたよりに中止と書かれています")).toBeOnTheScreen();
+    expect(screen.getByText("おたよりに中止か延期と書かれています")).toBeOnTheScreen();
     expect(getButton("予定を選んでください")).toBeDisabled();
   });
 });
@@ -188,6 +275,17 @@ describe("a second photo of one sheet", () => {
 
     expect(screen.getByText("直して登録済み：5月14日(金)「図工の材料」")).toBeOnTheScreen();
     expect(screen.getByText("すべて登録済みです")).toBeOnTheScreen();
+  });
+
+  test("does not bring back the rain date to which the event has been postponed", async () => {
+    const events = [createScannedEvent({}, { date: "2027-05-19" })];
+
+    await openReview([{}, { date: "2027-05-19", title: "遠足(予備日)", kind: "rainDate" }], {
+      events
+    });
+
+    expect(screen.getByText("延期済み：5月19日(水)「遠足」")).toBeOnTheScreen();
+    expect(getCheckbox("遠足(予備日)を登録する")).not.toBeChecked();
   });
 
   test("starts a slightly different title unchecked, naming the saved event", async () => {
