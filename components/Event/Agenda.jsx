@@ -31,12 +31,12 @@ export default function Agenda() {
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, registeredIds]);
+  }, [mode, filter, registeredIds]);
 
   const header = (
     <View style={styles.header}>
       <EventNotices />
-      <PackingCards />
+      {mode === "upcoming" && <PackingCards />}
       <EventsToolbar>{firstDate && <MonthHeading date={firstDate} />}</EventsToolbar>
     </View>
   );

@@ -35,7 +35,6 @@ function describeEvent(event, child, today) {
     .join("、");
 }
 
-/** Tags start at the left, where the floating add button cannot cover them. */
 function EventTags({ event }) {
   const { colors } = useTheme();
   const { childId, kind, dismissalTime, items, isCalendarOutdated } = event;
@@ -60,6 +59,7 @@ function EventTags({ event }) {
   );
 }
 
+/** The checkbox and the tags start at the left, where the floating add button cannot cover them. */
 export default memo(function EventRow({ event, isFirstOfDay }) {
   const { colors, shadows } = useTheme();
   const { today } = useClock();
@@ -71,6 +71,7 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
         {isFirstOfDay && <DayLabel date={event.date} />}
       </View>
       <View style={[styles.card, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
+        {event.kind === "deadline" && <SubmittedCheckbox event={event} />}
         <Touchable
           label={describeEvent(event, child, today)}
           onPress={() => openEvent(event.id)}
@@ -88,7 +89,6 @@ export default memo(function EventRow({ event, isFirstOfDay }) {
           </View>
           <EventTags event={event} />
         </Touchable>
-        {event.kind === "deadline" && <SubmittedCheckbox event={event} />}
       </View>
     </View>
   );

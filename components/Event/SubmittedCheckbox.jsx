@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingRight: 14,
+    marginRight: -SPACING.xs,
+    paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm
   }
 });

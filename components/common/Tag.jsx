@@ -10,7 +10,10 @@ export default function Tag({ label, icon: Icon, tone, palette, isMultiline = fa
   const pillStyle = [
     styles.pill,
     isMultiline && styles.multiline,
-    { backgroundColor: accent?.tint ?? colors.mutedSurface },
+    // Filled in blue, it would look like the tag of a child in that colour.
+    tone === "info"
+      ? [styles.outlined, { borderColor: accent.text }]
+      : { backgroundColor: accent?.tint ?? colors.mutedSurface },
     style
   ];
   const text = (
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.pill
   },
+  outlined: { paddingHorizontal: 8, paddingVertical: 1, borderWidth: 1 },
   multiline: { borderRadius: RADIUS.field },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 }

@@ -145,6 +145,15 @@ describe("the list", () => {
     await releaseRead();
   });
 
+  test("leaves tomorrow's checklist out of the past", async () => {
+    await openApp("/", { events: [TRIP] });
+    expect(getHeading("あしたの持ち物")).toBeOnTheScreen();
+
+    await press("radio", "過去");
+
+    expect(screen.queryByText("あしたの持ち物")).toBeNull();
+  });
+
   test("says when there are no past events", async () => {
     await openApp("/", { events: [TRIP] });
 
