@@ -9,8 +9,12 @@ export function useChecklists(dates) {
   const range = { startDate: dates[0], endDate: dates.at(-1) };
   // The previous range's rows would show a day as empty.
   const query = useDatabaseQuery(["checklist"], loadChecklistInputs, range, {
-    placeholderData: undefined
+    placeholderData: undefined,
+    // The query keeps the identity of each unchanged section, which then does not render again.
+    select: (inputs) => ({
+      hasWeeklyItems: inputs.weeklyItems.length > 0,
+      checklists: dates.map((date) => buildChecklist({ ...inputs, shouldMoveHolidayItems }, date))
+    })
   });
-  const inputs = { ...query.data, shouldMoveHolidayItems };
-  return { query, checklists: query.data && dates.map((date) => buildChecklist(inputs, date)) };
+  return { query, checklists: query.data?.checklists };
 }

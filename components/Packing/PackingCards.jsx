@@ -18,7 +18,7 @@ export default function PackingCards() {
 
   const [todaySections, tomorrowSections, ...laterSections] = checklists;
   // The first launch shows nothing but the invitation to scan.
-  const isInUse = hasAnyEvent || query.data.weeklyItems.length > 0 || tomorrowSections.length > 0;
+  const isInUse = hasAnyEvent || query.data.hasWeeklyItems || tomorrowSections.length > 0;
 
   return (
     <>
