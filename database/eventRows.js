@@ -49,6 +49,12 @@ export function buildScopeCondition(scope) {
   return { sql: "true", parameters: [] };
 }
 
+/** `filter` is "all", "none" or a child id. */
+export function buildFilterCondition(filter = "all") {
+  if (filter === "all") return buildScopeCondition({});
+  return buildScopeCondition({ childId: filter === "none" ? null : filter });
+}
+
 function buildSearchText(event) {
   const texts = [formatEventTitle(event), ...event.items.map((item) => item.label), event.note];
   // No search term contains the separator, so a match never spans two texts.

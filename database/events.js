@@ -1,5 +1,6 @@
 import { getSearchTerms } from "../utils/search";
 import {
+  buildFilterCondition,
   buildScopeCondition,
   EARLIEST_FIRST,
   LATEST_DAY_FIRST,
@@ -7,12 +8,6 @@ import {
   SELECT_EVENTS,
   selectEvents
 } from "./eventRows";
-
-/** `filter` is "all", "none" or a child id. */
-function buildFilterCondition(filter = "all") {
-  if (filter === "all") return buildScopeCondition({});
-  return buildScopeCondition({ childId: filter === "none" ? null : filter });
-}
 
 function selectFilteredEvents(database, filter, clauses, parameters) {
   const condition = buildFilterCondition(filter);

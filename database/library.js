@@ -1,4 +1,5 @@
 import { findMatchingLine, getSearchTerms } from "../utils/search";
+import { buildFilterCondition } from "./eventRows";
 import { parseScanRow, SELECT_SCANS } from "./scans";
 
 // Enough to fill the thumbnail of a sheet that has no page.
@@ -13,15 +14,15 @@ const LIBRARY_ORDER = "ORDER BY status != 'done' DESC, is_pinned DESC, created_a
  */
 export async function listSheets(database, { filter = "all", query = "", limit, offset = 0 }) {
   const terms = getSearchTerms(query);
-  const childIds = filter === "all" ? [] : [filter === "none" ? null : filter];
+  const condition = buildFilterCondition(filter);
   // The first instr rejects most rows, in half the time that the subquery takes.
   const rows = await database.getAll(
     `${SELECT_SCANS}
     WHERE instr(search_text, ?) > 0
       AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)
-      ${filter === "all" ? "" : "AND child_id IS ?"}
+      AND ${condition.sql}
     ${LIBRARY_ORDER} LIMIT ? OFFSET ?`,
-    [terms[0] ?? "", JSON.stringify(terms), ...childIds, limit, offset]
+    [terms[0] ?? "", JSON.stringify(terms), ...condition.parameters, limit, offset]
   );
   return rows.map((row) => ({
     ...parseScanRow(row),

@@ -9,8 +9,8 @@ const RESERVED_NAMES = ["未設定", "すべて"];
  */
 export function validateChildName({ id, name }, children) {
   const nameKey = normalizeLabel(cleanSingleLineText(name));
-  const namesakes = children.filter((child) => normalizeLabel(child.name) === nameKey);
-  if (namesakes.some((child) => child.id === id)) return null;
+  const sameNameChildren = children.filter((child) => normalizeLabel(child.name) === nameKey);
+  if (sameNameChildren.some((child) => child.id === id)) return null;
   if (RESERVED_NAMES.includes(nameKey)) return `「${nameKey}」以外の名前にしてください`;
-  return namesakes.length > 0 ? "ほかのお子さまと違う名前にしてください" : null;
+  return sameNameChildren.length > 0 ? "ほかのお子さまと違う名前にしてください" : null;
 }

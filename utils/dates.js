@@ -61,9 +61,14 @@ export function formatDate(date, today) {
   return `${formatMonth(date, today)}${getDayOfMonth(date)}日(${getWeekdayName(date)})`;
 }
 
+/** Returns 今日, 明日, or undefined for any other day. */
+export function getRelativeDayName(date, today) {
+  return ["今日", "明日"][countDaysBetween(today, date)];
+}
+
 /** Like formatDate, but returns 今日 and 明日 for `today` and the next day. */
 export function formatRelativeDate(date, today) {
-  return ["今日", "明日"][countDaysBetween(today, date)] ?? formatDate(date, today);
+  return getRelativeDayName(date, today) ?? formatDate(date, today);
 }
 
 export function formatTime(time) {

@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { addMonths } from "date-fns/addMonths";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
@@ -5,7 +6,6 @@ import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { toDateString } from "./dates";
 
-const DAYS_PER_WEEK = 7;
 const CELL_LINE_COUNT = 3;
 
 export function isSameMonth(firstDate, secondDate) {
@@ -35,10 +35,7 @@ export function listMonthWeeks(date) {
   const start = startOfMonth(parseISO(date));
   const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(toDateString);
   const cells = [...Array(start.getDay()).fill(null), ...dates];
-  return Array.from({ length: Math.ceil(cells.length / DAYS_PER_WEEK) }, (_, weekIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_, day) => cells[weekIndex * DAYS_PER_WEEK + day] ?? null
-    )
+  return Array.from({ length: Math.ceil(cells.length / daysInWeek) }, (_, weekIndex) =>
+    Array.from({ length: daysInWeek }, (_, day) => cells[weekIndex * daysInWeek + day] ?? null)
   );
 }

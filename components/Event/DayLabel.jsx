@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useClock } from "../../contexts/ClockContext";
 import { useTheme } from "../../contexts/ThemeContext";
-import { countDaysBetween, getDayOfMonth, getWeekdayName } from "../../utils/dates";
+import { getDayOfMonth, getRelativeDayName, getWeekdayName } from "../../utils/dates";
 import { getDayColor } from "../../utils/dayColor";
 import AppText from "../common/AppText";
 
@@ -12,7 +12,7 @@ const MAX_LABEL_FONT_SCALE = 1.1;
 export default function DayLabel({ date }) {
   const { colors } = useTheme();
   const { today } = useClock();
-  const relativeName = ["今日", "明日"][countDaysBetween(today, date)];
+  const relativeName = getRelativeDayName(date, today);
   const textProps = {
     color: getDayColor(date, colors),
     maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE

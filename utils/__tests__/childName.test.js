@@ -20,7 +20,7 @@ test("accepts another name", () => {
   expect(validateChildName({ name: "はなこ" }, CHILDREN)).toBeNull();
 });
 
-test("lets namesakes from the first release be edited without a rename", () => {
+test("lets children with one name from the first release be edited without a rename", () => {
   const children = [...CHILDREN, { id: "second", name: "はな" }];
 
   expect(validateChildName({ id: "second", name: "はな" }, children)).toBeNull();

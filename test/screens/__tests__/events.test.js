@@ -126,7 +126,7 @@ describe("the list", () => {
     expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(50);
   });
 
-  test("offers a way out of an empty filter", async () => {
+  test("offers to reset an empty filter", async () => {
     await openApp("/", { children: [HANA], events: [TRIP], settings: { eventFilter: "hana" } });
     expect(getHeading("「はな」のこれからの予定はありません")).toBeOnTheScreen();
 
