@@ -40,7 +40,7 @@ export function splitRowClauses({ type, text, mentions }) {
     const part = plainText.slice(start, owners[index]?.start);
     return owners[index - 1]?.before.endsWith("(") ? part.replace(/^([^()]*)\)/, "$1") : part;
   });
-  const leadingText = texts[0].replace(LIST_MARK, "");
+  const leadingText = texts[0].replace(LIST_MARK, "").replace(/(?<=[一-龠])は$/, "");
   // In "始業式 4/8 入学式 4/9", every title comes before its date.
   const areTitlesFirst =
     trimSymbols(leadingText).length >= MIN_TITLE_LENGTH &&

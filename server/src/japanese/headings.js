@@ -3,7 +3,7 @@ import { combinePatterns } from "./patterns.js";
 import { LIST_MARK, hasPredicate, isSentence, trimSymbols, unquote } from "./sentences.js";
 import { findTimeSpans } from "./times.js";
 
-export const MAX_HEADING_LENGTH = 36;
+const MAX_HEADING_LENGTH = 36;
 // "◆遠足", "【遠足】", "第1回「…」"
 const HEADING_MARK = /^[◆◇■●○〇◎★☆♪▼▽▶*]|^【|^[〈<《≪[〜].*[〉>》≫\]〜]$|^第\d+回|^「.*」$/;
 // The end of "遠足に行きます!"
@@ -11,7 +11,7 @@ const ANNOUNCEMENT_VERB = /(?:に行き|に入り|があり|が始まり|を(?:�
 // What follows the topic in "遠足について", "運動会開催のお知らせ" and "教室の参加者募集"
 const TOPIC_SUFFIX = combinePatterns([
   /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更))?(?:[にの]ついて|につきまして|に向けて|に関して|に関する).{0,8}$/,
-  /(?:へ?の?(?:開催|実施|(?:中止|延期)(?:と.{2,4})?|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|おさそい|ご招待|お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|件).{0,8}$/,
+  /(?:へ?の?(?:開催|実施|(?:中止|延期)(?:と.{2,4})?|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|おさそい|ご招待|お知らせ|おしらせ|[ご御]?案内|ご?連絡|お願い|おねがい|お誘い|リマインド|件).{0,8}$/,
   /(?:の(?:持ち物|準備物))(?:について)?$|の(?:開催|実施)$|の?(?:参加者|受講生)大?募集.?$/,
   ANNOUNCEMENT_VERB
 ]);

@@ -8,8 +8,8 @@ import { findWords } from "./words.js";
 // because it splits the words that lower grades write in kana.
 
 /** Stand for each character of a date and of a time, in the text that follows a phrase. */
-export const DATE_MASK = "§";
-export const TIME_MASK = "¤";
+const DATE_MASK = "§";
+const TIME_MASK = "¤";
 const WORD_MASK = "字";
 
 // Text whose kana are no particles.
@@ -36,7 +36,7 @@ const NOUN_BOUNDARIES = [
   // Speech drops the を: "水筒持ってきて"
   "(?<=[^を、にはでもがてずり])(?=持(?:って|たせ)|持参|お願いし|あると|あります|(?:入り|決まり|やり)ま|[いや]る(?:らしい|そう|って|よ))",
   // The verb of a verbal noun: "実施します"
-  "(?<=C{2})(?:(?:し|いたし|致し|され|させ|でき)(?=[まてたな])|する|される|できる)",
+  "(?<=C{2})(?:(?:し|いたし|致し|され|させ|でき)(?=[まてたな])(?:てた)?|する|される|できる)",
   // A particle after a noun, which may end in one kana: "稲刈りは"
   "(?<=C|\\p{sc=Han}[りきしみびちいえけげめれせ]|[§¤])(?:[にでとへ][はもの]|[はがにでもへとや])(?![っんーゃゅょ]|(?<=と)[りる])",
   // A particle between kana and another script
@@ -45,7 +45,7 @@ const NOUN_BOUNDARIES = [
 // Each ends a verb, which is no phrase.
 const VERB_BOUNDARIES = [
   "ま(?:す|せん|した|して|しょう)|ください|下さい",
-  "(?<=[しっれいきえめけせりじ見着来出])て|(?<=Cん)[でだ]|れば|[っし]たら",
+  "(?<=[しっれいきえめけせりじ見着来出])て(?:た(?=C))?|(?<=Cん)[でだ]|れば|[っし]たら",
   "(?:(?<=[しっれいきえめけせ])た|る|ない|ず|(?<=\\p{sc=Han})[うくす]|(?<=\\p{sc=Han}し?)く)(?=[おご]?C|[、 「]|こと|もの|よう|そう|ため|の)"
 ].map(createPattern);
 const BOUNDARY = new RegExp(

@@ -54,3 +54,11 @@ test.each([
 ])("reads the spelling of %s", (text, expected) => {
   expect(readRows(text)).toEqual([expected]);
 });
+
+test("does not check the one day of a weekly list that has another weekday", () => {
+  expect(readCheckedRows("6月の予定", "読み聞かせ 5・13・19・26日(土)")).toEqual([
+    "06-05 読み聞かせ",
+    "06-19 読み聞かせ",
+    "06-26 読み聞かせ"
+  ]);
+});

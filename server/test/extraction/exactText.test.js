@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { createLines, createPage, createTable, readPages, readPlainText } from "./pageFixtures.js";
 
-// Each is damaged or dropped by a rule that is too eager: a repair, a bullet, a name or a place.
+// Each is damaged or dropped by a rule that is too eager: a repair, a bullet, a name or a location.
 const TRICKY_TITLES = [
   "段ボール切り体験",
   "おみせやさん",

@@ -20,6 +20,7 @@ export const DISPLAY_TEXT_SIZE = 1.25;
 /** From this multiple, it is a poster's title. */
 export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])./u;
+const LONE_LABEL = /^【.{2,4}】$/;
 // "●材料を集めています", above its article
 const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
@@ -99,7 +100,12 @@ export function classifyParagraphs(paragraphs, bodyLineHeight) {
         hasGapAbove:
           !previous || (previous.box !== passage.box && !isDirectlyBelow(previous, passage))
       };
-      const isUnknownField = isField(block.text) && !parseLabel(block.text);
+      const isMisreadLabel =
+        LONE_LABEL.test(block.text) &&
+        !block.hasGapAbove &&
+        previous.text?.startsWith("【") &&
+        Math.min(...block.confidences) < LEGIBLE_CONFIDENCE;
+      const isUnknownField = (isField(block.text) && !parseLabel(block.text)) || isMisreadLabel;
       const type =
         !isUnknownField && isHeading(block, previous?.text ?? "", next) ? "heading" : "paragraph";
       return { ...block, type };

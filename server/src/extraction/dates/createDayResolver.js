@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { shiftMonth } from "../../candidates/resolveDate.js";
 import { resolveRange } from "../../candidates/resolveRange.js";
 import {
@@ -17,6 +18,7 @@ const MONTH_BEFORE = /(?<!\d)(1[0-2]|[1-9])月[はの].{0,12}$/;
 const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
 // "28日, 2日" has entered the next month, and "21日, 18日" is only out of order.
 const MIN_MONTH_CHANGE_DROP = 21;
+const MIN_WEEKLY_LIST_LENGTH = 4;
 
 /** A row continues the month of the row above it, or else of its heading. */
 function completeRowDate(date, previousDate, { section, page }) {
@@ -139,7 +141,18 @@ export function createDayResolver() {
       printedDay.date.day < last.date.day;
     if (!followsLast) return completeDate(printedDay, mention);
     const completed = completeDate(last, mention);
-    return { ...completed, date: { ...printedDay.date, month: completed.date.month } };
+    // Where all the other days share the weekday, the exception is probably misread.
+    const exceptions = printedDays.filter(
+      ({ date }) => (last.date.day - date.day) % daysInWeek !== 0
+    );
+    const isOnlyException =
+      printedDays.length >= MIN_WEEKLY_LIST_LENGTH &&
+      exceptions.length === 1 &&
+      exceptions[0] === printedDay;
+    return {
+      date: { ...printedDay.date, month: completed.date.month },
+      isUncertain: completed.isUncertain || isOnlyException
+    };
   }
 
   return (printedDays, mention) =>

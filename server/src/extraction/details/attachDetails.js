@@ -68,12 +68,8 @@ function attachFees(entries, statements) {
   const [{ label, text }] = fees;
   for (const entry of entries) {
     const { statement } = entry.mentions[0];
-    if (
-      entry.kind !== "deadline" ||
-      !statement.text.includes(label.word) ||
-      AMOUNT.test(statement.text)
-    )
-      continue;
+    const isPayment = entry.kind === "deadline" || PAYMENT_DAY.test(entry.titles[0].title);
+    if (!isPayment || !statement.text.includes(label.word) || AMOUNT.test(statement.text)) continue;
     entry.items.delete(label.word);
     addItem(entry, { name: text.match(AMOUNT)[0], features: ["amount", "payment"] }, fees[0]);
   }

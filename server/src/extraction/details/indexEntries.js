@@ -5,7 +5,7 @@ import { areOverlapping, isGenericName } from "../proposals/scoreTitles.js";
 // Bounds the work for each statement. A month of daily sessions fits.
 const MAX_GROUP_SIZE = 31;
 // The end of "遠足当日" and "始業式の日の持ち物"
-const ASPECT = /(?:の?当日|の日|の?(?:持ち物|服装|行き先|場所|集合.*|詳細))+$/;
+const ASPECT = /(?:の?当日|の日|開始|終了|の?(?:持ち物|服装|行き先|場所|集合.*|詳細))+$/;
 
 function addToGroup(groups, key, entry) {
   const group = groups.get(key) ?? [];

@@ -205,7 +205,8 @@ export function proposeItemTitle(itemProposals, { statement, role }) {
       !AMOUNT.test(name) && sumWeights(features, ITEM_WEIGHTS) >= THRESHOLDS.itemInTitle
   );
   if (items.length === 0) return [];
-  const names = [...new Set(items.map(({ name }) => name))];
+  const contents = items.filter(({ name }) => !name.endsWith("封筒"));
+  const names = [...new Set((contents.length > 0 ? contents : items).map(({ name }) => name))];
   return [
     {
       name: names.length > MAX_ITEM_COUNT_IN_TITLE ? `${names[0]}など` : names.join("・"),

@@ -18,7 +18,7 @@ const WORD = /\p{L}{2}/u;
 // Text after a day that is no title: "(予備日", "まで", "10:00"
 const DATE_QUALIFIER = /^.{0,3}(?:予備|雨天|締|〆|まで|から|より|\d[:時]|午[前後])/;
 
-/** A day cell holds a day and at most a qualifier or a caption under it. With a title, it is a dated line. */
+/** A day cell holds a day, with at most a qualifier or a caption. With a title, it is a row. */
 function isDayCell(cell) {
   const reading = readDay(cell);
   if (reading === null) return false;
