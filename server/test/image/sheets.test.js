@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { analyzePage } from "../../src/document/image/analyzePage.js";
-import { dissolveFrames } from "../../src/document/image/dissolveFrames.js";
+import { removeFalseTables } from "../../src/document/image/removeFalseTables.js";
 import { mapToUploadedPage } from "../../src/document/image/mapToUploadedPage.js";
 import { findSheetOutlines } from "../../src/document/image/outline/findSheetOutlines.js";
 import { removeTimestamps } from "../../src/document/image/screenshots.js";
@@ -64,7 +64,7 @@ describe("timestamps", () => {
 test("a grid with text in only one cell is a frame, not a table", () => {
   const cells = [{ lines: [] }, { lines: [] }, { lines: [{ text: "お知らせ" }] }];
 
-  expect(dissolveFrames({ lines: [], tables: [{ cells }] })).toEqual({
+  expect(removeFalseTables({ lines: [], tables: [{ cells }] })).toEqual({
     lines: [{ text: "お知らせ" }],
     tables: []
   });

@@ -1,5 +1,5 @@
 import { calculateMedian, calculateSum, findMaximum, splitSequence } from "../../collections.js";
-import { dissolveFrames } from "./dissolveFrames.js";
+import { removeFalseTables } from "./removeFalseTables.js";
 import { listLines, mapLineLists } from "./pageLines.js";
 import { removeTimestamps } from "./screenshots.js";
 import { stackSheets } from "./stackSheets.js";
@@ -99,7 +99,7 @@ async function recognizeSheet(sheet, runTask) {
   if (legibility < MIN_SHEET_LEGIBILITY) {
     return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
   }
-  const recognizedPage = dissolveFrames(await recognizePageLines(page, runTask, results));
+  const recognizedPage = removeFalseTables(await recognizePageLines(page, runTask, results));
   return page.isScreenshot ? removeTimestamps(recognizedPage) : recognizedPage;
 }
 

@@ -17,12 +17,12 @@ const MIN_CROSSING_LENGTH_SHARE = 0.4;
 const MIN_CROSSED_RULE_COUNT = 3;
 const MIN_OVERSHOOT_SHARE = 0.03;
 const MAX_FOLD_COUNT = 3;
-// Pixels. Text hides stretches of a faint fold.
+// Pixels. Text hides segments of a faint fold.
 const MAX_BREAK_LENGTH = 400;
 const MAX_BREAK_OFFSET = 3;
 const JUNCTION_TOLERANCE = 10;
 const BAND_RADIUS = 7;
-const STRETCH_LENGTH = 32;
+const SEGMENT_LENGTH = 32;
 // A line darkens nearly all of a row, and text less.
 const LINE_QUANTILE = 0.9;
 const MIN_LINE_DARKNESS = 12;
@@ -79,11 +79,11 @@ function findCenterRow({ runs }, x) {
   return calculateMedian(runs.filter((run) => getDistance(run) === minDistance).map(({ y }) => y));
 }
 
-/** Returns the `rows` of pixels around one stretch of a fold, and the darkness of the lines in it. */
-function describeStretch({ data, width, height }, left, centerY) {
+/** Returns the `rows` of pixels around one segment of a fold, and the darkness of the lines in it. */
+function describeSegment({ data, width, height }, left, centerY) {
   const top = Math.max(0, centerY - BAND_RADIUS);
   const rowCount = Math.min(height - 1, centerY + BAND_RADIUS) + 1 - top;
-  const right = Math.min(width, left + STRETCH_LENGTH);
+  const right = Math.min(width, left + SEGMENT_LENGTH);
   const rows = Array.from({ length: rowCount }, (_, index) =>
     data.subarray((top + index) * width + left, (top + index) * width + right)
   );
@@ -101,20 +101,20 @@ function describeStretch({ data, width, height }, left, centerY) {
 /** Divides by the fold's own shading, which keeps the strokes that cross it. In place. */
 function removeFold(image, fold) {
   const describeAt = (left) =>
-    describeStretch(image, left, findCenterRow(fold, left + STRETCH_LENGTH / 2));
-  const stretches = Array.from({ length: Math.ceil(image.width / STRETCH_LENGTH) }, (_, index) =>
-    describeAt(index * STRETCH_LENGTH)
+    describeSegment(image, left, findCenterRow(fold, left + SEGMENT_LENGTH / 2));
+  const segments = Array.from({ length: Math.ceil(image.width / SEGMENT_LENGTH) }, (_, index) =>
+    describeAt(index * SEGMENT_LENGTH)
   );
   // The ends of a fold lie in the blank margins.
-  const ends = [fold.left, fold.right - STRETCH_LENGTH].map(describeAt);
-  const barePeak = Math.max(...ends.map(({ peak }) => peak));
-  const bareTotal = Math.max(...ends.map(({ total }) => total));
+  const ends = [fold.left, fold.right - SEGMENT_LENGTH].map(describeAt);
+  const marginPeak = Math.max(...ends.map(({ peak }) => peak));
+  const marginTotal = Math.max(...ends.map(({ total }) => total));
   const coversRule = ({ peak, total }) =>
-    peak > barePeak + MIN_RULE_PEAK || total > bareTotal + MIN_RULE_TOTAL;
-  for (const row of stretches
-    .filter((stretch) => !coversRule(stretch))
+    peak > marginPeak + MIN_RULE_PEAK || total > marginTotal + MIN_RULE_TOTAL;
+  for (const row of segments
+    .filter((segment) => !coversRule(segment))
     .flatMap(({ rows }) => rows)) {
-    const gain = WHITE / Math.max(calculateMedian(row), WHITE - barePeak - MIN_RULE_PEAK, 1);
+    const gain = WHITE / Math.max(calculateMedian(row), WHITE - marginPeak - MIN_RULE_PEAK, 1);
     row.set(row.map((level) => Math.min(WHITE, level * gain)));
   }
 }

@@ -10,7 +10,7 @@ const MAX_PITCH_DEVIATION = 0.2;
 const MIN_LABEL_GAP = 0.5;
 
 /** Returns the cells of the first column whose label is hidden, or that hold two rows' labels. */
-function findSuspectLabels({ cells, borderGaps }) {
+function findUncertainLabels({ cells, borderGaps }) {
   const labelCells = cells.filter((cell) => cell.columnIndex === 0);
   const labeledCount = countMatches(labelCells, ({ lines }) => lines.length === 1);
   const isCovered = (cell) => borderGaps.some((gap) => getVerticalGap(gap, cell) < 0);
@@ -31,9 +31,9 @@ function findSuspectLabels({ cells, borderGaps }) {
 
 /** Sets `isLayoutUncertain` on the lines of each row that may be taken for another. */
 export function markUncertainRows(table) {
-  const suspects = findSuspectLabels(table);
+  const uncertainLabels = findUncertainLabels(table);
   const markLines = (cell) =>
-    suspects.some((suspect) => getVerticalGap(suspect, cell) < 0)
+    uncertainLabels.some((label) => getVerticalGap(label, cell) < 0)
       ? { ...cell, lines: cell.lines.map((line) => ({ ...line, isLayoutUncertain: true })) }
       : cell;
   return { ...table, cells: table.cells.map(markLines) };

@@ -34,7 +34,7 @@ function hasLightPrint({ runs }) {
 }
 
 /** Returns the runs of each dark area that enters from the image's edge: a finger, or the desk. */
-function findForeignRuns(paper, surroundingLevels) {
+function findOccluderRuns(paper, surroundingLevels) {
   const ratios = paper.data.map((level, index) =>
     Math.min(WHITE, (WHITE * level) / surroundingLevels[index])
   );
@@ -60,7 +60,7 @@ function estimateWhiteLevels(image) {
       ? surroundingLevels[index]
       : level
   );
-  for (const { y, left, right } of findForeignRuns(paper, surroundingLevels)) {
+  for (const { y, left, right } of findOccluderRuns(paper, surroundingLevels)) {
     for (let index = y * paper.width + left; index < y * paper.width + right; index++) {
       const isDark = paper.data[index] < MIN_SHADING_RATIO * surroundingLevels[index];
       data[index] = isDark ? 0 : paper.data[index];

@@ -4,7 +4,7 @@ import { listLines } from "./pageLines.js";
 const MIN_FILLED_CELL_COUNT = 3;
 
 /** A frame with a tab, or a drawing, also has a grid of rules. Its lines join those of the page. */
-export function dissolveFrames(page) {
+export function removeFalseTables(page) {
   const isTable = ({ cells }) =>
     countMatches(cells, ({ lines }) => lines.length > 0) >= MIN_FILLED_CELL_COUNT;
   const frames = page.tables.filter((table) => !isTable(table));
