@@ -1,4 +1,6 @@
-/** @typedef {{ x: number, y: number }[]} Curve Points, left to right, that are level on flat paper. */
+/**
+ * @typedef {{ x: number, y: number }[]} Curve Points, left to right, that are level on flat paper.
+ */
 
 const SAMPLE_STEP = 5;
 const POINT_STEP = 5;

@@ -8,7 +8,9 @@ const MIN_COVERAGE = 0.6;
 // A table has at least two rows and two columns.
 const MIN_GRID_LINE_COUNT = 3;
 
-/** Returns where the second longest of `crossingRules` ends on each side: a single one overshoots. */
+/**
+ * Returns where the second longest of `crossingRules` ends on each side: a single one overshoots.
+ */
 function findOpenSides(crossingRules) {
   const tops = crossingRules.map(({ left }) => left).sort((a, b) => a - b);
   const bottoms = crossingRules.map(({ right }) => right).sort((a, b) => b - a);

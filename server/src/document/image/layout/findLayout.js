@@ -33,7 +33,9 @@ function isGlyph(component, characterSize) {
   );
 }
 
-/** Returns the page's `image` without the lines of its folds, and the `ruleGroups` of that image. */
+/**
+ * Returns the page's `image` without the lines of its folds, and the `ruleGroups` of that image.
+ */
 function findPrintedRules({ image: foldedImage, inkThreshold }, components, characterSize) {
   const ruleGroups = findRuleGroups(
     { image: foldedImage, inkThreshold },

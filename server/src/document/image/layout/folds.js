@@ -79,7 +79,9 @@ function findCenterRow({ runs }, x) {
   return calculateMedian(runs.filter((run) => getDistance(run) === minDistance).map(({ y }) => y));
 }
 
-/** Returns the `rows` of pixels around one segment of a fold, and the darkness of the lines in it. */
+/**
+ * Returns the `rows` of pixels around one segment of a fold, and the darkness of the lines in it.
+ */
 function describeSegment({ data, width, height }, left, centerY) {
   const top = Math.max(0, centerY - BAND_RADIUS);
   const rowCount = Math.min(height - 1, centerY + BAND_RADIUS) + 1 - top;

@@ -35,7 +35,9 @@ const MIN_TEXT_CONTRAST = 40;
 const MIN_STROKE_COUNT = 5;
 const MIN_TEXT_ROW_COUNT = 8;
 
-/** Returns the dark areas that are thicker than any rule or text, less their top and bottom edges. */
+/**
+ * Returns the dark areas that are thicker than any rule or text, less their top and bottom edges.
+ */
 function findDarkAreas(image, maxLevel) {
   // A 2 × 2 dilation also takes one pixel from the top and the left of each area.
   return findComponents(dilateImage(createThumbnail(image), 2), maxLevel)
@@ -80,7 +82,10 @@ function measureBandLevels(rows) {
   return { fill, text: lightest - fill >= MIN_TEXT_CONTRAST ? lightest : null };
 }
 
-/** Returns the `bounds`, `rows`, `fill` and `text` level of each band with a fill darker than `maxLevel`. */
+/**
+ * Returns the `bounds`, `rows`, `fill` and `text` level of each band with a fill darker than
+ * `maxLevel`.
+ */
 function findBands(image, maxLevel, maxHeight = Infinity) {
   return findDarkAreas(image, maxLevel)
     .filter((bounds) => getHeight(bounds) <= maxHeight)

@@ -27,7 +27,9 @@ function sortOutlines(outlines, homography) {
   return outlines.toSorted((a, b) => getPosition(a) - getPosition(b));
 }
 
-/** Turns a decoded page clockwise, crops one sheet, and removes its ground, skew and perspective. */
+/**
+ * Turns a decoded page clockwise, crops one sheet, and removes its ground, skew and perspective.
+ */
 function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
   let image = decodedImage;
   let homography = createScaling(1 / image.width, 1 / image.height);

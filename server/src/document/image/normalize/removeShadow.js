@@ -69,7 +69,9 @@ function estimateWhiteLevels(image) {
   return { ...paper, data };
 }
 
-/** Divides by the local paper brightness, so that shadow, tint, shading and fingers become white. */
+/**
+ * Divides by the local paper brightness, so that shadow, tint, shading and fingers become white.
+ */
 export function removeShadow(image) {
   const result = resizeImage(estimateWhiteLevels(image), image);
   const { data } = result;

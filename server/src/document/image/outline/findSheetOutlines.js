@@ -32,7 +32,9 @@ function listPointsAlong({ start, end, normal }, distance) {
 const measureBulge = (side, hull) =>
   Math.max(...hull.map((point) => getDistanceBeyond(side, point)));
 
-/** Returns, for points along a side, what lies beyond it: "background", "paper" or "outsideImage". */
+/**
+ * Returns, for points along a side, what lies beyond it: "background", "paper" or "outsideImage".
+ */
 function sampleSide({ data, width, height }, side, hull) {
   const getLevel = ({ x, y }) => data[Math.floor(y) * width + Math.floor(x)];
   const innerPointLists = [EDGE_SAMPLE_DISTANCE, MAX_SAG_RATIO * side.length].map((distance) =>

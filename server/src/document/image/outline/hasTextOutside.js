@@ -45,7 +45,9 @@ function isComplexGlyph(component) {
   );
 }
 
-/** `ground` is the `thumbnail` without its print, and `outlines` are lists of sides in its pixels. */
+/**
+ * `ground` is the `thumbnail` without its print, and `outlines` are lists of sides in its pixels.
+ */
 export function hasTextOutside(image, thumbnails, outlines) {
   const components = findComponents(markInkOutside(image, thumbnails, outlines), 1);
   return countMatches(components, isComplexGlyph) >= MIN_GLYPH_COUNT;

@@ -8,7 +8,8 @@ import { calculateQuantile, createDisjointSets } from "../../../collections.js";
  * @typedef {import("./bounds.js").Bounds & { area: number, runs: Run[] }} Component
  */
 
-// Four pixels with these bits set are all 224 or lighter, which is never ink, and are skipped at once.
+// Four pixels with these bits set are all 224 or lighter, which is never ink, and are skipped at
+// once.
 const PAPER_BITS = 0xe0e0e0e0 | 0;
 const MIN_COMPONENT_AREA = 2;
 // A dense sheet has about 2,000. The limit drops halftone dots, and bounds the time of grouping.

@@ -4,7 +4,9 @@
  * @typedef {{ cellWidth: number, cellHeight: number, columnCount: number, shifts: number[] }} ShiftField
  */
 
-/** Returns the index of the cell at `position`, and the fraction of it. Outer cells extend outward. */
+/**
+ * Returns the index of the cell at `position`, and the fraction of it. Outer cells extend outward.
+ */
 function locateCell(position, nodeCount) {
   const index = Math.min(nodeCount - 2, Math.max(0, Math.floor(position)));
   return [index, position - index];

@@ -93,7 +93,9 @@ export function isEleven(first, second, lineHeight, page) {
   );
 }
 
-/** Poster fonts print 1 as a leaning stem with a short flag, which Tesseract reads as 7 or drops. */
+/**
+ * Poster fonts print 1 as a leaning stem with a short flag, which Tesseract reads as 7 or drops.
+ */
 export function isFlaggedOne({ components }, lineHeight) {
   const [component, ...others] = components;
   const height = getHeight(component);

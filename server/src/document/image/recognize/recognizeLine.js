@@ -29,7 +29,10 @@ async function readPhrase(phrase, readSymbols, { textHeight, pitch }) {
   return restoreSeparators(removeDoubledSymbols(symbols, pitch), phrase.separators);
 }
 
-/** Returns the width of a character of condensed or expanded text in text heights, and 1 for ordinary text. */
+/**
+ * Returns the width of a character of condensed or expanded text in text heights, and 1 for
+ * ordinary text.
+ */
 function estimatePitch(symbols) {
   const pitches = symbols
     .slice(1)

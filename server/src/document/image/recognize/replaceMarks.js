@@ -33,7 +33,9 @@ function splitCircledGlyph(glyph, textHeight) {
   ];
 }
 
-/** Replaces each glyph among `tokens` that Tesseract cannot read with the `{ text }` of its shape. */
+/**
+ * Replaces each glyph among `tokens` that Tesseract cannot read with the `{ text }` of its shape.
+ */
 export function replaceMarks(tokens, { line, textHeight, page }) {
   const canHaveBullet = getWidth(line) > MIN_BULLETED_LINE_WIDTH * textHeight;
   const inkLevel = measureInkLevel(line, page);

@@ -20,7 +20,9 @@ export function measureExcessWeight(glyphs, textHeight) {
   return Math.round(Math.min(MAX_THINNING, strokeWidth - ORDINARY_STROKE_WIDTH) * textHeight);
 }
 
-/** Thins heavy display type, which Tesseract was not trained on. Other phrases are returned as is. */
+/**
+ * Thins heavy display type, which Tesseract was not trained on. Other phrases are returned as is.
+ */
 export function thinStrokes(phrase) {
   const { image, excessWeight } = phrase;
   return excessWeight > 0 ? { ...phrase, image: dilateImage(image, excessWeight + 1) } : phrase;
