@@ -50,3 +50,9 @@ test("attaches a paragraph whose heading is in tortoise shell brackets", () => {
     readRows("6/9(水) 保育参観", "6/10(木) 誕生会", "", "〔保育参観〕はさみをお持ちください。")
   ).toEqual(["06-09 保育参観 [はさみ]", "06-10 誕生会"]);
 });
+
+test("repairs a misread 帽 and a spurious 和 in items", () => {
+  const lines = createLines(["6月9日(水) 遠足", "持ち物:ニット幅、たこ和糸"], { confidence: 0.6 });
+
+  expect(readLines(lines)[0]).toContain("[ニット帽,たこ糸]");
+});

@@ -19,8 +19,9 @@ import {
 const MAX_WRAP_MARGIN = 2;
 // The end of "交通安全の", "親子で" and "6月生まれ"
 const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
-// A bracket, a long vowel mark or a small kana: "ート"
-const CANNOT_START_ITEM = /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
+// A bracket, a long vowel mark, a small kana or a lone kana: "ート", "ち、のり"
+const CANNOT_START_ITEM =
+  /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]|^[ぁ-ん](?![ぁ-んァ-ヶー一-龠])/;
 const LESSON_COUNT = /^\(\d\)$/;
 const BULLET = /^[□■◇◆○〇●◎・※*☆★]/;
 

@@ -3,7 +3,7 @@ import { ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../../document.js";
 import { areConfusable, markDictionaryCharacters } from "./similarity.js";
 
 // Costs of the edits that turn recognized characters into a listed word.
-const COST = { confusable: 0.3, duplicate: 0.3, illegible: 0.7, uncertain: 1 };
+const COST = { confusable: 0.3, duplicate: 0.3, illegible: 0.7, uncertain: 1.25 };
 // Limits on the cost, for each character of the word. A word inside other text must be closer.
 const MAX_COST = { alone: 0.41, inText: 0.25, certain: 0.2 };
 // From this confidence, a character is not even replaced by one that looks the same.
