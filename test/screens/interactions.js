@@ -21,17 +21,17 @@ export function getRadio(name) {
   return screen.getByRole("radio", { name });
 }
 
-export function press(role, name) {
+export function pressControl(role, name) {
   const element = screen.getByRole(role, { name });
   return runUntilIdle(() => fireEvent.press(element));
 }
 
 export async function pressButtons(...names) {
-  for (const name of names) await press("button", name);
+  for (const name of names) await pressControl("button", name);
 }
 
 export function selectTab(name) {
-  return press(Platform.OS === "ios" ? "button" : "tab", name);
+  return pressControl(Platform.OS === "ios" ? "button" : "tab", name);
 }
 
 /** Both presses land before the app can render or finish any asynchronous work. */

@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { strToU8, zipSync } from "fflate";
 
-import { chooseFile, patchFakes, press, suspendService } from "./steps";
+import { chooseFile, patchFakes, pressButtons, suspendService } from "./steps";
 
 const VALID_BACKUP = readFileSync(path.join(__dirname, "../../../test/fixtures/backup-v1.zip"));
 
@@ -33,7 +33,7 @@ export const BACKUP_STATES = [
   },
   {
     name: "backup-saved",
-    steps: [press("この端末のフォルダに保存する")],
+    steps: [pressButtons("この端末のフォルダに保存する")],
     text: "バックアップを保存しました"
   },
   {
@@ -43,35 +43,35 @@ export const BACKUP_STATES = [
   },
   {
     name: "backup-foreign",
-    steps: [press("閉じる"), restoreFrom(createBackup('{"format":"other"}'))],
+    steps: [pressButtons("閉じる"), restoreFrom(createBackup('{"format":"other"}'))],
     text: "あしたくのバックアップではありません"
   },
   {
     name: "backup-newer",
     steps: [
-      press("閉じる"),
+      pressButtons("閉じる"),
       restoreFrom(createBackup('{"format":"ashitaku-backup","version":99}'))
     ],
     text: "新しいバージョンで作られたファイルです"
   },
   {
     name: "backup-oversized",
-    steps: [press("閉じる"), restoreFrom(createOversizedBackup())],
+    steps: [pressButtons("閉じる"), restoreFrom(createOversizedBackup())],
     text: "データが大きすぎます"
   },
   {
     name: "backup-restore",
-    steps: [press("閉じる"), restoreFrom(VALID_BACKUP)],
+    steps: [pressButtons("閉じる"), restoreFrom(VALID_BACKUP)],
     text: "復元しますか？"
   },
   {
     name: "backup-restore-failed",
-    steps: [patchFakes({ preview: { isDatabaseWriteFailing: true } }), press("復元する")],
+    steps: [patchFakes({ preview: { isDatabaseWriteFailing: true } }), pressButtons("復元する")],
     text: "復元できませんでした"
   },
   {
     name: "backup-progress",
-    steps: [suspendService("photos", "readBytes", 1), press("閉じる", "バックアップを作る")],
+    steps: [suspendService("photos", "readBytes", 1), pressButtons("閉じる", "バックアップを作る")],
     text: "バックアップを作っています"
   }
 ];

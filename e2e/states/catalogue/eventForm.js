@@ -1,4 +1,4 @@
-import { fillField, patchFakes, press, selectControl } from "./steps";
+import { fillField, patchFakes, pressButtons, selectControl } from "./steps";
 
 const EXPORT_ALL = "これからの予定をすべて書き出す";
 
@@ -9,39 +9,51 @@ export const EVENT_FORM_STATES = [
     text: "おたよりの写真を見る",
     isLong: true
   },
-  { name: "event-photo", steps: [press("おたよりの写真を見る")], text: "おたよりの1ページ目" },
+  {
+    name: "event-photo",
+    steps: [pressButtons("おたよりの写真を見る")],
+    text: "おたよりの1ページ目"
+  },
   {
     name: "event-copied",
-    steps: [press("閉じる", /^そらにコピー/)],
+    steps: [pressButtons("閉じる", /^そらにコピー/)],
     text: "そらの予定にコピーしました"
   },
-  { name: "event-copy-refused", steps: [press(/^そらにコピー/)], text: "同じ予定がすでにあります" },
+  {
+    name: "event-copy-refused",
+    steps: [pressButtons(/^そらにコピー/)],
+    text: "同じ予定がすでにあります"
+  },
   {
     name: "event-postpone",
-    steps: [press("閉じる", /^延期する/)],
+    steps: [pressButtons("閉じる", /^延期する/)],
     text: "予備日に延期しますか？"
   },
-  { name: "event-postpone-date-picker", steps: [press("ほかの日を選ぶ")], text: "延期先の日付" },
+  {
+    name: "event-postpone-date-picker",
+    steps: [pressButtons("ほかの日を選ぶ")],
+    text: "延期先の日付"
+  },
   {
     name: "event-postpone-refused",
-    steps: [press("2027年5月11日", "決定")],
+    steps: [pressButtons("2027年5月11日", "決定")],
     text: "延期できません"
   },
   {
     name: "event-calendar-denied",
     steps: [
-      press("閉じる"),
+      pressButtons("閉じる"),
       patchFakes({ calendar: { permission: "denied" } }),
-      press("カレンダーに追加")
+      pressButtons("カレンダーに追加")
     ],
     text: "カレンダーを使えません"
   },
   {
     name: "event-calendar-picker",
     steps: [
-      press("閉じる"),
+      pressButtons("閉じる"),
       patchFakes({ calendar: { permission: "granted" } }),
-      press("カレンダーに追加")
+      pressButtons("カレンダーに追加")
     ],
     text: "書き出し先のカレンダー"
   },
@@ -50,36 +62,38 @@ export const EVENT_FORM_STATES = [
     steps: [selectControl("radio", /^家族/)],
     text: "カレンダーに書き出しました"
   },
-  { name: "event-delete", steps: [press("予定を削除")], text: "この予定を削除しますか？" },
+  { name: "event-delete", steps: [pressButtons("予定を削除")], text: "この予定を削除しますか？" },
   {
     name: "event-delete-entry",
-    steps: [press("この予定だけ削除する")],
+    steps: [pressButtons("この予定だけ削除する")],
     text: "カレンダーからも削除しますか？"
   },
   {
     name: "events-calendar-outdated",
     steps: [
-      press("キャンセル"),
+      pressButtons("キャンセル"),
       patchFakes({ calendar: { isFailing: true } }),
       fillField("タイトル", "春の遠足"),
-      press("保存")
+      pressButtons("保存")
     ],
     text: "カレンダーに未反映 1件"
   },
-  { name: "events-calendar-retry-failed", steps: [press("再試行")], text: "再試行をやめる" },
+  { name: "events-calendar-retry-failed", steps: [pressButtons("再試行")], text: "再試行をやめる" },
   {
     name: "event-calendar-outdated",
-    steps: [press("閉じる", /カレンダー未更新$/)],
+    steps: [pressButtons("閉じる", /カレンダー未更新$/)],
     text: "カレンダーが未更新です"
   },
   {
     name: "event-export-failed",
-    steps: [press("更新")],
+    steps: [pressButtons("更新")],
     text: "書き出せませんでした"
   },
   {
     name: "event-deleted-entry-kept",
-    steps: [press("閉じる", "予定を削除", "この予定だけ削除する", "カレンダーからも削除する")],
+    steps: [
+      pressButtons("閉じる", "予定を削除", "この予定だけ削除する", "カレンダーからも削除する")
+    ],
     text: "1件は削除できませんでした"
   },
 
@@ -95,34 +109,34 @@ export const EVENT_FORM_STATES = [
   },
   {
     name: "event-new",
-    steps: [press("戻る", "予定を追加")],
+    steps: [pressButtons("戻る", "予定を追加")],
     text: "前に使った持ち物",
     isLong: true
   },
   {
     name: "event-time-picker",
-    steps: [selectControl("switch", "終日"), press(/^終了時刻/)],
+    steps: [selectControl("switch", "終日"), pressButtons(/^終了時刻/)],
     text: "決定"
   },
   {
     name: "event-invalid",
     steps: [
-      press("決定"),
+      pressButtons("決定"),
       fillField("新しい持ち物", "水筒".repeat(21)),
       fillField("メモ", "雨天の場合は中止します。".repeat(42)),
-      press("保存")
+      pressButtons("保存")
     ],
     text: "タイトルを入力してください",
     isLong: true
   },
-  { name: "event-discard", steps: [press("戻る")], text: "編集した内容を破棄しますか？" },
+  { name: "event-discard", steps: [pressButtons("戻る")], text: "編集した内容を破棄しますか？" },
   {
     name: "event-save-failed",
     steps: [
-      press("破棄して戻る", "予定を追加"),
+      pressButtons("破棄して戻る", "予定を追加"),
       fillField("タイトル", "お誕生会"),
       patchFakes({ preview: { isDatabaseWriteFailing: true } }),
-      press("保存")
+      pressButtons("保存")
     ],
     text: "保存できませんでした"
   },
@@ -130,10 +144,10 @@ export const EVENT_FORM_STATES = [
     name: "event-duplicate",
     steps: [
       patchFakes({ preview: { isDatabaseWriteFailing: false } }),
-      press("閉じる"),
+      pressButtons("閉じる"),
       fillField("タイトル", "遠足"),
       selectControl("radio", "はな"),
-      press("保存")
+      pressButtons("保存")
     ],
     text: "1つにまとめる"
   },
@@ -141,16 +155,16 @@ export const EVENT_FORM_STATES = [
   {
     name: "events-rain-date-question",
     launch: { path: "/event/event-1", sample: "family" },
-    steps: [selectControl("radio", "今日"), press("保存")],
+    steps: [selectControl("radio", "今日"), pressButtons("保存")],
     text: "遠足は予定どおりですか？"
   },
-  { name: "events-rain-date-held", steps: [press("予定どおり")], text: "予備日を削除する" },
+  { name: "events-rain-date-held", steps: [pressButtons("予定どおり")], text: "予備日を削除する" },
   {
     name: "event-unsure-rain-date",
     steps: [
-      press("キャンセル", /^5月11日.*遠足/),
+      pressButtons("キャンセル", /^5月11日.*遠足/),
       fillField("タイトル", "えんそく"),
-      press(/^延期する/, "2027年5月21日", "決定")
+      pressButtons(/^延期する/, "2027年5月21日", "決定")
     ],
     text: "この予定の予備日ですか？"
   },
@@ -164,9 +178,9 @@ export const EVENT_FORM_STATES = [
   {
     name: "settings-calendar-move",
     steps: [
-      press(EXPORT_ALL, "書き出す", /^書き出し先/),
+      pressButtons(EXPORT_ALL, "書き出す", /^書き出し先/),
       selectControl("radio", /^カレンダー/),
-      press(EXPORT_ALL, "書き出す")
+      pressButtons(EXPORT_ALL, "書き出す")
     ],
     text: "「カレンダー」へ移しますか？"
   },
@@ -179,13 +193,13 @@ export const EVENT_FORM_STATES = [
   },
   {
     name: "long-event-copy",
-    steps: [press(/^きょうだいにコピー/)],
+    steps: [pressButtons(/^きょうだいにコピー/)],
     text: "だれにコピーしますか？",
     isLong: true
   },
   {
     name: "long-event-delete",
-    steps: [press("キャンセル", "予定を削除")],
+    steps: [pressButtons("キャンセル", "予定を削除")],
     text: "この予定を削除しますか？"
   }
 ];

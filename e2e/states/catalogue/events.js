@@ -1,4 +1,4 @@
-import { fillField, patchFakes, press, selectControl } from "./steps";
+import { fillField, patchFakes, pressButtons, selectControl } from "./steps";
 
 const NEW_SCHOOL_YEAR_SAMPLE = {
   children: [
@@ -49,7 +49,7 @@ export const EVENTS_STATES = [
   {
     name: "month",
     steps: [
-      press("すべての予定を見る"),
+      pressButtons("すべての予定を見る"),
       selectControl("radio", "月"),
       selectControl("radio", /^5月18日/)
     ],
@@ -57,8 +57,8 @@ export const EVENTS_STATES = [
     isLong: true
   },
   { name: "month-holiday", steps: [selectControl("radio", /^5月5日/)], text: "こどもの日" },
-  { name: "month-next", steps: [press("次の月")], text: "今日に戻る" },
-  { name: "month-date-picker", steps: [press(/表示する日を選ぶ$/)], text: "決定" },
+  { name: "month-next", steps: [pressButtons("次の月")], text: "今日に戻る" },
+  { name: "month-date-picker", steps: [pressButtons(/表示する日を選ぶ$/)], text: "決定" },
 
   {
     name: "events-morning-deadlines",
@@ -71,10 +71,14 @@ export const EVENTS_STATES = [
     steps: [selectControl("checkbox", "家庭調査票の提出を提出した")],
     text: "「過去」で見返せます"
   },
-  { name: "promotion", steps: [press("学年・クラスを更新")], text: "学年・クラスを更新しますか？" },
+  {
+    name: "promotion",
+    steps: [pressButtons("学年・クラスを更新")],
+    text: "学年・クラスを更新しますか？"
+  },
   {
     name: "promotion-done",
-    steps: [fillField("はなの新しいクラス", "1組"), press("更新する")],
+    steps: [fillField("はなの新しいクラス", "1組"), pressButtons("更新する")],
     text: "ご進級おめでとうございます"
   },
   { name: "month-busy", steps: [selectControl("radio", "月")], text: "ほか2件" },

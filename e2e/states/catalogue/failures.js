@@ -1,5 +1,5 @@
 import { getEventRows } from "../../support/controls";
-import { patchFakes, press, selectControl } from "./steps";
+import { patchFakes, pressButtons, selectControl } from "./steps";
 
 function setDatabaseReads(databaseReadMode) {
   return patchFakes({ preview: { databaseReadMode } });
@@ -42,7 +42,7 @@ export const FAILURE_STATES = [
   {
     name: "error-boundary",
     launch: { path: "/scan", sample: { scans: [{ pageCount: 1 }] } },
-    steps: [breakThumbnails, press("下書きと過去のおたより")],
+    steps: [breakThumbnails, pressButtons("下書きと過去のおたより")],
     text: "問題が発生しました"
   },
   {
@@ -58,7 +58,7 @@ export const FAILURE_STATES = [
       selectControl("radio", "これから"),
       waitForEventRow,
       setDatabaseReads("pending"),
-      press(/遠足/)
+      pressButtons(/遠足/)
     ],
     text: "読み込み中"
   }

@@ -1,5 +1,5 @@
 import { SAMPLE_LETTERS } from "../../../dev/sampleLetters";
-import { fillField, press, selectControl, switchTab } from "./steps";
+import { fillField, pressButtons, selectControl, switchTab } from "./steps";
 
 const SAMPLE = {
   children: [{ name: "はな" }, { name: "そら" }],
@@ -30,8 +30,8 @@ export const LIBRARY_STATES = [
     launch: { path: `/photo?scanId=scan-0&pageIndex=1&box=${BOX}`, sample: SAMPLE },
     text: "予定を読み取った場所"
   },
-  { name: "sheet-photo-rotated", steps: [press("右に回転")], text: "2 / 2" },
-  { name: "sheets", steps: [press("閉じる", "おたより")], text: "よく見る", isLong: true },
+  { name: "sheet-photo-rotated", steps: [pressButtons("右に回転")], text: "2 / 2" },
+  { name: "sheets", steps: [pressButtons("閉じる", "おたより")], text: "よく見る", isLong: true },
   { name: "sheets-search", steps: [fillField("おたよりを検索", "水筒")], text: "毎朝の検温" },
   {
     name: "sheets-no-match",
@@ -40,28 +40,41 @@ export const LIBRARY_STATES = [
   },
   {
     name: "sheet-draft",
-    steps: [press("入力を消す", /^5月10日/)],
+    steps: [pressButtons("入力を消す", /^5月10日/)],
     text: "まだ登録していない下書きです"
   },
-  { name: "sheet", steps: [press("戻る", /^園だより/)], text: "続きを読み取る", isLong: true },
-  { name: "sheet-title", steps: [press("タイトルを変更")], text: "保存" },
+  {
+    name: "sheet",
+    steps: [pressButtons("戻る", /^園だより/)],
+    text: "続きを読み取る",
+    isLong: true
+  },
+  { name: "sheet-title", steps: [pressButtons("タイトルを変更")], text: "保存" },
   {
     name: "sheet-delete",
-    steps: [press("キャンセル", "おたよりを削除")],
+    steps: [pressButtons("キャンセル", "おたよりを削除")],
     text: "おたよりだけ削除する"
   },
   {
     name: "sheet-text",
-    steps: [press("キャンセル", "戻る", /^警報が出たときは/)],
+    steps: [pressButtons("キャンセル", "戻る", /^警報が出たときは/)],
     text: "全文を見る"
   },
-  { name: "sheet-text-viewer", steps: [press("全文を見る")], text: "この文章を共有" },
+  { name: "sheet-text-viewer", steps: [pressButtons("全文を見る")], text: "この文章を共有" },
   {
     name: "sheet-unread",
-    steps: [press("戻る", "戻る"), selectControl("radio", "未設定"), press(/^2026年12月10日/)],
+    steps: [
+      pressButtons("戻る", "戻る"),
+      selectControl("radio", "未設定"),
+      pressButtons(/^2026年12月10日/)
+    ],
     text: "中の言葉でさがせるようになります"
   },
-  { name: "sheet-photo-missing", steps: [press("1ページ目を見る")], text: "写真が見つかりません" },
+  {
+    name: "sheet-photo-missing",
+    steps: [pressButtons("1ページ目を見る")],
+    text: "写真が見つかりません"
+  },
 
   {
     name: "search-blank",
@@ -81,6 +94,6 @@ export const LIBRARY_STATES = [
     steps: [switchTab("撮影")],
     text: "だれの？"
   },
-  { name: "long-sheets", steps: [press("下書きと過去のおたより")], text: "予定10件" },
-  { name: "long-sheet", steps: [press(/予定10件$/)], text: "4ページ目を見る" }
+  { name: "long-sheets", steps: [pressButtons("下書きと過去のおたより")], text: "予定10件" },
+  { name: "long-sheet", steps: [pressButtons(/予定10件$/)], text: "4ページ目を見る" }
 ];

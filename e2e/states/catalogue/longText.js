@@ -1,4 +1,4 @@
-import { press, selectControl, switchTab } from "./steps";
+import { pressButtons, selectControl, switchTab } from "./steps";
 
 /** 10 children, with names, titles, items and notes at their length limits. */
 export const LONG_TEXT_STATES = [
@@ -15,6 +15,6 @@ export const LONG_TEXT_STATES = [
     text: "お子さまは10人まで登録できます",
     isLong: true
   },
-  { name: "long-child", steps: [press(/^はなはな/)], text: "お子さまの情報" },
-  { name: "long-child-delete", steps: [press("お子さまを削除")], text: "予定も削除する" }
+  { name: "long-child", steps: [pressButtons(/^はなはな/)], text: "お子さまの情報" },
+  { name: "long-child-delete", steps: [pressButtons("お子さまを削除")], text: "予定も削除する" }
 ];

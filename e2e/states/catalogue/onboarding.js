@@ -1,4 +1,4 @@
-import { fillField, press, selectControl } from "./steps";
+import { fillField, pressButtons, selectControl } from "./steps";
 
 export const ONBOARDING_STATES = [
   {
@@ -9,20 +9,20 @@ export const ONBOARDING_STATES = [
   },
   {
     name: "onboarding-child",
-    steps: [press("お子さまを登録する")],
+    steps: [pressButtons("お子さまを登録する")],
     text: "学年・クラス",
     isLong: true
   },
-  { name: "onboarding-child-invalid", steps: [press("保存")], text: "入力してください" },
+  { name: "onboarding-child-invalid", steps: [pressButtons("保存")], text: "入力してください" },
   {
     name: "onboarding-child-grade",
-    steps: [fillField("名前", "はな"), press(/^学年/)],
+    steps: [fillField("名前", "はな"), pressButtons(/^学年/)],
     text: "0歳児",
     isLong: true
   },
   {
     name: "onboarding-sibling",
-    steps: [selectControl("radio", "年中"), press("もう1人追加")],
+    steps: [selectControl("radio", "年中"), pressButtons("もう1人追加")],
     text: "はなを登録しました"
   },
   {
@@ -32,8 +32,8 @@ export const ONBOARDING_STATES = [
   },
   {
     name: "onboarding-notifications",
-    steps: [fillField("名前", "そら"), press("保存")],
+    steps: [fillField("名前", "そら"), pressButtons("保存")],
     text: "前の晩に、"
   },
-  { name: "events-empty-notifications-off", steps: [press("次へ")], text: "通知がオフです" }
+  { name: "events-empty-notifications-off", steps: [pressButtons("次へ")], text: "通知がオフです" }
 ];

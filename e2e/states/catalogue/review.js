@@ -1,5 +1,5 @@
 import { readNewsletter, tapPage } from "./reviewSheet";
-import { fillField, patchFakes, press, readCandidates, selectControl } from "./steps";
+import { fillField, patchFakes, pressButtons, readCandidates, selectControl } from "./steps";
 
 function createCandidate(date, title, fields) {
   return { date, title, items: [], confidence: 0.95, ...fields };
@@ -113,15 +113,19 @@ export const REVIEW_STATES = [
     steps: [tapPage(/^line-空き箱/), ...chooseWords("セロハン", "テープ")],
     text: "使う言葉をタップ"
   },
-  { name: "review-word-target", steps: [press(/^入れる予定/)], text: "どの予定に入れますか？" },
+  {
+    name: "review-word-target",
+    steps: [pressButtons(/^入れる予定/)],
+    text: "どの予定に入れますか？"
+  },
   {
     name: "review-page-text",
-    steps: [press("キャンセル", "言葉を閉じる", "文字で見る", /^１１日/)],
+    steps: [pressButtons("キャンセル", "言葉を閉じる", "文字で見る", /^１１日/)],
     text: "使う言葉をタップ"
   },
   {
     name: "review-words-for-row",
-    steps: [selectControl("radio", "リスト"), press("おたよりから選ぶ")],
+    steps: [selectControl("radio", "リスト"), pressButtons("おたよりから選ぶ")],
     text: "使う言葉のある行をタップ"
   },
   {
@@ -129,28 +133,28 @@ export const REVIEW_STATES = [
     steps: [
       selectControl("radio", "リスト"),
       selectControl("radio", /^すべて/),
-      press(/^ほかの学年/, /^祝日/)
+      pressButtons(/^ほかの学年/, /^祝日/)
     ],
     text: "こどもの日"
   },
   {
     name: "review-added-row",
-    steps: [press("足りない予定を追加"), fillField("タイトル", "保護者会")],
+    steps: [pressButtons("足りない予定を追加"), fillField("タイトル", "保護者会")],
     text: "日付を選ぶ"
   },
   {
     name: "review-invalid",
-    steps: [press(/件を登録する$/)],
+    steps: [pressButtons(/件を登録する$/)],
     text: "「保護者会」の日付を選んでください"
   },
   {
     name: "review-discard",
-    steps: [press("閉じる", "破棄")],
+    steps: [pressButtons("閉じる", "破棄")],
     text: "このおたよりを破棄しますか？"
   },
   {
     name: "events-registered",
-    steps: [press("キャンセル"), fillField("タイトル", ""), press(/件を登録する$/)],
+    steps: [pressButtons("キャンセル"), fillField("タイトル", ""), pressButtons(/件を登録する$/)],
     text: "6件を登録しました"
   },
 
@@ -161,20 +165,20 @@ export const REVIEW_STATES = [
     text: "要確認 6",
     isLong: true
   },
-  { name: "review-long-range", steps: [press(/^プール開放、/)], text: "平日だけ" },
+  { name: "review-long-range", steps: [pressButtons(/^プール開放、/)], text: "平日だけ" },
   {
     name: "review-all-past",
-    steps: [press("閉じる"), readCandidates(PAST_CANDIDATES)],
+    steps: [pressButtons("閉じる"), readCandidates(PAST_CANDIDATES)],
     text: "すべて過ぎた日付です"
   },
   {
     name: "review-all-registered",
-    steps: [press("閉じる"), readCandidates(REISSUED_CANDIDATES.slice(0, 1))],
+    steps: [pressButtons("閉じる"), readCandidates(REISSUED_CANDIDATES.slice(0, 1))],
     text: "すべて登録済みです"
   },
   {
     name: "review-nothing-found",
-    steps: [press("閉じる"), readCandidates([])],
+    steps: [pressButtons("閉じる"), readCandidates([])],
     text: "予定が見つかりませんでした",
     isLong: true
   },
@@ -195,12 +199,12 @@ export const REVIEW_STATES = [
   },
   {
     name: "review-unanswered",
-    steps: [press(/件を削除する$/)],
+    steps: [pressButtons(/件を削除する$/)],
     text: "「いもほり」をどうしますか？"
   },
   {
     name: "events-updated",
-    steps: [press("更新する", "通知を止めて残す", "日付を変更する")],
+    steps: [pressButtons("更新する", "通知を止めて残す", "日付を変更する")],
     text: "3件を更新、2件を削除しました"
   },
 
@@ -217,7 +221,7 @@ export const REVIEW_STATES = [
   },
   {
     name: "review-past-date",
-    steps: [press(/^日付、/, "2027年5月3日", "決定")],
+    steps: [pressButtons(/^日付、/, "2027年5月3日", "決定")],
     text: "すでに過ぎた日付です"
   },
 
@@ -228,10 +232,15 @@ export const REVIEW_STATES = [
     text: "2件見つかりました",
     isLong: true
   },
-  { name: "long-review-details", steps: [press("時刻・メモ")], text: "開始時刻", isLong: true },
+  {
+    name: "long-review-details",
+    steps: [pressButtons("時刻・メモ")],
+    text: "開始時刻",
+    isLong: true
+  },
   {
     name: "long-review",
-    steps: [press(/の編集を閉じる$/)],
+    steps: [pressButtons(/の編集を閉じる$/)],
     text: "2件見つかりました",
     isLong: true
   }

@@ -1,5 +1,5 @@
 import { pickTime } from "../../support/controls";
-import { fillField, patchFakes, press, selectControl, switchTab } from "./steps";
+import { fillField, patchFakes, pressButtons, selectControl, switchTab } from "./steps";
 
 const CHILDREN = [{ name: "はな" }, { name: "そら" }];
 const SUNDAY_EVENING = "2027-05-16T18:00";
@@ -60,15 +60,15 @@ const CHECKLIST_STATES = [
     steps: checkItems("上履き"),
     text: "あと4つ"
   },
-  { name: "routine-add-item", steps: [press("あしたの持ち物を追加")], text: "そらに追加" },
+  { name: "routine-add-item", steps: [pressButtons("あしたの持ち物を追加")], text: "そらに追加" },
   {
     name: "routine-add-item-invalid",
-    steps: [press("そらに追加")],
+    steps: [pressButtons("そらに追加")],
     text: "持ち物を入力してください"
   },
   {
     name: "routine-one-off-item",
-    steps: [fillField("持ち物の名前", "空き箱"), press("はなに追加")],
+    steps: [fillField("持ち物の名前", "空き箱"), pressButtons("はなに追加")],
     text: "空き箱を削除"
   },
   {
@@ -76,7 +76,12 @@ const CHECKLIST_STATES = [
     steps: [selectControl("radio", "はな"), ...checkItems("お昼寝布団", "空き箱")],
     text: "準備できました"
   },
-  { name: "packing", steps: [press(/の支度もあります$/)], text: "持ち物は、あと3つ", isLong: true },
+  {
+    name: "packing",
+    steps: [pressButtons(/の支度もあります$/)],
+    text: "持ち物は、あと3つ",
+    isLong: true
+  },
   {
     name: "packing-complete",
     steps: checkItems("ぞうきん", "体操服", "給食袋"),
@@ -93,7 +98,12 @@ const CHECKLIST_STATES = [
     text: "きょうの持ち物",
     isLong: true
   },
-  { name: "packing-busy", steps: [press("ほか1件の持ち物を見る")], text: "の支度", isLong: true },
+  {
+    name: "packing-busy",
+    steps: [pressButtons("ほか1件の持ち物を見る")],
+    text: "の支度",
+    isLong: true
+  },
   {
     name: "packing-empty",
     launch: { path: "/packing?date=2027-05-12", sample: "empty" },
@@ -105,7 +115,12 @@ const CHECKLIST_STATES = [
     text: "5月12日(水)の支度",
     isLong: true
   },
-  { name: "long-add-item", steps: [press("持ち物を追加")], text: "持ち物の名前", isLong: true }
+  {
+    name: "long-add-item",
+    steps: [pressButtons("持ち物を追加")],
+    text: "持ち物の名前",
+    isLong: true
+  }
 ];
 
 const WEEKLY_ITEM_STATES = [
@@ -115,23 +130,23 @@ const WEEKLY_ITEM_STATES = [
     text: "上履き",
     isLong: true
   },
-  { name: "pause", steps: [press(/^夏休み/)], text: "7月21日(水)" },
+  { name: "pause", steps: [pressButtons(/^夏休み/)], text: "7月21日(水)" },
   {
     name: "pause-new-invalid",
-    steps: [press("戻る", "お休みの期間を追加", "保存")],
+    steps: [pressButtons("戻る", "お休みの期間を追加", "保存")],
     text: "入力してください"
   },
   {
     name: "weekly-items-empty",
-    steps: [press("戻る"), selectControl("radio", "はな"), press("お昼寝布団を削除")],
+    steps: [pressButtons("戻る"), selectControl("radio", "はな"), pressButtons("お昼寝布団を削除")],
     text: "毎週持っていくもの"
   },
-  { name: "weekly-items-add", steps: [press("持ち物を追加")], text: "いつもの持ち物を追加" },
+  { name: "weekly-items-add", steps: [pressButtons("持ち物を追加")], text: "いつもの持ち物を追加" },
   {
     name: "weekly-items-no-weekday",
     steps: [
       fillField("持ち物の名前", LONG_LABEL),
-      press("はなに追加"),
+      pressButtons("はなに追加"),
       selectControl("checkbox", /月曜日$/)
     ],
     text: "曜日を選んでください"
@@ -145,21 +160,29 @@ const REMINDER_STATES = [
     steps: [selectControl("switch", /^朝の通知/)],
     text: "朝の通知の時刻"
   },
-  { name: "settings-reminder-time", steps: [press(/^前日の通知/)], text: "前日の通知の時刻" },
+  {
+    name: "settings-reminder-time",
+    steps: [pressButtons(/^前日の通知/)],
+    text: "前日の通知の時刻"
+  },
   {
     name: "settings-reminder-time-passed",
     steps: [(page) => pickTime(page, "17時", "0分")],
     text: "明日から17:00になります"
   },
-  { name: "settings-deadline-advance", steps: [press(/^しめきりの早めの通知/)], text: "1週間前" },
+  {
+    name: "settings-deadline-advance",
+    steps: [pressButtons(/^しめきりの早めの通知/)],
+    text: "1週間前"
+  },
   {
     name: "event-advance-reminder",
     steps: [
-      press("キャンセル"),
+      pressButtons("キャンセル"),
       switchTab("予定"),
-      press(/^5月28日/, /^早めの通知/),
+      pressButtons(/^5月28日/, /^早めの通知/),
       selectControl("radio", "1週間前"),
-      press("保存", /^5月28日/)
+      pressButtons("保存", /^5月28日/)
     ],
     text: "5/21 17:00"
   },
@@ -170,18 +193,18 @@ const REMINDER_STATES = [
   },
   {
     name: "settings-notifications-off",
-    steps: [press("戻る"), switchTab("設定")],
+    steps: [pressButtons("戻る"), switchTab("設定")],
     text: "通知がオフのため届きません"
   },
   {
     name: "settings-test-notification-denied",
-    steps: [press("テスト通知を送る")],
+    steps: [pressButtons("テスト通知を送る")],
     text: "端末の設定で通知を許可してください"
   },
   {
     name: "morning-reminder-offer",
     launch: { path: "/event/new?date=2027-05-12", sample: "empty", now: "2027-05-11T20:30" },
-    steps: [fillField("タイトル", "遠足"), press("保存")],
+    steps: [fillField("タイトル", "遠足"), pressButtons("保存")],
     text: "朝の通知をオンにしますか？"
   },
   {
@@ -191,7 +214,7 @@ const REMINDER_STATES = [
       sample: "firstLaunch",
       state: { preview: { hasExactAlarmSettings: true } }
     },
-    steps: [press("次へ")],
+    steps: [pressButtons("次へ")],
     text: "時刻どおりに通知しますか？"
   }
 ];

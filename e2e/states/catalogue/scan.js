@@ -4,7 +4,7 @@ import { READ_FAILURE_TEXTS } from "../../../utils/failureTexts";
 import { chooseFiles } from "../../support/controls";
 import { setFakeState } from "../../support/preview";
 import { LIBRARY_STATES } from "./library";
-import { chooseFile, fillField, patchFakes, press, selectControl } from "./steps";
+import { chooseFile, fillField, patchFakes, pressButtons, selectControl } from "./steps";
 
 const CHILDREN = [{ name: "はな" }, { name: "そら" }];
 const CONSENT = { readConsentVersion: 2 };
@@ -19,7 +19,7 @@ const PDF_FILE = {
 const READ_ERROR_STATES = ["network", "serverTimeout", "quotaExceeded", "encryptedPdf"].map(
   (mode) => ({
     name: `scan-failed-${mode}`,
-    steps: [patchFakes({ reader: { mode } }), press(/^(読み取る|再試行)$/)],
+    steps: [patchFakes({ reader: { mode } }), pressButtons(/^(読み取る|再試行)$/)],
     text: READ_FAILURE_TEXTS[mode].detail
   })
 );
@@ -44,34 +44,38 @@ const CAPTURE_STATES = [
   },
   {
     name: "sheets-empty",
-    steps: [press("下書きと過去のおたより")],
+    steps: [pressButtons("下書きと過去のおたより")],
     text: "おたよりはまだありません"
   },
   {
     name: "scan-import-failed",
-    steps: [press("撮影"), chooseFile("写真から選ぶ", "empty.jpg", Buffer.alloc(64))],
+    steps: [pressButtons("撮影"), chooseFile("写真から選ぶ", "empty.jpg", Buffer.alloc(64))],
     text: "取り込めませんでした"
   },
   {
     name: "scan-one-page",
-    steps: [press("閉じる", "シャッター")],
+    steps: [pressButtons("閉じる", "シャッター")],
     text: "1ページ目を見る",
     isLong: true
   },
   {
     name: "scan-delete-page",
-    steps: [press("1ページ目を削除")],
+    steps: [pressButtons("1ページ目を削除")],
     text: "このページを削除しますか？"
   },
   {
     name: "scan-consent",
-    steps: [press("キャンセル", "読み取る")],
+    steps: [pressButtons("キャンセル", "読み取る")],
     text: "おたよりを送って読み取ります"
   },
-  { name: "scan-reading", steps: [press("同意して読み取る")], text: "おたよりを読んでいます" },
+  {
+    name: "scan-reading",
+    steps: [pressButtons("同意して読み取る")],
+    text: "おたよりを読んでいます"
+  },
   {
     name: "scan-offline",
-    steps: [press("キャンセル"), patchFakes({ network: { isOffline: true } })],
+    steps: [pressButtons("キャンセル"), patchFakes({ network: { isOffline: true } })],
     text: "オフラインのため読み取れません"
   },
   {
@@ -113,13 +117,13 @@ const BATCH_STATES = [
   },
   {
     name: "scan-batch-failed",
-    steps: [press("2件を読み取る")],
+    steps: [pressButtons("2件を読み取る")],
     text: "2件を読み取れませんでした"
   },
-  { name: "scan-batch-failure-reason", steps: [press("閉じる")], text: "1件目：" },
+  { name: "scan-batch-failure-reason", steps: [pressButtons("閉じる")], text: "1件目：" },
   {
     name: "scan-batch-reading",
-    steps: [patchFakes({ reader: { mode: "pending" } }), press("再試行")],
+    steps: [patchFakes({ reader: { mode: "pending" } }), pressButtons("再試行")],
     text: "読み取り中 1 / 2"
   }
 ];
@@ -130,11 +134,11 @@ const SOURCE_STATES = [
     launch: { path: "/text", sample: { settings: CONSENT, children: CHILDREN } },
     text: "貼り付け"
   },
-  { name: "text-refused", steps: [press("次へ")], text: "文章が入っていません" },
+  { name: "text-refused", steps: [pressButtons("次へ")], text: "文章が入っていません" },
   { name: "text-filled", steps: [fillField("おたよりの文章", MESSAGE)], text: "貼り付け" },
   {
     name: "scan-text-and-pdf",
-    steps: [press("次へ"), (page) => chooseFiles(page, "ファイル", PDF_FILE)],
+    steps: [pressButtons("次へ"), (page) => chooseFiles(page, "ファイル", PDF_FILE)],
     text: "2件目のPDFを削除"
   },
   {
@@ -144,15 +148,15 @@ const SOURCE_STATES = [
   },
   {
     name: "scan-reading-text",
-    steps: [patchFakes({ reader: { mode: "pending" } }), press("閉じる", "2件を読み取る")],
+    steps: [patchFakes({ reader: { mode: "pending" } }), pressButtons("閉じる", "2件を読み取る")],
     text: "おたよりを読んでいます"
   },
   {
     name: "scan-pdf-rest",
     steps: [
-      press("キャンセル", "1件目の文章を削除", "削除する"),
+      pressButtons("キャンセル", "1件目の文章を削除", "削除する"),
       stubLongPdfResponse,
-      press("読み取る", "おたよりだけ保存")
+      pressButtons("読み取る", "おたよりだけ保存")
     ],
     text: "続きのページも読み取りますか？"
   }

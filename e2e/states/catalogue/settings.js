@@ -1,4 +1,4 @@
-import { patchFakes, press, selectControl, suspendService } from "./steps";
+import { patchFakes, pressButtons, selectControl, suspendService } from "./steps";
 
 const EXPORT_ALL = "これからの予定をすべて書き出す";
 
@@ -13,54 +13,69 @@ export const SETTINGS_STATES = [
     text: "はな：明日は遠足",
     isLong: true
   },
-  { name: "settings-reminder-time", steps: [press(/^前日の通知/)], text: "前日の通知の時刻" },
-  { name: "child", steps: [press("キャンセル", /^はな/)], text: "お子さまの情報" },
-  { name: "child-delete", steps: [press("お子さまを削除")], text: "「はな」を削除しますか？" },
+  {
+    name: "settings-reminder-time",
+    steps: [pressButtons(/^前日の通知/)],
+    text: "前日の通知の時刻"
+  },
+  { name: "child", steps: [pressButtons("キャンセル", /^はな/)], text: "お子さまの情報" },
+  {
+    name: "child-delete",
+    steps: [pressButtons("お子さまを削除")],
+    text: "「はな」を削除しますか？"
+  },
   {
     name: "privacy",
-    steps: [press("キャンセル", "戻る", "プライバシーについて")],
+    steps: [pressButtons("キャンセル", "戻る", "プライバシーについて")],
     text: "データはこの端末の中だけ",
     isLong: true
   },
   {
     name: "licenses",
-    steps: [press("戻る", "ライセンス")],
+    steps: [pressButtons("戻る", "ライセンス")],
     text: "オープンソースソフトウェア",
     allowsEnglish: true
   },
   {
     name: "license-text",
-    steps: [press(/^@babel\/runtime/)],
+    steps: [pressButtons(/^@babel\/runtime/)],
     text: "ライセンス全文",
     allowsEnglish: true
   },
   {
     name: "settings-delete-all",
-    steps: [press("戻る", "戻る", "すべてのデータを削除")],
+    steps: [pressButtons("戻る", "戻る", "すべてのデータを削除")],
     text: "すべてのデータを削除しますか？"
   },
   {
     name: "settings-deleted-all",
-    steps: [press("削除する")],
+    steps: [pressButtons("削除する")],
     text: "すべてのデータを削除しました"
   },
 
   {
     name: "settings-export-all",
     launch: { path: "/settings", sample: "family", state: { calendar: { isFailing: true } } },
-    steps: [press(EXPORT_ALL)],
+    steps: [pressButtons(EXPORT_ALL)],
     text: "11件を書き出しますか？"
   },
   {
     name: "settings-export-failed",
-    steps: [press("書き出す"), selectControl("radio", /^カレンダー/)],
+    steps: [pressButtons("書き出す"), selectControl("radio", /^カレンダー/)],
     text: "11件を書き出せませんでした",
     isLong: true
   },
-  { name: "settings-local-calendar", steps: [press("閉じる")], text: "家族とは共有されません" },
+  {
+    name: "settings-local-calendar",
+    steps: [pressButtons("閉じる")],
+    text: "家族とは共有されません"
+  },
   {
     name: "settings-no-calendar",
-    steps: [patchFakes({ calendar: { calendars: [], isFailing: false } }), press(/^書き出し先/)],
+    steps: [
+      patchFakes({ calendar: { calendars: [], isFailing: false } }),
+      pressButtons(/^書き出し先/)
+    ],
     text: "書き出し先がありません"
   },
   {
@@ -73,7 +88,7 @@ export const SETTINGS_STATES = [
           ]
         }
       }),
-      press("閉じる", EXPORT_ALL, "書き出す")
+      pressButtons("閉じる", EXPORT_ALL, "書き出す")
     ],
     text: "前に選んだカレンダーが見つかりません"
   },

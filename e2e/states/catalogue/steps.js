@@ -3,7 +3,7 @@ import { setFakeState, simulateForeground } from "../../support/preview";
 
 // Each function returns a step: an async function of the page.
 
-export function press(...buttonNames) {
+export function pressButtons(...buttonNames) {
   return async (page) => {
     for (const name of buttonNames) await getControl(page, "button", name).first().click();
   };

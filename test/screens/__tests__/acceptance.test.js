@@ -10,7 +10,7 @@ import {
   listEventRows,
   pickDate,
   pickTime,
-  press,
+  pressControl,
   pressButtons,
   selectTab,
   typeText
@@ -34,7 +34,7 @@ test("2. add child: はな in pink appears in Settings and as a filter chip", as
 
   await pressButtons("お子さまを追加");
   await typeText("名前", "はな");
-  await press("radio", "ピンク");
+  await pressControl("radio", "ピンク");
   await pressButtons("保存");
 
   expect(await listStoredChildren(device)).toMatchObject([{ name: "はな", color: "#E57F9A" }]);
@@ -101,7 +101,7 @@ test("7. filter: a chip shows only that child's events, also after a restart", a
     events: [createEvent({ childId: "hana" }), createEvent({ childId: "sora", title: "参観" })]
   });
 
-  await press("radio", "はな");
+  await pressControl("radio", "はな");
 
   expect(listEventRows()).toEqual(["5月12日(水)、遠足、はな"]);
   await restartApp(device);
@@ -124,7 +124,7 @@ test("9. export: the entry is in the chosen calendar and the event says 書き�
   const device = await openApp("/event/trip", { events: [TRIP] });
 
   await pressButtons("カレンダーに追加");
-  await press("radio", "家族、iCloud");
+  await pressControl("radio", "家族、iCloud");
 
   expect(listEntries(device)).toEqual(["family 2027-05-12 遠足"]);
   expect(getButton("書き出し済み")).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { ReadError } from "../../../utils/readError";
 import { openApp, restartApp, setUpScreenTests } from "../app";
 import { listStoredEvents } from "../device";
-import { getButton, getHeading, press, pressButtons, selectTab } from "../interactions";
+import { getButton, getHeading, pressControl, pressButtons, selectTab } from "../interactions";
 import { HANA } from "../records";
 import { pressAndWaitForNextSheet } from "../sheets";
 
@@ -32,7 +32,7 @@ function findOneEventPerSheet({ reader }) {
 test("a switch between two photos marks where a sheet begins", async () => {
   const read = findOneEventPerSheet(await takePhotos(3));
 
-  await press("switch", "3ページ目から別のおたより");
+  await pressControl("switch", "3ページ目から別のおたより");
   await pressButtons("2件を読み取る");
 
   expect(read.mock.calls.map(([source]) => source.pagePaths.length)).toEqual([2, 1]);
@@ -42,7 +42,7 @@ test("the same switch joins the sheets again", async () => {
   await takePhotos(2);
   await pressButtons("1枚ずつ分ける");
 
-  await press("switch", "2件目の1ページ目から別のおたより");
+  await pressControl("switch", "2件目の1ページ目から別のおたより");
 
   expect(getButton("2ページ目を見る")).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test("the same switch joins the sheets again", async () => {
 test("a fifth page cannot join a sheet", async () => {
   await takePhotos(5);
 
-  await press("switch", "2件目の1ページ目から別のおたより");
+  await pressControl("switch", "2件目の1ページ目から別のおたより");
 
   expect(getHeading("1件のおたよりは4ページまでです")).toBeOnTheScreen();
 });

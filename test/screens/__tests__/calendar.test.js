@@ -10,7 +10,7 @@ import {
   listAnnouncements,
   openReview,
   pickDate,
-  press,
+  pressControl,
   pressButtons,
   pressTwice,
   typeText
@@ -58,7 +58,7 @@ describe("before an export", () => {
 
     await pressButtons("カレンダーに追加");
     expect(screen.getByText(/前に選んだカレンダーが見つかりません/)).toBeOnTheScreen();
-    await press("radio", "家族、iCloud");
+    await pressControl("radio", "家族、iCloud");
 
     expect(listEntries(device)).toEqual(["family 2027-05-12 遠足"]);
   });
@@ -67,7 +67,7 @@ describe("before an export", () => {
     await openApp("/settings");
 
     await pressButtons("書き出し先、未設定");
-    await press("radio", /^カレンダー、この端末のみ/);
+    await pressControl("radio", /^カレンダー、この端末のみ/);
 
     expect(screen.getByText(/家族とは共有されません/)).toBeOnTheScreen();
   });

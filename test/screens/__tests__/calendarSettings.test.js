@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { advanceClockTo, openApp, setUpScreenTests } from "../app";
 import { listEntries, listStoredEvents } from "../device";
-import { openReview, press, pressButtons, typeText } from "../interactions";
+import { openReview, pressControl, pressButtons, typeText } from "../interactions";
 import { TRIP } from "../records";
 
 setUpScreenTests();
@@ -19,7 +19,7 @@ test.each([
     const settings = { exportCalendarId: "family" };
     const device = await openApp("/settings", { events: [TRIP], settings });
     await pressButtons("これからの予定をすべて書き出す", "書き出す", /^書き出し先/);
-    await press("radio", /^カレンダー、/);
+    await pressControl("radio", /^カレンダー、/);
 
     await pressButtons("これからの予定をすべて書き出す", "書き出す", answer);
 
@@ -33,8 +33,8 @@ describe("exporting new events automatically", () => {
   test("is turned on once a calendar is chosen", async () => {
     await openApp("/settings");
 
-    await press("switch", SWITCH_NAME);
-    await press("radio", "家族、iCloud");
+    await pressControl("switch", SWITCH_NAME);
+    await pressControl("radio", "家族、iCloud");
 
     expect(screen.getByRole("switch", { name: SWITCH_NAME })).toBeChecked();
   });
@@ -42,7 +42,7 @@ describe("exporting new events automatically", () => {
   test("stays off without permission", async () => {
     await openApp("/settings", {}, ({ calendar }) => calendar.setPermission("denied"));
 
-    await press("switch", SWITCH_NAME);
+    await pressControl("switch", SWITCH_NAME);
     await pressButtons("閉じる");
 
     expect(screen.getByRole("switch", { name: SWITCH_NAME })).not.toBeChecked();

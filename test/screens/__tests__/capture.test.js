@@ -10,7 +10,7 @@ import {
   listAnnouncements,
   listEventRows,
   openReview,
-  press,
+  pressControl,
   pressButtons,
   selectTab,
   typeText
@@ -117,7 +117,7 @@ describe("pages", () => {
     const finishImport = holdNextCall(photos, "importPage");
 
     await pressButtons("シャッター");
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
     await finishImport();
 
     expect(getRadio("そら")).toBeChecked();

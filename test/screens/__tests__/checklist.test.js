@@ -10,7 +10,7 @@ import {
   getHeading,
   listEventRows,
   pickDate,
-  press,
+  pressControl,
   pressButtons,
   typeText
 } from "../interactions";
@@ -28,7 +28,7 @@ describe("check marks", () => {
 
   test("stay past midnight, in today's list", async () => {
     await openApp("/", LATE_EVE);
-    await press("checkbox", "水筒");
+    await pressControl("checkbox", "水筒");
 
     await advanceClockTo("2027-05-12T00:00");
 
@@ -38,7 +38,7 @@ describe("check marks", () => {
 
   test("stay when the event is edited, and are cleared when it moves", async () => {
     const device = await openApp("/", { ...EVE, events: [HANA_TRIP] });
-    await press("checkbox", "水筒");
+    await pressControl("checkbox", "水筒");
 
     await pressButtons("はな、遠足");
     await typeText("メモ", "8時集合");
@@ -54,7 +54,7 @@ describe("check marks", () => {
 
   test("of a weekly item survive a restart, and hold for that day only", async () => {
     const device = await openApp("/", { ...EVE, weeklyItems: [GYM_CLOTHES] });
-    await press("checkbox", "体操服");
+    await pressControl("checkbox", "体操服");
 
     await restartApp(device);
     expect(getCheckbox("体操服")).toBeChecked();

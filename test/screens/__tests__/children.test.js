@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 import { createEvent } from "../../factories";
 import { openApp, setUpScreenTests } from "../app";
 import { listReminders, listStoredChildren } from "../device";
-import { listAnnouncements, press, pressButtons, typeText } from "../interactions";
+import { listAnnouncements, pressControl, pressButtons, typeText } from "../interactions";
 import { HANA, SORA } from "../records";
 
 setUpScreenTests();
@@ -14,7 +14,7 @@ const getAvatar = (initial) => screen.getByText(initial, { includeHiddenElements
 test("the avatar keeps its initial after a colour change", async () => {
   await openApp("/child/hana", { children: [HANA] });
 
-  await press("radio", "みどり");
+  await pressControl("radio", "みどり");
 
   expect(getAvatar("は")).toHaveStyle({ color: "#2C6B3A" });
 });

@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 import { createEvent } from "../../factories";
 import { openApp, setUpScreenTests } from "../app";
 import { listReminders } from "../device";
-import { getCheckbox, getRadio, listEventRows, press, pressButtons } from "../interactions";
+import { getCheckbox, getRadio, listEventRows, pressControl, pressButtons } from "../interactions";
 
 setUpScreenTests();
 
@@ -15,7 +15,7 @@ test("checking 提出した in the row marks the deadline and stops its reminder
   const device = await openWithDeadline("2027-05-13");
   expect(listEventRows()).toEqual(["5月13日(木)、申込書、あと3日"]);
 
-  await press("checkbox", "申込書を提出した");
+  await pressControl("checkbox", "申込書を提出した");
 
   expect(listEventRows()).toEqual(["5月13日(木)、申込書、提出済み"]);
   expect(await listReminders(device)).toEqual([]);
@@ -30,11 +30,11 @@ test("an unsubmitted deadline stays in the upcoming list however old it is", asy
 test("an overdue deadline moves to the past list once it is submitted", async () => {
   await openWithDeadline("2027-05-08");
 
-  await press("checkbox", "申込書を提出した");
+  await pressControl("checkbox", "申込書を提出した");
 
   expect(listEventRows()).toEqual([]);
   expect(screen.getByText(/「過去」で見返せます/)).toBeOnTheScreen();
-  await press("radio", "過去");
+  await pressControl("radio", "過去");
   expect(getCheckbox("申込書を提出した")).toBeChecked();
 });
 

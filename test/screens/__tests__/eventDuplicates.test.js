@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 import { createChild, createEvent } from "../../factories";
 import { openApp, setUpScreenTests } from "../app";
 import { listStoredEvents } from "../device";
-import { getHeading, pickDate, press, pressButtons, typeText } from "../interactions";
+import { getHeading, pickDate, pressControl, pressButtons, typeText } from "../interactions";
 import { HANA, SORA, TRIP } from "../records";
 
 setUpScreenTests();
@@ -93,7 +93,7 @@ describe("copying to a sibling", () => {
     const device = await openApp("/event/trip", { children, events: [HANA_TRIP] });
 
     await pressButtons(/^きょうだいにコピー/);
-    await press("radio", "ゆい");
+    await pressControl("radio", "ゆい");
 
     expect(await listStoredEvents(device)).toMatchObject([{ childId: "hana" }, { childId: "yui" }]);
   });

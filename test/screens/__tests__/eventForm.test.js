@@ -12,7 +12,7 @@ import {
   listEventRows,
   performBackGesture,
   pickTime,
-  press,
+  pressControl,
   pressButtons,
   pressTwice,
   typeText
@@ -34,13 +34,13 @@ test("Manual Add saves every field and shows the event in the list", async () =>
   await pressButtons("予定を追加");
 
   await typeText("タイトル", "参観");
-  await press("radio", "次の月曜");
-  await press("switch", "終日");
+  await pressControl("radio", "次の月曜");
+  await pressControl("switch", "終日");
   await pickTime("開始時刻を選ぶ", "09:30");
   await pickTime("終了時刻を選ぶ", "11:00");
   await pickTime("下校時刻を選ぶ", "12:10");
-  await press("radio", "そら");
-  await press("switch", /^前日の通知/);
+  await pressControl("radio", "そら");
+  await pressControl("switch", /^前日の通知/);
   await typeText("メモ", "体育館に集合");
   await pressButtons("保存");
 
@@ -123,7 +123,7 @@ describe("a deadline", () => {
     const device = await openApp("/event/new", { settings: { deadlineAdvanceDayCount: 3 } });
     await typeText("タイトル", "申込書");
 
-    await press("radio", "しめきり");
+    await pressControl("radio", "しめきり");
     await pressButtons("保存");
 
     expect(await listStoredEvents(device)).toMatchObject([
@@ -141,7 +141,7 @@ describe("a deadline", () => {
   test("that is submitted has no reminder, also after Save", async () => {
     const device = await openTrip({ kind: "deadline" });
 
-    await press("checkbox", /^提出した/);
+    await pressControl("checkbox", /^提出した/);
     await pressButtons("保存");
 
     expect(await listReminders(device)).toEqual([]);
@@ -154,7 +154,7 @@ test("an event that is edited out of the child filter stays in the list", async 
     { children: [HANA, SORA], settings: { eventFilter: "hana" } }
   );
 
-  await press("radio", "そら");
+  await pressControl("radio", "そら");
   await pressButtons("保存");
 
   expect(listEventRows()).toEqual([expect.stringContaining("遠足、そら")]);

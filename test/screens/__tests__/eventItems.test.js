@@ -7,7 +7,7 @@ import {
   getButton,
   getCheckbox,
   listAnnouncements,
-  press,
+  pressControl,
   pressButtons,
   typeText
 } from "../interactions";
@@ -71,7 +71,7 @@ describe("checking an item", () => {
   test("that is saved needs no Save", async () => {
     const device = await openTrip();
 
-    await press("checkbox", "水筒を用意した");
+    await pressControl("checkbox", "水筒を用意した");
     await pressButtons("戻る");
 
     expect(screen).toHavePathname("/");
@@ -83,7 +83,7 @@ describe("checking an item", () => {
     await typeText("新しい持ち物", "帽子");
     await pressButtons("持ち物を追加");
 
-    await press("checkbox", "帽子を用意した");
+    await pressControl("checkbox", "帽子を用意した");
     await pressButtons("保存");
 
     expect(await listStoredItems(device)).toContain("☑帽子");
@@ -91,7 +91,7 @@ describe("checking an item", () => {
 
   test("is undone by renaming it", async () => {
     await openTrip();
-    await press("checkbox", "水筒を用意した");
+    await pressControl("checkbox", "水筒を用意した");
 
     await typeText("持ち物1", "麦茶");
 

@@ -4,7 +4,14 @@ import { createEvent } from "../../factories";
 import { createWeeklyItem } from "../../routineFactories";
 import { openApp, returnToForeground, setUpScreenTests } from "../app";
 import { listReminders } from "../device";
-import { getButton, openReview, pickTime, press, pressButtons, typeText } from "../interactions";
+import {
+  getButton,
+  openReview,
+  pickTime,
+  pressControl,
+  pressButtons,
+  typeText
+} from "../interactions";
 import { TRIP } from "../records";
 
 setUpScreenTests();
@@ -62,7 +69,7 @@ test("an event can also remind 3 days ahead", async () => {
   const device = await openApp("/event/craft", { events });
 
   await pressButtons("早めの通知、なし");
-  await press("radio", "3日前");
+  await pressControl("radio", "3日前");
   await pressButtons("保存", /^5月20日/);
 
   expect(getButton("早めの通知、5/17 19:00、3日前")).toBeOnTheScreen();

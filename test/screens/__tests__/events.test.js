@@ -15,7 +15,7 @@ import {
   getRadio,
   listEventRows,
   openReview,
-  press,
+  pressControl,
   pressButtons,
   selectTab,
   typeText
@@ -36,7 +36,7 @@ describe("the list", () => {
     await openApp("/", { events: EVENTS });
     expect(listEventRows()).toEqual(["5月10日(月)、健診、9:30", "6月1日(火)、参観"]);
 
-    await press("radio", "過去");
+    await pressControl("radio", "過去");
 
     expect(listEventRows()).toEqual(["5月9日(日)、母の日", "4月7日(水)、入園式"]);
   });
@@ -96,7 +96,7 @@ describe("the list", () => {
     const events = [createEvent({ childId: "hana" }), createEvent({ title: "町内会" })];
     await openApp("/", { children: [HANA], events });
 
-    await press("radio", "未設定");
+    await pressControl("radio", "未設定");
 
     expect(listEventRows()).toEqual(["5月12日(水)、町内会"]);
   });
@@ -105,7 +105,7 @@ describe("the list", () => {
     const events = Array.from({ length: 50 }, () => createEvent({ childId: "hana" }));
     await openApp("/", { children: [HANA], events });
 
-    await press("radio", "はな");
+    await pressControl("radio", "はな");
     const [row] = screen.getAllByLabelText("5月12日(水)、遠足、はな");
     await runUntilIdle(() => fireEvent(row, "endReached"));
 
@@ -139,7 +139,7 @@ describe("the list", () => {
     const { connection } = await openApp("/", { events: [{ ...TRIP, date: "2027-04-07" }] });
     const releaseRead = holdNextCall(connection, "getAllAsync");
 
-    await press("radio", "過去");
+    await pressControl("radio", "過去");
 
     expect(screen.queryByText("過去の予定はありません")).toBeNull();
     await releaseRead();
@@ -149,7 +149,7 @@ describe("the list", () => {
     await openApp("/", { events: [TRIP] });
     expect(getHeading("あしたの持ち物")).toBeOnTheScreen();
 
-    await press("radio", "過去");
+    await pressControl("radio", "過去");
 
     expect(screen.queryByText("あしたの持ち物")).toBeNull();
   });
@@ -157,7 +157,7 @@ describe("the list", () => {
   test("says when there are no past events", async () => {
     await openApp("/", { events: [TRIP] });
 
-    await press("radio", "過去");
+    await pressControl("radio", "過去");
 
     expect(getHeading("過去の予定はありません")).toBeOnTheScreen();
   });
@@ -207,7 +207,7 @@ describe("failures", () => {
     const { connection } = await openApp("/", { events: [{ ...TRIP, date: "2027-04-07" }] });
     jest.spyOn(connection, "getAllAsync").mockRejectedValueOnce(new Error("injected read failure"));
 
-    await press("radio", "過去");
+    await pressControl("radio", "過去");
     expect(getHeading("読み込めませんでした")).toBeOnTheScreen();
     await pressButtons("再試行");
 

@@ -9,7 +9,7 @@ import {
   getButton,
   getHeading,
   listEventRows,
-  press,
+  pressControl,
   pressButtons,
   typeText
 } from "../interactions";
@@ -64,7 +64,7 @@ describe("the library", () => {
   test("filters by child", async () => {
     await openApp("/sheets", RECORDS);
 
-    await press("radio", "はな");
+    await pressControl("radio", "はな");
 
     expect(listSheetLabels()).toEqual(["5月の献立表、はな、5/3"]);
   });
@@ -73,7 +73,7 @@ describe("the library", () => {
     await openApp("/sheets", RECORDS);
     await pressButtons(/^4月26日/);
 
-    await press("switch", "よく見る");
+    await pressControl("switch", "よく見る");
     await pressButtons("戻る");
 
     expect(listSections()).toEqual(["よく見る", "2027年5月"]);
@@ -85,7 +85,7 @@ describe("the library", () => {
 
     await typeText("タイトル", "給食");
     await pressButtons("保存");
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
     await pressButtons("戻る");
 
     expect(listSheetLabels()[0]).toBe("給食、そら、5/3");
@@ -98,7 +98,7 @@ describe("the library", () => {
     const events = [createEvent({ scanId: "sheet", childId: "sora" })];
     const device = await openApp("/sheets/sheet", { ...RECORDS, events });
 
-    await press("radio", "はな");
+    await pressControl("radio", "はな");
     await pressButtons(answer);
 
     expect(await listStoredEvents(device)).toMatchObject([{ childId }]);

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { createEvent } from "../../factories";
 import { openApp, runUntilIdle, setUpScreenTests } from "../app";
 import { holdNextCall } from "../device";
-import { getButton, getRadio, listEventRows, press, pressButtons } from "../interactions";
+import { getButton, getRadio, listEventRows, pressControl, pressButtons } from "../interactions";
 import { HANA, SORA } from "../records";
 
 setUpScreenTests();
@@ -17,7 +17,7 @@ const EVENTS = [
 
 async function openMonth(events = EVENTS) {
   const device = await openApp("/", { children: [HANA, SORA], events });
-  await press("radio", "月");
+  await pressControl("radio", "月");
   return device;
 }
 
@@ -44,7 +44,7 @@ test("names a holiday, and counts the titles that do not fit below it", async ()
 test("lists the chosen day", async () => {
   await openMonth();
 
-  await press("radio", /^5月12日/);
+  await pressControl("radio", /^5月12日/);
 
   expect(listEventRows()).toEqual(["5月12日(水)、遠足、はな", "5月12日(水)、参観、そら"]);
 });
@@ -52,7 +52,7 @@ test("lists the chosen day", async () => {
 test("follows the child filter", async () => {
   await openMonth();
 
-  await press("radio", "そら");
+  await pressControl("radio", "そら");
 
   expect(getRadio("5月12日(水)、そら：参観")).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test("steps to the next month, where Manual Add starts on the chosen day", async
   await openMonth();
 
   await pressButtons("次の月");
-  await press("radio", "6月4日(金)、歯科検診");
+  await pressControl("radio", "6月4日(金)、歯科検診");
   await pressButtons("予定を追加");
 
   expect(getButton("日付、6月4日(金)")).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { createEvent } from "../../factories";
 import { createWeeklyItem } from "../../routineFactories";
 import { advanceClockTo, openApp, returnToForeground, setUpScreenTests } from "../app";
 import { listReminders } from "../device";
-import { pickTime, press, pressButtons } from "../interactions";
+import { pickTime, pressControl, pressButtons } from "../interactions";
 import { HANA, TRIP } from "../records";
 
 setUpScreenTests();
@@ -72,7 +72,7 @@ describe("the morning reminder", () => {
     const device = await openApp("/settings", { events: [TRIP] });
     expect(screen.getByRole("switch", { name: /^朝の通知/ })).not.toBeChecked();
 
-    await press("switch", /^朝の通知/);
+    await pressControl("switch", /^朝の通知/);
     await pickTime("朝の通知の時刻、7:00", "06:30");
 
     expect(await listReminders(device)).toContain("2027-05-12 06:30 今日の持ち物、あと3つ");
@@ -84,7 +84,7 @@ describe("the morning reminder", () => {
     const device = await openApp("/", { events, settings, time: "2027-05-10T20:00" });
     expect(await listReminders(device)).toEqual(["2027-05-11 07:00 今日の持ち物、あと1つ"]);
 
-    await press("checkbox", "水筒");
+    await pressControl("checkbox", "水筒");
 
     expect(await listReminders(device)).toEqual([]);
   });
@@ -95,7 +95,7 @@ test("the default for deadlines adds an advance reminder to a saved deadline", a
   const device = await openApp("/settings", { events });
 
   await pressButtons("しめきりの早めの通知、なし");
-  await press("radio", "1週間前");
+  await pressControl("radio", "1週間前");
 
   expect(await listReminders(device)).toEqual([
     "2027-05-13 19:00 1週間後は集金",

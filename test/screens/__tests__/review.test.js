@@ -12,7 +12,7 @@ import {
   openReview,
   pickDate,
   pickTime,
-  press,
+  pressControl,
   pressButtons,
   pressTwice,
   selectTab,
@@ -30,7 +30,7 @@ describe("editing", () => {
     await openReview([{ items: ["水筒"] }], { children: [HANA, SORA], childId: "hana" });
 
     await pressButtons("お子さま、はな");
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
     await pressButtons("時刻・メモ");
     await pickTime("開始時刻を選ぶ", "09:30");
     await typeText("タイトル", "親子遠足");
@@ -136,7 +136,7 @@ describe("flagged candidates", () => {
     ]);
     expect(screen.getByText("すべて過ぎた日付です")).toBeOnTheScreen();
 
-    await press("checkbox", "参観を登録する");
+    await pressControl("checkbox", "参観を登録する");
     await pressButtons("1件を登録する");
 
     expect(listEventRows()).toEqual(["4月8日(木)、参観"]);
@@ -166,7 +166,7 @@ describe("duplicates", () => {
     const candidates = [{}, { ...VISIT, confidence: 0.5 }, { date: null, title: "健診" }];
     await openReview(candidates, { events: [TRIP] });
 
-    await press("checkbox", "すべて選択");
+    await pressControl("checkbox", "すべて選択");
 
     expect(getCheckbox("参観を登録する")).toBeChecked();
     expect(getButton("1件を登録する")).toBeEnabled();
@@ -176,7 +176,7 @@ describe("duplicates", () => {
 describe("Register", () => {
   test("saves only the checked candidates, once on a double tap", async () => {
     await openReview([{}, VISIT]);
-    await press("checkbox", "遠足を登録する");
+    await pressControl("checkbox", "遠足を登録する");
 
     await pressTwice("1件を登録する");
 

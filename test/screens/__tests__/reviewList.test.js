@@ -11,7 +11,7 @@ import {
   getHeading,
   getRadio,
   openReview,
-  press,
+  pressControl,
   pressButtons,
   typeText
 } from "../interactions";
@@ -85,7 +85,7 @@ describe("要確認", () => {
     await openReview(CANDIDATES);
     expect(listClosedRows()[0]).toBe("遠足、5/12(水)、要確認：内容");
 
-    await press("radio", "要確認 1");
+    await pressControl("radio", "要確認 1");
 
     expect(listOpenTitles()).toEqual(["遠足"]);
     expect(listClosedRows()).toEqual([]);
@@ -93,7 +93,7 @@ describe("要確認", () => {
 
   test("keeps a row listed while it is corrected, and counts down", async () => {
     await openReview(CANDIDATES);
-    await press("radio", "要確認 1");
+    await pressControl("radio", "要確認 1");
 
     await typeText("タイトル", "親子遠足");
 
@@ -122,7 +122,7 @@ describe("folded rows", () => {
   test("one stays visible once it is checked", async () => {
     await openReview(GRADE_CANDIDATES, PUPIL);
     await pressButtons("ほかの学年・クラス、1件");
-    await press("checkbox", "修学旅行を登録する");
+    await pressControl("checkbox", "修学旅行を登録する");
 
     await pressButtons("ほかの学年・クラス、1件");
 
@@ -146,7 +146,7 @@ describe("folded rows", () => {
     ]);
     expect(getButton("祝日・過ぎた日、2件")).toBeCollapsed();
 
-    await press("checkbox", "すべて選択");
+    await pressControl("checkbox", "すべて選択");
     await pressButtons("1件を登録する");
 
     expect(await listReminders(device)).toEqual(["2027-05-11 19:00 明日は遠足"]);
@@ -179,7 +179,7 @@ describe("a range", () => {
   ])("tapping %j saves the days %j", async (names, expected) => {
     const device = await openReview(WEEK);
 
-    for (const name of names) await press("checkbox", name);
+    for (const name of names) await pressControl("checkbox", name);
     await pressButtons(`${expected.length}件を登録する`);
 
     expect(await listStoredDays(device)).toEqual(expected);
@@ -188,7 +188,7 @@ describe("a range", () => {
   test("can remind of its first day only", async () => {
     const device = await openReview(WEEK);
 
-    await press("checkbox", "通知は初日だけ");
+    await pressControl("checkbox", "通知は初日だけ");
     await pressButtons("5件を登録する");
 
     expect(await listReminders(device)).toEqual(["2027-05-12 19:00 明日は個人面談"]);
@@ -212,7 +212,7 @@ describe("the sheet's child", () => {
     const device = await openReview(CANDIDATES, { children, childId: "hana" });
 
     await pressButtons("おたよりのお子さま、はな");
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
     await pressButtons("1件を登録する");
 
     const events = await listStoredEvents(device);
@@ -224,7 +224,7 @@ describe("the sheet's child", () => {
     await openReview(CANDIDATES, { children, events: [createEvent({ childId: "hana" })] });
     expect(screen.getByText("だれのおたよりですか？")).toBeOnTheScreen();
 
-    await press("radio", "はな");
+    await pressControl("radio", "はな");
 
     expect(screen.getByText("すべて登録済みです")).toBeOnTheScreen();
   });
@@ -234,7 +234,7 @@ describe("the sheet's child", () => {
 
     await pressButtons("2件を登録する");
     expect(getHeading("だれの予定ですか？")).toBeOnTheScreen();
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
 
     expect(getButton("1件を登録する")).toBeEnabled();
     expect(await listStoredEvents(device)).toEqual([]);
@@ -244,7 +244,7 @@ describe("the sheet's child", () => {
     const device = await openReview(CANDIDATES, { children });
 
     await pressButtons("2件を登録する");
-    await press("radio", "未設定");
+    await pressControl("radio", "未設定");
 
     expect(await listStoredEvents(device)).toMatchObject([{ childId: null }, { childId: null }]);
   });

@@ -12,7 +12,7 @@ import {
   listEventRows,
   openReview,
   pickDate,
-  press,
+  pressControl,
   pressButtons,
   selectTab,
   typeText
@@ -41,7 +41,7 @@ describe("a changed event", () => {
     await openReview([{ items: ["小麦粉"] }], { events: [event] });
     expect(screen.getByText("持ち物を追加：小麦粉\n持ち物を削除：お米")).toBeOnTheScreen();
 
-    await press("radio", "更新する");
+    await pressControl("radio", "更新する");
     await pressButtons("1件を更新する");
 
     expect(listEventRows()).toEqual(["5月12日(水)、遠足、持ち物 酔い止め・小麦粉"]);
@@ -85,7 +85,7 @@ describe("a changed event", () => {
       events: [event]
     });
 
-    await press("checkbox", "遠足を更新する");
+    await pressControl("checkbox", "遠足を更新する");
     await pressButtons("1件を更新する");
 
     expect(await listStoredEvents(device)).toMatchObject([
@@ -119,7 +119,7 @@ describe("a moved event", () => {
     await openReview([{ ...NEW_DATE, title: "遠足（変更）" }], SAVED);
     expect(screen.getByText("日付：5月12日(水) → 5月26日(水)")).toBeOnTheScreen();
 
-    await press("radio", "日付を変更する");
+    await pressControl("radio", "日付を変更する");
     await pressButtons("1件を更新する");
 
     expect(listEventRows()).toEqual(["5月26日(水)、遠足、持ち物 水筒・お弁当"]);
@@ -129,7 +129,7 @@ describe("a moved event", () => {
     const events = createMayDays([12, 13, 14]).map(createEvent);
     await openReview(createMayDays([19, 20]), { events });
 
-    await press("radio", "日付を変更する");
+    await pressControl("radio", "日付を変更する");
     await pressButtons("2件を更新、1件を削除する");
 
     expect(listEventRows()).toEqual(["5月19日(水)、遠足", "5月20日(木)、遠足"]);
@@ -190,8 +190,8 @@ describe("a moved event", () => {
   test("is added as another event when the move is turned on and off", async () => {
     const device = await openReview([NEW_DATE], SAVED);
 
-    await press("radio", "日付を変更する");
-    await press("radio", "別の予定にする");
+    await pressControl("radio", "日付を変更する");
+    await pressControl("radio", "別の予定にする");
     await pressButtons("1件を登録する");
 
     expect(await listStoredEvents(device)).toMatchObject([{ date: "2027-05-12" }, NEW_DATE]);
@@ -204,7 +204,7 @@ describe("a cancelled event", () => {
   test("is deleted with its reminder", async () => {
     const device = await openReview([CANCELLED], SAVED);
 
-    await press("radio", "予定を削除する");
+    await pressControl("radio", "予定を削除する");
     await pressButtons("1件を削除する");
 
     expect(await listStoredEvents(device)).toEqual([]);

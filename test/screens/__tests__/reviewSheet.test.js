@@ -9,7 +9,7 @@ import {
   getHeading,
   listEventRows,
   openReview,
-  press,
+  pressControl,
   pressButtons
 } from "../interactions";
 import { DRAFT } from "../records";
@@ -51,7 +51,7 @@ function tapPage(testId) {
 }
 
 async function chooseWords(...words) {
-  for (const word of words) await press("checkbox", word);
+  for (const word of words) await pressControl("checkbox", word);
 }
 
 test("the list shows the sheet's title, and counts the dates that are not chosen", async () => {
@@ -73,7 +73,7 @@ test("an open row shows its part of the photo, or its text when it has no box", 
 test("the page marks what was read and what is not chosen", async () => {
   await openSheetReview([CRAFT]);
 
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   expect(screen.getByTestId("mark-chosen")).toBeOnTheScreen();
   expect(screen.getByTestId("mark-unchosen")).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test("the page marks what was read and what is not chosen", async () => {
 
 test("words of a heading become the title of the row whose date was tapped", async () => {
   await openSheetReview([CRAFT]);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   await tapPage("date-14日");
   await tapPage("line-図工の材料");
@@ -119,31 +119,31 @@ test("tapping a missed date adds its row, which is saved with its box", async ()
 
 test("a missed date that gets no title is not saved", async () => {
   await openSheetReview([CRAFT]);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   await tapPage("date-6月14日");
-  await press("radio", "リスト");
+  await pressControl("radio", "リスト");
 
   expect(getButton("1件を登録する")).toBeEnabled();
 });
 
 test("tapping an unchecked row's date opens it, to be checked", async () => {
   await openSheetReview([{ ...CRAFT, confidence: 0.5 }]);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   await tapPage("date-14日");
-  await press("checkbox", "空き箱を登録する");
+  await pressControl("checkbox", "空き箱を登録する");
 
   expect(screen.getByTestId("mark-chosen")).toBeOnTheScreen();
 });
 
 test("words can go into another row than the nearest", async () => {
   await openSheetReview([{}, CRAFT]);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
   await tapPage("line-空き箱とセロハン");
 
   await pressButtons("入れる予定、5月14日(金) 空き箱");
-  await press("radio", "5月12日(水) 遠足");
+  await pressControl("radio", "5月12日(水) 遠足");
   await chooseWords("空き箱");
   await pressButtons("持ち物に追加");
 
@@ -152,7 +152,7 @@ test("words can go into another row than the nearest", async () => {
 
 test("a screen reader reaches each line and its words as text", async () => {
   await openSheetReview([CRAFT]);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   await pressButtons("文字で見る", "6月14日から水泳、まだ選んでいない日付");
   await chooseWords("水泳");
@@ -166,7 +166,7 @@ test("text input is shown as lines, whose dates are found without boxes", async 
   const sheet = { pages: [{ lines: LINES.map(({ words }) => ({ words, boundingBox: null })) }] };
   const draft = { ...DRAFT, pagePaths: [], text: "図工の材料" };
   await openSheetReview([{ ...CRAFT, source }], sheet, draft);
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   await pressButtons("14日に工作をします。、読み取った予定");
   await chooseWords("工作");
@@ -179,7 +179,7 @@ test("with only the four basic fields, the photo is still shown", async () => {
   await openReview([{}]);
   expect(screen.queryByText("おたよりから選ぶ")).toBeNull();
 
-  await press("radio", "おたよりで確認");
+  await pressControl("radio", "おたよりで確認");
 
   expect(screen.getByLabelText("おたよりの1ページ目")).toBeOnTheScreen();
 });

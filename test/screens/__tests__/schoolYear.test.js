@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { createChild } from "../../factories";
 import { openApp, setUpScreenTests } from "../app";
-import { getButton, press, pressButtons, selectTab, typeText } from "../interactions";
+import { getButton, pressControl, pressButtons, selectTab, typeText } from "../interactions";
 
 setUpScreenTests();
 
@@ -19,7 +19,7 @@ test("a new school year offers once to move the chosen children up", async () =>
   await openApp("/", { children, time: APRIL });
 
   await pressButtons("学年・クラスを更新");
-  await press("checkbox", /^そら/);
+  await pressControl("checkbox", /^そら/);
   await pressButtons("更新する");
 
   expect(screen.queryByText("新年度になりました")).toBeNull();

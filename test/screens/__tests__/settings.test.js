@@ -4,7 +4,14 @@ import { strToU8, zipSync } from "fflate";
 import { createChild, createEvent } from "../../factories";
 import { closeApp, openApp, setUpScreenTests } from "../app";
 import { listReminders, listStoredEvents } from "../device";
-import { getButton, getRadio, listEventRows, press, pressButtons, typeText } from "../interactions";
+import {
+  getButton,
+  getRadio,
+  listEventRows,
+  pressControl,
+  pressButtons,
+  typeText
+} from "../interactions";
 import { HANA, SHEET, SORA, TRIP } from "../records";
 
 setUpScreenTests();
@@ -28,7 +35,7 @@ describe("children", () => {
     const device = await openApp("/settings", FAMILY);
 
     await pressButtons("はな", "学年、未設定");
-    await press("radio", "年中");
+    await pressControl("radio", "年中");
     await typeText("名前", "はなこ");
     await typeText("クラス", "うさぎ組");
     await pressButtons("保存");

@@ -4,7 +4,14 @@ import { redirectSystemPath } from "../../../app/+native-intent";
 import { createCandidate } from "../../factories";
 import { createPdfResponse } from "../../readerResponses";
 import { openApp, runUntilIdle, setUpScreenTests } from "../app";
-import { getButton, getHeading, getRadio, press, pressButtons, typeText } from "../interactions";
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  pressControl,
+  pressButtons,
+  typeText
+} from "../interactions";
 import { DRAFT, HANA, SORA } from "../records";
 import { pressAndWaitForNextSheet } from "../sheets";
 
@@ -76,7 +83,7 @@ describe("a text", () => {
     const { clipboard, reader } = await openApp("/scan", { children: [HANA, SORA] });
     const read = jest.spyOn(reader, "read");
     clipboard.setText(MESSAGE);
-    await press("radio", "そら");
+    await pressControl("radio", "そら");
 
     await pressButtons("文章", "貼り付け", "次へ");
     expect(getRadio("そら")).toBeChecked();

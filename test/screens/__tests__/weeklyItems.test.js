@@ -3,7 +3,14 @@ import { screen } from "expo-router/testing-library";
 import { createPause, createWeeklyItem } from "../../routineFactories";
 import { openApp, setUpScreenTests } from "../app";
 import { listReminders, listStoredEvents } from "../device";
-import { getButton, getCheckbox, pickDate, press, pressButtons, typeText } from "../interactions";
+import {
+  getButton,
+  getCheckbox,
+  pickDate,
+  pressControl,
+  pressButtons,
+  typeText
+} from "../interactions";
 import { HANA, SORA } from "../records";
 
 setUpScreenTests();
@@ -21,7 +28,7 @@ async function getFirstReminder(device) {
 test("one tap adds a suggested item for Monday, and creates no event", async () => {
   const device = await openApp("/settings", { children: [HANA, SORA] });
   await pressButtons("いつもの持ち物");
-  await press("radio", "そら");
+  await pressControl("radio", "そら");
 
   await pressButtons("上履きを追加");
 
@@ -53,7 +60,7 @@ test("adds a typed item when no child is registered", async () => {
 test("keeps the items of 未設定 accessible after a child is registered", async () => {
   await openEditor({ weeklyItems: [createWeeklyItem("図書バッグ", [1])] });
 
-  await press("radio", "未設定");
+  await pressControl("radio", "未設定");
 
   expect(getCheckbox("図書バッグ、月曜日")).toBeChecked();
 });
@@ -71,7 +78,7 @@ test("refuses another spelling of an item that the child has", async () => {
 test("reminds of a further weekday", async () => {
   const device = await openEditor();
 
-  await press("checkbox", "上履き、木曜日");
+  await pressControl("checkbox", "上履き、木曜日");
 
   expect(await getFirstReminder(device)).toBe("2027-05-12 19:00 はな：明日の持ち物");
 });
@@ -79,7 +86,7 @@ test("reminds of a further weekday", async () => {
 test("asks for a weekday when an item has none", async () => {
   await openEditor();
 
-  await press("checkbox", "上履き、月曜日");
+  await pressControl("checkbox", "上履き、月曜日");
 
   expect(screen.getByText("持っていく曜日を選んでください")).toBeOnTheScreen();
 });
@@ -96,7 +103,7 @@ test("moves a Monday holiday's items to Tuesday until that is switched off", asy
   const device = await openEditor({ time: "2027-10-08T12:00" });
   expect(await getFirstReminder(device)).toBe("2027-10-11 19:00 はな：明日の持ち物");
 
-  await press("switch", /^祝日は次の登校日にまわす/);
+  await pressControl("switch", /^祝日は次の登校日にまわす/);
 
   expect(await getFirstReminder(device)).toBe("2027-10-17 19:00 はな：明日の持ち物");
 });
