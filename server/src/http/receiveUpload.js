@@ -20,6 +20,19 @@ const PARSER_LIMITS = {
   fieldNestingDepth: 0
 };
 
+// multer's own memory storage keeps each file, and its chunks, until the request ends. This one
+// gives each file a `contents` array that receiveUpload empties, so a rendered PDF can be freed.
+const STORAGE = {
+  _handleFile(request, file, callback) {
+    file.stream
+      .toArray()
+      .then((chunks) => callback(null, { contents: [Buffer.concat(chunks.splice(0))] }), callback);
+  },
+  _removeFile: (request, file, callback) => callback(null)
+};
+
+const takeContents = (file) => file.contents.pop();
+
 function mapParserError(error) {
   if (!(error instanceof MulterError)) {
     return new ProblemError("malformedUpload", error.message, { cause: error });
@@ -44,7 +57,7 @@ function parseMultipart(request, response, onFileStart) {
       });
     }
     const upload = multer({
-      storage: multer.memoryStorage(),
+      storage: STORAGE,
       limits: PARSER_LIMITS,
       streamHandler
     });
@@ -106,11 +119,11 @@ export async function receiveUpload(request, response, options) {
   await receiveBody(request, response, options);
 
   const { files, body } = request;
-  // An idle keep-alive connection can still refer to its last request.
-  request.files = request.body = undefined;
+  // An idle keep-alive connection can still refer to its last request, and so to its text.
+  request.body = undefined;
   return {
-    ...(files.pages && { pages: files.pages.map(({ buffer }) => buffer) }),
-    ...(files.pdf && { pdf: files.pdf[0].buffer }),
+    ...(files.pages && { pages: files.pages.map(takeContents) }),
+    ...(files.pdf && { pdf: takeContents(files.pdf[0]) }),
     ...body
   };
 }

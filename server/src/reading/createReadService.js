@@ -19,6 +19,15 @@ function buildResponse(result, input) {
 }
 
 export function createReadService({ engine, pdfRenderer, clientHashSecret, quotas, queue }) {
+  /** A function of its own, so that the uploaded PDF is freed once its pages are rendered. */
+  async function receiveInput({ receiveRequest, slot, clientKey, signal }) {
+    const request = await receiveRequest();
+    // The queue's timeout covers the wait for the PDF renderer as well as for the engine.
+    const queueSignal = slot.startTimeout(signal);
+    const input = await prepareInput(request, { pdfRenderer, clientKey, signal: queueSignal });
+    return { input, scanDate: request.scanDate, queueSignal };
+  }
+
   /**
    * Resolves to the response of POST /read. `receiveRequest()` resolves to the request's fields;
    * it is called only once the read is admitted, so a refused upload is never buffered.
@@ -28,14 +37,16 @@ export function createReadService({ engine, pdfRenderer, clientHashSecret, quota
     const slot = queue.acquireSlot(clientKey);
     try {
       await quotas.consumeClientRead(clientKey);
-      const request = await receiveRequest();
-      // The queue's timeout covers the wait for the PDF renderer as well as for the engine.
-      const queueSignal = slot.startTimeout(signal);
-      const input = await prepareInput(request, { pdfRenderer, clientKey, signal: queueSignal });
+      const { input, scanDate, queueSignal } = await receiveInput({
+        receiveRequest,
+        slot,
+        clientKey,
+        signal
+      });
       await slot.waitForEngine(input.pages.length, queueSignal);
       // The cap bounds the bill, so only pages that reach the engine count.
       await quotas.consumeGlobalPages(input.pages.length);
-      const result = await engine.readSheet(input, { scanDate: request.scanDate, signal });
+      const result = await engine.readSheet(input, { scanDate, signal });
       return buildResponse(result, input);
     } finally {
       slot.release();
