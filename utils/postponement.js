@@ -1,6 +1,6 @@
 import { addDaysToDate } from "./dates";
 import { getMergeChanges, mergeItems, requestCalendarLink } from "./eventChanges";
-import { canBeOuting, hasRelatedTitle, isRainDate, scoreMatch, selectOuting } from "./rainDate";
+import { canBeOuting, hasRelatedTitle, isRainDate, removeRainDateRemarks, scoreMatch, selectOuting } from "./rainDate";
 
 // `nearbyEvents` is a result of listNearbyEvents. `event` has its edits, but still its saved date.
 
@@ -59,6 +59,9 @@ function getEditedTimes(savedEvent, fields) {
  */
 export function inheritFromReplacedEvents(savedEvent, fields, replacedEvents) {
   const editedEvent = { ...savedEvent, ...fields };
+  const note = replacedEvents.some(isRainDate)
+    ? removeRainDateRemarks(editedEvent.note, savedEvent.reading?.note ?? "")
+    : editedEvent.note;
   const mergedEvent = replacedEvents.reduce(
     (event, other) => ({
       ...event,
@@ -67,7 +70,7 @@ export function inheritFromReplacedEvents(savedEvent, fields, replacedEvents) {
         : { items: mergeItems(event, other) }),
       ...(other.calendarId && !event.calendarId && requestCalendarLink(other.calendarId))
     }),
-    editedEvent
+    { ...editedEvent, note }
   );
   return { ...mergedEvent, ...getEditedTimes(savedEvent, editedEvent) };
 }

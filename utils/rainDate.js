@@ -56,3 +56,15 @@ export function selectOuting(rainDate, events) {
   );
   return outings[0] ?? null;
 }
+
+function isRainDateRemark(sentence) {
+  return /雨天|荒天|予備日|順延/.test(sentence) && /\d日|\d\/\d/.test(normalizeLabel(sentence));
+}
+
+/** Removes from `note` the sentences of the sheet's `readNote` that name a day for bad weather. */
+export function removeRainDateRemarks(note, readNote) {
+  const keptText = readNote
+    .replace(/[^。\n]+。?\n?/g, (sentence) => (isRainDateRemark(sentence) ? "" : sentence))
+    .trim();
+  return note.replace(readNote, () => keptText).trim();
+}

@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { MAX_NOTE_LENGTH } from "../constants/limits";
 import { getItemKey } from "./itemKeys";
 import { listAddedLabels, listRowItems } from "./review";
-import { removeRainDateRemarks } from "./reviewWording";
+import { removeRainDateRemarks } from "./rainDate";
 import { countCharacters, normalizeLabel } from "./text";
 
 // A reissue is a three-way merge of the saved event, the new row, and what was read for the event
@@ -66,7 +66,7 @@ function mergeReissuedNote(event, day, previous) {
     // The rain date that was printed for the old date does not hold for a new one.
     const isStale = day.date !== event.date && !day.note;
     return isStale
-      ? event.note.replace(previous.note, () => removeRainDateRemarks(previous.note)).trim()
+      ? removeRainDateRemarks(event.note, previous.note)
       : event.note;
   }
   const ownNote = event.note.replace(previous.note, "").trim();

@@ -43,11 +43,3 @@ export function isDismissalOnly({ title, items }) {
   return items.length === 0 && rest !== normalizeLabel(title) && /^(?:下校|降園)$/.test(rest);
 }
 
-/** Removes the sentences of `note` that name a day for bad weather. */
-export function removeRainDateRemarks(note) {
-  const isRainDateRemark = (sentence) =>
-    /雨天|荒天|予備日|順延/.test(sentence) && /\d日|\d\/\d/.test(normalizeLabel(sentence));
-  return note
-    .replace(/[^。\n]+。?\n?/g, (sentence) => (isRainDateRemark(sentence) ? "" : sentence))
-    .trim();
-}

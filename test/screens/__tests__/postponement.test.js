@@ -52,6 +52,16 @@ describe("延期する", () => {
     expect(listEntries(device)).toEqual(["family 2027-05-19 遠足"]);
   });
 
+  test("drops the sheet's remark about the rain date that it replaces", async () => {
+    const readNote = "雨天の場合は19日に行います。";
+    const trip = { ...TRIP, note: `${readNote}\n班はA`, reading: { pageIndex: 0, note: readNote } };
+    const device = await openApp("/event/trip", { events: [trip, RAIN_DATE] });
+
+    await pressButtons(/^延期する/, "5月19日(水)に延期する");
+
+    expect(await listStoredEvents(device)).toMatchObject([{ note: "班はA" }]);
+  });
+
   test("offers each rain date", async () => {
     const device = await openTrip([
       RAIN_DATE,
