@@ -1,4 +1,5 @@
 import { getLegibleShare } from "../document/passages.js";
+import { listTitleSuggestions } from "./proposals/listTitleSuggestions.js";
 import { areOverlapping } from "./proposals/scoreTitles.js";
 import { THRESHOLDS } from "./weights.js";
 
@@ -45,17 +46,34 @@ function isRival(other, best) {
   return other.score > best.score - THRESHOLDS.titleMargin;
 }
 
+/** A title with a modest score is often wrong when another that names something else is offered. */
+function hasAlternative(entry) {
+  const [best] = entry.titles;
+  return (
+    best.score < THRESHOLDS.certainTitle &&
+    listTitleSuggestions(entry).some(
+      (other) =>
+        other.score >= THRESHOLDS.alternativeTitle &&
+        !other.features.includes("requestedItems") &&
+        !areOverlapping(other.name, best.name)
+    )
+  );
+}
+
 /** Tells whether the parent must look at the entry, whatever its score. */
-export function needsReview(
-  { day, titles: [best, ...otherTitles], mentions: [{ statement }] },
-  items
-) {
+export function needsReview(entry, items) {
+  const {
+    day,
+    titles: [best, ...otherTitles],
+    mentions: [{ statement }]
+  } = entry;
   return (
     day.isUncertain ||
     statement.isLayoutUncertain ||
     best.passage.isLayoutUncertain ||
     !isConfirmed(best, statement) ||
     otherTitles.some((other) => isRival(other, best)) ||
+    hasAlternative(entry) ||
     items.some(({ name, passage }) => getLegibleShare(passage, name) < MIN_ITEM_LEGIBLE_SHARE)
   );
 }

@@ -1,25 +1,9 @@
 import { UNCERTAIN_CONFIDENCE } from "../limits.js";
 import { needsReview } from "./needsReview.js";
+import { listTitleSuggestions } from "./proposals/listTitleSuggestions.js";
 import { THRESHOLDS } from "./weights.js";
 
 const MAX_CONFIDENCE = 0.98;
-// A suggestion has one of these. Other proposals are only words near the date.
-const NAMING_FEATURES = ["heading", "sheetTitle", "dueObject", "paragraphSubject"];
-const EVENT_FEATURES = ["requestedItems", "eventName", "containsEvent", "held", "action"];
-const FAULTY_FEATURES = [
-  "genericName",
-  "bareSuffix",
-  "malformed",
-  "illegible",
-  "tooLong",
-  "personOrLocation"
-];
-
-function isWorthSuggesting({ features, score }, kind) {
-  const hasFeature = (names) => features.some((feature) => names.includes(feature));
-  const isName = hasFeature(NAMING_FEATURES) || (kind !== "deadline" && hasFeature(EVENT_FEATURES));
-  return isName && !hasFeature(FAULTY_FEATURES) && score >= THRESHOLDS.titleSuggestion;
-}
 
 export function getSource({ mentions: [{ statement }] }) {
   const { page, sourceText: text, boundingBox } = statement;
@@ -36,10 +20,7 @@ export function toPrintedEntry(entry) {
     date: day.date,
     endDate: day.endDate,
     title: titles[0].title,
-    titleSuggestions: titles
-      .slice(1)
-      .filter((other) => isWorthSuggesting(other, kind))
-      .map(({ title }) => title),
+    titleSuggestions: listTitleSuggestions(entry).map(({ title }) => title),
     items: items.map(({ name }) => name),
     itemSuggestions: proposedItems
       .filter((item) => item.score < THRESHOLDS.item && item.score >= THRESHOLDS.itemSuggestion)

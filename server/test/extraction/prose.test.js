@@ -212,3 +212,9 @@ describe("notices", () => {
     expect(formatCandidates(candidates)).toEqual(["06-12 学校公開 08:45"]);
   });
 });
+
+test("leaves a modest title unchecked when its heading names something else", () => {
+  const candidates = readTexts("■ベルマーク集め", "児童会が6/9(水)に昇降口で行います。");
+
+  expect(formatCandidates(candidates)).toEqual([expect.stringMatching(/^06-09 .* \?$/)]);
+});
