@@ -53,7 +53,7 @@ function hasAlternative(entry) {
     best.score < THRESHOLDS.certainTitle &&
     listTitleSuggestions(entry).some(
       (other) =>
-        other.score >= THRESHOLDS.alternativeTitle &&
+        other.score >= THRESHOLDS.candidate &&
         !other.features.includes("requestedItems") &&
         !areOverlapping(other.name, best.name)
     )

@@ -13,9 +13,8 @@ export const THRESHOLDS = {
   titleSuggestion: 30,
   /** A title needs this lead over an unrelated proposal to be checked. */
   titleMargin: 10,
-  /** A title under the first is not checked beside an unrelated suggestion that reaches the second. */
+  /** Under this score, a title is not checked beside an unrelated one that could be a candidate. */
   certainTitle: 85,
-  alternativeTitle: 55,
   item: 70,
   itemInTitle: 55,
   itemSuggestion: 35
