@@ -20,13 +20,28 @@ const PARSER_LIMITS = {
   fieldNestingDepth: 0
 };
 
+/**
+ * Copies each chunk as it arrives. Holding a PDF's chunks until the end would double its memory,
+ * whereas the unwritten part of this buffer is never resident.
+ */
+async function bufferPdf(stream) {
+  const buffer = Buffer.allocUnsafeSlow(MAX_REQUEST_BYTES);
+  let byteCount = 0;
+  for await (const chunk of stream) byteCount += chunk.copy(buffer, byteCount);
+  return buffer.subarray(0, byteCount);
+}
+
+/** A page gets a buffer of its own size, because sending it to a worker copies all of that. */
+async function bufferPage(stream) {
+  return Buffer.concat(await stream.toArray());
+}
+
 // multer's own memory storage keeps each file, and its chunks, until the request ends. This one
 // gives each file a `contents` array that receiveUpload empties, so a rendered PDF can be freed.
 const STORAGE = {
   _handleFile(request, file, callback) {
-    file.stream
-      .toArray()
-      .then((chunks) => callback(null, { contents: [Buffer.concat(chunks.splice(0))] }), callback);
+    const bufferFile = file.fieldname === "pdf" ? bufferPdf : bufferPage;
+    bufferFile(file.stream).then((bytes) => callback(null, { contents: [bytes] }), callback);
   },
   _removeFile: (request, file, callback) => callback(null)
 };
