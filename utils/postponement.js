@@ -1,6 +1,13 @@
 import { addDaysToDate } from "./dates";
 import { getMergeChanges, mergeItems, requestCalendarLink } from "./eventChanges";
-import { canBeOuting, hasRelatedTitle, isRainDate, removeRainDateRemarks, scoreMatch, selectOuting } from "./rainDate";
+import {
+  canBeOuting,
+  hasRelatedTitle,
+  isRainDate,
+  removeRainDateRemarks,
+  scoreMatch,
+  selectOuting
+} from "./rainDate";
 
 // `nearbyEvents` is a result of listNearbyEvents. `event` has its edits, but still its saved date.
 

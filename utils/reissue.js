@@ -65,9 +65,7 @@ function mergeReissuedNote(event, day, previous) {
   if (!hasNewValue(day, previous, "note")) {
     // The rain date that was printed for the old date does not hold for a new one.
     const isStale = day.date !== event.date && !day.note;
-    return isStale
-      ? removeRainDateRemarks(event.note, previous.note)
-      : event.note;
+    return isStale ? removeRainDateRemarks(event.note, previous.note) : event.note;
   }
   const ownNote = event.note.replace(previous.note, "").trim();
   const [savedKey, ownKey, previousKey, newKey] = [

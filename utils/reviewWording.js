@@ -42,4 +42,3 @@ export function isDismissalOnly({ title, items }) {
   const rest = normalizeLabel(title).replace(/\d{1,2}[:時](?:\d{1,2}分?)?/, "");
   return items.length === 0 && rest !== normalizeLabel(title) && /^(?:下校|降園)$/.test(rest);
 }
-

@@ -73,8 +73,9 @@ async function writeBackupFile(services, onProgress) {
   try {
     const zip = createZipWriter(file);
     const namesByPath = new Map([
-...(await writePhotos(services, zip, listPageNames(records), onProgress)),
-...(await writePdfs(services, zip, listPdfNames(records)))]);
+      ...(await writePhotos(services, zip, listPageNames(records), onProgress)),
+      ...(await writePdfs(services, zip, listPdfNames(records)))
+    ]);
     const manifest = encodeManifest({
       createdAt: now.toISOString(),
       settings: settings.get(),

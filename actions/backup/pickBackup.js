@@ -41,13 +41,19 @@ function listFileEntries(entries, manifest) {
     return entries.get(name);
   }
   return {
-    photoEntries: listPageNames(manifest).map((name) => ({ page: getEntry(name), thumbnail: entries.get(getThumbnailName(name)) })),
+    photoEntries: listPageNames(manifest).map((name) => ({
+      page: getEntry(name),
+      thumbnail: entries.get(getThumbnailName(name))
+    })),
     pdfEntries: listPdfNames(manifest).map(getEntry)
   };
 }
 
 function assertTotalSize(file, { photoEntries, pdfEntries }) {
-  const totalSize = [...photoEntries.flatMap(({ page, thumbnail }) => [page, thumbnail]), ...pdfEntries]
+  const totalSize = [
+    ...photoEntries.flatMap(({ page, thumbnail }) => [page, thumbnail]),
+    ...pdfEntries
+  ]
     .filter(Boolean)
     .reduce((sum, entry) => sum + Math.max(entry.size, entry.compressedSize), 0);
   const maxTotalSize = file.size * MAX_PHOTO_EXPANSION + MAX_BACKUP_ENTRY_SIZE;

@@ -9,7 +9,9 @@ import TextField from "../common/TextField";
 export default function SearchField({ text, onChange, style, ...inputProps }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.box, { borderColor: colors.divider, backgroundColor: colors.surface }, style]}>
+    <View
+      style={[styles.box, { borderColor: colors.divider, backgroundColor: colors.surface }, style]}
+    >
       <Search size={18} color={colors.secondaryText} />
       <TextField
         isLabelHidden

@@ -6,7 +6,13 @@ import AppText from "../common/AppText";
 export default function SectionHeading({ title }) {
   const { colors } = useTheme();
   return (
-    <AppText role="heading" size="caption" isBold color={colors.secondaryText} style={styles.heading}>
+    <AppText
+      role="heading"
+      size="caption"
+      isBold
+      color={colors.secondaryText}
+      style={styles.heading}
+    >
       {title}
     </AppText>
   );

@@ -27,7 +27,11 @@ export default function SheetCard({ scan, width }) {
       style={[styles.card, { width, backgroundColor: colors.surface, boxShadow: shadows.card }]}
     >
       <View style={[styles.image, { borderBottomColor: colors.divider }]}>
-        <SheetImage scan={scan} size={{ width, height: width / IMAGE_ASPECT_RATIO }} textStyle={scan.isPinned && styles.textBesidePin} />
+        <SheetImage
+          scan={scan}
+          size={{ width, height: width / IMAGE_ASPECT_RATIO }}
+          textStyle={scan.isPinned && styles.textBesidePin}
+        />
       </View>
       {scan.isPinned && (
         <View style={[styles.pin, { backgroundColor: colors.primary }]}>

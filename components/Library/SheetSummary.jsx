@@ -28,7 +28,9 @@ function SheetContent({ scan }) {
         <AppText size="caption" numberOfLines={5}>
           {scan.text}
         </AppText>
-        <View style={styles.textLink}><PillButton icon={FileText} label="全文を見る" onPress={() => openPhoto(scan.id)} /></View>
+        <View style={styles.textLink}>
+          <PillButton icon={FileText} label="全文を見る" onPress={() => openPhoto(scan.id)} />
+        </View>
       </View>
     );
   }

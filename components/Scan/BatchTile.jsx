@@ -28,7 +28,10 @@ export default function BatchTile({ scan, pageIndex, name, sheetNumber, onOpen, 
       {sheetNumber && (
         <View
           aria-hidden
-          style={[styles.badge, { backgroundColor: hasFailed ? colors.warningTint : colors.primary }]}
+          style={[
+            styles.badge,
+            { backgroundColor: hasFailed ? colors.warningTint : colors.primary }
+          ]}
         >
           {hasFailed && <TriangleAlert size={12} color={badgeColor} />}
           <AppText size="small" isBold color={badgeColor} maxFontSizeMultiplier={1}>

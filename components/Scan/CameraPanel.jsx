@@ -95,10 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: 10
   },
-  shutterRing: {     padding: 4,
-    borderWidth: 3,
-    borderRadius: RADIUS.pill
-  },
+  shutterRing: { padding: 4, borderWidth: 3, borderRadius: RADIUS.pill },
   shutter: {
     width: 54,
     height: 54,

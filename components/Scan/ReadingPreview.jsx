@@ -15,7 +15,10 @@ import SheetImage from "./SheetImage";
 const SWEEP_DURATION_MS = 1600;
 const BAND_HEIGHT = 48;
 // Paper is white in both themes.
-const BAND_COLORS = { borderBottomColor: LIGHT_COLORS.primary, backgroundColor: LIGHT_COLORS.scanBand };
+const BAND_COLORS = {
+  borderBottomColor: LIGHT_COLORS.primary,
+  backgroundColor: LIGHT_COLORS.scanBand
+};
 
 /** The sheet under a moving scan line. Reanimated stops the line under reduced motion. */
 export default function ReadingPreview({ scan }) {

@@ -22,7 +22,10 @@ export default function ReadingScreen({ scan, progress, onCancel }) {
 
   return (
     <Screen>
-      <ScreenHeader title={progress ? `読み取り中 ${progress.number} / ${progress.count}` : "読み取り中"} leading={null} />
+      <ScreenHeader
+        title={progress ? `読み取り中 ${progress.number} / ${progress.count}` : "読み取り中"}
+        leading={null}
+      />
       <ScanSteps activeIndex={1} />
       <ScrollView contentContainerStyle={styles.content}>
         <ReadingPreview scan={scan} />

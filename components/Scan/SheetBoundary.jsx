@@ -20,7 +20,13 @@ export default function SheetBoundary({ pageName, isSheetStart, onToggle }) {
       style={styles.boundary}
     >
       <Icon size={18} color={color} />
-      <AppText aria-hidden size="small" isBold={isSheetStart} color={color} maxFontSizeMultiplier={1}>
+      <AppText
+        aria-hidden
+        size="small"
+        isBold={isSheetStart}
+        color={color}
+        maxFontSizeMultiplier={1}
+      >
         {isSheetStart ? "別" : "続き"}
       </AppText>
     </Touchable>

@@ -56,7 +56,7 @@ export default function Viewfinder({ isFull, isBusy, onCapture, onPickImages }) 
             isDisabled={isFull}
             onPress={onPickImages}
           />
-          <Button variant="plain" {...action}           />
+          <Button variant="plain" {...action} />
         </MascotMessage>
       </Card>
     );

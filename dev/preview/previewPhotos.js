@@ -48,7 +48,10 @@ export async function createPreviewPhotos() {
     importPdf: async (sourceUri) => storeFile("pdf", { page: await fetchBlob(sourceUri) }),
     /** A download stands in for the share sheet. */
     async sharePage(path, quarterTurnCount) {
-      const href = await renderRotatedPage(getBlobUri(photosByPath.get(path).page), quarterTurnCount);
+      const href = await renderRotatedPage(
+        getBlobUri(photosByPath.get(path).page),
+        quarterTurnCount
+      );
       Object.assign(document.createElement("a"), { href, download: "page.jpg" }).click();
     },
     getUri: (path) => getBlobUri(photosByPath.get(path)?.page),
