@@ -16,7 +16,7 @@ const SCHEDULE = [
   { weekdayOffset: 2, title: "遠足", items: "水筒・お弁当・レジャーシート" },
   { weekdayOffset: 5, title: "身体測定", items: "体操服" },
   { weekdayOffset: 8, title: "保育参観", items: "スリッパ・名札" },
-  { weekdayOffset: 12, title: "誕生会", items: "" },
+  { weekdayOffset: 12, title: "誕生会", items: "13:30降園" },
   { weekdayOffset: 15, title: "避難訓練", items: "防災ずきん" }
 ];
 
@@ -52,7 +52,7 @@ function drawScheduleTable(context, today, top) {
   const rowHeight = 96;
   const columnEdges = [LEFT, 500, 730, RIGHT];
   const rows = [
-    ["日付", "行事", "持ち物"],
+    ["日付", "行事", "持ち物など"],
     ...SCHEDULE.map((row) => [formatSchoolDay(today, row.weekdayOffset), row.title, row.items])
   ];
 
@@ -92,7 +92,8 @@ function drawSheet(today) {
   drawScheduleTable(context, today, 790);
   drawText(context, "お願い", LEFT, 1490, headingStyle);
   drawText(context, `参加申込書は${formatSchoolDay(today, 4)}までに提出してください。`, LEFT, 1570);
-  drawText(context, "持ち物には、すべて名前を書いてください。", LEFT, 1630);
+  drawText(context, `${formatSchoolDay(today, 10)}の工作で使いますので、`, LEFT, 1630);
+  drawText(context, "空き箱を持たせてください。", LEFT, 1690);
   return canvas.toDataURL("image/jpeg", 0.9);
 }
 
