@@ -6,6 +6,7 @@ const MAX_HANGING_INDENT = 2;
 
 export const getRight = (box) => box.x + box.width;
 export const getCenterX = (box) => box.x + box.width / 2;
+export const getCenterY = (box) => box.y + box.height / 2;
 export const getBottom = (box) => box.y + box.height;
 
 export function uniteBoxes(boxes) {
@@ -31,15 +32,15 @@ export function containsCenterX(outer, inner) {
 }
 
 export function containsCenter(outer, inner) {
-  const centerY = inner.y + inner.height / 2;
+  const centerY = getCenterY(inner);
   return containsCenterX(outer, inner) && centerY >= outer.y && centerY < getBottom(outer);
 }
 
 export const overlapsHorizontally = (first, second) =>
   second.x < getRight(first) && first.x < getRight(second);
 
-/** Tells whether `other` starts within one line height of the left edge of `box`. */
-export const isLeftAligned = (box, other) => Math.abs(other.x - box.x) < box.height;
+export const isBeside = (first, second) =>
+  second.y < getBottom(first) && first.y < getBottom(second);
 
 /** Tells whether the passage `lower` is on the line after the passage or table `upper`. */
 export function isDirectlyBelow(upper, lower) {

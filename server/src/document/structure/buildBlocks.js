@@ -1,17 +1,25 @@
 import { calculateMedian, countMatches, splitSequence } from "../../collections.js";
 import { isDateOnly } from "../../japanese/dates.js";
+import { LEGIBLE_CONFIDENCE } from "../document.js";
 import { applyRule, joinPassages, joinRow } from "../passages.js";
 import { getBottom, getRight, groupByRow, sharesRow } from "./boxes.js";
 import { classifyParagraphs } from "./headings.js";
 import { joinWrappedLines } from "./paragraphs.js";
 import { sortInReadingOrder } from "./readingOrder.js";
-import { joinRowFragments } from "./rows.js";
+import { joinWeekdayColumns } from "./rows.js";
 import { findUnruledTables } from "./unruledTables.js";
 
 // A year planner has about 1,500 cells. Anything larger is graph paper or a pattern.
 const MAX_CELL_COUNT = 2000;
 const MIN_DAY_LIST_LENGTH = 3;
 const EMPTY_PASSAGE = { text: "", confidences: [], boundingBox: null, isLayoutUncertain: false };
+// What a frame or a picture is read as: Latin letters, a lone kana, or a few doubtful characters.
+const DECORATION = /^[A-Za-z0 ?.、]{1,6}$(?<![A-Z]{3})|^(?![ちきと])[ぁ-ヶー]$/;
+const SHORT_NON_WORD = /^[^\d。〃一-龠]{1,3}$/;
+
+const isText = ({ text, confidences }) =>
+  !DECORATION.test(text) &&
+  !(SHORT_NON_WORD.test(text) && Math.min(...confidences) < LEGIBLE_CONFIDENCE);
 
 /** Two headings on one row, with no text between them, head columns that were not separated. */
 function flagAdjacentHeading(block, index, blocks) {
@@ -47,7 +55,7 @@ function mergeDayLists(cells) {
 function buildCell({ lines, ...cell }, bodyLineHeight) {
   const rows = groupByRow(lines).map(joinRow);
   const passage = rows.length > 0 ? applyRule(joinPassages(rows, ""), [/ /g, ""]) : EMPTY_PASSAGE;
-  const blocks = buildTextBlocks(sortInReadingOrder(joinRowFragments(lines)), bodyLineHeight);
+  const blocks = buildTextBlocks(sortInReadingOrder(lines.filter(isText)), bodyLineHeight);
   return { ...passage, ...cell, rows, blocks };
 }
 
@@ -69,6 +77,6 @@ export function buildBlocks(lines, ruledTables) {
   const tables = [...ruledTables, ...unruled.tables]
     .filter(({ cells }) => cells.length <= MAX_CELL_COUNT)
     .map((table) => buildTable(table, bodyLineHeight));
-  const rows = joinRowFragments(unruled.lines);
+  const rows = joinWeekdayColumns(unruled.lines.filter(isText));
   return buildTextBlocks(sortInReadingOrder([...rows, ...tables]), bodyLineHeight);
 }

@@ -1,77 +1,61 @@
-import { calculateMedian, calculateSum } from "../../collections.js";
-import { getBottom, getRight } from "./boxes.js";
+import { calculateSum, findMaximum } from "../../collections.js";
+import { getBottom, getCenterY, getRight, isBeside } from "./boxes.js";
+import { isTabStop, joinRowFragments } from "./rows.js";
 
-// A band is a horizontal strip of blocks, and a gutter is the vertical gap between two columns.
+// A channel is a vertical strip that no block crosses, with blocks on both sides. It is either a
+// gutter between two columns, or a tab stop inside the rows of one column.
 
-// How many lines one column may start above the column beside it.
-const MAX_LEADING_BAND_COUNT = 8;
+// In line heights.
+const MIN_CHANNEL_WIDTH = 0.5;
 
-/** Splits blocks wherever no block covers the axis, in order along that axis. */
-function splitAtGaps(blocks, getStart, getEnd, minGap) {
-  const groups = [];
-  let coveredEnd = -Infinity;
-  for (const block of blocks.toSorted((a, b) => getStart(a.box) - getStart(b.box))) {
-    if (getStart(block.box) - coveredEnd >= minGap) groups.push([]);
-    groups.at(-1).push(block);
-    coveredEnd = Math.max(coveredEnd, getEnd(block.box));
-  }
-  return groups;
-}
-
-// Boxes of tightly set lines touch, so a band ends a little above the bottom of its boxes.
-const splitBands = (blocks, tolerance) =>
-  splitAtGaps(blocks, (box) => box.y, getBottom, -tolerance);
-
-/** Blocks that never share a band are an indented outline, and not columns. */
-function splitColumns(blocks, minGap) {
-  const columns = splitAtGaps(blocks, (box) => box.x, getRight, minGap);
-  if (columns.length === 1) return columns;
-  const countBands = (group) => splitBands(group, 0).length;
-  const columnBandCount = calculateSum(columns, countBands);
-  return columnBandCount > countBands(blocks) ? columns : [blocks];
+/** Returns the index after the widest vertical gap between `blocks[start]` and `blocks[end]`. */
+function findWidestGap(blocks, start, end) {
+  const indexes = Array.from({ length: end - start }, (_, offset) => start + offset + 1);
+  return findMaximum(indexes, (index) => blocks[index].box.y - getBottom(blocks[index - 1].box));
 }
 
 /**
- * Returns the `start` and `end` of the run of bands that a gutter divides best: the one with the
- * most blocks outside its largest column. A gap in a masthead is a gutter too, but a short one.
+ * Returns the channel along the left edge of `blocks[index]`: the `start` and `end` of the blocks
+ * that it divides, and those on its `left` and `right`. `blocks` are sorted from top to bottom.
  */
-function findColumnBands(bands, minGap) {
-  let best = null;
-  for (let start = 0; start < bands.length; start++) {
-    let hadGutter = false;
-    for (let end = start + 1; end <= bands.length; end++) {
-      const blocks = bands.slice(start, end).flat();
-      const sizes = splitColumns(blocks, minGap).map((column) => column.length);
-      const score = blocks.length - Math.max(...sizes);
-      if (score === 0 && (hadGutter || end - start > MAX_LEADING_BAND_COUNT)) break;
-      hadGutter = score > 0;
-      const extendsBest = start === best?.start && score === best.score;
-      if (score > (best?.score ?? 0) || extendsBest) best = { start, end, score };
-    }
-  }
-  return best;
+function findChannel(blocks, index) {
+  const x = blocks[index].box.x - MIN_CHANNEL_WIDTH * (blocks[index].lineHeight ?? 0);
+  const isRight = ({ box }) => box.x >= x;
+  const crosses = ({ box }) => box.x < x && getRight(box) > x;
+  const upperIndex = blocks.findLastIndex((block, other) => other < index && crosses(block));
+  const lowerIndex = blocks.findIndex((block, other) => other > index && crosses(block));
+  const run = blocks.slice(upperIndex + 1, lowerIndex === -1 ? undefined : lowerIndex);
+  const hasNeighbor = (block) =>
+    run.some((other) => isRight(other) !== isRight(block) && isBeside(other.box, block.box));
+  const first = blocks.indexOf(run.find(hasNeighbor));
+  if (first === -1) return null;
+  // A line above or below both columns, such as a heading, goes with the text that it is nearer to.
+  const last = blocks.indexOf(run.findLast(hasNeighbor));
+  const start = upperIndex === -1 ? 0 : findWidestGap(blocks, upperIndex, first);
+  const end = lowerIndex === -1 ? blocks.length : findWidestGap(blocks, last, lowerIndex);
+  const divided = blocks.slice(start, end);
+  return {
+    start,
+    end,
+    left: divided.filter((block) => !isRight(block)),
+    right: divided.filter(isRight)
+  };
 }
 
-function sortRegion(blocks, lineHeight) {
-  if (blocks.length <= 1) return blocks;
-  const minGap = lineHeight / 2;
-  const columns = splitColumns(blocks, minGap);
-  if (columns.length > 1) return columns.flatMap((column) => sortRegion(column, lineHeight));
-  const bands = splitBands(blocks, lineHeight / 4);
-  const run = findColumnBands(bands, minGap);
-  if (!run) return blocks.toSorted((a, b) => a.box.y - b.box.y);
-  // Lines above the first column stay with the text before them, which they may continue.
-  const [firstColumn] = splitColumns(bands.slice(run.start, run.end).flat(), minGap);
-  const start = bands.findIndex(
-    (band, index) => index >= run.start && band.some((block) => !firstColumn.includes(block))
-  );
-  const regions = [bands.slice(0, start), bands.slice(start, run.end), bands.slice(run.end)];
-  return regions.flatMap((region) => sortRegion(region.flat(), lineHeight));
-}
+const sumHeights = (blocks) => calculateSum(blocks, ({ box }) => box.height);
+const measureChannel = ({ left, right }) => Math.min(sumHeights(left), sumHeights(right));
 
-/** Sorts blocks into reading order by recursive XY cuts. */
-export function sortInReadingOrder(blocks) {
-  const lineHeights = blocks.map((block) => block.lineHeight ?? 0);
-  // Where most blocks are tables the median is 0, and a gap must still be positive.
-  return sortRegion(blocks, calculateMedian(lineHeights) || 1);
+/**
+ * Sorts fragments of text and tables into reading order, and joins the fragments of each row. The
+ * longest gutter divides them into four regions, which are sorted in the same way.
+ */
+export function sortInReadingOrder(unsortedBlocks) {
+  const blocks = unsortedBlocks.toSorted((a, b) => getCenterY(a.box) - getCenterY(b.box));
+  const gutter = blocks
+    .flatMap((_, index) => findChannel(blocks, index) ?? [])
+    .sort((a, b) => measureChannel(b) - measureChannel(a))
+    .find((channel) => !isTabStop(channel));
+  if (!gutter) return joinRowFragments(blocks);
+  const { start, end, left, right } = gutter;
+  return [blocks.slice(0, start), left, right, blocks.slice(end)].flatMap(sortInReadingOrder);
 }

@@ -1,81 +1,87 @@
 import { countMatches, splitSequence } from "../../collections.js";
-import { containsDate, isDateOnly } from "../../japanese/dates.js";
-import { isSentence } from "../../japanese/sentences.js";
-import { applyRule, joinRow } from "../passages.js";
-import { getBottom, groupByRow } from "./boxes.js";
-import {
-  MIN_COLUMN_ROW_COUNT,
-  continuesRow,
-  getGapInLineHeights,
-  listColumnHints
-} from "./rowContinuation.js";
+import { containsDate, isDateOnly, startsWithDate } from "../../japanese/dates.js";
+import { isHeadingText } from "../../japanese/headings.js";
+import { isLabelOnly, parseLabel } from "../../japanese/labels.js";
+import { isSentence, trimSymbols } from "../../japanese/sentences.js";
+import { removeTimes } from "../../japanese/times.js";
+import { applyRule, joinRow, joinTexts } from "../passages.js";
+import { getRight, groupByRow, isBeside } from "./boxes.js";
 
 // Distances are in line heights.
-const MAX_TITLE_GAP = 24;
-const MAX_CENTERING_OFFSET = 0.3;
-// What a frame or a picture is read as.
-const DECORATION = /^[A-Za-z0 ?.、]{1,6}$(?<![A-Z]{3})|^(?![ちきと])[ぁ-ヶー]$/;
-const DAY_NUMBER = /^\d{1,2}$/;
-const WEEKDAY = /^[月火水木金土日]$/;
+const MAX_WORD_GAP = 2;
+const MAX_FIELD_GAP = 12;
 
-/** Tells whether `row` could be a title to the right of `date`, on its row or just off it. */
-function isTitleBeside(date, row) {
-  const offset = MAX_CENTERING_OFFSET * date.box.height;
-  const isBeside =
-    row.box.y < getBottom(date.box) + offset && getBottom(row.box) > date.box.y - offset;
-  const gap = getGapInLineHeights(date, row);
-  if (!isBeside || gap <= 0 || gap > MAX_TITLE_GAP) return false;
-  return !containsDate(row.text) && !isSentence(row.text);
+const MIN_COLUMN_ROW_COUNT = 3;
+const MAX_FIELD_LENGTH = 20;
+// "1", "2.", or with the first character of a letter-spaced label, "3 場"
+const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
+// The start of a date that qualifies the one to its left: "〜11日", "(予備日12日)"
+const DATE_CONTINUATION = /^[〜(※【]/;
+const DAY_AND_WEEKDAY = /^(\d{1,2}) ([月火水木金土日])$/;
+
+/** A date, a time, a label, a number or a bullet says nothing without the text to its right. */
+function needsValue(text) {
+  const isMarker = trimSymbols(removeTimes(text)).length <= 1 || ROW_NUMBER.test(text);
+  return isMarker || isDateOnly(text) || isLabelOnly(text);
 }
 
-/** A date centered beside two lines of titles is on neither's row, and takes both. */
-function joinCenteredDates(rows) {
-  const joinedRows = new Set(rows);
-  for (const date of rows.filter(({ text }) => isDateOnly(text))) {
-    const titles = [...joinedRows].filter((row) => isTitleBeside(date, row));
-    const isAlignedPair =
-      titles.length === 2 && Math.abs(titles[0].box.x - titles[1].box.x) <= date.box.height;
-    if (!isAlignedPair) continue;
-    for (const row of [date, ...titles]) joinedRows.delete(row);
-    joinedRows.add(joinRow([date, ...titles]));
-  }
-  return [...joinedRows];
+/** Tells whether `right` reads as the next field of the row whose fragments so far are `row`. */
+function continuesRow(row, right, maxGap) {
+  const left = row.at(-1);
+  const rowText = joinTexts(row, " ");
+  const gap = (right.box.x - getRight(left.box)) / Math.max(left.box.height, right.box.height);
+  if (gap > maxGap || isSentence(left.text)) return false;
+  const rightLabel = parseLabel(right.text);
+  if (rightLabel) return rightLabel.name === "items" && startsWithDate(rowText);
+  if (containsDate(rowText) && containsDate(right.text))
+    return left.text.endsWith("〜") || DATE_CONTINUATION.test(right.text);
+  if (needsValue(left.text)) return true;
+  if (startsWithDate(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
+  const isField =
+    right.text.length <= MAX_FIELD_LENGTH && !isSentence(right.text) && !isHeadingText(right.text);
+  if (!isField || (gap > MAX_WORD_GAP && right.text.startsWith("・"))) return false;
+  return containsDate(rowText) || parseLabel(rowText) !== null;
 }
 
-const isDayAndWeekday = (day, weekday) => DAY_NUMBER.test(day.text) && WEEKDAY.test(weekday.text);
-
-function joinDayAndWeekday([day, weekday]) {
-  return applyRule(joinRow([day, weekday]), [/.+/g, `${day.text}日(${weekday.text})`]);
+/** One row can look continued by chance, so the majority of a channel's rows decides for them all. */
+export function isTabStop({ left, right }) {
+  if ([...left, ...right].some(({ type }) => type === "table")) return false;
+  const [leftRows, rightRows] = [left, right].map(groupByRow);
+  const rowCount = Math.min(leftRows.length, rightRows.length);
+  const maxGap = rowCount < MIN_COLUMN_ROW_COUNT ? MAX_FIELD_GAP : Infinity;
+  const continuedCount = countMatches(leftRows, (row) => {
+    const [next] = rightRows.find(([first]) => isBeside(first.box, row.at(-1).box)) ?? [];
+    return next && continuesRow(row, next, maxGap);
+  });
+  return continuedCount > rowCount / 2;
 }
 
 /** Beside a column of weekdays, "4" and "月" are a Monday and not April. */
-function joinWeekdayColumns(printedRows) {
-  const groupedRows = printedRows.map((row) =>
-    splitSequence(row, (group, fragment) => !isDayAndWeekday(group.at(-1), fragment))
+export function joinWeekdayColumns(fragments) {
+  const isPair = (pair) => DAY_AND_WEEKDAY.test(joinTexts(pair, " "));
+  const groups = groupByRow(fragments).flatMap((row) =>
+    splitSequence(row, (group, fragment) => !isPair([...group, fragment]))
   );
-  const isUnambiguousPair = ([, weekday]) => weekday !== undefined && weekday.text !== "月";
-  const pairedRowCount = countMatches(groupedRows, (groups) => groups.some(isUnambiguousPair));
-  if (pairedRowCount < MIN_COLUMN_ROW_COUNT) return printedRows;
-  return groupedRows.map((groups) =>
-    groups.map((group) => (group.length === 1 ? group[0] : joinDayAndWeekday(group)))
+  const otherDayCount = countMatches(groups, ([, weekday]) => weekday && weekday.text !== "月");
+  if (otherDayCount < MIN_COLUMN_ROW_COUNT) return fragments;
+  return groups.map(([day, weekday]) =>
+    weekday ? applyRule(joinRow([day, weekday]), [/.+/g, `${day.text}日(${weekday.text})`]) : day
   );
 }
 
-function joinContinuedFragments(fragments, columnHints) {
-  const rows = [];
-  for (const fragment of fragments) {
-    const isContinuation = rows.length > 0 && continuesRow(rows.at(-1), fragment, columnHints);
-    rows.push(isContinuation ? joinRow([rows.pop(), fragment]) : fragment);
+/** Joins the fragments of each row of one column. Tables pass through. */
+export function joinRowFragments(blocks) {
+  const rows = groupByRow(blocks).flatMap((row) =>
+    row.some(({ type }) => type === "table") ? row : joinRow(row)
+  );
+  // A date that is centered beside two titles is on neither's row, and takes both.
+  const joinedRows = [];
+  for (let index = 0; index < rows.length; index++) {
+    const [upper, date, lower] = rows.slice(index, index + 3);
+    const isTitle = (row) => row?.text && isBeside(row.box, date.box) && !containsDate(row.text);
+    const isCentered = date?.text && isDateOnly(date.text) && isTitle(upper) && isTitle(lower);
+    joinedRows.push(isCentered ? joinRow([date, upper, lower]) : upper);
+    if (isCentered) index += 2;
   }
-  return rows;
-}
-
-/** Joins the fragments of a row that tab stops separate, but not the rows of adjacent columns. */
-export function joinRowFragments(passages) {
-  const printedRows = joinWeekdayColumns(
-    groupByRow(passages.filter(({ text }) => !DECORATION.test(text)))
-  );
-  const columnHints = listColumnHints(printedRows);
-  const rows = printedRows.flatMap((fragments) => joinContinuedFragments(fragments, columnHints));
-  return joinCenteredDates(rows);
+  return joinedRows;
 }
