@@ -50,6 +50,14 @@ describe("calendar grids", () => {
     ]);
   });
 
+  test("reads the time after a lesson count as the dismissal", () => {
+    const rows = ["月|火|水|木|金", "7|8|9\n歯科検診\n5時間 14:20|10|11"];
+
+    expect(readTable("6月の予定", rows, Array(5).fill(9))).toMatchObject([
+      { title: "歯科検診", startTime: null, dismissalTime: "14:20" }
+    ]);
+  });
+
   test("joins a title that wraps", () => {
     expect(readGrid("7|8|9\n写真\n申し込み\n締め切り|10|11")).toEqual([
       "06-09 写真申し込み締め切り"

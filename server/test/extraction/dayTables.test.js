@@ -145,6 +145,25 @@ describe("day tables", () => {
     ]);
   });
 
+  test("does not take a column of times without a header for the titles", () => {
+    const rows = ["6/8(火)|10:00〜|絵本の会", "6/19(土)|13:30〜|工作教室"];
+
+    expect(readTableRows("今後の予定", rows, [7, 7, 9])).toEqual([
+      "06-08 絵本の会 10:00",
+      "06-19 工作教室 13:30"
+    ]);
+  });
+
+  test("reads a date whose month is misread by its weekday and its neighbors", () => {
+    const rows = ["b/8(火)|朝会", "b79(水)|遠足", "6/10(木)|誕生会"];
+
+    expect(readTableRows("予定", rows, [7, 9])).toEqual([
+      "06-08 朝会",
+      "06-09 遠足",
+      "06-10 誕生会"
+    ]);
+  });
+
   test("finds no days in a numbered timetable", () => {
     expect(
       readTableRows("6月の時間割", ["1|国語|算数", "2|体育|音楽", "3|図工|生活"], [2, 4, 4])

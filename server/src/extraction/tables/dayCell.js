@@ -1,13 +1,19 @@
 import { WEEKDAY_NAMES } from "../../candidates/printedSheet.js";
-import { countMatches } from "../../collections.js";
-import { getMinConfidence, slicePassage } from "../../document/passages.js";
+import {
+  applyRule,
+  getMinConfidence,
+  joinPassages,
+  slicePassage
+} from "../../document/passages.js";
 import { findDates } from "../../japanese/dates.js";
-import { parseWeekday } from "../../japanese/weekdays.js";
+import { isWeekday, parseWeekday } from "../../japanese/weekdays.js";
 import { EVENT_WORDS } from "../../japanese/words.js";
 
 // "9", "(9)", "9水"
 const DAY_NUMBER =
   /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土])?[^\p{L}\d]?$/u;
+// "g/9(水)": the weekday shows that this is a date, although its month was misread.
+const DAMAGED_DATE = /^.{0,3}?(?<day>3[01]|[12]\d|[1-9])日?\((?<weekday>[月火水木金土日])\)$/;
 // "6月", "令和9年6月"
 const MONTH_CELL = /^(?:(?:令和|R|20)\d{1,2}年)?[^\p{L}\d]?(1[0-2]|[1-9])(?:月|がつ)[^\p{L}\d]?$/u;
 // "9 遠足", "9遠足", but not a grade, a time or a lesson count.
@@ -17,6 +23,8 @@ const BARE_RANGE = /^\d{1,2}〜(?:[7-9]|\d\d)$/;
 const LETTER = /\p{L}/u;
 // What may precede the date.
 const DATE_PREFIX = /^(?:.?|(?<rainDate>.?予備日.?))$/;
+// In a calendar, the time after the day's lesson count is its dismissal: "5時間 14:45"
+const LESSON_COUNT_RULE = [/^\d時間 ?(1\d:\d\d)$/g, "$1下校"];
 const MAX_DAY_NUMBER_LENGTH = 2;
 
 /** The reading of a cell in which no day was recognized; see alignDays. */
@@ -44,14 +52,6 @@ export function parseMonthCell(cell) {
   return Number(cell.text.match(MONTH_CELL)?.[1]) || null;
 }
 
-/** In a row of month headers, "4月" would otherwise read as the 4th, a Monday. */
-export const isMonthRow = (cells) => countMatches(cells, parseMonthCell) > 1;
-
-/** Counts the day numbers that are one more than the number before them. An unread day is null. */
-export function countConsecutiveDays(days) {
-  return countMatches(days, (day, index) => days[index - 1] && day === days[index - 1] + 1);
-}
-
 /** Reads the weekday of a passage or cell. */
 export function readWeekday(passage, weekday = parseWeekday(passage.text)) {
   if (weekday === null) return {};
@@ -70,13 +70,16 @@ function createReading({ day, month = null, weekday }, passage) {
  */
 export function readDay(passage) {
   const { text } = passage;
-  const number = text.replaceAll(" ", "").match(DAY_NUMBER)?.groups;
+  const [expression] = findDates(text.replace(BARE_RANGE, "$&日"));
+  const prefix = expression && text.slice(0, expression.start).match(DATE_PREFIX);
+  const number = (
+    text.replaceAll(" ", "").match(DAY_NUMBER) ??
+    (!expression && text.match(DAMAGED_DATE))
+  )?.groups;
   if (number) {
     const date = { day: Number(number.day), weekday: parseWeekday(number.weekday ?? "") };
     return { ...createReading(date, passage), expression: null, remainder: "" };
   }
-  const [expression] = findDates(text.replace(BARE_RANGE, "$&日"));
-  const prefix = expression && text.slice(0, expression.start).match(DATE_PREFIX);
   if (!prefix || expression.days[0].date.isRelative) return null;
   const remainder = prefix.groups.rainDate ? "(予備日)" : text.slice(expression.end);
   return { ...createReading(expression.days[0].date, passage), expression, remainder };
@@ -85,7 +88,10 @@ export function readDay(passage) {
 /** Separates a calendar cell's day `reading` from its `titleRows`. */
 export function readGridCell(rows) {
   if (rows.length === 0) return { reading: UNREAD_DAY, titleRows: [] };
-  const [firstRow, ...otherRows] = rows;
+  // The weekday may be on a row of its own.
+  const dayRowCount = rows[1] && isWeekday(rows[1].text) ? 2 : 1;
+  const firstRow = joinPassages(rows.slice(0, dayRowCount), "");
+  const otherRows = rows.slice(dayRowCount).map((row) => applyRule(row, LESSON_COUNT_RULE));
   const [, number, title = ""] = firstRow.text.match(NUMBER_AND_TITLE) ?? [];
   const reading = readDay(firstRow) ?? (number && readDay({ ...firstRow, text: number }));
   if (!reading) {

@@ -1,9 +1,10 @@
+import { calculateMedian } from "../../collections.js";
 import { sharesRow } from "../../document/structure/boxes.js";
 import { isWeekday } from "../../japanese/weekdays.js";
-import { assignColumnRoles } from "./columnRoles.js";
 import { UNREAD_DAY, groupCells, readDay, readWeekday } from "./dayCell.js";
 import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
 import { findPanels, getContentCells, getHeaderCells, listMonthMarkers } from "./panels.js";
+import { assignColumnRoles } from "./roles.js";
 
 // A cell this short is a mark or a class name, and not worth reading as prose.
 const MAX_MARK_LENGTH = 6;
@@ -46,6 +47,7 @@ function splitFieldRows(fields) {
 function readPanel(panel) {
   const monthMarkers = listMonthMarkers(panel);
   const headerCells = getHeaderCells(panel);
+  const lineHeight = calculateMedian(panel.dayCells.flatMap((cell) => cell.lineHeight ?? []));
   const days = panel.dayCells.map((dayCell) => {
     const contentCells = getContentCells(dayCell, panel);
     // In a planner the weekday is not beside the day, but is the first cell of its month.
@@ -55,8 +57,8 @@ function readPanel(panel) {
     const fields = assignColumnRoles(
       contentCells.filter((cell) => cell !== weekdayCell),
       dayCell,
-      panel,
-      headerCells
+      headerCells,
+      lineHeight
     );
     // A long cell without a role is left to be read as prose.
     const usedFields = fields.filter(
@@ -86,7 +88,7 @@ export function readDayTable(cells) {
     .flatMap(getHeaderCells)
     .filter(({ text }) => text.length <= MAX_MARK_LENGTH);
   return {
-    runs: [days],
+    days,
     usedCells: [...dayColumns.flat(), ...headerCells, ...days.flatMap((day) => day.usedCells)]
   };
 }

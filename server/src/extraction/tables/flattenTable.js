@@ -3,16 +3,10 @@ import { containsDate } from "../../japanese/dates.js";
 import { parseMonthHeading } from "../../japanese/headings.js";
 import { isLabelOnly } from "../../japanese/labels.js";
 import { alignDays } from "../dates/alignDays.js";
-import { readCalendarGrid } from "./calendarGrid.js";
 import { createDayBlocks } from "./createDayBlocks.js";
 import { groupCells, parseMonthCell } from "./dayCell.js";
 import { readDayTable } from "./dayTable.js";
-import { readWeeklyPlan } from "./weeklyPlan.js";
-
-// Each returns `{ runs, usedCells }`, or null when the table is not of its layout. A run is a list
-// of days in calendar order, and a day is `{ reading, dayPassage, fieldRows }`: its reading for
-// alignDays, its printed number, and for each of its rows a list of `{ cell, role, header }`.
-const LAYOUT_READERS = [readWeeklyPlan, readCalendarGrid, readDayTable];
+import { readWeekTable } from "./weekTable.js";
 
 /** In an annual plan, the month is in the cell to the left of its dated lines, or above them. */
 function findMonthCell(cell, monthCells) {
@@ -47,12 +41,14 @@ function isFieldTable(cells) {
   return otherColumns.length === 1 && firstColumn.every(({ text }) => isLabelOnly(text));
 }
 
+/**
+ * Returns the `days` of a table in calendar order, and the `usedCells`. A day is `{ reading,
+ * dayPassage, fieldRows }`: its reading for alignDays, its printed number, and for each of its rows
+ * a list of `{ cell, role, header }`.
+ */
 function readLayout(cells, page) {
-  for (const readTable of isFieldTable(cells) ? [] : LAYOUT_READERS) {
-    const layout = readTable(cells, page);
-    if (layout) return layout;
-  }
-  return { runs: [], usedCells: [] };
+  const layout = !isFieldTable(cells) && (readWeekTable(cells, page) ?? readDayTable(cells));
+  return layout || { days: [], usedCells: [] };
 }
 
 /** Rewrites a table as the blocks of a list: a dated row for each event, followed by its fields. */
@@ -61,18 +57,16 @@ export function flattenTable({ cells }, section, page) {
     .filter((cell) => cell.rowIndex === 0)
     .flatMap((cell) => parseMonthHeading(cell.text) ?? []);
   const headingMonth = titleMonths.length === 1 ? titleMonths[0] : section.month;
-  const { runs, usedCells } = readLayout(cells, page);
-  const days = runs.flatMap((run) => {
-    const readings = run.map(({ reading }) => ({
-      ...reading,
-      headingMonth: reading.headingMonth ?? headingMonth
-    }));
-    return alignDays(readings, page).map((alignedDay, index) => ({ ...run[index], ...alignedDay }));
-  });
+  const { days, usedCells } = readLayout(cells, page);
+  const readings = days.map(({ reading }) => ({
+    ...reading,
+    headingMonth: reading.headingMonth ?? headingMonth
+  }));
+  const alignedDays = alignDays(readings, page).map((day, index) => ({ ...days[index], ...day }));
   const usedCellSet = new Set(usedCells);
   const headingText = `${section.heading?.text ?? ""} ${page.title?.text ?? ""}`;
   return [
-    ...createDayBlocks(days, headingText),
+    ...createDayBlocks(alignedDays, headingText),
     ...listTextBlocks(cells.filter((cell) => !usedCellSet.has(cell)))
   ];
 }

@@ -1,0 +1,91 @@
+import { setDay } from "date-fns";
+import { countMatches, splitSequence } from "../../collections.js";
+import { joinTexts } from "../../document/passages.js";
+import { containsCenterX, getCenterX, getRight } from "../../document/structure/boxes.js";
+import { isSentence } from "../../japanese/sentences.js";
+import { DAYS_PER_WEEK } from "../../japanese/weekdays.js";
+import { groupCells, readGridCell } from "./dayCell.js";
+import { getRowRole } from "./roles.js";
+import { findWeekColumns, isDateRow, readWeekdayRow } from "./weekColumns.js";
+
+const MIN_CELLS_PER_ROW = 3;
+const MIN_LAST_DAY_OF_MONTH = 28;
+// In column widths.
+const MAX_DAY_CELL_WIDTH = 2.5;
+const BORDER_TOLERANCE = 0.1;
+
+/** Returns the printed rows inside a column. A line that crosses its border is a callout. */
+function getColumnRows(cells, column) {
+  const tolerance = BORDER_TOLERANCE * column.box.width;
+  const isInside = ({ box }) =>
+    containsCenterX(column.box, box) &&
+    box.x > column.box.x - tolerance &&
+    getRight(box) < getRight(column.box) + tolerance;
+  return cells.flatMap((cell) => cell.rows).filter(isInside);
+}
+
+/** A month calendar's first and last week can hold a single day. */
+function startsCalendarWeek(row, columns, isLastRow) {
+  const days = columns.map((column) => readGridCell(getColumnRows(row, column)).reading.day);
+  return countMatches(days, Boolean) > (isLastRow ? 0 : 1) || days[0] >= MIN_LAST_DAY_OF_MONTH;
+}
+
+/** Returns the `{ cell, role }` fields of rows that start with labels, such as 行事 and 持ち物. */
+function listLabeledFields(rows, columns) {
+  const fields = rows.flatMap((row, index) => {
+    const cells = row.filter(({ box }) => getCenterX(box) > columns[0].box.x);
+    const role = getRowRole(joinTexts(row.slice(0, row.length - cells.length), ""), cells, index);
+    return cells.map((cell) => ({ cell, role }));
+  });
+  // Where events have a row of their own, the lessons hold none.
+  const hasTitles = fields.some(({ role }) => role === "title");
+  return fields.filter(({ role }) => !hasTitles || role !== "lessons");
+}
+
+/** Returns the day in each column. `dayCells` start with the days, and `fields` are below them. */
+function readWeek(dayCells, fields, columns) {
+  return columns.map((column, index) => {
+    const passages = getColumnRows(dayCells, column);
+    const { reading, titleRows } = readGridCell(passages);
+    const ownFields = fields.filter(({ cell }) => containsCenterX(cell.box, column.box));
+    return {
+      dayPassage: passages[0] ?? column,
+      fieldRows: [[{ cell: { ...column, rows: titleRows }, role: "title" }, ...ownFields]],
+      reading: {
+        ...reading,
+        weekday: reading.weekday ?? column.weekday ?? null,
+        // A Monday-to-Friday table skips the weekend between its weeks.
+        step: index === 0 ? 1 + DAYS_PER_WEEK - columns.length : 1
+      }
+    };
+  });
+}
+
+/** A timetable may head its columns with weekdays only, and print the week's dates in its title. */
+function addDateInWeek({ reading, ...day }, weekDay) {
+  const date = setDay(weekDay, reading.weekday, { weekStartsOn: 1 });
+  return { ...day, reading: { ...reading, month: date.getMonth() + 1, day: date.getDate() } };
+}
+
+/** Reads a table with one column a day: a month calendar, or a weekly plan with labeled rows. */
+export function readWeekTable(cells, { weekDay }) {
+  const allRows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_CELLS_PER_ROW);
+  const { columns, hasLabels } = findWeekColumns(allRows) ?? {};
+  if (!columns) return null;
+  const isNote = ({ box, text }) =>
+    box.width > MAX_DAY_CELL_WIDTH * columns[0].box.width && isSentence(text);
+  const usedCells = allRows.flat().filter((cell) => !isNote(cell));
+  const rows = groupCells(usedCells, "rowIndex").filter((row) => !readWeekdayRow(row));
+  if (!rows.some(isDateRow)) {
+    const week = readWeek([], listLabeledFields(rows, columns), columns);
+    return weekDay && { days: week.map((day) => addDateInWeek(day, weekDay)), usedCells };
+  }
+  const startsWeek = (row) =>
+    hasLabels ? isDateRow(row) : startsCalendarWeek(row, columns, row === rows.at(-1));
+  const days = splitSequence(rows, (_week, row) => startsWeek(row)).flatMap((week) =>
+    hasLabels
+      ? readWeek(week[0], listLabeledFields(week.slice(1), columns), columns)
+      : readWeek(week.flat(), [], columns)
+  );
+  return { days, usedCells };
+}
