@@ -24,8 +24,8 @@ const WEEKDAY = combinePatterns([
 // Excludes 3日間, 2日目 and 4日分.
 const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
 // "6月", "6がつ", "6/". A dot separates the month only after a year, as in 2027.6.9.
-const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?<separator>月|がつ|/|(?<=(?:[R和]|20\d)\d{1,2}\.\d{1,2})\.)`;
-const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-])`;
+const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?:月|がつ|/|(?<=(?:[R和]|20\d)\d{1,2}\.\d{1,2})\.)`;
+const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-]|第\d[・、])`;
 const DAY_AND_UNIT = String.raw`(?<day>${DAY})(?!\d)(?<dayUnit>(?:日|にち)${NOT_A_DURATION})?`;
 // "6月9日(水)", "6/9", "9日", or a bare "9", which groupTokens keeps only in a list or a range.
 const DATE = new RegExp(
@@ -34,8 +34,6 @@ const DATE = new RegExp(
 );
 // What follows a number that is no day: "円", "校時", "cm".
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
-// The first weekday of "月〜金"
-const LEADING_WEEKDAY = /^.[〜・](?=[月火水木金土日]$)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
 // "9日から16日に変更" is no range.
 const CHANGE = /^[にへ](?:変更|繰り?[上下]|延期)/;
@@ -66,15 +64,13 @@ export const parseDateNumber = (digits) =>
  * Converts a match of DATE to `{ date, start, end, isBareNumber }`, or to null when it is no date.
  */
 function createToken(match, text) {
-  const { year, eraYear, bareEraYear, month, separator, day, dayUnit } = match.groups;
+  const { year, eraYear, bareEraYear, month, day, dayUnit } = match.groups;
   const weekdayText = match.groups.weekday ?? match.groups.longWeekday ?? match.groups.colonWeekday;
-  // After a range, (月〜金) ends with the weekday of its last day.
-  const weekday = parseWeekday(weekdayText?.replace(LEADING_WEEKDAY, "") ?? "");
+  const weekday = parseWeekday(weekdayText ?? "");
   const end = match.index + match[0].length;
   const hasUnit = dayUnit !== undefined || weekday !== null;
   const isQuantity = !hasUnit && weekdayText === undefined && QUANTITY_UNIT.test(text.slice(end));
-  const isFraction = separator === "/" && !hasUnit && /\d/.test(text[match.index - 1] ?? "");
-  if (isQuantity || isFraction) return null;
+  if (isQuantity) return null;
   return {
     date: createPrintedDate({
       year: parseDateNumber(year),
@@ -96,10 +92,12 @@ function groupTokens(tokens, text) {
     const previous = groups.at(-1)?.at(-1);
     const connector = previous ? text.slice(previous.end, token.start) : "";
     const isRangeEnd = RANGE_CONNECTOR.test(connector) && !CHANGE.test(text.slice(token.end));
-    // In "9日(水)、5・6年", the 5 is a grade: the bare numbers of a list ascend.
+    // The bare numbers of a list ascend in one month: the 5 of "9日、5・6年" is a grade, and the 1 of
+    // "1.6月9日" numbers its line.
     const isListed =
       LIST_CONNECTOR.test(connector) &&
-      !(token.isBareNumber && token.date.day <= previous.date.day);
+      !(token.isBareNumber && token.date.day <= previous.date.day) &&
+      !(groups.at(-1)[0].isBareNumber && token.date.month);
     if (isRangeEnd || isListed) groups.at(-1).push({ ...token, isRangeEnd });
     else groups.push([token]);
   }

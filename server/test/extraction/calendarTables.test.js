@@ -64,6 +64,10 @@ describe("calendar grids", () => {
     ]);
   });
 
+  test("joins a katakana title that wraps before the border", () => {
+    expect(readGrid("7|8|9\nキッズ\nダンス|10|11")).toEqual(["06-09 キッズダンス"]);
+  });
+
   test("joins an item that wraps", () => {
     expect(readGrid("7|8|9\n遠足\n持ち物:お弁\n当・水筒|10|11")).toEqual([
       "06-09 遠足 [お弁当,水筒]"
@@ -194,5 +198,15 @@ test("gives a daily dismissal time to each event of its day, and makes no row of
     { title: "朝会", dismissalTime: "14:40" },
     { title: "歯科検診", dismissalTime: "13:50" },
     { title: "避難訓練", dismissalTime: "13:50" }
+  ]);
+});
+
+test("gives the sheet's title to days that are listed under their months", () => {
+  const rows = ["6月|7月", "12(土)\n26(土)|10(土)"];
+
+  expect(readTable("書道教室のご案内", rows, [6, 6])).toMatchObject([
+    { date: "2027-06-12", title: "書道教室" },
+    { date: "2027-06-26", title: "書道教室" },
+    { date: "2027-07-10", title: "書道教室" }
   ]);
 });

@@ -2,7 +2,7 @@ import { calculateMedian, countMatches, splitSequence } from "../../collections.
 import { isDateOnly } from "../../japanese/dates.js";
 import { LEGIBLE_CONFIDENCE } from "../document.js";
 import { applyRule, joinPassages, joinRow } from "../passages.js";
-import { getBottom, getRight, groupByRow, sharesRow } from "./boxes.js";
+import { groupByRow, sharesRow } from "./boxes.js";
 import { classifyParagraphs } from "./headings.js";
 import { joinWrappedLines } from "./paragraphs.js";
 import { sortInReadingOrder } from "./readingOrder.js";
@@ -13,42 +13,27 @@ import { findUnruledTables } from "./unruledTables.js";
 const MAX_CELL_COUNT = 2000;
 const MIN_DAY_LIST_LENGTH = 3;
 const EMPTY_PASSAGE = { text: "", confidences: [], boundingBox: null, isLayoutUncertain: false };
-// What a frame or a picture is read as: Latin letters, a lone kana, or a few doubtful characters.
-const DECORATION = /^[A-Za-z0 ?.、]{1,6}$(?<![A-Z]{3})|^(?![ちきと])[ぁ-ヶー]$/;
-const SHORT_NON_WORD = /^[^\d。〃一-龠]{1,3}$/;
+// What a frame or a picture is read as.
+const SHORT_NON_WORD = /^(?:[^\d。〃一-龠]{1,3}|[A-Za-z ?.、]{1,6})$/;
 
 const isText = ({ text, confidences }) =>
-  !DECORATION.test(text) &&
-  !(SHORT_NON_WORD.test(text) && Math.min(...confidences) < LEGIBLE_CONFIDENCE);
-
-/** Two headings on one row, with no text between them, head columns that were not separated. */
-function flagAdjacentHeading(block, index, blocks) {
-  const previous = blocks[index - 1];
-  const isAdjacent =
-    block.type === "heading" &&
-    previous?.type === "heading" &&
-    block.box.x > getRight(previous.box) &&
-    block.box.y < getBottom(previous.box);
-  return isAdjacent ? { ...block, isLayoutUncertain: true } : block;
-}
+  !SHORT_NON_WORD.test(text) || Math.min(...confidences) >= LEGIBLE_CONFIDENCE;
 
 /** Turns whole lines, and any tables among them, into blocks. They are already in reading order. */
 export function buildTextBlocks(lines, bodyLineHeight = 1) {
-  return classifyParagraphs(joinWrappedLines(lines, bodyLineHeight), bodyLineHeight).map(
-    flagAdjacentHeading
-  );
+  return classifyParagraphs(joinWrappedLines(lines, bodyLineHeight), bodyLineHeight);
 }
 
-function isDayList({ lines }) {
-  const dayCount = countMatches(lines, ({ text }) => isDateOnly(text) || /^\d\d?$/.test(text));
-  return dayCount >= MIN_DAY_LIST_LENGTH && dayCount > groupByRow(lines).length / 2;
-}
+const isDayList = ({ lines }) =>
+  countMatches(lines, ({ text }) => isDateOnly(text) || /^\d\d?$/.test(text)) >=
+  MIN_DAY_LIST_LENGTH;
 
 /** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */
 function mergeDayLists(cells) {
-  const isBesideDayList = ([firstCell], cell) =>
-    sharesRow(firstCell, cell) && isDayList(firstCell) && !isDayList(cell);
-  const groups = splitSequence(cells, (group, cell) => !isBesideDayList(group, cell));
+  const groups = splitSequence(
+    cells,
+    ([first], cell) => !sharesRow(first, cell) || !isDayList(first)
+  );
   return groups.map((group) => ({ ...group[0], lines: group.flatMap((cell) => cell.lines) }));
 }
 

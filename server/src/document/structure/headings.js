@@ -1,5 +1,5 @@
 import { calculateMedian } from "../../collections.js";
-import { containsDate, removeDates, startsWithDate } from "../../japanese/dates.js";
+import { removeDates, startsWithDate } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import {
   CUT_LINE,
@@ -19,23 +19,20 @@ import { isDirectlyBelow } from "./boxes.js";
 export const DISPLAY_TEXT_SIZE = 1.25;
 /** From this multiple, it is a poster's title. */
 export const POSTER_TEXT_SIZE = 2;
-const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])./u;
-const LONE_LABEL = /^【.{2,4}】$/;
-// "●材料を集めています", above its article
-const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
+const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])/u;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
-const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}$/u;
+const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}\p{So}?$/u;
 // Pieces of pictures are read as symbols and stray letters.
 const WORD = /[ァ-ヶ一-龠][ぁ-ヶー一-龠]|[ぁ-ん][ァ-ヶ一-龠]|[ぁ-ん]{4}|よてい|[A-Z]{3}/;
 // The start of "【遠足】6月9日に行きます" and "☆遠足について 6月9日に行きます"
 const RUN_IN_HEADING =
-  /^(?:【[^】]{2,20}】|\W?\d{1,2}月の.{0,4}(?:予定|行事)\W?(?= )|[^、。 \d]{2,20}について(?=[ :・\d])|[◆■●○◎★☆][^、。 \d:]{2,14}[ :](?=.*。))[ :・]*(?=.{6})/;
+  /^(?:【[^】]{2,20}】|\W?\d{1,2}月の.{0,4}(?:予定|行事)\W?(?= )|\D{2,8}予定\)? ?:(?=\d)|[^、。 \d]{2,20}について(?=[ :・\d])|[◆■●○◎★☆][^、。 \d:]{2,14}[ :](?=.*。))[ :・]*(?=.{6})/;
 
 /** Splits a paragraph that starts with its heading into the heading and the rest. */
 function splitRunInHeading(passage, isField) {
   const [heading] = passage.text?.match(RUN_IN_HEADING) ?? [];
   const isRunIn =
-    heading && !isField(passage.text) && !containsDate(heading) && !canBeHeading(passage.text);
+    heading && !parseLabel(passage.text) && !isField(passage.text) && !canBeHeading(passage.text);
   if (!isRunIn) return [passage];
   return [slicePassage(passage, 0, heading.length), slicePassage(passage, heading.length)].map(
     trimPassage
@@ -54,31 +51,25 @@ function isUntitledDate(text) {
   );
 }
 
-/** Bold type is invisible to the recognizer, so a plain heading is known by what follows it. */
-function isHeading({ text, confidences, textSize, hasGapAbove, box }, previousText, next) {
-  const nextText = next?.text ?? "";
+/** Bold type is invisible to the recognizer, so a plain heading is known by the `nextTexts`. */
+function isHeading({ text, confidences, textSize, hasGapAbove }, previousText, nextTexts) {
+  const [nextText = "", secondText = ""] = nextTexts;
   const label = parseLabel(text);
   if (label) return label.name === "subject";
-  if (parseMonthHeading(text)) return true;
-  if (CUT_LINE.test(text)) return true;
+  if (parseMonthHeading(text) || CUT_LINE.test(text)) return true;
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
-  if (/:/.test(text.replace(NAME_LABEL, ""))) return false;
-  if (isHeadingText(text)) return true;
-  if (MARKED_STATEMENT.test(text) && isSentence(nextText)) return true;
-  if (!canBeHeading(text)) return false;
-  if (textSize >= DISPLAY_TEXT_SIZE) return true;
+  if (!canBeHeading(text) || text.replace(NAME_LABEL, "").includes(":")) return false;
+  if (isHeadingText(text) || textSize >= DISPLAY_TEXT_SIZE) return true;
   // A line under a date is the title of that date.
   if (!hasGapAbove && startsWithDate(previousText) && isUntitledDate(previousText)) return false;
-  const isOutlined =
-    NUMBER.test(text) &&
-    PLAIN_NAME.test(text) &&
-    (next?.box.x > box.x || startsWithDate(nextText)) &&
-    !NUMBER.test(nextText);
-  if (isOutlined || isUntitledDate(nextText)) return true;
-  const startsText = isSentence(nextText) || parseLabel(nextText) !== null;
-  const isBetweenSentences =
-    previousText.endsWith("。") && isSentence(nextText) && PLAIN_NAME.test(text);
-  return isBetweenSentences || (startsText && isEventName(text));
+  const isTagline = !hasGapAbove && text.endsWith("!") && PLAIN_NAME.test(previousText);
+  if (isUntitledDate(nextText)) return !isTagline;
+  if (isEventName(text) && (isSentence(nextText) || parseLabel(nextText))) return true;
+  if (!PLAIN_NAME.test(text)) return false;
+  if (NUMBER.test(text) && !NUMBER.test(nextText)) return true;
+  // A name, one line that describes it, and then its date.
+  if (hasGapAbove && parseLabel(secondText)?.name === "date") return true;
+  return previousText.endsWith("。") && isSentence(nextText);
 }
 
 /** Gives each paragraph the fields of a TextBlock. Tables pass through. */
@@ -87,27 +78,21 @@ export function classifyParagraphs(paragraphs, bodyLineHeight) {
   const labelMarks = paragraphs
     .filter(({ text = "" }) => parseLabel(text))
     .map(({ text }) => text[0]);
-  const isField = (text) =>
-    parseLabel(text) !== null || (labelMarks.includes(text[0]) && SHORT_LABEL.test(text));
+  const isField = (text) => labelMarks.includes(text[0]) && SHORT_LABEL.test(text);
   return paragraphs
     .flatMap((passage) => splitRunInHeading(passage, isField))
     .map((passage, index, passages) => {
       if (passage.type === "table") return passage;
-      const [previous, next] = [passages[index - 1], passages[index + 1]];
+      const previous = passages[index - 1];
+      const nextTexts = passages.slice(index + 1, index + 3).map(({ text }) => text);
       const block = {
         ...passage,
         textSize: passage.lineHeight / bodyLineHeight,
         hasGapAbove:
           !previous || (previous.box !== passage.box && !isDirectlyBelow(previous, passage))
       };
-      const isMisreadLabel =
-        LONE_LABEL.test(block.text) &&
-        !block.hasGapAbove &&
-        previous.text?.startsWith("【") &&
-        Math.min(...block.confidences) < LEGIBLE_CONFIDENCE;
-      const isUnknownField = (isField(block.text) && !parseLabel(block.text)) || isMisreadLabel;
-      const type =
-        !isUnknownField && isHeading(block, previous?.text ?? "", next) ? "heading" : "paragraph";
-      return { ...block, type };
+      const isValue = isField(block.text) && (!block.hasGapAbove || !block.text.endsWith("】"));
+      const isTitle = !isValue && isHeading(block, previous?.text ?? "", nextTexts);
+      return { ...block, type: isTitle ? "heading" : "paragraph" };
     });
 }

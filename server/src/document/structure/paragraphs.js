@@ -1,7 +1,7 @@
 import { splitSequence } from "../../collections.js";
 import { findDates, startsWithDate } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
-import { canBeHeading, isHeadingText } from "../../japanese/headings.js";
+import { canBeHeading, getHeadingTopic, isHeadingText } from "../../japanese/headings.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { maskWords } from "../../japanese/nounPhrases.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
@@ -13,20 +13,20 @@ import { POSTER_TEXT_SIZE } from "./headings.js";
 const MAX_RAGGED_EDGE = 2.5;
 const MIN_FULL_LINE_WIDTH = 11;
 
-const MAX_TITLE_ENDING_LENGTH = 4;
+const MAX_LINE_HEIGHT_RATIO = 1.5;
+const MAX_TITLE_ENDING_LENGTH = 6;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}\. )/;
-const UNOPENED_BRACKET = /^[^(]*\)/;
-const SENTENCE_END = /[。!?]\)?$/;
 // Messages often have no full stop.
-const FINAL_VERB = /(?:[まで]す|ません|した|さい)[ねよ]?$/;
-const VERB_CONTINUATION = /^(?:[。、)]|ので|が|か|と|よう|ため)/;
+const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
+const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん])/;
 const CLAUSE_MARK = /[、を]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の)$/;
 
 /** The text after a date that is inside a sentence: "に遠足", "までに". */
-export const LEADING_PARTICLE = /^(?:の|を|[には][^ぁ-ん]|[には]お|まで[にの]|(?:から|より)[は、])/;
+export const LEADING_PARTICLE =
+  /^(?:の|を|[には][^ぁ-ん]|[には]お|まで[にのは]|(?:から|より)[は、])/;
 
 /** Tells whether the line is long, and reaches as far right as the next one. */
 function isFullLine(line, nextLine) {
@@ -41,48 +41,41 @@ const isListRow = (text) =>
 
 const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 
-function endsSentence(line, nextLine) {
-  if (SENTENCE_END.test(line.text)) return !hasOpenBracket(line.text);
-  return FINAL_VERB.test(line.text) && !VERB_CONTINUATION.test(nextLine.text);
-}
-
-/** Tells whether `nextLine` continues the paragraph whose lines so far are `lines`. */
+/** Tells whether `nextLine` continues the sentence of `lines`. */
 function wrapsInto(lines, nextLine) {
   const line = lines.at(-1);
-  if (!isDirectlyBelow(line, nextLine) || endsSentence(line, nextLine)) return false;
-  if (BULLET.test(nextLine.text) || parseLabel(nextLine.text)) return false;
-  if (isListRow(line.text) && startsWithDate(nextLine.text)) return false;
-  if (endsWithDate(line.text) && !isSentence(line.text) && !isSentence(nextLine.text)) return false;
-  const isFull = isFullLine(line, nextLine);
-  const isHeading = lines.length === 1 && isHeadingText(line.text);
-  const maskedText = maskWords(line.text);
-  if (UNFINISHED_ENDING.test(maskedText) && (!isHeading || isFull)) {
-    return !startsWithDate(nextLine.text) || isSentence(nextLine.text) || isFull;
-  }
-  if (hasOpenBracket(line.text)) return isFull || UNOPENED_BRACKET.test(nextLine.text);
-  if (parseLabel(line.text) && !isSentence(line.text) && !/を|は\d/.test(maskedText)) return false;
-  if (!isFull) return !isHeading && CLAUSE_MARK.test(maskedText) && /^[ぁ-ん]/.test(nextLine.text);
-  if (isSentence(line.text) || lines.length > 1) return true;
-  if (isHeading || startsWithDate(nextLine.text))
-    return CLAUSE_MARK.test(maskedText) && isSentence(nextLine.text);
-  return PARTICLE.test(maskedText) && !isListRow(line.text);
+  const [text, nextText] = [line.text, nextLine.text];
+  if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return false;
+  if (BULLET.test(nextText) || parseLabel(nextText)) return false;
+  if (isListRow(text) && startsWithDate(nextText)) return false;
+  if (endsWithDate(text) && !isSentence(nextText)) return false;
+  const maskedText = maskWords(text);
+  if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText))
+    return !isListRow(nextText);
+  const hasClause = CLAUSE_MARK.test(maskedText);
+  if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
+  if (!isFullLine(line, nextLine))
+    return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
+  if (lines.length > 1 || isSentence(text) || hasOpenBracket(text)) return true;
+  if (isHeadingText(text) || startsWithDate(nextText)) return hasClause && isSentence(nextText);
+  return PARTICLE.test(maskedText) && !isListRow(text);
 }
 
-/** A poster breaks its title before the kind of event: "夏の星空", and then "観察会". */
-function wrapsTitle(line, nextLine, bodyLineHeight) {
-  return (
-    Math.min(line.lineHeight, nextLine.lineHeight) >= POSTER_TEXT_SIZE * bodyLineHeight &&
-    isDirectlyBelow(line, nextLine) &&
-    nextLine.text.length <= MAX_TITLE_ENDING_LENGTH &&
-    isEventName(nextLine.text) &&
-    canBeHeading(line.text)
-  );
+/** A poster breaks its title after a particle, or before the kind of event: "夏の星空", "観察会". */
+function wrapsTitle(text, nextText) {
+  if (!canBeHeading(text) || getHeadingTopic(text) === null) return false;
+  const isEnding = nextText.length <= MAX_TITLE_ENDING_LENGTH && isEventName(nextText);
+  return isEnding || /[^ぁ-ん][でと]$/.test(text);
 }
 
 function continuesParagraph(group, block, bodyLineHeight) {
-  const hasTable = [group[0], block].some(({ type }) => type === "table");
-  if (hasTable || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
-  return wrapsInto(group, block) || wrapsTitle(group.at(-1), block, bodyLineHeight);
+  const line = group.at(-1);
+  if (!line.text || !block.text || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
+  const [minHeight, maxHeight] = [line.lineHeight, block.lineHeight].sort((a, b) => a - b);
+  if (!isDirectlyBelow(line, block)) return false;
+  if (minHeight >= POSTER_TEXT_SIZE * bodyLineHeight && wrapsTitle(line.text, block.text))
+    return true;
+  return maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight && wrapsInto(group, block);
 }
 
 /** Joins the wrapped lines among `blocks`, which are in reading order. Tables pass through. */

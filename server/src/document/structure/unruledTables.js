@@ -1,6 +1,5 @@
-import { countMatches, findMaximum } from "../../collections.js";
+import { countMatches } from "../../collections.js";
 import { isDateOnly } from "../../japanese/dates.js";
-import { isHeadingText } from "../../japanese/headings.js";
 import { isSentence } from "../../japanese/sentences.js";
 import { DAY_HEADER, getHeaderRole } from "../../japanese/tableHeaders.js";
 import { SCHOOL_DAYS_PER_WEEK, isWeekday } from "../../japanese/weekdays.js";
@@ -27,23 +26,13 @@ function isFieldName({ text }) {
   return name.length <= MAX_HEADER_LENGTH && (DAY_HEADER.test(name) || getHeaderRole(name));
 }
 
-/** Returns the longest run of adjacent fragments that satisfy `predicate`. */
-function findLongestRun(fragments, predicate) {
-  const runs = [[]];
-  for (const fragment of fragments) {
-    if (predicate(fragment)) runs.at(-1).push(fragment);
-    else runs.push([]);
-  }
-  return findMaximum(runs, (run) => run.length);
-}
-
 /** A header row names the days of a week, or a date column and other fields. */
 function findHeader(row) {
-  const dayNames = findLongestRun(row, isDayName);
+  const dayNames = row.filter(isDayName);
   if (dayNames.length >= SCHOOL_DAYS_PER_WEEK) {
     return { headers: dayNames, maxRowGap: MAX_ROW_GAP.week };
   }
-  const fieldNames = findLongestRun(row, isFieldName);
+  const fieldNames = row.filter(isFieldName);
   const hasDateColumn = fieldNames.some(({ text }) => DAY_HEADER.test(text.replaceAll(" ", "")));
   return hasDateColumn && fieldNames.length >= MIN_FIELD_COLUMN_COUNT
     ? { headers: fieldNames, maxRowGap: MAX_ROW_GAP.fields }
@@ -58,7 +47,7 @@ function findColumnIndex({ box }, headers) {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** The table ends at a gap, a heading, a sentence or a line that runs across its columns. */
+/** The table ends at a gap, a sentence or a line that runs across its columns. */
 function takeBodyRows(rows, { headers, maxRowGap }) {
   const headerBox = getRowBox(headers);
   const columnWidth = headerBox.width / headers.length;
@@ -70,7 +59,7 @@ function takeBodyRows(rows, { headers, maxRowGap }) {
   for (const row of rows.map((fragments) => fragments.filter(isUnderHeader))) {
     if (row.length === 0) continue;
     const gap = getRowBox(row).y - getBottom(getRowBox(bodyRows.at(-1) ?? headers));
-    const isText = row.length === 1 && (isSentence(row[0].text) || isHeadingText(row[0].text));
+    const isText = row.length === 1 && isSentence(row[0].text);
     if (gap > maxRowGap * headerBox.height || isText || row.some(spansColumns)) break;
     bodyRows.push(row);
   }

@@ -24,7 +24,7 @@ const LETTER = /\p{L}/u;
 // What may precede the date.
 const DATE_PREFIX = /^(?:.?|(?<rainDate>.?予備日.?))$/;
 // In a calendar, the time after the day's lesson count is its dismissal: "5時間 14:45"
-const LESSON_COUNT_RULE = [/^\d時間 ?(1\d:\d\d)$/g, "$1下校"];
+const LESSON_COUNT_RULE = [/^\d ?時間 ?(1\d:\d\d)$/g, "$1下校"];
 const MAX_DAY_NUMBER_LENGTH = 2;
 
 /** The reading of a cell in which no day was recognized; see alignDays. */

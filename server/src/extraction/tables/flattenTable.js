@@ -1,5 +1,6 @@
+import { applyRule } from "../../document/passages.js";
 import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
-import { containsDate } from "../../japanese/dates.js";
+import { findDates } from "../../japanese/dates.js";
 import { parseMonthHeading } from "../../japanese/headings.js";
 import { isLabelOnly } from "../../japanese/labels.js";
 import { alignDays } from "../dates/alignDays.js";
@@ -18,20 +19,23 @@ function findMonthCell(cell, monthCells) {
   );
 }
 
-/** Lists the text of cells that hold no schedule. A month is repeated before each of its cells. */
+/** Writes `month` into the first date of a block, unless that prints its own. */
+function addMonth(block, month) {
+  const [expression] = findDates(block.text);
+  if (expression?.days[0].date.month !== null) return block;
+  return applyRule(block, [new RegExp(`(?<=^.{${expression.start}})`, "g"), `${month}月`]);
+}
+
+/** Lists the text of the cells that hold no day of a schedule. */
 function listTextBlocks(cells) {
   const monthCells = cells.filter(parseMonthCell);
   return cells
     .filter((cell) => !parseMonthCell(cell))
     .flatMap((cell) => {
-      const monthCell = containsDate(cell.text) && findMonthCell(cell, monthCells);
-      const heading = monthCell && {
-        ...monthCell,
-        type: "heading",
-        textSize: 1,
-        hasGapAbove: true
-      };
-      return heading ? [heading, ...cell.blocks] : cell.blocks;
+      const monthCell = findMonthCell(cell, monthCells);
+      return cell.blocks.map((block) =>
+        monthCell ? addMonth(block, parseMonthCell(monthCell)) : block
+      );
     });
 }
 

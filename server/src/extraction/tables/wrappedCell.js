@@ -1,8 +1,7 @@
 import { splitSequence } from "../../collections.js";
 import { joinPassages, joinTexts } from "../../document/passages.js";
 import { getRight } from "../../document/structure/boxes.js";
-import { isAudienceOnly } from "../../japanese/audience.js";
-import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
+import { isKnownItem } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
@@ -30,9 +29,9 @@ const isTimeOnly = (text) => removeTimes(text).trim() === "";
 const reachesBorder = (row, cellBox) =>
   getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
 
-/** Tells whether a listed word starts in `first` and ends in `second`. */
-function splitsWord(first, second, words) {
-  return findWords(first + second, words).some(
+/** Tells whether a listed item starts in `first` and ends in `second`. */
+function splitsItem(first, second) {
+  return findWords(first + second, ITEM_WORDS).some(
     ({ word, index }) => index < first.length && index + word.length > first.length
   );
 }
@@ -40,27 +39,17 @@ function splitsWord(first, second, words) {
 function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
-  if (isTimeOnly(text)) return containsStartTime(text);
-  if (/^\p{So}/u.test(text) && !hasEventEnding(text) && !/\d/.test(nextText)) return true;
-  if (
-    TITLE_SUFFIX.test(nextText) ||
-    (isEventSuffix(nextText) && !hasEventEnding(text)) ||
-    isAudienceOnly(nextText) ||
-    isAudienceOnly(text)
-  )
-    return true;
-  if (splitsWord(text, nextText, EVENT_WORDS)) return isFull || !EVENT_WORDS.has(text);
-  if (!isFull) return false;
+  if (TITLE_SUFFIX.test(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
-  return !EVENT_WORDS.has(nextText);
+  const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
+  if (/^\p{So}/u.test(text) || isEventSuffix(nextText) || splitsKatakana) return true;
+  return isFull && !EVENT_WORDS.has(nextText);
 }
 
 function continuesItem(text, nextText, isFull) {
   if (BULLET.test(nextText)) return false;
   if (CANNOT_START_ITEM.test(nextText) || hasOpenBracket(text)) return true;
-  const isLastComplete = isKnownItem(text);
-  if (splitsWord(text, nextText, ITEM_WORDS)) return isFull || !isLastComplete;
-  return isFull && !isLastComplete && !ITEM_WORDS.has(parseItemList(nextText)[0]);
+  return !isKnownItem(text) && (isFull || splitsItem(text, nextText));
 }
 
 function joinRows(rows, cellBox, continues) {

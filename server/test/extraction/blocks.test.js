@@ -1,0 +1,58 @@
+import { describe, expect, test } from "vitest";
+import { buildDocument } from "../../src/document/buildDocument.js";
+import { createLine, createLines, createPage } from "./pageFixtures.js";
+
+const BODY_LINES = createLines(["主催 自治会", "定員 20名", "会場 集会所"], { y: 1500 });
+
+/** Returns the texts of the blocks above some body text, with "#" before each heading. */
+function readBlocks(...lines) {
+  const [page] = buildDocument([createPage([...lines.flat(), ...BODY_LINES])]).pages;
+  return page.blocks
+    .slice(0, -BODY_LINES.length)
+    .map(({ type, text }) => (type === "heading" ? `#${text}` : text));
+}
+
+describe("headings", () => {
+  test("takes the name above a tagline and a date field for the heading", () => {
+    const lines = createLines(["ふしぎラボ", "色が変わる水を調べよう!", "日時:6月19日(土)"]);
+
+    expect(readBlocks(lines)).toEqual([
+      "#ふしぎラボ",
+      "色が変わる水を調べよう!",
+      "日時:6月19日(土)"
+    ]);
+  });
+
+  test("separates the name of a schedule from the dates on its line", () => {
+    expect(readBlocks(createLine("今後の予定:6/19(土)草取り"))).toEqual([
+      "#今後の予定:",
+      "6/19(土)草取り"
+    ]);
+  });
+});
+
+describe("wrapped lines", () => {
+  test("joins a poster's title that breaks after a particle", () => {
+    const lines = [
+      createLine("牛乳パックで", { y: 100, size: 80 }),
+      createLine("船を作ろう", { y: 200, size: 80 })
+    ];
+
+    expect(readBlocks(lines)).toEqual(["#牛乳パックで船を作ろう"]);
+  });
+
+  test("joins a short line to one that starts with a particle", () => {
+    expect(readBlocks(createLines(["恒例の「餅つき」", "があります。"]))).toEqual([
+      "恒例の「餅つき」があります。"
+    ]);
+  });
+
+  test("does not join a line to one in much larger type", () => {
+    const lines = [
+      createLine("ご近所の皆さんと一緒に"),
+      createLine("芋煮会", { y: 630, size: 44 })
+    ];
+
+    expect(readBlocks(lines)).toEqual(["ご近所の皆さんと一緒に", "#芋煮会"]);
+  });
+});

@@ -1,0 +1,20 @@
+import { expect, test } from "vitest";
+import { findDates } from "../../src/japanese/dates.js";
+import { readTexts } from "./pageFixtures.js";
+
+const listDays = (text) =>
+  findDates(text).flatMap(({ days }) => days.map(({ date }) => `${date.month}/${date.day}`));
+
+test("does not read the number of a line as a day", () => {
+  expect(listDays("2.6月9日(水)は遠足です。")).toEqual(["6/9"]);
+});
+
+test("does not read the weeks of a recurring rule as days", () => {
+  expect(listDays("毎月第2・4水曜日")).toEqual([]);
+});
+
+test("reads a range of hours that prints its unit once", () => {
+  expect(readTexts("6月19日(土) 工作教室 10-12時")).toMatchObject([
+    { startTime: "10:00", endTime: "12:00" }
+  ]);
+});
