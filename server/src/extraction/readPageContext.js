@@ -8,7 +8,7 @@ import {
 import { findMaximum } from "../collections.js";
 import { LEGIBLE_CONFIDENCE } from "../document/document.js";
 import { getMinConfidence, slicePassage } from "../document/passages.js";
-
+import { POSTER_TEXT_SIZE } from "../document/structure/headings.js";
 import { containsDate, findDates, parseDateNumber, removeDates } from "../japanese/dates.js";
 import { isEventName } from "../japanese/eventNames.js";
 import {
@@ -86,11 +86,10 @@ function isTrusted({ block, date }, scanDate) {
   return isRecent || getMinConfidence(block, block.text.replace(/\D/g, "")) >= LEGIBLE_CONFIDENCE;
 }
 
-/** The back page of a plan has no title, but its months run in the order of a school year. */
+/** The back page of a plan has no title, but lists many months. */
 function listsSchoolYear(tables) {
   const months = tables.flatMap(({ cells }) => cells.flatMap((cell) => parseMonthCell(cell) ?? []));
-  const crossesApril = months.some((month, index) => month === 4 && months[index - 1] === 3);
-  return new Set(months).size >= MIN_PLAN_MONTH_COUNT && !crossesApril;
+  return new Set(months).size >= MIN_PLAN_MONTH_COUNT;
 }
 
 /** A year that is absent or implausible is replaced by the current school year. */
@@ -123,7 +122,7 @@ function scoreTitle({ text, textSize, type }, index) {
   );
 }
 
-/** The title is the most prominent line above the first date, or a mail's subject. */
+/** The title is a mail's subject, or the most prominent line above the first date or in poster type. */
 function findTitle(blocks, issueBlocks) {
   const subject = blocks.find(({ text }) => parseLabel(text)?.name === "subject");
   if (subject) return slicePassage(subject, parseLabel(subject.text).valueStart);
@@ -136,15 +135,14 @@ function findTitle(blocks, issueBlocks) {
     .map(({ text }) => text[0]);
   const isArticle = ({ text }) => marks.indexOf(text[0]) !== marks.lastIndexOf(text[0]);
   const options = blocks
-    .slice(0, bodyIndex === -1 ? undefined : bodyIndex)
+    .filter(
+      ({ textSize }, index) => bodyIndex === -1 || index < bodyIndex || textSize >= POSTER_TEXT_SIZE
+    )
     .filter(({ text }) => canBeHeading(text) && WORD.test(text) && !parseLabel(text))
     .filter((block, index) => index === 0 || !isArticle(block))
-    .map((block, index) => ({ block, score: scoreTitle(block, index) }))
-    .filter(({ score }) => score > 0);
-  const newsletter = options.find(({ block }) => NEWSLETTER_TITLE.test(block.text));
-  return options.length > 0
-    ? (newsletter ?? findMaximum(options, ({ score }) => score)).block
-    : null;
+    .filter((block, index) => scoreTitle(block, index) > 0);
+  const newsletter = options.find(({ text }) => NEWSLETTER_TITLE.test(text));
+  return newsletter ?? (options.length > 0 ? findMaximum(options, scoreTitle) : null);
 }
 
 /**

@@ -25,7 +25,7 @@ describe("headings", () => {
 
   test("separates the name of a schedule from the dates on its line", () => {
     expect(readBlocks(createLine("今後の予定:6/19(土)草取り"))).toEqual([
-      "#今後の予定:",
+      "今後の予定:",
       "6/19(土)草取り"
     ]);
   });

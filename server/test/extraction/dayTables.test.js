@@ -117,6 +117,12 @@ describe("day tables", () => {
     ]);
   });
 
+  test("separates the contents of a container where their brackets wrap", () => {
+    const rows = ["日付|準備物", "8日(火)|筆箱(定規・消しゴム\nはさみ・のり)", "9日(水)|ぞうきん"];
+
+    expect(readTableRows("6月の準備物", rows, [7, 12])[0]).toContain("消しゴム,はさみ");
+  });
+
   test("reads a title column to the left of the dates", () => {
     const rows = ["検査項目|実施日", "内科検診|6月8日(火)", "視力検査|6月10日(木)"];
 

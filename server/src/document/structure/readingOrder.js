@@ -25,8 +25,9 @@ function findChannel(blocks, index) {
   const upperIndex = blocks.findLastIndex((block, other) => other < index && crosses(block));
   const lowerIndex = blocks.findIndex((block, other) => other > index && crosses(block));
   const run = blocks.slice(upperIndex + 1, lowerIndex === -1 ? undefined : lowerIndex);
+  const [left, right] = [run.filter((block) => !isRight(block)), run.filter(isRight)];
   const hasNeighbor = (block) =>
-    run.some((other) => isRight(other) !== isRight(block) && isBeside(other.box, block.box));
+    (isRight(block) ? left : right).some(({ box }) => isBeside(box, block.box));
   const first = blocks.indexOf(run.find(hasNeighbor));
   if (first === -1) return null;
   // A line above or below both columns, such as a heading, goes with the text that it is nearer to.
@@ -42,6 +43,19 @@ function findChannel(blocks, index) {
   };
 }
 
+/** Lists the channels. Blocks that are aligned along a channel would each find it again. */
+function listChannels(blocks) {
+  const alignedBlocks = new Set();
+  return blocks.flatMap((block, index) => {
+    const channel = !alignedBlocks.has(block) && findChannel(blocks, index);
+    if (!channel) return [];
+    const isAligned = ({ box }) =>
+      Math.abs(box.x - block.box.x) <= MIN_CHANNEL_WIDTH * block.lineHeight;
+    for (const other of channel.right.filter(isAligned)) alignedBlocks.add(other);
+    return channel;
+  });
+}
+
 const sumHeights = (blocks) => calculateSum(blocks, ({ box }) => box.height);
 const measureChannel = ({ left, right }) => Math.min(sumHeights(left), sumHeights(right));
 
@@ -51,8 +65,7 @@ const measureChannel = ({ left, right }) => Math.min(sumHeights(left), sumHeight
  */
 export function sortInReadingOrder(unsortedBlocks) {
   const blocks = unsortedBlocks.toSorted((a, b) => getCenterY(a.box) - getCenterY(b.box));
-  const gutter = blocks
-    .flatMap((_, index) => findChannel(blocks, index) ?? [])
+  const gutter = listChannels(blocks)
     .sort((a, b) => measureChannel(b) - measureChannel(a))
     .find((channel) => !isTabStop(channel));
   if (!gutter) return joinRowFragments(blocks);

@@ -12,31 +12,21 @@ import {
   uniteBoxes
 } from "./boxes.js";
 
-const MIN_FIELD_COLUMN_COUNT = 3;
-const MAX_HEADER_LENGTH = 6;
+const MIN_FIELD_COUNT = 2;
 const MIN_BODY_ROW_COUNT = 2;
 // In line heights. A calendar leaves room for several lines under each day.
-const MAX_ROW_GAP = { week: 8, fields: 3 };
+const MAX_ROW_GAP = 8;
 
 const getRowBox = (row) => uniteBoxes(row.map(({ box }) => box));
-const isDayName = ({ text }) => isWeekday(text) || isDateOnly(text);
-
-function isFieldName({ text }) {
-  const name = text.replaceAll(" ", "");
-  return name.length <= MAX_HEADER_LENGTH && (DAY_HEADER.test(name) || getHeaderRole(name));
-}
 
 /** A header row names the days of a week, or a date column and other fields. */
-function findHeader(row) {
-  const dayNames = row.filter(isDayName);
-  if (dayNames.length >= SCHOOL_DAYS_PER_WEEK) {
-    return { headers: dayNames, maxRowGap: MAX_ROW_GAP.week };
-  }
-  const fieldNames = row.filter(isFieldName);
-  const hasDateColumn = fieldNames.some(({ text }) => DAY_HEADER.test(text.replaceAll(" ", "")));
-  return hasDateColumn && fieldNames.length >= MIN_FIELD_COLUMN_COUNT
-    ? { headers: fieldNames, maxRowGap: MAX_ROW_GAP.fields }
-    : null;
+function isHeaderRow(row) {
+  const names = row.map(({ text }) => text.replaceAll(" ", ""));
+  const dayCount = countMatches(names, (name) => isWeekday(name) || isDateOnly(name));
+  const hasFields =
+    names.some((name) => DAY_HEADER.test(name)) &&
+    countMatches(names, getHeaderRole) >= MIN_FIELD_COUNT;
+  return dayCount >= SCHOOL_DAYS_PER_WEEK || hasFields;
 }
 
 /** Text is either left-aligned or centered under its header. */
@@ -48,19 +38,15 @@ function findColumnIndex({ box }, headers) {
 }
 
 /** The table ends at a gap, a sentence or a line that runs across its columns. */
-function takeBodyRows(rows, { headers, maxRowGap }) {
+function takeBodyRows(rows, headers) {
   const headerBox = getRowBox(headers);
-  const columnWidth = headerBox.width / headers.length;
-  const isUnderHeader = ({ box }) =>
-    getRight(box) > headerBox.x - columnWidth && box.x < getRight(headerBox) + columnWidth / 2;
   const spansColumns = ({ box }) =>
     countMatches(headers, (header) => overlapsHorizontally(header.box, box)) > 1;
   const bodyRows = [];
-  for (const row of rows.map((fragments) => fragments.filter(isUnderHeader))) {
-    if (row.length === 0) continue;
+  for (const row of rows) {
     const gap = getRowBox(row).y - getBottom(getRowBox(bodyRows.at(-1) ?? headers));
     const isText = row.length === 1 && isSentence(row[0].text);
-    if (gap > maxRowGap * headerBox.height || isText || row.some(spansColumns)) break;
+    if (gap > MAX_ROW_GAP * headerBox.height || isText || row.some(spansColumns)) break;
     bodyRows.push(row);
   }
   return bodyRows;
@@ -92,20 +78,16 @@ function createTable(rows) {
   return { box, cells };
 }
 
-/**
- * Finds tables that are set with tab stops under a header row. Returns them and the other `lines`.
- */
+/** Finds tables that are set with tab stops under a header row. Returns them and the other `lines`. */
 export function findUnruledTables(lines) {
   const rows = groupByRow(lines);
   const tables = [];
-  const usedLines = new Set();
-  rows.forEach((row, index) => {
-    const header = findHeader(row.filter((fragment) => !usedLines.has(fragment)));
-    const bodyRows = header ? takeBodyRows(rows.slice(index + 1), header) : [];
-    if (bodyRows.length < MIN_BODY_ROW_COUNT) return;
-    const tableRows = [header.headers, ...bodyRows];
-    tables.push(createTable(tableRows));
-    for (const fragment of tableRows.flat()) usedLines.add(fragment);
-  });
-  return { tables, lines: lines.filter((line) => !usedLines.has(line)) };
+  const otherLines = [];
+  while (rows.length > 0) {
+    const row = rows.shift();
+    const bodyRows = isHeaderRow(row) ? takeBodyRows(rows, row) : [];
+    if (bodyRows.length < MIN_BODY_ROW_COUNT) otherLines.push(...row);
+    else tables.push(createTable([row, ...rows.splice(0, bodyRows.length)]));
+  }
+  return { tables, lines: otherLines };
 }

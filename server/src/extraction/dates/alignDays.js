@@ -36,27 +36,22 @@ function isMonthConfirmed(readings, days) {
 function followsPreviousDay(readings, days, index) {
   if (index === 0 || index === days.length) return false;
   // Two guesses do not confirm each other.
-  if (
-    [index - 1, index].every(
-      (other) => readings[other].day !== days[other].day && !readings[other].mayRepeat
-    )
-  )
-    return false;
+  if ([index - 1, index].every((other) => readings[other].day !== days[other].day)) return false;
   return days[index].offset - days[index - 1].offset === readings[index].step;
 }
 
 function isDayConfirmed(readings, days, index) {
   const reading = readings[index];
   const { month, day, weekday } = days[index];
-  if (reading.mayRepeat && days[index] === days[index - 1]) {
+  if (reading.mayRepeat && days[index] === days[index - 1])
     return isDayConfirmed(readings, days, index - 1);
-  }
-  const followsPrevious = followsPreviousDay(readings, days, index);
-  const precedesNext = followsPreviousDay(readings, days, index + 1);
-  if (isMismatch(reading.month, month)) return followsPrevious && precedesNext;
-
+  if (isMismatch(reading.month, month)) return false;
   const evidenceCount = countMatches(
-    [followsPrevious, precedesNext, reading.weekday === weekday],
+    [
+      followsPreviousDay(readings, days, index),
+      followsPreviousDay(readings, days, index + 1),
+      reading.weekday === weekday
+    ],
     Boolean
   );
   if (reading.day !== day) return evidenceCount >= MIN_OVERRULING_EVIDENCE_COUNT;

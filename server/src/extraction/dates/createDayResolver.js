@@ -11,10 +11,6 @@ import { convertToPrintedDate, isBareDay } from "../../japanese/dates.js";
 import { resolveRelativeDate } from "../../japanese/relativeDates.js";
 import { matchesWeekday } from "./calendar.js";
 
-// Lower than for other text: a misread weekday is rarely another weekday.
-const MIN_TRUSTED_WEEKDAY_CONFIDENCE = 0.7;
-// "7月は、5日に"
-const MONTH_BEFORE = /(?<!\d)(1[0-2]|[1-9])月[はの].{0,12}$/;
 const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
 // "28日, 2日" has entered the next month, and "21日, 18日" is only out of order.
 const MIN_MONTH_CHANGE_DROP = 21;
@@ -47,31 +43,37 @@ function completeImpliedDate(date, months, page) {
 }
 
 /**
- * Checks a date against its weekday. On a mismatch, whichever part was not legible is changed, and
- * the date is uncertain. When every part is legible it stays as printed, and gets a warning later.
+ * A day that is not legible and contradicts its weekday becomes a similar day that fits, and is
+ * uncertain. A legible one stays as printed, and gets a warning later.
  */
 function checkLegibility(date, { statement: { text, confidences, page }, start, end }) {
-  const getMinimum = (isSelected) =>
-    Math.min(1, ...confidences.slice(start, end).filter((_, index) => isSelected(start + index)));
-  const digitConfidence = getMinimum((index) => /\d/.test(text[index]));
-  const weekdayConfidence = getMinimum((index) => text[index - 1] === "(");
-  if (date.weekday === null) return { date, isUncertain: digitConfidence < ILLEGIBLE_CONFIDENCE };
-  if (date.month === null || matchesWeekday(date, page)) return { date };
-  if (weekdayConfidence < Math.min(digitConfidence, MIN_TRUSTED_WEEKDAY_CONFIDENCE)) {
-    return { date: { ...date, weekday: null }, isUncertain: true };
-  }
-  const days = digitConfidence < LEGIBLE_CONFIDENCE ? listConfusableDays(date.day) : [];
-  const repairedDate = days
-    .map((day) => ({ ...date, day }))
-    .find((other) => matchesWeekday(other, page));
-  return { date: repairedDate ?? date, isUncertain: repairedDate !== undefined };
+  const confidence = Math.min(
+    1,
+    ...confidences.slice(start, end).filter((_, index) => /\d/.test(text[start + index]))
+  );
+  if (date.weekday === null) return { date, isUncertain: confidence < ILLEGIBLE_CONFIDENCE };
+  if (confidence >= LEGIBLE_CONFIDENCE || matchesWeekday(date, page)) return { date };
+  const similarDates = listConfusableDays(date.day).map((day) => ({ ...date, day }));
+  return {
+    date: similarDates.find((other) => matchesWeekday(other, page)) ?? date,
+    isUncertain: true
+  };
+}
+
+/** In "6・18・20・27日(日)", the only day that is on another weekday is probably misread. */
+function breaksWeeklyList(printedDay, printedDays) {
+  const { day, weekday } = printedDays.at(-1).date;
+  const exceptions = printedDays.filter(({ date }) => (day - date.day) % daysInWeek !== 0);
+  const isWeeklyList =
+    weekday !== null && printedDays.length >= MIN_WEEKLY_LIST_LENGTH && exceptions.length === 1;
+  return isWeeklyList && exceptions[0] === printedDay && printedDay.date.weekday === null;
 }
 
 /** The recognizer does not see a strike-through, and reads the old date beside the new one. */
-function mayBeStruckOut({ statement: { maskedText, confidences, paragraph }, start, end }) {
+function mayBeStruckOut({ statement: { maskedText, confidences }, start, end }) {
   const isBesideDate =
     /§ ?$/.test(maskedText.slice(0, start)) || /^ ?§/.test(maskedText.slice(end));
-  return isBesideDate && confidences[start] < CERTAIN_CONFIDENCE && !paragraph.block.dayLines;
+  return isBesideDate && confidences[start] < CERTAIN_CONFIDENCE;
 }
 
 /** A period for applications is due on its last day. */
@@ -121,7 +123,6 @@ export function createDayResolver() {
     if (type === "line")
       return completeRowDate(date, lastDates.get(paragraph) ?? lastDates.get(section), statement);
     const months = [
-      Number(before.match(MONTH_BEFORE)?.[1]),
       monthsByDay.get(date.day),
       lastDates.get(paragraph)?.month,
       section.month,
@@ -131,35 +132,17 @@ export function createDayResolver() {
     return completeImpliedDate(date, months, page);
   }
 
-  /** In "6・13・20日(土)", the weekday of the last day tells the month of them all. */
-  function completeListedDate(printedDay, printedDays, mention) {
-    const last = printedDays.at(-1);
-    const followsLast =
-      last.date.weekday !== null &&
-      !last.date.month &&
-      isBareDay(printedDay.date) &&
-      printedDay.date.day < last.date.day;
-    if (!followsLast) return completeDate(printedDay, mention);
-    const completed = completeDate(last, mention);
-    // Where all the other days share the weekday, the exception is probably misread.
-    const exceptions = printedDays.filter(
-      ({ date }) => (last.date.day - date.day) % daysInWeek !== 0
-    );
-    const isOnlyException =
-      printedDays.length >= MIN_WEEKLY_LIST_LENGTH &&
-      exceptions.length === 1 &&
-      exceptions[0] === printedDay;
-    return {
-      date: { ...printedDay.date, month: completed.date.month },
-      isUncertain: completed.isUncertain || isOnlyException
-    };
-  }
-
   return (printedDays, mention) =>
     printedDays.map((printedDay) => {
       const { type, paragraph, section, page } = mention.statement;
-      const completed = completeListedDate(printedDay, printedDays, mention);
-      const { date, isUncertain } = checkLegibility(completed.date, mention);
+      // In "6・13・20日(土)", the weekday of the last day tells the month of them all.
+      const isListed =
+        isBareDay(printedDay.date) && printedDays.at(-1).date.day > printedDay.date.day;
+      const completed = completeDate(isListed ? printedDays.at(-1) : printedDay, mention);
+      const completedDate = isListed
+        ? { ...printedDay.date, month: completed.date.month }
+        : completed.date;
+      const { date, isUncertain } = checkLegibility(completedDate, mention);
       const { endDate } = printedDay;
       const range = resolveRange({ date, endDate }, page);
       if (date.month) {
@@ -175,6 +158,7 @@ export function createDayResolver() {
           completed.isUncertain ||
           isUncertain ||
           paragraph.block.isDateUncertain ||
+          breaksWeeklyList(printedDay, printedDays) ||
           mayBeStruckOut(mention)
         ),
         firstDay: range.dates[0],

@@ -15,10 +15,8 @@ const COST = {
   skip: 1,
   perSkippedDay: 0.01,
   goBack: 3,
-  perDayFromReference: 0.02
+  perDayFromReference: 0.002
 };
-// A sheet looks ahead, so a day in the past is less likely than one equally far in the future.
-const PAST_DISTANCE_FACTOR = 2;
 const MAX_OVERHANG_DAYS = 10;
 
 // A path is `{ index, cost, previous }`: the calendar day of the latest reading, the total cost,
@@ -49,12 +47,6 @@ function getReadingCost(reading, calendarDay) {
   return cost;
 }
 
-function getStartCost(reading, { month, offset }) {
-  if (reading.expectedMonth === month) return 0;
-  const distance = offset < 0 ? -offset * PAST_DISTANCE_FACTOR : offset;
-  return distance * COST.perDayFromReference;
-}
-
 const findCheapest = (paths) => paths.reduce((best, path) => (path.cost < best.cost ? path : best));
 
 /** Extends the cheapest path to each calendar day by one reading, `step` days after the last. */
@@ -77,7 +69,10 @@ function extendPaths(paths, { step, mayRepeat }) {
 
 /** Returns the calendar day of each reading on the cheapest path, by a Viterbi search. */
 export function findCheapestDays(readings, calendarDays) {
-  let paths = calendarDays.map((day, index) => ({ index, cost: getStartCost(readings[0], day) }));
+  let paths = calendarDays.map(({ offset }, index) => ({
+    index,
+    cost: Math.abs(offset) * COST.perDayFromReference
+  }));
   for (const [readingIndex, reading] of readings.entries()) {
     if (readingIndex > 0) paths = extendPaths(paths, reading);
     for (const path of paths) path.cost += getReadingCost(reading, calendarDays[path.index]);

@@ -72,7 +72,7 @@ function removeRoutine(line, isMenu) {
   const { titles, itemLists, remarks } = parseRow(removeDates(line.text), { isRoutine: true });
   const itemTexts = isMenu ? [] : itemLists.map((list) => `持ち物:${list}`);
   const texts = [...titles, ...remarks.filter(hasPredicate), ...itemTexts];
-  return parseLabel(line.text) ? [line] : texts.map((text) => replaceText(line, text));
+  return texts.map((text) => replaceText(line, text));
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
@@ -103,9 +103,8 @@ function createDayBlock(day, allFields, table) {
   const dismissalCount = new Set(
     fields.filter(({ role }) => role === "dismissal").map(({ cell }) => cell.text)
   ).size;
-  const isMenuRow = table.isMenu || fields.some(({ role }) => role === "menu");
   const detailLines = fields
-    .filter(({ role }) => !TITLE_ROLES.includes(role) && (role || !isMenuRow))
+    .filter(({ role }) => !TITLE_ROLES.includes(role))
     .flatMap((field) => listDetailLines(field, dismissalCount));
   const isItems = ({ text }) => parseLabel(text)?.name === "items";
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));

@@ -6,12 +6,9 @@ import { EVENT_WORDS } from "../../japanese/words.js";
 import { groupCells, parseMonthCell, readDay } from "./dayCell.js";
 
 const MIN_DAY_COUNT = 2;
-const MIN_BARE_DAY_COUNT = 8;
-const MIN_FULL_DATE_COUNT = 3;
 const MAX_LESSON_NUMBER = 14;
-// Widths are relative to a day cell.
+// Relative to the median day cell.
 const MAX_DAY_WIDTH = 1.5;
-const MAX_WEEKDAY_WIDTH = 2.5;
 
 const VAGUE_DAY = /[上中下初]旬|未定/;
 const WORD = /\p{L}{2}/u;
@@ -27,22 +24,20 @@ function isDayCell(cell) {
   return !WORD.test(remainder) || DATE_QUALIFIER.test(remainder) || isCaption;
 }
 
-/** Returns the narrow cell to the right of a day when it holds a weekday. */
+/** Returns the cell to the right of a day when it holds a weekday. */
 export function findWeekdayCell(dayCell, cells) {
   const columnIndex = dayCell.columnIndex + dayCell.columnSpan;
-  const cell = cells.find(
-    (other) => other.columnIndex === columnIndex && sharesRow(other, dayCell)
+  return cells.find(
+    (cell) => cell.columnIndex === columnIndex && sharesRow(cell, dayCell) && isWeekday(cell.text)
   );
-  if (!cell) return undefined;
-  const isNarrow = cell.box.width < MAX_WEEKDAY_WIDTH * dayCell.box.width;
-  return isNarrow && isWeekday(cell.text) ? cell : undefined;
 }
 
 /** Removes the rows whose day is not decided: 中旬, or 6月 among full dates, where it is no Monday. */
 function removeUndecidedDays(column) {
-  const dateCount = countMatches(column, (cell) => isDayCell(cell) && readDay(cell).month);
-  const isMonthOnly = (cell) => dateCount >= MIN_FULL_DATE_COUNT && parseMonthCell(cell);
-  return column.filter((cell) => !VAGUE_DAY.test(cell.text) && !isMonthOnly(cell));
+  const hasFullDates = column.some((cell) => isDayCell(cell) && readDay(cell).month);
+  return column.filter(
+    (cell) => !VAGUE_DAY.test(cell.text) && !(hasFullDates && parseMonthCell(cell))
+  );
 }
 
 /**
@@ -61,19 +56,17 @@ function isDayColumn(column, cells) {
     coversHalf(readings.filter((reading) => reading.expression || reading.weekday)) ||
     coversHalf(dayCells.filter((cell) => findWeekdayCell(cell, cells))) ||
     column.some((cell) => DAY_HEADER.test(cell.text)) ||
-    (dayCount >= MIN_BARE_DAY_COUNT && readings.some(({ day }) => day > MAX_LESSON_NUMBER))
+    dayCount > MAX_LESSON_NUMBER
   );
 }
 
 /** Returns the cells from the first day to the last, with unread days and without band rows. */
-function selectDayCells(column, cells) {
+function selectDayCells(column) {
   const maxWidth =
     MAX_DAY_WIDTH * calculateMedian(column.filter(isDayCell).map((cell) => cell.box.width));
   const narrowCells = column.filter((cell) => cell.box.width < maxWidth);
-  const hasDay = (cell) =>
-    isDayCell(cell) || (findWeekdayCell(cell, cells) && !DAY_HEADER.test(cell.text));
-  const lastIndex = narrowCells.findLastIndex((cell) => cell.text !== "" || hasDay(cell));
-  return narrowCells.slice(narrowCells.findIndex(hasDay), lastIndex + 1);
+  const lastIndex = narrowCells.findLastIndex(({ text }) => text !== "");
+  return narrowCells.slice(narrowCells.findIndex(isDayCell), lastIndex + 1);
 }
 
 /** Returns the day cells of each column that lists days. */
@@ -81,5 +74,5 @@ export function findDayColumns(cells) {
   return groupCells(cells, "columnIndex")
     .map(removeUndecidedDays)
     .filter((column) => isDayColumn(column, cells))
-    .map((column) => selectDayCells(column, cells));
+    .map(selectDayCells);
 }

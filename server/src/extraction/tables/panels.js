@@ -8,10 +8,7 @@ import { parseMonthCell } from "./dayCell.js";
 // table, one of its side-by-side halves, or one month of a planner whose months share a day column.
 
 const MAX_MERGED_ROW_COUNT = 5;
-// A planner prints its days at the left, and may repeat them at the right.
-const MAX_PLANNER_DAY_COLUMN_COUNT = 2;
 const MONTH_NUMBER = /^(?:1[0-2]|[1-9])$/;
-const NUMBER = /^\d{1,2}$/;
 
 export const getHeaderCells = ({ cells, dayCells }) =>
   cells.filter((cell) => cell.rowIndex < dayCells[0].rowIndex);
@@ -37,10 +34,7 @@ export function findPanels(cells, dayColumns) {
     cells: cells.filter((cell) => containsCenterX(box, cell.box))
   });
   const monthHeaders = getHeaderCells({ cells, dayCells: dayColumns[0] }).filter(parseMonthCell);
-  const isPlanner =
-    dayColumns.length <= MAX_PLANNER_DAY_COLUMN_COUNT &&
-    monthHeaders.length > dayColumns.length + 1;
-  if (isPlanner) {
+  if (monthHeaders.length > dayColumns.length + 1) {
     return listPlannerMonths(cells, monthHeaders).map(({ box, ...monthMarker }) => ({
       ...createPanel(dayColumns[0], box),
       monthMarker
@@ -61,8 +55,7 @@ export function listMonthMarkers(panel) {
     if (cell.columnIndex === monthColumnIndex && MONTH_NUMBER.test(cell.text)) {
       return Number(cell.text);
     }
-    const isBand = cell.columnIndex <= panel.dayCells[0].columnIndex;
-    return parseMonthCell(cell) ?? (isBand ? parseMonthHeading(cell.text) : null);
+    return parseMonthCell(cell) ?? (cell.columnSpan > 1 ? parseMonthHeading(cell.text) : null);
   };
   return panel.cells
     .filter((cell) => !panel.dayCells.includes(cell))
@@ -75,5 +68,5 @@ export function getContentCells(dayCell, panel) {
   const maxRowSpan = Math.max(dayCell.rowSpan, MAX_MERGED_ROW_COUNT);
   return panel.cells
     .filter((cell) => cell !== dayCell && sharesRow(cell, dayCell) && cell.rowSpan <= maxRowSpan)
-    .filter((cell) => !parseMonthCell(cell) && !NUMBER.test(cell.text));
+    .filter((cell) => !parseMonthCell(cell));
 }

@@ -1,7 +1,7 @@
 import { splitSequence } from "../../collections.js";
-import { joinPassages, joinTexts } from "../../document/passages.js";
+import { applyRule, joinPassages, joinTexts } from "../../document/passages.js";
 import { getRight } from "../../document/structure/boxes.js";
-import { isKnownItem } from "../../japanese/itemLists.js";
+import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
@@ -62,7 +62,13 @@ function joinRows(rows, cellBox, continues) {
 
 /** Returns the lines of an item cell, with wrapped items rejoined. */
 export function joinItemRows(rows, cellBox) {
-  const lines = joinRows(rows, cellBox, continuesItem);
+  // Inside brackets, a line break after a whole item stands for a separator.
+  const separatedRows = rows.map((row, index) => {
+    const isSeparated =
+      hasOpenBracket(row.text) && isKnownItem(parseItemList(rows[index + 1]?.text ?? "")[0] ?? "");
+    return isSeparated && row.text.includes("・") ? applyRule(row, [/$/g, "・"]) : row;
+  });
+  const lines = joinRows(separatedRows, cellBox, continuesItem);
   // Under check boxes, a line with any other mark is a remark about the item above it.
   const hasCheckBoxes = lines[0].text.startsWith("□");
   return lines.filter(({ text }) => !hasCheckBoxes || text.startsWith("□") || !BULLET.test(text));
