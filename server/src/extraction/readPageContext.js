@@ -36,9 +36,11 @@ import { parseMonthCell } from "./tables/dayCell.js";
  */
 
 // The text beside an issue date: "発行", "第3号", "桜小学校"
-const MASTHEAD_TEXT = /発行|号|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
+const MASTHEAD_TEXT = /発行|号|ごう|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
+// Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
+const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
-const TIMESTAMP = /[配送]信|^\d\d?:\d\d$/;
+const TIMESTAMP = /[配送]信|^\d\d?:\d\d(?![〜か])/;
 // Days from the scan date. A sheet can be dated a little ahead.
 const MAX_DAYS_AHEAD = { alone: 7, inMasthead: 45 };
 const MAX_RECENT_ISSUE_DAYS = 90;
@@ -61,10 +63,13 @@ const WORD = /[ぁ-ヶー一-龠]{3}|[一-龠]{2}/;
 /** Returns `{ printedDate, date }` when the block is only an issue date: "令和9年5月31日発行". */
 function parseIssue(block, scanDate) {
   const expressions = isSentence(block.text) ? [] : findDates(block.text);
-  const [{ date: printedDate, endDate } = {}] = expressions[0]?.days ?? [];
-  const year = printedDate?.month && getPrintedYear(printedDate);
+  const [{ date: ownDate, endDate } = {}] = expressions[0]?.days ?? [];
+  if (!ownDate?.month || endDate || expressions.length > 1) return null;
+  const isYearImplied = !getPrintedYear(ownDate) && ISSUE_NUMBER.test(block.text);
+  const printedDate = isYearImplied ? { ...ownDate, year: scanDate.getFullYear() } : ownDate;
+  const year = getPrintedYear(printedDate);
   const date = year && createDate(year, printedDate.month, printedDate.day);
-  if (!date || endDate || expressions.length > 1) return null;
+  if (!date) return null;
 
   const label = parseLabel(block.text);
   if (label) return label.name === "issueDate" ? { printedDate, date } : null;

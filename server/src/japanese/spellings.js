@@ -57,7 +57,7 @@ const NUMBER_RULES = [
 const PADDING_RULES = [
   // Letter-spaced words: 実 施 日, 持 ち 物
   [
-    /(?<![\p{L}\d])[一-龠そと](?: [一-龠ちのきころ])+(?![\p{L}])/gu,
+    /(?<![\p{L}\d])[一-龠そと](?: (?!第)[一-龠ちのきころ])+(?![\p{L}])/gu,
     (word) =>
       /^[月火水木金土日 ]+$/.test(word) && word !== "月 日" ? word : word.replaceAll(" ", "")
   ],

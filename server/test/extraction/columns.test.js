@@ -41,3 +41,10 @@ test("does not let a picture separate a heading from its date", () => {
 
   expect(readLines(picture, lines)).toEqual(["06-19 陶芸教室"]);
 });
+
+test("does not join the fields of a sidebar to the list beside it", () => {
+  const sidebar = createLines(["場所", "本館ホール"]);
+  const list = createLines(["6月8日(火) 人形劇", "7月6日(火) 七夕会"], { x: 400 });
+
+  expect(readLines(sidebar, list)).toEqual(["06-08 人形劇", "07-06 七夕会"]);
+});

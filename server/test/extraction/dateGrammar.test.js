@@ -18,3 +18,13 @@ test("reads a range of hours that prints its unit once", () => {
     { startTime: "10:00", endTime: "12:00" }
   ]);
 });
+
+test("flags a date whose weekday is cut off by a misread digit", () => {
+  const [candidate] = readTexts("6月1エ日(火) 誕生会");
+
+  expect(candidate.confidence).toBeLessThan(0.7);
+});
+
+test.each(["第4号 5月27日", "2027/05/27 15:20 全学年"])("takes %s for the issue date", (text) => {
+  expect(readTexts("◆遠足について", text)).toEqual([]);
+});

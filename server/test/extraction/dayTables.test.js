@@ -151,6 +151,15 @@ describe("day tables", () => {
     ]);
   });
 
+  test("titles a table of numbered sessions after its heading", () => {
+    const rows = ["第1回|6月12日(土)", "第2回|7月10日(土)"];
+
+    expect(readTableRows("廃品回収について", rows, [6, 9])).toEqual([
+      "06-12 廃品回収",
+      "07-10 廃品回収"
+    ]);
+  });
+
   test("does not take a column of times without a header for the titles", () => {
     const rows = ["6/8(火)|10:00〜|絵本の会", "6/19(土)|13:30〜|工作教室"];
 

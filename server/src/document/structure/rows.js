@@ -1,8 +1,8 @@
 import { countMatches, splitSequence } from "../../collections.js";
-import { containsDate, isDateOnly, startsWithDate } from "../../japanese/dates.js";
+import { containsDate, isDateOnly, removeDates, startsWithDate } from "../../japanese/dates.js";
 import { isHeadingText } from "../../japanese/headings.js";
 import { isLabelOnly, parseLabel } from "../../japanese/labels.js";
-import { isSentence, trimSymbols } from "../../japanese/sentences.js";
+import { LIST_MARK, isSentence, trimSymbols } from "../../japanese/sentences.js";
 import { removeTimes } from "../../japanese/times.js";
 import { applyRule, joinRow, joinTexts } from "../passages.js";
 import { groupByRow, isBeside } from "./boxes.js";
@@ -13,11 +13,9 @@ const MAX_FIELD_LENGTH = 20;
 const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
 const DAY_AND_WEEKDAY = /^(\d{1,2}) ([月火水木金土日])$/;
 
-/** A date, a time, a label, a number or a bullet says nothing without the text to its right. */
-function needsValue(text) {
-  const isMarker = trimSymbols(removeTimes(text)).length <= 1 || ROW_NUMBER.test(text);
-  return isMarker || isDateOnly(text) || isLabelOnly(text);
-}
+/** A date, a time, a label or a bullet says nothing without the text to its right. */
+const needsValue = (text) =>
+  trimSymbols(removeTimes(text)).length <= 1 || isDateOnly(text) || isLabelOnly(text);
 
 const isField = (text) =>
   text.length <= MAX_FIELD_LENGTH &&
@@ -25,15 +23,23 @@ const isField = (text) =>
   !isHeadingText(text) &&
   !text.startsWith("・");
 
+/** A date with its own title needs a bullet or a label before it, and no other title. */
+function introducesDate(text, dateText) {
+  const isTitled = trimSymbols(removeTimes(removeDates(dateText))) !== "";
+  const isMarked =
+    LIST_MARK.test(text) || (isLabelOnly(text) && parseLabel(text).name !== "location");
+  return text.length <= MAX_FIELD_LENGTH && (isMarked || !isTitled);
+}
+
 /** Tells whether `right` reads as the next field of the row whose fragments so far are `row`. */
 function continuesRow(row, right) {
   const left = row.at(-1);
   const rowText = joinTexts(row, " ");
+  if (ROW_NUMBER.test(rowText)) return true;
   if (isSentence(left.text) || parseLabel(right.text)) return false;
   if (containsDate(rowText) && containsDate(right.text)) return /^[〜(]/.test(right.text);
-  if (needsValue(left.text)) return true;
-  if (startsWithDate(right.text)) return left.text.length <= MAX_FIELD_LENGTH;
-  return containsDate(rowText) && isField(right.text);
+  if (startsWithDate(right.text)) return introducesDate(joinRow(row).text, right.text);
+  return needsValue(left.text) || (containsDate(rowText) && isField(right.text));
 }
 
 /** One row can look continued by chance, so the majority of a channel's rows decides for them all. */

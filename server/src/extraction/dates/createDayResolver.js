@@ -11,6 +11,8 @@ import { convertToPrintedDate, isBareDay } from "../../japanese/dates.js";
 import { resolveRelativeDate } from "../../japanese/relativeDates.js";
 import { matchesWeekday } from "./calendar.js";
 
+// The rest of a date whose second digit was misread: "6月1元日(火)"
+const DISTANT_WEEKDAY = /^[^\d 、・〜]日?\([月火水木金土日]\)/;
 const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
 // "28日, 2日" has entered the next month, and "21日, 18日" is only out of order.
 const MIN_MONTH_CHANGE_DROP = 21;
@@ -51,7 +53,10 @@ function checkLegibility(date, { statement: { text, confidences, page }, start, 
     1,
     ...confidences.slice(start, end).filter((_, index) => /\d/.test(text[start + index]))
   );
-  if (date.weekday === null) return { date, isUncertain: confidence < ILLEGIBLE_CONFIDENCE };
+  if (date.weekday === null) {
+    const isCutShort = DISTANT_WEEKDAY.test(text.slice(end));
+    return { date, isUncertain: isCutShort || confidence < ILLEGIBLE_CONFIDENCE };
+  }
   if (confidence >= LEGIBLE_CONFIDENCE || matchesWeekday(date, page)) return { date };
   const similarDates = listConfusableDays(date.day).map((day) => ({ ...date, day }));
   return {

@@ -137,7 +137,8 @@ export function createDayBlocks(days, headingText) {
   const table = {
     isMenu,
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,
-    hasTitles: titleCells.length > 0,
+    // A column of 第1回 and 第2回 names nothing.
+    hasTitles: titleCells.some(({ cell }) => parseRow(joinTexts(cell.rows, " ")).titles.length > 0),
     isDismissalDaily:
       countMatches(titleCells, ({ cell }) => findDismissalTime(joinTexts(cell.rows, " "))) >
       days.length / 3
