@@ -56,3 +56,9 @@ describe("wrapped lines", () => {
     expect(readBlocks(lines)).toEqual(["ご近所の皆さんと一緒に", "#芋煮会"]);
   });
 });
+
+test("keeps long lines apart when they form no sentence", () => {
+  const texts = ["つぎの開店は 6月18日(金) 17時から19時まで", "こんだて 夏野菜のカレー"];
+
+  expect(readBlocks(createLines(texts))).toHaveLength(2);
+});

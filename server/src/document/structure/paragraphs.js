@@ -5,7 +5,7 @@ import { canBeHeading, getHeadingTopic, isHeadingText } from "../../japanese/hea
 import { parseLabel } from "../../japanese/labels.js";
 import { maskWords } from "../../japanese/nounPhrases.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
-import { joinPassages, normalizeSpelling } from "../passages.js";
+import { joinPassages, joinTexts, normalizeSpelling } from "../passages.js";
 import { getRight, isDirectlyBelow } from "./boxes.js";
 import { POSTER_TEXT_SIZE } from "./headings.js";
 
@@ -19,7 +19,8 @@ const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
-const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん])/;
+// A particle, a small kana, or the end of a bracket that opened on the line above
+const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん]|[^(\d]+\))/;
 const CLAUSE_MARK = /[、を]/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の)$/;
@@ -41,8 +42,8 @@ const isListRow = (text) =>
 
 const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 
-/** Tells whether `nextLine` continues the sentence of `lines`. */
-function wrapsInto(lines, nextLine) {
+/** Tells whether `nextLine` continues `lines`. `isFull` says that the last of those reaches the margin. */
+function wrapsInto(lines, nextLine, isFull) {
   const line = lines.at(-1);
   const [text, nextText] = [line.text, nextLine.text];
   if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return false;
@@ -54,8 +55,7 @@ function wrapsInto(lines, nextLine) {
     return !isListRow(nextText);
   const hasClause = CLAUSE_MARK.test(maskedText);
   if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
-  if (!isFullLine(line, nextLine))
-    return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
+  if (!isFull) return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
   if (lines.length > 1 || isSentence(text) || hasOpenBracket(text)) return true;
   if (isHeadingText(text) || startsWithDate(nextText)) return hasClause && isSentence(nextText);
   return PARTICLE.test(maskedText) && !isListRow(text);
@@ -68,21 +68,29 @@ function wrapsTitle(text, nextText) {
   return isEnding || /[^ぁ-ん][でと]$/.test(text);
 }
 
-function continuesParagraph(group, block, bodyLineHeight) {
+function continuesParagraph(group, block, bodyLineHeight, isProse) {
   const line = group.at(-1);
   if (!line.text || !block.text || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
   const [minHeight, maxHeight] = [line.lineHeight, block.lineHeight].sort((a, b) => a - b);
   if (!isDirectlyBelow(line, block)) return false;
   if (minHeight >= POSTER_TEXT_SIZE * bodyLineHeight && wrapsTitle(line.text, block.text))
     return true;
-  return maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight && wrapsInto(group, block);
+  return (
+    maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight &&
+    wrapsInto(group, block, isProse && isFullLine(line, block))
+  );
 }
 
 /** Joins the wrapped lines among `blocks`, which are in reading order. Tables pass through. */
 export function joinWrappedLines(blocks, bodyLineHeight) {
-  const groups = splitSequence(
-    blocks,
-    (group, block) => !continuesParagraph(group, block, bodyLineHeight)
+  const groupLines = (lines, isProse) =>
+    splitSequence(
+      lines,
+      (group, line) => !continuesParagraph(group, line, bodyLineHeight, isProse)
+    );
+  // A long line wraps only inside a sentence; in a list it is just a long row.
+  const groups = groupLines(blocks, true).flatMap((group) =>
+    isSentence(joinTexts(group, "")) ? [group] : groupLines(group, false)
   );
   // A line break can split a date, so the joined text is normalized again.
   return groups.map((group) =>
