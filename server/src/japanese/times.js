@@ -14,9 +14,9 @@ const PREFIX = `(?<prefix>${OTHER_TIME_WORD}(?:は、?|[: (を])?|〜)`;
 // In "10:20→10:00", the second time holds.
 const START = `(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}`;
 // "〜11:00頃まで", or an open "から"
-const END = `(?:(?:〜|から|より|-)(?:(?:(?<end>${CLOCK})|正午)${APPROXIMATELY}(?:まで)?)?)`;
-// "に下校", "まで". A word that another time follows is the prefix of that time.
-const SUFFIX = `(?<suffix> ?[にの]?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで(?!に(?:登[園校]|集|お?[越来集]))|の?時点|現在|以降)`;
+const END = `(?:(?:〜|から|より|-)(?:(?<end>${CLOCK})${APPROXIMATELY}(?:まで)?)?)`;
+// "に下校", "まで". A word between two times belongs to the second, unless it touches only the first.
+const SUFFIX = `(?<suffix>${OTHER_TIME_WORD}(?= )| ?[にの]?${OTHER_TIME_WORD}(?![: (]?\\d{1,2}[:時])|まで(?!に(?:登[園校]|集|お?[越来集]))|の?時点|現在|以降)`;
 const START_WORD = "(?:集合|開始|開[演会式]|出発|スタート)";
 const TIME_EXPRESSION = new RegExp(`${PREFIX}?${START}${END}?${SUFFIX}?${START_WORD}?`, "g");
 // "3・4校時", "5時間目"

@@ -41,6 +41,15 @@ describe("wrapped lines", () => {
     expect(readBlocks(lines)).toEqual(["#牛乳パックで船を作ろう"]);
   });
 
+  test("joins a poster's day to the month above it", () => {
+    const lines = [
+      createLine("6月", { y: 100, size: 60 }),
+      createLine("19日(土)", { y: 180, size: 120 })
+    ];
+
+    expect(readBlocks(lines)).toEqual(["6月19日(土)"]);
+  });
+
   test("joins a short line to one that starts with a particle", () => {
     expect(readBlocks(createLines(["恒例の「餅つき」", "があります。"]))).toEqual([
       "恒例の「餅つき」があります。"

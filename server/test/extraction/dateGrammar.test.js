@@ -28,3 +28,20 @@ test("flags a date whose weekday is cut off by a misread digit", () => {
 test.each(["第4号 5月27日", "2027/05/27 15:20 全学年"])("takes %s for the issue date", (text) => {
   expect(readTexts("◆遠足について", text)).toEqual([]);
 });
+
+test.each([
+  ["7.19(月・祝)", ["2027-07-19"]],
+  ["7.18 日曜日", ["2027-07-18"]],
+  ["7/17(土)/18(日)", ["2027-07-17", "2027-07-18"]],
+  ["7月17日(土)▶19日(月)", ["2027-07-17", "2027-07-18", "2027-07-19"]]
+])("reads the poster date %s", (text, dates) => {
+  expect(readTexts(`${text} 夏祭り`).map(({ date }) => date)).toEqual(dates);
+});
+
+test.each([
+  ["13:00開場 13:30開演", "13:30"],
+  ["正午〜15時", "12:00"],
+  ["よる7時", "19:00"]
+])("reads the start time of %s", (text, startTime) => {
+  expect(readTexts(`7月18日(日) 音楽会 ${text}`)).toMatchObject([{ startTime }]);
+});

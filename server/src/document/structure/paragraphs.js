@@ -61,8 +61,12 @@ function wrapsInto(lines, nextLine, isFull) {
   return PARTICLE.test(maskedText) && !isListRow(text);
 }
 
-/** A poster breaks its title after a particle, or before the kind of event: "夏の星空", "観察会". */
-function wrapsTitle(text, nextText) {
+/**
+ * A poster breaks its date after the month, and its title after a particle or before the kind of
+ * event: "夏の星空", "観察会".
+ */
+function wrapsPosterText(text, nextText) {
+  if (/\d[月/]$/.test(text)) return /^\d{1,2}(?:[日(]|$)/.test(nextText);
   if (!canBeHeading(text) || getHeadingTopic(text) === null) return false;
   const isEnding = nextText.length <= MAX_TITLE_ENDING_LENGTH && isEventName(nextText);
   return isEnding || /[^ぁ-ん][でと]$/.test(text);
@@ -73,7 +77,7 @@ function continuesParagraph(group, block, bodyLineHeight, isProse) {
   if (!line.text || !block.text || group.length >= MAX_PARAGRAPH_LINE_COUNT) return false;
   const [minHeight, maxHeight] = [line.lineHeight, block.lineHeight].sort((a, b) => a - b);
   if (!isDirectlyBelow(line, block)) return false;
-  if (minHeight >= POSTER_TEXT_SIZE * bodyLineHeight && wrapsTitle(line.text, block.text))
+  if (minHeight >= POSTER_TEXT_SIZE * bodyLineHeight && wrapsPosterText(line.text, block.text))
     return true;
   return (
     maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight &&

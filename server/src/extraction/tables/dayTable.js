@@ -4,7 +4,7 @@ import { isWeekday } from "../../japanese/weekdays.js";
 import { UNREAD_DAY, groupCells, readDay, readWeekday } from "./dayCell.js";
 import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
 import { findPanels, getContentCells, getHeaderCells, listMonthMarkers } from "./panels.js";
-import { assignColumnRoles } from "./roles.js";
+import { assignColumnRoles } from "./columnRoles.js";
 
 // A cell this short is a mark or a class name, and not worth reading as prose.
 const MAX_MARK_LENGTH = 6;

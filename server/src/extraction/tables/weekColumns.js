@@ -5,8 +5,6 @@ import { parseMonthCell, readGridCell } from "./dayCell.js";
 const MIN_DAY_COUNT = 3;
 // A cell narrower than this share of the row's median is the inside of a double rule.
 const MIN_WIDTH_RATIO = 1 / 3;
-// The second half of "月Mon."
-const ENGLISH_NAME = /[A-Za-z.]{3,}/;
 
 const shiftWeekday = (weekday, dayCount) =>
   (weekday + (dayCount % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
@@ -19,7 +17,7 @@ export function readWeekdayRow(row) {
   const medianWidth = calculateMedian(row.map(({ box }) => box.width));
   const cells = row.filter(({ box }) => box.width > MIN_WIDTH_RATIO * medianWidth);
   const firstWeekdays = cells.flatMap(({ text }, index) => {
-    const weekday = parseWeekday(text.replace(ENGLISH_NAME, ""));
+    const weekday = parseWeekday(text);
     return weekday === null ? [] : shiftWeekday(weekday, -index);
   });
   const firstWeekday = calculateMedian(firstWeekdays);

@@ -3,11 +3,13 @@ import { countMatches, splitSequence } from "../../collections.js";
 import { joinTexts } from "../../document/passages.js";
 import { containsCenterX, getCenterX, getRight } from "../../document/structure/boxes.js";
 import { isSentence } from "../../japanese/sentences.js";
+import { getHeaderRole } from "../../japanese/tableHeaders.js";
 import { DAYS_PER_WEEK } from "../../japanese/weekdays.js";
 import { groupCells, readGridCell } from "./dayCell.js";
-import { getRowRole } from "./roles.js";
 import { findWeekColumns, isDateRow, readWeekdayRow } from "./weekColumns.js";
 
+// Like the lessons, a 連絡 row mixes events and items with other text.
+const ROW_ROLES = { note: "lessons", time: "dismissal" };
 const MIN_CELLS_PER_ROW = 3;
 const MIN_LAST_DAY_OF_MONTH = 28;
 // In column widths.
@@ -24,22 +26,24 @@ function getColumnRows(cells, column) {
   return cells.flatMap((cell) => cell.rows).filter(isInside);
 }
 
-/** A month calendar's first and last week can hold a single day. */
-function startsCalendarWeek(row, columns, isLastRow) {
+/** A month calendar's last week can hold a single day. */
+function startsCalendarWeek(row, columns) {
   const days = columns.map((column) => readGridCell(getColumnRows(row, column)).reading.day);
-  return countMatches(days, Boolean) > (isLastRow ? 0 : 1) || days[0] >= MIN_LAST_DAY_OF_MONTH;
+  return countMatches(days, Boolean) > 1 || days[0] >= MIN_LAST_DAY_OF_MONTH;
 }
 
 /** Returns the `{ cell, role }` fields of rows that start with labels, such as 行事 and 持ち物. */
 function listLabeledFields(rows, columns) {
-  const fields = rows.flatMap((row, index) => {
+  const fields = rows.flatMap((row) => {
     const cells = row.filter(({ box }) => getCenterX(box) > columns[0].box.x);
-    const role = getRowRole(joinTexts(row.slice(0, row.length - cells.length), ""), cells, index);
-    return cells.map((cell) => ({ cell, role }));
+    const role = getHeaderRole(joinTexts(row.slice(0, row.length - cells.length), ""));
+    return cells.map((cell) => ({ cell, role: role ?? "lessons" }));
   });
   // Where events have a row of their own, the lessons hold none.
   const hasTitles = fields.some(({ role }) => role === "title");
-  return fields.filter(({ role }) => !hasTitles || role !== "lessons");
+  return fields
+    .filter(({ role }) => !hasTitles || role !== "lessons")
+    .map(({ cell, role }) => ({ cell, role: ROW_ROLES[role] ?? role }));
 }
 
 /** Returns the day in each column. `dayCells` start with the days, and `fields` are below them. */
@@ -80,8 +84,7 @@ export function readWeekTable(cells, { weekDay }) {
     const week = readWeek([], listLabeledFields(rows, columns), columns);
     return weekDay && { days: week.map((day) => addDateInWeek(day, weekDay)), usedCells };
   }
-  const startsWeek = (row) =>
-    hasLabels ? isDateRow(row) : startsCalendarWeek(row, columns, row === rows.at(-1));
+  const startsWeek = (row) => (hasLabels ? isDateRow(row) : startsCalendarWeek(row, columns));
   const days = splitSequence(rows, (_week, row) => startsWeek(row)).flatMap((week) =>
     hasLabels
       ? readWeek(week[0], listLabeledFields(week.slice(1), columns), columns)

@@ -1,37 +1,14 @@
-import { countMatches } from "../../collections.js";
-import { joinTexts } from "../../document/passages.js";
 import { containsCenterX } from "../../document/structure/boxes.js";
-import { isItemList } from "../../japanese/itemLists.js";
-import { isSpecialEvent } from "../../japanese/rows.js";
 import { getHeaderRole } from "../../japanese/tableHeaders.js";
 
-// A role says what a cell holds; see getHeaderRole. Without a header, the contents decide.
-
-const MAX_HEADER_LENGTH = 18;
 // In line heights.
 const MIN_TITLE_WIDTH = 4.5;
 const TIMES_ONLY = /^[\d:〜]+$/;
 
-function holdsMostly(cells, predicate) {
-  const texts = cells.filter(({ text }) => text !== "").map(({ rows }) => joinTexts(rows, " "));
-  return countMatches(texts, predicate) > texts.length / 2;
-}
-
-/** Returns the role of the row at `index` under the days of a weekly plan. */
-export function getRowRole(label, cells, index) {
-  const role = getHeaderRole(label);
-  if (role === "time") return "dismissal";
-  // A 連絡 row often holds the events or the items.
-  if (role !== null && role !== "note") return role;
-  if (holdsMostly(cells, isItemList)) return "items";
-  const canBeTitle = index === 0 || role === "note";
-  return canBeTitle && holdsMostly(cells, isSpecialEvent) ? "title" : (role ?? "lessons");
-}
-
 /** Returns the header above the left end of a cell, which may span several columns. */
 function findHeader(cell, dayCell, headerCells) {
   return headerCells.findLast(({ box, text }) => {
-    const isTableTitle = text.length > MAX_HEADER_LENGTH || containsCenterX(box, dayCell.box);
+    const isTableTitle = containsCenterX(box, dayCell.box);
     const leftEnd = { x: cell.box.x, width: Math.min(cell.box.width, box.width) };
     return !isTableTitle && containsCenterX(box, leftEnd) && getHeaderRole(text);
   });
