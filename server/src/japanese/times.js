@@ -20,9 +20,9 @@ const SUFFIX = `(?<suffix>${OTHER_TIME_WORD}(?= )| ?[にの]?${OTHER_TIME_WORD}(
 const START_WORD = "(?:集合|開始|開[演会式]|出発|スタート)";
 const TIME_EXPRESSION = new RegExp(`${PREFIX}?${START}${END}?${SUFFIX}?${START_WORD}?`, "g");
 // "3・4校時", "5時間目"
-const CLASS_PERIOD = /(?:\d[・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
+const CLASS_PERIOD = /(?:[\d①-⑥][・、〜]?){1,4}(?:校時|時間目|時限目?|限目)/g;
 // Most text has no time, and this test is much faster than the full patterns.
-const TIME_HINT = /\d[:時校限]/;
+const TIME_HINT = /[\d①-⑥][:時校限]/;
 // Without 午前 or 午後, an hour up to this one is in the afternoon.
 const LAST_AFTERNOON_HOUR = 5;
 

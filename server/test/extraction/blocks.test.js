@@ -23,6 +23,12 @@ describe("headings", () => {
     ]);
   });
 
+  test("takes a short marked statement above a sentence for its heading", () => {
+    const lines = createLines(["●空き箱を集めます", "工作に使いますので、取っておいてください。"]);
+
+    expect(readBlocks(lines)[0]).toBe("#●空き箱を集めます");
+  });
+
   test("separates the name of a schedule from the dates on its line", () => {
     expect(readBlocks(createLine("今後の予定:6/19(土)草取り"))).toEqual([
       "今後の予定:",

@@ -1,5 +1,13 @@
 import { describe, expect, test } from "vitest";
-import { readTable, readTableRows } from "./pageFixtures.js";
+import {
+  createLine,
+  createPage,
+  createTable,
+  formatCandidates,
+  readPages,
+  readTable,
+  readTableRows
+} from "./pageFixtures.js";
 
 describe("calendar grids", () => {
   const readGrid = (...rows) =>
@@ -209,4 +217,16 @@ test("gives the sheet's title to days that are listed under their months", () =>
     { date: "2027-06-26", title: "書道教室" },
     { date: "2027-07-10", title: "書道教室" }
   ]);
+});
+
+test("does not take a cell whose border is lost between two days for a list of days", () => {
+  const table = createTable(
+    ["月|火|水|木|金", "7|8|9|10|11", "14|<|16|17\n遠足|18"],
+    Array(5).fill(7)
+  );
+  const { lines, box } = table.cells.find(({ columnSpan }) => columnSpan === 2);
+  lines.push(createLine("15", { x: box.x + box.width / 2 + 8, y: box.y + 8 }));
+  lines.push(createLine("1", { x: box.x + box.width / 2, y: box.y + 100 }));
+
+  expect(formatCandidates(readPages([createPage([], [table])]))).toEqual(["06-17 遠足"]);
 });

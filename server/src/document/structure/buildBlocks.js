@@ -25,7 +25,7 @@ export function buildTextBlocks(lines, bodyLineHeight = 1) {
 }
 
 const isDayList = ({ lines }) =>
-  countMatches(lines, ({ text }) => isDateOnly(text) || /^\d\d?$/.test(text)) >=
+  countMatches(groupByRow(lines), ([{ text }]) => isDateOnly(text) || /^\d\d?$/.test(text)) >=
   MIN_DAY_LIST_LENGTH;
 
 /** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */

@@ -20,6 +20,8 @@ export const DISPLAY_TEXT_SIZE = 1.25;
 /** From this multiple, it is a poster's title. */
 export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])/u;
+// "●材料を集めています", above its article
+const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
 const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}\p{So}?$/u;
 // Pieces of pictures are read as symbols and stray letters.
@@ -52,17 +54,23 @@ function isUntitledDate(text) {
 }
 
 /** Bold type is invisible to the recognizer, so a plain heading is known by the `nextTexts`. */
-function isHeading({ text, confidences, textSize, hasGapAbove }, previousText, nextTexts) {
+function isHeading({ text, confidences, textSize, hasGapAbove }, previous, nextTexts) {
+  const previousText = previous?.text ?? "";
   const [nextText = "", secondText = ""] = nextTexts;
   const label = parseLabel(text);
   if (label) return label.name === "subject";
   if (parseMonthHeading(text) || CUT_LINE.test(text)) return true;
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
+  if (MARKED_STATEMENT.test(text) && isSentence(nextText)) return true;
   if (!canBeHeading(text) || text.replace(NAME_LABEL, "").includes(":")) return false;
   if (isHeadingText(text) || textSize >= DISPLAY_TEXT_SIZE) return true;
   // A line under a date is the title of that date.
   if (!hasGapAbove && startsWithDate(previousText) && isUntitledDate(previousText)) return false;
-  const isTagline = !hasGapAbove && text.endsWith("!") && PLAIN_NAME.test(previousText);
+  const isTagline =
+    !hasGapAbove &&
+    text.endsWith("!") &&
+    previous.type === "heading" &&
+    PLAIN_NAME.test(previousText);
   if (isUntitledDate(nextText)) return !isTagline;
   if (isEventName(text) && (isSentence(nextText) || parseLabel(nextText))) return true;
   if (!PLAIN_NAME.test(text)) return false;
@@ -79,20 +87,26 @@ export function classifyParagraphs(paragraphs, bodyLineHeight) {
     .filter(({ text = "" }) => parseLabel(text))
     .map(({ text }) => text[0]);
   const isField = (text) => labelMarks.includes(text[0]) && SHORT_LABEL.test(text);
-  return paragraphs
-    .flatMap((passage) => splitRunInHeading(passage, isField))
-    .map((passage, index, passages) => {
-      if (passage.type === "table") return passage;
-      const previous = passages[index - 1];
-      const nextTexts = passages.slice(index + 1, index + 3).map(({ text }) => text);
-      const block = {
-        ...passage,
-        textSize: passage.lineHeight / bodyLineHeight,
-        hasGapAbove:
-          !previous || (previous.box !== passage.box && !isDirectlyBelow(previous, passage))
-      };
-      const isValue = isField(block.text) && (!block.hasGapAbove || !block.text.endsWith("】"));
-      const isTitle = !isValue && isHeading(block, previous?.text ?? "", nextTexts);
-      return { ...block, type: isTitle ? "heading" : "paragraph" };
+  const passages = paragraphs.flatMap((passage) => splitRunInHeading(passage, isField));
+  const blocks = [];
+  for (const [index, passage] of passages.entries()) {
+    if (passage.type === "table") {
+      blocks.push(passage);
+      continue;
+    }
+    const previous = blocks.at(-1);
+    const nextTexts = passages.slice(index + 1, index + 3).map(({ text }) => text);
+    const block = {
+      ...passage,
+      textSize: passage.lineHeight / bodyLineHeight,
+      hasGapAbove:
+        !previous || (previous.box !== passage.box && !isDirectlyBelow(previous, passage))
+    };
+    const isValue = isField(block.text) && (!block.hasGapAbove || !block.text.endsWith("】"));
+    blocks.push({
+      ...block,
+      type: !isValue && isHeading(block, previous, nextTexts) ? "heading" : "paragraph"
     });
+  }
+  return blocks;
 }

@@ -52,7 +52,7 @@ function wrapsInto(lines, nextLine, isFull) {
   if (endsWithDate(text) && !isSentence(nextText)) return false;
   const maskedText = maskWords(text);
   if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText))
-    return !isListRow(nextText);
+    return !isListRow(nextText) && (isFull || !isHeadingText(text));
   const hasClause = CLAUSE_MARK.test(maskedText);
   if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
   if (!isFull) return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
