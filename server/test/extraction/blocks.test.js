@@ -77,3 +77,9 @@ test("keeps long lines apart when they form no sentence", () => {
 
   expect(readBlocks(createLines(texts))).toHaveLength(2);
 });
+
+test("keeps a poster's large date apart from the small text beside it", () => {
+  const lines = [createLine("6/19(土)", { size: 48 }), createLine("わなげ", { x: 700, y: 612 })];
+
+  expect(readBlocks(lines)[0]).toBe("6/19(土)");
+});

@@ -8,6 +8,7 @@ import { applyRule, joinRow, joinTexts } from "../passages.js";
 import { groupByRow, isBeside } from "./boxes.js";
 
 const MIN_WEEKDAY_ROW_COUNT = 3;
+const MAX_DATE_HEIGHT_RATIO = 1.4;
 const MAX_FIELD_LENGTH = 20;
 // "1", "2.", or with the first character of a letter-spaced label, "3 場"
 const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
@@ -39,6 +40,9 @@ function continuesRow(row, right) {
   if (isSentence(left.text) || parseLabel(right.text)) return false;
   if (containsDate(rowText) && containsDate(right.text)) return /^[〜(]/.test(right.text);
   if (startsWithDate(right.text)) return introducesDate(joinRow(row).text, right.text);
+  // A poster's large date stands alone, whatever small text is beside it.
+  if (isDateOnly(left.text) && left.lineHeight > MAX_DATE_HEIGHT_RATIO * right.lineHeight)
+    return false;
   return needsValue(left.text) || (containsDate(rowText) && isField(right.text));
 }
 
