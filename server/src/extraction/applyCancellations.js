@@ -1,15 +1,16 @@
 import { isEventName } from "../japanese/eventNames.js";
 import { getHeadingTopic } from "../japanese/headings.js";
 import { CANCELLATION, CONDITION } from "./dates/addMentions.js";
-import { isGenericName } from "./proposals/scoreTitles.js";
+import { isGenericName } from "./titles/wording.js";
 import { THRESHOLDS } from "./weights.js";
 
 // A heading or a line such as "マラソン大会は中止" or "遠足中止のお知らせ"
-const TERSE_CANCELLATION = /^(?<name>[^、。]{2,20}?)[はの]?中止(?:のお知らせ|について)?$/;
+const TERSE_CANCELLATION =
+  /^(?<name>[^、。]{2,20}?)[はの]?(?:中止|(?:開催)?見送り)(?:のお知らせ|について)?$/;
 
 /** Returns the name of the event that a statement without a date calls off, or undefined. */
 function findCancelledName({ text, maskedText, phrases, mentions }) {
-  if (mentions.length > 0 || !text.includes("中止") || CONDITION.test(text)) return undefined;
+  if (mentions.length > 0 || !/中止|見送り/.test(text) || CONDITION.test(text)) return undefined;
   const isCalledOff = ({ end }) =>
     /^(?:[はを]|につ)/.test(maskedText.slice(end)) && CANCELLATION.test(maskedText.slice(end));
   const names = [
@@ -24,8 +25,9 @@ function createUndatedEntry(name, statement) {
     mentions: [{ statement, rest: "" }],
     day: { date: null, endDate: null },
     titles: [{ name, title: name, features: [], passage: statement }],
-    doubts: [],
-    score: THRESHOLDS.candidate,
+    items: [],
+    itemSuggestions: [],
+    confidence: THRESHOLDS.candidate,
     kind: "event",
     isCancelled: true,
     startTime: null,

@@ -1,26 +1,25 @@
 import { findAudience } from "../japanese/audience.js";
 import { DEADLINE_WORD, RAIN_DATE_WORD } from "../japanese/eventNames.js";
-import { describeRow, parseClauses } from "./describeRow.js";
-import { describeQualifier, describeSentence } from "./describeSentence.js";
-import { createContextProposer } from "./proposals/proposeFromContext.js";
-import { scoreTitles } from "./proposals/scoreTitles.js";
-import { DATE_WEIGHTS, THRESHOLDS, sumWeights } from "./weights.js";
+import { describeRow, parseClauses } from "./titles/describeRow.js";
+import { describeSentence } from "./titles/describeSentence.js";
+import { rankTitles } from "./titles/rankTitles.js";
+import { hasFeature } from "./scoring.js";
+import { THRESHOLDS } from "./weights.js";
 
 /**
- * An Entry is one event on one day or range, with its scored titles.
+ * An Entry is one event on one day or range. It also has the results of rankTitles.
  *
  * @typedef {object} Entry
  * @property {import("./dates/addMentions.js").Mention[]} mentions The first one is the source.
  * @property {object} day One of the mention's `days`.
- * @property {object[]} titles See scoreTitles.
- * @property {string[]} doubts Keys of DATE_WEIGHTS.
- * @property {number} score That of the best title, less the doubts.
+ * @property {string[]} doubts Reasons why the date has no event.
+ * @property {boolean} isCandidate False for a date that is only listed among the other dates.
+ * @property {boolean} isDoubtful True when the title is not likely enough to be checked.
+ * @property {boolean} [mayBeDuplicate] See mergeEntries.
  * @property {"event" | "deadline" | "rainDate"} kind
  * @property {boolean} isCancelled
  * @property {string[]} remarks
  */
-
-const MAX_SCORE = 100;
 
 function getKind(title, { role, isOpening }) {
   if (isOpening) return "event";
@@ -28,50 +27,59 @@ function getKind(title, { role, isOpening }) {
   return role === "deadline" || DEADLINE_WORD.test(title) ? "deadline" : "event";
 }
 
+/** The words of a row are never dropped when they are certainly printed. */
+function isEvent({ titles: [bestTitle], eventProbability }, { statement }) {
+  if (!bestTitle) return false;
+  const isPrintedRow =
+    hasFeature(bestTitle, "row") && !hasFeature(bestTitle, "genericName", "recognizedUnknown");
+  const minProbability =
+    statement.type === "line" ? THRESHOLDS.lineCandidate : THRESHOLDS.candidate;
+  return isPrintedRow || eventProbability >= minProbability;
+}
+
 /** A description has the title `proposals` of one event, and what else its own words say. */
-function createEntry(mention, day, description) {
-  const { proposals, startTime = null, endTime = null, dismissalTime = null } = description;
-  const noTitle = { name: "", title: "", score: 0, features: [], passage: mention.statement };
-  const titles = proposals.length > 0 ? scoreTitles(proposals) : [noTitle];
-  const [{ title, score }] = titles;
+function createMentionEntries(mention, description) {
+  const { proposals, context, startTime = null, endTime = null } = description;
+  const ranking = rankTitles(proposals, mention, context);
+  const [bestTitle = { name: "", title: "", features: [] }] = ranking.titles;
   const doubts = [...mention.doubts, ...(description.doubts ?? [])];
-  return {
+  return mention.days.map((day) => ({
+    ...ranking,
+    titles: [bestTitle, ...ranking.titles.slice(1)],
     mentions: [mention],
     day,
-    titles,
     doubts,
-    score: Math.min(score, MAX_SCORE) + sumWeights(doubts, DATE_WEIGHTS),
-    kind: getKind(title, mention),
+    isCandidate: isEvent(ranking, mention) && doubts.length === 0,
+    isDoubtful: ranking.confidence < THRESHOLDS.checked,
+    kind: getKind(bestTitle.title, mention),
     isCancelled: mention.isCancelled || Boolean(description.isCancelled),
     startTime,
     endTime,
-    dismissalTime,
-    audience: findAudience(`${title} ${description.audienceText ?? ""}`),
+    dismissalTime: description.dismissalTime ?? null,
+    audience: findAudience(`${bestTitle.title} ${description.audienceText ?? ""}`),
     remarks: [...(description.remarks ?? [])]
-  };
+  }));
 }
 
-function describeMention(mention, rowClauses, context) {
-  if (rowClauses.has(mention)) return describeRow(mention, rowClauses, context);
-  const isQualifier = mention.statement.type === "line" || mention.role === "rainDate";
-  return [isQualifier ? describeQualifier(mention, context) : describeSentence(mention, context)];
-}
+/** The old date of a postponed event still names it. */
+const namesEvent = ({ kind, isCandidate, isCancelled, eventProbability }) =>
+  kind === "event" && (isCandidate || (isCancelled && eventProbability >= THRESHOLDS.candidate));
 
-/** Proposes and scores the titles of every date. Returns the entries in reading order. */
+/** Proposes and ranks the titles of every date. Returns the entries in reading order. */
 export function createEntries(statements) {
-  const context = createContextProposer();
   const entries = [];
+  let pageEvents = [];
   for (const statement of statements) {
-    const rowClauses = parseClauses(statement, context);
+    if (!statement.previous) pageEvents = [];
+    const rowClauses = parseClauses(statement, pageEvents);
     for (const mention of statement.mentions) {
-      for (const description of describeMention(mention, rowClauses, context)) {
-        entries.push(...mention.days.map((day) => createEntry(mention, day, description)));
-        const entry = entries.at(-1);
-        if (entry.kind === "event" && entry.score >= THRESHOLDS.candidate)
-          context.rememberEvent(entry);
-      }
+      const descriptions = rowClauses.has(mention)
+        ? describeRow(mention, rowClauses, pageEvents)
+        : [describeSentence(mention, pageEvents)];
+      const newEntries = descriptions.flatMap((other) => createMentionEntries(mention, other));
+      entries.push(...newEntries);
+      pageEvents.push(...newEntries.filter(namesEvent));
     }
-    context.rememberStatement(statement);
   }
   return entries;
 }

@@ -8,7 +8,6 @@ import { mergeEntries } from "./mergeEntries.js";
 import { readPageContext } from "./readPageContext.js";
 import { listStatements } from "./statements/listStatements.js";
 import { getSource, toPrintedEntry } from "./toPrintedEntry.js";
-import { THRESHOLDS } from "./weights.js";
 
 // Dates with these doubts are certainly no event, and are not worth showing to the parent.
 const UNREPORTED_DOUBTS = ["birthDate", "menuDay", "duration", "anyWeek"];
@@ -20,23 +19,29 @@ function listOtherDates(entry) {
   return dates.map((day) => ({ date: day, ...getSource(entry) }));
 }
 
-/**
- * Finds the events, deadlines and items in a Document. `scanDate` is YYYY-MM-DD.
- *
- * @param {import("../document/document.js").Document} document
- * @returns {import("../candidates/printedSheet.js").PrintedSheet}
- */
-export function extractSheet(document, { scanDate }) {
+/** Runs every step that scores something. The entries keep their features, for fitting weights. */
+export function analyzeSheet(document, { scanDate }) {
   const contexts = [];
   for (const page of document.pages) {
     contexts.push(readPageContext(page, contexts.at(-1), parseISO(scanDate)));
   }
   const statements = document.pages.flatMap((page, index) => listStatements(page, contexts[index]));
   addMentions(statements);
-  const entries = mergeEntries(createEntries(statements));
-  const isCandidate = ({ score }) => score >= THRESHOLDS.candidate;
-  const candidates = entries.filter(isCandidate);
+  const unmergedEntries = createEntries(statements);
+  const entries = mergeEntries(unmergedEntries);
+  const candidates = entries.filter(({ isCandidate }) => isCandidate);
   attachDetails(candidates, statements);
+  return { contexts, statements, unmergedEntries, entries, candidates };
+}
+
+/**
+ * Finds the events, deadlines and items in a Document. `options.scanDate` is YYYY-MM-DD.
+ *
+ * @param {import("../document/document.js").Document} document
+ * @returns {import("../candidates/printedSheet.js").PrintedSheet}
+ */
+export function extractSheet(document, options) {
+  const { contexts, statements, entries, candidates } = analyzeSheet(document, options);
   return {
     title: contexts.find(({ title }) => title)?.title.text ?? null,
     pages: contexts.map(({ issueDate, schoolYear }) => ({

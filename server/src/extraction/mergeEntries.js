@@ -1,14 +1,20 @@
 import { haveSameAudience } from "../candidates/mergeRepeats.js";
+import { countMatches } from "../collections.js";
 import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
+import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./weights.js";
 
 // A timetable for children spells in kana what the text for parents spells in kanji.
 const KANA_TITLE = /^[ぁ-ん]{6,}$/;
 // "2学期" and "第3回" have a digit, but make no variant of an event.
 const ORDINAL = /第?\d学期|第\d+回/;
+const INDIRECT_SOURCES = ["requested", "itemList", "dismissal"];
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
-const ROW_PRIORITY = 100;
+const MISREAD_FEATURES = ["illegible", "partlyIllegible", "illegibleUnknown"];
+const MIN_MISREAD_RATIO = 0.7;
+const MIN_SIMILAR_RATIO = 0.4;
+const ROW_PRIORITY = 1;
 // Bounds the comparisons on a page that has many entries on one day.
 const MAX_COMPARED_ENTRY_COUNT = 20;
 
@@ -33,10 +39,29 @@ function isSameName(first, second) {
   return !VARIANT_WORD.test(longer.replace(shorter, "").replace(ORDINAL, ""));
 }
 
+/** Returns the share of the longer title's characters that the other title has too. */
+function getSharedRatio(...entries) {
+  const [shorter, longer] = entries
+    .map(({ titles }) => getBaseName(titles[0].title))
+    .sort((a, b) => a.length - b.length);
+  return countMatches([...longer], (character) => shorter.includes(character)) / longer.length;
+}
+
+/** OCR misreads a bullet or a character of a name, and differently each time. */
+const isMisreadCopy = (entry, target) =>
+  hasFeature(entry.titles[0], ...MISREAD_FEATURES) &&
+  getSharedRatio(entry, target) >= MIN_MISREAD_RATIO;
+
+/** A calendar and the article beside it may word one event differently, or name two similar ones. */
+const isSimilarElsewhere = (entry, target) =>
+  hasFeature(entry.titles[0], "inTable") !== hasFeature(target.titles[0], "inTable") &&
+  entry.kind === target.kind &&
+  getSharedRatio(entry, target) >= MIN_SIMILAR_RATIO;
+
 /** An event also goes by the other likely names in its sentence. */
 function listNames({ kind, titles: [best, ...others] }) {
-  const isAlias = ({ features, score }) =>
-    kind === "event" && features.includes("sentence") && score >= THRESHOLDS.candidate;
+  const isAlias = ({ features, probability }) =>
+    kind === "event" && features.includes("ownPhrase") && probability >= THRESHOLDS.alias;
   return [best, ...others.filter(isAlias)].map(({ name }) => name);
 }
 
@@ -49,9 +74,10 @@ function haveSameName(entry, target) {
 
 /** A sentence that names no event of its own is about the event of its day. */
 function isUnnamedSentence(entry) {
-  const { kind, score, doubts, isCancelled, titles } = entry;
-  const namesNoEvent = score < THRESHOLDS.checked || titles[0].features.includes("requestedItems");
-  const isCurrent = !isCancelled && doubts.every((doubt) => doubt === "bareDay");
+  const { kind, isDoubtful, doubts, isCancelled, titles } = entry;
+  const namesNoEvent =
+    isDoubtful || titles[0].features.some((feature) => INDIRECT_SOURCES.includes(feature));
+  const isCurrent = !isCancelled && doubts.length === 0;
   return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
 }
 
@@ -69,6 +95,7 @@ function describesSameEvent(entry, target) {
   const isEvent = target.kind === "event";
   return (
     haveSameName(entry, target) ||
+    isMisreadCopy(entry, target) ||
     (isEvent &&
       (isUnnamedSentence(entry) ||
         (type === "sentence" && KANA_TITLE.test(target.titles[0].title) && entry.kind === "event")))
@@ -85,7 +112,7 @@ function mergeInto(target, entry) {
     getStatement(target).type === "sentence" &&
     isSameName(title, target.titles[0].title)
   )
-    target.score = entry.score;
+    target.isCandidate = false;
   target.isCancelled ||= entry.isCancelled;
   target.dismissalTime ??= entry.dismissalTime;
   if (target.startTime) return;
@@ -95,17 +122,16 @@ function mergeInto(target, entry) {
 
 /** A schedule's own wording wins over that of a sentence, and an event over a timetable. */
 function getPriority(entry) {
-  const {
-    score,
-    titles: [{ title, features }]
-  } = entry;
-  if (TIMETABLE.test(title) || getStatement(entry).section.isReplySlip) return THRESHOLDS.candidate;
-  return score + (features.includes("row") && score >= THRESHOLDS.checked ? ROW_PRIORITY : 0);
+  const { confidence, isCandidate, isDoubtful } = entry;
+  const [{ title, features }] = entry.titles;
+  if (!isCandidate) return -1;
+  if (TIMETABLE.test(title) || getStatement(entry).section.isReplySlip) return 0;
+  return confidence + (features.includes("row") && !isDoubtful ? ROW_PRIORITY : 0);
 }
 
 /**
  * Merges the entries that describe one event, such as a schedule's row and the paragraph about it.
- * Returns the remaining entries in their order.
+ * Returns the remaining entries in their order. One that only resembles a table's `mayBeDuplicate`.
  */
 export function mergeEntries(entries) {
   const targetsByDay = new Map();
@@ -113,13 +139,14 @@ export function mergeEntries(entries) {
   for (const entry of entries.toSorted((a, b) => getPriority(b) - getPriority(a))) {
     const key = entry.day.firstDay?.getTime();
     const targets = targetsByDay.get(key) ?? [];
-    const isWithin = ({ day }) =>
-      entry.day.lastDay <= day.lastDay || entry.score < THRESHOLDS.candidate;
+    const isWithin = ({ day }) => entry.day.lastDay <= day.lastDay || !entry.isCandidate;
     const target = targets.find((other) => isWithin(other) && describesSameEvent(entry, other));
     if (target) {
       mergeInto(target, entry);
       mergedEntries.add(entry);
     } else if (targets.length < MAX_COMPARED_ENTRY_COUNT) {
+      for (const other of targets.filter((candidate) => isSimilarElsewhere(entry, candidate)))
+        (hasFeature(entry.titles[0], "inTable") ? other : entry).mayBeDuplicate = true;
       targetsByDay.set(key, [...targets, entry]);
     }
   }

@@ -33,6 +33,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
  * @property {number | null} month The month of the masthead: 6月号.
  * @property {Date | null} weekDay A day of the week that a timetable is for.
  * @property {object | null} title The block that heads the sheet.
+ * @property {object[]} [mainStatements] Added by listStatements; see listMainStatements.
  */
 
 // The text beside an issue date: "発行", "第3号", "桜小学校"

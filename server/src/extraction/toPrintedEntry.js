@@ -1,31 +1,52 @@
+import { getLegibleShare } from "../document/passages.js";
 import { UNCERTAIN_CONFIDENCE } from "../limits.js";
-import { needsReview } from "./needsReview.js";
-import { listTitleSuggestions } from "./proposals/listTitleSuggestions.js";
+import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./weights.js";
 
 const MAX_CONFIDENCE = 0.98;
+// The title may be misread or a catch phrase, or the event is not for every family.
+const DOUBTFUL_FEATURES = [
+  "illegible",
+  "malformed",
+  "insideArticle",
+  "staffOnly",
+  "fallback",
+  "exception",
+  "formerPlan"
+];
+const MIN_ITEM_LEGIBLE_SHARE = 0.6;
 
 export function getSource({ mentions: [{ statement }] }) {
   const { page, sourceText: text, boundingBox } = statement;
   return { sheetIndex: page.sheetIndex, source: { pageIndex: page.pageIndex, text, boundingBox } };
 }
 
+/** Tells whether the parent must look at the entry, however likely its title is. */
+function needsReview({ day, titles, mentions, items, mayBeDuplicate }) {
+  return (
+    hasFeature(titles[0], ...DOUBTFUL_FEATURES) ||
+    mayBeDuplicate ||
+    day.isUncertain ||
+    mentions[0].statement.isLayoutUncertain ||
+    titles[0].passage.isLayoutUncertain ||
+    items.some(({ name, passage }) => getLegibleShare(passage, name) < MIN_ITEM_LEGIBLE_SHARE)
+  );
+}
+
 /** @returns {import("../candidates/printedSheet.js").PrintedEntry} */
 export function toPrintedEntry(entry) {
-  const { day, titles, score, remarks, startTime, endTime, dismissalTime, kind, audience } = entry;
-  const proposedItems = [...(entry.items?.values() ?? [])];
-  const items = proposedItems.filter((item) => item.score >= THRESHOLDS.item);
-  const maxConfidence = needsReview(entry, items) ? UNCERTAIN_CONFIDENCE : MAX_CONFIDENCE;
+  const { day, titles, items, remarks, startTime, endTime, dismissalTime, kind, audience } = entry;
+  const maxConfidence = needsReview(entry) ? UNCERTAIN_CONFIDENCE : MAX_CONFIDENCE;
   return {
     date: day.date,
     endDate: day.endDate,
     title: titles[0].title,
-    titleSuggestions: listTitleSuggestions(entry).map(({ title }) => title),
+    titleSuggestions: titles
+      .slice(1)
+      .filter(({ probability }) => probability >= THRESHOLDS.titleSuggestion)
+      .map(({ title }) => title),
     items: items.map(({ name }) => name),
-    itemSuggestions: proposedItems
-      .filter((item) => item.score < THRESHOLDS.item && item.score >= THRESHOLDS.itemSuggestion)
-      .sort((a, b) => b.score - a.score)
-      .map(({ name }) => name),
+    itemSuggestions: entry.itemSuggestions.map(({ name }) => name),
     startTime: kind === "deadline" ? null : startTime,
     endTime,
     dismissalTime,
@@ -33,7 +54,7 @@ export function toPrintedEntry(entry) {
     kind,
     audience,
     isCancelled: entry.isCancelled,
-    confidence: Math.min(score / 100, maxConfidence),
+    confidence: Math.min(entry.confidence, maxConfidence),
     ...getSource(entry)
   };
 }

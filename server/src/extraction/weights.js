@@ -1,140 +1,261 @@
-// Every decision between readings of a sheet is a sum of these weights. A score is in points, and
-// 100 points are a confidence of 1.
+// Every decision between readings of a sheet is a sum of these weights; see scoring.js. They are
+// fitted to labeled sheets by bench/fitWeights.js.
 
 export const THRESHOLDS = {
-  /** The app checks a row by default from here. */
-  checked: 70,
-  /** A date with a lower score is no candidate, and is reported among the other dates. */
-  candidate: 45,
-  /** From here a name is taken to be what its sentence or its section is about. */
-  topic: 60,
-  /** What is due makes a better title than the event that it is for. */
-  maxDeadlineTopic: 80,
-  titleSuggestion: 30,
-  /** A title needs this lead over an unrelated proposal to be checked. */
-  titleMargin: 10,
-  /** Under this score, a title is not checked beside an unrelated one that could be a candidate. */
-  certainTitle: 85,
-  item: 70,
-  itemInTitle: 55,
-  itemSuggestion: 35
+  /** The app checks a row by default from this confidence. */
+  checked: 0.7,
+  /** A date whose titles together are less likely is reported among the other dates. */
+  candidate: 0.35,
+  /** The same for a date outside a sentence, which is an event even when its title is illegible. */
+  lineCandidate: 0.15,
+  /** From this probability, another phrase of its sentence names the same event. */
+  alias: 0.1,
+  titleSuggestion: 0.02,
+  item: 0.42,
+  itemInTitle: 0.3,
+  itemSuggestion: 0.04,
+  /** From this probability, a statement gives an event its time, audience and notes. */
+  link: 0.5
 };
 
 export const TITLE_WEIGHTS = {
-  // The source of a proposal. Each has exactly one.
-  row: 75, // "6/9 遠足"
-  otherDateInRow: 70, // "6/9 遠足、6/10"
-  dateField: 50, // "日時 6/9 遠足"
-  sentence: 30, // Any noun phrase of the date's sentence
-  dueObject: 81, // "申込書を6/9までに提出"
-  requestedItems: 52, // "6/9に空き箱を持たせて"
-  itemsLabel: 75, // A date with only a list of items
-  dismissal: 55, // A date with only a dismissal time
-  qualifiedEvent: 98, // The event of a rain date, or of a deadline in its row
-  heading: 45,
-  sheetTitle: 35,
-  announcement: 30, // "下記のとおり遠足を行います", in another sentence
-  nextSentence: 32, // The sentence under a date that stands alone
-  earlierPhrase: 20, // The last event that the section named
-  paragraphSubject: 45, // What a deadline's paragraph is about
-  placeholder: 20,
+  // The context of the date. Each title has exactly one.
+  inSchedule: 0.4, // A row among other rows, or one that names an event
+  inLine: -0.8, // Any other date outside a sentence, and a rain date
+  inSentence: -1.3,
+  deadline: 1.1,
 
-  // How a phrase is tied to the date.
-  held: 42, // "遠足を行います"
-  action: 45, // "教材を配布します"
-  predicate: 28, // "6/9は遠足です"
-  subject: 28, // "遠足は6/9です"
-  modifiedByDate: 28, // "6/9の遠足"
-  occasion: 25, // "図工で使います"
-  otherClause: -25, // The phrase is beyond another date.
+  // The date.
+  dateField: 0, // "日時 6/9"
+  printedWeekday: 1.4, // In a sentence
+  withTime: 0.8,
+  onIssueDay: -3.6,
+  beforeIssue: -4.7,
+  farAhead: -2.9, // A sentence about last spring, which the year rule would move to next spring
+  asUsual: -1.3, // "21日は通常どおり登校"
+  forSome: -1.1, // "希望する方は"
+  fallback: -2.5, // "忘れた場合は9日に提出"
+  formerPlan: -4.3, // "6/9に予定していた面談ですが"
+  exception: -1.8, // "※5年は6/23"
 
-  untitledDate: 27, // The date's own line names nothing, so it relies on its context.
-  announcedField: 15, // "下記のとおり書架整理を行います", and then a 日時 field
-  due: 20, // The items are what a deadline asks for.
-  rescheduled: 15, // "あらためて6/9に行います"
-  repeated: 10, // Another source proposes the same name.
+  // The words of the date's row.
+  row: 2.1, // "6/9 遠足"
+  otherDateInRow: 0.9, // "6/9 遠足、6/10"
+  leadingName: 2.6, // "出欠票(6/9までに提出)"
+  inTable: 0.4,
+  isolatedRow: -0.4, // Outside a list, and not the name of an event
+  oneOfSeveral: -1.3,
+  laterInRow: -2.5,
+  namesDeadline: 4,
 
-  // The wording.
-  eventName: 20,
-  containsEvent: 10, // "送る会のボウリング"
-  listedEvent: 3,
-  bareSuffix: -8, // "見学", "練習"
-  knownItem: 20,
-  fee: 2, // "検定料"
-  genericName: -60,
-  personOrLocation: -25,
-  unlistedKana: -10,
-  illegible: -10,
-  malformed: -25,
-  unknownAction: -15, // A deadline that does not say what to do
-  tooShort: -16,
-  tooLong: -15,
-  staffOnly: -35,
+  // A phrase of the date's sentence.
+  ownPhrase: -0.4,
+  underDate: -0.5, // Of the sentence under a lone date
+  held: 1.7, // "遠足を行います"
+  exists: 2, // "遠足があります"
+  predicate: 1.5, // "6/9は遠足です"
+  topic: 0.9, // "遠足は"
+  topicBeforeDate: 1.4, // "遠足は6/9です"
+  object: 1.4, // "遠足を"
+  modifiedByDate: 3.1, // "6/9の遠足"
+  purpose: 0.2, // "図工で使うので6/9までに"
+  besideDate: 0.9,
+  otherClause: -1.7, // Beyond another date
+  afterOtherDate: -2.8, // "9日に内科検診、11日に"
+  hasAspect: 0.9, // "参観の日程"
+  action: 2.1, // "教材を配布します" gives 教材配布.
+  modifiedAction: -2.3, // 新しい教科書配布
+  handedOut: 1.8, // The same without 配布
+  requested: 0.7, // An item that the sentence asks for
+  oneOfItems: -3.5,
+  itemList: 1.1, // はさみ・のり
 
-  // The layout.
-  inList: 0, // A row among other dated rows. It only confirms the title.
-  isolatedRow: -15, // Any other row that names no event
-  laterInRow: -15, // Text after a day's first title is often a remark.
-  displayType: 10, // The sheet's title is in large type.
-  closingRemark: -35, // A deadline after the last of several articles is for them all.
-  subtitle: -15, // In smaller type, directly under the sheet's title
-  plainHeading: -10, // No mark, no large type, no gap and no event name
-  unrelatedVerb: -10, // The sentence does not say that something is held.
-  inSchedule: -25, // The dates around this one have titles of their own.
-  hasOwnHeading: -25, // The date is under a bulleted or numbered heading.
-  alreadyUsed: -25 // The sheet's title belongs to a date under another heading.
+  // A name in another statement.
+  heading: -1.6,
+  line: -0.9,
+  partOfLine: -1.6, // The ヨガ of 親子講座「ヨガ」
+  sheetTitle: 0.1,
+  posterType: 1.5,
+  topicSuffix: 0.2, // "遠足のお知らせ"
+  insideArticle: 0.6, // A plain line amid the text of another event
+  exclamation: -2.5,
+  gapAbove: 0.6,
+  otherSentence: -2.5,
+  announced: 0.3, // "下記のとおり遠足を行います"
+  introduced: 0.8, // "遠足は"
+  used: 1, // "空き箱を", "図工で"
+  offered: 1.5, // "申込書を配布"
+  reported: -0.8, // "昨日の遠足では"
+  awaitedObject: 0.9, // A thing, and the date's request has no object
+
+  // Where that statement is.
+  ownHeading: 2.3,
+  sameArticle: 0.4,
+  opensArticle: 1.5,
+  directlyAbove: 0.7,
+  onlyNeighbor: 0.5, // Directly below, and the line above names nothing
+  directlyBelow: 2,
+  below: -1.1,
+  beyondBullet: -2.1,
+  beyondDate: -2,
+  ofOtherDate: -1.3,
+  alreadyUsed: -2.3, // An earlier event has this name.
+  besideOwnEvent: -0.6, // The date's own sentence names an event.
+
+  // The title of an earlier event.
+  sameDayEvent: 5.4,
+  lastEvent: -0.6,
+  firstEvent: -1.7,
+  qualifiedEvent: 2.2, // The last event, for a rain date or an exception
+  eventInParagraph: 1.5,
+  otherSession: 1.2, // "第1回 6/9", and then "第2回 6/16"
+  adjacentSession: 3.9,
+  replacedEvent: 3.2, // Its date is cancelled or postponed.
+  doubtfulEvent: -3.5,
+
+  // A title that a rule makes.
+  dismissal: 0.7, // 13:30下校
+  debit: 1.7, // 引き落とし
+  collection: 3.4, // 集金
+  itemsLabel: 4.4, // 持ち物
+  anyApplication: 0, // 申込締切
+  placeholder: 0, // 行事
+
+  // The title of a deadline.
+  dueForm: 2.2, // 申込書の提出
+  application: -2.9, // 遠足 申込締切
+  submittedEvent: -2.2, // 遠足の提出
+
+  // The wording of the name.
+  eventName: 2.1, // It ends like an event.
+  listedEvent: 0.6,
+  containsEvent: 1.3, // 送る会のボウリング
+  knownItem: 0.7,
+  quotation: 1.5,
+  bareSuffix: -3.1, // 見学, 練習
+  genericName: -2.3,
+  person: -2.3,
+  location: -1.2,
+  staffOnly: -1.9,
+  twoCharacters: -2.3,
+  onlyKana: -1.3,
+  long: -1.3,
+  hasDigit: -1,
+  hasSeparator: -1.2,
+  malformed: -1,
+  recognizedUnknown: -0.3, // Read by OCR, and no event
+  illegibleUnknown: -0.1, // The same, with an unclear character
+  partlyIllegible: -0.6, // An unlisted event with an unclear character
+  illegible: -1.9
 };
 
-/** Reasons to doubt that a date has an event at all. They are added to its title's score. */
-export const DATE_WEIGHTS = {
-  pastReport: -70, // "5/22に運動会を行いました"
-  beforeIssue: -35, // A sentence about a day before the sheet was issued
-  reference: -70, // "6/14以降", "6/1現在"
-  asUsual: -45, // "21日は通常どおり登校"
-  fallback: -35, // "忘れた場合は9日に提出"
-  formerPlan: -30, // "6/9に予定していた面談ですが"
-  farAhead: -40, // A sentence about last spring, which the year rule would move to next spring
-  duration: -70, // "1日3回"
-  anyWeek: -100, // "月曜日 朝会", under a heading that names no week
-  bareDay: -3, // A day with no month and no weekday, in a sentence
-  superseded: -100,
-  inHeading: -70, // "学習予定(14日〜18日)"
-  birthDate: -100,
-  menuDay: -100,
-  exception: -35 // "※5年は6/23"
-};
-
+/** Whether a name is something to bring. */
 export const ITEM_WEIGHTS = {
-  // The source of a proposal. Each has exactly one.
-  itemsField: 90, // "持ち物:水筒"
-  unlabeledList: 60, // "遠足 水筒・帽子"
-  bring: 75, // "水筒を持たせて"
-  submit: 72, // "申込書を提出"
-  wear: 70, // "帽子をかぶって"
-  enclose: 55, // "袋に入れて"
-  use: 70, // "のりを使います"
-  need: 72, // "軍手が必要です"
-  ask: 50, // "お弁当をお願いします"
-  takeHome: 25, // "上ばきを持ち帰ります"
-  handOut: 28, // "調査票を配りました"
-  amount: 45, // "集金額は1,500円"
-  mentioned: 20, // A listed item, anywhere else
+  // The source. Each item has exactly one.
+  itemsField: 0.7, // "持ち物:水筒"
+  unlabeledList: -3.7, // "遠足 水筒・帽子"
+  phrase: -4.4,
+  amount: -2.4,
+  titleObject: -4.1, // The 申込書 of the title 申込書の提出
+  mentioned: -2.6, // A listed item, anywhere else
 
-  negated: -100, // "水筒はいりません"
-  knownItem: 20, // Most of its list are known items.
-  payment: 30, // The sentence asks for the amount, or collects it.
-  requestedLater: 42, // A later sentence says 持たせてください, and has no object.
-  indirect: -22, // Another verb comes first: "名前を書いて持たせて"
-  topicOnly: -20, // Marked by は, and so only perhaps the object of the verb
-  notAThing: -60, // "ご協力をお願いします"
-  notRequested: -70, // "園で用意します", "持ってきました"
-  standing: -40, // "毎日"
-  weakLink: -35 // The event is only near the request.
+  // The verb after a phrase.
+  bring: 3.3, // "水筒を持たせて"
+  submit: 2.9, // "申込書を提出"
+  wear: 2.5, // "帽子をかぶって"
+  use: 2.1, // "のりを使います"
+  need: 4.1, // "軍手が必要です"
+  ask: 4.3, // "お弁当をお願いします"
+  enclose: 2, // "袋に入れて"
+  handOut: 0, // "調査票を配りました"
+  takeHome: -1.7, // "上ばきを持ち帰ります"
+  pleaded: 1.1, // "ください"
+  pastTense: -1.1,
+  supplied: -1.4, // "用意します"
+
+  // The rest of its sentence.
+  object: -0.2,
+  topic: -1,
+  companion: -1.5, // "封筒に300円を入れて"
+  unmarked: -2,
+  directlyBeforeVerb: 0.8,
+  farFromVerb: -0.6,
+  otherObject: -1.6,
+  otherClause: -1,
+  statedItems: 4.7, // "持ち物は水筒です"
+  conditional: 1.1, // "お持ちの方は"
+  standing: -2.3, // "毎日"
+  bySchool: -3.4, // "園で"
+
+  // An unlabeled list, an amount, or a title.
+  besideDate: 2.4,
+  inOtherField: -3.3,
+  notBrought: -2.2, // "水着不要"
+  payment: 3, // "500円を集めます"
+  noPayment: -1.5, // "積立金から支出します"
+  severalAmounts: -2.3,
+  amountDue: 1.5,
+  paymentDay: 2.9, // The entry is a payment, or names this fee.
+  handedIn: 1.3,
+  awaitedTitle: 2.3, // "上ばきを持ち帰ります。14日に持たせてください"
+  namesEntry: 0.9,
+
+  // The wording of the name.
+  knownItem: 1.8, // It ends like an item.
+  listedItem: 0.9,
+  besideKnownItem: 1.5,
+  bareContainer: -1.9, // 袋
+  besideAmount: -2.7, // The 教材費 of "教材費500円"
+  modified: -0.3,
+  twoKanji: -1.9,
+  eventName: -2,
+  abstractNoun: -3,
+  person: -3.4,
+  fragment: -1.1
 };
 
-export const sumWeights = (features, weights) =>
-  features.reduce((score, feature) => score + weights[feature], 0);
+/** Whether a statement is about an entry. */
+export const LINK_WEIGHTS = {
+  own: 4.2, // The statement has the entry's date.
+  otherDateOfStatement: -6.2, // But the item is for another of its dates.
+  anyLink: -2.7, // Any other statement
+  hasOwnDate: -6.1,
 
-/** Returns the names whose value is truthy. */
-export const listFeatures = (conditions) =>
-  Object.keys(conditions).filter((name) => conditions[name]);
+  // Where the entry is.
+  lastEvent: 0.9,
+  next: -1.6,
+  directlyAbove: 1.4,
+  directlyBelow: 1.5,
+  sameRow: 2.9,
+  sameParagraph: 1.8,
+  lastInArticle: 3.1,
+  nextInArticle: 0.4,
+  otherArticle: -0.4,
+  underOtherHeading: -1.8, // "書き初めの準備について"
+  startsArticle: 1.2,
+  onlyEventOfPage: 1.9,
+  afterSchedule: -0.8, // A row of a schedule that the statement does not name
+  otherSession: -2.6, // An earlier date of the last event
+  laterInRow: -0.8,
+
+  // What the text refers to.
+  named: 5,
+  namedAbove: 4.8,
+  namedInHeading: 0.9,
+  namesOther: -2.3,
+  namesOtherAbove: -1.7,
+  everyEvent: 5.6, // "毎回"
+  listedAbove: 3.9, // "(以上6/11締切)"
+  awaited: 2, // The entry's request has no object.
+
+  // The kinds of the statement and of the entry.
+  fieldOfEvent: 1,
+  fieldOfLastEvent: 1,
+  fieldUnderName: 2.1,
+  sharedField: 4, // One field after several sessions
+  deadline: -1.8,
+  handedInAtDeadline: 0,
+  handedInAtEvent: -4,
+  paymentDay: 6.2,
+  dayOff: -3.1
+};

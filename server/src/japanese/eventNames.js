@@ -20,3 +20,9 @@ export const isEventName = (title) => hasEventEnding(getBaseName(title));
 /** Tells whether a title is an event's name, or has a listed one of some length inside. */
 export const containsEventName = (title) =>
   isEventName(title) || findWords(title, EVENT_WORDS).some(({ word }) => word.length > 2);
+
+/** Tells whether one name contains the other, so that both name the same thing. */
+export function areOverlapping(first, second) {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  return shorter.length > 1 && longer.includes(shorter);
+}

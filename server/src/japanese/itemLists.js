@@ -1,38 +1,49 @@
 import { countMatches } from "../collections.js";
 import { maskWords } from "./nounPhrases.js";
-import { hasPredicate, removeBrackets, trimSymbols } from "./sentences.js";
-import { ITEM_WORDS, hasItemEnding } from "./words.js";
+import { hasPredicate, trimSymbols, unquote } from "./sentences.js";
+import { THINGS, hasItemEnding } from "./words.js";
 
 const MIN_ITEM_LENGTH = 2;
 const MAX_ITEM_LENGTH = 24;
 // In masked text. と and や are conjunctions only after a script other than hiragana.
-const ITEM_SEPARATOR = /[、・/ □■○〇●◎。+①-⑳]|\.(?!\d)|(?<=[^ぁ-ん])(?:と|や|または|および)(?=..)/g;
+const ITEM_SEPARATOR =
+  /[、・/ □■○〇●◎。+①-⑳]|及び|\.(?!\d)|(?<=[^ぁ-ん])(?:と|や|または|および)(?=..)/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
+const UNCLOSED_BRACKET = /\([^()□]*(?=□|$)/g;
 // Marks a bracket as a sentence: "名前を書く".
 const INSTRUCTION = /[。はを]|ため|場合/;
 // "特になし", "水筒不要", the person who brings what follows, or text without a letter
 const NOT_AN_ITEM =
-  /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など|下校|降園|参加費)$|^[^\p{L}]*$/u;
+  /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など|下校|降園|参加費)$|^[^\p{L}]*$|^[\d一二三]+[つ枚本個人回].{0,2}$/u;
 // "保護者:" before an item, and "など" or "持参" after it
-const ITEM_AFFIX = /^[^:]{1,8}:|(?:など|等|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/g;
+const ITEM_AFFIX =
+  /^[^:]{1,8}:|^(?:お子(?:様|さん|さま)|自分)の|^(?:参加者)?全員|(?:など|等|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/g;
+// The end of a verb that was cut at a kana which looks like a particle: "ふくガーゼ"
+const VERB_FRAGMENT = /^[ぁ-ん]{0,2}[いくたる]([^ぁ-ん].{2,})$/;
 // "2枚", "8色組", "各1本"
 const QUANTITY =
-  /各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?$/;
+  /\(?各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?\)?$/;
 
 /** The end of the name of a paper to hand in. */
 export const FORM = /(?:[^図科辞]書|[票届状願]|用紙|カレンダー|調査|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 
-export const isKnownItem = (text) => hasItemEnding(text.replace(QUANTITY, ""));
+export const removeQuantity = (text) => text.replace(QUANTITY, "");
+
+export const isKnownItem = (text) => hasItemEnding(removeQuantity(text));
 
 export const isPlausibleItem = (text) =>
   (text.length >= MIN_ITEM_LENGTH || isKnownItem(text)) &&
   text.length <= MAX_ITEM_LENGTH &&
-  !NOT_AN_ITEM.test(text.replace(QUANTITY, ""));
+  !NOT_AN_ITEM.test(removeQuantity(text));
 
 /** An item that names money is its amount: バス代260円 gives 260円. */
-export const getItemName = (text) => text.match(AMOUNT)?.[0] ?? text.replace(ITEM_AFFIX, "");
+export function getItemName(text) {
+  const name = text.match(AMOUNT)?.[0] ?? unquote(text.replace(ITEM_AFFIX, ""));
+  const [, head] = name.match(VERB_FRAGMENT) ?? [];
+  return THINGS.has(head) ? head : name;
+}
 
 function splitList(text) {
   const separators = [...maskWords(text).matchAll(ITEM_SEPARATOR)];
@@ -40,19 +51,20 @@ function splitList(text) {
   return starts.map((start, index) => text.slice(start, separators[index]?.index));
 }
 
-/** A bracket that lists known items names a container's contents; any other is an instruction. */
+/** A bracket that lists known items names a container's contents; one with a quantity stays, and any other is an instruction. */
 function expandBrackets(text) {
-  return text.replace(BRACKETED_LIST, (_match, contents) => {
+  return text.replace(BRACKETED_LIST, (bracket, contents) => {
     const parts = splitList(contents);
-    const knownCount = countMatches(parts, (part) => ITEM_WORDS.has(part));
+    const knownCount = countMatches(parts, isKnownItem);
     const isList = parts.length >= 2 && knownCount >= parts.length / 2;
+    if (removeQuantity(contents) === "") return bracket;
     return isList && !INSTRUCTION.test(maskWords(contents)) ? `、${contents}、` : "";
   });
 }
 
 /** Splits a printed list, such as the value of a 持ち物 label, into items. */
 export function parseItemList(text) {
-  return splitList(removeBrackets(expandBrackets(text)))
+  return splitList(expandBrackets(text).replace(UNCLOSED_BRACKET, ""))
     .map((part) => getItemName(trimSymbols(part)))
     .filter(
       (part) =>

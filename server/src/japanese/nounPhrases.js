@@ -2,7 +2,7 @@ import { findDates } from "./dates.js";
 import { combinePatterns } from "./patterns.js";
 import { maskSpans, removeBrackets, trimSymbols, unquote } from "./sentences.js";
 import { findTimeSpans } from "./times.js";
-import { findWords } from "./words.js";
+import { NOUNS, findWords } from "./words.js";
 
 // Phrases are cut at particles and verb endings. A morphological analyzer would be no better here,
 // because it splits the words that lower grades write in kana.
@@ -16,7 +16,7 @@ const WORD_MASK = "字";
 const UNBREAKABLE = combinePatterns(
   [
     /「[^「」]{1,30}」|『[^『』]{1,30}』|\([^()]{1,80}\)/,
-    /[子こ]ども|[ただ]より|落と[しす]|(?<=[ァ-ヶー一-龠])(?:ひも|いも|やり(?!ま))|(?:れ|て)ても(?:よ|い|良)い|[きぎし]やすい|慣れた|ともだち|からだ|おでかけ|ふれあい|を[一-龠ぁ-ん]{1,3}[るうむ](?:会|集会|夕べ)/,
+    /[子こ]ども|[ただ]より|落と[しす]|(?<=[ァ-ヶー一-龠])(?:ひも|いも|やり(?!ま))|(?:れ|て)ても(?:よ|い|良)い|[きぎしげりべ](?:やす|にく)い|慣れた|ともだち|からだ|おでかけ|ふれあい|を[一-龠ぁ-ん]{1,3}[るうむ](?:会|集会|夕べ)/,
     // A noun that says little without its modifier: "汚れてもよい服", "みかんを入れる袋"
     /(?<=^|[、 はとや])(?<![ぁ-ん]と)(?!あと)(?:[^、。 はとや§¤]|(?<=[ぁ-ん])と){2,12}[るたい](?:大きめの|大きな)?(?:ビニール)?(?:袋|服装?|靴|くつ|容器|入れ物|もの|物)(?=[、をとやでがも。]|$)/
   ],
@@ -31,7 +31,7 @@ const createPattern = (source) => new RegExp(source.replaceAll("C", CONTENT), "u
 // Each ends a noun. C is a character that is neither hiragana nor a symbol.
 const NOUN_BOUNDARIES = [
   "[^\\p{L}\\d・,&]+",
-  "を|だけ|のみ(?!もの)|ずつ|なんだ|だって|だ(?=から|そう|よ|と[。の])|(?<=[一-龠]{2})って|らしい|ように?(?![いふ])|です|でした|および|及び|または|並びに|ならびに",
+  "を|とても|ではなく|じゃなく|とか|だけ|のみ(?!もの)|ずつ|なんだ|だって|だ(?=から|そう|よ|と[。の])|(?<=[一-龠]{2})って|らしい|ように?(?![いふ])|です|でした|および|及び|または|並びに|ならびに",
   "(?:に(?:ついて|つきまして|関して|おいて|て|より)|として|という|ので|の?ため|の予定(?=で)|の?(?:うえ|際|場合)|の[時上](?=[に、 ])|から|より|まで|など|等(?![分学])|の?[とど]おり|ながら)[にのはもでが]{0,2}(?!す)",
   // Speech drops the を: "水筒持ってきて"
   "(?<=[^を、にはでもがてずり])(?=持(?:って|たせ)|持参|お願いし|あると|あります|(?:入り|決まり|やり)ま|[いや]る(?:らしい|そう|って|よ))",
@@ -54,13 +54,13 @@ const BOUNDARY = new RegExp(
 );
 // Words at the start of a phrase that are not part of its name: "今月の", "当日", "恒例の"
 const DETERMINER = combinePatterns([
-  /^(?:[今来本][月週日年回]度?|[今来]学期|[次初]回|[下上標表左]記?|予定|お手元|おうち|貸し出し中|締め?切り?|別紙|添付|同封|恒例|毎年恒例|お待ちかね|.{0,8}(?:最[初後]|待ちかね)|[こそあど])?の(?!り|こぎり|みもの)/,
-  /^(?:当日|各自|必ず|毎[日回朝]|もう一度|あと(?=[おご]?[ァ-ヶ一-龠])|再度|いよいよ|あらためて|また|なお|ぜひ|午[前後]中?(?!授業|保育|日課)|放課後)の?(?=..)/
+  /^(?:[今来本][月週日年回]度?|[今来]学期|[次初]回|[下上標表左]記?|予定|本日配[布付]|お子(?:様|さん|さま)|自分|お手元|おうち|貸し出し中|締め?切り?|別紙|添付|同封|恒例|毎年恒例|お待ちかね|.{0,8}(?:最[初後]|待ちかね)|[こそあど])?の(?!り|こぎり|みもの)/,
+  /^(?:必要な(?!物|もの|書類|方)|使う(?=...)|当日|各自|必ず|毎[日回朝]|もう一度|あと(?=[おご]?[ァ-ヶ一-龠])|再度|いよいよ|あらためて|また|なお|ぜひ|午[前後]中?(?!授業|保育|日課)|放課後)の?(?=..)/
 ]);
 
 /** Masks listed words and quotations, so that the が of 着がえ is not taken for a particle. */
 export function maskWords(text) {
-  const spans = findWords(text)
+  const spans = findWords(text, NOUNS)
     .map(({ word, index }) => ({ word, start: index, end: index + word.length }))
     .filter(
       ({ word, end }) => !SHORT_KANA_WORD.test(word) || AFTER_SHORT_WORD.test(text[end] ?? "")

@@ -2,7 +2,7 @@ const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』①-⑳]/u;
 // A polite or a spoken ending: "行います", "ください", "だよ", but not the ます of ますく.
 const PREDICATE =
-  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[ごお]?(?:持参|用意|準備|着用)|お願い[しい致]|(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|お忘れなく|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
+  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[^、。を]{0,5}(?:持参|用意|準備|着用)|(?:持参|着用)。|お願い[しい致]|(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|お忘れなく|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
 // A full stop inside brackets or quotation marks ends no sentence. The bounds keep the work for one
 // sentence constant, also when the text has no full stop.
 const SENTENCE =
@@ -12,7 +12,7 @@ const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
 
 /** A bullet or a number at the start of a line: "●", "(1)", "2.", "③", but not the 1 of 1.5倍. */
 export const LIST_MARK =
-  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|その\d(?= )|[A-F](?= \S{4})|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= [^\d(])) ?/;
+  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|その\d(?= )|[A-F](?= \S{4}|「)|[IVX]{1,4}\.?(?= )|[アイウエオ](?= )|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= [^\d(])) ?/;
 
 export const removeBrackets = (text) => text.replace(BRACKETED_TEXT, "");
 

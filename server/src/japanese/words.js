@@ -9,12 +9,15 @@ export const EVENT_WORDS = loadWords("events.txt");
 export const ITEM_WORDS = loadWords("items.txt");
 export const LISTED_WORDS = new Set([...EVENT_WORDS, ...ITEM_WORDS]);
 const EVENT_SUFFIXES = loadWords("eventEndings.txt");
-const EVENT_ENDINGS = new Set([...EVENT_WORDS, ...EVENT_SUFFIXES]);
-const ITEM_ENDINGS = new Set([...ITEM_WORDS, ...loadWords("itemEndings.txt")]);
+const EVENT_ENDINGS = new Set([...EVENT_WORDS, ...EVENT_SUFFIXES, ...loadWords("activities.txt")]);
+export const THINGS = new Set([...ITEM_WORDS, ...loadWords("things.txt")]);
+export const NOUNS = new Set([...LISTED_WORDS, ...THINGS]);
+const ABSTRACT_NOUNS = loadWords("abstractNouns.txt");
+const ITEM_ENDINGS = new Set([...THINGS, ...loadWords("itemEndings.txt")]);
 
 const MIN_WORD_LENGTH = 2;
 const MAX_WORD_LENGTH = 14;
-const WORD_PREFIXES = new Set([...LISTED_WORDS].map((word) => word.slice(0, MIN_WORD_LENGTH)));
+const WORD_PREFIXES = new Set([...NOUNS].map((word) => word.slice(0, MIN_WORD_LENGTH)));
 
 /** Returns `{ word, index }` for each of `words` in `text`, preferring the longest at each index. */
 export function findWords(text, words = LISTED_WORDS) {
@@ -48,3 +51,7 @@ export const isEventSuffix = (text) => EVENT_SUFFIXES.has(text) && !EVENT_WORDS.
 
 /** Tells whether `text` ends with a listed item, or with a suffix such as 袋 or セット. */
 export const hasItemEnding = (text) => ITEM_ENDINGS.has(findEnding(text));
+
+/** Tells whether the last noun of `text` is neither a thing nor an event: 協力, お子さんの体調. */
+export const isAbstractNoun = (text) =>
+  listSuffixes(text).some((end) => end.length > 1 && ABSTRACT_NOUNS.has(end));

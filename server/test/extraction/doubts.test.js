@@ -1,5 +1,12 @@
 import { describe, expect, test } from "vitest";
-import { formatCandidates, readPlainText } from "./pageFixtures.js";
+import {
+  createLine,
+  createPage,
+  createTable,
+  formatCandidates,
+  readPages,
+  readPlainText
+} from "./pageFixtures.js";
 
 const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
 const readCheckedRows = (...lines) => readRows(...lines).filter((row) => !row.endsWith("?"));
@@ -60,5 +67,16 @@ test("does not check the one day of a weekly list that has another weekday", () 
     "06-05 読み聞かせ",
     "06-19 読み聞かせ",
     "06-26 読み聞かせ"
+  ]);
+});
+
+test("flags a line that resembles a table's event on the same day", () => {
+  const table = createTable(["日にち|行事", "6月8日(火)|朝会", "6月9日(水)|お話の広場"], [8, 16]);
+  const page = createPage([createLine("●お話の時間 6月9日(水)", { y: 1400 })], [table]);
+
+  expect(formatCandidates(readPages([page]))).toEqual([
+    "06-08 朝会",
+    "06-09 お話の広場",
+    "06-09 お話の時間 ?"
   ]);
 });

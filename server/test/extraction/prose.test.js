@@ -213,8 +213,8 @@ describe("notices", () => {
   });
 });
 
-test("leaves a modest title unchecked when its heading names something else", () => {
-  const candidates = readTexts("■ベルマーク集め", "児童会が6/9(水)に昇降口で行います。");
+test("takes the title from the heading when the sentence's subject only acts", () => {
+  const [candidate] = readTexts("■ベルマーク集め", "児童会が6/9(水)に昇降口で行います。");
 
-  expect(formatCandidates(candidates)).toEqual([expect.stringMatching(/^06-09 .* \?$/)]);
+  expect(candidate.title).toBe("ベルマーク集め");
 });

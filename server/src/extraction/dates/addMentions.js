@@ -4,7 +4,7 @@ import { findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
-import { listFeatures } from "../weights.js";
+import { listFeatures } from "../scoring.js";
 import { createDayResolver } from "./createDayResolver.js";
 
 /**
@@ -20,7 +20,8 @@ import { createDayResolver } from "./createDayResolver.js";
  * @property {"event" | "deadline" | "rainDate" | "superseded" | "exception" | "periodEnd"} role
  * @property {boolean} isOpening True for the first day of applications: "申込 6/1から".
  * @property {boolean} isCancelled
- * @property {string[]} doubts Keys of DATE_WEIGHTS.
+ * @property {string[]} doubts Reasons why the date has no event.
+ * @property {string[]} features Those that hold for every title of the date.
  * @property {object[]} days See createDayResolver.
  */
 
@@ -46,10 +47,10 @@ const OPENING = /^ ?¤*(?:〜|から|より)/;
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
 const REPLACED =
-  /^に?予定(?:され|し)て(?:い|おりまし)?た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^[^§]{0,60}§+[^§。]{0,16}[にへ](?:延期|変更|順延|振り?替|繰り?[上下])/;
+  /^に?(?:実施|開催)?(?:予定|計画|お知らせ)(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^ではなく、?§|^[^§]{0,60}§+[^§。]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替|繰り?[上下]|ずら|移し)/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|見送り|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とに]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|見送[りら]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
 export const CONDITION =
   /場合|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
@@ -60,7 +61,7 @@ const MAX_UPCOMING_DAYS = 150;
 const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
-  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分)/,
+  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分|実施\))/,
   /^に?(?:配[布付]|お配り|お渡し|お知らせ)(?:した|しました|する|の|済)/,
   /^に(?:行われた|行った|実施した)/
 ]);
@@ -68,8 +69,9 @@ const REFERENCE = combinePatterns([
 const BARE_DAY_PARTICLE =
   /^(?!に\d[度回])(?:[には、]|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
 const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
-// "小さじ1/2"
-const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
+// "小さじ1/2", "卒業まであと20日"
+const NOT_A_DAY = /(?:さじ|カップ)[\dと ]*$|あと$/;
+const FOR_SOME = /場合|[方人者]は/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
 const BIRTH = /^(?:(?:まで)?[ にの]?(?:間に)?(?:生|う)まれ|生(?![\p{L}]))/u;
@@ -98,42 +100,51 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
 }
 
-function listDoubts({ before, after, rest, statement, role, days, isCancelled }, printedDay) {
+function listDoubts({ before, after, rest, statement, role, days }, printedDay) {
   const { type, section, page, label } = statement;
-  const isInSentence = type === "sentence";
-  const isBare = isInSentence && !printedDay.date.isRelative && isBareDay(printedDay.date);
+  const isBare = type === "sentence" && !printedDay.date.isRelative && isBareDay(printedDay.date);
   const isDuration = !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before);
-  const { lastDay } = days.at(-1);
-  const daysAhead = lastDay && differenceInCalendarDays(lastDay, page.referenceDate);
+  const daysAhead = differenceInCalendarDays(days.at(-1).lastDay, page.referenceDate);
   // The past tense about a day that is soon to come is a correction or a decision.
   const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;
   return listFeatures({
     pastReport:
       PAST_PREFIX.test(before) ||
       CONTEST_RESULT.test(after) ||
-      (isInSentence && PAST_REPORT.test(rest) && !isUpcoming),
-    beforeIssue: isInSentence && daysAhead < 0,
-    farAhead:
-      isInSentence &&
-      daysAhead >= MAX_UPCOMING_DAYS &&
-      printedDay.date.weekday === null &&
-      !getPrintedYear(printedDay.date) &&
-      !page.schoolYear,
+      (type === "sentence" && PAST_REPORT.test(rest) && !isUpcoming),
     reference:
       REFERENCE.test(after) ||
       /『[^』]*$/.test(before) ||
       label?.name === "issueDate" ||
       role === "periodEnd",
+    duration: (isBare && isDuration) || NOT_A_DAY.test(before),
+    anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
+    superseded: role === "superseded",
+    inHeading: SCHEDULE_HEADING.test(before) || /^の?(?:学習|行事)?予定\W?$/.test(after),
+    birthDate: BIRTH.test(after) || BIRTHDAY_HEADING.test(section.heading?.text ?? "")
+  });
+}
+
+function listDateFeatures({ before, after, statement, role, days, isCancelled }, { date }) {
+  const { text, type, page, label } = statement;
+  const daysAhead = differenceInCalendarDays(days.at(-1).lastDay, page.referenceDate);
+  return listFeatures({
+    dateField: label?.name === "date",
+    printedWeekday: type === "sentence" && !date.isRelative && date.weekday !== null,
+    withTime: after.includes("¤"),
+    beforeIssue: type === "sentence" && daysAhead < 0,
+    onIssueDay: daysAhead === 0,
+    farAhead:
+      type === "sentence" &&
+      date.weekday === null &&
+      daysAhead >= MAX_UPCOMING_DAYS &&
+      !getPrintedYear(date) &&
+      !page.schoolYear,
     asUsual: AS_USUAL.test(after),
     formerPlan: !isCancelled && FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
-    duration: (isBare && isDuration) || MEASURE.test(before),
-    anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
-    bareDay: isBare,
-    superseded: role === "superseded",
-    exception: role === "exception",
-    inHeading: SCHEDULE_HEADING.test(before) || /^の?(?:学習|行事)?予定\W?$/.test(after),
-    birthDate: BIRTH.test(after) || BIRTHDAY_HEADING.test(section.heading?.text ?? "")
+    forSome: FOR_SOME.test(text),
+    exception: role === "exception"
   });
 }
 
@@ -166,6 +177,7 @@ function listMentions(statement, resolveDays) {
     const endDate = firstDay.endDate ?? (hasPeriodEnd ? expressions[index + 1].days[0].date : null);
     mention.days = resolveDays([{ ...firstDay, endDate }, ...otherDays], mention);
     mention.doubts = listDoubts(mention, firstDay);
+    mention.features = listDateFeatures(mention, firstDay);
   }
   return mentions;
 }
@@ -175,7 +187,8 @@ export function addMentions(statements) {
   const resolveDays = createDayResolver();
   for (const statement of statements) {
     statement.mentions = listMentions(statement, resolveDays);
-    const { type, mentions, paragraph, section } = statement;
+    const { type, mentions, paragraph, section, previous } = statement;
+    statement.dateCountAbove = previous ? previous.dateCountAbove + previous.mentions.length : 0;
     if (type !== "line" || mentions.length === 0) continue;
     paragraph.datedLineCount++;
     section.datedLineCount++;

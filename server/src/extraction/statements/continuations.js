@@ -1,6 +1,5 @@
 import { joinPassages, slicePassage } from "../../document/passages.js";
 import { containsDate, findDates, isDateOnly, startsWithDate } from "../../japanese/dates.js";
-import { isEventName } from "../../japanese/eventNames.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { parseRow } from "../../japanese/rows.js";
@@ -48,18 +47,14 @@ export function findContinuedLabel(block, previous) {
 }
 
 /**
- * A title under a date, or indented under a dated row, is on that date. Returns the block with the
- * date before it, or null when the block is no such title.
+ * A title that is indented under a dated row is on that date. Returns the block with the date before
+ * it, or null when the block is no such title.
  */
 export function addDateOfRowAbove(block, previous) {
   const [row] = previous?.paragraph.statements ?? [];
   if (row?.type !== "line" || row.label || !row.maskedText.includes("§")) return null;
   if (containsDate(block.text) || parseLabel(block.text)) return null;
-  const isUntitled = isDateOnly(row.text);
-  const awaitsTitle = isUntitled && previous === row && !block.hasGapAbove;
-  if (!awaitsTitle && !isIndentedUnder(block, row.paragraph.block)) return null;
-  // Under a heading that names the event, the line more likely describes it.
-  if (isUntitled && row.section.topic && !isEventName(block.text)) return null;
+  if (!isIndentedUnder(block, row.paragraph.block) || isDateOnly(row.text)) return null;
   const isTitle = !isProse(block.text) && !/^[※*(]/.test(block.text);
   if (!isTitle || parseRow(block.text, { followsTitle: true }).titles.length === 0) return null;
   const [{ start, end }] = findDates(row.text);

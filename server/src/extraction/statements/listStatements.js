@@ -2,8 +2,9 @@ import { slicePassage } from "../../document/passages.js";
 import { CUT_LINE, getHeadingTopic, parseMonthHeading } from "../../japanese/headings.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { findNounPhrases, maskDatesAndTimes } from "../../japanese/nounPhrases.js";
-import { proposeItems } from "../proposals/proposeItems.js";
+import { proposeItems } from "../details/proposeItems.js";
 import { flattenTable } from "../tables/flattenTable.js";
+import { listMainStatements, listNames } from "../titles/proposeFromContext.js";
 import { addDateOfRowAbove, findContinuedLabel } from "./continuations.js";
 import { isProse, splitBlock } from "./splitBlock.js";
 
@@ -18,8 +19,12 @@ import { isProse, splitBlock } from "./splitBlock.js";
  * @property {string} maskedText See maskDatesAndTimes.
  * @property {object[]} phrases See findNounPhrases. Only a sentence has any.
  * @property {object[]} mentions See addMentions.
+ * @property {object[]} names See listNames.
  * @property {object[]} itemProposals See proposeItems.
- * @property {{ block: object, statements: Statement[], datedLineCount: number, hasBullet: boolean }} paragraph
+ * @property {number} index In the page.
+ * @property {number} dateCountAbove See addMentions.
+ * @property {Statement} article The first statement after the last heading, bullet or gap.
+ * @property {{ block: object, statements: Statement[], datedLineCount: number }} paragraph
  * @property {Section} section
  * @property {import("../readPageContext.js").PageContext} page
  * @property {Statement | undefined} previous
@@ -27,28 +32,51 @@ import { isProse, splitBlock } from "./splitBlock.js";
  *
  * @typedef {object} Section The text from one heading to the next.
  * @property {object | null} heading Its block.
- * @property {boolean} [followsTitle] True when the heading is directly under the sheet's title.
+ * @property {Statement} firstStatement
  * @property {string | null} topic The event that the heading names.
  * @property {number | null} month The month that this heading or an earlier one prints.
  * @property {number} datedLineCount
  * @property {boolean} isReplySlip True below the line along which the sheet is cut.
  */
 
-const BULLET = /^[●◆■★☆○〇◎・]/;
+const BULLET = /^(?:[●◆■★☆○〇◎・◇□①-⑳]|\(?\d[.) ]|\d回目|その\d)/;
 const MAX_STATEMENT_LENGTH = 200;
 
-function createSection(heading, previousSection, { previous, page }) {
+function createSection(heading, previousSection, page) {
   const topic = getHeadingTopic(heading.text.slice(parseLabel(heading.text)?.valueStart));
   // An article after next month's list is about the sheet's own month again.
   const inheritedMonth = topic && page.month ? null : previousSection.month;
   return {
     heading,
-    followsTitle: previous?.paragraph.block === page.title,
     topic,
     month: parseMonthHeading(heading.text) ?? inheritedMonth,
     datedLineCount: 0,
     isReplySlip: previousSection.isReplySlip || CUT_LINE.test(heading.text)
   };
+}
+
+const isDatedRow = (statement) =>
+  statement?.type === "line" && !statement.label && statement.maskedText.includes("§");
+
+/**
+ * A heading, a gap, a bullet or a dated row starts a new subject, and so does the prose under a
+ * schedule. A field belongs to the text above it, and a heading keeps its first text.
+ */
+function startsArticle(statement) {
+  const { type, label, paragraph, previous, box, maskedText } = statement;
+  if (!previous || type === "heading") return true;
+  if (paragraph.statements.length > 0 || previous.type === "heading") return false;
+  const followsSchedule =
+    isDatedRow(previous) &&
+    isDatedRow(previous.previous) &&
+    box.x < previous.box.x + previous.paragraph.block.lineHeight;
+  const isTitledAbove =
+    previous.type === "line" &&
+    previous === previous.article &&
+    !isDatedRow(previous) &&
+    maskedText.startsWith("§");
+  const isMarked = BULLET.test(paragraph.block.text) || (isDatedRow(statement) && !isTitledAbove);
+  return paragraph.block.hasGapAbove || (!label && (isMarked || followsSchedule));
 }
 
 function createStatement(passage, { type, label }, { paragraph, section, page, previous }) {
@@ -71,8 +99,12 @@ function createStatement(passage, { type, label }, { paragraph, section, page, p
     paragraph,
     section,
     page,
-    previous
+    previous,
+    index: (previous?.index ?? -1) + 1
   };
+  section.firstStatement ??= statement;
+  statement.article = startsArticle(statement) ? statement : previous.article;
+  statement.names = listNames(statement);
   statement.itemProposals = proposeItems(statement);
   return statement;
 }
@@ -99,8 +131,7 @@ export function listStatements({ blocks }, page) {
     const paragraph = {
       block,
       statements: [],
-      datedLineCount: 0,
-      hasBullet: BULLET.test(block.text)
+      datedLineCount: 0
     };
     if (block.dayLines) {
       addPassages(block.dayLines.flatMap(splitBlock), paragraph);
@@ -109,7 +140,7 @@ export function listStatements({ blocks }, page) {
     } else if (datedBlock) {
       addPassages(splitBlock(datedBlock), previous.paragraph);
     } else if (block.type === "heading") {
-      section = createSection(block, section, { previous, page });
+      section = createSection(block, section, page);
       addPassages([block], paragraph, { type: "heading" });
     } else {
       addPassages(splitBlock(block), paragraph);
@@ -120,5 +151,6 @@ export function listStatements({ blocks }, page) {
     const textBlocks = block.type === "table" ? flattenTable(block, section, page) : [block];
     textBlocks.filter((textBlock) => !page.issueBlocks.has(textBlock)).forEach(addBlock);
   }
+  page.mainStatements = listMainStatements(statements);
   return statements;
 }

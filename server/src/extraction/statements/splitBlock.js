@@ -2,7 +2,7 @@ import { slicePassage, trimPassage } from "../../document/passages.js";
 import { LEADING_PARTICLE } from "../../document/structure/paragraphs.js";
 import { findInlineLabels } from "../../japanese/labels.js";
 import { maskDatesAndTimes, maskWords } from "../../japanese/nounPhrases.js";
-import { findSentences, hasPredicate } from "../../japanese/sentences.js";
+import { findSentences, hasPredicate, removeBrackets } from "../../japanese/sentences.js";
 
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_BEFORE_SENTENCE =
@@ -21,7 +21,7 @@ export function isProse(text, maskedText = maskDatesAndTimes(text)) {
   const afterDate = maskedText.match(/§+ ?¤*(.*)/)?.[1] ?? "";
   return (
     hasPredicate(text) ||
-    /[^ぁ-ん]は(?:、|.{6,}。$)/.test(text) ||
+    /[^ぁ-ん]は(?:、|.{6,}。$)/.test(removeBrackets(text)) ||
     TERSE_DEADLINE.test(maskedText) ||
     LEADING_PARTICLE.test(maskWords(afterDate))
   );

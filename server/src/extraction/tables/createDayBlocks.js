@@ -76,12 +76,14 @@ function removeRoutine(line, isMenu) {
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
-function sortTitleLines(fields, { isRoutineTable, isMenu }) {
+function sortTitleLines(fields, { isRoutineTable, isMenu, isDaily }) {
   const lines = fields
     .filter(({ role }) => TITLE_ROLES.includes(role))
     .flatMap(({ cell, role }) =>
       joinTitleRows(cell.rows, cell.box).flatMap((line) =>
-        isRoutineTable || role !== "title" ? removeRoutine(line, isMenu || role === "menu") : line
+        isRoutineTable || role === "lessons" || (role === "menu" && isDaily)
+          ? removeRoutine(line, isMenu || role === "menu")
+          : line
       )
     );
   const titleLines = [];
@@ -136,9 +138,16 @@ export function createDayBlocks(days, headingText) {
   const isMenu = MENU_HEADING.test(headingText) && routineCount > 0;
   const table = {
     isMenu,
+    // The dishes of a monthly cooking class are its events.
+    isDaily: days.some(({ date }, index) => date.day - days[index - 1]?.date.day === 1),
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,
     // A column of 第1回 and 第2回 names nothing.
-    hasTitles: titleCells.some(({ cell }) => parseRow(joinTexts(cell.rows, " ")).titles.length > 0),
+    hasTitles:
+      countMatches(
+        titleCells,
+        ({ cell }) => parseRow(joinTexts(cell.rows, " ")).titles.length > 0
+      ) >
+      titleCells.length / 3,
     isDismissalDaily:
       countMatches(titleCells, ({ cell }) => findDismissalTime(joinTexts(cell.rows, " "))) >
       days.length / 3

@@ -1,18 +1,13 @@
 import { splitSequence } from "../../collections.js";
 import { applyRule, joinPassages, joinTexts } from "../../document/passages.js";
 import { getRight } from "../../document/structure/boxes.js";
+import { DEADLINE_WORD } from "../../japanese/eventNames.js";
 import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
-import {
-  EVENT_WORDS,
-  ITEM_WORDS,
-  findWords,
-  hasEventEnding,
-  isEventSuffix
-} from "../../japanese/words.js";
+import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
@@ -21,6 +16,8 @@ const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)
 // A bracket, a long vowel mark, a small kana or a lone kana: "ート", "ち、のり"
 const CANNOT_START_ITEM =
   /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]|^[ぁ-ん](?![ぁ-んァ-ヶー一-龠])/;
+// The start of "なわとび記録会"
+const FIRST_WORD = /^\D{2,5}$/;
 const LESSON_COUNT = /^\(\d\)$/;
 const BULLET = /^[□■◇◆○〇●◎・※*☆★]/;
 
@@ -41,8 +38,10 @@ function continuesTitle(text, nextText, isFull) {
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (TITLE_SUFFIX.test(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
+  // Authors also break a long title early, before the word that makes it an event.
+  const endsTitle = hasEventEnding(nextText) || DEADLINE_WORD.test(nextText);
   const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
-  if (/^\p{So}/u.test(text) || isEventSuffix(nextText) || splitsKatakana) return true;
+  if (/^\p{So}/u.test(text) || splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
   return isFull && !EVENT_WORDS.has(nextText);
 }
 

@@ -1,19 +1,20 @@
-import { CERTAIN_CONFIDENCE } from "../document/document.js";
-import { isAudienceOnly } from "../japanese/audience.js";
-import { isDateOnly } from "../japanese/dates.js";
-import { DEADLINE_WORD, TIMETABLE, isEventName } from "../japanese/eventNames.js";
-import { hasTopicSuffix, removeTopicSuffix } from "../japanese/headings.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "../japanese/rows.js";
-import { removeBrackets, unquote } from "../japanese/sentences.js";
+import { CERTAIN_CONFIDENCE } from "../../document/document.js";
+import { isAudienceOnly } from "../../japanese/audience.js";
+import { DEADLINE_WORD, TIMETABLE, isEventName } from "../../japanese/eventNames.js";
+import { hasTopicSuffix, removeTopicSuffix } from "../../japanese/headings.js";
+import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
+import { removeBrackets, unquote } from "../../japanese/sentences.js";
 import {
   containsStartTime,
   findDismissalTime,
   findOtherTimes,
   findTimes
-} from "../japanese/times.js";
-import { proposeFallbacks, proposeFromNextSentences } from "./proposals/proposeFromSentence.js";
+} from "../../japanese/times.js";
+import { listFeatures } from "../scoring.js";
+import { proposeFromContext } from "./proposeFromContext.js";
+import { proposeFallbacks, proposeFromNextSentence } from "./proposeFromSentence.js";
 import { splitRowClauses } from "./splitRowClauses.js";
-import { listFeatures } from "./weights.js";
+import { createMadeProposal, createProposal } from "./wording.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
 // The end of "遠足中止" and "体操教室(お休み)", but not 雨天中止, which is only a condition.
@@ -21,6 +22,8 @@ const CANCELLED_SUFFIX =
   /(?<=..)(?<![雨荒]天時?は?\(?)[(はの]?(?:中止|延期)\)?$|(?<=教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // "懇談会(各教室で担任と話します)"
 const LONG_BRACKET = /(?<=..)\(([^()]{11,})\)$/;
+
+const REPLACED_TITLE = /^ *([^ →]+)→(?=[^ \d]*(?:練習|試合|会|式))/;
 
 const MIN_LIST_LENGTH = 3;
 
@@ -37,30 +40,32 @@ function parseTitle(printedTitle) {
   };
 }
 
-function proposeRowTitle(name, isFirstOfDay, mention, context) {
+function proposeRowTitle(name, rowFeatures, mention, events) {
   const { statement } = mention;
   const { label, section, paragraph } = statement;
   if (BARE_DEADLINE_TITLE.test(name)) {
-    const topics = context.propose(mention, { isUntitled: true });
-    const proposals = topics.map((topic) => ({ ...topic, title: `${topic.name} ${name}` }));
-    return [...proposals, { name, features: ["dateField"], passage: statement }];
+    const topics = proposeFromContext(mention, events).map((topic) => ({
+      ...topic,
+      title: `${topic.name} ${name}`
+    }));
+    const proposal = createMadeProposal(name, statement, ["placeholder"]);
+    return { context: "deadline", proposals: [...topics, proposal] };
   }
   // Under 日時, a list of dates may give each its own title.
   const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
-  const inList =
-    paragraph.block.dayLines !== undefined || section.datedLineCount >= MIN_LIST_LENGTH;
-  const namesNoEvent = !isEventName(name) && !DEADLINE_WORD.test(name);
-  const isolatedRow = namesNoEvent && !inList;
+  const inTable = paragraph.block.dayLines !== undefined;
+  const inList = inTable || (!isField && section.datedLineCount >= MIN_LIST_LENGTH);
   const features = listFeatures({
-    [isField ? "dateField" : "row"]: true,
-    inList: (inList && !isField) || DEADLINE_WORD.test(name),
-    laterInRow: namesNoEvent && !isFirstOfDay,
-    isolatedRow
+    row: true,
+    inTable,
+    isolatedRow: !inList && !isEventName(name),
+    ...rowFeatures,
+    namesDeadline: DEADLINE_WORD.test(name)
   });
-  // Beside the only date under a heading, other words are more often a remark.
-  const isUntitled = isField || section.datedLineCount === 1;
-  const otherProposals = isField || isolatedRow ? context.propose(mention, { isUntitled }) : [];
-  return [{ name, features, passage: statement }, ...otherProposals];
+  const proposal = createProposal(name, statement, features);
+  return inList || (!isField && isEventName(name))
+    ? { context: "inSchedule", proposals: [proposal] }
+    : { context: "inLine", proposals: [proposal, ...proposeFromContext(mention, events)] };
 }
 
 /** A table has already removed its dishes and lessons. */
@@ -71,11 +76,15 @@ function isRoutineRow(text, { section, page, paragraph }) {
   return !paragraph.block.dayLines && (isMenu || listsRoutine(text));
 }
 
-function parseClause(text, statement, context) {
+function parseClause(text, statement, events) {
   const { label, section, paragraph, confidences } = statement;
-  const titleAbove = removeBrackets(context.getLastEvent(section)?.titles[0].title ?? "");
+  const titleAbove = removeBrackets(events.at(-1)?.titles[0].title ?? "");
   const isRoutine = isRoutineRow(text, statement);
-  const row = parseRow(text.replace("〃", titleAbove), {
+  // In "練習試合→校内練習", the second title holds.
+  const currentText = text.replace(REPLACED_TITLE, (match, name) =>
+    isEventName(name) ? "" : match
+  );
+  const row = parseRow(currentText.replace("〃", titleAbove), {
     followsTitle: label !== null,
     isRoutine,
     isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
@@ -93,30 +102,38 @@ function parseClause(text, statement, context) {
 }
 
 /** Returns a Map from each date of a row that has an event of its own to its parsed clause. */
-export function parseClauses(statement, context) {
+export function parseClauses(statement, events) {
   return new Map(
     splitRowClauses(statement).map(([mention, text]) => [
       mention,
-      parseClause(text, statement, context)
+      parseClause(text, statement, events)
     ])
   );
 }
 
-function describeUntitledDate(mention, { text, isRoutine, times }, clauses, context) {
+function describeUntitledDate(mention, { text, isRoutine, times }, clauses, events) {
   const { statement } = mention;
   const fallbacks = proposeFallbacks(mention, text);
   if (isRoutine)
-    return { proposals: fallbacks, doubts: listFeatures({ menuDay: fallbacks.length === 0 }) };
+    return {
+      context: "inLine",
+      proposals: fallbacks,
+      doubts: listFeatures({ menuDay: fallbacks.length === 0 })
+    };
+  // In a table, a day with only items or a dismissal time is named after those.
+  if (statement.paragraph.block.dayLines && fallbacks.length > 0)
+    return { context: "inSchedule", proposals: fallbacks };
   const [name] =
     (!statement.label && clauses.find(({ titles }) => titles.length > 0)?.titles) || [];
   const proposals = [
-    ...(name ? [{ name, features: ["otherDateInRow"], passage: statement }] : []),
+    ...(name ? [createProposal(name, statement, ["otherDateInRow"])] : []),
     ...fallbacks,
-    ...proposeFromNextSentences(statement),
-    ...context.propose(mention, { isUntitled: true })
+    ...proposeFromNextSentence(mention),
+    ...proposeFromContext(mention, events)
   ];
   // A time printed once after several sessions applies to them all.
-  return { ...(times.startTime ? times : clauses.at(-1).times), proposals, audienceText: text };
+  const sessionTimes = times.startTime ? times : clauses.at(-1).times;
+  return { context: "inLine", proposals, ...sessionTimes, audienceText: text };
 }
 
 /** Each title of a row has the time after it, or before it when the row starts with a time. */
@@ -132,25 +149,28 @@ function findTitleTimes(text, titles, index) {
 }
 
 /** Describes each event that a row or a field prints for one of its dates. */
-export function describeRow(mention, clauses, context) {
+export function describeRow(mention, clauses, events) {
   const { statement } = mention;
   const row = clauses.get(mention);
   const { text } = row;
   const remarks = [...findOtherTimes(text), ...row.remarks];
   const details = { dismissalTime: findDismissalTime(text), remarks };
   if (row.titles.length === 0) {
-    return [{ ...details, ...describeUntitledDate(mention, row, [...clauses.values()], context) }];
+    return [{ ...details, ...describeUntitledDate(mention, row, [...clauses.values()], events) }];
   }
-  const [firstLine, secondLine] = statement.paragraph.statements;
-  const isFirstRow =
-    statement.label !== null || statement === (isDateOnly(firstLine.text) ? secondLine : firstLine);
+  const isFirstRow = statement.label !== null || statement === statement.paragraph.statements[0];
   // A field has one event; its other words are remarks.
   return row.titles.slice(0, statement.label ? 1 : undefined).map((printedTitle, index) => {
     const { name, remark, isCancelled } = parseTitle(printedTitle);
     return {
       ...details,
       ...findTitleTimes(text, row.titles, index),
-      proposals: proposeRowTitle(name, isFirstRow && index === 0, mention, context),
+      ...proposeRowTitle(
+        name,
+        { laterInRow: !isFirstRow || index > 0, oneOfSeveral: row.titles.length > 1 },
+        mention,
+        events
+      ),
       remarks: remark ? [...remarks, remark] : remarks,
       isCancelled
     };

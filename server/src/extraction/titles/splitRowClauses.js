@@ -1,4 +1,4 @@
-import { trimSymbols, LIST_MARK, maskSpans } from "../japanese/sentences.js";
+import { trimSymbols, LIST_MARK, maskSpans } from "../../japanese/sentences.js";
 
 // The words around a date that only qualifies the row's event: "(予備日6/12)", "雨天時は11日に延期"
 const QUALIFIER_START = /[(【[][^()【】[\]]*$|(?:予備日|[雨荒]天|再?順延|延期日)[^ ]{0,8} ?$/;

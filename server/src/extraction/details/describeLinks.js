@@ -1,0 +1,78 @@
+import { containsEventName } from "../../japanese/eventNames.js";
+import { hasTopicSuffix } from "../../japanese/headings.js";
+import { listFeatures } from "../scoring.js";
+
+// "毎回", "どの日も"
+const EVERY_EVENT =
+  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の日|の回)|日は(?:すべて|全て)|[日回つ]とも|いつも[^よのどと]/;
+const DAY_OFF = /休|閉[所園庁館]/;
+
+const getTitle = (entry) => entry.titles[0].title;
+export const selectEvents = (entries) => entries.filter(({ kind }) => kind === "event");
+const haveOneTitle = (entries) => new Set(selectEvents(entries).map(getTitle)).size === 1;
+export const sharesScope = (entry, statement, scope) =>
+  entry.mentions.some((mention) => mention.statement[scope] === statement[scope]);
+
+/**
+ * Returns `{ entry, features }` for each of the `entries` around a statement. See linkStatements for
+ * the `surroundings`.
+ */
+export function describeLinks(statement, entries, surroundings) {
+  const { label, text, article, section, previous, next } = statement;
+  const { last, lastEvents, nextEntry, named, namedAbove, namedInHeading } = surroundings;
+  const inSection = entries.filter((entry) => sharesScope(entry, statement, "section"));
+  const inArticle = inSection.filter((entry) => sharesScope(entry, statement, "article"));
+  const isUnderEventHeading =
+    section.topic && hasTopicSuffix(section.heading.text) && containsEventName(section.topic);
+  const hasOneEvent = haveOneTitle(entries);
+  const isForEveryEvent =
+    named.length === 0 &&
+    [text, article.text, section.heading?.text ?? ""].some((other) => EVERY_EVENT.test(other));
+  return entries.map((entry) => {
+    const isEvent = entry.kind === "event";
+    const [sameSection, sameArticle] = [inSection.includes(entry), inArticle.includes(entry)];
+    const sameParagraph = sharesScope(entry, statement, "paragraph");
+    const isNext = entry.mentions[0] === nextEntry?.mentions[0];
+    const isLastEvent = lastEvents.includes(entry);
+    const isNamed = [named, namedAbove, namedInHeading].some((list) => list.includes(entry));
+    const isOtherSession =
+      !isLastEvent && lastEvents.some((event) => getTitle(event) === getTitle(entry));
+    const features = listFeatures({
+      anyLink: true,
+      hasOwnDate: surroundings.hasOwnDate,
+      lastEvent: isLastEvent,
+      next: isNext,
+      directlyAbove:
+        sameArticle && entry.mentions.some((mention) => mention.statement === previous),
+      directlyBelow: entry.mentions.some((mention) => mention.statement === next),
+      sameParagraph,
+      sameRow: sameParagraph && isEvent && statement.paragraph.block.dayLines,
+      afterSchedule:
+        entry.context === "inSchedule" &&
+        !sameArticle &&
+        !isNamed &&
+        !isForEveryEvent &&
+        !hasOneEvent,
+      lastInArticle: sameArticle && last.includes(entry),
+      nextInArticle: sameArticle && isNext,
+      otherArticle: !sameArticle && inArticle.length > 0,
+      onlyEventOfPage: isEvent && hasOneEvent,
+      otherSession: isOtherSession,
+      sharedField: isOtherSession && label && !surroundings.hasOwnFields,
+      fieldUnderName: label && namedInHeading.includes(entry),
+      named: named.includes(entry),
+      namedAbove: namedAbove.includes(entry),
+      namedInHeading: namedInHeading.includes(entry),
+      namesOther: !named.includes(entry) && named.length > 0,
+      namesOtherAbove: !isNamed && namedAbove.length + namedInHeading.length > 0,
+      everyEvent: isEvent && isForEveryEvent,
+      fieldOfLastEvent: label && isLastEvent,
+      fieldOfEvent: label && isEvent && sameSection,
+      deadline: !isEvent,
+      underOtherHeading: !sameSection && isUnderEventHeading && !isNamed,
+      startsArticle: article === statement,
+      dayOff: DAY_OFF.test(getTitle(entry))
+    });
+    return { entry, features };
+  });
+}

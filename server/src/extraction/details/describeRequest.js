@@ -1,0 +1,118 @@
+import { combinePatterns } from "../../japanese/patterns.js";
+import { listFeatures, matchFeatures } from "../scoring.js";
+
+const VERBS = {
+  takeHome: /持ち帰|持って帰|もちかえ/,
+  bring:
+    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
+  submit:
+    /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|お寄せくだ|渡してくだ|(?<!貸し)出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
+  wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っら]|[つか着]けて|見せて|下げて|登[園校](?:し|させ)|お越し/,
+  handOut: /配[布付り]|お渡し/,
+  enclose: /入れ[てたま、]|[添そ]えて/,
+  use: /使[いうっわ用]|つか[いう]|あると/,
+  need: /必要(?![なに事])|必要にな|(?<!ま)[い要]りま|いる(?:らしい|って|よ)|ないと/,
+  ask: /お預かり|お願い|おねがい|集めて?い?ま/
+};
+const VERB = new RegExp(
+  Object.entries(VERBS)
+    .map(([name, pattern]) => `(?<${name}>${pattern.source})`)
+    .join("|"),
+  "g"
+);
+export const BRING_REQUEST = VERBS.bring;
+export const SUBMIT_REQUEST = VERBS.submit;
+
+// Each matches the masked text after a list of nouns.
+const MARKERS = {
+  object: combinePatterns([
+    /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが])|^[、とや]/,
+    // "のご用意", and speech without a particle
+    /^の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|お願いし|あると|いる)/,
+    // "体操服で登校"
+    /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い)/
+  ]),
+  topic: /^(?:など|等)?(?:について)?は/,
+  // The verb has another object, and this list goes with it.
+  companion: combinePatterns([
+    // "封筒に300円を入れて", "申込書にご記入のうえ"
+    /^に、?(?:[^を、]{0,14}を)?(?:入れ|書[いき]|[添そ]え|ご?(?:記入|記名|押印|署名|サイン))/,
+    // "リボンなどの飾りを", "水筒のほかに"
+    /^など(?![をはがも、])|^、?の?(?:ほか|他)に|^と(?:、|ともに|あわせ|合わせ|一緒に)/
+  ])
+};
+// Steps before the verb that have an object of their own.
+const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイン)を/g;
+// Each matches the text between the marker and the verb.
+const GAP_PATTERNS = {
+  otherClause: /[人方]は|場合|ないよう|ま(?:す|せん|した)|ため|ので/,
+  directlyBeforeVerb: /^[^、。]{0,3}$/,
+  farFromVerb: /[^§¤]{16}/
+};
+// Each matches the text after the verb.
+const ENDING_PATTERNS = {
+  pleaded: /^.{0,12}(?:くださ|下さ|お願い|ましょう|てね|ように)/,
+  pastTense: /^.{0,5}(?:ました|ありがと)/,
+  // "用意します", "入れてあります": the school does it.
+  supplied: /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^が?(?:あり|ござい)/
+};
+const NEGATED_VERB = /^.{0,7}?(?:ないで|(?<!かまい|構い)ません|なくて|不要|必要は|ず[、に]|遠慮)/;
+const NEGATED_ITEM =
+  /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|禁止|必要(?:あり|ござい)ません)/;
+// Each matches the text before the list.
+const LEAD_PATTERNS = {
+  statedItems:
+    /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/,
+  standing: /毎[日週朝]|のある日|日頃/,
+  conditional: /[方人]は|場合|なら|れば/
+};
+// The text before the verb: "おやつは園で用意します"
+const BY_SCHOOL = /(?:学校|園|こち?ら|こっち|[^食示]会)で、?[^、。]{0,10}$/;
+
+/** In "袋に入れて持たせて", the later verb says more, unless it has an object of its own. */
+function findMainVerb(tail) {
+  const verbs = [...tail.matchAll(VERB)];
+  const isMain = ({ groups, index }) =>
+    !groups.enclose &&
+    !groups.ask &&
+    !groups.handOut &&
+    !tail.slice(verbs[0].index, index).includes("を");
+  return verbs.find(isMain) ?? verbs[0];
+}
+
+function listVerbFeatures(verb, tail, markers) {
+  const ending = tail.slice(verb.index + verb[0].length);
+  const gap = tail.slice(1, verb.index);
+  return [
+    ...listFeatures({
+      ...verb.groups,
+      negated: NEGATED_VERB.test(ending) && !/^(?:忘|わす)/.test(verb[0]),
+      otherObject: gap.includes("を") && !markers.includes("companion")
+    }),
+    ...matchFeatures(GAP_PATTERNS, gap),
+    ...matchFeatures(ENDING_PATTERNS, ending)
+  ];
+}
+
+/**
+ * Describes what a sentence asks about the list of nouns from `start` to `end`. Returns the
+ * `features`, `start` and `verbStart` of its items.
+ */
+export function describeRequest({ maskedText }, start, end) {
+  const tail = maskedText.slice(end).replace(PREPARATION, (step) => "・".repeat(step.length));
+  const markers = matchFeatures(MARKERS, tail);
+  const verb = findMainVerb(tail);
+  const verbStart = end + (verb?.index ?? 0);
+  const features = [
+    ...markers,
+    ...matchFeatures(LEAD_PATTERNS, maskedText.slice(0, start)),
+    ...(verb ? listVerbFeatures(verb, tail, markers) : []),
+    ...listFeatures({
+      phrase: true,
+      unmarked: markers.length === 0,
+      negated: NEGATED_ITEM.test(tail),
+      bySchool: BY_SCHOOL.test(maskedText.slice(0, verbStart))
+    })
+  ];
+  return { features, start, verbStart };
+}

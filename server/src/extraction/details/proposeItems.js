@@ -1,0 +1,176 @@
+import { countMatches, splitSequence } from "../../collections.js";
+import { removeAudience } from "../../japanese/audience.js";
+import { isEventName } from "../../japanese/eventNames.js";
+import {
+  AMOUNT,
+  getItemName,
+  isItemList,
+  isKnownItem,
+  isPlausibleItem,
+  parseItemList
+} from "../../japanese/itemLists.js";
+import { parseRow } from "../../japanese/rows.js";
+import { removeBrackets } from "../../japanese/sentences.js";
+import { THINGS, findWords, isAbstractNoun } from "../../japanese/words.js";
+import { listFeatures, matchFeatures } from "../scoring.js";
+import { describeRequest } from "./describeRequest.js";
+
+// An item proposal is `{ name, features, start, verbStart }`. The offsets are those of the item and
+// of its verb in the statement.
+
+// Between two nouns of one list.
+const CONJUNCTION =
+  /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|か|、(?:および|または|あと|それから|そして)、?)$/;
+const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
+// Each marks a word that is no thing.
+const NO_THING_PATTERNS = {
+  person: /(?:[方者人様]|生徒|年生|\d組|さん|さま|家庭|学校|たち|子ども|児童|園児|担任)$/,
+  // "なお", "以下のもの", and the end of a verb: "記入し、"
+  fragment:
+    /^(?:(?:以下|次)の.+|[ぁ-ん]{2})$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
+};
+const MONEY = /.[料費代金]$/;
+const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック)$/;
+const PAYMENT =
+  /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|が[い要]ります|渡し|届け|未納/;
+const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料/;
+// "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
+const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
+
+function listNoThingFeatures(name) {
+  if (isKnownItem(name) || AMOUNT.test(name)) return [];
+  return [
+    ...matchFeatures(NO_THING_PATTERNS, name),
+    ...listFeatures({ eventName: isEventName(name), abstractNoun: isAbstractNoun(name) })
+  ];
+}
+
+/** Proposes the `names` of one list, which all have the `features` and offsets of one request. */
+function proposeList(names, { text }, { features, start = 0, verbStart = start }) {
+  const knownCount = countMatches(names, isKnownItem);
+  return names.map((name) => {
+    const isKnown = isKnownItem(name);
+    const nameFeatures = listFeatures({
+      knownItem: isKnown || AMOUNT.test(name),
+      listedItem: THINGS.has(name),
+      besideKnownItem: knownCount > Number(isKnown),
+      bareContainer: BARE_CONTAINER.test(name),
+      besideAmount: MONEY.test(name) && AMOUNT.test(text),
+      modified: /.の./.test(name),
+      twoKanji: !isKnown && features.includes("phrase") && /^[一-龠]{2}$/.test(name)
+    });
+    return {
+      name,
+      features: [...features, ...nameFeatures, ...listNoThingFeatures(name)],
+      start,
+      verbStart
+    };
+  });
+}
+
+/** Groups the phrases of a sentence into lists: "水筒、帽子とタオル". */
+function findNounLists({ phrases, maskedText }) {
+  const isListed = (previous, phrase) =>
+    CONJUNCTION.test(maskedText.slice(previous.end, phrase.start)) &&
+    listNoThingFeatures(previous.text).length === 0;
+  return splitSequence(phrases, (list, phrase) => !isListed(list.at(-1), phrase));
+}
+
+function proposeFromSentence(statement) {
+  return findNounLists(statement).flatMap((list) => {
+    const names = list
+      .flatMap((phrase) => phrase.text.split("・"))
+      .map((name) => getItemName(name.replace(VERBAL_NOUN, "")))
+      .filter((name) => isPlausibleItem(name) && !AMOUNT.test(name));
+    // In "水着の用意を" the verb is the end of the phrase.
+    const end = list.at(-1).end - (list.at(-1).text.match(VERBAL_NOUN)?.[0].length ?? 0);
+    return proposeList(names, statement, describeRequest(statement, list[0].start, end));
+  });
+}
+
+/** Beside a total, an amount in brackets is a part of it. */
+function proposeAmounts({ text, label }) {
+  const findAmounts = (part) => part.match(new RegExp(AMOUNT, "g"));
+  const amounts = findAmounts(removeBrackets(text)) ?? findAmounts(text) ?? [];
+  return amounts.map((name) => {
+    const start = text.indexOf(name);
+    const features = listFeatures({
+      amount: true,
+      payment: PAYMENT.test(text) || label?.name === "amount" || label?.name === "items",
+      noPayment: NO_PAYMENT.test(text),
+      severalAmounts: amounts.length > 1
+    });
+    return { name, features, start, verbStart: start };
+  });
+}
+
+/** A row lists items after its title, or in the title's brackets: 図工(空き箱・のり). */
+function proposeFromLine(statement) {
+  const { maskedText, label, article, previous } = statement;
+  if (label?.name === "items") {
+    const names = parseItemList(maskedText.replace(/§+[^、 ]*|¤/g, " "));
+    return proposeList(names, statement, { features: ["itemsField"] });
+  }
+  const text = maskedText.replace(/[§¤]/g, " ");
+  const bracketedLists = [...text.matchAll(/\(([^()]{2,40})\)/g)]
+    .map(([, contents]) => removeAudience(contents))
+    .filter((contents) => isItemList(contents));
+  const { itemLists } = parseRow(text, { followsTitle: !maskedText.includes("§") });
+  // Unknown words are a list too, when commas separate them on a line of their own.
+  const isPlainList =
+    itemLists.length === 0 && !label && !/[§¤]/.test(maskedText) && text.includes("、");
+  return [...(isPlainList ? [text] : itemLists), ...bracketedLists].flatMap((list) => {
+    const features = listFeatures({
+      unlabeledList: true,
+      besideDate:
+        maskedText.includes("§") ||
+        (!label && article === previous?.article && previous.maskedText.includes("§")),
+      inOtherField: label && !/その他|備考/.test(label.word),
+      notBrought: NOT_BROUGHT.test(list)
+    });
+    const start = Math.max(0, maskedText.indexOf(list));
+    return proposeList(parseItemList(list), statement, { features, start });
+  });
+}
+
+function proposeStatedItems(statement) {
+  const { type, text } = statement;
+  if (type !== "sentence") return type === "line" ? proposeFromLine(statement) : [];
+  // "持ち物(水筒、帽子)に変更はありません"
+  const [, list = ""] = text.match(/持ち物[^()]{0,10}\(([^()]+)\)/) ?? [];
+  const names = isItemList(list) ? parseItemList(list) : [];
+  return [
+    ...proposeFromSentence(statement),
+    ...proposeList(names, statement, { features: ["itemsField"] })
+  ];
+}
+
+/** Proposes the things that a statement may ask the family to bring. */
+export function proposeItems(statement) {
+  const { text } = statement;
+  const proposals = [...proposeStatedItems(statement), ...proposeAmounts(statement)];
+  const mentionedItems = findWords(text, THINGS)
+    .filter(({ word, index }) => !/[ァ-ヶ一-龠]/.test(text[index + word.length] ?? ""))
+    .filter(({ word }) => proposals.every(({ name }) => name !== word))
+    .map(({ word, index }) => ({
+      name: word,
+      features: ["mentioned"],
+      start: index,
+      verbStart: index
+    }));
+  return [...proposals.sort((a, b) => a.start - b.start), ...mentionedItems];
+}
+
+/** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
+export function proposeTitleObject({ title, passage, features }) {
+  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切)$/, "");
+  const isHandedIn = /(?:提出|返却)$/.test(title);
+  if (!isHandedIn && !isKnownItem(name)) return [];
+  return proposeList(parseItemList(name), passage, {
+    features: listFeatures({
+      titleObject: true,
+      handedIn: isHandedIn,
+      awaitedTitle: features.includes("awaitedObject")
+    })
+  });
+}

@@ -1,0 +1,100 @@
+import { areOverlapping } from "../../japanese/eventNames.js";
+import { getProbability, hasFeature, listFeatures } from "../scoring.js";
+import { ITEM_WEIGHTS, LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { findItemMention, lacksObject } from "./listOwnItems.js";
+import { proposeTitleObject } from "./proposeItems.js";
+
+const PAYMENT_DAY = /集金|振替日|口座|引き?落|納入|支払|[代費料]の/;
+// Bounds the result for a page that repeats its requests.
+const MAX_ITEM_COUNT = 40;
+// What is brought every day belongs to no date, and is only suggested.
+const STANDING_PROBABILITY = 0.2;
+
+/** Returns the item with the features of its wording, and those of its link to the entry. */
+function createItemOption(proposal, { statement, features }, entry) {
+  const { kind, mentions, titles, isObjectMissing } = entry;
+  const [{ statement: source, before }] = mentions;
+  const isOwn = features.includes("own");
+  const isAmount = hasFeature(proposal, "amount");
+  const isHandedIn = !isOwn && hasFeature(proposal, "submit");
+  // "申込書に参加費を添えて" asks for the amount that the 参加費 field prints.
+  const isFeeNamed = statement.label && source.text.includes(statement.label.word);
+  const paymentDay = isAmount && (PAYMENT_DAY.test(titles[0].title) || isFeeNamed);
+  const awaited = !isOwn && isObjectMissing && statement.article === source.article;
+  const itemFeatures = listFeatures({
+    namesEntry:
+      areOverlapping(proposal.name, titles[0].name) && (kind === "deadline" || isObjectMissing),
+    paymentDay,
+    amountDue: isAmount && kind === "deadline"
+  });
+  const linkFeatures = listFeatures({
+    otherDateOfStatement: isOwn && !mentions.includes(findItemMention(proposal, statement)),
+    laterInRow: hasFeature(titles[0], "laterInRow"),
+    awaited,
+    listedAbove:
+      before.includes("以上") &&
+      statement.paragraph === source.paragraph &&
+      statement.index <= source.index,
+    handedInAtDeadline: isHandedIn && kind === "deadline",
+    handedInAtEvent: isHandedIn && kind === "event",
+    paymentDay
+  });
+  return {
+    name: proposal.name,
+    passage: statement,
+    itemFeatures: [...proposal.features, ...itemFeatures],
+    linkFeatures: [...features, ...linkFeatures]
+  };
+}
+
+/** Lists every item that the `links` of an entry propose, those of its own statement first. */
+export function listItemOptions(entry) {
+  const [title] = entry.titles;
+  const target = { ...entry, isObjectMissing: lacksObject(entry.mentions[0]) };
+  const isOwn = ({ features }) => features.includes("own");
+  return [
+    ...entry.links
+      .toSorted((a, b) => isOwn(b) - isOwn(a))
+      .flatMap((link) =>
+        link.statement.itemProposals.map((proposal) => createItemOption(proposal, link, target))
+      ),
+    ...proposeTitleObject(title).map(({ name, features }) => ({
+      name,
+      passage: title.passage,
+      itemFeatures: features,
+      linkFeatures: ["own"]
+    }))
+  ];
+}
+
+function getItemProbability({ itemFeatures, linkFeatures }) {
+  const maxProbability = itemFeatures.includes("standing") ? STANDING_PROBABILITY : 1;
+  const probability = Math.min(getProbability(itemFeatures, ITEM_WEIGHTS), maxProbability);
+  return probability * getProbability(linkFeatures, LINK_WEIGHTS);
+}
+
+const isNegation = ({ itemFeatures }) => itemFeatures.includes("negated");
+const isLinked = ({ linkFeatures }) =>
+  getProbability(linkFeatures, LINK_WEIGHTS) >= THRESHOLDS.link;
+/** お弁当 and 弁当 are one item. */
+const getKey = ({ name }) => name.replace(/^お/, "");
+
+/**
+ * Returns the likely options as `items`, in their order, and the next best as `itemSuggestions`. An
+ * item that a linked statement negates is in neither.
+ */
+export function selectItems(options) {
+  const usedKeys = new Set(
+    options.filter((option) => isNegation(option) && isLinked(option)).map(getKey)
+  );
+  const isNew = (option) => !usedKeys.has(getKey(option)) && usedKeys.add(getKey(option));
+  const scored = options
+    .filter((option) => !isNegation(option))
+    .map((option) => ({ ...option, probability: getItemProbability(option) }))
+    .filter(({ probability }) => probability >= THRESHOLDS.itemSuggestion);
+  const items = scored.filter(({ probability }) => probability >= THRESHOLDS.item).filter(isNew);
+  return {
+    items: items.slice(0, MAX_ITEM_COUNT),
+    itemSuggestions: scored.toSorted((a, b) => b.probability - a.probability).filter(isNew)
+  };
+}

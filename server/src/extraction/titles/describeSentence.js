@@ -1,0 +1,65 @@
+import { parseRow } from "../../japanese/rows.js";
+import { findDismissalTime, findTimes } from "../../japanese/times.js";
+import { lacksObject } from "../details/listOwnItems.js";
+import { hasFeature, listFeatures } from "../scoring.js";
+import { nameDeadline } from "./nameDeadline.js";
+import { proposeFromContext } from "./proposeFromContext.js";
+import { proposeFallbacks, proposeFromSentence } from "./proposeFromSentence.js";
+import { addFeatures, createMadeProposal, createProposal } from "./wording.js";
+
+const namesEvent = (proposal) =>
+  hasFeature(proposal, "eventName") &&
+  !hasFeature(proposal, "genericName", "bareSuffix", "otherClause");
+
+/** A line may be only a name and its deadline: "出欠票(6/9までに提出)", "参加費 6/9までに". */
+function proposeLeadingName({ statement, start }) {
+  const { type, text, label, mentions } = statement;
+  if (label?.name === "fee") return [createProposal(label.word, statement, ["leadingName"])];
+  if (type !== "line" || mentions[0].start !== start) return [];
+  const [name] = parseRow(text.slice(0, start).replace(/\([^()]*$/, "")).titles;
+  return name ? [createProposal(name, statement, ["leadingName"])] : [];
+}
+
+function proposeAroundSentence(mention, ownProposals, events) {
+  const besideOwnEvent = ownProposals.some(namesEvent);
+  const isObjectMissing = lacksObject(mention);
+  return proposeFromContext(mention, events).map((proposal) => {
+    const isThingInArticle =
+      hasFeature(proposal, "knownItem") && proposal.passage.article === mention.statement.article;
+    const awaitedObject = isObjectMissing && isThingInArticle;
+    return addFeatures(proposal, listFeatures({ besideOwnEvent, awaitedObject }));
+  });
+}
+
+function proposeForDeadline(mention, proposals, lastEvent) {
+  // A day that is a list of items may give them a later deadline.
+  const [lastTitle] = lastEvent?.titles ?? [];
+  if (mention.statement.type === "line" && lastTitle && hasFeature(lastTitle, "itemsLabel"))
+    return [createMadeProposal("提出締切", lastTitle.passage, ["itemsLabel"])];
+  return nameDeadline(mention, [...proposeLeadingName(mention), ...proposals]);
+}
+
+/** Describes a date in a sentence, or one that qualifies a row: a rain date or a deadline. */
+export function describeSentence(mention, events) {
+  const { statement, role, end, after } = mention;
+  const ownStart = mention === statement.mentions[0] ? 0 : end;
+  const ownText = statement.text.slice(ownStart, end + after.length);
+  const ownProposals = proposeFromSentence(mention);
+  const proposals = [
+    ...ownProposals,
+    ...proposeFallbacks(mention, ownText),
+    ...proposeAroundSentence(mention, ownProposals, events)
+  ];
+  if (role === "deadline")
+    return {
+      context: "deadline",
+      proposals: proposeForDeadline(mention, proposals, events.at(-1))
+    };
+  if (role === "rainDate") {
+    const addSuffix = (proposal) => ({ ...proposal, title: `${proposal.name}(予備日)` });
+    return { context: "inLine", proposals: proposals.map(addSuffix) };
+  }
+  if (statement.type === "line") return { context: "inLine", proposals };
+  const times = { ...findTimes(ownText), dismissalTime: findDismissalTime(ownText) };
+  return { context: "inSentence", proposals, ...times };
+}

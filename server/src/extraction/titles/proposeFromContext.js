@@ -1,0 +1,183 @@
+import { findMaximum } from "../../collections.js";
+import { POSTER_TEXT_SIZE } from "../../document/structure/headings.js";
+import { areOverlapping, containsEventName } from "../../japanese/eventNames.js";
+import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
+import { combinePatterns } from "../../japanese/patterns.js";
+import { LIST_MARK } from "../../japanese/sentences.js";
+import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
+import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
+import { addFeatures, createMadeProposal, createProposal, isGenericName } from "./wording.js";
+
+// These bound the work for each date.
+const MAX_STATEMENT_COUNT_ABOVE = 6;
+const MAX_STATEMENT_COUNT_BELOW = 2;
+const MAX_PHRASE_COUNT = 8;
+const MAX_EVENT_COUNT = 60;
+// Each pattern matches the masked text after a phrase.
+const CONTEXT_ROLES = {
+  announced: combinePatterns([PHRASE_ROLES.held, PHRASE_ROLES.exists, PHRASE_ROLES.predicate]),
+  introduced: PHRASE_ROLES.topic,
+  used: /^(?:を|で(?!す))/,
+  // "作品展に出品", "申込書を配布"
+  offered: /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集|集め))/
+};
+// The labels whose value may name the event.
+const NAME_LABEL = /内容|件名|題名|タイトル|Subject/;
+// Splits "親子講座「ヨガ」" and "延期とお詫び", and keeps a quotation.
+const PART_BOUNDARY = /[「『]([^「」『』]{2,})[」』]| |と(?=[一-龠]{2}|お詫)/;
+// The first name with each of these features may be that of any event on the page.
+const MAIN_FEATURES = ["sheetTitle", "topicSuffix", "announced", "quotation", "eventName"];
+
+function proposeFromPhrases(statement) {
+  return statement.phrases.slice(-MAX_PHRASE_COUNT).flatMap((phrase) => {
+    const name = getPhraseName(phrase);
+    if (isGenericName(name)) return [];
+    const roles = matchFeatures(CONTEXT_ROLES, statement.maskedText.slice(phrase.end));
+    const features = listFeatures({
+      otherSentence: true,
+      reported: /(?:昨|先)[日週月]|ました/.test(statement.text) && !roles.includes("offered"),
+      hasAspect: name !== phrase.text
+    });
+    return createProposal(name, statement, [...features, ...roles]);
+  });
+}
+
+/** A plain line amid another event's text is as often a catch phrase or a remark as a title. */
+function isInsideArticle({ type, text, section, paragraph, previous }) {
+  if (type === "line") return section.topic !== null;
+  return Boolean(previous?.label) && !paragraph.block.hasGapAbove && /^\p{L}/u.test(text);
+}
+
+function proposeFromLine(statement) {
+  const { type, label, text, paragraph, page, box } = statement;
+  const isName =
+    type === "heading" || (canBeHeading(text) && (!label || NAME_LABEL.test(label.word)));
+  const topic = isName && getHeadingTopic(text);
+  if (!topic) return [];
+  const features = listFeatures({
+    [type]: true,
+    sheetTitle: box === page.title?.box,
+    posterType: paragraph.block.textSize >= POSTER_TEXT_SIZE,
+    topicSuffix: hasTopicSuffix(text),
+    insideArticle: isInsideArticle(statement),
+    exclamation: /[!?♪]/.test(text),
+    gapAbove: paragraph.block.hasGapAbove
+  });
+  const parts = topic
+    .split(PART_BOUNDARY)
+    .filter(
+      (part) => part && part !== topic && (containsEventName(part) || text.includes(`${part}」`))
+    );
+  return [
+    createProposal(topic, statement, features),
+    ...parts.map((part) => createProposal(part, statement, [...features, "partOfLine"]))
+  ];
+}
+
+/** Proposes what a statement names, with the features that hold for any date near it. */
+export const listNames = (statement) =>
+  statement.type === "sentence" ? proposeFromPhrases(statement) : proposeFromLine(statement);
+
+/** Lists the statements that may name the event of any date on their page. */
+export function listMainStatements(statements) {
+  const hasName = (feature) => (statement) =>
+    statement.names.some((name) => hasFeature(name, feature));
+  const posterLines = statements.filter(hasName("posterType"));
+  return [
+    ...MAIN_FEATURES.map((feature) => statements.find(hasName(feature))),
+    posterLines.length > 0 && findMaximum(posterLines, ({ paragraph }) => paragraph.block.textSize)
+  ].filter(Boolean);
+}
+
+function listNeighbors(statement, direction, count) {
+  const neighbor = statement[direction];
+  return neighbor && count > 0 ? [neighbor, ...listNeighbors(neighbor, direction, count - 1)] : [];
+}
+
+function listSources(statement) {
+  const { section, page } = statement;
+  const sources = new Set([
+    ...listNeighbors(statement, "previous", MAX_STATEMENT_COUNT_ABOVE),
+    ...listNeighbors(statement, "next", MAX_STATEMENT_COUNT_BELOW).filter(
+      (other) =>
+        other.type !== "sentence" &&
+        (other.section === section || other.paragraph.block.textSize >= POSTER_TEXT_SIZE)
+    ),
+    section.firstStatement,
+    ...page.mainStatements
+  ]);
+  return [...sources].filter((source) => source !== statement);
+}
+
+/** Lists how the statement `source` lies in relation to the `statement` of a date. */
+function listPositionFeatures(source, statement) {
+  const { article, section } = statement;
+  const isInBullet = article.type === "sentence" && LIST_MARK.test(article.sourceText);
+  return listFeatures({
+    below: source.index > statement.index,
+    directlyBelow: source === statement.next,
+    onlyNeighbor:
+      source === statement.next && !statement.label && !statement.previous?.names.length,
+    directlyAbove: source === statement.previous,
+    sameArticle: source.article === article,
+    opensArticle: source === article,
+    ownHeading: source.section === section && source.type === "heading",
+    beyondBullet: isInBullet && source.article !== article && source.type !== "heading",
+    beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
+    ofOtherDate: source.mentions.length > 0
+  });
+}
+
+/** Proposes the title of an earlier `entry`, for its later sessions, rain date and deadlines. */
+function proposeEvent(entry, statement, feature) {
+  const [bestTitle] = entry.titles;
+  const source = entry.mentions[0].statement;
+  const otherSession =
+    source.type === "line" &&
+    statement.type === "line" &&
+    source.section === statement.section &&
+    !hasFeature(bestTitle, "row");
+  const features = listFeatures({
+    [feature]: true,
+    eventInParagraph: source.paragraph === statement.paragraph,
+    otherSession,
+    adjacentSession: otherSession && source.paragraph === statement.previous?.paragraph,
+    replacedEvent: entry.isCancelled,
+    doubtfulEvent: entry.isDoubtful
+  });
+  return createMadeProposal(bestTitle.title, bestTitle.passage, features);
+}
+
+function findSameDayEvent({ days }, events) {
+  const time = days[0].firstDay?.getTime();
+  return events.slice(-MAX_EVENT_COUNT).find(({ day }) => day.firstDay?.getTime() === time);
+}
+
+/** Proposes the names in the statements around a date, and those of the `events` before it. */
+export function proposeFromContext(mention, events) {
+  const { statement, role } = mention;
+  const isQualifier = role === "rainDate" || role === "exception";
+  // In a schedule, a day without a title is empty, and does not repeat the row above it.
+  const isNextRow =
+    role === "event" &&
+    statement.type === "line" &&
+    !statement.label &&
+    events.length > 0 &&
+    hasFeature(events.at(-1).titles[0], "row");
+  const earlierEvents = {
+    sameDayEvent: role === "event" && findSameDayEvent(mention, events),
+    [isQualifier ? "qualifiedEvent" : "lastEvent"]: !isNextRow && events.at(-1),
+    firstEvent: !isNextRow && events.length > 1 && events[0]
+  };
+  const eventProposals = listFeatures(earlierEvents).map((feature) =>
+    proposeEvent(earlierEvents[feature], statement, feature)
+  );
+  const names = listSources(statement).flatMap((source) => {
+    const features = listPositionFeatures(source, statement);
+    return source.names.map((proposal) => {
+      const alreadyUsed = eventProposals.some(({ name }) => areOverlapping(name, proposal.name));
+      return addFeatures(proposal, [...features, ...listFeatures({ alreadyUsed })]);
+    });
+  });
+  return [...names, ...eventProposals];
+}

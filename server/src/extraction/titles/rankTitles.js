@@ -1,0 +1,49 @@
+import { calculateSum } from "../../collections.js";
+import { areOverlapping } from "../../japanese/eventNames.js";
+import { sumWeights } from "../scoring.js";
+import { TITLE_WEIGHTS } from "../weights.js";
+import { addFeatures } from "./wording.js";
+
+// The odds of a title are divided by this, so that the app, which checks a row from a confidence of
+// 0.7, does so from a probability of 0.75.
+const ERROR_COST = 1.3;
+
+/**
+ * Scores the `proposals` for a mention in its `context`, which is a feature of them all. They
+ * compete with each other, and with a score of 0 for no title at all. Returns:
+ *
+ * - `proposals`, each with all its features;
+ * - `titles`, one for each different title with its `probability`, best first;
+ * - `eventProbability`, that any of them is right;
+ * - `confidence`, from the probability that the best or one that overlaps it is right.
+ */
+export function rankTitles(ownProposals, mention, context) {
+  const proposals = ownProposals
+    .filter(({ name }) => name !== "")
+    .map((proposal) => addFeatures(proposal, [context, ...mention.features]));
+  const scored = proposals
+    .map((proposal) => ({
+      ...proposal,
+      odds: Math.exp(sumWeights(proposal.features, TITLE_WEIGHTS))
+    }))
+    .sort((a, b) => b.odds - a.odds);
+  const totalOdds = 1 + calculateSum(scored, ({ odds }) => odds);
+  const byTitle = new Map();
+  for (const proposal of scored) {
+    if (!byTitle.has(proposal.title)) byTitle.set(proposal.title, { ...proposal, probability: 0 });
+    byTitle.get(proposal.title).probability += proposal.odds / totalOdds;
+  }
+  const titles = [...byTitle.values()].sort((a, b) => b.probability - a.probability);
+  const agreeingTitles = titles.filter(
+    ({ name, title }, index) =>
+      index === 0 || areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
+  );
+  const probability = calculateSum(agreeingTitles, (title) => title.probability);
+  return {
+    context,
+    proposals,
+    titles,
+    eventProbability: 1 - 1 / totalOdds,
+    confidence: probability / (probability + ERROR_COST * (1 - probability))
+  };
+}

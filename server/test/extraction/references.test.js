@@ -1,0 +1,61 @@
+import { describe, expect, test } from "vitest";
+import { formatCandidates, readPlainText, readTableRows } from "./pageFixtures.js";
+
+const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
+
+describe("a request under a schedule", () => {
+  const SCHEDULE = ["(1)草取り 6月9日(水)", "(2)写生会 6月10日(木)", "(3)誕生会 6月11日(金)"];
+
+  test("belongs to the events that it names by number", () => {
+    expect(readRows(...SCHEDULE, "※(1)と(2)の日は、帽子を持たせてください。")).toEqual([
+      "06-09 草取り [帽子]",
+      "06-10 写生会 [帽子]",
+      "06-11 誕生会"
+    ]);
+  });
+
+  test("belongs to the event that it names in passing", () => {
+    expect(readRows(...SCHEDULE, "", "写生会の日は、画板を持たせてください。")).toEqual([
+      "06-09 草取り",
+      "06-10 写生会 [画板]",
+      "06-11 誕生会"
+    ]);
+  });
+});
+
+test("gives the new title of a row that replaces one", () => {
+  expect(readRows("6月12日(土) 練習試合→校内練習")).toEqual(["06-12 校内練習"]);
+});
+
+test.each([
+  "発表会を6/12(土)から6/19(土)13:30に変更します。",
+  "発表会は6月12日(土)から6月19日(土)へ1週間ずらします。",
+  "12日に予定していた発表会は、6月19日(土)に行います。",
+  "発表会は、6月12日(土)ではなく6月19日(土)に行います。"
+])("gives only the new date of %s", (text) => {
+  expect(readPlainText(text).candidates).toMatchObject([{ date: "2027-06-19", title: "発表会" }]);
+});
+
+test("keeps an item's quantity in brackets", () => {
+  expect(readRows("6月9日(水) 調理実習", "持ち物:ふきん(2枚)、マスク(記名)")).toEqual([
+    "06-09 調理実習 [ふきん(2枚),マスク]"
+  ]);
+});
+
+test("joins a title that a cell breaks before its last word", () => {
+  const rows = ["日|曜|行事", "8|火|朝会", "9|水|なわとび\n記録会"];
+
+  expect(readTableRows("6月の予定", rows, [2, 2, 16])).toEqual([
+    "06-08 朝会",
+    "06-09 なわとび記録会"
+  ]);
+});
+
+test("takes the dishes of a monthly cooking class for its events", () => {
+  const rows = ["期日|献立", "6/12(土)|手打ちうどん", "7/10(土)|夏野菜の天ぷら"];
+
+  expect(readTableRows("料理教室", rows, [8, 12])).toEqual([
+    "06-12 手打ちうどん",
+    "07-10 夏野菜の天ぷら"
+  ]);
+});
