@@ -29,6 +29,11 @@ const PUNCTUATION_RULES = [
   // A heading at the start of a line, and a message that is quoted whole
   [/^〔([^〕\d]+)〕/g, "【$1】"],
   [/^「([^「」]*(?:ます|ください)[^「」]*)」$/g, "$1"],
+  [/[〈<](\d)[〉>]/g, "($1)"],
+  [
+    /[❶-❿]/g,
+    (mark) => String.fromCharCode(mark.charCodeAt(0) - "❶".charCodeAt(0) + "①".charCodeAt(0))
+  ],
   [/〔/g, "("],
   [/〕/g, ")"],
   [/ ?\( ?/g, "("],

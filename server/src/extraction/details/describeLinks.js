@@ -18,7 +18,7 @@ export const sharesScope = (entry, statement, scope) =>
  * the `surroundings`.
  */
 export function describeLinks(statement, entries, surroundings) {
-  const { label, text, article, section, previous, next } = statement;
+  const { label, sourceText, article, section, previous, next } = statement;
   const { last, lastEvents, nextEntry, named, namedAbove, namedInHeading } = surroundings;
   const inSection = entries.filter((entry) => sharesScope(entry, statement, "section"));
   const inArticle = inSection.filter((entry) => sharesScope(entry, statement, "article"));
@@ -27,11 +27,14 @@ export function describeLinks(statement, entries, surroundings) {
   const hasOneEvent = haveOneTitle(entries);
   const isForEveryEvent =
     named.length === 0 &&
-    [text, article.text, section.heading?.text ?? ""].some((other) => EVERY_EVENT.test(other));
+    [sourceText, article.text, section.heading?.text ?? ""].some((other) =>
+      EVERY_EVENT.test(other)
+    );
   return entries.map((entry) => {
     const isEvent = entry.kind === "event";
     const [sameSection, sameArticle] = [inSection.includes(entry), inArticle.includes(entry)];
     const sameParagraph = sharesScope(entry, statement, "paragraph");
+    const dayOff = DAY_OFF.test(getTitle(entry));
     const isNext = entry.mentions[0] === nextEntry?.mentions[0];
     const isLastEvent = lastEvents.includes(entry);
     const isNamed = [named, namedAbove, namedInHeading].some((list) => list.includes(entry));
@@ -65,13 +68,13 @@ export function describeLinks(statement, entries, surroundings) {
       namedInHeading: namedInHeading.includes(entry),
       namesOther: !named.includes(entry) && named.length > 0,
       namesOtherAbove: !isNamed && namedAbove.length + namedInHeading.length > 0,
-      everyEvent: isEvent && isForEveryEvent,
+      everyEvent: isEvent && isForEveryEvent && !dayOff,
       fieldOfLastEvent: label && isLastEvent,
       fieldOfEvent: label && isEvent && sameSection,
       deadline: !isEvent,
       underOtherHeading: !sameSection && isUnderEventHeading && !isNamed,
       startsArticle: article === statement,
-      dayOff: DAY_OFF.test(getTitle(entry))
+      dayOff
     });
     return { entry, features };
   });

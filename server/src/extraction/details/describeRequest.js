@@ -6,12 +6,12 @@ const VERBS = {
   bring:
     /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
-    /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|お寄せくだ|渡してくだ|(?<!貸し)出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
-  wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っら]|[つか着]けて|見せて|下げて|登[園校](?:し|させ)|お越し/,
+    /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|お[寄預][せけ]くだ|お入れくだ|ご返信|渡してくだ|(?<!貸し)出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
+  wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っらり]|[つか着]けて|見せて|下げて|登[園校](?:し|させ)|お越し/,
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
-  need: /必要(?![なに事])|必要にな|(?<!ま)[い要]りま|いる(?:らしい|って|よ)|ないと/,
+  need: /必要(?![なに事])|必要にな|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
   ask: /お預かり|お願い|おねがい|集めて?い?ま/
 };
 const VERB = new RegExp(
@@ -41,6 +41,8 @@ const MARKERS = {
     /^など(?![をはがも、])|^、?の?(?:ほか|他)に|^と(?:、|ともに|あわせ|合わせ|一緒に)/
   ])
 };
+// The list is part of a clause that modifies another noun: "通知表を入れる袋"
+const MODIFYING_CLAUSE = /^[をがにで][^、。をてで]{1,4}[るうくむた](?=[^ぁ-ん、。 ]|もの)/;
 // Steps before the verb that have an object of their own.
 const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイン)を/g;
 // Each matches the text between the marker and the verb.
@@ -62,7 +64,7 @@ const NEGATED_ITEM =
 // Each matches the text before the list.
 const LEAD_PATTERNS = {
   statedItems:
-    /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|持ってくる(?:物|もの))(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/,
+    /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|(?:持ってくる|提出する)(?:物|もの)|提出物)(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/,
   standing: /毎[日週朝]|のある日|日頃/,
   conditional: /[方人]は|場合|なら|れば/
 };
@@ -109,6 +111,7 @@ export function describeRequest({ maskedText }, start, end) {
     ...(verb ? listVerbFeatures(verb, tail, markers) : []),
     ...listFeatures({
       phrase: true,
+      inModifier: MODIFYING_CLAUSE.test(tail),
       unmarked: markers.length === 0,
       negated: NEGATED_ITEM.test(tail),
       bySchool: BY_SCHOOL.test(maskedText.slice(0, verbStart))

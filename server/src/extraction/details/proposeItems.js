@@ -27,7 +27,7 @@ const NO_THING_PATTERNS = {
   person: /(?:[方者人様]|生徒|年生|\d組|さん|さま|家庭|学校|たち|子ども|児童|園児|担任)$/,
   // "なお", "以下のもの", and the end of a verb: "記入し、"
   fragment:
-    /^(?:(?:以下|次)の.+|[ぁ-ん]{2})$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
+    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度)$|こと$|けど$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
 };
 const MONEY = /.[料費代金]$/;
 const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック)$/;
@@ -163,13 +163,14 @@ export function proposeItems(statement) {
 
 /** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
 export function proposeTitleObject({ title, passage, features }) {
-  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切)$/, "");
+  const name = title.replace(/[の ]?(?:提出|返却|回収|回答|締め?切り?|〆切)$/, "");
   const isHandedIn = /(?:提出|返却)$/.test(title);
   if (!isHandedIn && !isKnownItem(name)) return [];
   return proposeList(parseItemList(name), passage, {
     features: listFeatures({
       titleObject: true,
       handedIn: isHandedIn,
+      dueTitle: features.includes("deadline") && features.includes("ownPhrase"),
       awaitedTitle: features.includes("awaitedObject")
     })
   });

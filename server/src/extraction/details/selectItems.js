@@ -19,7 +19,8 @@ function createItemOption(proposal, { statement, features }, entry) {
   const isHandedIn = !isOwn && hasFeature(proposal, "submit");
   // "申込書に参加費を添えて" asks for the amount that the 参加費 field prints.
   const isFeeNamed = statement.label && source.text.includes(statement.label.word);
-  const paymentDay = isAmount && (PAYMENT_DAY.test(titles[0].title) || isFeeNamed);
+  const isCollected = statement.article === source.article && /集めま/.test(source.text);
+  const paymentDay = isAmount && (PAYMENT_DAY.test(titles[0].title) || isCollected || isFeeNamed);
   const awaited = !isOwn && isObjectMissing && statement.article === source.article;
   const itemFeatures = listFeatures({
     namesEntry:

@@ -39,7 +39,7 @@ import { isProse, splitBlock } from "./splitBlock.js";
  * @property {boolean} isReplySlip True below the line along which the sheet is cut.
  */
 
-const BULLET = /^(?:[●◆■★☆○〇◎・◇□①-⑳]|\(?\d[.) ]|\d回目|その\d)/;
+const BULLET = /^(?:[●◆■★☆○〇◎・◇□①-⑳]|\(?\d[.) ]|\([ア-オ]\)|\d回目|(?:その|ステップ)\d)/;
 const MAX_STATEMENT_LENGTH = 200;
 
 function createSection(heading, previousSection, page) {

@@ -42,7 +42,7 @@ function parseTitle(printedTitle) {
 
 function proposeRowTitle(name, rowFeatures, mention, events) {
   const { statement } = mention;
-  const { label, section, paragraph } = statement;
+  const { label, section, paragraph, previous } = statement;
   if (BARE_DEADLINE_TITLE.test(name)) {
     const topics = proposeFromContext(mention, events).map((topic) => ({
       ...topic,
@@ -54,7 +54,15 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
   // Under 日時, a list of dates may give each its own title.
   const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
   const inTable = paragraph.block.dayLines !== undefined;
-  const inList = inTable || (!isField && section.datedLineCount >= MIN_LIST_LENGTH);
+  // Where each date has a title above it, the words beside the date are a remark.
+  const hasTitleAbove =
+    mention.start === 0 &&
+    previous?.type !== "sentence" &&
+    previous?.mentions.length === 0 &&
+    previous.article === statement.article &&
+    previous.names.length > 0;
+  const inList =
+    inTable || (!isField && !hasTitleAbove && section.datedLineCount >= MIN_LIST_LENGTH);
   const features = listFeatures({
     row: true,
     inTable,

@@ -22,12 +22,20 @@ function proposeLeadingName({ statement, start }) {
 
 function proposeAroundSentence(mention, ownProposals, events) {
   const besideOwnEvent = ownProposals.some(namesEvent);
+  const besideOwnItem = ownProposals.some((proposal) => hasFeature(proposal, "requested"));
   const isObjectMissing = lacksObject(mention);
   return proposeFromContext(mention, events).map((proposal) => {
     const isThingInArticle =
       hasFeature(proposal, "knownItem") && proposal.passage.article === mention.statement.article;
     const awaitedObject = isObjectMissing && isThingInArticle;
-    return addFeatures(proposal, listFeatures({ besideOwnEvent, awaitedObject }));
+    return addFeatures(
+      proposal,
+      listFeatures({
+        besideOwnEvent,
+        besideOwnItem: besideOwnItem && mention.role === "deadline",
+        awaitedObject
+      })
+    );
   });
 }
 

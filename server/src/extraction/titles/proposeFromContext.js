@@ -13,6 +13,7 @@ const MAX_STATEMENT_COUNT_ABOVE = 6;
 const MAX_STATEMENT_COUNT_BELOW = 2;
 const MAX_PHRASE_COUNT = 8;
 const MAX_EVENT_COUNT = 60;
+const MAX_USED_NAME_COUNT = 12;
 // Each pattern matches the masked text after a phrase.
 const CONTEXT_ROLES = {
   announced: combinePatterns([PHRASE_ROLES.held, PHRASE_ROLES.exists, PHRASE_ROLES.predicate]),
@@ -21,10 +22,12 @@ const CONTEXT_ROLES = {
   // "作品展に出品", "申込書を配布"
   offered: /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集|集め))/
 };
+// The text before the event that a notice of a change is about
+const PLANNED = /(?:予定|計画|お知らせ)(?:して(?:い|おりまし)|だっ)た$|予定の$/;
 // The labels whose value may name the event.
 const NAME_LABEL = /内容|件名|題名|タイトル|Subject/;
 // Splits "親子講座「ヨガ」" and "延期とお詫び", and keeps a quotation.
-const PART_BOUNDARY = /[「『]([^「」『』]{2,})[」』]| |と(?=[一-龠]{2}|お詫)/;
+const PART_BOUNDARY = /[「『]([^「」『』]{2,})[」』]| |と(?=お詫|お礼)|(?<=お礼)と/;
 // The first name with each of these features may be that of any event on the page.
 const MAIN_FEATURES = ["sheetTitle", "topicSuffix", "announced", "quotation", "eventName"];
 
@@ -35,6 +38,7 @@ function proposeFromPhrases(statement) {
     const roles = matchFeatures(CONTEXT_ROLES, statement.maskedText.slice(phrase.end));
     const features = listFeatures({
       otherSentence: true,
+      planned: PLANNED.test(statement.text.slice(0, phrase.start)),
       reported: /(?:昨|先)[日週月]|ました/.test(statement.text) && !roles.includes("offered"),
       hasAspect: name !== phrase.text
     });
@@ -165,17 +169,23 @@ export function proposeFromContext(mention, events) {
     events.length > 0 &&
     hasFeature(events.at(-1).titles[0], "row");
   const earlierEvents = {
-    sameDayEvent: role === "event" && findSameDayEvent(mention, events),
+    sameDayEvent:
+      role === "event" && mention.days.length === 1 && findSameDayEvent(mention, events),
     [isQualifier ? "qualifiedEvent" : "lastEvent"]: !isNextRow && events.at(-1),
     firstEvent: !isNextRow && events.length > 1 && events[0]
   };
   const eventProposals = listFeatures(earlierEvents).map((feature) =>
     proposeEvent(earlierEvents[feature], statement, feature)
   );
+  const usedNames = [
+    ...new Set(
+      [events[0], ...events.slice(-MAX_USED_NAME_COUNT)].map((event) => event?.titles[0].name ?? "")
+    )
+  ];
   const names = listSources(statement).flatMap((source) => {
     const features = listPositionFeatures(source, statement);
     return source.names.map((proposal) => {
-      const alreadyUsed = eventProposals.some(({ name }) => areOverlapping(name, proposal.name));
+      const alreadyUsed = usedNames.some((name) => areOverlapping(name, proposal.name));
       return addFeatures(proposal, [...features, ...listFeatures({ alreadyUsed })]);
     });
   });

@@ -2,7 +2,7 @@ import { isEventName } from "../../japanese/eventNames.js";
 import { removeTopicSuffix } from "../../japanese/headings.js";
 import { AMOUNT, removeQuantity } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
-import { findDismissalTime, findOtherTimes } from "../../japanese/times.js";
+import { findDismissalTime, findOtherTimes, findTimes } from "../../japanese/times.js";
 import { listOwnItems } from "../details/listOwnItems.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
 import { addFeatures, createMadeProposal, createProposal } from "./wording.js";
@@ -47,7 +47,7 @@ const DAILY_SERVICE = /給食|バス|保育|活動?$|練習|学童/;
 const MILESTONE = /終了|再開|お休み|ありません/;
 // The end of "参観の日程" and "作品展の申込締切"
 const ASPECT =
-  /(?<=.)の?(?:日程|日時|詳細|当日)$|の折$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)$/;
+  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)$/;
 // In phrases. Bounds the work on a sentence that has many dates.
 const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
@@ -134,6 +134,7 @@ export function proposeFallbacks({ statement, role }, text) {
     !label &&
     (paragraph.block.dayLines || !section.topic) &&
     type === "line" &&
+    !findTimes(text).startTime &&
     next?.label?.name === "items";
   const names = {
     dismissal: findDismissalTime(text) && findOtherTimes(text)[0].replace(/[には、 ]/g, ""),
