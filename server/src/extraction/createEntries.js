@@ -18,7 +18,10 @@ import { THRESHOLDS } from "./weights.js";
  * @property {boolean} [mayBeDuplicate] See mergeEntries.
  * @property {"event" | "deadline" | "rainDate"} kind
  * @property {boolean} isCancelled
+ * @property {string | null} startTime As are `endTime` and `dismissalTime`.
+ * @property {string[]} audience
  * @property {string[]} remarks
+ * @property {object[]} [items] Added by attachDetails, with `itemSuggestions`, `itemOptions` and `links`.
  */
 
 function getKind(title, { role, isOpening }) {
@@ -27,7 +30,7 @@ function getKind(title, { role, isOpening }) {
   return role === "deadline" || DEADLINE_WORD.test(title) ? "deadline" : "event";
 }
 
-/** The words of a row are never dropped when they are certainly printed. */
+/** Exact text in a row is a title however unlikely it is, unless it is generic. */
 function isEvent({ titles: [bestTitle], eventProbability }, { statement }) {
   if (!bestTitle) return false;
   const isPrintedRow =
@@ -62,7 +65,7 @@ function createMentionEntries(mention, description) {
 }
 
 /** The old date of a postponed event still names it. */
-const namesEvent = ({ kind, isCandidate, isCancelled, eventProbability }) =>
+const isNamedEvent = ({ kind, isCandidate, isCancelled, eventProbability }) =>
   kind === "event" && (isCandidate || (isCancelled && eventProbability >= THRESHOLDS.candidate));
 
 /** Proposes and ranks the titles of every date. Returns the entries in reading order. */
@@ -78,7 +81,7 @@ export function createEntries(statements) {
         : [describeSentence(mention, pageEvents)];
       const newEntries = descriptions.flatMap((other) => createMentionEntries(mention, other));
       entries.push(...newEntries);
-      pageEvents.push(...newEntries.filter(namesEvent));
+      pageEvents.push(...newEntries.filter(isNamedEvent));
     }
   }
   return entries;

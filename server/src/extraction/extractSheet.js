@@ -9,7 +9,7 @@ import { readPageContext } from "./readPageContext.js";
 import { listStatements } from "./statements/listStatements.js";
 import { getSource, toPrintedEntry } from "./toPrintedEntry.js";
 
-// Dates with these doubts are certainly no event, and are not worth showing to the parent.
+// Dates with these doubts are not days of the coming months, and are not shown to the parent.
 const UNREPORTED_DOUBTS = ["birthDate", "menuDay", "duration", "anyWeek"];
 
 function listOtherDates(entry) {

@@ -59,7 +59,7 @@ const isSimilarElsewhere = (entry, target) =>
   getSharedRatio(entry, target) >= MIN_SIMILAR_RATIO;
 
 /** An event also goes by the other likely names in its sentence. */
-function listNames({ kind, titles: [best, ...others] }) {
+function listAliases({ kind, titles: [best, ...others] }) {
   const isAlias = ({ features, probability }) =>
     kind === "event" && features.includes("ownPhrase") && probability >= THRESHOLDS.alias;
   return [best, ...others.filter(isAlias)].map(({ name }) => name);
@@ -67,8 +67,8 @@ function listNames({ kind, titles: [best, ...others] }) {
 
 function haveSameName(entry, target) {
   if (entry.kind !== target.kind) return false;
-  return listNames(entry).some((name) =>
-    listNames(target).some((other) => isSameName(name, other))
+  return listAliases(entry).some((name) =>
+    listAliases(target).some((other) => isSameName(name, other))
   );
 }
 
@@ -98,7 +98,10 @@ function describesSameEvent(entry, target) {
     isMisreadCopy(entry, target) ||
     (isEvent &&
       (isUnnamedSentence(entry) ||
-        (type === "sentence" && KANA_TITLE.test(target.titles[0].title) && entry.kind === "event")))
+        (type === "sentence" &&
+          KANA_TITLE.test(target.titles[0].title) &&
+          hasFeature(target.titles[0], "inTable") &&
+          entry.kind === "event")))
   );
 }
 
@@ -131,7 +134,8 @@ function getPriority(entry) {
 
 /**
  * Merges the entries that describe one event, such as a schedule's row and the paragraph about it.
- * Returns the remaining entries in their order. One that only resembles a table's `mayBeDuplicate`.
+ * Returns the remaining entries in their order. An entry that only resembles a table's entry
+ * remains, with `mayBeDuplicate` set.
  */
 export function mergeEntries(entries) {
   const targetsByDay = new Map();

@@ -31,7 +31,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
  * @property {Date} referenceDate The issue date, or else the scan date.
  * @property {number | null} schoolYear Only on an annual plan.
  * @property {number | null} month The month of the masthead: 6月号.
- * @property {Date | null} weekDay A day of the week that a timetable is for.
+ * @property {Date | null} weekDate A day of the week that a timetable is for.
  * @property {object | null} title The block that heads the sheet.
  * @property {object[]} [mainStatements] Added by listStatements; see listMainStatements.
  */
@@ -112,7 +112,7 @@ function readSchoolYear(blocks, tables, referenceDate) {
 }
 
 /** Reads the start of the range in "学習予定(6月7日〜11日)". */
-function findWeekDay(blocks, context) {
+function findWeekDate(blocks, context) {
   const title = blocks.find(({ text }) => WEEK_TITLE.test(text) && !isSentence(text));
   const [{ date, endDate } = {}] = findDates(title?.text ?? "")[0]?.days ?? [];
   return endDate && date.month ? resolveDate(date, context).date : null;
@@ -184,7 +184,7 @@ export function readPageContext(page, previousContext, scanDate) {
     referenceDate,
     schoolYear: inherited.schoolYear ?? readSchoolYear(blocks, tables, referenceDate),
     month: mastheadMonths.find(Boolean) ?? inherited.month ?? null,
-    weekDay: findWeekDay(textBlocks, { referenceDate }),
+    weekDate: findWeekDate(textBlocks, { referenceDate }),
     title: findTitle(textBlocks, issueBlocks)
   };
 }

@@ -12,7 +12,8 @@ const DOUBTFUL_FEATURES = [
   "staffOnly",
   "fallback",
   "exception",
-  "formerPlan"
+  "formerPlan",
+  "mayBeReplaced"
 ];
 const MIN_ITEM_LEGIBLE_SHARE = 0.6;
 

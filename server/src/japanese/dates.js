@@ -36,7 +36,8 @@ const DATE = new RegExp(
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
 // "9日から16日に変更" is no range.
-const CHANGE = /^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:変更|繰り?[上下]|延期|ずら|移し)/;
+const CHANGE =
+  /^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:変更|繰り?[上下]|延期|ずら|移し|延ば|動かし)/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|又は) ?)$/;
 
 // A bullet or a number may precede the date that starts a row.

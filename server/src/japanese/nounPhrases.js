@@ -52,6 +52,8 @@ const BOUNDARY = new RegExp(
   `${combinePatterns(NOUN_BOUNDARIES).source}|(?<verb>${combinePatterns(VERB_BOUNDARIES).source})|$`,
   "gu"
 );
+// A verb before a comma, with the particle before it: "に入れ、", "と調整し、"
+const CONTINUATIVE_VERB = /^(?:[をにがで].*[きしちびみりいえけせめれ]|と.*[一-龠]{2}し)、$/;
 // Words at the start of a phrase that are not part of its name: "今月の", "当日", "恒例の"
 const DETERMINER = combinePatterns([
   /^(?:[今来本][月週日年回]度?|[今来]学期|[次初]回|[下上標表左]記?|予定|本日配[布付]|お子(?:様|さん|さま)|自分|お手元|おうち|貸し出し中|締め?切り?|別紙|添付|同封|恒例|毎年恒例|お待ちかね|.{0,8}(?:最[初後]|待ちかね)|[こそあど])?の(?!り|こぎり|みもの)/,
@@ -77,6 +79,7 @@ export function maskDatesAndTimes(text) {
 
 function cleanPhrase(text) {
   const name = trimSymbols(removeBrackets(text))
+    .replace(/^[にを](?=[一-龠])/, "")
     .replace(DETERMINER, "")
     .replace(/(?<!も)の$/, "");
   return unquote(name);
@@ -94,9 +97,13 @@ export function findNounPhrases(sentence) {
     start: index,
     end: index + 1
   }));
-  for (const boundary of maskSpans(maskWords(sentence), closingBrackets, " ").matchAll(BOUNDARY)) {
+  const maskedSentence = maskSpans(maskWords(sentence), closingBrackets, " ");
+  for (const boundary of maskedSentence.matchAll(BOUNDARY)) {
     const end = boundary.index;
-    const text = boundary.groups.verb ? "" : cleanPhrase(sentence.slice(start, end));
+    const isVerb =
+      boundary.groups.verb ||
+      CONTINUATIVE_VERB.test(maskedSentence.slice(Math.max(0, start - 1), end + 1));
+    const text = isVerb ? "" : cleanPhrase(sentence.slice(start, end));
     // The の of "6/9の遠足" lies between the date and the phrase.
     const hasParticle = sentence[start] === "の" && !text.startsWith("の");
     if (text !== "") phrases.push({ text, start: start + Number(hasParticle), end });

@@ -19,7 +19,7 @@ export const TITLE_SUFFIX = combinePatterns([
 ]);
 // Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
 const FILLER =
-  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日(?:とも)?|どちらも|いずれも|同時刻|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|.{0,2}初回|要予約|各?戸配布|来月の予告|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|の?\d日間|[IVX]+|\P{L}*|.)$/u;
+  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日(?:とも)?|どちらも|いずれも|同時刻|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|.{0,2}初回|要予約|時間変更|各?戸配布|来月の予告|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|の?\d日間|[IVX]+|\P{L}*|.)$/u;
 // One letter may be the first of a letter-spaced title, and digits may be grades.
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 // One of several sessions of an event: "第2回", "後半", "午前の部"
@@ -28,6 +28,9 @@ const SESSION_NAME =
 // "雨天決行", "別紙参照", "電話応対時間"
 const REMARK =
   /^[小雨荒][天雨]|決行$|参照$|[応対]{2}時間|[にへ].*集合$|(?:学校|園|駅)[発着]$|^定員|^予備日なし|^各?教室$|にて$|のため$|^於/;
+/** "保護者", "担任", "児童会", but not おみせやさん */
+export const PERSON =
+  /(?:[方者人様達氏]|(?<![や屋])さん|さま|たち|先生|担任|生徒|児童|園児|子ども|家庭|学校|本[校園]|年生|[組園]|(?:児童|生徒|委員|子ども|自治)会)$/;
 /** "於公民館", "体育館", "図書室" */
 export const LOCATION =
   /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
@@ -136,7 +139,7 @@ export function parseRow(text, { followsTitle = false, isRoutine = false, isExac
   const [, name, agenda] = untimedText.match(AGENDA) ?? [];
   const hasAgenda = name && isEventName(name.trim()) && !isItemList(agenda);
   const row = { titles: [], itemLists: [], remarks: hasAgenda ? [agenda.trim()] : [] };
-  for (const segment of splitSegments(hasAgenda ? name : untimedText)) {
+  for (const segment of (hasAgenda ? name : untimedText).split(" / ").flatMap(splitSegments)) {
     const isDetail = (followsTitle || isRoutine || row.titles.length > 0) && !isEventName(segment);
     if (isRemark(segment) || (isDetail && LOCATION.test(removeBrackets(segment))))
       row.remarks.push(segment);

@@ -53,7 +53,7 @@ function wrapsInto(lines, nextLine, isFull) {
   const maskedText = maskWords(text);
   if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText))
     return !isListRow(nextText) && (isFull || !isHeadingText(text));
-  const hasClause = CLAUSE_MARK.test(maskedText);
+  const hasClause = CLAUSE_MARK.test(maskedText.split(/[。!?]/).at(-1));
   if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
   if (!isFull) return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
   if (lines.length > 1 || isSentence(text) || hasOpenBracket(text)) return true;

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from "date-fns";
 import { getPrintedYear } from "../../candidates/resolveDate.js";
+import { countMatches } from "../../collections.js";
 import { findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
@@ -26,7 +27,7 @@ import { createDayResolver } from "./createDayResolver.js";
  */
 
 const RAIN_CONDITION =
-  /予備日|[順再]延日|(?:[雨荒]天|悪天候|天候不良|雨)(?:等|など)?(?:[の、]?(?:場合|際|とき|時)|なら|だったら|順延|延期|が降った)|[(※【]雨天/;
+  /予備日|[順再]延日|(?:[雨荒]天|悪天候|天候不良|雨)(?:等|など)?(?:で中止)?(?:[の、]?(?:場合|際|とき|時)|なら|だったら|順延|延期|が降った)|[(※【]雨天/;
 // In characters.
 const RAIN_CONDITION_REACH = 20;
 // "予備日", "を予備日とします", but not "(予備日6/12)"
@@ -47,18 +48,18 @@ const OPENING = /^ ?¤*(?:〜|から|より)/;
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
 const REPLACED =
-  /^に?(?:実施|開催)?(?:予定|計画|お知らせ|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^ではなく、?§|^[^§]{0,60}§+[^§。]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替|繰り?[上下]|ずら|移し|延ば)/;
+  /^に?(?:実施|開催)?(?:予定|計画|お知らせ|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^ではなく、?§|^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に|^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替(?!休)|繰り?[上下]|ずら|移し|延ば|動かし|改め)/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))[^§。]{0,40}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?![まで]すが)[^§。]){0,40}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
 export const CONDITION =
-  /場合|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
+  /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
 // The first verb is in the past tense: "に遠足へ行きました".
 const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
 const MAX_UPCOMING_DAYS = 150;
-const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回)[の、(]?$/;
+const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)\d+年|19\d\d年)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
   /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分|実施\))/,
@@ -67,10 +68,10 @@ const REFERENCE = combinePatterns([
 ]);
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE =
-  /^(?!に\d[度回])(?:[には、]|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
-const DURATION_CONTEXT = /(?:[いなの後週約]|毎月)$/;
-// "小さじ1/2", "卒業まであと20日"
-const NOT_A_DAY = /(?:さじ|カップ)[\dと ]*$|あと$/;
+  /^(?!に\d[度回])(?:[には、]|が.{0,4}(?:締|〆|期限|提出)|を予定|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
+const DURATION_CONTEXT = /(?:[いな後約]|(?<![今来]月|翌日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
+// "小さじ1/2"
+const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
 const FOR_SOME = /場合|[方人者]は/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
@@ -80,6 +81,10 @@ const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 // "15時にお約束していた面談ですが"
 const FORMER_PLAN =
   /^[^、。§]{0,10}(?:予定|計画|お約束|はず)(?:(?:され|し)て(?:い|おりまし)?|だっ)た/;
+// The text after a date that the reader already knows: "の遠足は", "にお知らせしていた"
+const OLD_PLAN = /^の[^、。]{2,16}(?:[はがを]|ですが)|^に[^、。]{2,8}ていた/;
+const CHANGE_WORD =
+  /変更|延期|中止|でき(?:なく|ません|そうに)|[を日]改め|振り?替え|ずら|動かし|延ば|見送|見合わせ|待つこと/;
 // "21日は通常どおり登校"
 const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
@@ -101,34 +106,44 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
 }
 
+const getDaysAhead = (days, { referenceDate }) =>
+  differenceInCalendarDays(days.at(-1).lastDay, referenceDate);
+
 function listDoubts({ before, after, rest, statement, role, days }, printedDay) {
   const { type, section, page, label } = statement;
   const isBare = type === "sentence" && !printedDay.date.isRelative && isBareDay(printedDay.date);
   const isDuration = !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before);
-  const daysAhead = differenceInCalendarDays(days.at(-1).lastDay, page.referenceDate);
+  const daysAhead = getDaysAhead(days, page);
   // The past tense about a day that is soon to come is a correction or a decision.
   const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;
   return listFeatures({
     pastReport:
       PAST_PREFIX.test(before) ||
-      CONTEST_RESULT.test(after) ||
+      (CONTEST_RESULT.test(after) && !isUpcoming) ||
       (type === "sentence" && PAST_REPORT.test(rest) && !isUpcoming),
     reference:
       REFERENCE.test(after) ||
       /『[^』]*$/.test(before) ||
       label?.name === "issueDate" ||
       role === "periodEnd",
-    duration: (isBare && isDuration) || NOT_A_DAY.test(before),
+    duration: (isBare && isDuration) || MEASURE.test(before),
     anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
     superseded: role === "superseded",
     inHeading: SCHEDULE_HEADING.test(before) || /^の?(?:学習|行事)?予定\W?$/.test(after),
-    birthDate: BIRTH.test(after) || BIRTHDAY_HEADING.test(section.heading?.text ?? "")
+    birthDate:
+      BIRTH.test(after) || (type === "line" && BIRTHDAY_HEADING.test(section.heading?.text ?? ""))
   });
 }
 
+/** Tells whether the sentence or one of the next two calls something off or moves it. */
+const announcesChange = (statement) =>
+  [statement, statement.next, statement.next?.next].some(
+    (other) => other && CHANGE_WORD.test(other.text) && !CONDITION.test(other.text)
+  );
+
 function listDateFeatures({ before, after, statement, role, days, isCancelled }, { date }) {
   const { text, type, page, label } = statement;
-  const daysAhead = differenceInCalendarDays(days.at(-1).lastDay, page.referenceDate);
+  const daysAhead = getDaysAhead(days, page);
   return listFeatures({
     dateField: label?.name === "date",
     printedWeekday: type === "sentence" && !date.isRelative && date.weekday !== null,
@@ -145,6 +160,12 @@ function listDateFeatures({ before, after, statement, role, days, isCancelled },
     formerPlan: !isCancelled && FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
     forSome: FOR_SOME.test(text),
+    mayBeReplaced:
+      role === "event" &&
+      !isCancelled &&
+      type === "sentence" &&
+      OLD_PLAN.test(after) &&
+      announcesChange(statement),
     exception: role === "exception"
   });
 }
@@ -190,6 +211,7 @@ export function addMentions(statements) {
     statement.mentions = listMentions(statement, resolveDays);
     const { type, mentions, paragraph, section, previous } = statement;
     statement.dateCountAbove = previous ? previous.dateCountAbove + previous.mentions.length : 0;
+    section.eventDateCount += countMatches(mentions, ({ role }) => role === "event");
     if (type !== "line" || mentions.length === 0) continue;
     paragraph.datedLineCount++;
     section.datedLineCount++;

@@ -81,6 +81,15 @@ function mayBeStruckOut({ statement: { maskedText, confidences }, start, end }) 
   return isBesideDate && confidences[start] < CERTAIN_CONFIDENCE;
 }
 
+/** Lists the months in which a day was printed, or only those whose event the sentence names. */
+function listEarlierMonths(textsByMonth = {}, { names }) {
+  const months = Object.keys(textsByMonth).map(Number);
+  const namedMonths = months.filter((month) =>
+    names.some(({ name }) => textsByMonth[month].includes(name))
+  );
+  return namedMonths.length > 0 ? namedMonths : months;
+}
+
 /** A period for applications is due on its last day. */
 function keepLastDay(day) {
   const { endDate, lastDay } = day;
@@ -100,8 +109,8 @@ function keepLastDay(day) {
 export function createDayResolver() {
   // The last date with a month, by paragraph and by page, and for rows also by section.
   const lastDates = new Map();
-  // The month in which each day number was first printed: "16日の参観" repeats a row of the schedule.
-  const monthsByDay = new Map();
+  // For each day number, the text that first printed it in each month: "16日の参観" repeats a row.
+  const textsByDay = new Map();
 
   function completeDate({ date, endDate }, { statement, before }) {
     const { type, paragraph, section, page } = statement;
@@ -127,14 +136,16 @@ export function createDayResolver() {
     }
     if (type === "line")
       return completeRowDate(date, lastDates.get(paragraph) ?? lastDates.get(section), statement);
+    const earlierMonths = listEarlierMonths(textsByDay.get(date.day), statement);
     const months = [
-      monthsByDay.get(date.day),
+      ...earlierMonths,
       lastDates.get(paragraph)?.month,
       section.month,
       page.month,
       date.weekday !== null && lastDates.get(page)?.month
     ];
-    return completeImpliedDate(date, months, page);
+    const isAmbiguous = earlierMonths.length > 1 && date.weekday === null;
+    return { isUncertain: isAmbiguous, ...completeImpliedDate(date, months, page) };
   }
 
   return (printedDays, mention) =>
@@ -152,7 +163,10 @@ export function createDayResolver() {
       const range = resolveRange({ date, endDate }, page);
       if (date.month) {
         lastDates.set(paragraph, date).set(page, date);
-        if (!monthsByDay.has(date.day)) monthsByDay.set(date.day, date.month);
+        textsByDay.set(date.day, {
+          [date.month]: mention.statement.text,
+          ...textsByDay.get(date.day)
+        });
         if (type === "line" && mention.role === "event" && !paragraph.block.dayLines)
           lastDates.set(section, date);
       }

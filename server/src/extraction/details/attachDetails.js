@@ -1,18 +1,22 @@
 import { findAudience } from "../../japanese/audience.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
-import { getProbability } from "../scoring.js";
-import { LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { isLinked } from "./describeLinks.js";
 import { linkStatements } from "./linkStatements.js";
 import { listItemOptions, selectItems } from "./selectItems.js";
 
-const OTHER_TIME = /場合|電話|連絡|問い?合|TEL|平日|開館/i;
+// Makes a time in a sentence the start of the event: "9時に集合", "9時から", "朝6:30、公園です"
+const STARTING_TIME =
+  /集合|集ま|開始|開[演会式場き]|スタート|分に.{2,6}へ|出発|出[まて]|から|より|〜|登[園校]|お越し|お願い|始[まめ]|^.{0,3}\d.{1,5}[、に ].{2,12}(?:です|来て)/;
+// A time in such a statement is not the start of the event.
+const OTHER_TIME = /場合|電話|連絡|問い?合|TEL|平日|開館|配信/i;
 const NOTE_LABELS = ["location", "rainDate"];
 // Bounds the note on a page that repeats its fields.
 const MAX_REMARK_COUNT = 40;
 
 function findStartTimes({ type, label, text, box }, entry) {
   if (label) return ["time", "date"].includes(label.name) ? findTimes(text) : {};
-  const isStart = type === "sentence" || box.y >= entry.mentions[0].statement.box.y;
+  const isStart =
+    type === "sentence" ? STARTING_TIME.test(text) : box.y >= entry.mentions[0].statement.box.y;
   return isStart && !OTHER_TIME.test(text) ? findTimes(text) : {};
 }
 
@@ -42,8 +46,7 @@ export function attachDetails(entries, statements) {
     entry.itemOptions = listItemOptions(entry);
     Object.assign(entry, selectItems(entry.itemOptions));
     for (const { statement, features } of entry.links) {
-      const isLinked = getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
-      if (isLinked && statement.mentions.length === 0) attachFields(entry, statement);
+      if (isLinked(features) && statement.mentions.length === 0) attachFields(entry, statement);
     }
   }
 }

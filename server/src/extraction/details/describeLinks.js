@@ -1,11 +1,14 @@
 import { containsEventName } from "../../japanese/eventNames.js";
 import { hasTopicSuffix } from "../../japanese/headings.js";
-import { listFeatures } from "../scoring.js";
+import { getProbability, hasFeature, listFeatures } from "../scoring.js";
+import { LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
-  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の日|の回)|日は(?:すべて|全て)|[日回つ]とも|いつも[^よのどと]/;
+  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は(?:すべて|全て)|[日回つ]とも|いつも[^よのどと]/;
 const DAY_OFF = /休|閉[所園庁館]/;
+
+export const isLinked = (features) => getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
 
 const getTitle = (entry) => entry.titles[0].title;
 export const selectEvents = (entries) => entries.filter(({ kind }) => kind === "event");
@@ -15,11 +18,11 @@ export const sharesScope = (entry, statement, scope) =>
 
 /**
  * Returns `{ entry, features }` for each of the `entries` around a statement. See linkStatements for
- * the `surroundings`.
+ * the `linkContext`.
  */
-export function describeLinks(statement, entries, surroundings) {
+export function describeLinks(statement, entries, linkContext) {
   const { label, sourceText, article, section, previous, next } = statement;
-  const { last, lastEvents, nextEntry, named, namedAbove, namedInHeading } = surroundings;
+  const { last, lastEvents, nextEntry, named, namedAbove, namedInHeading } = linkContext;
   const inSection = entries.filter((entry) => sharesScope(entry, statement, "section"));
   const inArticle = inSection.filter((entry) => sharesScope(entry, statement, "article"));
   const isUnderEventHeading =
@@ -42,7 +45,7 @@ export function describeLinks(statement, entries, surroundings) {
       !isLastEvent && lastEvents.some((event) => getTitle(event) === getTitle(entry));
     const features = listFeatures({
       anyLink: true,
-      hasOwnDate: surroundings.hasOwnDate,
+      hasOwnDate: linkContext.hasOwnDate,
       lastEvent: isLastEvent,
       next: isNext,
       directlyAbove:
@@ -60,8 +63,14 @@ export function describeLinks(statement, entries, surroundings) {
       nextInArticle: sameArticle && isNext,
       otherArticle: !sameArticle && inArticle.length > 0,
       onlyEventOfPage: isEvent && hasOneEvent,
+      sheetEvent: isEvent && hasFeature(entry.titles[0], "sheetTitle") && inArticle.length === 0,
+      onlyOptionAbove:
+        isLastEvent &&
+        inSection.length === 0 &&
+        entry.context !== "inSchedule" &&
+        !isUnderEventHeading,
       otherSession: isOtherSession,
-      sharedField: isOtherSession && label && !surroundings.hasOwnFields,
+      sharedField: isOtherSession && label && !linkContext.hasOwnFields,
       fieldUnderName: label && namedInHeading.includes(entry),
       named: named.includes(entry),
       namedAbove: namedAbove.includes(entry),

@@ -7,12 +7,12 @@ const VERBS = {
     /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の)|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
     /提出|返却|返送|お戻し|回収し|お渡しくだ|お出し|お[寄預][せけ]くだ|お入れくだ|ご返信|渡してくだ|(?<!貸し)出し[てま]|締め?切|〆切|返して|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
-  wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っらり]|[つか着]けて|見せて|下げて|登[園校](?:し|させ)|お越し/,
+  wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っらり]|[つか着]けて|見せて|[下さ]げて|登[園校](?:し|させ)|お越し/,
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
   need: /必要(?![なに事])|必要にな|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
-  ask: /お預かり|お願い|おねがい|集めて?い?ま/
+  ask: /お預かり|どうぞ|お願い|おねがい|集めて?い?ま/
 };
 const VERB = new RegExp(
   Object.entries(VERBS)
@@ -21,6 +21,7 @@ const VERB = new RegExp(
   "g"
 );
 export const BRING_REQUEST = VERBS.bring;
+export const STANDING_REQUEST = /毎[日週朝]|のある日|日頃/;
 export const SUBMIT_REQUEST = VERBS.submit;
 
 // Each matches the masked text after a list of nouns.
@@ -34,7 +35,7 @@ const MARKERS = {
   ]),
   topic: /^(?:など|等)?(?:について)?は/,
   // The verb has another object, and this list goes with it.
-  companion: combinePatterns([
+  besideObject: combinePatterns([
     // "封筒に300円を入れて", "申込書にご記入のうえ"
     /^に、?(?:[^を、]{0,14}を)?(?:入れ|書[いき]|[添そ]え|ご?(?:記入|記名|押印|署名|サイン))/,
     // "リボンなどの飾りを", "水筒のほかに"
@@ -42,7 +43,7 @@ const MARKERS = {
   ])
 };
 // The list is part of a clause that modifies another noun: "通知表を入れる袋"
-const MODIFYING_CLAUSE = /^[をがにで][^、。をてで]{1,4}[るうくむた](?=[^ぁ-ん、。 ]|もの)/;
+const MODIFYING_CLAUSE = /^[をがにで][^、。をてでと]{1,4}[るうむた](?=[^ぁ-ん、。 ]|もの)/;
 // Steps before the verb that have an object of their own.
 const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイン)を/g;
 // Each matches the text between the marker and the verb.
@@ -53,7 +54,7 @@ const GAP_PATTERNS = {
 };
 // Each matches the text after the verb.
 const ENDING_PATTERNS = {
-  pleaded: /^.{0,12}(?:くださ|下さ|お願い|ましょう|てね|ように)/,
+  politeRequest: /^.{0,12}(?:くださ|下さ|お願い|ましょう|てね|ように)/,
   pastTense: /^.{0,5}(?:ました|ありがと)/,
   // "用意します", "入れてあります": the school does it.
   supplied: /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^が?(?:あり|ござい)/
@@ -65,7 +66,7 @@ const NEGATED_ITEM =
 const LEAD_PATTERNS = {
   statedItems:
     /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|(?:持ってくる|提出する)(?:物|もの)|提出物)(?:として)?は、?(?:.{2,8}[どと]おり、?)?$/,
-  standing: /毎[日週朝]|のある日|日頃/,
+  standing: STANDING_REQUEST,
   conditional: /[方人]は|場合|なら|れば/
 };
 // The text before the verb: "おやつは園で用意します"
@@ -89,7 +90,7 @@ function listVerbFeatures(verb, tail, markers) {
     ...listFeatures({
       ...verb.groups,
       negated: NEGATED_VERB.test(ending) && !/^(?:忘|わす)/.test(verb[0]),
-      otherObject: gap.includes("を") && !markers.includes("companion")
+      otherObject: gap.includes("を") && !markers.includes("besideObject")
     }),
     ...matchFeatures(GAP_PATTERNS, gap),
     ...matchFeatures(ENDING_PATTERNS, ending)

@@ -6,7 +6,7 @@ const MAX_ENTRY_COUNT_ABOVE = 24;
 const MAX_ENTRY_COUNT_BELOW = 6;
 
 /**
- * @typedef {object} Surroundings The entries that the text up to a statement has dated or named.
+ * @typedef {object} LinkContext The entries that the text up to a statement has dated or named.
  * @property {object[]} last Those of the last dated statement.
  * @property {object[]} lastEvents Those of the last statement that dates an event.
  * @property {object[]} named By the statement itself.
@@ -17,7 +17,7 @@ const MAX_ENTRY_COUNT_BELOW = 6;
  * @property {boolean} hasOwnFields True when the section has fields between its dates.
  */
 
-const isDatedRow = ({ type, label }, own) =>
+const isRowOfEntries = ({ type, label }, own) =>
   type === "line" && own.length > 0 && label?.name !== "items";
 
 /** Maps each statement, in reading order, to the entries that it dates. */
@@ -32,35 +32,40 @@ function groupByStatement(entries, statements) {
 const hasDetails = ({ label, maskedText, itemProposals, section }) =>
   !section.isReplySlip && (label !== null || maskedText.includes("¤") || itemProposals.length > 0);
 
-/** A dated line speaks only of the entries of its paragraph, and so does a dated row of a table. */
+/** A row is about its own entries only. A dated field, or one in a table's row, is about its paragraph. */
 function listOtherEntries(
   statement,
   own,
   nearEntries,
   { last, named, namedAbove, namedInHeading }
 ) {
-  if (isDatedRow(statement, own)) return [];
+  if (isRowOfEntries(statement, own)) return [];
   const isInParagraph = (entry) => sharesScope(entry, statement, "paragraph");
   const isClosed =
     (statement.type === "line" && own.length > 0) ||
     (statement.paragraph.block.dayLines && last.some(isInParagraph));
   const entries = [...new Set([...nearEntries, ...named, ...namedAbove, ...namedInHeading])];
-  return entries.filter((entry) => !own.includes(entry) && (!isClosed || isInParagraph(entry)));
+  // 当日 is the day of an event, and not of its deadline.
+  const options =
+    statement.text.includes("当日") && entries.some(({ kind }) => kind === "event")
+      ? selectEvents(entries)
+      : entries;
+  return options.filter((entry) => !own.includes(entry) && (!isClosed || isInParagraph(entry)));
 }
 
 /** Returns what the text up to and including `statement` has dated and named. */
-function updateSurroundings(surroundings, statement, own) {
-  const { named, lastEvents, hasOwnFields } = surroundings;
+function updateLinkContext(linkContext, statement, own) {
+  const { named, lastEvents, hasOwnFields } = linkContext;
   const { type, label, previous } = statement;
   if (type === "heading")
-    return { ...surroundings, namedAbove: named, namedInHeading: named, hasOwnFields: false };
+    return { ...linkContext, namedAbove: named, namedInHeading: named, hasOwnFields: false };
   // A date in a list of items, as in "(以上6/11締切)", does not interrupt the list.
   if (own.length === 0 || label?.name === "items")
-    return named.length > 0 ? { ...surroundings, namedAbove: named } : surroundings;
+    return named.length > 0 ? { ...linkContext, namedAbove: named } : linkContext;
   const events = selectEvents(own);
   const followsField = lastEvents.length > 0 && previous?.label && previous.mentions.length === 0;
   return {
-    ...surroundings,
+    ...linkContext,
     last: own,
     namedAbove: [],
     ...(events.length > 0 && { lastEvents: events, hasOwnFields: hasOwnFields || followsField })
@@ -73,26 +78,26 @@ export function linkStatements(entries, statements) {
   const ownEntries = groupByStatement(entries, statements);
   const orderedEntries = [...ownEntries.values()].flat();
   const findReferences = createReferenceFinder(entries);
-  let surroundings = { last: [], lastEvents: [], namedAbove: [], namedInHeading: [] };
+  let linkContext = { last: [], lastEvents: [], namedAbove: [], namedInHeading: [] };
   let entryIndex = 0;
   for (const [statement, own] of ownEntries) {
     entryIndex += own.length;
-    surroundings = {
-      ...surroundings,
+    linkContext = {
+      ...linkContext,
       ...(statement.article === statement && { namedAbove: [] }),
-      named: isDatedRow(statement, own) ? [] : findReferences(statement),
+      named: isRowOfEntries(statement, own) ? [] : findReferences(statement),
       nextEntry: orderedEntries[entryIndex],
       hasOwnDate: own.length > 0
     };
     if (hasDetails(statement)) {
       const start = Math.max(0, entryIndex - MAX_ENTRY_COUNT_ABOVE);
       const nearEntries = orderedEntries.slice(start, entryIndex + MAX_ENTRY_COUNT_BELOW);
-      const others = listOtherEntries(statement, own, nearEntries, surroundings);
+      const others = listOtherEntries(statement, own, nearEntries, linkContext);
       for (const entry of own) links.get(entry).push({ statement, features: ["own"] });
-      for (const { entry, features } of describeLinks(statement, others, surroundings))
+      for (const { entry, features } of describeLinks(statement, others, linkContext))
         links.get(entry).push({ statement, features });
     }
-    surroundings = updateSurroundings(surroundings, statement, own);
+    linkContext = updateLinkContext(linkContext, statement, own);
   }
   return links;
 }

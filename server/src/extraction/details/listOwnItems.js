@@ -1,4 +1,4 @@
-import { getProbability, hasFeature } from "../scoring.js";
+import { getProbability } from "../scoring.js";
 import { ITEM_WEIGHTS, THRESHOLDS } from "../weights.js";
 import { BRING_REQUEST, SUBMIT_REQUEST } from "./describeRequest.js";
 
@@ -21,7 +21,6 @@ export function findItemMention({ start, verbStart }, { mentions }) {
 export function listOwnItems(mention) {
   const { statement } = mention;
   return statement.itemProposals
-    .filter((proposal) => !hasFeature(proposal, "negated"))
     .filter(({ features }) => getProbability(features, ITEM_WEIGHTS) >= THRESHOLDS.itemInTitle)
     .filter((proposal) => findItemMention(proposal, statement) === mention)
     .map(({ name }) => name);

@@ -9,11 +9,11 @@ import {
   isPlausibleItem,
   parseItemList
 } from "../../japanese/itemLists.js";
-import { parseRow } from "../../japanese/rows.js";
+import { PERSON, parseRow } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { THINGS, findWords, isAbstractNoun } from "../../japanese/words.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
-import { describeRequest } from "./describeRequest.js";
+import { STANDING_REQUEST, describeRequest } from "./describeRequest.js";
 
 // An item proposal is `{ name, features, start, verbStart }`. The offsets are those of the item and
 // of its verb in the statement.
@@ -23,8 +23,8 @@ const CONJUNCTION =
   /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|か|、(?:および|または|あと|それから|そして)、?)$/;
 const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
 // Each marks a word that is no thing.
-const NO_THING_PATTERNS = {
-  person: /(?:[方者人様]|生徒|年生|\d組|さん|さま|家庭|学校|たち|子ども|児童|園児|担任)$/,
+const NON_ITEM_PATTERNS = {
+  person: PERSON,
   // "なお", "以下のもの", and the end of a verb: "記入し、"
   fragment:
     /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度)$|こと$|けど$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
@@ -37,10 +37,10 @@ const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|�
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 
-function listNoThingFeatures(name) {
+function listNonItemFeatures(name) {
   if (isKnownItem(name) || AMOUNT.test(name)) return [];
   return [
-    ...matchFeatures(NO_THING_PATTERNS, name),
+    ...matchFeatures(NON_ITEM_PATTERNS, name),
     ...listFeatures({ eventName: isEventName(name), abstractNoun: isAbstractNoun(name) })
   ];
 }
@@ -61,7 +61,7 @@ function proposeList(names, { text }, { features, start = 0, verbStart = start }
     });
     return {
       name,
-      features: [...features, ...nameFeatures, ...listNoThingFeatures(name)],
+      features: [...features, ...nameFeatures, ...listNonItemFeatures(name)],
       start,
       verbStart
     };
@@ -72,7 +72,7 @@ function proposeList(names, { text }, { features, start = 0, verbStart = start }
 function findNounLists({ phrases, maskedText }) {
   const isListed = (previous, phrase) =>
     CONJUNCTION.test(maskedText.slice(previous.end, phrase.start)) &&
-    listNoThingFeatures(previous.text).length === 0;
+    listNonItemFeatures(previous.text).length === 0;
   return splitSequence(phrases, (list, phrase) => !isListed(list.at(-1), phrase));
 }
 
@@ -109,7 +109,10 @@ function proposeFromLine(statement) {
   const { maskedText, label, article, previous } = statement;
   if (label?.name === "items") {
     const names = parseItemList(maskedText.replace(/§+[^、 ]*|¤/g, " "));
-    return proposeList(names, statement, { features: ["itemsField"] });
+    const standing = STANDING_REQUEST.test(statement.paragraph.block.text.split(":")[0]);
+    return proposeList(names, statement, {
+      features: listFeatures({ itemsField: true, standing })
+    });
   }
   const text = maskedText.replace(/[§¤]/g, " ");
   const bracketedLists = [...text.matchAll(/\(([^()]{2,40})\)/g)]
@@ -122,6 +125,7 @@ function proposeFromLine(statement) {
   return [...(isPlainList ? [text] : itemLists), ...bracketedLists].flatMap((list) => {
     const features = listFeatures({
       unlabeledList: true,
+      standing: STANDING_REQUEST.test(text),
       besideDate:
         maskedText.includes("§") ||
         (!label && article === previous?.article && previous.maskedText.includes("§")),
@@ -170,8 +174,11 @@ export function proposeTitleObject({ title, passage, features }) {
     features: listFeatures({
       titleObject: true,
       handedIn: isHandedIn,
-      dueTitle: features.includes("deadline") && features.includes("ownPhrase"),
-      awaitedTitle: features.includes("awaitedObject")
+      dueTitle:
+        features.includes("deadline") &&
+        features.includes("ownPhrase") &&
+        !features.includes("purpose"),
+      possibleObjectTitle: features.includes("possibleObject")
     })
   });
 }

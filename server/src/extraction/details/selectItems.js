@@ -1,6 +1,7 @@
 import { areOverlapping } from "../../japanese/eventNames.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
 import { ITEM_WEIGHTS, LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { isLinked } from "./describeLinks.js";
 import { findItemMention, lacksObject } from "./listOwnItems.js";
 import { proposeTitleObject } from "./proposeItems.js";
 
@@ -21,7 +22,7 @@ function createItemOption(proposal, { statement, features }, entry) {
   const isFeeNamed = statement.label && source.text.includes(statement.label.word);
   const isCollected = statement.article === source.article && /集めま/.test(source.text);
   const paymentDay = isAmount && (PAYMENT_DAY.test(titles[0].title) || isCollected || isFeeNamed);
-  const awaited = !isOwn && isObjectMissing && statement.article === source.article;
+  const missingObject = !isOwn && isObjectMissing && statement.article === source.article;
   const itemFeatures = listFeatures({
     namesEntry:
       areOverlapping(proposal.name, titles[0].name) && (kind === "deadline" || isObjectMissing),
@@ -31,7 +32,7 @@ function createItemOption(proposal, { statement, features }, entry) {
   const linkFeatures = listFeatures({
     otherDateOfStatement: isOwn && !mentions.includes(findItemMention(proposal, statement)),
     laterInRow: hasFeature(titles[0], "laterInRow"),
-    awaited,
+    missingObject,
     listedAbove:
       before.includes("以上") &&
       statement.paragraph === source.paragraph &&
@@ -75,8 +76,6 @@ function getItemProbability({ itemFeatures, linkFeatures }) {
 }
 
 const isNegation = ({ itemFeatures }) => itemFeatures.includes("negated");
-const isLinked = ({ linkFeatures }) =>
-  getProbability(linkFeatures, LINK_WEIGHTS) >= THRESHOLDS.link;
 /** お弁当 and 弁当 are one item. */
 const getKey = ({ name }) => name.replace(/^お/, "");
 
@@ -86,7 +85,7 @@ const getKey = ({ name }) => name.replace(/^お/, "");
  */
 export function selectItems(options) {
   const usedKeys = new Set(
-    options.filter((option) => isNegation(option) && isLinked(option)).map(getKey)
+    options.filter((option) => isNegation(option) && isLinked(option.linkFeatures)).map(getKey)
   );
   const isNew = (option) => !usedKeys.has(getKey(option)) && usedKeys.add(getKey(option));
   const scored = options

@@ -36,6 +36,7 @@ import { isProse, splitBlock } from "./splitBlock.js";
  * @property {string | null} topic The event that the heading names.
  * @property {number | null} month The month that this heading or an earlier one prints.
  * @property {number} datedLineCount
+ * @property {number} eventDateCount
  * @property {boolean} isReplySlip True below the line along which the sheet is cut.
  */
 
@@ -51,6 +52,7 @@ function createSection(heading, previousSection, page) {
     topic,
     month: parseMonthHeading(heading.text) ?? inheritedMonth,
     datedLineCount: 0,
+    eventDateCount: 0,
     isReplySlip: previousSection.isReplySlip || CUT_LINE.test(heading.text)
   };
 }
@@ -112,7 +114,14 @@ function createStatement(passage, { type, label }, { paragraph, section, page, p
 /** Lists the statements of a page in reading order. A table becomes dated rows and fields. */
 export function listStatements({ blocks }, page) {
   const statements = [];
-  let section = { heading: null, topic: null, month: null, datedLineCount: 0, isReplySlip: false };
+  let section = {
+    heading: null,
+    topic: null,
+    month: null,
+    datedLineCount: 0,
+    eventDateCount: 0,
+    isReplySlip: false
+  };
 
   function addPassages(passages, paragraph, fields = {}) {
     for (const passage of passages) {

@@ -66,13 +66,13 @@ function readWeek(dayCells, fields, columns) {
 }
 
 /** A timetable may head its columns with weekdays only, and print the week's dates in its title. */
-function addDateInWeek({ reading, ...day }, weekDay) {
-  const date = setDay(weekDay, reading.weekday, { weekStartsOn: 1 });
+function addDateInWeek({ reading, ...day }, weekDate) {
+  const date = setDay(weekDate, reading.weekday, { weekStartsOn: 1 });
   return { ...day, reading: { ...reading, month: date.getMonth() + 1, day: date.getDate() } };
 }
 
 /** Reads a table with one column a day: a month calendar, or a weekly plan with labeled rows. */
-export function readWeekTable(cells, { weekDay }) {
+export function readWeekTable(cells, { weekDate }) {
   const allRows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_CELLS_PER_ROW);
   const { columns, hasLabels } = findWeekColumns(allRows) ?? {};
   if (!columns) return null;
@@ -82,7 +82,7 @@ export function readWeekTable(cells, { weekDay }) {
   const rows = groupCells(usedCells, "rowIndex").filter((row) => !readWeekdayRow(row));
   if (!rows.some(isDateRow)) {
     const week = readWeek([], listLabeledFields(rows, columns), columns);
-    return weekDay && { days: week.map((day) => addDateInWeek(day, weekDay)), usedCells };
+    return weekDate && { days: week.map((day) => addDateInWeek(day, weekDate)), usedCells };
   }
   const startsWeek = (row) => (hasLabels ? isDateRow(row) : startsCalendarWeek(row, columns));
   const days = splitSequence(rows, (_week, row) => startsWeek(row)).flatMap((week) =>

@@ -14,7 +14,7 @@ import { listFeatures } from "../scoring.js";
 import { proposeFromContext } from "./proposeFromContext.js";
 import { proposeFallbacks, proposeFromNextSentence } from "./proposeFromSentence.js";
 import { splitRowClauses } from "./splitRowClauses.js";
-import { createMadeProposal, createProposal } from "./wording.js";
+import { createGeneratedProposal, createProposal } from "./wording.js";
 
 const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?|〆切|期限)(?:日|厳守)?$/;
 // The end of "遠足中止" and "体操教室(お休み)", but not 雨天中止, which is only a condition.
@@ -48,7 +48,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
       ...topic,
       title: `${topic.name} ${name}`
     }));
-    const proposal = createMadeProposal(name, statement, ["placeholder"]);
+    const proposal = createGeneratedProposal(name, statement, ["placeholder"]);
     return { context: "deadline", proposals: [...topics, proposal] };
   }
   // Under 日時, a list of dates may give each its own title.
@@ -57,6 +57,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
   // Where each date has a title above it, the words beside the date are a remark.
   const hasTitleAbove =
     mention.start === 0 &&
+    !statement.next?.maskedText.startsWith("§") &&
     previous?.type !== "sentence" &&
     previous?.mentions.length === 0 &&
     previous.article === statement.article &&

@@ -5,10 +5,10 @@ import { hasFeature, listFeatures } from "../scoring.js";
 import { nameDeadline } from "./nameDeadline.js";
 import { proposeFromContext } from "./proposeFromContext.js";
 import { proposeFallbacks, proposeFromSentence } from "./proposeFromSentence.js";
-import { addFeatures, createMadeProposal, createProposal } from "./wording.js";
+import { addFeatures, createGeneratedProposal, createProposal } from "./wording.js";
 
 const namesEvent = (proposal) =>
-  hasFeature(proposal, "eventName") &&
+  hasFeature(proposal, "eventName", "action", "dismissal") &&
   !hasFeature(proposal, "genericName", "bareSuffix", "otherClause");
 
 /** A line may be only a name and its deadline: "出欠票(6/9までに提出)", "参加費 6/9までに". */
@@ -24,16 +24,21 @@ function proposeAroundSentence(mention, ownProposals, events) {
   const besideOwnEvent = ownProposals.some(namesEvent);
   const besideOwnItem = ownProposals.some((proposal) => hasFeature(proposal, "requested"));
   const isObjectMissing = lacksObject(mention);
-  return proposeFromContext(mention, events).map((proposal) => {
+  // A sentence that names its own event is merged with another only by that name.
+  const proposals = proposeFromContext(mention, events).filter(
+    (proposal) => !besideOwnEvent || !hasFeature(proposal, "sameDayEvent")
+  );
+  return proposals.map((proposal) => {
     const isThingInArticle =
       hasFeature(proposal, "knownItem") && proposal.passage.article === mention.statement.article;
-    const awaitedObject = isObjectMissing && isThingInArticle;
+    const possibleObject = isObjectMissing && isThingInArticle;
     return addFeatures(
       proposal,
       listFeatures({
         besideOwnEvent,
+        sharedBesideOwnEvent: besideOwnEvent && hasFeature(proposal, "sharedHeading"),
         besideOwnItem: besideOwnItem && mention.role === "deadline",
-        awaitedObject
+        possibleObject
       })
     );
   });
@@ -43,7 +48,7 @@ function proposeForDeadline(mention, proposals, lastEvent) {
   // A day that is a list of items may give them a later deadline.
   const [lastTitle] = lastEvent?.titles ?? [];
   if (mention.statement.type === "line" && lastTitle && hasFeature(lastTitle, "itemsLabel"))
-    return [createMadeProposal("提出締切", lastTitle.passage, ["itemsLabel"])];
+    return [createGeneratedProposal("提出締切", lastTitle.passage, ["itemsLabel"])];
   return nameDeadline(mention, [...proposeLeadingName(mention), ...proposals]);
 }
 
@@ -52,12 +57,8 @@ export function describeSentence(mention, events) {
   const { statement, role, end, after } = mention;
   const ownStart = mention === statement.mentions[0] ? 0 : end;
   const ownText = statement.text.slice(ownStart, end + after.length);
-  const ownProposals = proposeFromSentence(mention);
-  const proposals = [
-    ...ownProposals,
-    ...proposeFallbacks(mention, ownText),
-    ...proposeAroundSentence(mention, ownProposals, events)
-  ];
+  const ownProposals = [...proposeFromSentence(mention), ...proposeFallbacks(mention, ownText)];
+  const proposals = [...ownProposals, ...proposeAroundSentence(mention, ownProposals, events)];
   if (role === "deadline")
     return {
       context: "deadline",

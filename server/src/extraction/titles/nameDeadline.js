@@ -50,7 +50,7 @@ export function nameDeadline(mention, proposals) {
       submittedEvent:
         hasFeature(proposal, "eventName", "lastEvent", "firstEvent") &&
         !FORM.test(name) &&
-        [SUBMISSION_SUFFIX, ""].includes(suffix),
+        [SUBMISSION_SUFFIX, "の返却", ""].includes(suffix),
       application: suffix.includes("申")
     });
     return { ...addFeatures(proposal, features), title: name + suffix };

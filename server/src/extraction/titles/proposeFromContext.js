@@ -4,9 +4,10 @@ import { areOverlapping, containsEventName } from "../../japanese/eventNames.js"
 import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { LIST_MARK } from "../../japanese/sentences.js";
+import { BRING_REQUEST } from "../details/describeRequest.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
-import { addFeatures, createMadeProposal, createProposal, isGenericName } from "./wording.js";
+import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
 
 // These bound the work for each date.
 const MAX_STATEMENT_COUNT_ABOVE = 6;
@@ -24,6 +25,8 @@ const CONTEXT_ROLES = {
 };
 // The text before the event that a notice of a change is about
 const PLANNED = /(?:予定|計画|お知らせ)(?:して(?:い|おりまし)|だっ)た$|予定の$/;
+// "おやじの会の山田です"
+const SELF_INTRODUCTION = /^[^、はを]{2,12}の[一-龠]{1,3}です.?$/;
 // The labels whose value may name the event.
 const NAME_LABEL = /内容|件名|題名|タイトル|Subject/;
 // Splits "親子講座「ヨガ」" and "延期とお詫び", and keeps a quotation.
@@ -32,6 +35,7 @@ const PART_BOUNDARY = /[「『]([^「」『』]{2,})[」』]| |と(?=お詫|お�
 const MAIN_FEATURES = ["sheetTitle", "topicSuffix", "announced", "quotation", "eventName"];
 
 function proposeFromPhrases(statement) {
+  if (statement.index < 2 && SELF_INTRODUCTION.test(statement.text)) return [];
   return statement.phrases.slice(-MAX_PHRASE_COUNT).flatMap((phrase) => {
     const name = getPhraseName(phrase);
     if (isGenericName(name)) return [];
@@ -126,6 +130,8 @@ function listPositionFeatures(source, statement) {
     sameArticle: source.article === article,
     opensArticle: source === article,
     ownHeading: source.section === section && source.type === "heading",
+    sharedHeading:
+      source.section === section && source.type === "heading" && section.eventDateCount > 1,
     beyondBullet: isInBullet && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     ofOtherDate: source.mentions.length > 0
@@ -149,7 +155,13 @@ function proposeEvent(entry, statement, feature) {
     replacedEvent: entry.isCancelled,
     doubtfulEvent: entry.isDoubtful
   });
-  return createMadeProposal(bestTitle.title, bestTitle.passage, features);
+  // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
+  const isRequest = feature === "lastEvent" && BRING_REQUEST.test(statement.text);
+  return createGeneratedProposal(
+    isRequest ? bestTitle.name : bestTitle.title,
+    bestTitle.passage,
+    features
+  );
 }
 
 function findSameDayEvent({ days }, events) {

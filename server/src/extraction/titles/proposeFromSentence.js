@@ -5,7 +5,7 @@ import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes, findTimes } from "../../japanese/times.js";
 import { listOwnItems } from "../details/listOwnItems.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
-import { addFeatures, createMadeProposal, createProposal } from "./wording.js";
+import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
 
 // Each pattern matches the masked text after a phrase.
 export const PHRASE_ROLES = {
@@ -33,7 +33,7 @@ const MODIFIER =
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|再開|持ち帰|引き落と|返金|お休み|(?<=(?:給食|バス|保育|活動?|練習|学童).{1,16})ありません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|再開|持ち帰|引き落と|返金|お休み|ありません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   集めま: "回収",
@@ -61,7 +61,9 @@ function findAction(phrase, tail, isBeforeDate) {
   if (!action || (isBeforeDate && !clause.includes("§"))) return "";
   const isRedundant =
     isEventName(phrase.text) && !MILESTONE.test(action) && !DAILY_SERVICE.test(phrase.text);
-  return isRedundant ? "" : (ACTION_NOUNS[action] ?? action);
+  // 集金はありません and 変更はありません call nothing off.
+  const isIdle = action === "ありません" && !DAILY_SERVICE.test(phrase.text);
+  return isRedundant || isIdle ? "" : (ACTION_NOUNS[action] ?? action);
 }
 
 function listNearPhrases({ statement: { phrases }, start }) {
@@ -77,15 +79,18 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
   const tail = maskedText.slice(phrase.end);
   const isBefore = phrase.end <= start;
   const name = getPhraseName(phrase);
-  const roles = matchFeatures(PHRASE_ROLES, tail);
+  const purpose = role === "deadline" && PURPOSE.test(tail);
+  // The verb of a purpose is not that of the deadline.
+  const roles = purpose ? [] : matchFeatures(PHRASE_ROLES, tail);
   const otherClause = phrase.end <= start - before.length || phrase.start >= end + after.length;
   const features = listFeatures({
     besideDate: phrase.distance < 1,
     topicBeforeDate: isBefore && roles.includes("topic"),
-    modifiedByDate: !isBefore && MODIFIER.test(maskedText.slice(end, phrase.start)),
+    modifiedByDate:
+      !isBefore && !isGenericName(name) && MODIFIER.test(maskedText.slice(end, phrase.start)),
     otherClause,
-    afterOtherDate: isBefore && /§[にはの]?$/.test(maskedText.slice(0, phrase.start)),
-    purpose: role === "deadline" && PURPOSE.test(tail),
+    afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
+    purpose,
     requested: items.includes(phrase.text),
     oneOfItems: items.length > 1 && items.includes(phrase.text),
     hasAspect: name !== phrase.text
@@ -108,14 +113,19 @@ function proposeItemList(items, statement) {
     .map(removeQuantity);
   if (names.length < 2) return [];
   const name = names.length > MAX_ITEM_COUNT_IN_TITLE ? `${names[0]}など` : names.join("・");
-  return [createMadeProposal(name, statement, ["itemList"])];
+  return [createGeneratedProposal(name, statement, ["itemList"])];
 }
 
 /** Proposes each noun phrase of a date's sentence, and the list of its items. */
 export function proposeFromSentence(mention) {
   const items = listOwnItems(mention);
+  const phrases = listNearPhrases(mention).flatMap((phrase) =>
+    proposePhrase(phrase, mention, items)
+  );
+  // In "学童はお休みです", お休み alone would read as a day without school.
+  const isAction = ({ name }) => phrases.some((other) => other.title === other.name + name);
   return [
-    ...listNearPhrases(mention).flatMap((phrase) => proposePhrase(phrase, mention, items)),
+    ...phrases.filter((phrase) => !isAction(phrase)),
     ...proposeItemList(items, mention.statement)
   ];
 }
@@ -124,11 +134,13 @@ export function proposeFromSentence(mention) {
 export function proposeFromNextSentence({ statement: { next, section } }) {
   if (next?.type !== "sentence" || next.section !== section || next.mentions.length > 0) return [];
   const mention = { statement: next, start: 0, end: 0, before: "", after: next.text };
-  return proposeFromSentence(mention).map((proposal) => addFeatures(proposal, ["underDate"]));
+  return listNearPhrases(mention)
+    .flatMap((phrase) => proposePhrase(phrase, mention, []))
+    .map((proposal) => addFeatures(proposal, ["underDate"]));
 }
 
 /** A day may be named after its dismissal time, its payment, its list of items or its label. */
-export function proposeFallbacks({ statement, role }, text) {
+export function proposeFallbacks({ statement, role, after }, text) {
   const { next, label, type, paragraph, section, sourceText } = statement;
   const isItemsDay =
     !label &&
@@ -139,13 +151,16 @@ export function proposeFallbacks({ statement, role }, text) {
   const names = {
     dismissal: findDismissalTime(text) && findOtherTimes(text)[0].replace(/[には、 ]/g, ""),
     debit: type === "sentence" && /引き?落/.test(text) && "引き落とし",
-    collection: /集金袋|円.*集めま/.test(sourceText) && "集金",
+    collection: /集金袋[にで]|円.*集めま/.test(sourceText) && "集金",
+    reopening:
+      /閉鎖|休[校園業]/.test(section.heading?.text ?? "") &&
+      after.match(/^からは?.{0,8}(登[校園])/)?.[1].concat("再開"),
     itemsLabel: isItemsDay && next.label.word,
     anyApplication: role === "deadline" && /申し?込|応募/.test(sourceText) && "申込締切",
     placeholder: { date: "行事", deadline: label?.word }[label?.name]
   };
   return listFeatures(names).map((feature) => ({
-    ...createMadeProposal(names[feature], statement, [feature]),
+    ...createGeneratedProposal(names[feature], statement, [feature]),
     isComplete: true
   }));
 }

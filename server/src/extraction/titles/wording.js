@@ -3,7 +3,7 @@ import { getLegibleShare } from "../../document/passages.js";
 import { containsEventName, getBaseName } from "../../japanese/eventNames.js";
 import { isKnownItem } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
-import { LOCATION } from "../../japanese/rows.js";
+import { LOCATION, PERSON } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { EVENT_WORDS, hasEventEnding, isEventSuffix } from "../../japanese/words.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
@@ -11,10 +11,10 @@ import { listFeatures, matchFeatures } from "../scoring.js";
 const MIN_LEGIBLE_SHARE = 0.8;
 const GENERIC_NAME = combinePatterns([
   // Times, and the frame of a letter
-  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日?|再来週|\d+日間|\d学期|新年|残金|代金|この日|その日|日|用紙)$/,
-  /(?:予定|よてい|日程|生まれ|現在|発行|号|通信|ごう|だより|こと|もの|場合|お知らせ|お願い|詳細|内容|機会|都合|関係|影響|予報|状況|特集|スケジュール|公開日|更新日|にあたって)$/,
+  /^(?:[今来本先昨翌前当毎同][月週日年回朝]度?|[今来]学期|次回|日程|日時|期間|期日|予備日|時間|[下上標]記|記|次|以下|[朝昼夜]|午[前後]中?|放課後|.{0,3}曜日?|再来週|\d+日間|\d学期|新年|残金|代金|この日|その日|日|用紙|フォーム)$/,
+  /(?:予定|よてい|日程|生まれ|現在|発行|号|通信|ごう|だより|こと|もの|場合|の時|お知らせ|お願い|詳細|内容|機会|都合|関係|影響|予報|状況|特集|の担当|スケジュール|公開日|更新日|にあたって)$/,
   // Verbal nouns and pronouns that need an object
-  /^(?:[ご御].{2}|実施|開催|変更|延期|中止|参加|出席|利用|使用|用意|準備|持参|提出|返却|配[布付]|回収|開始|終了|再開|受付|連絡|確認|集合|出発|解散|登[校園]|下校|活動|学習|授業|指導|行事|必要|持ち物|申し?込み?|[会式]|[こそあど][れちの]ら?|なお|また|さて|No.*)$/,
+  /^(?:[ご御].{2}|実施|開催|変更|延期|中止|参加|出席|利用|使用|用意|準備|持参|提出|返却|配[布付]|回収|開始|終了|再開|受付|連絡|確認|集合|出発|解散|帰着|登[校園]|下校|活動|学習|授業|指導|行事|必要|持ち物|申し?込み?|[会式]|[こそあど][れちの]ら?|なお|また|正しく|さて|No.*)$/,
   // A child's name: "はなちゃん"
   /(?:くん|ちゃん)$/
 ]);
@@ -22,8 +22,6 @@ const WORD = /\p{L}.*[\p{L}ー]/u;
 
 // Each is tested on the name without its brackets and its audience.
 const NAME_PATTERNS = {
-  person:
-    /(?:[方者様達氏]|さん|さま|たち|先生|担任|児童|園児|子ども|家庭|学校|本[校園]|年生|[組園]|(?:児童|生徒|委員|子ども|自治)会)$/,
   location: LOCATION,
   long: /.{17}/,
   hasDigit: /\d/,
@@ -54,6 +52,7 @@ function listWordingFeatures(name, passage) {
       bareSuffix: isEventSuffix(name),
       knownItem,
       malformed: MALFORMED_NAME.test(name),
+      person: PERSON.test(baseName),
       genericName: isGenericName(name),
       quotation: /[「『]/.test(name) || passage.text.includes(`「${name}」`),
       recognizedUnknown: !eventName && !knownItem && passage.confidences[0] < CERTAIN_CONFIDENCE,
@@ -76,7 +75,7 @@ export const createProposal = (name, passage, features) => ({
 });
 
 /** Proposes a title that a rule has made, and that is not judged by its wording. */
-export const createMadeProposal = (name, passage, features) => ({
+export const createGeneratedProposal = (name, passage, features) => ({
   name,
   title: name,
   passage,
