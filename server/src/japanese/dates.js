@@ -37,7 +37,7 @@ const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
 // "9日から16日に変更" is no range.
 const CHANGE =
-  /^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:変更|繰り?[上下]|延期|ずら|移し|延ば|動かし)/;
+  /^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:変更|繰り?[上下]|延期|ずら|移し|延ば|動かし|ずれ)/;
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|又は) ?)$/;
 
 // A bullet or a number may precede the date that starts a row.

@@ -25,7 +25,8 @@ const QUANTITY =
   /\(?各?\d[\d〜]*(?:[枚本個冊つ合足組色袋箱着]|まい|ほん|こ|さつ|セット|色組)(?:程度|ずつ|分)?\)?$/;
 
 /** The end of the name of a paper to hand in. */
-export const FORM = /(?:[^図科辞]書|[票届状願]|用紙|カレンダー|調査|名簿|アンケート)$/;
+export const FORM =
+  /(?:[^図科辞]書|[票届状願]|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 

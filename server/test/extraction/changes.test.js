@@ -97,3 +97,14 @@ test("does not check a date that was only planned", () => {
 
   expect(candidate.confidence).toBeLessThan(0.7);
 });
+
+test.each([
+  "6月9日(水)の遠足ですが、都合により16日(水)へ日程を移すことになりました。",
+  "6/9(水)の遠足、6/16(水)で仕切り直しさせてください。",
+  "遠足は6/9(水)じゃなくて6/16(水)です!",
+  "6月9日(水)の遠足はいったん白紙とします。"
+])("does not check the old date of %s", (text) => {
+  const rows = formatCandidates(readPlainText(text).candidates);
+
+  expect(rows.filter((row) => row.startsWith("06-09") && !row.endsWith("?"))).toEqual([]);
+});

@@ -48,7 +48,7 @@ const OPENING = /^ ?¤*(?:〜|から|より)/;
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
 const REPLACED =
-  /^に?(?:実施|開催)?(?:予定|計画|お知らせ|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^ではなく、?§|^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に|^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替(?!休)|繰り?[上下]|ずら|移し|延ば|動かし|改め)/;
+  /^に?(?:実施|開催)?(?:予定|計画|お知らせ|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§|^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に|^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替(?!休)|繰り?[上下]|ずら|移し|延ば|動かし|改め|ずれ)/;
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
   /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?![まで]すが)[^§。]){0,40}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
@@ -82,9 +82,10 @@ const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 const FORMER_PLAN =
   /^[^、。§]{0,10}(?:予定|計画|お約束|はず)(?:(?:され|し)て(?:い|おりまし)?|だっ)た/;
 // The text after a date that the reader already knows: "の遠足は", "にお知らせしていた"
-const OLD_PLAN = /^の[^、。]{2,16}(?:[はがを]|ですが)|^に[^、。]{2,8}ていた/;
+const OLD_PLAN =
+  /^の[^、。]{2,16}(?:[はがを]|ですが|、$|につ)|^に(?:実施|開催)?予定の|^に[^、。]{2,8}ていた/;
 const CHANGE_WORD =
-  /変更|延期|中止|でき(?:なく|ません|そうに)|[を日]改め|振り?替え|ずら|動かし|延ば|見送|見合わせ|待つこと/;
+  /変更|延期|中止|でき(?:なく|ません|そうに)|[を日]改め|振り?替え|ずら|動かし|延ば|見送|見合わせ|待つこと|白紙|日延べ|繰り[上下]げ|を変え|移動させ/;
 // "21日は通常どおり登校"
 const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
@@ -141,7 +142,12 @@ const announcesChange = (statement) =>
     (other) => other && CHANGE_WORD.test(other.text) && !CONDITION.test(other.text)
   );
 
-function listDateFeatures({ before, after, statement, role, days, isCancelled }, { date }) {
+function listDateFeatures(
+  { before, after, statement, role, days, isCancelled },
+  { date },
+  nextMention
+) {
+  const hasLaterEventDate = nextMention?.role === "event";
   const { text, type, page, label } = statement;
   const daysAhead = getDaysAhead(days, page);
   return listFeatures({
@@ -165,7 +171,7 @@ function listDateFeatures({ before, after, statement, role, days, isCancelled },
       !isCancelled &&
       type === "sentence" &&
       OLD_PLAN.test(after) &&
-      announcesChange(statement),
+      (announcesChange(statement) || hasLaterEventDate),
     exception: role === "exception"
   });
 }
@@ -199,7 +205,7 @@ function listMentions(statement, resolveDays) {
     const endDate = firstDay.endDate ?? (hasPeriodEnd ? expressions[index + 1].days[0].date : null);
     mention.days = resolveDays([{ ...firstDay, endDate }, ...otherDays], mention);
     mention.doubts = listDoubts(mention, firstDay);
-    mention.features = listDateFeatures(mention, firstDay);
+    mention.features = listDateFeatures(mention, firstDay, mentions[index + 1]);
   }
   return mentions;
 }

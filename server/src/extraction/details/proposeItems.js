@@ -3,6 +3,7 @@ import { removeAudience } from "../../japanese/audience.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import {
   AMOUNT,
+  FORM,
   getItemName,
   isItemList,
   isKnownItem,
@@ -167,13 +168,14 @@ export function proposeItems(statement) {
 
 /** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
 export function proposeTitleObject({ title, passage, features }) {
-  const name = title.replace(/[の ]?(?:提出|返却|回収|回答|締め?切り?|〆切)$/, "");
+  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切)$/, "");
   const isHandedIn = /(?:提出|返却)$/.test(title);
-  if (!isHandedIn && !isKnownItem(name)) return [];
+  if (!isHandedIn && !isKnownItem(name) && !FORM.test(name)) return [];
   return proposeList(parseItemList(name), passage, {
     features: listFeatures({
       titleObject: true,
       handedIn: isHandedIn,
+      formTitle: FORM.test(name) && !features.includes("row"),
       dueTitle:
         features.includes("deadline") &&
         features.includes("ownPhrase") &&

@@ -152,8 +152,8 @@ function proposeEvent(entry, statement, feature) {
     eventInParagraph: source.paragraph === statement.paragraph,
     otherSession,
     adjacentSession: otherSession && source.paragraph === statement.previous?.paragraph,
-    replacedEvent: entry.isCancelled,
-    doubtfulEvent: entry.isDoubtful
+    replacedEvent: entry.isCancelled || hasFeature(bestTitle, "mayBeReplaced", "formerPlan"),
+    doubtfulEvent: entry.isDoubtful && !hasFeature(bestTitle, "mayBeReplaced", "formerPlan")
   });
   // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
   const isRequest = feature === "lastEvent" && BRING_REQUEST.test(statement.text);

@@ -47,7 +47,7 @@ const DAILY_SERVICE = /給食|バス|保育|活動?$|練習|学童/;
 const MILESTONE = /終了|再開|お休み|ありません/;
 // The end of "参観の日程" and "作品展の申込締切"
 const ASPECT =
-  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)$/;
+  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[書票届表])の(?:提出日|返送)$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)$/;
 // In phrases. Bounds the work on a sentence that has many dates.
 const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
@@ -79,6 +79,7 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
   const tail = maskedText.slice(phrase.end);
   const isBefore = phrase.end <= start;
   const name = getPhraseName(phrase);
+  if (isGenericName(name)) return [];
   const purpose = role === "deadline" && PURPOSE.test(tail);
   // The verb of a purpose is not that of the deadline.
   const roles = purpose ? [] : matchFeatures(PHRASE_ROLES, tail);
@@ -86,9 +87,9 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
   const features = listFeatures({
     besideDate: phrase.distance < 1,
     topicBeforeDate: isBefore && roles.includes("topic"),
-    modifiedByDate:
-      !isBefore && !isGenericName(name) && MODIFIER.test(maskedText.slice(end, phrase.start)),
+    modifiedByDate: !isBefore && MODIFIER.test(maskedText.slice(end, phrase.start)),
     otherClause,
+    continuative: /[しちりげい]$/.test(name) && /^[、§]/.test(tail) && !isEventName(name),
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
     requested: items.includes(phrase.text),
