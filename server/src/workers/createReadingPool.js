@@ -5,11 +5,18 @@ import { createWorkerPool } from "./createWorkerPool.js";
 const MAX_DEFAULT_WORKER_COUNT = 3;
 // A task takes under a second, and a replacement worker a few seconds to start.
 const TASK_TIMEOUT_MS = 20_000;
+// With its default limits, V8 lets a heap grow to four times its live size between collections.
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 24 };
 
 /** Starts the threads that run the tasks of worker.js. Resolves when they are warm. */
 export function createReadingPool(
   workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)
 ) {
   const workerUrl = new URL("./worker.js", import.meta.url);
-  return createWorkerPool({ workerUrl, workerCount, taskTimeoutMs: TASK_TIMEOUT_MS });
+  return createWorkerPool({
+    workerUrl,
+    workerCount,
+    taskTimeoutMs: TASK_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS
+  });
 }

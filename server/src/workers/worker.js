@@ -8,6 +8,7 @@ const readSymbols = await createSymbolReader();
 
 export { buildDocument } from "../document/buildDocument.js";
 export { analyzePage } from "../document/image/analyzePage.js";
+export { analyzeDisplayText } from "../document/image/display/findDisplayLines.js";
 export { analyzeTextLayer } from "../document/pdf/analyzeTextLayer.js";
 export { parseTextDocument } from "../document/text/parseTextDocument.js";
 export { resolveProviderSheet } from "../provider/resolveProviderSheet.js";

@@ -6,6 +6,7 @@ import {
   drawPath,
   drawRectangle,
   drawText,
+  getPixel,
   INK_THRESHOLD
 } from "./drawing.js";
 
@@ -163,4 +164,19 @@ describe("lines", () => {
       [200, 196, 476]
     ]);
   });
+});
+
+test("does not erase the bars of touching characters as a rule", async () => {
+  const stems = Array.from({ length: 20 }, (_, index) => `M${100 + 8 * index} 300v24`).join("");
+  const touchingText = drawPath(`M100 312h154${stems}`).replace('"2"', '"3"');
+
+  const { image } = await findLayoutOf([drawParagraph(100, 100, 3, 20), touchingText]);
+
+  expect(getPixel(image, 104, 312)).toBe(0);
+});
+
+test("drops a stroke that is too low to be a 1", async () => {
+  const { lines } = await findLayoutOf([drawText(100, 100, 8), drawPath("M500 300v12")]);
+
+  expect(lines).toHaveLength(1);
 });

@@ -131,6 +131,15 @@ describe("leveling", () => {
     expect(findLevelingWarp(await createImage([shape]), INK_THRESHOLD)).toBeNull();
   });
 
+  test("does not tilt level text to the stripes beside it", async () => {
+    const stripes = Array.from({ length: 16 }, (_, index) =>
+      drawPath(`M0 ${300 + 14 * index}l1000 140`)
+    );
+    const image = await createImage([drawParagraph(100, 60, 3, 12), ...stripes], { height: 700 });
+
+    expect(findLevelingWarp(image, INK_THRESHOLD)).toBeNull();
+  });
+
   test.each([
     ["skew", [0.99, 0.1, -40, -0.1, 0.99, 40, 0, 0, 1]],
     ["perspective", [1, 0, 0, 0.03, 1, -10, 0.0001, 0, 1]]

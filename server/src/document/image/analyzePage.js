@@ -42,6 +42,7 @@ export async function analyzePage({ jpeg, quarterTurnCount, sheetIndex }) {
     height,
     quarterTurnCount: page.quarterTurnCount,
     isScreenshot: page.isScreenshot,
+    isIllustrated: page.isIllustrated,
     sheetCount: page.sheetCount,
     sheets: [{ box: { x: 0, y: 0, width, height }, mapping: page.mapping }],
     ...analyzeLayout(page)

@@ -1,6 +1,7 @@
 import { calculateMedian, calculateSum, findMaximum, splitSequence } from "../../collections.js";
+import { addDisplayLines } from "./display/addDisplayLines.js";
 import { removeFalseTables } from "./removeFalseTables.js";
-import { listLines, mapLineLists } from "./pageLines.js";
+import { getMeanConfidence, listLines, mapLineLists } from "./pageLines.js";
 import { removeTimestamps } from "./screenshots.js";
 import { stackSheets } from "./stackSheets.js";
 
@@ -13,6 +14,9 @@ const HEIGHT_DEVIATION_WEIGHT = 2;
 // Lengths are in line heights, which is about a character each.
 const IDEAL_PROBE_LENGTH = 8;
 const MAX_BATCH_LENGTH = 12;
+const MIN_HEADING_LENGTH = 3;
+// Pixels.
+const MIN_HEADING_HEIGHT = 40;
 // Legibility is the share of letters that are read with LEGIBLE_CONFIDENCE.
 const UPRIGHT_LEGIBILITY = 0.6;
 const MIN_SHEET_LEGIBILITY = 0.12;
@@ -76,12 +80,7 @@ async function findUprightPage(sheet, runTask) {
 }
 
 /** Pieces of pictures are read as a few characters, none with any confidence. */
-function isText({ text, characterConfidences }) {
-  return (
-    text.trim() !== "" &&
-    calculateSum(characterConfidences, Number) / text.length >= MIN_LINE_CONFIDENCE
-  );
-}
+const isText = (line) => line.text.trim() !== "" && getMeanConfidence(line) >= MIN_LINE_CONFIDENCE;
 
 /** Replaces the `parts` of an analyzed page's lines with their text, and drops what is not text. */
 export async function recognizePageLines(page, runTask, knownResults = new Map()) {
@@ -94,12 +93,33 @@ export async function recognizePageLines(page, runTask, knownResults = new Map()
   return mapLineLists(page, (lines) => lines.map(addText).filter(isText));
 }
 
+/** Adds display text to the recognized `page`, when it has artwork or an illegible heading. */
+async function recognizeDisplayText(page, { jpeg, analyzedPage }, runTask) {
+  const knownBoxes = listLines(page)
+    .filter((line) => getMeanConfidence(line) >= LEGIBLE_CONFIDENCE)
+    .map(({ box }) => box);
+  const isIllegibleHeading = (line) =>
+    line.box.height >= MIN_HEADING_HEIGHT &&
+    getLength(line) >= MIN_HEADING_LENGTH &&
+    !knownBoxes.includes(line.box);
+  if (!page.isIllustrated && !listLines(analyzedPage).some(isIllegibleHeading)) return page;
+
+  const lines = await runTask("analyzeDisplayText", { jpeg, sheet: page.sheets[0], knownBoxes });
+  const display = await recognizePageLines({ lines, tables: [] }, runTask);
+  return addDisplayLines(page, display.lines);
+}
+
 async function recognizeSheet(sheet, runTask) {
   const { page, results, legibility } = await findUprightPage(sheet, runTask);
   if (legibility < MIN_SHEET_LEGIBILITY) {
     return { ...page, quarterTurnCount: 0, lines: [], tables: [] };
   }
-  const recognizedPage = removeFalseTables(await recognizePageLines(page, runTask, results));
+  const bodyPage = removeFalseTables(await recognizePageLines(page, runTask, results));
+  const recognizedPage = await recognizeDisplayText(
+    bodyPage,
+    { ...sheet, analyzedPage: page },
+    runTask
+  );
   return page.isScreenshot ? removeTimestamps(recognizedPage) : recognizedPage;
 }
 

@@ -1,5 +1,5 @@
 import { calculateSum } from "../../collections.js";
-import { listLines } from "../image/pageLines.js";
+import { compareLines, getMeanConfidence, listLines } from "../image/pageLines.js";
 import { recognizePage, recognizePageLines } from "../image/recognizePage.js";
 
 // With this many times more characters in pictures than in text, a page is a scan with a stamp.
@@ -7,15 +7,7 @@ const MAX_PICTURE_TEXT_RATIO = 3;
 // Pictures in a digital page are mostly clip art, which must not intrude into its exact text.
 const MIN_PICTURE_LINE_CONFIDENCE = 0.8;
 
-function isLegible({ text, characterConfidences }) {
-  return calculateSum(characterConfidences, Number) >= MIN_PICTURE_LINE_CONFIDENCE * text.length;
-}
-
-/** Puts lines in the order of a photo's: by row, then from the left. */
-function compareLines({ box: a }, { box: b }) {
-  const isSameRow = Math.abs(a.y - b.y) < Math.min(a.height, b.height) / 2;
-  return isSameRow ? a.x - b.x : a.y - b.y;
-}
+const isLegible = (line) => getMeanConfidence(line) >= MIN_PICTURE_LINE_CONFIDENCE;
 
 function mergeLines({ lines, exactLines, ...container }) {
   return { ...container, lines: [...lines.filter(isLegible), ...exactLines].sort(compareLines) };

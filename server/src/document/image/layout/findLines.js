@@ -32,6 +32,8 @@ const MAX_BODY_TEXT_HEIGHT = 1.4;
 const MAX_STROKE_HEIGHT = 0.55;
 const MAX_CHARACTER_HEIGHT = 1.15;
 const MIN_LINE_HEIGHT = 0.36;
+// A lower stroke is the rest of a rule, and would be read as 1.
+const MIN_DIGIT_HEIGHT = 0.6;
 
 function createLine(components) {
   return { ...uniteBounds(components), components };
@@ -78,7 +80,11 @@ function hasTextShape(line, characterSize) {
     MAX_BODY_TEXT_HEIGHT * characterSize,
     MAX_NARROW_LINE_RATIO * getWidth(line)
   );
-  const minHeight = Math.max(MIN_LINE_HEIGHT * characterSize, getWidth(line) / MAX_LINE_LENGTH);
+  const isStroke = getHeight(line) > MAX_NARROW_LINE_RATIO * getWidth(line);
+  const minHeight = Math.max(
+    (isStroke ? MIN_DIGIT_HEIGHT : MIN_LINE_HEIGHT) * characterSize,
+    getWidth(line) / MAX_LINE_LENGTH
+  );
   return getHeight(line) >= minHeight && getHeight(line) <= maxHeight;
 }
 

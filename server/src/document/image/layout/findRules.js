@@ -6,7 +6,13 @@ import {
   getWidth,
   transposeBounds
 } from "../raster/bounds.js";
-import { calculateMedian, calculateQuantile, groupBounds } from "../../../collections.js";
+import {
+  calculateMedian,
+  calculateQuantile,
+  calculateSum,
+  countMatches,
+  groupBounds
+} from "../../../collections.js";
 import { connectRuns, createComponent, getDensity } from "../raster/components.js";
 import { transposeImage, WHITE } from "../raster/grayImage.js";
 
@@ -27,6 +33,9 @@ const MAX_HEAVY_RULE_THICKNESS = 18;
 const MIN_HEAVY_RULE_LENGTH = 300;
 const JUNCTION_TOLERANCE = 4;
 const MAX_BREAK_LENGTH = 5;
+const TEXT_SIDE_DISTANCE = 2;
+const MIN_BAR_DENSITY = 0.6;
+const MIN_TEXT_INK_SHARE = 0.25;
 // A column of brackets is evenly spaced too, but is not solid.
 const MIN_DASH_DENSITY = 0.62;
 const MIN_DASH_COUNT = 8;
@@ -76,10 +85,33 @@ function isThin(segment) {
   return thickness <= (isLong ? MAX_HEAVY_RULE_THICKNESS : MAX_RULE_THICKNESS);
 }
 
+/** The bars of touching bold kanji form long runs too, but have strokes above and below them. */
+function isInsideText(segment, { data, width }, inkThreshold) {
+  if (getWidth(segment) >= MIN_HEAVY_RULE_LENGTH) return false;
+  const countInk = ({ y, left, right }, offsetY) => {
+    const offset = (y + offsetY) * width;
+    return countMatches(
+      data.subarray(offset + left, offset + right),
+      (level) => level < inkThreshold
+    );
+  };
+  const barHeight =
+    getDensity(segment) >= MIN_BAR_DENSITY ? getHeight(segment) : TEXT_SIDE_DISTANCE;
+  const distance = barHeight + TEXT_SIDE_DISTANCE;
+  return [-distance, distance].every(
+    (offsetY) =>
+      calculateSum(segment.runs, (run) => countInk(run, offsetY)) >
+      MIN_TEXT_INK_SHARE * segment.area
+  );
+}
+
 function findSolidRules(image, inkThreshold, characterSize) {
   const runs = findLongRuns(image, inkThreshold, Math.round(MIN_RUN_LENGTH * characterSize));
   const segments = connectRuns(runs).filter(
-    (segment) => getWidth(segment) >= MIN_SEGMENT_LENGTH * characterSize && isThin(segment)
+    (segment) =>
+      getWidth(segment) >= MIN_SEGMENT_LENGTH * characterSize &&
+      isThin(segment) &&
+      !isInsideText(segment, image, inkThreshold)
   );
   // The strokes of a headline also line up, but none of them is long.
   const isBrokenRule = (chain) =>

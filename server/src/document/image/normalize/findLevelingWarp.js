@@ -1,4 +1,7 @@
 import { findMaximum } from "../../../collections.js";
+import { getSize } from "../raster/bounds.js";
+import { findComponents } from "../raster/components.js";
+import { createWhiteImage } from "../raster/grayImage.js";
 import {
   composeHomographies,
   createTranslation,
@@ -10,6 +13,8 @@ const DEGREE = Math.PI / 180;
 const EDGE_WIDTH = 4;
 // A seeded generator, so that a page always gives the same result.
 const RANDOM_MULTIPLIER = 1_664_525;
+// Pixels.
+const MAX_GLYPH_SIZE = 120;
 const MAX_POINT_COUNT = 5000;
 // One or two lines of text show their skew, but would fit any perspective.
 const MIN_PERSPECTIVE_POINT_COUNT = 1500;
@@ -106,10 +111,12 @@ function fitRows(points, skew) {
   return perspectiveFit.score > MIN_PERSPECTIVE_GAIN * skewFit.score ? perspectiveFit : skewFit;
 }
 
+/** Columns are the rows of the page turned by a quarter, so both have about the same skew. */
+const listAxes = (points) => [points, { xs: points.ys, ys: points.xs.map((x) => -x) }];
+
 /** Returns the fits of the rows and of the columns, or null when the page is level. */
 function fitAxes(points) {
-  // Columns are the rows of the page turned by a quarter, so both have about the same skew.
-  const axes = [points, { xs: points.ys, ys: points.xs.map((x) => -x) }];
+  const axes = listAxes(points);
   const skew = findMaximum(listSteps(0, SKEW_SEARCH), (angle) =>
     Math.max(...axes.map((axis) => measureAlignment(axis, { angle }, SKEW_SEARCH)))
   );
@@ -126,12 +133,38 @@ function fitAxes(points) {
   );
 }
 
+/** Samples the characters of the page, without its rules and pictures. */
+function sampleGlyphs(image, inkThreshold) {
+  const glyphImage = createWhiteImage(image.width, image.height);
+  const glyphs = findComponents(image, inkThreshold).filter(
+    (component) => getSize(component) <= MAX_GLYPH_SIZE
+  );
+  for (const { y, left, right } of glyphs.flatMap(({ runs }) => runs)) {
+    glyphImage.data.fill(0, y * image.width + left, y * image.width + right);
+  }
+  return sampleInk(glyphImage, inkThreshold);
+}
+
+/** Rules give the most exact fit, but the stripes of a cloth or a picture can outweigh the text. */
+function fitPage(image, inkThreshold) {
+  const fits = fitAxes(sampleInk(image, inkThreshold));
+  if (!fits) return null;
+  const glyphPoints = sampleGlyphs(image, inkThreshold);
+  const glyphFits = fitAxes(glyphPoints);
+  const isMisled = listAxes(glyphPoints).some(
+    (axis, index) =>
+      measureAlignment(axis, glyphFits?.[index] ?? { angle: 0 }) >
+      MIN_ALIGNMENT_GAIN * measureAlignment(axis, fits[index])
+  );
+  return isMisled ? glyphFits : fits;
+}
+
 /**
  * Returns the warp that removes the skew and perspective which a shadow-free page's own rows and
  * columns show, or null when there is none. It serves photos with no visible outline.
  */
 export function findLevelingWarp(image, inkThreshold) {
-  const fits = fitAxes(sampleInk(image, inkThreshold));
+  const fits = fitPage(image, inkThreshold);
   if (!fits) return null;
 
   const [rows, columns] = fits;

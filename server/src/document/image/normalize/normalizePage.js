@@ -1,3 +1,4 @@
+import { hasArtwork } from "../display/hasArtwork.js";
 import { flattenSheet } from "../flatten/flattenSheet.js";
 import { createOutlineWarp } from "../outline/createOutlineWarp.js";
 import { findSheetOutlines } from "../outline/findSheetOutlines.js";
@@ -49,6 +50,7 @@ function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
   if (outline) applyWarp(createOutlineWarp(outline));
 
   const isScreenshot = !outline && (hasScreenProportions(image) || hasDarkGround(image));
+  const isIllustrated = hasArtwork(image);
   image = whitenGround(image);
   if (outline) clearBorder(image, SLIVER_WIDTH);
   const inkThreshold = estimateInkThreshold(image);
@@ -58,7 +60,7 @@ function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
 
   const components = findComponents(image, inkThreshold);
   const sheetCount = Math.max(1, outlines.length);
-  return { image, inkThreshold, homography, components, sheetCount, isScreenshot };
+  return { image, inkThreshold, homography, components, sheetCount, isScreenshot, isIllustrated };
 }
 
 /**
@@ -84,6 +86,7 @@ export async function normalizePage(jpeg, quarterTurnCount = 0, sheetIndex = 0) 
     quarterTurnCount: turnCount,
     sheetCount: sheet.sheetCount,
     isScreenshot: sheet.isScreenshot,
+    isIllustrated: sheet.isIllustrated,
     isBent
   };
 }

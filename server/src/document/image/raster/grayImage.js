@@ -10,6 +10,17 @@ export function createWhiteImage(width, height) {
   return { data: new Uint8Array(width * height).fill(WHITE), width, height };
 }
 
+export function cropImage({ data, width }, { left, top, right, bottom }) {
+  const crop = createWhiteImage(right - left, bottom - top);
+  for (let y = top; y < bottom; y++) {
+    crop.data.set(data.subarray(y * width + left, y * width + right), (y - top) * crop.width);
+  }
+  return crop;
+}
+
+export const invertImage = (image) =>
+  filterImage(image, (source, destination) => cv.bitwise_not(source, destination));
+
 export function createThumbnail(image) {
   const scale = 1 / THUMBNAIL_SCALE;
   return filterImage(image, (source, destination) =>

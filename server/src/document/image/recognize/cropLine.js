@@ -1,17 +1,11 @@
 import { getCenterY, getHeight, getWidth, uniteBounds } from "../raster/bounds.js";
 import { calculateMedian, splitSequence } from "../../../collections.js";
 import { createWhiteImage } from "../raster/grayImage.js";
-import { findSeparators } from "./punctuation.js";
-import { replaceMarks } from "./replaceMarks.js";
-import { measureExcessWeight } from "./thinStrokes.js";
+import { splitCircledGlyph } from "./splitCircledGlyph.js";
 
 /**
- * A stretch of a line that Tesseract reads in one call. A separator's `x` is in text heights.
- * @typedef {object} Phrase
- * @property {import("../raster/grayImage.js").GrayImage} image
- * @property {number} textHeight
- * @property {{ text: string, x: number }[]} separators
- * @property {number} excessWeight See thinStrokes.js.
+ * A stretch of a line that is read at one scale.
+ * @typedef {{ image: import("../raster/grayImage.js").GrayImage, textHeight: number }} Phrase
  */
 
 const INK_MARGIN = 2;
@@ -118,13 +112,7 @@ function cropPhrase(page, { glyphs, textHeight }) {
       image.data.set(row, (y - top) * image.width + left - shifts[index]);
     }
   });
-  const separators = glyphs.flatMap((glyph, index) =>
-    findSeparators(glyph, textHeight).map(({ text, x }) => ({
-      text,
-      x: (x - shifts[index]) / textHeight
-    }))
-  );
-  return { image, textHeight, separators, excessWeight: measureExcessWeight(glyphs, textHeight) };
+  return { image, textHeight };
 }
 
 /**
@@ -140,10 +128,12 @@ export function cropLine(page, line, characterSize = 0) {
     const followsSpace = index > 0 && isSpaceBetween(glyphs[index - 1], glyph, typeSize);
     return followsSpace ? [{ text: " " }, token] : [token];
   });
-  const tokens = replaceMarks(spacedGlyphs, { line, textHeight, page });
+  const tokens = spacedGlyphs.flatMap((token) =>
+    token.text ? token : (splitCircledGlyph(page, token, textHeight) ?? token)
+  );
   return splitSequence(tokens, (group, next) => group[0].text || next.text).flatMap((glyphs) => {
     const [first] = glyphs;
-    if (first.text) return glyphs;
+    if (first.text || first.image) return glyphs;
     if (first.isEnclosed) return cropPhrase(page, { glyphs, textHeight: getHeight(first) });
     return splitAtEnlargedDigits(glyphs, textHeight).map((phrase) => cropPhrase(page, phrase));
   });

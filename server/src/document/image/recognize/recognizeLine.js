@@ -1,87 +1,29 @@
-import { calculateQuantile, calculateSum } from "../../../collections.js";
-import { isWide, removeDoubledSymbols, restoreSeparators } from "./repairSymbols.js";
-import { scalePhrase, SIDE_PADDING } from "./scalePhrase.js";
-import { thinStrokes } from "./thinStrokes.js";
+import { createPhraseMatcher } from "../glyphs/matchPhrase.js";
+import { respellLoanwords } from "../glyphs/respellLoanwords.js";
+import { mergeReadings } from "./mergeReadings.js";
+import { removeDoubledSymbols } from "./removeDoubledSymbols.js";
+import { scalePhrase, TEXT_HEIGHT } from "./scalePhrase.js";
 
-// Pixels. Time is proportional to the height; accuracy falls quickly below the first value.
-const FIRST_TEXT_HEIGHT = 27;
-const SECOND_TEXT_HEIGHT = 33;
-const MIN_ACCEPTED_CONFIDENCE = 0.45;
-// Longer phrases are prose, where a second reading costs much and an error rarely matters.
-const MAX_REREAD_LENGTH = 20;
-const DISAGREEMENT_PENALTY = 0.85;
-// In text heights. Spreadsheets condense text to fit a cell.
-const MAX_CONDENSED_PITCH = 0.88;
-const MIN_CONDENSED_PITCH = 0.6;
-// Word processors stretch headings.
-const MIN_EXPANDED_PITCH = 1.35;
-const MAX_EXPANDED_PITCH = 2;
-// Below the median, because each character that the first reading dropped widens a pitch.
-const PITCH_QUANTILE = 0.3;
+const MIN_ACCEPTED_CONFIDENCE = 0.7;
 
-/** Returns the symbols of `phrase`, with `x` in text heights. */
-async function readPhrase(phrase, readSymbols, { textHeight, pitch }) {
-  const scale = textHeight / phrase.textHeight;
-  const symbols = (await readSymbols(scalePhrase(phrase.image, scale / pitch, scale)))
-    .filter(({ text }) => text)
-    .map((symbol) => ({ ...symbol, x: ((symbol.x - SIDE_PADDING) * pitch) / textHeight }));
-
-  return restoreSeparators(removeDoubledSymbols(symbols, pitch), phrase.separators);
+function createInput({ image, textHeight }) {
+  return scalePhrase(image, TEXT_HEIGHT / textHeight, TEXT_HEIGHT / textHeight);
 }
 
-/**
- * Returns the width of a character of condensed or expanded text in text heights, and 1 for
- * ordinary text.
- */
-function estimatePitch(symbols) {
-  const pitches = symbols
-    .slice(1)
-    .flatMap((symbol, index) =>
-      isWide(symbol) && isWide(symbols[index]) ? [symbol.x - symbols[index].x] : []
-    );
-  const pitch = pitches.length >= 2 ? calculateQuantile(pitches, PITCH_QUANTILE) : 1;
-  if (pitch > MIN_EXPANDED_PITCH) return Math.min(MAX_EXPANDED_PITCH, pitch);
-  return pitch < MAX_CONDENSED_PITCH ? Math.max(MIN_CONDENSED_PITCH, pitch) : 1;
-}
-
-function getMeanConfidence(symbols) {
-  return calculateSum(symbols, ({ confidence }) => confidence) / Math.max(1, symbols.length);
-}
-
-/** Reads a phrase, and once more at another scale when any of it has a low confidence. */
+/** Matches the glyphs of a phrase. Tesseract is several times slower, and only settles doubts. */
 async function recognizePhrase(phrase, readSymbols) {
-  const first = await readPhrase(thinStrokes(phrase), readSymbols, {
-    textHeight: FIRST_TEXT_HEIGHT,
-    pitch: 1
-  });
-  const isAccepted =
-    first.length > 0 && first.every(({ confidence }) => confidence >= MIN_ACCEPTED_CONFIDENCE);
-  if (isAccepted || first.length > MAX_REREAD_LENGTH) return first;
+  const image = createInput(phrase);
+  const matchPhrase = createPhraseMatcher(image);
+  const matched = matchPhrase();
+  if (matched.every(({ confidence }) => confidence >= MIN_ACCEPTED_CONFIDENCE)) return matched;
 
-  const second = await readPhrase(phrase, readSymbols, {
-    textHeight: SECOND_TEXT_HEIGHT,
-    pitch: estimatePitch(first)
-  });
-  const [better, worse] = [first, second].sort(
-    (a, b) => getMeanConfidence(b) - getMeanConfidence(a)
-  );
-  // Taking the better of two readings would otherwise overstate the confidence.
-  return better.map((symbol) =>
-    worse.some(({ text }) => text === symbol.text)
-      ? symbol
-      : { ...symbol, confidence: symbol.confidence * DISAGREEMENT_PENALTY }
-  );
+  const read = removeDoubledSymbols((await readSymbols(image)).filter(({ text }) => text));
+  return respellLoanwords(mergeReadings(matchPhrase(read), read));
 }
 
-/** Reads the parts that `cropLine` made. `confidence` is that of the least certain character. */
-export async function recognizeLine(parts, readSymbols) {
-  const symbols = [];
-  for (const part of parts) {
-    symbols.push(
-      ...(part.image ? await recognizePhrase(part, readSymbols) : [{ ...part, confidence: 1 }])
-    );
-  }
-  const characterConfidences = symbols.flatMap(({ text, confidence }) =>
+/** `confidence` is that of the least certain character. A space or a bracket part has none. */
+function joinSymbols(symbols) {
+  const characterConfidences = symbols.flatMap(({ text, confidence = 1 }) =>
     Array(text.length).fill(Number(confidence.toFixed(2)))
   );
   return {
@@ -89,4 +31,20 @@ export async function recognizeLine(parts, readSymbols) {
     confidence: Math.min(1, ...characterConfidences),
     characterConfidences
   };
+}
+
+/** Reads the parts that `cropLine` made. */
+export async function recognizeLine(parts, readSymbols) {
+  const symbols = [];
+  for (const part of parts) {
+    symbols.push(...(part.image ? await recognizePhrase(part, readSymbols) : [part]));
+  }
+  return joinSymbols(symbols);
+}
+
+/** Like `recognizeLine`, but without Tesseract: enough to tell text from a picture. */
+export function matchLine(parts) {
+  return joinSymbols(
+    parts.flatMap((part) => (part.image ? createPhraseMatcher(createInput(part))() : part))
+  );
 }

@@ -2,6 +2,8 @@ import { calculateQuantile } from "../../../collections.js";
 import { WHITE } from "../raster/grayImage.js";
 import { cv, filterImage } from "../raster/opencv.js";
 
+// Pixels. Time is proportional to the height, and accuracy falls quickly below this one.
+export const TEXT_HEIGHT = 27;
 export const SIDE_PADDING = 2;
 // Tesseract scales any line to this height; giving it that size avoids a second resampling.
 const NETWORK_INPUT_HEIGHT = 48;

@@ -3,7 +3,8 @@ import { CERTAIN_CONFIDENCE, ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "..
 import { applyRule, slicePassage } from "../../passages.js";
 import { markDictionaryCharacters } from "./similarity.js";
 
-// The recognizer has no ◆, ★ or □, and reads each as one or two ordinary characters.
+// A ◆, ★ or □ that matches no template is left to Tesseract, which has none of them and reads each
+// as one or two ordinary characters.
 
 const MARK_RULES = [
   // "ロ水筒", but not ロープ or 口座
@@ -18,8 +19,7 @@ const MARK_RULES = [
   [/^[$@&%#*]*[$@&%#]+[ッゃる]?|^る+[ッマ]?(?=[ァ-ヶ一-龠お])/g, "●"]
 ];
 // Characters that ★, ◆ and ■ are read as even with some confidence.
-const BULLET_LOOKALIKE =
-  /[文支友女丈六央凛去多金令今全傘争命倒包画圏回還量息曽置衣和哀太ぐりゆeoOQ]/;
+const BULLET_LOOKALIKE = /[文支友女丈六央凛去多金全傘争命倒包画圏回還量息曽置衣和哀太ぐりゆeoOQ]/;
 // "全6月9日", but not 本日6月9日 or 至6月9日
 const BULLET_BEFORE_DATE =
   /^(?![明本翌前当]日|[今来]月|期間|日時|[至自~〜]|[締〆]切)[^\d\s(R【]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/g;

@@ -1,0 +1,67 @@
+import { calculateSum } from "../../../collections.js";
+import { decodePage } from "../normalize/decodePage.js";
+import { convertToBox, getHeight, getWidth } from "../raster/bounds.js";
+import { invertImage } from "../raster/grayImage.js";
+import { composeHomographies, createScaling, transformPoint } from "../raster/homography.js";
+import { resampleImage } from "../raster/resampleImage.js";
+import { mapToBentImage } from "../raster/shiftField.js";
+import { matchLine } from "../recognize/recognizeLine.js";
+import { findRows } from "./findRows.js";
+import { isolateRow } from "./isolateRow.js";
+import { areRivals, getArea, measureOverlap, scoreLine } from "./rivalLines.js";
+
+// Display text is white on a tile, outlined, or on a picture, so whitening the page loses it. It
+// is searched for in the gray page, as dark and as light shapes.
+
+// One of these lies between the levels of any legible text and of its ground.
+const THRESHOLDS = [45, 90, 135, 180];
+const MAX_KNOWN_SHARE = 0.8;
+const BASELINE_CONFIDENCE = 0.45;
+// In row heights, for each threshold. This bounds the time spent on a texture.
+const MAX_TOTAL_LENGTH = 300;
+
+const getScore = (line) => scoreLine(line, BASELINE_CONFIDENCE);
+
+function takeTallestRows(rows) {
+  let totalLength = 0;
+  return rows
+    .toSorted((a, b) => getHeight(b) - getHeight(a))
+    .filter((row) => (totalLength += getWidth(row) / getHeight(row)) <= MAX_TOTAL_LENGTH);
+}
+
+function matchRows(image, threshold, knownBoxes) {
+  const isUnknown = (row) => {
+    const box = convertToBox(row);
+    const knownArea = calculateSum(knownBoxes, (knownBox) => measureOverlap(box, knownBox));
+    return knownArea <= MAX_KNOWN_SHARE * getArea(box);
+  };
+  return takeTallestRows(findRows(image, threshold).filter(isUnknown))
+    .flatMap((row) => isolateRow(image, row, threshold) ?? [])
+    .map((line) => ({ ...line, ...matchLine(line.parts) }));
+}
+
+/** Returns the `{ box, parts }` of each row of text in a gray `image`, outside the `knownBoxes`. */
+export function findDisplayLines(image, knownBoxes) {
+  const candidates = [image, invertImage(image)]
+    .flatMap((page) => THRESHOLDS.flatMap((threshold) => matchRows(page, threshold, knownBoxes)))
+    .filter((line) => getScore(line) > 0)
+    .sort((a, b) => getScore(b) - getScore(a));
+  const lines = [];
+  for (const { box, parts } of candidates) {
+    if (!lines.some((line) => areRivals(line, { box }))) lines.push({ box, parts });
+  }
+  return lines;
+}
+
+/** Runs `findDisplayLines` on one `sheet` of a recognized page, in that page's coordinates. */
+export async function analyzeDisplayText({ jpeg, sheet: { box, mapping }, knownBoxes }) {
+  const photo = await decodePage(jpeg);
+  const homography = composeHomographies(
+    createScaling(photo.width, photo.height),
+    mapping.homography
+  );
+  const image = resampleImage(photo, box, (point) =>
+    transformPoint(homography, mapToBentImage(mapping, point))
+  );
+  return findDisplayLines(image, knownBoxes);
+}

@@ -1,0 +1,29 @@
+import { calculateSum } from "../../../collections.js";
+
+// Of the smaller box.
+const MIN_RIVAL_OVERLAP = 0.4;
+// Pieces of pictures match bullets, dashes and simple strokes well.
+const INFORMATIVE_CHARACTER =
+  /(?![一ー二ニ口ロノ])[\d\p{sc=Han}\p{sc=Hira}\p{sc=Kana}A-HJ-Za-hk-z]/u;
+
+export const getArea = ({ width, height }) => width * height;
+
+/** Returns the area that two boxes share. */
+export function measureOverlap(a, b) {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  return Math.max(0, width) * Math.max(0, height);
+}
+
+/** Tells whether two lines are readings of the same print. */
+export const areRivals = ({ box: a }, { box: b }) =>
+  measureOverlap(a, b) > MIN_RIVAL_OVERLAP * Math.min(getArea(a), getArea(b));
+
+/** Sums the confidences above `baseline`, so that a longer reading wins only if it is legible. */
+export function scoreLine({ text, characterConfidences }, baseline) {
+  return calculateSum([...characterConfidences.entries()], ([index, confidence]) =>
+    INFORMATIVE_CHARACTER.test(text[index])
+      ? confidence - baseline
+      : Math.min(0, confidence - baseline)
+  );
+}

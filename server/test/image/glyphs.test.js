@@ -1,0 +1,83 @@
+import { describe, expect, test, vi } from "vitest";
+import { getTransitionCost } from "../../src/document/image/glyphs/languageModel.js";
+import { respellLoanwords } from "../../src/document/image/glyphs/respellLoanwords.js";
+import { uniteBounds } from "../../src/document/image/raster/bounds.js";
+import { cropLine } from "../../src/document/image/recognize/cropLine.js";
+import { recognizeLine } from "../../src/document/image/recognize/recognizeLine.js";
+import { createImage, drawPath, findInk } from "./drawing.js";
+import { printText } from "./printing.js";
+
+async function recognizeShape(shape, readSymbols = async () => []) {
+  const image = await createImage([shape], { width: 700, height: 100 });
+  const components = findInk(image);
+  return recognizeLine(cropLine(image, { ...uniteBounds(components), components }), readSymbols);
+}
+
+describe("glyph matching", () => {
+  test.each([
+    ["kanji that Tesseract lacks", "凧と鞄と剪定"],
+    ["kanji of separate parts", "影絵と川の観察"],
+    ["separators between items", "容器・三角巾、手ふき"],
+    ["small and large kana", "バケツとナップザック"],
+    ["homoglyphs by their context", "ロープで体力テスト"],
+    ["a date and a time", "11/7(日)13:40下校"],
+    ["a check box", "□水筒"],
+    ["a bullet", "●遠足"]
+  ])("reads %s in small print", async (_, text) => {
+    const line = await recognizeShape(await printText(text, 20, 20, { size: 21 }));
+
+    expect(line.text).toBe(text);
+  });
+
+  test("reads a wave dash", async () => {
+    expect((await recognizeShape(await printText("9日〜11日", 20, 20))).text).toBe("9日~11日");
+  });
+
+  test("reads a white weekday on a disc", async () => {
+    const disc = `<circle cx="170" cy="44" r="25"/>`;
+    const weekday = await printText("火", 156, 30, { size: 30, color: "white" });
+
+    const line = await recognizeShape(
+      (await printText("8/25", 20, 20, { size: 56 })) + disc + weekday
+    );
+
+    expect(line.text).toBe("8/25(火)");
+  });
+
+  test("does not call Tesseract for clear print", async () => {
+    const readSymbols = vi.fn();
+
+    await recognizeShape(await printText("授業参観", 20, 20), readSymbols);
+
+    expect(readSymbols).not.toHaveBeenCalled();
+  });
+
+  test("takes Tesseract's reading of a shape that matches no template", async () => {
+    const scribble = drawPath("M20 20l28 9l-26 8l24 11l-12 -28l-9 27");
+
+    const line = await recognizeShape(scribble, async () => [
+      { text: "＃", x: 16, confidence: 0.9 }
+    ]);
+
+    expect(line.text).toBe("＃");
+  });
+});
+
+test("a pair of the dictionary costs less than a look-alike", () => {
+  expect(getTransitionCost("郵", "便")).toBeLessThan(getTransitionCost("郵", "使"));
+});
+
+test.each([
+  ["バソコン", "パソコン"],
+  ["防火バレード", "防火パレード"],
+  ["バレーボール", "バレーボール"],
+  ["ヌバヌ", "ヌバヌ"]
+])("respells %s as %s", (text, expected) => {
+  const symbols = [...text].map((character) => ({ text: character, confidence: 0.6 }));
+
+  expect(
+    respellLoanwords(symbols)
+      .map((symbol) => symbol.text)
+      .join("")
+  ).toBe(expected);
+});
