@@ -26,7 +26,7 @@ const QUANTITY =
 
 /** The end of the name of a paper to hand in. */
 export const FORM =
-  /(?:[^図科辞]書|[票届状願]|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|名簿|アンケート)$/;
+  /(?:[^図科辞]書|[票届状]|(?<!お)願|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 

@@ -23,6 +23,7 @@ describe("printed forms of a date", () => {
     "9日(水)",
     "9 水",
     "6.9(水)",
+    "06.09(水)",
     "6/9 WED",
     "6/9㊌"
   ])("reads %s as 9 June", (text) => {

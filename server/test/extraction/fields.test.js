@@ -51,6 +51,16 @@ test("attaches a paragraph whose heading is in tortoise shell brackets", () => {
   ).toEqual(["06-09 保育参観 [はさみ]", "06-10 誕生会"]);
 });
 
+test.each([
+  ["a check box that was read as ロ", "ロスポーツタオル", "[スポーツタオル]"],
+  ["a word that starts with ロ", "ロープ", "[ロープ]"],
+  ["a bracket that was read as 〈", "水筒〈お茶を入れます)", "[水筒]"]
+])("reads the item in %s", (_name, text, expected) => {
+  const lines = createLines(["6月9日(水) 遠足", `持ち物: ${text}`], { confidence: 0.9 });
+
+  expect(readLines(lines)[0]).toContain(expected);
+});
+
 test("repairs a misread 帽 and a spurious 和 in items", () => {
   const lines = createLines(["6月9日(水) 遠足", "持ち物:ニット幅、たこ和糸"], { confidence: 0.6 });
 

@@ -110,3 +110,41 @@ test("does not give an event the list of what is brought every day", () => {
 test("takes the new time of a row that changes it", () => {
   expect(readRows("6月9日(水) 参観 時間変更 10:20→10:00")).toEqual(["06-09 参観 10:00"]);
 });
+
+describe("words that name no event", () => {
+  test("お願 at a line's end is no form", () => {
+    expect(readTitles("6月9日締め切りの給食アンケートは、必ず回答をお願")).toEqual([
+      "06-09 給食アンケートの回答"
+    ]);
+  });
+
+  test("a rain date at 同時刻 takes its event's title", () => {
+    expect(
+      readTitles(
+        "天体観測会のお知らせ",
+        "日時 6月9日(水) 19:30",
+        "予備日 6月10日(木)の同時刻です。"
+      )
+    ).toEqual(["06-09 天体観測会", "06-10 天体観測会(予備日)"]);
+  });
+
+  test("a tag after the school year is left out of the title", () => {
+    expect(readTitles("令和9年度【前期】将棋講座のご案内", "日時 6月9日(水)")).toEqual([
+      "06-09 将棋講座"
+    ]);
+  });
+});
+
+test("a later session is no more certain than the first, whose title it repeats", () => {
+  const { candidates } = readPlainText(
+    "さくらの森",
+    "",
+    "6月9日(水)",
+    "6月16日(水)",
+    "6月23日(水)"
+  );
+  const [first, ...others] = candidates.map(({ confidence }) => confidence);
+
+  expect(Math.max(...others)).toBeLessThanOrEqual(first);
+  expect(others).toHaveLength(2);
+});

@@ -147,21 +147,21 @@ function proposeEvent(entry, statement, feature) {
     statement.type === "line" &&
     source.section === statement.section &&
     !hasFeature(bestTitle, "row");
+  const isReplaced = hasFeature(bestTitle, "mayBeReplaced", "formerPlan");
   const features = listFeatures({
     [feature]: true,
     eventInParagraph: source.paragraph === statement.paragraph,
     otherSession,
     adjacentSession: otherSession && source.paragraph === statement.previous?.paragraph,
-    replacedEvent: entry.isCancelled || hasFeature(bestTitle, "mayBeReplaced", "formerPlan"),
-    doubtfulEvent: entry.isDoubtful && !hasFeature(bestTitle, "mayBeReplaced", "formerPlan")
+    replacedEvent: entry.isCancelled || isReplaced,
+    doubtfulEvent: entry.isDoubtful && !isReplaced
   });
   // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
   const isRequest = feature === "lastEvent" && BRING_REQUEST.test(statement.text);
-  return createGeneratedProposal(
-    isRequest ? bestTitle.name : bestTitle.title,
-    bestTitle.passage,
-    features
-  );
+  const title = isRequest ? bestTitle.name : bestTitle.title;
+  const proposal = createGeneratedProposal(title, bestTitle.passage, features);
+  // Repeating a title for each session of a series adds no evidence for it.
+  return otherSession ? { ...proposal, maxConfidence: entry.confidence } : proposal;
 }
 
 function findSameDayEvent({ days }, events) {

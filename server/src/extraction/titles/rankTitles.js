@@ -39,11 +39,12 @@ export function rankTitles(ownProposals, mention, context) {
       index === 0 || areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
   );
   const probability = calculateSum(agreeingTitles, (title) => title.probability);
+  const confidence = probability / (probability + ERROR_COST * (1 - probability));
   return {
     context,
     proposals,
     titles,
     eventProbability: 1 - 1 / totalOdds,
-    confidence: probability / (probability + ERROR_COST * (1 - probability))
+    confidence: Math.min(confidence, titles[0]?.maxConfidence ?? 1)
   };
 }

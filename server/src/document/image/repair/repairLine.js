@@ -21,7 +21,7 @@ const WEEKDAY_RULES = MISREAD_WEEKDAYS.map(([weekday, ...misreadings]) => [
 
 // Each rule rewrites text that no sheet prints. They apply in order.
 const BRACKET_RULES = [
-  [/\{|[〈《]\(|[〈《]{2}(?=.\))/g, "("],
+  [/\{|[〈《]\(|[〈《]{2}(?=.\))|(?<!\([^)]*)〈(?=[^()〈〉》>]{2,40}\)[^〉》>]*$)/g, "("],
   [/\}|(?<=\([^()〈《<]{1,40})[〉》](?![^(]{0,40}\))/g, ")"],
   [/(?<=\d日?) ?[([<〈【Cて]([月火水木金土日])[)\]>〉】」!]/g, "($1)"],
   [/(?<=^【[^()]{2,30})\)$/g, "】"],

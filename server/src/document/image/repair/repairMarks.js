@@ -7,8 +7,11 @@ import { markDictionaryCharacters } from "./similarity.js";
 // as one or two ordinary characters.
 
 const MARK_RULES = [
-  // "ロ水筒", but not ロープ or 口座
-  [/(?<=^| )(?![ロ口][ーッ座拭ふ]|ロ[ァ-ヶ]{2,}(?![ァ-ヶ]))[口ロ]{1,2}(?=..)/g, "□"],
+  // "ロ水筒" and "ロスポーツ", but not ロープ or 口座
+  [
+    /(?<=^| )[口ロ]{1,2}(?![ーッ拭ふ])(?=(.{2,12}))/g,
+    (mark, rest) => (markDictionaryCharacters(mark + rest)[0] ? mark : "□")
+  ],
   // "く持ち物>"
   [/^[くぐ](?=.{2,14}[>〉》≫]|持ってくる)/g, "〈"],
   // "ゅ水泳教室ゅ" for ♪水泳教室♪
