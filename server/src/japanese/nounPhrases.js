@@ -54,6 +54,8 @@ const BOUNDARY = new RegExp(
 );
 // A verb before a comma, with the particle before it: "に入れ、", "と調整し、"
 const CONTINUATIVE_VERB = /^(?:[をにがで].*[きしちびみりいえけせめれ]|と.*[一-龠]{2}し)、$/;
+// The seal of "印鑑を押して" belongs to its verb, as in 押印して.
+const STAMPING = /^を[押お][しす]/;
 // Words at the start of a phrase that are not part of its name: "今月の", "当日", "恒例の"
 const DETERMINER = combinePatterns([
   /^(?:[今来本][月週日年回]度?|[今来]学期|[次初]回|[下上標表左]記?|予定|本日配[布付]|お子(?:様|さん|さま)|自分|お手元|おうち|貸し出し中|締め?切り?|別紙|添付|同封|恒例|毎年恒例|お待ちかね|.{0,8}(?:最[初後]|待ちかね)|[こそあど])?の(?!り|こぎり|みもの)/,
@@ -102,6 +104,7 @@ export function findNounPhrases(sentence) {
     const end = boundary.index;
     const isVerb =
       boundary.groups.verb ||
+      STAMPING.test(sentence.slice(end, end + 3)) ||
       CONTINUATIVE_VERB.test(maskedSentence.slice(Math.max(0, start - 1), end + 1));
     const text = isVerb ? "" : cleanPhrase(sentence.slice(start, end));
     // The の of "6/9の遠足" lies between the date and the phrase.

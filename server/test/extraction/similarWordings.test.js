@@ -148,3 +148,11 @@ test("a later session is no more certain than the first, whose title it repeats"
   expect(Math.max(...others)).toBeLessThanOrEqual(first);
   expect(others).toHaveLength(2);
 });
+
+test.each(["印鑑を押して", "はんこをおして"])("%s does not make the seal an item", (action) => {
+  const { candidates } = readPlainText(
+    `6月9日に通知表を配布します。${action}、14日(月)までに提出をお願いします。`
+  );
+
+  expect(candidates.at(-1)).toMatchObject({ title: "通知表の提出", items: ["通知表"] });
+});

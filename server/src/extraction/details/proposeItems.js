@@ -180,7 +180,9 @@ export function proposeTitleObject({ title, passage, features }) {
         features.includes("deadline") &&
         features.includes("ownPhrase") &&
         !features.includes("purpose"),
-      possibleObjectTitle: features.includes("possibleObject")
+      possibleObjectTitle:
+        features.includes("possibleObject") ||
+        (features.includes("lastEvent") && isHandedIn && isKnownItem(name))
     })
   });
 }

@@ -4,7 +4,7 @@ import { areOverlapping, containsEventName } from "../../japanese/eventNames.js"
 import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { LIST_MARK } from "../../japanese/sentences.js";
-import { BRING_REQUEST } from "../details/describeRequest.js";
+import { BRING_REQUEST, SUBMIT_REQUEST } from "../details/describeRequest.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
 import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
@@ -157,7 +157,9 @@ function proposeEvent(entry, statement, feature) {
     doubtfulEvent: entry.isDoubtful && !isReplaced
   });
   // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
-  const isRequest = feature === "lastEvent" && BRING_REQUEST.test(statement.text);
+  const isRequest =
+    feature === "lastEvent" &&
+    [BRING_REQUEST, SUBMIT_REQUEST].some((verb) => verb.test(statement.text));
   const title = isRequest ? bestTitle.name : bestTitle.title;
   const proposal = createGeneratedProposal(title, bestTitle.passage, features);
   // Repeating a title for each session of a series adds no evidence for it.
