@@ -37,7 +37,8 @@ import { parseMonthCell } from "./tables/dayCell.js";
  */
 
 // The text beside an issue date: "発行", "第3号", "桜小学校"
-const MASTHEAD_TEXT = /発行|号|ごう|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
+const MASTHEAD_TEXT =
+  /発行|更新日|公開日|号|ごう|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
 // Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
 const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;

@@ -5,7 +5,7 @@ import { LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
-  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は(?:すべて|全て)|[日回つ]とも|いつも[^よのどと]/;
+  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は、?(?:すべて|全て)|[日回つ]とも|いつも[^よのどと]/;
 const DAY_OFF = /休|閉[所園庁館]/;
 
 export const isLinked = (features) => getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
