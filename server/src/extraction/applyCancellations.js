@@ -2,7 +2,7 @@ import { isEventName } from "../japanese/eventNames.js";
 import { getHeadingTopic } from "../japanese/headings.js";
 import { CANCELLATION, CONDITION } from "./dates/addMentions.js";
 import { isGenericName } from "./titles/wording.js";
-import { THRESHOLDS } from "./weights.js";
+import { THRESHOLDS } from "./thresholds.js";
 
 // A heading or a line such as "マラソン大会は中止" or "遠足中止のお知らせ"
 const TERSE_CANCELLATION =

@@ -4,7 +4,7 @@ import { describeRow, parseClauses } from "./titles/describeRow.js";
 import { describeSentence } from "./titles/describeSentence.js";
 import { rankTitles } from "./titles/rankTitles.js";
 import { hasFeature } from "./scoring.js";
-import { THRESHOLDS } from "./weights.js";
+import { THRESHOLDS } from "./thresholds.js";
 
 /**
  * An Entry is one event on one day or range. It also has the results of rankTitles.

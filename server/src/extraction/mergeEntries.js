@@ -2,7 +2,7 @@ import { haveSameAudience } from "../candidates/mergeRepeats.js";
 import { countMatches } from "../collections.js";
 import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
 import { hasFeature } from "./scoring.js";
-import { THRESHOLDS } from "./weights.js";
+import { THRESHOLDS } from "./thresholds.js";
 
 // A timetable for children spells in kana what the text for parents spells in kanji.
 const KANA_TITLE = /^[ぁ-ん]{6,}$/;

@@ -1,7 +1,7 @@
 import { getLegibleShare } from "../document/passages.js";
 import { UNCERTAIN_CONFIDENCE } from "../limits.js";
 import { hasFeature } from "./scoring.js";
-import { THRESHOLDS } from "./weights.js";
+import { THRESHOLDS } from "./thresholds.js";
 
 const MAX_CONFIDENCE = 0.98;
 // The title may be misread or a catch phrase, or the event is not for every family.

@@ -1,23 +1,6 @@
 // The choice of a title, of an item and of its event is a sum of these weights; see scoring.js. They are
 // fitted to labeled sheets by bench/fitWeights.js.
 
-export const THRESHOLDS = {
-  /** The app checks a row by default from this confidence. */
-  checked: 0.7,
-  /** A date whose titles together are less likely is reported among the other dates. */
-  candidate: 0.35,
-  /** The same for a date outside a sentence, which is an event even when its title is illegible. */
-  lineCandidate: 0.15,
-  /** From this probability, another phrase of its sentence names the same event. */
-  alias: 0.1,
-  titleSuggestion: 0.02,
-  item: 0.42,
-  itemInTitle: 0.3,
-  itemSuggestion: 0.04,
-  /** From this probability, a statement gives an event its time, audience and notes. */
-  link: 0.5
-};
-
 export const TITLE_WEIGHTS = {
   // The context of the date. Each title has exactly one.
   inSchedule: 0.4, // A row among other rows, or one that names an event

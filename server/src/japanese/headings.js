@@ -26,8 +26,8 @@ const GENERIC_TOPIC = combinePatterns([
   /お知らせ|おしらせ|お願い|おねがい|概要$|^(?:ご?連絡|ご案内|その他|注意|重要|緊急|中止$|延期$|変更$|訂正|再送|[表裏]面|回覧|以上)|各位|(?:様|さま|さん|方)へ$|皆(?:様|さま)|保護者 ?様|場合$/,
   // The issuer: "桜小学校長", "町内会", "保健室より"
   /(?:[小中]学校|[育稚も]園|保育所)長?$|(?:子供|[子こ]ども|自治|町内?|育成|おやじの|父母の)会$|PTA$|(?:福祉協議|協)会$|(?:学童|児童)クラブ$|(?:から|より)$/,
-  // The terms of an event, and its audience alone: "参加無料", "申込方法", "3歳"
-  /無料$|方法$|人数$|問い?合わ?せ先?$|^お?申し?込み?は|方[はも]$|^\(C\)|^©|^DAY ?\d|^\d(?:歳児?|年生?)$/,
+  // Only an event's terms, audience, credit or session: "参加無料", "3歳", "©製作委員会", "DAY 2"
+  /^.{0,5}(?:無料|方法|人数)$|問い?合わ?せ先?$|^お?申し?込み?は|方[はも]$|^\(C\)|^©|^DAY ?\d|^\d(?:歳児?|年生?)$/,
   // At most one character
   /^.?$/
 ]);
@@ -47,7 +47,7 @@ export const NAME_LABEL = /^.{0,4}(?:名|タイトル|テーマ|演題):/;
 export const CUT_LINE =
   /^\P{L}*(?:き ?. ?と ?り|切 ?り? ?取 ?り?|キ ?リ ?ト ?リ) ?(?:線|せん)?\P{L}*$/u;
 
-export const hasHeadingMark = (text) => HEADING_MARK.test(text);
+const hasHeadingMark = (text) => HEADING_MARK.test(text);
 
 /** Tells whether the text is worded as the title of a notice: 遠足について, 遠足のお知らせ. */
 export const hasTopicSuffix = (text) => TOPIC_SUFFIX.test(trimSymbols(text));

@@ -35,7 +35,7 @@ export const PERSON =
 export const LOCATION =
   /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|集会所|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
 /** "国語", "図工「はこをつかって」" */
-export const SUBJECT =
+const SUBJECT =
   /^.?(?:国語|算数|数学|理科|社会|生活科?|音楽|図工|体育|家庭科?|道徳|書写|英語|外国語|総合|学活|図書|こくご|さんすう|せいかつ|おんがく|ずこう|たいいく|どうとく|しょしゃ|がっかつ|朝の会|帰りの会|朝学習|朝読書|学級活動|[昼中]休み)(?:$|[ (「:・])/;
 export const MENU_HEADING = /献立|こんだて|メニュー/;
 const DISH =
@@ -115,7 +115,7 @@ function isRemark(segment) {
 }
 
 /** Among lessons and dishes, only a listed event or a clear ending is believed. */
-export function isSpecialEvent(title) {
+function isSpecialEvent(title) {
   const name = getBaseName(title);
   return !SUBJECT.test(name) && (SPECIAL_ENDING.test(name) || EVENT_WORDS.has(name));
 }

@@ -50,10 +50,15 @@ const NUMBER_RULES = [
     ),
     (number) => String(parseKanjiNumber(number))
   ],
-  // The number of a field or a session, on its own: "三 持ち物", "第二回 6/9"
+  // The number of a field or a session, on its own: "三 持ち物" and "第二回 6/9"
   [
-    /^[一二三四五六七八九](?= \p{L}{2}|、)|(?<=(?:^| )第)[一二三四五六七八九十]{1,2}(?=回(?: |$))/gu,
+    /^[一二三四五六七八九](?= \p{L}{2})|(?<=(?:^| )第)[一二三四五六七八九十]{1,2}(?=回(?: |$))/gu,
     (number) => String(parseKanjiNumber(number))
+  ],
+  // The number of a list's row: "一、日時", but not "一、二年生"
+  [
+    /^([一二三四五六七八九])[、.] ?(?![一二三四五六七八九])/g,
+    (_match, number) => `${parseKanjiNumber(number)}. `
   ],
   [/平成 ?(\d\d?) ?年/g, (_match, year) => `${HEISEI_YEAR_OFFSET + Number(year)}年`],
   [/(?<=\d)ねん/g, "年"],

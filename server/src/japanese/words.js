@@ -34,7 +34,7 @@ export function findWords(text, words = LISTED_WORDS) {
 }
 
 /** Lists the suffixes of `text`, longest first, up to the length of the longest word. */
-export function listSuffixes(text) {
+function listSuffixes(text) {
   const ending = text.slice(-MAX_WORD_LENGTH);
   return Array.from({ length: ending.length }, (_, index) => ending.slice(index));
 }

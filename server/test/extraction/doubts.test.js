@@ -5,11 +5,11 @@ import {
   createTable,
   formatCandidates,
   readPages,
+  readPlainRows,
   readPlainText
 } from "./pageFixtures.js";
 
-const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
-const readCheckedRows = (...lines) => readRows(...lines).filter((row) => !row.endsWith("?"));
+const readCheckedRows = (...lines) => readPlainRows(...lines).filter((row) => !row.endsWith("?"));
 
 describe("a date that is probably no event", () => {
   test.each([
@@ -32,24 +32,24 @@ describe("a date that is probably no event", () => {
 
 describe("applications", () => {
   test("tells their first day from a deadline", () => {
-    expect(readRows("◆工作教室", "申込 6月1日(火)から")).toEqual([
+    expect(readPlainRows("◆工作教室", "申込 6月1日(火)から")).toEqual([
       expect.stringContaining("06-01 工作教室 受付開始")
     ]);
   });
 
   test("names a bare deadline after its heading", () => {
-    expect(readRows("◆工作教室", "6月4日(金) 申込締切")).toEqual(["06-04 工作教室 申込締切"]);
+    expect(readPlainRows("◆工作教室", "6月4日(金) 申込締切")).toEqual(["06-04 工作教室 申込締切"]);
   });
 
   test("takes the last day of a period", () => {
-    expect(readRows("申込書を6月1日(火)〜4日(金)までに提出してください。")).toEqual([
+    expect(readPlainRows("申込書を6月1日(火)〜4日(金)までに提出してください。")).toEqual([
       "06-04 申込書の提出 [申込書]"
     ]);
   });
 });
 
 test("leaves out an item that a later sentence says is not needed", () => {
-  expect(readRows("6月9日(水) 遠足", "持ち物:水筒、弁当", "弁当はいりません。")).toEqual([
+  expect(readPlainRows("6月9日(水) 遠足", "持ち物:水筒、弁当", "弁当はいりません。")).toEqual([
     "06-09 遠足 [水筒]"
   ]);
 });
@@ -59,7 +59,7 @@ test.each([
   ["6月9日 遠足 ごご2じ30ぷん", "06-09 遠足 14:30"],
   ["6月9日 遠足 9:00-11:00", "06-09 遠足 09:00"]
 ])("reads the spelling of %s", (text, expected) => {
-  expect(readRows(text)).toEqual([expected]);
+  expect(readPlainRows(text)).toEqual([expected]);
 });
 
 test("does not check the one day of a weekly list that has another weekday", () => {

@@ -2,13 +2,10 @@ import { expect, test } from "vitest";
 import {
   createLine,
   createLines,
-  formatCandidates,
   readLines,
-  readPlainText,
+  readPlainRows,
   readTableRows
 } from "./pageFixtures.js";
-
-const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
 
 test("reads a table of labels as the fields of one event", () => {
   const rows = ["実施日|6月6日(日) 午前8時30分開始", "予備日|6月13日(日)", "場所|集会所"];
@@ -32,7 +29,7 @@ test("joins a poster's title that is broken before the kind of event", () => {
 
 test("gives a deadline the amount of the fee field that it names", () => {
   expect(
-    readRows(
+    readPlainRows(
       "遠足のお知らせ",
       "日時 6月9日(水)",
       "参加費 500円",
@@ -42,18 +39,19 @@ test("gives a deadline the amount of the fee field that it names", () => {
 });
 
 test("takes a mail's timestamp for its issue date", () => {
-  expect(readRows("2027年5月27日 15:05", "明日は遠足です。")).toEqual(["05-28 遠足"]);
+  expect(readPlainRows("2027年5月27日 15:05", "明日は遠足です。")).toEqual(["05-28 遠足"]);
 });
 
 test("attaches a paragraph whose heading is in tortoise shell brackets", () => {
   expect(
-    readRows("6/9(水) 保育参観", "6/10(木) 誕生会", "", "〔保育参観〕はさみをお持ちください。")
+    readPlainRows("6/9(水) 保育参観", "6/10(木) 誕生会", "", "〔保育参観〕はさみをお持ちください。")
   ).toEqual(["06-09 保育参観 [はさみ]", "06-10 誕生会"]);
 });
 
 test.each([
   ["a check box that was read as ロ", "ロスポーツタオル", "[スポーツタオル]"],
   ["a word that starts with ロ", "ロープ", "[ロープ]"],
+  ["a short word that starts with ロ and that the dictionary lacks", "ロコモ手帳", "[ロコモ手帳]"],
   ["a bracket that was read as 〈", "水筒〈お茶を入れます)", "[水筒]"]
 ])("reads the item in %s", (_name, text, expected) => {
   const lines = createLines(["6月9日(水) 遠足", `持ち物: ${text}`], { confidence: 0.9 });

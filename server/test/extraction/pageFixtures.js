@@ -105,3 +105,5 @@ export const readTableRows = (...parameters) => formatCandidates(readTable(...pa
 export const readLines = (...lines) => formatCandidates(readPages([createPage(lines.flat())]));
 
 export const readTextRows = (...texts) => formatCandidates(readTexts(...texts));
+
+export const readPlainRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);

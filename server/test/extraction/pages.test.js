@@ -139,7 +139,8 @@ describe("recognition errors", () => {
     ["6月9日(水) 身体別定", "06-09 身体測定"],
     ["6月l0日(本) 遠足", "06-10 遠足"],
     ["6@月9日(水) 遠足", "06-09 遠足"],
-    ["文6月9日(水) 遠足", "06-09 遠足"]
+    ["文6月9日(水) 遠足", "06-09 遠足"],
+    ["6月9日(水) Sp(●)rts大会", expect.stringContaining("06-09 Sports大会")]
   ])("repairs %s", (text, expected) => {
     expect(readUnclear(text)).toEqual([expected]);
   });

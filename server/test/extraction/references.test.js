@@ -1,13 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { formatCandidates, readPlainText, readTableRows } from "./pageFixtures.js";
-
-const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
+import { readPlainRows, readPlainText, readTableRows } from "./pageFixtures.js";
 
 describe("a request under a schedule", () => {
   const SCHEDULE = ["(1)草取り 6月9日(水)", "(2)写生会 6月10日(木)", "(3)誕生会 6月11日(金)"];
 
   test("belongs to the events that it names by number", () => {
-    expect(readRows(...SCHEDULE, "※(1)と(2)の日は、帽子を持たせてください。")).toEqual([
+    expect(readPlainRows(...SCHEDULE, "※(1)と(2)の日は、帽子を持たせてください。")).toEqual([
       "06-09 草取り [帽子]",
       "06-10 写生会 [帽子]",
       "06-11 誕生会"
@@ -15,7 +13,7 @@ describe("a request under a schedule", () => {
   });
 
   test("belongs to the event that it names in passing", () => {
-    expect(readRows(...SCHEDULE, "", "写生会の日は、画板を持たせてください。")).toEqual([
+    expect(readPlainRows(...SCHEDULE, "", "写生会の日は、画板を持たせてください。")).toEqual([
       "06-09 草取り",
       "06-10 写生会 [画板]",
       "06-11 誕生会"
@@ -24,7 +22,7 @@ describe("a request under a schedule", () => {
 });
 
 test("gives the new title of a row that replaces one", () => {
-  expect(readRows("6月12日(土) 練習試合→校内練習")).toEqual(["06-12 校内練習"]);
+  expect(readPlainRows("6月12日(土) 練習試合→校内練習")).toEqual(["06-12 校内練習"]);
 });
 
 test.each([
@@ -37,7 +35,7 @@ test.each([
 });
 
 test("keeps an item's quantity in brackets", () => {
-  expect(readRows("6月9日(水) 調理実習", "持ち物:ふきん(2枚)、マスク(記名)")).toEqual([
+  expect(readPlainRows("6月9日(水) 調理実習", "持ち物:ふきん(2枚)、マスク(記名)")).toEqual([
     "06-09 調理実習 [ふきん(2枚),マスク]"
   ]);
 });

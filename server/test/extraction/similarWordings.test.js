@@ -1,8 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { formatCandidates, readPlainText } from "./pageFixtures.js";
+import { readPlainRows, readPlainText } from "./pageFixtures.js";
 
 // Each text resembles a form that has another meaning.
-const readRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
 const readTitles = (...lines) =>
   readPlainText(...lines).candidates.map(({ date, title }) => `${date.slice(5)} ${title}`);
 
@@ -77,19 +76,19 @@ describe("a day that the sheet prints in two months", () => {
   const SCHEDULE = ["6月の予定", "9日(水) 遠足", "7月の予定", "9日(金) 夏祭り", ""];
 
   test("is the one whose event the sentence names", () => {
-    expect(readRows(...SCHEDULE, "9日の夏祭りには甚平を着せてください。")).toEqual([
+    expect(readPlainRows(...SCHEDULE, "9日の夏祭りには甚平を着せてください。")).toEqual([
       "06-09 遠足",
       "07-09 夏祭り [甚平]"
     ]);
   });
 
   test("is flagged when the sentence names neither", () => {
-    expect(readRows(...SCHEDULE, "9日に保護者会を行います。")).toContain("06-09 保護者会 ?");
+    expect(readPlainRows(...SCHEDULE, "9日に保護者会を行います。")).toContain("06-09 保護者会 ?");
   });
 });
 
 test("takes no start time from a sentence about the return", () => {
-  expect(readRows("6月9日(水)に遠足へ行きます。学校には15時に戻る予定です。")).toEqual([
+  expect(readPlainRows("6月9日(水)に遠足へ行きます。学校には15時に戻る予定です。")).toEqual([
     "06-09 遠足"
   ]);
 });
@@ -98,17 +97,17 @@ test("gives the items of 当日 to the event, and not to its deadline", () => {
   const text =
     "6月9日(水)に遠足に行きます。6月8日(火)までに同意書を提出してください。当日は水筒を持たせてください。";
 
-  expect(readRows(text)).toEqual(["06-08 同意書の提出 [同意書]", "06-09 遠足 [水筒]"]);
+  expect(readPlainRows(text)).toEqual(["06-08 同意書の提出 [同意書]", "06-09 遠足 [水筒]"]);
 });
 
 test("does not give an event the list of what is brought every day", () => {
-  expect(readRows("6月9日(水) 遠足", "毎日持ってくる物：ハンカチ、ティッシュ")).toEqual([
+  expect(readPlainRows("6月9日(水) 遠足", "毎日持ってくる物：ハンカチ、ティッシュ")).toEqual([
     "06-09 遠足"
   ]);
 });
 
 test("takes the new time of a row that changes it", () => {
-  expect(readRows("6月9日(水) 参観 時間変更 10:20→10:00")).toEqual(["06-09 参観 10:00"]);
+  expect(readPlainRows("6月9日(水) 参観 時間変更 10:20→10:00")).toEqual(["06-09 参観 10:00"]);
 });
 
 describe("words that name no event", () => {

@@ -16,13 +16,13 @@ import { slicePassage, trimPassage } from "../passages.js";
 import { isDirectlyBelow } from "./boxes.js";
 
 /** From this multiple of the body text's height, a line is in display type. */
-export const DISPLAY_TEXT_SIZE = 1.25;
+const DISPLAY_TEXT_SIZE = 1.25;
 /** From this multiple, it is a poster's title. */
 export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])/u;
 // "●材料を集めています", above its article
 const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
-const NUMBER = /^(?:\(?\d[.) ]|[①-⑳]|[一二三四五六七八九][、.])/;
+const NUMBER = /^(?:\(?\d[.) ]|[①-⑳])/;
 const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}\p{So}?$/u;
 // Pieces of pictures are read as symbols and stray letters.
 const WORD = /[ァ-ヶ一-龠][ぁ-ヶー一-龠]|[ぁ-ん][ァ-ヶ一-龠]|[ぁ-ん]{4}|よてい|[A-Z]{3}/;

@@ -16,7 +16,7 @@ const MIN_FULL_LINE_WIDTH = 11;
 const MAX_LINE_HEIGHT_RATIO = 1.5;
 const MAX_TITLE_ENDING_LENGTH = 6;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
-const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|[一二三四五六七八九][、.]|\(?\d{1,2}\)|\d{1,2}\. )/;
+const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
 // A particle, a small kana, or the end of a bracket that opened on the line above

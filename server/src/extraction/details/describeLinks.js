@@ -1,7 +1,8 @@
 import { containsEventName } from "../../japanese/eventNames.js";
 import { hasTopicSuffix } from "../../japanese/headings.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
-import { LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { THRESHOLDS } from "../thresholds.js";
+import { LINK_WEIGHTS } from "../weights.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =

@@ -1,5 +1,6 @@
 import { getProbability } from "../scoring.js";
-import { ITEM_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { THRESHOLDS } from "../thresholds.js";
+import { ITEM_WEIGHTS } from "../weights.js";
 import { BRING_REQUEST, SUBMIT_REQUEST } from "./describeRequest.js";
 
 /**

@@ -13,7 +13,7 @@ import {
 import { PERSON, parseRow } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { THINGS, findWords, isAbstractNoun } from "../../japanese/words.js";
-import { listFeatures, matchFeatures } from "../scoring.js";
+import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { STANDING_REQUEST, describeRequest } from "./describeRequest.js";
 
 // An item proposal is `{ name, features, start, verbStart }`. The offsets are those of the item and
@@ -167,7 +167,8 @@ export function proposeItems(statement) {
 }
 
 /** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
-export function proposeTitleObject({ title, passage, features }) {
+export function proposeTitleObject(proposal) {
+  const { title, passage } = proposal;
   const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切)$/, "");
   const isHandedIn = /(?:提出|返却)$/.test(title);
   if (!isHandedIn && !isKnownItem(name) && !FORM.test(name)) return [];
@@ -175,14 +176,14 @@ export function proposeTitleObject({ title, passage, features }) {
     features: listFeatures({
       titleObject: true,
       handedIn: isHandedIn,
-      formTitle: FORM.test(name) && !features.includes("row"),
+      formTitle: FORM.test(name) && !hasFeature(proposal, "row"),
       dueTitle:
-        features.includes("deadline") &&
-        features.includes("ownPhrase") &&
-        !features.includes("purpose"),
+        hasFeature(proposal, "deadline") &&
+        hasFeature(proposal, "ownPhrase") &&
+        !hasFeature(proposal, "purpose"),
       possibleObjectTitle:
-        features.includes("possibleObject") ||
-        (features.includes("lastEvent") && isHandedIn && isKnownItem(name))
+        hasFeature(proposal, "possibleObject") ||
+        (hasFeature(proposal, "lastEvent") && isHandedIn && isKnownItem(name))
     })
   });
 }

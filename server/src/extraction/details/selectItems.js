@@ -1,6 +1,7 @@
 import { areOverlapping } from "../../japanese/eventNames.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
-import { ITEM_WEIGHTS, LINK_WEIGHTS, THRESHOLDS } from "../weights.js";
+import { THRESHOLDS } from "../thresholds.js";
+import { ITEM_WEIGHTS, LINK_WEIGHTS } from "../weights.js";
 import { isLinked } from "./describeLinks.js";
 import { findItemMention, lacksObject } from "./listOwnItems.js";
 import { proposeTitleObject } from "./proposeItems.js";
@@ -11,11 +12,14 @@ const MAX_ITEM_COUNT = 40;
 // What is brought every day belongs to no date, and is only suggested.
 const STANDING_PROBABILITY = 0.2;
 
+const isOwnLink = (link) => hasFeature(link, "own");
+
 /** Returns the item with the features of its wording, and those of its link to the entry. */
-function createItemOption(proposal, { statement, features }, entry) {
+function createItemOption(proposal, link, entry) {
+  const { statement, features } = link;
   const { kind, mentions, titles, isObjectMissing } = entry;
   const [{ statement: source, before }] = mentions;
-  const isOwn = features.includes("own");
+  const isOwn = isOwnLink(link);
   const isAmount = hasFeature(proposal, "amount");
   const isHandedIn = !isOwn && hasFeature(proposal, "submit");
   // "申込書に参加費を添えて" asks for the amount that the 参加費 field prints.
@@ -53,10 +57,9 @@ function createItemOption(proposal, { statement, features }, entry) {
 export function listItemOptions(entry) {
   const [title] = entry.titles;
   const target = { ...entry, isObjectMissing: lacksObject(entry.mentions[0]) };
-  const isOwn = ({ features }) => features.includes("own");
   return [
     ...entry.links
-      .toSorted((a, b) => isOwn(b) - isOwn(a))
+      .toSorted((a, b) => isOwnLink(b) - isOwnLink(a))
       .flatMap((link) =>
         link.statement.itemProposals.map((proposal) => createItemOption(proposal, link, target))
       ),

@@ -7,9 +7,9 @@ import { markDictionaryCharacters } from "./similarity.js";
 // as one or two ordinary characters.
 
 const MARK_RULES = [
-  // "ロ水筒" and "ロスポーツ", but not ロープ or 口座
+  // "ロ水筒" and "ロスポーツ", but not ロープ, ロコモ or 口座
   [
-    /(?<=^| )[口ロ]{1,2}(?![ーッ拭ふ])(?=(.{2,12}))/g,
+    /(?<=^| )[口ロ]{1,2}(?![ーッ拭ふ]|[ァ-ヶ]{2}(?![ァ-ヶー]))(?=(.{2,12}))/g,
     (mark, rest) => (markDictionaryCharacters(mark + rest)[0] ? mark : "□")
   ],
   // "く持ち物>"
