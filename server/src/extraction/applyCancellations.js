@@ -6,11 +6,11 @@ import { THRESHOLDS } from "./thresholds.js";
 
 // A heading or a line such as "マラソン大会は中止" or "遠足中止のお知らせ"
 const TERSE_CANCELLATION =
-  /^(?<name>[^、。]{2,20}?)[はの]?(?:中止|(?:開催)?見送り)(?:のお知らせ|について)?$/;
+  /^(?<name>[^、。]{2,20}?)[はの]?(?:中止|取りやめ|(?:開催)?見送り)(?:のお知らせ|について)?(?:\(お知らせ\))?$/;
 
 /** Returns the name of the event that a statement without a date calls off, or undefined. */
 function findCancelledName({ text, maskedText, phrases, mentions }) {
-  if (mentions.length > 0 || !/中止|見送り(?!まし)/.test(text) || CONDITION.test(text))
+  if (mentions.length > 0 || !/中止|取りやめ|見送り(?!まし)/.test(text) || CONDITION.test(text))
     return undefined;
   const isCalledOff = ({ end }) =>
     /^(?:[はを]|につ)/.test(maskedText.slice(end)) && CANCELLATION.test(maskedText.slice(end));

@@ -75,8 +75,7 @@ function haveSameName(entry, target) {
 /** A sentence that names no event of its own is about the event of its day. */
 function isUnnamedSentence(entry) {
   const { kind, isDoubtful, doubts, isCancelled, titles } = entry;
-  const namesNoEvent =
-    isDoubtful || titles[0].features.some((feature) => INDIRECT_SOURCES.includes(feature));
+  const namesNoEvent = isDoubtful || hasFeature(titles[0], ...INDIRECT_SOURCES);
   const isCurrent = !isCancelled && doubts.length === 0;
   return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
 }

@@ -38,7 +38,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
 
 // The text beside an issue date: "発行", "第3号", "桜小学校"
 const MASTHEAD_TEXT =
-  /発行|更新日|公開日|号|ごう|No|学校(?!公開)|[育稚も]園|だより|通信|各位|皆様|保護者様/;
+  /発行|更新日|公開日|号|ごう|No|(?:学校|[育稚も]園)長?$|だより|通信|各位|皆様|保護者様/;
 // Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
 const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
@@ -80,7 +80,7 @@ function parseIssue(block, scanDate) {
   const isTimestamp = daysAhead <= 0 && TIMESTAMP.test(otherText);
   const isEvent = isEventName(otherText) || (containsStartTime(otherText) && !isTimestamp);
   if (isEvent || NOT_AN_ISSUE.test(otherText)) return null;
-  const isInMasthead = MASTHEAD_TEXT.test(otherText) && !otherText.endsWith("にて");
+  const isInMasthead = MASTHEAD_TEXT.test(otherText) && !/^(?:於|会場|場所)/.test(otherText);
   const maxDaysAhead = printedDate.weekday === null ? MAX_DAYS_AHEAD.alone : 0;
   return daysAhead <= (isInMasthead ? MAX_DAYS_AHEAD.inMasthead : maxDaysAhead)
     ? { printedDate, date }

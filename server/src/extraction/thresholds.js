@@ -12,7 +12,9 @@ export const THRESHOLDS = {
   titleSuggestion: 0.02,
   item: 0.42,
   itemInTitle: 0.3,
-  itemSuggestion: 0.04,
+  itemSuggestion: 0.06,
+  /** A wrong suggestion that is at least a thing costs the parent little. */
+  knownItemSuggestion: 0.003,
   /** From this probability, a statement gives an event its time, audience and notes. */
   link: 0.5
 };

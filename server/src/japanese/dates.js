@@ -35,9 +35,11 @@ const DATE = new RegExp(
 // What follows a number that is no day: "円", "校時", "cm".
 const QUANTITY_UNIT = /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|ページ|の[大量]|程度)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
+/** The verbs that move an event to another day. */
+export const MOVE_VERB =
+  /延期|変更|順延|振り?替(?![休日])|繰り?[上下]|ず[られ]|移[しす]|移動させ|延[ばび]|動かし|改め(?!て)|早[めま]|前倒し|日延べ/;
 // "9日から16日に変更" is no range.
-const CHANGE =
-  /^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:変更|繰り?[上下]|延期|ずら|移し|延ば|動かし|ずれ)/;
+const CHANGE = new RegExp(String.raw`^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:${MOVE_VERB.source})`);
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|又は) ?)$/;
 
 // A bullet or a number may precede the date that starts a row.

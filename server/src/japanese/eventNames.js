@@ -12,7 +12,9 @@ export const VARIANT_WORD = /予備|練習|準備|予行|リハーサル|代休|
 
 /** Returns a title without its brackets and its audience: 3年遠足(午前) gives 遠足. */
 export const getBaseName = (title) =>
-  trimSymbols(removeAudience(removeBrackets(title)).replace(/[「」『』]/g, ""));
+  trimSymbols(
+    removeAudience(removeBrackets(title)).replace(/[「」『』]| ?20\d\d(?: ?in.+)?$/g, "")
+  );
 
 /** Tells whether a title ends as the names of events do. */
 export const isEventName = (title) => hasEventEnding(getBaseName(title));

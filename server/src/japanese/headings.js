@@ -10,14 +10,14 @@ const HEADING_MARK = /^[◆◇■●○〇◎★☆♪▼▽▶*]|^【|^[〈<《
 const ANNOUNCEMENT_VERB = /(?:に行き|に入り|があり|が始まり|を(?:し|行い|開催し))ます[!♪]*$/;
 // What follows the topic in "遠足について", "運動会開催のお知らせ" and "教室の参加者募集"
 const TOPIC_SUFFIX = combinePatterns([
-  /(?:の?(?:開催|実施|中止|延期|(?:日程|日時)?の?変更))?(?:[にの]ついて|につきまして|に向けて|に関して|に関する).{0,8}(?:\([^()]*\))?$/,
-  /(?:へ?の?(?:開催|実施|(?:中止|延期)(?:と.{2,4})?|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|おさそい|ご招待|お知らせ|おしらせ|[ご御]?案内|ご?連絡|ご通知|お願い|おねがい|お誘い|リマインド|件).{0,8}(?:\([^()]*\))?$/,
+  /(?:の?(?:開催|実施|中止|取りやめ|延期|(?:日程|日時)?の?変更))?(?:[にの]ついて|につきまして|に向けて|に関して|に関する).{0,8}(?:\([^()]*\))?$/,
+  /(?:へ?の?(?:開催|実施|(?:中止|取りやめ|延期)(?:と.{2,4})?|(?:日程|日時)?の?変更|ご?協力|ご?参加))?の(?:ごあんない|おさそい|ご招待|お知らせ|おしらせ|[ご御]?案内|ご?連絡|ご通知|お願い|おねがい|お誘い|リマインド|件).{0,8}(?:\([^()]*\))?$/,
   /(?:の(?:持ち物|準備物))(?:について)?$|の(?:開催|実施)$|の?(?:参加者|受講生)大?募集.?$|(?<=[^ ]{3})の?(?:参加者|当選者|お手伝い)(?:の(?:方|皆様|皆さん?ま?))?へ$|(?<=ボランティア|当番)の(?:方|皆様)へ$/,
   ANNOUNCEMENT_VERB
 ]);
 // What surrounds the topic in "【重要】令和9年度 運動会(雨でも行います)" and "料理教室〜プロに学ぶ〜"
 const TOPIC_DECORATION =
-  /(?:^|(?<=年度 ?))(?:[【[][^】\]]*[】\]] ?(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|(?<=\p{L}{3}) ?[〜【][^〜】]{3,}[〜】].*|\([^()]+[まで]す\)$|^(?:[今来]月|本日)の/gu;
+  /(?:^|(?<=年度 ?))(?:[【[][^】\]]*[】\]] ?(?=..))+|(?:令和\d{1,2}|20\d\d)年度 ?|^第\d+回(?=「)|(?<=\p{L}{3}) ?\p{So}? ?[〜【][^〜】]{3,}[〜】].*|\([^()]+[まで]す\)$|^(?:[今来]月|本日)の/gu;
 // Headings that name no event.
 const GENERIC_TOPIC = combinePatterns([
   // "6月の予定", "園だより"
@@ -25,7 +25,7 @@ const GENERIC_TOPIC = combinePatterns([
   // "お願い", "保護者各位"
   /お知らせ|おしらせ|お願い|おねがい|概要$|^(?:ご?連絡|ご案内|その他|注意|重要|緊急|中止$|延期$|変更$|訂正|再送|[表裏]面|回覧|以上)|各位|(?:様|さま|さん|方)へ$|皆(?:様|さま)|保護者 ?様|場合$/,
   // The issuer: "桜小学校長", "町内会", "保健室より"
-  /(?:[小中]学校|[育稚も]園|保育所)長?$|(?:子供|[子こ]ども|自治|町内?|育成|おやじの|父母の)会$|PTA$|(?:福祉協議|協)会$|(?:学童|児童)クラブ$|(?:から|より)$/,
+  /(?:[小中]学校|[育稚も]園|保育所)長?$|(?:子供|[子こ]ども|自治|町内?|育成|おやじの|父母の)会$|PTA$|(?:福祉協議|協|連合|実行委員)会$|(?:学童|児童)クラブ$|(?:から|より)$/,
   // Only an event's terms, audience, credit or session: "参加無料", "3歳", "©製作委員会", "DAY 2"
   /^.{0,5}(?:無料|方法|人数)$|問い?合わ?せ先?$|^お?申し?込み?は|方[はも]$|^\(C\)|^©|^DAY ?\d|^\d(?:歳児?|年生?)$/,
   // At most one character
@@ -33,7 +33,7 @@ const GENERIC_TOPIC = combinePatterns([
 ]);
 // "6月", "7・8月", but not 6月中 or 6月まで.
 const MONTH_HEADING =
-  /(?<![\d〜])(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
+  /(?<!\d|[\d月]〜)(?:(?<firstMonth>1[0-2]|[1-9])[・、])?(?<month>1[0-2]|[1-9])(?:月|がつ)(?![\d中上下末初生頃ま以か])/;
 const HEADING_YEAR = /(?:令和|20)\d{1,2}年度?/;
 const SCHEDULE_WORD =
   /予定|よてい|行事|ぎょうじ|(?<!番)号|だより|便り|通信|カレンダー|こよみ|準備|献立/;
@@ -57,7 +57,8 @@ export const removeTopicSuffix = (text) => trimSymbols(trimSymbols(text).replace
 /** Tells whether the text is short, and has no date, no time and no verb other than 行います. */
 export function canBeHeading(text) {
   const topic = text.replace(TOPIC_DECORATION, "").replace(ANNOUNCEMENT_VERB, "");
-  if (trimSymbols(topic).length > MAX_HEADING_LENGTH || isSentence(topic)) return false;
+  const isClause = isSentence(topic) || text.endsWith("、");
+  if (isClause || trimSymbols(topic).length > MAX_HEADING_LENGTH) return false;
   return !containsDate(text) && findTimeSpans(text).length === 0 && !/^\([^()]{3,}\)$/.test(text);
 }
 

@@ -7,7 +7,7 @@ const MIN_ITEM_LENGTH = 2;
 const MAX_ITEM_LENGTH = 24;
 // In masked text. と and や are conjunctions only after a script other than hiragana.
 const ITEM_SEPARATOR =
-  /[、・/ □■○〇●◎。+①-⑳]|及び|\.(?!\d)|(?<=[^ぁ-ん])(?:と|や|または|および)(?=..)/g;
+  /[、・/ □■○〇●◎☆★◆◇。+①-⑳]|及び|\.(?!\d)|(?<=[^ぁ-ん])(?:と|や|または|および)(?=..)/g;
 const BRACKETED_LIST = /\(([^()]{1,80})\)/g;
 const UNCLOSED_BRACKET = /\([^()□]*(?=□|$)/g;
 // Marks a bracket as a sentence: "名前を書く".
@@ -17,7 +17,7 @@ const NOT_AN_ITEM =
   /^(?:特に)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など|下校|降園|参加費)$|^[^\p{L}]*$|^[\d一二三]+[つ枚本個人回].{0,2}$/u;
 // "保護者:" before an item, and "など" or "持参" after it
 const ITEM_AFFIX =
-  /^[^:]{1,8}:|^(?:お子(?:様|さん|さま)|自分)の|^(?:参加者)?全員|^この(?=..)|(?:など|等|のみ|だけ|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/g;
+  /^[^:]{1,8}:|^(?:お子(?:様|さん|さま)|自分)の|^(?:参加者)?全員|^[み皆]な?さん(?=..)|^(?:\d+月分?|\d学期|[前後]期|記入済み)の(?=..)|^この(?=..)|(?:など|等|のみ|だけ|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/g;
 // The end of a verb that was cut at a kana which looks like a particle: "ふくガーゼ"
 const VERB_FRAGMENT = /^[ぁ-ん]{0,2}[いくたる]([^ぁ-ん].{2,})$/;
 // "2枚", "8色組", "各1本"
@@ -26,7 +26,7 @@ const QUANTITY =
 
 /** The end of the name of a paper to hand in. */
 export const FORM =
-  /(?:[^図科辞]書|[票届状]|(?<!お)願|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|名簿|アンケート)$/;
+  /(?:[^図科辞]書|[票届状]|(?<!お)願|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|調べ|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 

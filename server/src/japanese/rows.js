@@ -14,7 +14,7 @@ export const TITLE_SUFFIX = combinePatterns([
   // A bracket, or one character
   /^\(|^.$/,
   // "申込締切", "申し込み"
-  /^(?:(?:申し?込み?|提出)?(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
+  /^(?:.{0,4}(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
   /^(?:予備日|教室|訓練|検査|[検健]診|大会|練習|開始|終了|最終日|配[布付]|提出|週間|中止|延期|休[園所校館]|お休み)$/
 ]);
 // Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
@@ -33,7 +33,7 @@ export const PERSON =
   /(?:[方者人様達氏]|(?<![や屋])さん|さま|たち|先生|担任|生徒|児童|園児|子ども|家庭|学校|本[校園]|年生|[組園]|(?:児童|生徒|委員|子ども|自治)会)$/;
 /** "於公民館", "体育館", "図書室" */
 export const LOCATION =
-  /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|集会所|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教]室|各教室|集合)$/;
+  /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|集会所|神社|境内|広場|グラウンド|[小中]学校|[育稚]園|[^教休]室|各教室|集合)$/;
 /** "国語", "図工「はこをつかって」" */
 const SUBJECT =
   /^.?(?:国語|算数|数学|理科|社会|生活科?|音楽|図工|体育|家庭科?|道徳|書写|英語|外国語|総合|学活|図書|こくご|さんすう|せいかつ|おんがく|ずこう|たいいく|どうとく|しょしゃ|がっかつ|朝の会|帰りの会|朝学習|朝読書|学級活動|[昼中]休み)(?:$|[ (「:・])/;
@@ -111,7 +111,10 @@ function splitEventList(text, isExact) {
 
 function isRemark(segment) {
   const text = removeBrackets(segment);
-  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || SESSION_NAME.test(text);
+  const isSession = SESSION_NAME.test(
+    text.replace(/ .+/, (rest) => (isAudienceOnly(rest) ? "" : rest))
+  );
+  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || isSession;
 }
 
 /** Among lessons and dishes, only a listed event or a clear ending is believed. */

@@ -108,3 +108,18 @@ test.each([
 
   expect(rows.filter((row) => row.startsWith("06-09") && !row.endsWith("?"))).toEqual([]);
 });
+
+test("gives only the new date of an event that is moved forward", () => {
+  const text = "6月16日(水)とご案内していた参観を、6月9日(水)に早めます。";
+
+  expect(readPlainText(text).candidates).toMatchObject([{ date: "2027-06-09", title: "参観" }]);
+});
+
+test.each([
+  "6月9日(水)の川遊びですが、水がにごっており、今年は取りやめます。",
+  "川遊びの取りやめについて\n6月9日(水) 川遊び"
+])("flags the event that %j calls off", (text) => {
+  expect(readPlainText(text).candidates).toMatchObject([
+    { title: "川遊び", warnings: ["cancelled"] }
+  ]);
+});

@@ -185,3 +185,26 @@ describe("day tables", () => {
     ).toEqual([]);
   });
 });
+
+test("keeps legible days that are out of order in a table without a month", () => {
+  const rows = [
+    "日にち|項目",
+    "3日(木)|歯科検診",
+    "10日(木)|内科検診",
+    "8日(火)|心電図検査",
+    "16日(水)|尿検査"
+  ];
+
+  expect(readTableRows("健康診断", rows, [8, 10])).toEqual([
+    "06-03 歯科検診",
+    "06-08 心電図検査",
+    "06-10 内科検診",
+    "06-16 尿検査"
+  ]);
+});
+
+test("joins the lines under one bullet of a cell", () => {
+  const rows = ["日|曜|行事", "8|火|朝会", "9|水|○おそうじ\n大作戦"];
+
+  expect(readTableRows("6月の予定", rows, [2, 2, 16])).toContain("06-09 おそうじ大作戦");
+});

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readTexts, formatCandidates } from "./pageFixtures.js";
+import { formatCandidates, readPlainText, readTexts } from "./pageFixtures.js";
 
 describe("events in sentences", () => {
   test.each([
@@ -217,4 +217,18 @@ test("takes the title from the heading when the sentence's subject only acts", (
   const candidates = readTexts("■ベルマーク集め", "児童会が6/9(水)に昇降口で行います。");
 
   expect(formatCandidates(candidates)).toEqual(["06-09 ベルマーク集め"]);
+});
+
+test.each([
+  ["6月9日(水)が終業式で、11時40分に下校します。", "06-09 終業式"],
+  ["6月9日(水)は点検作業のため休室とします。", "06-09 休室"],
+  ["6月9日(水)は、弁当はいりません。", "06-09 弁当なし"],
+  ["6月9日(水)より授業を再開します。", "06-09 授業再開"],
+  ["給食は6月9日(水)で終わります。", "06-09 給食終了"],
+  ["6月号\n9日のいも掘りは、畑で行います。", "06-09 いも掘り"],
+  ["やぐら組みは6月12日(土)午前9時より。", "06-12 やぐら組み"]
+])("names the day of %j", (text, expected) => {
+  const { candidates } = readPlainText(text);
+
+  expect(candidates.map(({ date, title }) => `${date.slice(5)} ${title}`)).toEqual([expected]);
 });

@@ -57,3 +57,14 @@ test("takes the dishes of a monthly cooking class for its events", () => {
     "07-10 夏野菜の天ぷら"
   ]);
 });
+
+test("gives the time of 両日 only to the days that its heading names", () => {
+  const schedule = ["6月9日(水) 誕生会", "6月14日(月)・15日(火) 夏用品の販売", "6月18日(金) 参観"];
+
+  expect(readPlainRows(...schedule, "", "◇用品販売", "両日とも16時から玄関で行います。")).toEqual([
+    "06-09 誕生会",
+    "06-14 夏用品の販売 16:00",
+    "06-15 夏用品の販売 16:00",
+    "06-18 参観"
+  ]);
+});

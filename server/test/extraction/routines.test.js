@@ -144,3 +144,9 @@ test("gives each of two sheets in one photo its own month", () => {
     { date: "2027-07-09", source: { pageIndex: 0 } }
   ]);
 });
+
+test("takes no item from the ingredients of a menu", () => {
+  const rows = ["日|曜|献立|材料", "8|火|ごはん みそ汁|ぶた肉", "9|水|パン スープ|焼きのり"];
+
+  expect(readTableRows("6月の献立", rows, [2, 2, 10, 10])).toEqual([]);
+});

@@ -6,7 +6,8 @@ import {
   readTable,
   readTexts,
   formatCandidates,
-  readTableRows
+  readTableRows,
+  readTextRows
 } from "./pageFixtures.js";
 
 const readJune = (...texts) => formatCandidates(readTexts("6月の予定", ...texts));
@@ -186,4 +187,15 @@ describe("tables", () => {
 
     expect(readTableRows("6月の予定", rows, [2, 2, 12])).toEqual([expected]);
   });
+});
+
+test("reads the month of a heading between wave dashes", () => {
+  expect(readTextRows("〜8月の主な予定〜", "2日 登校日", "9日 プール開放")).toEqual([
+    "08-02 登校日",
+    "08-09 プール開放"
+  ]);
+});
+
+test("keeps a deadline's words with what is due", () => {
+  expect(readTextRows("6月11日(金) 卒業文集 清書〆切")).toEqual(["06-11 卒業文集清書〆切"]);
 });

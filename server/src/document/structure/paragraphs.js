@@ -19,11 +19,11 @@ const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
-// A particle, a small kana, or the end of a bracket that opened on the line above
-const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん]|[^(\d]+\))/;
-const CLAUSE_MARK = /[、を]/;
+// A particle, a small kana, the end of a verb or of a date, or of a bracket that opened above
+const CANNOT_START_LINE =
+  /^(?:[をっゃゅょ、。ー]|が(?:あ[りる]|な[いくり]|ござ)|は、|(?:した|す|せん)[。が]|0?日[(〜にの]|\([月火水木金土日]\)|[^(\d]+\))/;
 const PARTICLE = /[をはがにで]/;
-const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の)$/;
+const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと])$/;
 
 /** The text after a date that is inside a sentence: "に遠足", "までに". */
 export const LEADING_PARTICLE =
@@ -42,18 +42,23 @@ const isListRow = (text) =>
 
 const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 
-/** Tells whether `nextLine` continues `lines`. `isFull` says that the last of those reaches the margin. */
-function wrapsInto(lines, nextLine, isFull) {
+/**
+ * Tells whether `nextLine` continues `lines`. With `isProse`, the caller keeps the result only when
+ * it is a sentence.
+ */
+function wrapsInto(lines, nextLine, isProse) {
   const line = lines.at(-1);
   const [text, nextText] = [line.text, nextLine.text];
   if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return false;
   if (BULLET.test(nextText) || parseLabel(nextText)) return false;
+  if (CANNOT_START_LINE.test(nextText)) return true;
+  const maskedText = maskWords(text);
+  const isFull = isProse && isFullLine(line, nextLine);
+  if (UNFINISHED_ENDING.test(maskedText))
+    return (isProse || !isListRow(nextText)) && (isFull || !isHeadingText(text));
   if (isListRow(text) && startsWithDate(nextText)) return false;
   if (endsWithDate(text) && !isSentence(nextText)) return false;
-  const maskedText = maskWords(text);
-  if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText))
-    return !isListRow(nextText) && (isFull || !isHeadingText(text));
-  const hasClause = CLAUSE_MARK.test(maskedText.split(/[。!?]/).at(-1));
+  const hasClause = /[、を]/.test(maskedText.split(/[。!?]/).at(-1));
   if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
   if (!isFull) return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
   if (lines.length > 1 || isSentence(text) || hasOpenBracket(text)) return true;
@@ -68,8 +73,7 @@ function wrapsInto(lines, nextLine, isFull) {
 function wrapsPosterText(text, nextText) {
   if (/\d[月/]$/.test(text)) return /^\d{1,2}(?:[日(]|$)/.test(nextText);
   if (!canBeHeading(text) || getHeadingTopic(text) === null) return false;
-  const isEnding = nextText.length <= MAX_TITLE_ENDING_LENGTH && isEventName(nextText);
-  return isEnding || /[^ぁ-ん][でと]$/.test(text);
+  return nextText.length <= MAX_TITLE_ENDING_LENGTH && isEventName(nextText);
 }
 
 function continuesParagraph(group, block, bodyLineHeight, isProse) {
@@ -79,10 +83,7 @@ function continuesParagraph(group, block, bodyLineHeight, isProse) {
   if (!isDirectlyBelow(line, block)) return false;
   if (minHeight >= POSTER_TEXT_SIZE * bodyLineHeight && wrapsPosterText(line.text, block.text))
     return true;
-  return (
-    maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight &&
-    wrapsInto(group, block, isProse && isFullLine(line, block))
-  );
+  return maxHeight < MAX_LINE_HEIGHT_RATIO * minHeight && wrapsInto(group, block, isProse);
 }
 
 /** Joins the wrapped lines among `blocks`, which are in reading order. Tables pass through. */

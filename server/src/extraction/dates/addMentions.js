@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from "date-fns";
 import { getPrintedYear } from "../../candidates/resolveDate.js";
 import { countMatches } from "../../collections.js";
-import { findDates, isBareDay } from "../../japanese/dates.js";
+import { MOVE_VERB, findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
@@ -35,23 +35,33 @@ const RAIN_DATE_AFTER = /^ ?(?:\(?予備日\)?$|[はをが]予備日)/;
 const DEADLINE_BEFORE = /(?:締め?切|〆切|しめ[切き]|期限|期日は).{0,5}$|\(以上[^()]*$/;
 const DEADLINE_AFTER = combinePatterns([
   // "までに", "17時必着", but not "は9時までに登園"
-  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、]|、|!|。|持|集め|受け付|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
+  /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、大構結]|、|!|。|持|集め|受け付|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
   // "の朝に担任へ提出"
   /^[^、。を]{0,3}に[^、。]{0,14}(?:提出|出し[てま])/,
   // "が申込締切です"
   /^ ?[がをは]?(?:提出|申し?込み?)?の?(?:締め?切|〆切|期限|提出日)(?!.{0,3}§)/
 ]);
+// "のりは9日、はさみは11日までに": the first date shares the まで of the second.
+const SHARED_DEADLINE = /^、[^§。]{2,24}は§+まで/;
 // Makes a range a period for handing something in, and not the days of an event.
 const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
 const OPENING = /^ ?¤*(?:〜|から|より)/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
-// A later date in the statement replaces this one: "の遠足は6/16に延期", "→6/16"
-const REPLACED =
-  /^に?(?:実施|開催)?(?:予定|計画|お知らせ|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§|^[^§]{0,14}→ ?§|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§|^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に|^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:延期|変更|順延|振り?替(?!休)|繰り?[上下]|ずら|移し|延ば|動かし|改め|ずれ)/;
+// A later date in the statement replaces this one.
+const REPLACED = combinePatterns([
+  // "に予定していた遠足は6/16", "としましたが、6/16"
+  /^[にと]?(?:実施|開催)?(?:予定|計画|お知らせ|ご案内|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§/,
+  /^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§/,
+  // "→6/16", "ではなく6/16"
+  /^[^§]{0,14}→ ?§|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§/,
+  // "の遠足は6/16に", "の遠足を6/16に延期"
+  /^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に/,
+  new RegExp(`^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:${MOVE_VERB.source})`)
+]);
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?![まで]すが)[^§。]){0,40}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが)[^§。]){0,60}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
 export const CONDITION =
   /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
@@ -68,7 +78,7 @@ const REFERENCE = combinePatterns([
 ]);
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE =
-  /^(?!に\d[度回])(?:[には、]|が.{0,4}(?:締|〆|期限|提出)|を予定|\)(?:から|まで|[には])|です|から|より|まで|の[^ぁ-ん]|の ?¤| ?¤|午[前後])/;
+  /^(?!に\d[度回])(?:[には、]|が.{0,4}(?:締|〆|期限|提出)|を予定|\)(?:から|まで|[には])|です|から|より|まで|の(?!うち|あいだ|はじ|お?わり|なか)| ?¤|午[前後])/;
 const DURATION_CONTEXT = /(?:[いな後約]|(?<![今来]月|翌日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
 // "小さじ1/2"
 const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
@@ -84,8 +94,12 @@ const FORMER_PLAN =
 // The text after a date that the reader already knows: "の遠足は", "にお知らせしていた"
 const OLD_PLAN =
   /^の[^、。]{2,16}(?:[はがを]|ですが|、$|につ)|^に(?:実施|開催)?予定の|^に[^、。]{2,8}ていた/;
-const CHANGE_WORD =
-  /変更|延期|中止|でき(?:なく|ません|そうに)|[を日]改め|振り?替え|ずら|動かし|延ば|見送|見合わせ|待つこと|白紙|日延べ|繰り[上下]げ|を変え|移動させ/;
+const CHANGE_WORD = combinePatterns([
+  MOVE_VERB,
+  /中止|取りやめ|でき(?:なく|ません|そうに)|見送|見合わせ|待つこと|白紙|を変え/
+]);
+// "4組は11日の大会に出られません"
+const IMPOSSIBLE = /(?:れ|でき)ません。?$/;
 // "21日は通常どおり登校"
 const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
@@ -100,8 +114,10 @@ function getRole({ before, after, rest, statement }, { endDate }) {
     return "deadline";
   if (DEADLINE_TOPIC.test(before)) return "deadline";
   if (labelName === "items" && DEADLINE_AFTER.test(after)) return "deadline";
-  if (statement.type === "sentence")
-    return DEADLINE_AFTER.test(after) && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
+  if (statement.type === "sentence") {
+    const isDue = DEADLINE_AFTER.test(after) || SHARED_DEADLINE.test(rest);
+    return isDue && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
+  }
   if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
     return "deadline";
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
@@ -163,6 +179,7 @@ function listDateFeatures(
       !getPrintedYear(date) &&
       !page.schoolYear,
     asUsual: AS_USUAL.test(after),
+    impossible: IMPOSSIBLE.test(after),
     formerPlan: !isCancelled && FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
     forSome: FOR_SOME.test(text),

@@ -2,7 +2,7 @@ import { countMatches } from "../../collections.js";
 import { LEGIBLE_CONFIDENCE } from "../../document/document.js";
 import { createPrintedDate } from "../../japanese/dates.js";
 import { listCalendarDays } from "./calendar.js";
-import { isMismatch, findCheapestDays } from "./findCheapestDays.js";
+import { MAX_NEARBY_DAYS, findCheapestDays, isMismatch } from "./findCheapestDays.js";
 
 // A reading is what was recognized in one day cell of a table:
 //   day, month, weekday            as printed; null when not read
@@ -12,7 +12,6 @@ import { isMismatch, findCheapestDays } from "./findCheapestDays.js";
 //   step                           the expected number of days since the previous reading
 //   mayRepeat                      true when the cell may continue the previous reading's day
 
-const MAX_NEARBY_DAYS = 45;
 // One character has no context to help the recognizer, so a weekday needs more than usual.
 const MIN_WEEKDAY_CONFIDENCE = 0.85;
 // Of the previous day, the next day and the weekday, how many must agree to overrule a cell.

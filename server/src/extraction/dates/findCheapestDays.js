@@ -4,10 +4,11 @@ import { shiftMonth } from "../../candidates/resolveDate.js";
 // sparse table is never pulled into a sequence.
 const COST = {
   wrongDay: 1.2,
-  wrongLegibleDay: 1.8,
+  wrongLegibleDay: 3,
   wrongMonth: 3,
   wrongWeekday: 1.4,
   outsideHeadingMonth: 0.5,
+  farFromReference: 0.8,
   // More than any weekday can outweigh.
   farFromHeadingMonth: 10,
   // Slightly negative, so that a blank cell repeats the day unless the next day needs a step.
@@ -18,6 +19,7 @@ const COST = {
   perDayFromReference: 0.002
 };
 const MAX_OVERHANG_DAYS = 10;
+export const MAX_NEARBY_DAYS = 45;
 
 // A path is `{ index, cost, previous }`: the calendar day of the latest reading, the total cost,
 // and the path of the reading before it.
@@ -34,7 +36,7 @@ function isNearMonth({ month, day }, headingMonth) {
 }
 
 function getReadingCost(reading, calendarDay) {
-  const { month, day, weekday } = calendarDay;
+  const { month, day, weekday, offset } = calendarDay;
   let cost = 0;
   if (reading.isBinding && !isNearMonth(calendarDay, reading.expectedMonth))
     cost += COST.farFromHeadingMonth;
@@ -44,6 +46,7 @@ function getReadingCost(reading, calendarDay) {
   if (isMismatch(reading.month, month)) cost += COST.wrongMonth;
   if (isMismatch(reading.weekday, weekday)) cost += COST.wrongWeekday;
   if (isMismatch(reading.expectedMonth, month)) cost += COST.outsideHeadingMonth;
+  if (!reading.expectedMonth && Math.abs(offset) > MAX_NEARBY_DAYS) cost += COST.farFromReference;
   return cost;
 }
 

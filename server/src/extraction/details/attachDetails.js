@@ -6,7 +6,7 @@ import { listItemOptions, selectItems } from "./selectItems.js";
 
 // Makes a time in a sentence the start of the event: "9時に集合", "9時から", "朝6:30、公園です"
 const STARTING_TIME =
-  /集合|集ま|開始|開[演会式場き]|スタート|分に.{2,6}へ|出発|出[まて]|から|より|〜|登[園校]|お越し|お願い|始[まめ]|^.{0,3}\d.{1,5}[、に ].{2,12}(?:です|来て)/;
+  /集合|集ま|開始|開[演会式場き]|スタート|分に.{2,6}へ|出発|出[まてる]|から|より|〜|登[園校]|お越し|お願い|始[まめ]|^.{0,3}\d.{1,5}[、に ].{2,12}(?:です|来て)/;
 // A time in such a statement is not the start of the event.
 const OTHER_TIME = /場合|電話|連絡|問い?合|TEL|平日|開館|配信/i;
 const NOTE_LABELS = ["location", "rainDate"];

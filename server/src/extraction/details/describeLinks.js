@@ -31,6 +31,7 @@ export function describeLinks(statement, entries, linkContext) {
   const hasOneEvent = haveOneTitle(entries);
   const isForEveryEvent =
     named.length === 0 &&
+    !(namedInHeading.length > 1 && sourceText.includes("両日")) &&
     [sourceText, article.text, section.heading?.text ?? ""].some((other) =>
       EVERY_EVENT.test(other)
     );
@@ -64,6 +65,7 @@ export function describeLinks(statement, entries, linkContext) {
       nextInArticle: sameArticle && isNext,
       otherArticle: !sameArticle && inArticle.length > 0,
       onlyEventOfPage: isEvent && hasOneEvent,
+      fieldOfOnlyEvent: label && isEvent && hasOneEvent,
       sheetEvent: isEvent && hasFeature(entry.titles[0], "sheetTitle") && inArticle.length === 0,
       onlyOptionAbove:
         isLastEvent &&

@@ -42,7 +42,8 @@ export function createReferenceFinder(entries) {
     const endings = names
       .map(({ name }) => name.replace(ASPECT, ""))
       .filter((name) => !isGenericName(name));
-    const isEndingNamed = ({ name }) => endings.some((ending) => name.endsWith(ending));
+    const isEndingNamed = ({ name }) =>
+      endings.some((ending) => name.replace("の", "").endsWith(ending.replace("の", "")));
     return (matches.length > 0 ? matches : events.filter(isEndingNamed)).map(({ entry }) => entry);
   };
 }

@@ -34,7 +34,8 @@ const MONEY = /.[料費代金]$/;
 const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック)$/;
 const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|支払|徴収|必要|が[い要]ります|渡し|届け|未納/;
-const NO_PAYMENT = /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料/;
+const NO_PAYMENT =
+  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 
@@ -150,12 +151,19 @@ function proposeStatedItems(statement) {
   ];
 }
 
+/** The parent may prefer 写真 to 赤ちゃんのころの写真. */
+function listHeadNouns({ name, start }) {
+  const [, word] = name.match(/.[のたる]([^ぁ-ん].+)$/u) ?? [];
+  return word && isKnownItem(word) ? { word, index: start } : [];
+}
+
 /** Proposes the things that a statement may ask the family to bring. */
 export function proposeItems(statement) {
   const { text } = statement;
   const proposals = [...proposeStatedItems(statement), ...proposeAmounts(statement)];
   const mentionedItems = findWords(text, THINGS)
     .filter(({ word, index }) => !/[ァ-ヶ一-龠]/.test(text[index + word.length] ?? ""))
+    .concat(proposals.flatMap(listHeadNouns))
     .filter(({ word }) => proposals.every(({ name }) => name !== word))
     .map(({ word, index }) => ({
       name: word,
@@ -169,8 +177,8 @@ export function proposeItems(statement) {
 /** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
 export function proposeTitleObject(proposal) {
   const { title, passage } = proposal;
-  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切)$/, "");
-  const isHandedIn = /(?:提出|返却)$/.test(title);
+  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切|期限)+日?$/, "");
+  const isHandedIn = /(?:提出|返却)(?:期限|日)?$/.test(title);
   if (!isHandedIn && !isKnownItem(name) && !FORM.test(name)) return [];
   return proposeList(parseItemList(name), passage, {
     features: listFeatures({

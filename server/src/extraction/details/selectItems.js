@@ -1,4 +1,5 @@
 import { areOverlapping } from "../../japanese/eventNames.js";
+import { AMOUNT } from "../../japanese/itemLists.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
 import { THRESHOLDS } from "../thresholds.js";
 import { ITEM_WEIGHTS, LINK_WEIGHTS } from "../weights.js";
@@ -31,7 +32,8 @@ function createItemOption(proposal, link, entry) {
     namesEntry:
       areOverlapping(proposal.name, titles[0].name) && (kind === "deadline" || isObjectMissing),
     paymentDay,
-    amountDue: isAmount && kind === "deadline"
+    amountDue: isAmount && kind === "deadline",
+    otherAmount: isAmount && !isOwn && AMOUNT.test(source.text)
   });
   const linkFeatures = listFeatures({
     otherDateOfStatement: isOwn && !mentions.includes(findItemMention(proposal, statement)),
@@ -48,7 +50,10 @@ function createItemOption(proposal, link, entry) {
   return {
     name: proposal.name,
     passage: statement,
-    itemFeatures: [...proposal.features, ...itemFeatures],
+    // On an event of several days, 毎日 means each of them.
+    itemFeatures: [...proposal.features, ...itemFeatures].filter(
+      (feature) => feature !== "standing" || !entry.day.endDate
+    ),
     linkFeatures: [...features, ...linkFeatures]
   };
 }
@@ -79,6 +84,12 @@ function getItemProbability({ itemFeatures, linkFeatures }) {
 }
 
 const isNegation = ({ itemFeatures }) => itemFeatures.includes("negated");
+
+function isSuggested({ itemFeatures, probability }) {
+  const isKnown = itemFeatures.includes("knownItem") || itemFeatures.includes("mentioned");
+  return probability >= (isKnown ? THRESHOLDS.knownItemSuggestion : THRESHOLDS.itemSuggestion);
+}
+
 /** お弁当 and 弁当 are one item. */
 const getKey = ({ name }) => name.replace(/^お/, "");
 
@@ -94,7 +105,7 @@ export function selectItems(options) {
   const scored = options
     .filter((option) => !isNegation(option))
     .map((option) => ({ ...option, probability: getItemProbability(option) }))
-    .filter(({ probability }) => probability >= THRESHOLDS.itemSuggestion);
+    .filter(isSuggested);
   const items = scored.filter(({ probability }) => probability >= THRESHOLDS.item).filter(isNew);
   return {
     items: items.slice(0, MAX_ITEM_COUNT),

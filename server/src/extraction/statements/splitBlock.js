@@ -7,8 +7,8 @@ import { findSentences, hasPredicate, removeBrackets } from "../../japanese/sent
 // "9日(水) 遠足 お弁当を持たせてください。": a date, a title, a gap, and only then a sentence.
 const ROW_BEFORE_SENTENCE =
   /^.{0,3}?§+〜? ?(?:¤+ ?)?[^ §、。はをにがのかまでよ¤][^ §、。をは]{1,20} (?:¤+ )?(?=.)/;
-// "申込は6月9日まで": a sentence without its verb.
-const TERSE_DEADLINE = /[はを]、? ?§+[^〜]{0,8}まで/;
+// "申込は6月9日まで", "準備は6月9日9時より。": a sentence without its verb.
+const TERSE_SENTENCE = /[はを]、? ?§+(?:[^〜]{0,8}まで|.*。$)/;
 const REMARK_MARK = /(?<=[^(【]{3})(?<!\([^()]{0,40})[※*]/g;
 
 const splitAt = (passage, offsets) =>
@@ -22,7 +22,7 @@ export function isProse(text, maskedText = maskDatesAndTimes(text)) {
   return (
     hasPredicate(text) ||
     /[^ぁ-ん]は(?:、|.{6,}。$)/.test(removeBrackets(text)) ||
-    TERSE_DEADLINE.test(maskedText) ||
+    TERSE_SENTENCE.test(maskedText) ||
     LEADING_PARTICLE.test(maskWords(afterDate))
   );
 }

@@ -9,6 +9,7 @@ import { parseLabel } from "../../japanese/labels.js";
 import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { hasPredicate } from "../../japanese/sentences.js";
 import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
+import { DAYS_PER_WEEK } from "../../japanese/weekdays.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 const TITLE_ROLES = ["title", "menu", "lessons"];
@@ -63,7 +64,7 @@ function listDetailLines({ cell, role, header }, dismissalCount) {
   if (role === "ignored" || (role === null && !line.text.includes("〜"))) return [];
   if (containsStartTime(line.text) || findDismissalTime(line.text) || hasPredicate(line.text))
     return [line];
-  if (isItemList(line.text)) return [addLabel("持ち物", line)];
+  if (role !== "time" && isItemList(line.text)) return [addLabel("持ち物", line)];
   return role === "note" ? [addLabel(header?.text.includes("場") ? "場所" : "備考", line)] : [];
 }
 
@@ -76,12 +77,12 @@ function removeRoutine(line, isMenu) {
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
-function sortTitleLines(fields, { isRoutineTable, isMenu, isDaily }) {
+function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse }) {
   const lines = fields
     .filter(({ role }) => TITLE_ROLES.includes(role))
     .flatMap(({ cell, role }) =>
       joinTitleRows(cell.rows, cell.box).flatMap((line) =>
-        isRoutineTable || role === "lessons" || (role === "menu" && isDaily)
+        isRoutineTable || (role !== "title" && !isCourse)
           ? removeRoutine(line, isMenu || role === "menu")
           : line
       )
@@ -106,22 +107,26 @@ function createDayBlock(day, allFields, table) {
     fields.filter(({ role }) => role === "dismissal").map(({ cell }) => cell.text)
   ).size;
   const detailLines = fields
-    .filter(({ role }) => !TITLE_ROLES.includes(role))
+    .filter(({ role }) => !TITLE_ROLES.includes(role) && (role || !table.isMenu))
     .flatMap((field) => listDetailLines(field, dismissalCount));
   const isItems = ({ text }) => parseLabel(text)?.name === "items";
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
   const remainder = replaceText(day.dayPassage, day.reading.remainder ?? "");
 
   const dismissal = table.isDismissalDaily ? undefined : otherLines.find(isDismissal);
-  const isSession = !table.hasTitles && day.reading.expression;
-  if (titleLines.length === 0 && !isSession && !dismissal && !details.some(isItems)) return [];
+  const isUntitled = !table.hasTitles && day.reading.expression;
+  if (titleLines.length === 0 && !isUntitled && !dismissal && !details.some(isItems)) return [];
   const [firstTitle = dismissal ?? replaceText(day.dayPassage, ""), ...laterTitles] = titleLines;
   const dayLines = [
     createDatedLine(day, joinPassages([firstTitle, remainder], " ")),
     ...details,
     ...laterTitles.flatMap((title) => [createDatedLine(day, title), ...details.filter(isDismissal)])
   ];
-  return [{ ...dayLines[0], dayLines, hasGapAbove: true, isDateUncertain: !day.isCertain }];
+  const isSession =
+    table.isCourse && fields.some(({ header }) => /内容|テーマ|講座/.test(header?.text));
+  return [
+    { ...dayLines[0], dayLines, isSession, hasGapAbove: true, isDateUncertain: !day.isCertain }
+  ];
 }
 
 /**
@@ -138,8 +143,13 @@ export function createDayBlocks(days, headingText) {
   const isMenu = MENU_HEADING.test(headingText) && routineCount > 0;
   const table = {
     isMenu,
-    // The dishes of a monthly cooking class are its events.
-    isDaily: days.some(({ date }, index) => date.day - days[index - 1]?.date.day === 1),
+    // The lessons and dishes of a monthly class are its events.
+    isCourse:
+      days.length > 1 &&
+      days.slice(1).every(({ date }, index) => {
+        const dayCount = date.day - days[index].date.day;
+        return dayCount >= DAYS_PER_WEEK || date.month !== days[index].date.month;
+      }),
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,
     // A column of 第1回 and 第2回 names nothing.
     hasTitles:

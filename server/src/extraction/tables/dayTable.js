@@ -1,5 +1,7 @@
 import { calculateMedian } from "../../collections.js";
 import { sharesRow } from "../../document/structure/boxes.js";
+import { containsDate } from "../../japanese/dates.js";
+import { isSentence } from "../../japanese/sentences.js";
 import { isWeekday } from "../../japanese/weekdays.js";
 import { UNREAD_DAY, groupCells, readDay, readWeekday } from "./dayCell.js";
 import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
@@ -60,9 +62,9 @@ function readPanel(panel) {
       headerCells,
       lineHeight
     );
-    // A long cell without a role is left to be read as prose.
+    // A cell without a role is left to be read as prose, when it is any.
     const usedFields = fields.filter(
-      ({ role, cell }) => role || cell.text.length <= MAX_MARK_LENGTH
+      ({ role, cell }) => role || !(isSentence(cell.text) || containsDate(cell.text))
     );
     return {
       reading: createRowReading(dayCell, weekdayCell, monthMarker),

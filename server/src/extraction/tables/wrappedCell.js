@@ -37,11 +37,13 @@ function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (TITLE_SUFFIX.test(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
+  // Where each event has a bullet, a line without one is a continuation.
+  if (/^\p{So}/u.test(text) && !/[)」]$/.test(text)) return true;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
   // Authors also break a long title early, before the word that makes it an event.
   const endsTitle = hasEventEnding(nextText) || DEADLINE_WORD.test(nextText);
   const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
-  if (/^\p{So}/u.test(text) || splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
+  if (splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
   return isFull && !EVENT_WORDS.has(nextText);
 }
 

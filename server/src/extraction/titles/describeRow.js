@@ -69,6 +69,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     inTable,
     isolatedRow: !inList && !isEventName(name),
     ...rowFeatures,
+    laterInSession: rowFeatures.laterInRow && paragraph.block.isSession,
     namesDeadline: DEADLINE_WORD.test(name)
   });
   const proposal = createProposal(name, statement, features);

@@ -7,6 +7,9 @@ import { proposeFromContext } from "./proposeFromContext.js";
 import { proposeFallbacks, proposeFromSentence } from "./proposeFromSentence.js";
 import { addFeatures, createGeneratedProposal, createProposal } from "./wording.js";
 
+// "持ち帰った物", "学用品"
+const COLLECTIVE_NAME = /(?:[たる](?:物|もの)|学用品)$/;
+
 const namesEvent = (proposal) =>
   hasFeature(proposal, "eventName", "action", "dismissal") &&
   !hasFeature(proposal, "genericName", "bareSuffix", "otherClause");
@@ -24,21 +27,21 @@ function proposeAroundSentence(mention, ownProposals, events) {
   const besideOwnEvent = ownProposals.some(namesEvent);
   const besideOwnItem = ownProposals.some((proposal) => hasFeature(proposal, "requested"));
   const isObjectMissing = lacksObject(mention);
+  const hasItemList = ownProposals.some((proposal) => hasFeature(proposal, "itemList"));
   // A sentence that names its own event is merged with another only by that name.
   const proposals = proposeFromContext(mention, events).filter(
     (proposal) => !besideOwnEvent || !hasFeature(proposal, "sameDayEvent")
   );
   return proposals.map((proposal) => {
-    const isThingInArticle =
-      hasFeature(proposal, "knownItem") && proposal.passage.article === mention.statement.article;
-    const possibleObject = isObjectMissing && isThingInArticle;
+    const isInArticle = proposal.passage.article === mention.statement.article;
     return addFeatures(
       proposal,
       listFeatures({
         besideOwnEvent,
         sharedBesideOwnEvent: besideOwnEvent && hasFeature(proposal, "sharedHeading"),
         besideOwnItem: besideOwnItem && mention.role === "deadline",
-        possibleObject
+        possibleObject: isObjectMissing && isInArticle && hasFeature(proposal, "knownItem"),
+        collectiveName: hasItemList && isInArticle && COLLECTIVE_NAME.test(proposal.name)
       })
     );
   });
@@ -57,7 +60,12 @@ export function describeSentence(mention, events) {
   const { statement, role, end, after } = mention;
   const ownStart = mention === statement.mentions[0] ? 0 : end;
   const ownText = statement.text.slice(ownStart, end + after.length);
-  const ownProposals = [...proposeFromSentence(mention), ...proposeFallbacks(mention, ownText)];
+  const phrases = proposeFromSentence(mention);
+  const fallbackFeatures = listFeatures({ fallbackBesideEvent: phrases.some(namesEvent) });
+  const ownProposals = [
+    ...phrases,
+    ...proposeFallbacks(mention, ownText).map((proposal) => addFeatures(proposal, fallbackFeatures))
+  ];
   const proposals = [...ownProposals, ...proposeAroundSentence(mention, ownProposals, events)];
   if (role === "deadline")
     return {

@@ -68,6 +68,7 @@ function proposeFromLine(statement) {
     posterType: paragraph.block.textSize >= POSTER_TEXT_SIZE,
     topicSuffix: hasTopicSuffix(text),
     insideArticle: isInsideArticle(statement),
+    firstLine: statement.index === 0,
     exclamation: /[!?♪]/.test(text),
     gapAbove: paragraph.block.hasGapAbove
   });
@@ -78,7 +79,14 @@ function proposeFromLine(statement) {
     );
   return [
     createProposal(topic, statement, features),
-    ...parts.map((part) => createProposal(part, statement, [...features, "partOfLine"]))
+    ...parts.map((part) => {
+      const leadingPart = topic.startsWith(`${part} `);
+      return createProposal(part, statement, [
+        ...features,
+        "partOfLine",
+        ...listFeatures({ leadingPart })
+      ]);
+    })
   ];
 }
 
@@ -123,7 +131,7 @@ function listPositionFeatures(source, statement) {
   const isInBullet = article.type === "sentence" && LIST_MARK.test(article.sourceText);
   return listFeatures({
     below: source.index > statement.index,
-    directlyBelow: source === statement.next,
+    directlyBelow: source === statement.next && source.type !== "sentence",
     onlyNeighbor:
       source === statement.next && !statement.label && !statement.previous?.names.length,
     directlyAbove: source === statement.previous,
@@ -132,11 +140,16 @@ function listPositionFeatures(source, statement) {
     ownHeading: source.section === section && source.type === "heading",
     sharedHeading:
       source.section === section && source.type === "heading" && section.eventDateCount > 1,
+    outerHeading: source.section !== section && source.type === "heading" && section.topic,
     beyondBullet: isInBullet && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     ofOtherDate: source.mentions.length > 0
   });
 }
+
+/** A line with only a time does not part two sessions. */
+const findPreviousParagraph = ({ previous }) =>
+  (/^¤+$/.test(previous?.maskedText) ? previous.previous : previous)?.paragraph;
 
 /** Proposes the title of an earlier `entry`, for its later sessions, rain date and deadlines. */
 function proposeEvent(entry, statement, feature) {
@@ -152,7 +165,7 @@ function proposeEvent(entry, statement, feature) {
     [feature]: true,
     eventInParagraph: source.paragraph === statement.paragraph,
     otherSession,
-    adjacentSession: otherSession && source.paragraph === statement.previous?.paragraph,
+    adjacentSession: otherSession && source.paragraph === findPreviousParagraph(statement),
     replacedEvent: entry.isCancelled || isReplaced,
     doubtfulEvent: entry.isDoubtful && !isReplaced
   });

@@ -22,7 +22,7 @@ export const PHRASE_ROLES = {
   exists:
     /^(?:[がも]、?(?:[§¤]+.{0,3})?)?(?:あ[りる]|ござい|入り|決まり|や[りる])(?!ません|と)|^[にへ](?:行[きく]|いき|出かけ|でかけ|出発)/,
   predicate:
-    /^(?:です(?!が)|なんだ|だって|らしい|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/,
+    /^(?:です(?!が)|で、|なんだ|だって|らしい|だよ|だそう|[とに](?:な[りっる]|し|いたし|させ)|の予定|(?:いた|致)?します|[。!]|$)/,
   topic: /^(?:[はも]|について|につきまして|ですが|って|、? ?§)/,
   object: /^を/
 };
@@ -31,23 +31,28 @@ const MODIFIER =
   /^(?:まで)?の(?:¤+の)?$|^(?:に|から)?(?:予定|実施|開催|行われ|行う|始まる)[^、。]{0,10}$/;
 // What the things are for: "図工で", "リース作りのため", "収穫を行いますので"
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
+// Why the day is different: "工事のため", "大雪により"
+const CAUSE = /^(?:のため|によ[りる]|に伴|につき、)/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|再開|持ち帰|引き落と|返金|お休み|ありません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|終わり|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   集めま: "回収",
   売りま: "販売",
+  終わり: "終了",
   持ち帰: "の持ち帰り",
   引き落と: "の引き落とし",
-  ありません: "なし"
+  ありません: "なし",
+  いりません: "なし",
+  要りません: "なし"
 };
 // 遠足を開始します is only 遠足, but 給食 and 保育 go on every day.
-const DAILY_SERVICE = /給食|バス|保育|活動?$|練習|学童/;
-const MILESTONE = /終了|再開|お休み|ありません/;
+const DAILY_SERVICE = /給食|弁当|バス|保育|活動?$|練習|学童/;
+const MILESTONE = /終了|終わり|再開|お休み|りません/;
 // The end of "参観の日程" and "作品展の申込締切"
 const ASPECT =
-  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[書票届表])の(?:提出日|返送)$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)$/;
+  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[書票届表])の(?:提出日|返送)$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)(?:用?(?:封筒|袋))?$/;
 // In phrases. Bounds the work on a sentence that has many dates.
 const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
@@ -62,7 +67,7 @@ function findAction(phrase, tail, isBeforeDate) {
   const isRedundant =
     isEventName(phrase.text) && !MILESTONE.test(action) && !DAILY_SERVICE.test(phrase.text);
   // 集金はありません and 変更はありません call nothing off.
-  const isIdle = action === "ありません" && !DAILY_SERVICE.test(phrase.text);
+  const isIdle = action.endsWith("りません") && !DAILY_SERVICE.test(phrase.text);
   return isRedundant || isIdle ? "" : (ACTION_NOUNS[action] ?? action);
 }
 
@@ -79,7 +84,8 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
   const tail = maskedText.slice(phrase.end);
   const isBefore = phrase.end <= start;
   const name = getPhraseName(phrase);
-  if (isGenericName(name)) return [];
+  const action = role === "deadline" ? "" : findAction(phrase, tail, isBefore);
+  if (isGenericName(name) && !MILESTONE.test(action)) return [];
   const purpose = role === "deadline" && PURPOSE.test(tail);
   // The verb of a purpose is not that of the deadline.
   const roles = purpose ? [] : matchFeatures(PHRASE_ROLES, tail);
@@ -92,12 +98,16 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
     continuative: /[しちりげい]$/.test(name) && /^[、§]/.test(tail) && !isEventName(name),
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
+    cause: !purpose && CAUSE.test(tail),
     requested: items.includes(phrase.text),
     oneOfItems: items.length > 1 && items.includes(phrase.text),
     hasAspect: name !== phrase.text
   });
-  const proposal = createProposal(name, statement, ["ownPhrase", ...features, ...roles]);
-  const action = role === "deadline" ? "" : findAction(phrase, tail, isBefore);
+  const proposal = createProposal(isGenericName(name) ? name + action : name, statement, [
+    "ownPhrase",
+    ...features,
+    ...roles
+  ]);
   if (!action) return [proposal];
   // 新しい教科書配布 is no word, so the name alone competes with it.
   const actionFeatures = listFeatures({ action, modifiedAction: /[のい]./.test(name) });

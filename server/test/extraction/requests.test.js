@@ -1,0 +1,66 @@
+import { describe, expect, test } from "vitest";
+import { readPlainText } from "./pageFixtures.js";
+
+const readCandidates = (...lines) => readPlainText(...lines).candidates;
+
+describe("the title of a deadline", () => {
+  test.each([
+    ["乗り物酔い調べを6月11日(金)までにお出しください。", "乗り物酔い調べの提出"],
+    ["自由研究は6月11日(金)までに出せば大丈夫です。", "自由研究の提出"],
+    ["図書は6月11日(金)までに返しましょう。", "図書の返却"],
+    [
+      "■彫刻刀について\n購入を希望する方は、6月11日(金)までに担任へお出しください。",
+      "彫刻刀の申し込み"
+    ],
+    [
+      "持ち帰った物を持たせてください。のり、はさみ、色鉛筆は6月11日(金)までにお願いします。",
+      "持ち帰った物"
+    ]
+  ])("is read from %j", (text, expected) => {
+    expect(readCandidates(text)).toMatchObject([{ title: expected }]);
+  });
+
+  test("shares the まで of the next date", () => {
+    const text = "のりは6月9日(水)、はさみは6月11日(金)までに持たせてください。";
+
+    expect(readCandidates(text).map(({ kind }) => kind)).toEqual(["deadline", "deadline"]);
+  });
+});
+
+describe("the items of an event", () => {
+  test.each([
+    ["持ち物:☆水筒☆帽子", ["水筒", "帽子"]],
+    ["各自でご用意いただくもの 水筒、帽子", ["水筒", "帽子"]],
+    ["みなさんお弁当を持参してください。", ["お弁当"]],
+    ["体操服で行います。", ["体操服"]],
+    ["水筒をご用意ください。ごみ袋はPTAで用意します。", ["水筒"]],
+    ["中身を確かめていただき、絵の具を持たせてください。", ["絵の具"]],
+    ["プレゼント(300円くらいのもの)を持ってきてください。", ["プレゼント"]]
+  ])("are read from %s", (text, expected) => {
+    expect(readCandidates("6月9日(水) 校外学習", text)).toMatchObject([{ items: expected }]);
+  });
+
+  test("omit the month of a form", () => {
+    const text = "7月分の利用予定表を6月11日(金)までにご提出ください。";
+
+    expect(readCandidates(text)).toMatchObject([{ items: ["利用予定表"] }]);
+  });
+
+  test("include those for 毎日 of an event that lasts several days", () => {
+    const lines = ["職場体験について", "期間 6月9日(水)〜6月10日(木)", "携行品(毎日) 弁当、名札"];
+
+    expect(readCandidates(...lines)[0].items).toEqual(["弁当", "名札"]);
+  });
+
+  test("omit the amounts that a payment is made up of", () => {
+    const lines = ["■集金について", "6月9日(水)に900円を持たせてください。", "ドリル 600円"];
+
+    expect(readCandidates(...lines)[0].items).not.toContain("600円");
+  });
+
+  test("are also suggested without their modifier", () => {
+    const [candidate] = readCandidates("6月9日(水) 説明会", "持ち物:来年度の継続確認書");
+
+    expect(candidate.itemSuggestions).toContain("継続確認書");
+  });
+});
