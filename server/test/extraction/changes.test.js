@@ -123,3 +123,12 @@ test.each([
     { title: "川遊び", warnings: ["cancelled"] }
   ]);
 });
+
+test("moves an event that is put off to its new day", () => {
+  const lines = ["6月12日(土)の夏まつりは先送りにします。", "新しい日にち 6月19日(土)"];
+
+  expect(readPlainText(...lines).candidates.at(-1)).toMatchObject({
+    date: "2027-06-19",
+    title: "夏まつり"
+  });
+});

@@ -208,3 +208,37 @@ test("joins the lines under one bullet of a cell", () => {
 
   expect(readTableRows("6月の予定", rows, [2, 2, 16])).toContain("06-09 おそうじ大作戦");
 });
+
+test("reads the months of a plan that has no rules between their days", () => {
+  const rows = [
+    "月|日|曜|行事",
+    "6\n6\n6|2\n9\n16|水\n水\n水|朝会\n遠足\n参観",
+    "7\n7\n7|1\n8\n20|木\n木\n火|集会\n面談\n終業式",
+    "8|2|月|登校日"
+  ];
+
+  expect(readTableRows("年間行事予定", rows, [2, 2, 2, 8])).toEqual([
+    "06-02 朝会",
+    "06-09 遠足",
+    "06-16 参観",
+    "07-01 集会",
+    "07-08 面談",
+    "07-20 終業式",
+    "08-02 登校日"
+  ]);
+});
+
+test("reads days whose weekdays are in kana", () => {
+  const rows = ["ひ|もちもの", "7\nげつ|うわばき", "8\nか|すいとう"];
+
+  expect(readTableRows("6がつのよてい", rows, [3, 8])).toEqual([
+    "06-07 もちもの [うわばき]",
+    "06-08 もちもの [すいとう]"
+  ]);
+});
+
+test("joins a line that only ends a title", () => {
+  const rows = ["日|曜|行事", "8|火|朝会", "9|水|マラソン\n記録会"];
+
+  expect(readTableRows("6月の予定", rows, [2, 2, 16])).toContain("06-09 マラソン記録会");
+});

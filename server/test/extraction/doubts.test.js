@@ -80,3 +80,10 @@ test("flags a line that resembles a table's event on the same day", () => {
     "06-09 お話の時間 ?"
   ]);
 });
+
+test.each(["本校は明治9年11月2日に開校し、今にいたります。", "けがは全体の約1/3です。"])(
+  "finds no event in %s",
+  (text) => {
+    expect(readPlainText(text).candidates).toEqual([]);
+  }
+);

@@ -12,6 +12,9 @@ describe("the title of a flyer", () => {
     [["■夏休み こども映画会"], "こども映画会"],
     [["みどり市PTA連合会", "", "家庭教育講演会"], "家庭教育講演会"],
     [["■星空観察会", "見るだけの参加も大歓迎"], "星空観察会"],
+    [["ふしぎラボ", "色が変わる水を調べよう!"], "ふしぎラボ"],
+    [["■健康体操教室", "「動く・笑う」で元気に!"], "健康体操教室"],
+    [["英語であそぼう", "2歳対象"], "英語であそぼう"],
     [["■夏の講座", "", "■竹を編む"], "竹を編む"]
   ])("is read from %j", (lines, expected) => {
     expect(readPlainText(...lines, DATE_FIELD).candidates).toMatchObject([{ title: expected }]);
@@ -66,4 +69,17 @@ test("takes the groups on duty for no title", () => {
   const rows = ["実施日|当番", "6/12(土)|1班・子ども会", "6/13(日)|2班・婦人会"];
 
   expect(readTableRows("夜回りのお知らせ", rows, [8, 12])[0]).toMatch(/^06-12 夜回り/);
+});
+
+test("takes the 内容 beside a 行事名 for no event", () => {
+  const rows = ["日時|行事名|内容", "6/10(木)|育児相談|看護師と個別相談", "6/12(土)|親子教室|飾りづくり"];
+
+  expect(readTableRows("6月の予定", rows, [8, 8, 12])).toEqual(["06-10 育児相談", "06-12 親子教室"]);
+});
+
+test.each([
+  ["6月9日(水) 《午前》発達相談 予約制", "06-09 発達相談"],
+  ["6月9日(水) 身体測定 0歳児専用", "06-09 身体測定"]
+])("takes the terms in %s for no title", (row, expected) => {
+  expect(readPlainRows(row)).toEqual([expected]);
 });

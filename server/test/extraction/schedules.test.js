@@ -199,3 +199,10 @@ test("reads the month of a heading between wave dashes", () => {
 test("keeps a deadline's words with what is due", () => {
   expect(readTextRows("6月11日(金) 卒業文集 清書〆切")).toEqual(["06-11 卒業文集清書〆切"]);
 });
+
+test.each([
+  ["6月12日 土曜参観日→6月14日(月)代休", "06-12 土曜参観日"],
+  ["6月9日(水) 交通安全教室(1年)自転車教室(3年)", "06-09 自転車教室(3年)"]
+])("finds the title in %s", (row, expected) => {
+  expect(readTextRows(row)).toContain(expected);
+});

@@ -28,13 +28,20 @@ const isDayList = ({ lines }) =>
   countMatches(groupByRow(lines), ([{ text }]) => isDateOnly(text) || /^\d\d?$/.test(text)) >=
   MIN_DAY_LIST_LENGTH;
 
-/** Without horizontal rules one cell lists all the days, so it absorbs the cells beside it. */
+/**
+ * Without horizontal rules one cell lists many days, so it absorbs the cells beside it. So do the
+ * shorter lists in the same column.
+ */
 function mergeDayLists(cells) {
-  const groups = splitSequence(
-    cells,
-    ([first], cell) => !sharesRow(first, cell) || !isDayList(first)
-  );
-  return groups.map((group) => ({ ...group[0], lines: group.flatMap((cell) => cell.lines) }));
+  const dayLists = cells.filter(isDayList);
+  const isMerged = (cell) =>
+    dayLists.includes(cell) ||
+    countMatches(dayLists, ({ columnIndex }) => columnIndex === cell.columnIndex) > 1;
+  const groups = splitSequence(cells, ([first], cell) => !sharesRow(first, cell) || !isMerged(first));
+  return groups.map((group) => ({
+    ...group[0],
+    lines: group.length > 1 ? groupByRow(group.flatMap((cell) => cell.lines)).map(joinRow) : group[0].lines
+  }));
 }
 
 function buildCell({ lines, ...cell }, bodyLineHeight) {

@@ -22,7 +22,6 @@ export const POSTER_TEXT_SIZE = 2;
 const SHORT_LABEL = /^(?:【[^】]{2,5}】|\p{So}[^ :]{2,5}[ :])/u;
 // "●材料を集めています", above its article
 const MARKED_STATEMENT = /^[◆◇■●○〇◎★☆][^。、\d]{2,14}ます!?$/;
-const SUBTITLE = /^〜.+〜$/;
 const NUMBER = /^(?:\(?\d[.) ]|[①-⑳])/;
 const PLAIN_NAME = /^(?:\(?\d[.) ] ?|[①-⑳] ?|.[、.])?[\p{L}\d「」・]{2,16}\p{So}?$/u;
 // Pieces of pictures are read as symbols and stray letters.
@@ -64,13 +63,10 @@ function isHeading({ text, confidences, textSize, hasGapAbove }, previous, nextT
   if (!WORD.test(text) || calculateMedian(confidences) < LEGIBLE_CONFIDENCE) return false;
   if (MARKED_STATEMENT.test(text) && isSentence(nextText)) return true;
   if (!canBeHeading(text) || text.replace(NAME_LABEL, "").includes(":")) return false;
-  const isUnderHeading = !hasGapAbove && previous.type === "heading";
-  if (isUnderHeading && SUBTITLE.test(text)) return false;
-  if (isHeadingText(text) || textSize >= DISPLAY_TEXT_SIZE) return true;
+  if (isHeadingText(text)) return true;
   // A line under a date is the title of that date.
   if (!hasGapAbove && startsWithDate(previousText) && isUntitledDate(previousText)) return false;
-  const isTagline = isUnderHeading && text.endsWith("!") && PLAIN_NAME.test(previousText);
-  if (isUntitledDate(nextText)) return !isTagline;
+  if (textSize >= DISPLAY_TEXT_SIZE || isUntitledDate(nextText)) return true;
   if (isEventName(text) && (isSentence(nextText) || parseLabel(nextText))) return true;
   if (!PLAIN_NAME.test(text.replace(/(?<=.)〜.+〜$/, ""))) return false;
   if (NUMBER.test(text) && !NUMBER.test(nextText)) return true;

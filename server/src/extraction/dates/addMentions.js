@@ -37,7 +37,7 @@ const DEADLINE_AFTER = combinePatterns([
   // "までに", "17時必着", but not "は9時までに登園"
   /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、大構結]|、|!|。|持|集め|受け付|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
   // "の朝に担任へ提出"
-  /^[^、。を]{0,3}に[^、。]{0,14}(?:提出|出し[てま])/,
+  /^(?:[^、。を]{0,3}に|必ず)[^、。]{0,14}(?:提出|出し[てま])/,
   // "が申込締切です"
   /^ ?[がをは]?(?:提出|申し?込み?)?の?(?:締め?切|〆切|期限|提出日)(?!.{0,3}§)/
 ]);
@@ -54,14 +54,14 @@ const REPLACED = combinePatterns([
   /^[にと]?(?:実施|開催)?(?:予定|計画|お知らせ|ご案内|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§/,
   /^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§/,
   // "→6/16", "ではなく6/16"
-  /^[^§]{0,14}→ ?§|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§/,
+  /^[^§]{0,14}→ ?§+(?!§|代休|振替)|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§/,
   // "の遠足は6/16に", "の遠足を6/16に延期"
   /^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に/,
   new RegExp(`^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:${MOVE_VERB.source})`)
 ]);
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが)[^§。]){0,60}?(?:(?:中止|延期|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが)[^§。]){0,60}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
 export const CONDITION =
   /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
@@ -69,7 +69,7 @@ export const CONDITION =
 const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
 const MAX_UPCOMING_DAYS = 150;
-const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)\d+年|19\d\d年)[の、(]?$/;
+const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:\d+年)?|19\d\d年)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
   /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分|実施\))/,
@@ -79,9 +79,9 @@ const REFERENCE = combinePatterns([
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE =
   /^(?!に\d[度回])(?:[には、]|が.{0,4}(?:締|〆|期限|提出)|を予定|\)(?:から|まで|[には])|です|から|より|まで|の(?!うち|あいだ|はじ|お?わり|なか)| ?¤|午[前後])/;
-const DURATION_CONTEXT = /(?:[いな後約]|(?<![今来]月|翌日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
-// "小さじ1/2"
-const MEASURE = /(?:さじ|カップ)[\dと ]*$/;
+const DURATION_CONTEXT = /(?:[いな後約]|(?<![今来]月|[翌前]日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
+// "小さじ1/2", "約1/3", "(週5日)"
+const MEASURE = /(?:さじ|カップ)[\dと ]*$|(?:^|[^予要契節])約$|\(週$/;
 const FOR_SOME = /場合|[方人者]は/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
@@ -115,7 +115,9 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   if (DEADLINE_TOPIC.test(before)) return "deadline";
   if (labelName === "items" && DEADLINE_AFTER.test(after)) return "deadline";
   if (statement.type === "sentence") {
-    const isDue = DEADLINE_AFTER.test(after) || SHARED_DEADLINE.test(rest);
+    // The mask of a time covers its まで.
+    const ownText = statement.text.slice(-rest.length).slice(0, after.length);
+    const isDue = DEADLINE_AFTER.test(after) || DEADLINE_AFTER.test(ownText) || SHARED_DEADLINE.test(rest);
     return isDue && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   }
   if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))

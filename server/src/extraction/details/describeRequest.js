@@ -1,17 +1,18 @@
+import { maskWords } from "../../japanese/nounPhrases.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
 
 const VERBS = {
   takeHome: /持ち帰|持って帰|もちかえ/,
   bring:
-    /持たせ|もたせ|持参|[持も]って|お持ち(?!帰|の(?!うえ|上))|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
+    /持たせ|もたせ|持参|持ち寄|[持も]って|お持ち(?!帰|の(?!うえ|上))|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
     /提出|返却|返送|お戻し|戻して|お貸しくだ|お見せ|回収し|お渡しくだ|お出し|お[寄預][せけ]くだ|お入れくだ|ご返信|渡してくだ|(?<!貸し)出(?:し[てま]|せば)|締め?切|〆切|返し[てま]|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
   wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っらり]|[つか着]けて|見せて|[下さ]げて|登[園校](?:し|させ)|お越し|^で(?:行いま|受けま|参加|作業|活動)/,
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
-  need: /必要(?![なに事])|必要にな|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
+  need: /必要(?![なに事])|必要にな|必須|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
   ask: /お預かり|どうぞ|お願い|おねがい|集めて?い?ま/
 };
 const VERB = new RegExp(
@@ -73,6 +74,8 @@ const LEAD_PATTERNS = {
 const BY_SCHOOL =
   /(?:学校|園|こち?ら|こっち|[^食示]会|PTA|主催者|[区側])(?:で|から)、?[^、。]{0,10}$/;
 
+export const startsModifier = (text) => MODIFYING_CLAUSE.test(maskWords(text.slice(0, 12)));
+
 /** In "袋に入れて持たせて", the later verb says more, unless it has an object of its own. */
 function findMainVerb(tail) {
   const verbs = [...tail.matchAll(VERB)];
@@ -113,7 +116,7 @@ export function describeRequest({ maskedText }, start, end) {
     ...(verb ? listVerbFeatures(verb, tail, markers) : []),
     ...listFeatures({
       phrase: true,
-      inModifier: MODIFYING_CLAUSE.test(tail),
+      inModifier: startsModifier(tail),
       unmarked: markers.length === 0,
       negated: NEGATED_ITEM.test(tail),
       bySchool: BY_SCHOOL.test(maskedText.slice(0, verbStart))

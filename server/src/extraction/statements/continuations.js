@@ -1,4 +1,5 @@
 import { joinPassages, slicePassage } from "../../document/passages.js";
+import { isBeside } from "../../document/structure/boxes.js";
 import { containsDate, findDates, isDateOnly, startsWithDate } from "../../japanese/dates.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
@@ -26,7 +27,8 @@ function continuesField(block, { label, text, maskedText, paragraph }) {
   }
   const isNextBullet =
     getBullet(block.text) !== undefined && getBullet(block.text) === getBullet(text);
-  if (isItems && isNextBullet && isItemList(block.text)) return true;
+  const isInList = isNextBullet || isBeside(block.box, paragraph.block.box);
+  if (isItems && isInList && isItemList(block.text)) return true;
   if (block.hasGapAbove || block.text.startsWith("※")) return false;
   if (isIndentedUnder(block, paragraph.block)) return true;
   if (label.name === "date")

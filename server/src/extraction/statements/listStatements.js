@@ -57,6 +57,14 @@ function createSection(heading, previousSection, page) {
   };
 }
 
+/** A title, its subtitle and its catch phrase head one section, and any of them may name it. */
+const isSubheading = (block, previous) =>
+  previous?.type === "heading" &&
+  previous.section.topic !== null &&
+  !block.hasGapAbove &&
+  !BULLET.test(block.text) &&
+  !parseMonthHeading(block.text);
+
 const isDatedRow = (statement) =>
   statement?.type === "line" && !statement.label && statement.maskedText.includes("§");
 
@@ -65,8 +73,8 @@ const isDatedRow = (statement) =>
  * schedule. A field belongs to the text above it, and a heading keeps its first text.
  */
 function startsArticle(statement) {
-  const { type, label, paragraph, previous, box, maskedText } = statement;
-  if (!previous || type === "heading") return true;
+  const { label, paragraph, section, previous, box, maskedText } = statement;
+  if (!previous || statement === section.firstStatement) return true;
   if (paragraph.statements.length > 0 || previous.type === "heading") return false;
   const followsSchedule =
     isDatedRow(previous) &&
@@ -149,7 +157,7 @@ export function listStatements({ blocks }, page) {
     } else if (datedBlock) {
       addPassages(splitBlock(datedBlock), previous.paragraph);
     } else if (block.type === "heading") {
-      section = createSection(block, section, page);
+      if (!isSubheading(block, previous)) section = createSection(block, section, page);
       addPassages([block], paragraph, { type: "heading" });
     } else {
       addPassages(splitBlock(block), paragraph);

@@ -9,7 +9,7 @@ const ROW_BEFORE_SENTENCE =
   /^.{0,3}?§+〜? ?(?:¤+ ?)?[^ §、。はをにがのかまでよ¤][^ §、。をは]{1,20} (?:¤+ )?(?=.)/;
 // "申込は6月9日まで", "準備は6月9日9時より。": a sentence without its verb.
 const TERSE_SENTENCE = /[はを]、? ?§+(?:[^〜]{0,8}まで|.*。$)/;
-const REMARK_MARK = /(?<=[^(【]{3})(?<!\([^()]{0,40})[※*]/g;
+const REMARK_MARK = /(?<=[^(【]{3})(?<!\([^()]{0,40})[※*]|(?<=\))(?:なお|また)、/g;
 
 const splitAt = (passage, offsets) =>
   [0, ...offsets]

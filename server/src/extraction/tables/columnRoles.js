@@ -20,6 +20,10 @@ export function assignColumnRoles(contentCells, dayCell, headerCells, lineHeight
     const header = findHeader(cell, dayCell, headerCells);
     return { cell, header, role: header ? getHeaderRole(header.text) : null };
   });
+  // Beside 行事名, the 内容 only describes the event.
+  const isDescription = ({ header }) => header?.text === "内容";
+  if (fields.some((field) => field.role === "title" && !isDescription(field)))
+    return fields.map((field) => (isDescription(field) ? { ...field, role: "note" } : field));
   if (fields.some(({ role }) => role === "title" || role === "menu")) return fields;
   const options = fields.filter(
     ({ cell, role }) =>

@@ -11,7 +11,7 @@ import { EVENT_WORDS } from "../../japanese/words.js";
 
 // "9", "(9)", "9水"
 const DAY_NUMBER =
-  /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土])?[^\p{L}\d]?$/u;
+  /^[^\p{L}\d]?(?<day>3[01]|[12]\d|0?[1-9])(?<weekday>[月火水木金土か]|げつ|すい|もく|きん)?[^\p{L}\d]?$/u;
 // "g/9(水)": the weekday shows that this is a date, although its month was misread.
 const DAMAGED_DATE = /^.{0,3}?(?<day>3[01]|[12]\d|[1-9])日?\((?<weekday>[月火水木金土日])\)$/;
 // "6月", "令和9年6月"

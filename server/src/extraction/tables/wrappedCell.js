@@ -23,6 +23,11 @@ const BULLET = /^[□■◇◆○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
 
+/** "大会", "開始(1月分)" and "記録会" name nothing alone. */
+const isTitleEnding = (text) =>
+  TITLE_SUFFIX.test(text.replace(/(?<=.)\(.+\)$/, "")) ||
+  (/^[一-龠]{2}会$/.test(text) && !EVENT_WORDS.has(text));
+
 const reachesBorder = (row, cellBox) =>
   getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
 
@@ -36,7 +41,7 @@ function splitsItem(first, second) {
 function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
-  if (TITLE_SUFFIX.test(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
+  if (isTitleEnding(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
   // Where each event has a bullet, a line without one is a continuation.
   if (/^\p{So}/u.test(text) && !/[)」]$/.test(text)) return true;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;

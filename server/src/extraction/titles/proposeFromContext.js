@@ -68,7 +68,8 @@ function proposeFromLine(statement) {
     posterType: paragraph.block.textSize >= POSTER_TEXT_SIZE,
     topicSuffix: hasTopicSuffix(text),
     insideArticle: isInsideArticle(statement),
-    firstLine: statement.index === 0,
+    firstLine: type === "line" && statement.index === 0,
+    subheading: type === "heading" && statement !== statement.section.firstStatement,
     exclamation: /[!?♪]/.test(text),
     gapAbove: paragraph.block.hasGapAbove
   });

@@ -3,6 +3,7 @@ import { removeTopicSuffix } from "../../japanese/headings.js";
 import { AMOUNT, removeQuantity } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes, findTimes } from "../../japanese/times.js";
+import { startsModifier } from "../details/describeRequest.js";
 import { listOwnItems } from "../details/listOwnItems.js";
 import { listFeatures, matchFeatures } from "../scoring.js";
 import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
@@ -98,6 +99,7 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
     continuative: /[しちりげい]$/.test(name) && /^[、§]/.test(tail) && !isEventName(name),
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
+    inModifier: startsModifier(tail),
     cause: !purpose && CAUSE.test(tail),
     requested: items.includes(phrase.text),
     oneOfItems: items.length > 1 && items.includes(phrase.text),
