@@ -65,8 +65,8 @@ function createMentionEntries(mention, description) {
 }
 
 /** The old date of a postponed event still names it. */
-const isNamedEvent = ({ kind, isCandidate, isCancelled, eventProbability }) =>
-  kind === "event" && (isCandidate || (isCancelled && eventProbability >= THRESHOLDS.candidate));
+const isNamedEvent = ({ kind, isCandidate, isCancelled }) =>
+  kind === "event" && (isCandidate || isCancelled);
 
 /** Proposes and ranks the titles of every date. Returns the entries in reading order. */
 export function createEntries(statements) {

@@ -4,14 +4,8 @@ import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js"
 import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./thresholds.js";
 
-// A timetable for children spells in kana what the text for parents spells in kanji.
-const KANA_TITLE = /^[ぁ-ん]{6,}$/;
-// "2学期" and "第3回" have a digit, but make no variant of an event.
-const ORDINAL = /第?\d学期|第\d+回/;
-const INDIRECT_SOURCES = ["requested", "itemList", "dismissal"];
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
-const MISREAD_FEATURES = ["illegible", "partlyIllegible", "illegibleUnknown"];
 const MIN_MISREAD_RATIO = 0.7;
 const MIN_SIMILAR_RATIO = 0.4;
 const ROW_PRIORITY = 1;
@@ -20,11 +14,10 @@ const MAX_COMPARED_ENTRY_COUNT = 20;
 
 const getStatement = (entry) => entry.mentions[0].statement;
 
-/** Sheets use several words for a day off and for a checkup. */
+/** Sheets use several words for a day off. */
 const getComparedName = (name) =>
   getBaseName(name)
     .replace(/お休み|休[園校所業]日?/, "休み")
-    .replace("検診", "健診")
     .replace(/の?予備日/, "");
 
 /** 秋の遠足 is 遠足, but 運動会練習 is not 運動会. */
@@ -36,7 +29,7 @@ function isSameName(first, second) {
   const ending = shorter.slice(-MIN_SHARED_ENDING_LENGTH);
   if (ending.length === MIN_SHARED_ENDING_LENGTH && longer.endsWith(ending)) return true;
   if (shorter.length < MIN_SHARED_LENGTH || !longer.includes(shorter)) return false;
-  return !VARIANT_WORD.test(longer.replace(shorter, "").replace(ORDINAL, ""));
+  return !VARIANT_WORD.test(longer.replace(shorter, ""));
 }
 
 /** Returns the share of the longer title's characters that the other title has too. */
@@ -49,7 +42,7 @@ function getSharedRatio(...entries) {
 
 /** OCR misreads a bullet or a character of a name, and differently each time. */
 const isMisreadCopy = (entry, target) =>
-  hasFeature(entry.titles[0], ...MISREAD_FEATURES) &&
+  hasFeature(entry.titles[0], "partlyIllegible") &&
   getSharedRatio(entry, target) >= MIN_MISREAD_RATIO;
 
 /** A calendar and the article beside it may word one event differently, or name two similar ones. */
@@ -75,7 +68,7 @@ function haveSameName(entry, target) {
 /** A sentence that names no event of its own is about the event of its day. */
 function isUnnamedSentence(entry) {
   const { kind, isDoubtful, doubts, isCancelled, titles } = entry;
-  const namesNoEvent = isDoubtful || hasFeature(titles[0], ...INDIRECT_SOURCES);
+  const namesNoEvent = isDoubtful || hasFeature(titles[0], "requested", "itemList", "dismissal");
   const isCurrent = !isCancelled && doubts.length === 0;
   return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
 }
@@ -91,16 +84,10 @@ function describesSameEvent(entry, target) {
   // A reply slip repeats the letter above it.
   if (section.isReplySlip) return entry.kind === target.kind;
   if (!haveSameAudience(entry, target)) return false;
-  const isEvent = target.kind === "event";
   return (
     haveSameName(entry, target) ||
     isMisreadCopy(entry, target) ||
-    (isEvent &&
-      (isUnnamedSentence(entry) ||
-        (type === "sentence" &&
-          KANA_TITLE.test(target.titles[0].title) &&
-          hasFeature(target.titles[0], "inTable") &&
-          entry.kind === "event")))
+    (target.kind === "event" && isUnnamedSentence(entry))
   );
 }
 

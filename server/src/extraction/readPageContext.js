@@ -7,7 +7,7 @@ import {
 } from "../candidates/resolveDate.js";
 import { findMaximum } from "../collections.js";
 import { LEGIBLE_CONFIDENCE } from "../document/document.js";
-import { getMinConfidence, slicePassage } from "../document/passages.js";
+import { getMinConfidence, joinTexts, slicePassage } from "../document/passages.js";
 import { POSTER_TEXT_SIZE } from "../document/structure/headings.js";
 import { containsDate, findDates, parseDateNumber, removeDates } from "../japanese/dates.js";
 import { isEventName } from "../japanese/eventNames.js";
@@ -32,19 +32,17 @@ import { parseMonthCell } from "./tables/dayCell.js";
  * @property {number | null} schoolYear Only on an annual plan.
  * @property {number | null} month The month of the masthead: 6月号.
  * @property {Date | null} weekDate A day of the week that a timetable is for.
+ * @property {string} proseText The text outside the tables.
  * @property {object | null} title The block that heads the sheet.
  * @property {object[]} [mainStatements] Added by listStatements; see listMainStatements.
  */
 
-// The text beside an issue date: "発行", "第3号", "桜小学校"
-const MASTHEAD_TEXT =
-  /発行|更新日|公開日|号|ごう|No|(?:学校|[育稚も]園)長?$|だより|通信|各位|皆様|保護者様/;
 // Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
 const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
 const TIMESTAMP = /[配送]信|^\d\d?:\d\d(?![〜か])/;
 // Days from the scan date. A sheet can be dated a little ahead.
-const MAX_DAYS_AHEAD = { alone: 7, inMasthead: 45 };
+const MAX_DAYS_AHEAD = 7;
 const MAX_RECENT_ISSUE_DAYS = 90;
 
 // "年間行事予定", "令和9年度 PTA活動計画"
@@ -80,11 +78,9 @@ function parseIssue(block, scanDate) {
   const isTimestamp = daysAhead <= 0 && TIMESTAMP.test(otherText);
   const isEvent = isEventName(otherText) || (containsStartTime(otherText) && !isTimestamp);
   if (isEvent || NOT_AN_ISSUE.test(otherText)) return null;
-  const isInMasthead = MASTHEAD_TEXT.test(otherText) && !/^(?:於|会場|場所)/.test(otherText);
-  const maxDaysAhead = printedDate.weekday === null ? MAX_DAYS_AHEAD.alone : 0;
-  return daysAhead <= (isInMasthead ? MAX_DAYS_AHEAD.inMasthead : maxDaysAhead)
-    ? { printedDate, date }
-    : null;
+  // A coming day with its weekday is an event's, unless the text says that it is the issue's.
+  const mayBeAhead = printedDate.weekday === null || ISSUE_NUMBER.test(block.text);
+  return daysAhead <= (mayBeAhead ? MAX_DAYS_AHEAD : 0) ? { printedDate, date } : null;
 }
 
 /** One misread digit here would move every event by a year, so an old date must be legible. */
@@ -136,17 +132,11 @@ function findTitle(blocks, issueBlocks) {
   const bodyIndex = blocks.findIndex(
     (block) => containsDate(block.text) && !issueBlocks.has(block)
   );
-  // A mark that several headings share is that of articles.
-  const marks = blocks
-    .filter(({ type, text }) => type === "heading" && /^(?:\P{L}|第)/u.test(text))
-    .map(({ text }) => text[0]);
-  const isArticle = ({ text }) => marks.indexOf(text[0]) !== marks.lastIndexOf(text[0]);
   const options = blocks
     .filter(
       ({ textSize }, index) => bodyIndex === -1 || index < bodyIndex || textSize >= POSTER_TEXT_SIZE
     )
     .filter(({ text }) => canBeHeading(text) && WORD.test(text) && !parseLabel(text))
-    .filter((block, index) => index === 0 || !isArticle(block))
     .filter((block, index) => scoreTitle(block, index) > 0);
   const newsletter = options.find(({ text }) => NEWSLETTER_TITLE.test(text));
   return newsletter ?? (options.length > 0 ? findMaximum(options, scoreTitle) : null);
@@ -186,6 +176,7 @@ export function readPageContext(page, previousContext, scanDate) {
     schoolYear: inherited.schoolYear ?? readSchoolYear(blocks, tables, referenceDate),
     month: mastheadMonths.find(Boolean) ?? inherited.month ?? null,
     weekDate: findWeekDate(textBlocks, { referenceDate }),
+    proseText: joinTexts(textBlocks, "\n"),
     title: findTitle(textBlocks, issueBlocks)
   };
 }

@@ -132,3 +132,9 @@ test("moves an event that is put off to its new day", () => {
     title: "夏まつり"
   });
 });
+
+test("reads the day for when an event cannot be held as its rain date", () => {
+  const lines = ["6月9日(水) 着衣水泳", "入水できないときは6月11日(金)に実施します。"];
+
+  expect(readPlainText(...lines).candidates[1].kind).toBe("rainDate");
+});

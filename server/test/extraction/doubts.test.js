@@ -81,9 +81,11 @@ test("flags a line that resembles a table's event on the same day", () => {
   ]);
 });
 
-test.each(["本校は明治9年11月2日に開校し、今にいたります。", "けがは全体の約1/3です。"])(
-  "finds no event in %s",
-  (text) => {
-    expect(readPlainText(text).candidates).toEqual([]);
-  }
-);
+test.each([
+  "本校は明治9年11月2日に開校し、今にいたります。",
+  "けがは全体の約1/3です。",
+  "5月19日に植えた苗が育っています。",
+  "卒業まで あと24日!"
+])("finds no event in %s", (text) => {
+  expect(readPlainText(text).candidates).toEqual([]);
+});

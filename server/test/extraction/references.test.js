@@ -68,3 +68,24 @@ test("gives the time of 両日 only to the days that its heading names", () => {
     "06-18 参観"
   ]);
 });
+
+test("gives an item for 両日 to the last two days, and not to the whole schedule", () => {
+  const schedule = ["6月2日(水) 朝会", "6月9日(水) 陸上大会", "6月10日(木) 写生会"];
+
+  expect(readPlainRows(...schedule, "両日ともお弁当をご用意ください。")).toEqual([
+    "06-02 朝会",
+    "06-09 陸上大会 [お弁当]",
+    "06-10 写生会 [お弁当]"
+  ]);
+});
+
+test("does not give いつも使っている things to every event", () => {
+  const lines = [
+    "■誕生会 6月2日(水)",
+    "",
+    "■歯科相談 6月9日(水)",
+    "持ち物:いつも使っている歯ブラシ"
+  ];
+
+  expect(readPlainRows(...lines)[0]).toBe("06-02 誕生会");
+});

@@ -150,3 +150,9 @@ test("takes no item from the ingredients of a menu", () => {
 
   expect(readTableRows("6月の献立", rows, [2, 2, 10, 10])).toEqual([]);
 });
+
+test("finds a day off in a menu", () => {
+  const rows = ["日|曜|献立", "7|月|ふりかえ休業日", "8|火|ごはん みそ汁", "9|水|パン スープ"];
+
+  expect(readTableRows("6月の献立", rows, [2, 2, 10])).toEqual(["06-07 ふりかえ休業日"]);
+});

@@ -1,5 +1,12 @@
 import { expect, test } from "vitest";
-import { readTextRows } from "./pageFixtures.js";
+import {
+  createLines,
+  createPage,
+  createTable,
+  formatCandidates,
+  readPages,
+  readTextRows
+} from "./pageFixtures.js";
 
 test.each([
   [["参観は6月9日", "(水)に行います。"], "06-09 参観"],
@@ -15,4 +22,13 @@ test("keeps a heading apart from a line that starts with が", () => {
   expect(readTextRows("●お楽しみ会", "がんばった記念に、6月9日(水)に開きます。")).toEqual([
     "06-09 お楽しみ会"
   ]);
+});
+
+test("joins the lines of a cell whose name the page prints whole", () => {
+  const table = createTable(["日|曜|行事", "8|火|朝会", "9|水|水でっぽう\nバトル"], [2, 2, 16]);
+  const lines = createLines(["6月の予定", "水でっぽうバトル"], { y: 100 });
+
+  expect(formatCandidates(readPages([createPage(lines, [table])]))).toContain(
+    "06-09 水でっぽうバトル"
+  );
 });

@@ -37,10 +37,16 @@ function mergeDayLists(cells) {
   const isMerged = (cell) =>
     dayLists.includes(cell) ||
     countMatches(dayLists, ({ columnIndex }) => columnIndex === cell.columnIndex) > 1;
-  const groups = splitSequence(cells, ([first], cell) => !sharesRow(first, cell) || !isMerged(first));
+  const groups = splitSequence(
+    cells,
+    ([first], cell) => !sharesRow(first, cell) || !isMerged(first)
+  );
   return groups.map((group) => ({
     ...group[0],
-    lines: group.length > 1 ? groupByRow(group.flatMap((cell) => cell.lines)).map(joinRow) : group[0].lines
+    lines:
+      group.length > 1
+        ? groupByRow(group.flatMap((cell) => cell.lines)).map(joinRow)
+        : group[0].lines
   }));
 }
 

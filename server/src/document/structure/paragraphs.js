@@ -23,7 +23,7 @@ const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)
 const CANNOT_START_LINE =
   /^(?:[をっゃゅょ、。ー]|が(?:あ[りる]|な[いくり]|ござ)|は、|(?:した|す|せん)[。が]|0?日[(〜にの]|\([月火水木金土日]\)|[^(\d]+\))/;
 const PARTICLE = /[をはがにで]/;
-const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと])$/;
+const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと]|。[^。 ※]*[ぁ-ん])$/;
 
 /** The text after a date that is inside a sentence: "に遠足", "までに". */
 export const LEADING_PARTICLE =

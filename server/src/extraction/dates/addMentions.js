@@ -1,5 +1,4 @@
 import { differenceInCalendarDays } from "date-fns";
-import { getPrintedYear } from "../../candidates/resolveDate.js";
 import { countMatches } from "../../collections.js";
 import { MOVE_VERB, findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
@@ -27,7 +26,7 @@ import { createDayResolver } from "./createDayResolver.js";
  */
 
 const RAIN_CONDITION =
-  /予備日|[順再]延日|(?:[雨荒]天|悪天候|天候不良|雨)(?:等|など)?(?:で中止)?(?:[の、]?(?:場合|際|とき|時)|なら|だったら|順延|延期|が降った)|[(※【]雨天/;
+  /予備日|[順再]延日|(?:[雨荒]天|悪天候|天候不良|雨)(?:等|など)?(?:で中止)?(?:[の、]?(?:場合|際|とき|時)|なら|だったら|順延|延期|が降った)|[(※【]雨天|(?:順延の|[水施]できない)(?:とき|時|場合)は/;
 // In characters.
 const RAIN_CONDITION_REACH = 20;
 // "予備日", "を予備日とします", but not "(予備日6/12)"
@@ -65,8 +64,9 @@ export const CANCELLATION =
 export const CONDITION =
   /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
-// The first verb is in the past tense: "に遠足へ行きました".
-const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
+// The first verb is in the past tense: "に遠足へ行きました", "に植えた苗".
+const PAST_REPORT =
+  /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)|^に[^、。を]{1,8}た[^ぁ-ん、。]/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
 const MAX_UPCOMING_DAYS = 150;
 const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:\d+年)?|19\d\d年)[の、(]?$/;
@@ -79,10 +79,10 @@ const REFERENCE = combinePatterns([
 // What follows 3日 when it is a date and not a duration: "に", "から"
 const BARE_DAY_PARTICLE =
   /^(?!に\d[度回])(?:[には、]|が.{0,4}(?:締|〆|期限|提出)|を予定|\)(?:から|まで|[には])|です|から|より|まで|の(?!うち|あいだ|はじ|お?わり|なか)| ?¤|午[前後])/;
-const DURATION_CONTEXT = /(?:[いな後約]|(?<![今来]月|[翌前]日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
-// "小さじ1/2", "約1/3", "(週5日)"
-const MEASURE = /(?:さじ|カップ)[\dと ]*$|(?:^|[^予要契節])約$|\(週$/;
-const FOR_SOME = /場合|[方人者]は/;
+const DURATION_CONTEXT =
+  /(?:[いな後約]|(?<![今来]月|[翌前]日|[今来]週)の|(?<![今来])週|毎月|あと)$/;
+// "小さじ1/2", "約1/3"
+const MEASURE = /(?:さじ|カップ)[\dと ]*$|(?:^|[^予要契節])約$/;
 const SCHEDULE_HEADING = /(?:予定|よてい|献立|時間割)表?(?:[\d①-⑳]?[ (][^ ()]{0,4})?$/;
 const WEEK_HEADING = /[今来]週/;
 const BIRTH = /^(?:(?:まで)?[ にの]?(?:間に)?(?:生|う)まれ|生(?![\p{L}]))/u;
@@ -98,10 +98,6 @@ const CHANGE_WORD = combinePatterns([
   MOVE_VERB,
   /中止|取りやめ|でき(?:なく|ません|そうに)|見送|見合わせ|待つこと|白紙|を変え/
 ]);
-// "4組は11日の大会に出られません"
-const IMPOSSIBLE = /(?:れ|でき)ません。?$/;
-// "21日は通常どおり登校"
-const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
 function getRole({ before, after, rest, statement }, { endDate }) {
   const labelName = statement.label?.name;
@@ -117,11 +113,10 @@ function getRole({ before, after, rest, statement }, { endDate }) {
   if (statement.type === "sentence") {
     // The mask of a time covers its まで.
     const ownText = statement.text.slice(-rest.length).slice(0, after.length);
-    const isDue = DEADLINE_AFTER.test(after) || DEADLINE_AFTER.test(ownText) || SHARED_DEADLINE.test(rest);
+    const isDue = DEADLINE_AFTER.test(ownText) || SHARED_DEADLINE.test(rest);
     return isDue && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   }
-  if (hasOpenBracket(before) && (DEADLINE_BEFORE.test(before) || after.startsWith("までに")))
-    return "deadline";
+  if (hasOpenBracket(before) && DEADLINE_BEFORE.test(before)) return "deadline";
   return /^[※*].{1,10}は$/.test(before) ? "exception" : "event";
 }
 
@@ -130,8 +125,9 @@ const getDaysAhead = (days, { referenceDate }) =>
 
 function listDoubts({ before, after, rest, statement, role, days }, printedDay) {
   const { type, section, page, label } = statement;
-  const isBare = type === "sentence" && !printedDay.date.isRelative && isBareDay(printedDay.date);
-  const isDuration = !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before);
+  const isBare = !printedDay.date.isRelative && isBareDay(printedDay.date);
+  const isDuration =
+    (type === "sentence" && !BARE_DAY_PARTICLE.test(after)) || DURATION_CONTEXT.test(before);
   const daysAhead = getDaysAhead(days, page);
   // The past tense about a day that is soon to come is a correction or a decision.
   const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;
@@ -140,11 +136,7 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
       PAST_PREFIX.test(before) ||
       (CONTEST_RESULT.test(after) && !isUpcoming) ||
       (type === "sentence" && PAST_REPORT.test(rest) && !isUpcoming),
-    reference:
-      REFERENCE.test(after) ||
-      /『[^』]*$/.test(before) ||
-      label?.name === "issueDate" ||
-      role === "periodEnd",
+    reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
     duration: (isBare && isDuration) || MEASURE.test(before),
     anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
     superseded: role === "superseded",
@@ -157,40 +149,22 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
 /** Tells whether the sentence or one of the next two calls something off or moves it. */
 const announcesChange = (statement) =>
   [statement, statement.next, statement.next?.next].some(
-    (other) => other && CHANGE_WORD.test(other.text) && !CONDITION.test(other.text)
+    (other) => other && CHANGE_WORD.test(other.text)
   );
 
-function listDateFeatures(
-  { before, after, statement, role, days, isCancelled },
-  { date },
-  nextMention
-) {
-  const hasLaterEventDate = nextMention?.role === "event";
-  const { text, type, page, label } = statement;
-  const daysAhead = getDaysAhead(days, page);
+function listDateFeatures({ before, after, statement, role, days }, { date }, nextMention) {
+  const isSentence = statement.type === "sentence";
+  const daysAhead = getDaysAhead(days, statement.page);
+  const isChanged = announcesChange(statement) || nextMention?.role === "event";
   return listFeatures({
-    dateField: label?.name === "date",
-    printedWeekday: type === "sentence" && !date.isRelative && date.weekday !== null,
+    printedWeekday: isSentence && !date.isRelative && date.weekday !== null,
     withTime: after.includes("¤"),
-    beforeIssue: type === "sentence" && daysAhead < 0,
+    beforeIssue: daysAhead < 0,
     onIssueDay: daysAhead === 0,
-    farAhead:
-      type === "sentence" &&
-      date.weekday === null &&
-      daysAhead >= MAX_UPCOMING_DAYS &&
-      !getPrintedYear(date) &&
-      !page.schoolYear,
-    asUsual: AS_USUAL.test(after),
-    impossible: IMPOSSIBLE.test(after),
-    formerPlan: !isCancelled && FORMER_PLAN.test(after),
+    farAhead: isSentence && date.weekday === null && daysAhead >= MAX_UPCOMING_DAYS,
+    formerPlan: FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
-    forSome: FOR_SOME.test(text),
-    mayBeReplaced:
-      role === "event" &&
-      !isCancelled &&
-      type === "sentence" &&
-      OLD_PLAN.test(after) &&
-      (announcesChange(statement) || hasLaterEventDate),
+    mayBeReplaced: isSentence && OLD_PLAN.test(after) && isChanged,
     exception: role === "exception"
   });
 }

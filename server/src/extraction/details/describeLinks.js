@@ -6,7 +6,9 @@ import { LINK_WEIGHTS } from "../weights.js";
 
 // "毎回", "どの日も"
 const EVERY_EVENT =
-  /毎回|各回|両日|全日程|全回|(?:いずれ|どちら)(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は、?(?:すべて|全て)|[日回つ間]とも|いつも[^よのどと]/;
+  /毎回|各回|全日程|全回|いずれ(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は、?(?:すべて|全て)|(?<!両)[日回つ間]とも|いつも(?!.{0,3}[よのどと使])/;
+// These mean the last two days, and not a whole schedule.
+const BOTH_EVENTS = /両日|どちら(?:の.{1,4})?も/;
 const DAY_OFF = /休|閉[所園庁館]/;
 
 export const isLinked = (features) => getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
@@ -16,6 +18,12 @@ export const selectEvents = (entries) => entries.filter(({ kind }) => kind === "
 const haveOneTitle = (entries) => new Set(selectEvents(entries).map(getTitle)).size === 1;
 export const sharesScope = (entry, statement, scope) =>
   entry.mentions.some((mention) => mention.statement[scope] === statement[scope]);
+
+function listPair(entries, { namedInHeading, nextEntry }) {
+  if (namedInHeading.length > 1) return namedInHeading;
+  const end = entries.includes(nextEntry) ? entries.indexOf(nextEntry) : entries.length;
+  return selectEvents(entries.slice(0, end)).slice(-2);
+}
 
 /**
  * Returns `{ entry, features }` for each of the `entries` around a statement. See linkStatements for
@@ -29,12 +37,11 @@ export function describeLinks(statement, entries, linkContext) {
   const isUnderEventHeading =
     section.topic && hasTopicSuffix(section.heading.text) && containsEventName(section.topic);
   const hasOneEvent = haveOneTitle(entries);
-  const isForEveryEvent =
+  const isSaid = (pattern) =>
     named.length === 0 &&
-    !(namedInHeading.length > 1 && sourceText.includes("両日")) &&
-    [sourceText, article.text, section.heading?.text ?? ""].some((other) =>
-      EVERY_EVENT.test(other)
-    );
+    [sourceText, article.text, section.heading?.text ?? ""].some((text) => pattern.test(text));
+  const isForEveryEvent = isSaid(EVERY_EVENT);
+  const pair = isSaid(BOTH_EVENTS) ? listPair(entries, linkContext) : [];
   return entries.map((entry) => {
     const isEvent = entry.kind === "event";
     const [sameSection, sameArticle] = [inSection.includes(entry), inArticle.includes(entry)];
@@ -73,14 +80,19 @@ export function describeLinks(statement, entries, linkContext) {
         entry.context !== "inSchedule" &&
         !isUnderEventHeading,
       otherSession: isOtherSession,
-      sharedField: isOtherSession && label && !linkContext.hasOwnFields,
+      sharedField: isOtherSession && label,
+      fieldOfSeries:
+        label &&
+        entry.context === "inSchedule" &&
+        inArticle.length === 0 &&
+        !entry.mentions[0].statement.section.month,
       fieldUnderName: label && namedInHeading.includes(entry),
       named: named.includes(entry),
       namedAbove: namedAbove.includes(entry),
       namedInHeading: namedInHeading.includes(entry),
       namesOther: !named.includes(entry) && named.length > 0,
       namesOtherAbove: !isNamed && namedAbove.length + namedInHeading.length > 0,
-      everyEvent: isEvent && isForEveryEvent && !dayOff,
+      everyEvent: isEvent && (isForEveryEvent || pair.includes(entry)) && !dayOff,
       fieldOfLastEvent: label && isLastEvent,
       fieldOfEvent: label && isEvent && sameSection,
       deadline: !isEvent,

@@ -23,7 +23,6 @@ const VERB = new RegExp(
 );
 export const BRING_REQUEST = VERBS.bring;
 export const STANDING_REQUEST = /毎[日週朝]|のある日|日頃/;
-export const SUBMIT_REQUEST = VERBS.submit;
 
 // Each matches the masked text after a list of nouns.
 const MARKERS = {
@@ -35,6 +34,7 @@ const MARKERS = {
     /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い|行いま|受けま|作業|活動)/
   ]),
   topic: /^(?:など|等)?(?:について)?は/,
+  destination: /^へ/,
   // The verb has another object, and this list goes with it.
   besideObject: combinePatterns([
     // "封筒に300円を入れて", "申込書にご記入のうえ"
@@ -45,11 +45,9 @@ const MARKERS = {
 };
 // The list is part of a clause that modifies another noun: "通知表を入れる袋"
 const MODIFYING_CLAUSE = /^[をがにで][^、。をてでと]{1,4}[るうむた](?=[^ぁ-ん、。 ]|もの)/;
-// Steps before the verb that have an object of their own.
-const PREPARATION = /(?:お?名前|必要事項|なまえ|記名|印鑑?|サイン)を/g;
 // Each matches the text between the marker and the verb.
 const GAP_PATTERNS = {
-  otherClause: /[人方]は|場合|ないよう|ま(?:す|せん|した)|ため|ので/,
+  otherClause: /[人方]は|場合|ないよう|ま(?:す|せん|した)|ため|ので|関係で|都合上/,
   directlyBeforeVerb: /^[^、。]{0,3}$/,
   farFromVerb: /[^§¤]{16}/
 };
@@ -72,7 +70,7 @@ const LEAD_PATTERNS = {
 };
 // The text before the verb: "おやつは園で用意します"
 const BY_SCHOOL =
-  /(?:学校|園|こち?ら|こっち|[^食示]会|PTA|主催者|[区側])(?:で|から)、?[^、。]{0,10}$/;
+  /(?:学校|園|こち?ら|こっち|[^食示]会|PTA|主催者|[区側館])(?:で|から)、?[^、。]{0,10}$/;
 
 export const startsModifier = (text) => MODIFYING_CLAUSE.test(maskWords(text.slice(0, 12)));
 
@@ -106,7 +104,7 @@ function listVerbFeatures(verb, tail, markers) {
  * `features`, `start` and `verbStart` of its items.
  */
 export function describeRequest({ maskedText }, start, end) {
-  const tail = maskedText.slice(end).replace(PREPARATION, (step) => "・".repeat(step.length));
+  const tail = maskedText.slice(end);
   const markers = matchFeatures(MARKERS, tail);
   const verb = findMainVerb(tail);
   const verbStart = end + (verb?.index ?? 0);

@@ -14,7 +14,6 @@ const MAX_ENTRY_COUNT_BELOW = 6;
  * @property {object[]} namedInHeading
  * @property {object | undefined} nextEntry
  * @property {boolean} hasOwnDate
- * @property {boolean} hasOwnFields True when the section has fields between its dates.
  */
 
 const isRowOfEntries = ({ type, label }, own) =>
@@ -55,20 +54,18 @@ function listOtherEntries(
 
 /** Returns what the text up to and including `statement` has dated and named. */
 function updateLinkContext(linkContext, statement, own) {
-  const { named, lastEvents, hasOwnFields } = linkContext;
-  const { type, label, previous } = statement;
-  if (type === "heading")
-    return { ...linkContext, namedAbove: named, namedInHeading: named, hasOwnFields: false };
+  const { named, lastEvents } = linkContext;
+  const { type, label } = statement;
+  if (type === "heading") return { ...linkContext, namedAbove: named, namedInHeading: named };
   // A date in a list of items, as in "(以上6/11締切)", does not interrupt the list.
   if (own.length === 0 || label?.name === "items")
     return named.length > 0 ? { ...linkContext, namedAbove: named } : linkContext;
   const events = selectEvents(own);
-  const followsField = lastEvents.length > 0 && previous?.label && previous.mentions.length === 0;
   return {
     ...linkContext,
     last: own,
     namedAbove: [],
-    ...(events.length > 0 && { lastEvents: events, hasOwnFields: hasOwnFields || followsField })
+    lastEvents: events.length > 0 ? events : lastEvents
   };
 }
 

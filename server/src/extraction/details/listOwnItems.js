@@ -1,7 +1,7 @@
 import { getProbability } from "../scoring.js";
 import { THRESHOLDS } from "../thresholds.js";
 import { ITEM_WEIGHTS } from "../weights.js";
-import { BRING_REQUEST, SUBMIT_REQUEST } from "./describeRequest.js";
+import { BRING_REQUEST } from "./describeRequest.js";
 
 /**
  * Returns the mention that an item of the same statement is for: a deadline between the item and
@@ -30,6 +30,6 @@ export function listOwnItems(mention) {
 /** "6/11までに持たせてください" asks for something that an earlier sentence names. */
 export function lacksObject(mention) {
   const { role, rest } = mention;
-  const isRequest = role === "deadline" || BRING_REQUEST.test(rest) || SUBMIT_REQUEST.test(rest);
+  const isRequest = role === "deadline" || BRING_REQUEST.test(rest);
   return isRequest && listOwnItems(mention).length === 0;
 }

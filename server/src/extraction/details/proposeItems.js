@@ -36,8 +36,6 @@ const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|払[いっ]|徴収|必要|が[い要]ります|渡し|届け|未納/;
 const NO_PAYMENT =
   /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
-// "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
-const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 
 function listNonItemFeatures(name) {
   if (isKnownItem(name) || AMOUNT.test(name)) return [];
@@ -58,7 +56,6 @@ function proposeList(names, { text }, { features, start = 0, verbStart = start }
       besideKnownItem: knownCount > Number(isKnown),
       bareContainer: BARE_CONTAINER.test(name),
       besideAmount: MONEY.test(name) && AMOUNT.test(text),
-      modified: /.の./.test(name),
       twoKanji: !isKnown && features.includes("phrase") && /^[一-龠]{2}$/.test(name)
     });
     return {
@@ -91,14 +88,14 @@ function proposeFromSentence(statement) {
 }
 
 /** Beside a total, an amount in brackets is a part of it. */
-function proposeAmounts({ text, label }) {
+function proposeAmounts({ text }) {
   const findAmounts = (part) => part.match(new RegExp(AMOUNT, "g"));
   const amounts = findAmounts(removeBrackets(text)) ?? findAmounts(text) ?? [];
   return amounts.map((name) => {
     const start = text.indexOf(name);
     const features = listFeatures({
       amount: true,
-      payment: PAYMENT.test(text) || label?.name === "amount" || label?.name === "items",
+      payment: PAYMENT.test(text),
       noPayment: NO_PAYMENT.test(text),
       severalAmounts: amounts.length > 1
     });
@@ -111,9 +108,8 @@ function proposeFromLine(statement) {
   const { maskedText, label, article, previous } = statement;
   if (label?.name === "items") {
     const names = parseItemList(maskedText.replace(/§+[^、 ]*|¤/g, " "));
-    const standing = STANDING_REQUEST.test(statement.paragraph.block.text.split(":")[0]);
     return proposeList(names, statement, {
-      features: listFeatures({ itemsField: true, standing })
+      features: ["itemsField"]
     });
   }
   const text = maskedText.replace(/[§¤]/g, " ");
@@ -121,18 +117,14 @@ function proposeFromLine(statement) {
     .map(([, contents]) => removeAudience(contents))
     .filter((contents) => isItemList(contents));
   const { itemLists } = parseRow(text, { followsTitle: !maskedText.includes("§") });
-  // Unknown words are a list too, when commas separate them on a line of their own.
-  const isPlainList =
-    itemLists.length === 0 && !label && !/[§¤]/.test(maskedText) && text.includes("、");
-  return [...(isPlainList ? [text] : itemLists), ...bracketedLists].flatMap((list) => {
+  return [...itemLists, ...bracketedLists].flatMap((list) => {
     const features = listFeatures({
       unlabeledList: true,
       standing: STANDING_REQUEST.test(text),
       besideDate:
         maskedText.includes("§") ||
         (!label && article === previous?.article && previous.maskedText.includes("§")),
-      inOtherField: label && !/その他|備考/.test(label.word),
-      notBrought: NOT_BROUGHT.test(list)
+      inOtherField: label
     });
     const start = Math.max(0, maskedText.indexOf(list));
     return proposeList(parseItemList(list), statement, { features, start });
@@ -144,7 +136,7 @@ function proposeStatedItems(statement) {
   if (type !== "sentence") return type === "line" ? proposeFromLine(statement) : [];
   // "持ち物(水筒、帽子)に変更はありません"
   const [, list = ""] = text.match(/持ち物[^()]{0,10}\(([^()]+)\)/) ?? [];
-  const names = isItemList(list) ? parseItemList(list) : [];
+  const names = parseItemList(list);
   return [
     ...proposeFromSentence(statement),
     ...proposeList(names, statement, { features: ["itemsField"] })
@@ -162,7 +154,6 @@ export function proposeItems(statement) {
   const { text } = statement;
   const proposals = [...proposeStatedItems(statement), ...proposeAmounts(statement)];
   const mentionedItems = findWords(text, THINGS)
-    .filter(({ word, index }) => !/[ァ-ヶ一-龠]/.test(text[index + word.length] ?? ""))
     .concat(proposals.flatMap(listHeadNouns))
     .filter(({ word }) => proposals.every(({ name }) => name !== word))
     .map(({ word, index }) => ({
@@ -184,14 +175,9 @@ export function proposeTitleObject(proposal) {
     features: listFeatures({
       titleObject: true,
       handedIn: isHandedIn,
-      formTitle: FORM.test(name) && !hasFeature(proposal, "row"),
-      dueTitle:
-        hasFeature(proposal, "deadline") &&
-        hasFeature(proposal, "ownPhrase") &&
-        !hasFeature(proposal, "purpose"),
-      possibleObjectTitle:
-        hasFeature(proposal, "possibleObject") ||
-        (hasFeature(proposal, "lastEvent") && isHandedIn && isKnownItem(name))
+      formTitle: FORM.test(name),
+      dueTitle: hasFeature(proposal, "deadline") && hasFeature(proposal, "ownPhrase"),
+      possibleObjectTitle: hasFeature(proposal, "possibleObject")
     })
   });
 }

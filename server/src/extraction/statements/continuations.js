@@ -29,12 +29,12 @@ function continuesField(block, { label, text, maskedText, paragraph }) {
     getBullet(block.text) !== undefined && getBullet(block.text) === getBullet(text);
   const isInList = isNextBullet || isBeside(block.box, paragraph.block.box);
   if (isItems && isInList && isItemList(block.text)) return true;
-  if (block.hasGapAbove || block.text.startsWith("※")) return false;
+  if (block.hasGapAbove || block.type === "heading" || block.text.startsWith("※")) return false;
   if (isIndentedUnder(block, paragraph.block)) return true;
   if (label.name === "date")
     return maskedText.startsWith("§") && startsWithDate(block.text) && !isProse(block.text);
   if (!isItems || containsDate(block.text)) return false;
-  return isNextBullet || text.endsWith("、") || isItemList(block.text);
+  return isNextBullet || isItemList(block.text);
 }
 
 /** Returns the label whose value `block` continues after the statement `previous`, or null. */
@@ -42,10 +42,7 @@ export function findContinuedLabel(block, previous) {
   if (!previous || parseLabel(block.text)) return null;
   if (block.text.startsWith("□") && isItemList(block.text)) return ITEMS_LABEL;
   if (previous.label) return continuesField(block, previous) ? previous.label : null;
-  const isList =
-    (getBullet(block.text) && !isProse(block.text) && !containsDate(block.text)) ||
-    isItemList(block.text);
-  return isList && LIST_INTRODUCTION.test(previous.text) ? ITEMS_LABEL : null;
+  return LIST_INTRODUCTION.test(previous.text) && !containsDate(block.text) ? ITEMS_LABEL : null;
 }
 
 /**

@@ -69,24 +69,19 @@ const isDatedRow = (statement) =>
   statement?.type === "line" && !statement.label && statement.maskedText.includes("§");
 
 /**
- * A heading, a gap, a bullet or a dated row starts a new subject, and so does the prose under a
- * schedule. A field belongs to the text above it, and a heading keeps its first text.
+ * A heading, a gap, a bullet or a dated row starts a new subject. A field belongs to the text above it, and a heading keeps its first text.
  */
 function startsArticle(statement) {
-  const { label, paragraph, section, previous, box, maskedText } = statement;
+  const { label, paragraph, section, previous, maskedText } = statement;
   if (!previous || statement === section.firstStatement) return true;
   if (paragraph.statements.length > 0 || previous.type === "heading") return false;
-  const followsSchedule =
-    isDatedRow(previous) &&
-    isDatedRow(previous.previous) &&
-    box.x < previous.box.x + previous.paragraph.block.lineHeight;
   const isTitledAbove =
     previous.type === "line" &&
     previous === previous.article &&
     !isDatedRow(previous) &&
     maskedText.startsWith("§");
   const isMarked = BULLET.test(paragraph.block.text) || (isDatedRow(statement) && !isTitledAbove);
-  return paragraph.block.hasGapAbove || (!label && (isMarked || followsSchedule));
+  return paragraph.block.hasGapAbove || (!label && isMarked);
 }
 
 function createStatement(passage, { type, label }, { paragraph, section, page, previous }) {

@@ -50,7 +50,7 @@ const createDatedLine = (day, title) =>
 /** Returns the lines of a field that is no title, each with a label that says what it is. */
 function listDetailLines({ cell, role, header }, dismissalCount) {
   const line = joinPassages(cell.rows, " ");
-  if (role === "items" || (role === null && isItemList(line.text))) {
+  if (role === "items") {
     const label = parseLabel(header?.text ?? "");
     return joinItemRows(cell.rows, cell.box).map((row) =>
       addLabel(label?.name === "items" ? label.word : "持ち物", removeRemarkMark(row))
@@ -77,11 +77,11 @@ function removeRoutine(line, isMenu) {
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
-function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse }) {
+function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse, proseText }) {
   const lines = fields
     .filter(({ role }) => TITLE_ROLES.includes(role))
     .flatMap(({ cell, role }) =>
-      joinTitleRows(cell.rows, cell.box).flatMap((line) =>
+      joinTitleRows(cell.rows, cell.box, proseText).flatMap((line) =>
         isRoutineTable || (role !== "title" && !isCourse)
           ? removeRoutine(line, isMenu || role === "menu")
           : line
@@ -107,7 +107,7 @@ function createDayBlock(day, allFields, table) {
     fields.filter(({ role }) => role === "dismissal").map(({ cell }) => cell.text)
   ).size;
   const detailLines = fields
-    .filter(({ role }) => !TITLE_ROLES.includes(role) && (role || !table.isMenu))
+    .filter(({ role }) => !TITLE_ROLES.includes(role))
     .flatMap((field) => listDetailLines(field, dismissalCount));
   const isItems = ({ text }) => parseLabel(text)?.name === "items";
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
@@ -133,7 +133,7 @@ function createDayBlock(day, allFields, table) {
  * Writes the aligned days of a table as blocks. Each has `dayLines`, which are worded as a list
  * would print them, and `isDateUncertain`.
  */
-export function createDayBlocks(days, headingText) {
+export function createDayBlocks(days, headingText, proseText) {
   const titleCells = days
     .flatMap(({ fieldRows }) => fieldRows.flat())
     .filter(({ role, cell }) => TITLE_ROLES.includes(role) && cell.rows.length > 0);
@@ -143,6 +143,7 @@ export function createDayBlocks(days, headingText) {
   const isMenu = MENU_HEADING.test(headingText) && routineCount > 0;
   const table = {
     isMenu,
+    proseText,
     // The lessons and dishes of a monthly class are its events.
     isCourse:
       days.length > 1 &&

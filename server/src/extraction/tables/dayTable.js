@@ -1,7 +1,5 @@
 import { calculateMedian } from "../../collections.js";
 import { sharesRow } from "../../document/structure/boxes.js";
-import { containsDate } from "../../japanese/dates.js";
-import { isSentence } from "../../japanese/sentences.js";
 import { isWeekday } from "../../japanese/weekdays.js";
 import { UNREAD_DAY, groupCells, readDay, readWeekday } from "./dayCell.js";
 import { findDayColumns, findWeekdayCell } from "./dayColumns.js";
@@ -62,17 +60,18 @@ function readPanel(panel) {
       headerCells,
       lineHeight
     );
-    // A cell without a role is left to be read as prose, when it is any.
-    const usedFields = fields.filter(
-      ({ role, cell }) => role || !(isSentence(cell.text) || containsDate(cell.text))
-    );
     return {
       reading: createRowReading(dayCell, weekdayCell, monthMarker),
       dayPassage: dayCell,
       fieldRows: splitFieldRows(
         fields.map((field) => ({ ...field, cell: resolveDitto(field.cell, panel.cells) }))
       ),
-      usedCells: [dayCell, weekdayCell, ...usedFields.map(({ cell }) => cell)],
+      // A cell without a role is left to be read as prose.
+      usedCells: [
+        dayCell,
+        weekdayCell,
+        ...fields.filter(({ role }) => role).map(({ cell }) => cell)
+      ],
       isBlank: contentCells.every(({ text }) => text === "")
     };
   });

@@ -70,7 +70,7 @@ export function flattenTable({ cells }, section, page) {
   const usedCellSet = new Set(usedCells);
   const headingText = `${section.heading?.text ?? ""} ${page.title?.text ?? ""}`;
   return [
-    ...createDayBlocks(alignedDays, headingText),
+    ...createDayBlocks(alignedDays, headingText, page.proseText),
     ...listTextBlocks(cells.filter((cell) => !usedCellSet.has(cell)))
   ];
 }

@@ -4,8 +4,8 @@ import { getRight } from "../../document/structure/boxes.js";
 import { DEADLINE_WORD } from "../../japanese/eventNames.js";
 import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
-import { TITLE_SUFFIX } from "../../japanese/rows.js";
-import { hasOpenBracket } from "../../japanese/sentences.js";
+import { TITLE_PREFIX, TITLE_SUFFIX } from "../../japanese/rows.js";
+import { hasOpenBracket, trimSymbols } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
 import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
 
@@ -39,7 +39,7 @@ function splitsItem(first, second) {
 }
 
 function continuesTitle(text, nextText, isFull) {
-  if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text)) return true;
+  if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text) || TITLE_PREFIX.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (isTitleEnding(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
   // Where each event has a bullet, a line without one is a continuation.
@@ -80,10 +80,15 @@ export function joinItemRows(rows, cellBox) {
   return lines.filter(({ text }) => !hasCheckBoxes || text.startsWith("□") || !BULLET.test(text));
 }
 
-/** Returns one line for each event of a cell, and one for its items. A line break is no boundary. */
-export function joinTitleRows(rows, cellBox) {
+/**
+ * Returns one line for each event of a cell, and one for its items. A line break is no boundary,
+ * least of all in a name that the `proseText` of the page prints whole.
+ */
+export function joinTitleRows(rows, cellBox, proseText) {
+  const continues = (text, nextText, isFull) =>
+    proseText.includes(trimSymbols(text) + nextText) || continuesTitle(text, nextText, isFull);
   const labelIndex = rows.findIndex((row) => parseLabel(row.text)?.name === "items");
-  if (labelIndex === -1) return joinRows(rows, cellBox, continuesTitle);
+  if (labelIndex === -1) return joinRows(rows, cellBox, continues);
   const items = joinPassages(joinItemRows(rows.slice(labelIndex), cellBox), " ");
-  return [...joinRows(rows.slice(0, labelIndex), cellBox, continuesTitle), items];
+  return [...joinRows(rows.slice(0, labelIndex), cellBox, continues), items];
 }

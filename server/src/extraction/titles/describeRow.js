@@ -1,7 +1,5 @@
 import { CERTAIN_CONFIDENCE } from "../../document/document.js";
-import { isAudienceOnly } from "../../japanese/audience.js";
-import { DEADLINE_WORD, TIMETABLE, isEventName } from "../../japanese/eventNames.js";
-import { hasTopicSuffix, removeTopicSuffix } from "../../japanese/headings.js";
+import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
 import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { removeBrackets, unquote } from "../../japanese/sentences.js";
 import {
@@ -21,7 +19,7 @@ const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?
 const CANCELLED_SUFFIX =
   /(?<=..)(?<![雨荒]天時?は?\(?)[(はの]?(?:中止|延期)\)?$|(?<=教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // "懇談会(各教室で担任と話します)"
-const LONG_BRACKET = /(?<=..)\(([^()]{11,})\)$/;
+const LONG_BRACKET = /(?<=..)\((?!\d)([^()]{11,})\)$/;
 
 const REPLACED_TITLE = /^ *([^ →]+)→(?=[^ \d]*(?:練習|試合|会|式))/;
 
@@ -29,12 +27,11 @@ const MIN_LIST_LENGTH = 3;
 
 /** Separates the `name` in a printed title from a `remark` in brackets and a cancellation. */
 function parseTitle(printedTitle) {
-  const [, bracket] = printedTitle.match(LONG_BRACKET) ?? [];
-  const remark = bracket && !isAudienceOnly(bracket) && bracket;
-  const text = remark ? printedTitle.replace(LONG_BRACKET, "") : printedTitle;
+  const [, remark] = printedTitle.match(LONG_BRACKET) ?? [];
+  const text = printedTitle.replace(LONG_BRACKET, "");
   const name = unquote(text.replace(CANCELLED_SUFFIX, ""));
   return {
-    name: hasTopicSuffix(name) ? removeTopicSuffix(name) : name,
+    name,
     remark,
     isCancelled: CANCELLED_SUFFIX.test(text)
   };
@@ -56,9 +53,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
   const inTable = paragraph.block.dayLines !== undefined;
   // Where each date has a title above it, the words beside the date are a remark.
   const hasTitleAbove =
-    mention.start === 0 &&
     !statement.next?.maskedText.startsWith("§") &&
-    previous?.type !== "sentence" &&
     previous?.mentions.length === 0 &&
     previous.article === statement.article &&
     previous.names.length > 0;
@@ -87,7 +82,7 @@ function isRoutineRow(text, { section, page, paragraph }) {
 }
 
 function parseClause(text, statement, events) {
-  const { label, section, paragraph, confidences } = statement;
+  const { label, confidences } = statement;
   const titleAbove = removeBrackets(events.at(-1)?.titles[0].title ?? "");
   const isRoutine = isRoutineRow(text, statement);
   // In "練習試合→校内練習", the second title holds.
@@ -99,12 +94,8 @@ function parseClause(text, statement, events) {
     isRoutine,
     isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
   });
-  // Under a heading that names the event, 給食あり is a remark about it.
-  const isRemark = (title) =>
-    section.topic && !paragraph.block.dayLines && /^給食/.test(title) && TIMETABLE.test(title);
   return {
     ...row,
-    titles: row.titles.filter((title) => !isRemark(title)),
     text,
     isRoutine,
     times: findTimes(text)
@@ -133,22 +124,20 @@ function describeUntitledDate(mention, { text, isRoutine, times }, clauses, even
   // In a table, a day with only items or a dismissal time is named after those.
   if (statement.paragraph.block.dayLines && fallbacks.length > 0)
     return { context: "inSchedule", proposals: fallbacks };
-  const [name] =
-    (!statement.label && clauses.find(({ titles }) => titles.length > 0)?.titles) || [];
   const proposals = [
-    ...(name ? [createProposal(name, statement, ["otherDateInRow"])] : []),
     ...fallbacks,
     ...proposeFromNextSentence(mention),
     ...proposeFromContext(mention, events)
   ];
   // A time printed once after several sessions applies to them all.
   const sessionTimes = times.startTime ? times : clauses.at(-1).times;
-  return { context: "inLine", proposals, ...sessionTimes, audienceText: text };
+  // "帰着 4日17時" is no start.
+  const isStart = statement.label?.name !== "other";
+  return { context: "inLine", proposals, ...(isStart && sessionTimes), audienceText: text };
 }
 
 /** Each title of a row has the time after it, or before it when the row starts with a time. */
 function findTitleTimes(text, titles, index) {
-  if (titles.length === 1) return findTimes(text);
   const starts = titles.map((title) => Math.max(0, text.indexOf(title)));
   const isTimeFirst = containsStartTime(text.slice(0, starts[0]));
   return findTimes(

@@ -28,18 +28,14 @@ function proposeAroundSentence(mention, ownProposals, events) {
   const besideOwnItem = ownProposals.some((proposal) => hasFeature(proposal, "requested"));
   const isObjectMissing = lacksObject(mention);
   const hasItemList = ownProposals.some((proposal) => hasFeature(proposal, "itemList"));
-  // A sentence that names its own event is merged with another only by that name.
-  const proposals = proposeFromContext(mention, events).filter(
-    (proposal) => !besideOwnEvent || !hasFeature(proposal, "sameDayEvent")
-  );
-  return proposals.map((proposal) => {
+  return proposeFromContext(mention, events).map((proposal) => {
     const isInArticle = proposal.passage.article === mention.statement.article;
     return addFeatures(
       proposal,
       listFeatures({
         besideOwnEvent,
         sharedBesideOwnEvent: besideOwnEvent && hasFeature(proposal, "sharedHeading"),
-        besideOwnItem: besideOwnItem && mention.role === "deadline",
+        besideOwnItem,
         possibleObject: isObjectMissing && isInArticle && hasFeature(proposal, "knownItem"),
         collectiveName: hasItemList && isInArticle && COLLECTIVE_NAME.test(proposal.name)
       })

@@ -57,9 +57,7 @@ export function nameDeadline(mention, proposals) {
     const features = listFeatures({
       dueForm: FORM.test(name),
       submittedEvent:
-        hasFeature(proposal, "eventName", "lastEvent", "firstEvent") &&
-        !FORM.test(name) &&
-        [SUBMISSION_SUFFIX, "の返却", ""].includes(suffix),
+        hasFeature(proposal, "eventName", "lastEvent", "firstEvent") && !FORM.test(name),
       application: suffix.includes("申") && actionSuffix !== SUBMISSION_SUFFIX
     });
     return { ...addFeatures(proposal, features), title: name + suffix };

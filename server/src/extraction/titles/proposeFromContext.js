@@ -3,8 +3,9 @@ import { POSTER_TEXT_SIZE } from "../../document/structure/headings.js";
 import { areOverlapping, containsEventName } from "../../japanese/eventNames.js";
 import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
+import { SUBJECT } from "../../japanese/rows.js";
 import { LIST_MARK } from "../../japanese/sentences.js";
-import { BRING_REQUEST, SUBMIT_REQUEST } from "../details/describeRequest.js";
+import { BRING_REQUEST } from "../details/describeRequest.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
 import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
@@ -27,8 +28,6 @@ const CONTEXT_ROLES = {
 const PLANNED = /(?:予定|計画|お知らせ)(?:して(?:い|おりまし)|だっ)た$|予定の$/;
 // "おやじの会の山田です"
 const SELF_INTRODUCTION = /^[^、はを]{2,12}の[一-龠]{1,3}です.?$/;
-// The labels whose value may name the event.
-const NAME_LABEL = /内容|件名|題名|タイトル|Subject/;
 // Splits "親子講座「ヨガ」" and "延期とお詫び", and keeps a quotation.
 const PART_BOUNDARY = /[「『]([^「」『』]{2,})[」』]| |と(?=お詫|お礼)|(?<=お礼)と/;
 // The first name with each of these features may be that of any event on the page.
@@ -43,7 +42,6 @@ function proposeFromPhrases(statement) {
     const features = listFeatures({
       otherSentence: true,
       planned: PLANNED.test(statement.text.slice(0, phrase.start)),
-      reported: /(?:昨|先)[日週月]|ました/.test(statement.text) && !roles.includes("offered"),
       hasAspect: name !== phrase.text
     });
     return createProposal(name, statement, [...features, ...roles]);
@@ -58,19 +56,17 @@ function isInsideArticle({ type, text, section, paragraph, previous }) {
 
 function proposeFromLine(statement) {
   const { type, label, text, paragraph, page, box } = statement;
-  const isName =
-    type === "heading" || (canBeHeading(text) && (!label || NAME_LABEL.test(label.word)));
+  const isName = type === "heading" || (canBeHeading(text) && (!label || label.word === "内容"));
   const topic = isName && getHeadingTopic(text);
-  if (!topic) return [];
+  // The subjects of a learning plan head nothing.
+  if (!topic || (type === "line" && SUBJECT.test(topic))) return [];
   const features = listFeatures({
     [type]: true,
     sheetTitle: box === page.title?.box,
     posterType: paragraph.block.textSize >= POSTER_TEXT_SIZE,
     topicSuffix: hasTopicSuffix(text),
     insideArticle: isInsideArticle(statement),
-    firstLine: type === "line" && statement.index === 0,
-    subheading: type === "heading" && statement !== statement.section.firstStatement,
-    exclamation: /[!?♪]/.test(text),
+    exclamation: /[!?♪]/.test(text.replace(/.「.*」/, "")),
     gapAbove: paragraph.block.hasGapAbove
   });
   const parts = topic
@@ -133,15 +129,12 @@ function listPositionFeatures(source, statement) {
   return listFeatures({
     below: source.index > statement.index,
     directlyBelow: source === statement.next && source.type !== "sentence",
-    onlyNeighbor:
-      source === statement.next && !statement.label && !statement.previous?.names.length,
     directlyAbove: source === statement.previous,
     sameArticle: source.article === article,
     opensArticle: source === article,
     ownHeading: source.section === section && source.type === "heading",
     sharedHeading:
       source.section === section && source.type === "heading" && section.eventDateCount > 1,
-    outerHeading: source.section !== section && source.type === "heading" && section.topic,
     beyondBullet: isInBullet && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     ofOtherDate: source.mentions.length > 0
@@ -165,24 +158,22 @@ function proposeEvent(entry, statement, feature) {
   const features = listFeatures({
     [feature]: true,
     eventInParagraph: source.paragraph === statement.paragraph,
-    otherSession,
     adjacentSession: otherSession && source.paragraph === findPreviousParagraph(statement),
     replacedEvent: entry.isCancelled || isReplaced,
     doubtfulEvent: entry.isDoubtful && !isReplaced
   });
   // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
-  const isRequest =
-    feature === "lastEvent" &&
-    [BRING_REQUEST, SUBMIT_REQUEST].some((verb) => verb.test(statement.text));
-  const title = isRequest ? bestTitle.name : bestTitle.title;
+  const title = BRING_REQUEST.test(statement.text) ? bestTitle.name : bestTitle.title;
   const proposal = createGeneratedProposal(title, bestTitle.passage, features);
   // Repeating a title for each session of a series adds no evidence for it.
   return otherSession ? { ...proposal, maxConfidence: entry.confidence } : proposal;
 }
 
-function findSameDayEvent({ days }, events) {
-  const time = days[0].firstDay?.getTime();
-  return events.slice(-MAX_EVENT_COUNT).find(({ day }) => day.firstDay?.getTime() === time);
+function findSameDayEvent({ days: [{ firstDay, lastDay }] }, events) {
+  const isSameDay = ({ day }) =>
+    day.firstDay?.getTime() === firstDay?.getTime() &&
+    day.lastDay?.getTime() === lastDay?.getTime();
+  return events.slice(-MAX_EVENT_COUNT).find(isSameDay);
 }
 
 /** Proposes the names in the statements around a date, and those of the `events` before it. */
@@ -198,7 +189,7 @@ export function proposeFromContext(mention, events) {
     hasFeature(events.at(-1).titles[0], "row");
   const earlierEvents = {
     sameDayEvent:
-      role === "event" && mention.days.length === 1 && findSameDayEvent(mention, events),
+      role === "event" && statement.type === "line" && findSameDayEvent(mention, events),
     [isQualifier ? "qualifiedEvent" : "lastEvent"]: !isNextRow && events.at(-1),
     firstEvent: !isNextRow && events.length > 1 && events[0]
   };

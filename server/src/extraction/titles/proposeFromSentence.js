@@ -32,8 +32,6 @@ const MODIFIER =
   /^(?:まで)?の(?:¤+の)?$|^(?:に|から)?(?:予定|実施|開催|行われ|行う|始まる)[^、。]{0,10}$/;
 // What the things are for: "図工で", "リース作りのため", "収穫を行いますので"
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
-// Why the day is different: "工事のため", "大雪により"
-const CAUSE = /^(?:のため|によ[りる]|に伴|につき、)/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
   /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|終わり|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
@@ -100,7 +98,6 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
     inModifier: startsModifier(tail),
-    cause: !purpose && CAUSE.test(tail),
     requested: items.includes(phrase.text),
     oneOfItems: items.length > 1 && items.includes(phrase.text),
     hasAspect: name !== phrase.text

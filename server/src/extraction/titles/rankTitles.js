@@ -35,16 +35,13 @@ export function rankTitles(ownProposals, mention, context) {
   }
   const titles = [...byTitle.values()].sort((a, b) => b.probability - a.probability);
   const agreeingTitles = titles.filter(
-    ({ name, title }, index) =>
-      index === 0 || areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
+    ({ name, title }) =>
+      areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
   );
   const probability = calculateSum(agreeingTitles, (title) => title.probability);
-  const confidence = probability / (probability + ERROR_COST * (1 - probability));
-  return {
-    context,
-    proposals,
-    titles,
-    eventProbability: 1 - 1 / totalOdds,
-    confidence: Math.min(confidence, titles[0]?.maxConfidence ?? 1)
-  };
+  const confidence = Math.min(
+    probability / (probability + ERROR_COST * (1 - probability)),
+    titles[0]?.maxConfidence ?? 1
+  );
+  return { context, proposals, titles, eventProbability: 1 - 1 / totalOdds, confidence };
 }
