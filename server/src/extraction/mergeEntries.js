@@ -14,10 +14,11 @@ const MAX_COMPARED_ENTRY_COUNT = 20;
 
 const getStatement = (entry) => entry.mentions[0].statement;
 
-/** Sheets use several words for a day off. */
+/** Sheets use several words for a day off and for the first day of a term. */
 const getComparedName = (name) =>
   getBaseName(name)
     .replace(/お休み|休[園校所業]日?/, "休み")
+    .replace(/\d?[学前後]期開始/, "始業式")
     .replace(/の?予備日/, "");
 
 /** 秋の遠足 is 遠足, but 運動会練習 is not 運動会. */

@@ -76,11 +76,12 @@ const PADDING_RULES = [
     (word) =>
       /^[月火水木金土日 ]+$/.test(word) && word !== "月 日" ? word : word.replaceAll(" ", "")
   ],
+  // A letter-spaced label that touches its value: "対 象小学生", "と き6月9日"
+  [/(?<=^\P{L}{0,3})(?:対 象|場 所|会 場|と き)/gu, (label) => `${label.replace(" ", "")} `],
   // Between the two digits of a full-width number: "1 2月", then "6月1 5日" and "9:3 0"
   [/(?<![\d/:])([123]) (\d)(?= ?(?:[月日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
   [/(?<=\d ?[月/] ?[123]) (?=\d ?(?:[日(〜]|$))|(?<=:\d) (?=\d(?![\d:]))/g, ""],
-  // Month, day and weekday columns without rules: "6 9 水 歯科健診", and without the month
-  [/^(1[0-2]|[1-9]) (\d{1,2}) ?([日月火水木金土])(?= |\d)/g, "$1月$2日($3)"],
+  // Day and weekday columns without rules: "9 水 歯科健診"
   [/^(\d{1,2})日? ([火水木金土]|月(?! ?(?:\d{1,2} ?日|の|行事|予定|号)))(?= )/g, "$1日($2)"],
   // Between a number and its unit, but not a numbered label: "6 月 9 日", "9時 30分", "1 日時"
   [

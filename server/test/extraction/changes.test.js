@@ -117,6 +117,7 @@ test("gives only the new date of an event that is moved forward", () => {
 
 test.each([
   "6月9日(水)の川遊びですが、水がにごっており、今年は取りやめます。",
+  "6月9日(水)の川遊びはナシです。",
   "川遊びの取りやめについて\n6月9日(水) 川遊び"
 ])("flags the event that %j calls off", (text) => {
   expect(readPlainText(text).candidates).toMatchObject([

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readTableRows } from "./pageFixtures.js";
+import { createLine, createPage, createTable, readPages, readTableRows } from "./pageFixtures.js";
 
 describe("day tables", () => {
   const readDays = (...rows) => readTableRows("6月行事予定", rows, [2, 2, 14]);
@@ -237,8 +237,20 @@ test("reads days whose weekdays are in kana", () => {
   ]);
 });
 
-test("joins a line that only ends a title", () => {
-  const rows = ["日|曜|行事", "8|火|朝会", "9|水|マラソン\n記録会"];
+test.each([
+  ["マラソン\n記録会", "06-09 マラソン記録会"],
+  ["音楽会\nリハーサル", "06-09 音楽会リハーサル"],
+  ["ドッジボール\n大会13:30〜", "06-09 ドッジボール大会 13:30"],
+  ["保護者による\n読み聞かせ", "06-09 保護者による読み聞かせ"]
+])("joins the lines of %j in a cell", (cell, expected) => {
+  const rows = ["日|曜|行事", "8|火|朝会", `9|水|${cell}`];
 
-  expect(readTableRows("6月の予定", rows, [2, 2, 16])).toContain("06-09 マラソン記録会");
+  expect(readTableRows("6月の予定", rows, [2, 2, 16])).toEqual(["06-08 朝会", expected]);
+});
+
+test("does not continue the items of the last row below the table", () => {
+  const table = createTable(["日|曜|持ち物", "8|火|のり", "9|水|はさみ\n※"], [2, 2, 8]);
+  const lines = [createLine("6月の予定", { y: 100 }), createLine("保護者の方へ", { y: 1200 })];
+
+  expect(readPages([createPage(lines, [table])]).at(-1).items).toEqual(["はさみ"]);
 });

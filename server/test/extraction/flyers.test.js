@@ -1,5 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { readPlainRows, readPlainText, readTableRows } from "./pageFixtures.js";
+import {
+  createLine,
+  readLines,
+  readPlainRows,
+  readPlainText,
+  readTableRows
+} from "./pageFixtures.js";
 
 const DATE_FIELD = "日時 6月12日(土)";
 
@@ -100,4 +106,20 @@ test("takes the time of the return for no start", () => {
   const lines = ["修学旅行について", "期日 6月3日(木)・4日(金)", "帰着 4日 午後5時"];
 
   expect(readPlainRows(...lines)).toEqual(["06-03 修学旅行", "06-04 修学旅行"]);
+});
+
+test.each(["対 象小学生 20人", "●対象小学3〜6年生20人"])("reads %s as a field", (field) => {
+  expect(readPlainRows("■工作教室", DATE_FIELD, field, "持ち物 はさみ")).toEqual([
+    "06-12 工作教室 [はさみ]"
+  ]);
+});
+
+test("reads a label whose characters are far apart", () => {
+  const lines = [
+    createLine("■水彩画教室", { y: 560 }),
+    createLine("【日", { y: 600 }),
+    createLine("時】6月12日(土)", { x: 220, y: 600 })
+  ];
+
+  expect(readLines(lines)).toEqual(["06-12 水彩画教室"]);
 });

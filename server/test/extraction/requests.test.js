@@ -40,6 +40,11 @@ describe("the items of an event", () => {
     ["用意:ロープ、方位磁石", ["ロープ", "方位磁石"]],
     ["用意:とくになし", []],
     ["領収書を玄関のボックスへ入れてください。", ["領収書"]],
+    ["〈いるもの〉わゴム、紙ぶくろ", ["わゴム", "紙ぶくろ"]],
+    ["部Tシャツ着用。", ["部Tシャツ"]],
+    ["アルミホイルを当日の朝お持たせください。", ["アルミホイル"]],
+    ["プールカードがないと入れません。", ["プールカード"]],
+    ["晴れの門出を見届けてください。", []],
     ["着替えは必須です。", ["着替え"]],
     ["古着を持ち寄ります。", ["古着"]],
     ["体操服で行います。", ["体操服"]],
@@ -73,4 +78,14 @@ describe("the items of an event", () => {
 
     expect(candidate.itemSuggestions).toContain("継続確認書");
   });
+});
+
+test("takes a past amount for no payment", () => {
+  expect(readCandidates("6月9日(水) 集金日", "先月の収益は3,420円でした。")[0].items).toEqual([]);
+});
+
+test("takes the time of a dismissal for no start", () => {
+  expect(readCandidates("6月9日(水) クラブ見学", "下校が15時30分になります。")).toMatchObject([
+    { startTime: null, dismissalTime: "15:30" }
+  ]);
 });

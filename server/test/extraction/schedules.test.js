@@ -206,3 +206,7 @@ test.each([
 ])("finds the title in %s", (row, expected) => {
   expect(readTextRows(row)).toContain(expected);
 });
+
+test("takes the number of a line for no month", () => {
+  expect(readTextRows("1 10月13日(水) 給食試食会")).toEqual(["10-13 給食試食会"]);
+});

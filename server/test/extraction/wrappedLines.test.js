@@ -32,3 +32,10 @@ test("joins the lines of a cell whose name the page prints whole", () => {
     "06-09 水でっぽうバトル"
   );
 });
+
+test("joins the end of a range on the next line", () => {
+  expect(readTextRows("6月9日(水) 修学旅行", "(〜10日)")).toEqual([
+    "06-09 修学旅行",
+    "06-10 修学旅行"
+  ]);
+});

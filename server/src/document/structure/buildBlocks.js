@@ -12,6 +12,8 @@ import { findUnruledTables } from "./unruledTables.js";
 // A year planner has about 1,500 cells. Anything larger is graph paper or a pattern.
 const MAX_CELL_COUNT = 2000;
 const MIN_DAY_LIST_LENGTH = 3;
+// Columns of the month, the day and the weekday: "6 9 水"
+const DATE_COLUMNS_RULE = [/^(\d\d?) (\d\d?) ?([日月火水木金土])(?= |\d)/g, "$1月$2日($3)"];
 const EMPTY_PASSAGE = { text: "", confidences: [], boundingBox: null, isLayoutUncertain: false };
 // What a frame or a picture is read as.
 const SHORT_NON_WORD = /^(?:[^\d。〃一-龠]{1,3}|[A-Za-z ?.、]{1,6})$/;
@@ -28,6 +30,11 @@ const isDayList = ({ lines }) =>
   countMatches(groupByRow(lines), ([{ text }]) => isDateOnly(text) || /^\d\d?$/.test(text)) >=
   MIN_DAY_LIST_LENGTH;
 
+const joinDayRows = (cells) =>
+  groupByRow(cells.flatMap(({ lines }) => lines)).map((row) =>
+    applyRule(joinRow(row), DATE_COLUMNS_RULE)
+  );
+
 /**
  * Without horizontal rules one cell lists many days, so it absorbs the cells beside it. So do the
  * shorter lists in the same column.
@@ -43,10 +50,7 @@ function mergeDayLists(cells) {
   );
   return groups.map((group) => ({
     ...group[0],
-    lines:
-      group.length > 1
-        ? groupByRow(group.flatMap((cell) => cell.lines)).map(joinRow)
-        : group[0].lines
+    lines: group.length > 1 ? joinDayRows(group) : group[0].lines
   }));
 }
 

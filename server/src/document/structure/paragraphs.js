@@ -21,7 +21,7 @@ const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
 // A particle, a small kana, the end of a verb or of a date, or of a bracket that opened above
 const CANNOT_START_LINE =
-  /^(?:[をっゃゅょ、。ー]|が(?:あ[りる]|な[いくり]|ござ)|は、|(?:した|す|せん)[。が]|0?日[(〜にの]|\([月火水木金土日]\)|[^(\d]+\))/;
+  /^(?:[をっゃゅょ、。ー]|が(?:あ[りる]|な[いくり]|ござ)|は、|\(〜\d|(?:した|す|せん)[。が]|0?日[(〜にの]|\([月火水木金土日]\)|[^(\d]+\))/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと]|。[^。 ※]*[ぁ-ん])$/;
 

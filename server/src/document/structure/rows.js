@@ -10,8 +10,8 @@ import { groupByRow, isBeside } from "./boxes.js";
 const MIN_WEEKDAY_ROW_COUNT = 3;
 const MAX_DATE_HEIGHT_RATIO = 1.4;
 const MAX_FIELD_LENGTH = 20;
-// "1", "2.", or with the first character of a letter-spaced label, "3 場"
-const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$/;
+// "1", "2.", or the first character of a letter-spaced label: "3 場", "【日"
+const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$|^[【〈《].$|^と$/;
 const DAY_AND_WEEKDAY = /^(\d{1,2}) ([月火水木金土日])$/;
 
 /** A date, a time, a label or a bullet says nothing without the text to its right. */

@@ -5,7 +5,7 @@ import { listFeatures, matchFeatures } from "../scoring.js";
 const VERBS = {
   takeHome: /持ち帰|持って帰|もちかえ/,
   bring:
-    /持たせ|もたせ|持参|持ち寄|[持も]って|お持ち(?!帰|の(?!うえ|上))|用意|準備|ようい|そろえて|運んで|届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
+    /持たせ|もたせ|持参|持ち寄|[持も]って|お持ち(?!帰|の(?!うえ|上))|用意|準備|ようい|そろえて|運んで|(?<!見)届け[てく]|集めて(?:おいて|くださ)|忘れ(?:ず|な[いく]|物)|わすれ(?:ず|ない)/,
   submit:
     /提出|返却|返送|お戻し|戻して|お貸しくだ|お見せ|回収し|お渡しくだ|お出し|お[寄預][せけ]くだ|お入れくだ|ご返信|渡してくだ|(?<!貸し)出(?:し[てま]|せば)|締め?切|〆切|返し[てま]|お返し|必着|(?:担任|先生|職員室|事務室)(?:まで|へ|に)(?:[。お]|$)/,
   wear: /着用|着[てせま]|[履は](?:いて|かせ|きま)|かぶ[っらり]|[つか着]けて|見せて|[下さ]げて|登[園校](?:し|させ)|お越し|^で(?:行いま|受けま|参加|作業|活動)/,
@@ -91,7 +91,7 @@ function listVerbFeatures(verb, tail, markers) {
   return [
     ...listFeatures({
       ...verb.groups,
-      negated: NEGATED_VERB.test(ending) && !/^(?:忘|わす)/.test(verb[0]),
+      negated: NEGATED_VERB.test(ending) && !/^(?:忘|わす|ないと)/.test(verb[0]),
       otherObject: gap.includes("を") && !markers.includes("besideObject")
     }),
     ...matchFeatures(GAP_PATTERNS, gap),

@@ -22,7 +22,8 @@ import { STANDING_REQUEST, describeRequest } from "./describeRequest.js";
 // Between two nouns of one list.
 const CONJUNCTION =
   /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|か|、(?:および|または|あと|それから|そして)、?)$/;
-const VERBAL_NOUN = /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$/;
+const VERBAL_NOUN =
+  /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$|(?<=..)(?:持参|着用)$/;
 // Each marks a word that is no thing.
 const NON_ITEM_PATTERNS = {
   person: PERSON,
@@ -35,7 +36,7 @@ const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュ�
 const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|払[いっ]|徴収|必要|が[い要]ります|渡し|届け|未納/;
 const NO_PAYMENT =
-  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
+  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
 
 function listNonItemFeatures(name) {
   if (isKnownItem(name) || AMOUNT.test(name)) return [];

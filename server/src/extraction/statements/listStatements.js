@@ -137,7 +137,8 @@ export function listStatements({ blocks }, page) {
   }
 
   function addBlock(block) {
-    const previous = statements.at(-1);
+    // Nothing continues the last row of a table.
+    const previous = statements.at(-1)?.paragraph.block.dayLines ? undefined : statements.at(-1);
     const datedBlock = !block.dayLines && addDateOfRowAbove(block, previous);
     const label = findContinuedLabel(block, previous);
     const paragraph = {

@@ -12,7 +12,7 @@ import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japane
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
 // The end of "交通安全の", "親子で" and "6月生まれ"
-const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|月生まれ)$/;
+const UNFINISHED_TITLE = /(?:[・、のを&]|[^ぁ-ん][でとに]|による|月生まれ)$/;
 // A bracket, a long vowel mark, a small kana or a lone kana: "ート", "ち、のり"
 const CANNOT_START_ITEM =
   /^[(ーぁぃぅぇぉっゃゅょァィゥェォッャュョ]|^[ぁ-ん](?![ぁ-んァ-ヶー一-龠])/;
@@ -25,7 +25,11 @@ const isTimeOnly = (text) => removeTimes(text).trim() === "";
 
 /** "大会", "開始(1月分)" and "記録会" name nothing alone. */
 const isTitleEnding = (text) =>
-  TITLE_SUFFIX.test(text.replace(/(?<=.)\(.+\)$/, "")) ||
+  TITLE_SUFFIX.test(
+    removeTimes(text)
+      .replace(/(?<=.)\(.+\)$/, "")
+      .trim()
+  ) ||
   (/^[一-龠]{2}会$/.test(text) && !EVENT_WORDS.has(text));
 
 const reachesBorder = (row, cellBox) =>

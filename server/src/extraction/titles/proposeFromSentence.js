@@ -15,7 +15,7 @@ export const PHRASE_ROLES = {
     /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
     /^を、?(?:§+[にはのら]*)?(?:し(?:ます|たい)|いたします|致します|する)/,
     // "が始まります", "は6/9から始まります"
-    /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま|はじま|スタート|予定)(?!ません)/,
+    /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま(?!りました)|はじま|スタート|予定)(?!ません)/,
     /^は、?§+[^を。§]{0,12}(?:始ま|はじま|行[いわ]|実施|開催)/,
     // In "9日に内科検診、11日に歯科検診を行います", the verb is shared.
     /^に[^、。を]{0,10}(?:参加|出[演場])|^を?、§.*(?:行い|実施)/
@@ -34,11 +34,13 @@ const MODIFIER =
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|終了|終わり|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|始ま|からです|終了|終わり|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   集めま: "回収",
   売りま: "販売",
+  始ま: "開始",
+  からです: "開始",
   終わり: "終了",
   持ち帰: "の持ち帰り",
   引き落と: "の引き落とし",
@@ -47,7 +49,7 @@ const ACTION_NOUNS = {
   要りません: "なし"
 };
 // 遠足を開始します is only 遠足, but 給食 and 保育 go on every day.
-const DAILY_SERVICE = /給食|弁当|バス|保育|活動?$|練習|学童/;
+const DAILY_SERVICE = /給食|弁当|バス|保育|授業$|[学前後]期$|活動?$|練習|学童/;
 const MILESTONE = /終了|終わり|再開|お休み|りません/;
 // The end of "参観の日程" and "作品展の申込締切"
 const ASPECT =
@@ -84,11 +86,13 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
   const isBefore = phrase.end <= start;
   const name = getPhraseName(phrase);
   const action = role === "deadline" ? "" : findAction(phrase, tail, isBefore);
-  if (isGenericName(name) && !MILESTONE.test(action)) return [];
+  if (isGenericName(name) && !(action && DAILY_SERVICE.test(name))) return [];
   const purpose = role === "deadline" && PURPOSE.test(tail);
   // The verb of a purpose is not that of the deadline.
   const roles = purpose ? [] : matchFeatures(PHRASE_ROLES, tail);
-  const otherClause = phrase.end <= start - before.length || phrase.start >= end + after.length;
+  const isTopicOfNextDate = !isBefore && /^[^、。§]*は、?§/.test(tail);
+  const otherClause =
+    phrase.end <= start - before.length || phrase.start >= end + after.length || isTopicOfNextDate;
   const features = listFeatures({
     besideDate: phrase.distance < 1,
     topicBeforeDate: isBefore && roles.includes("topic"),
