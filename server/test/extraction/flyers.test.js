@@ -97,8 +97,8 @@ test("takes the 内容 beside a 行事名 for no event", () => {
 
 test.each([
   ["6月9日(水) 《午前》発達相談 予約制", "06-09 発達相談"],
-  ["6月9日(水) 身体測定 0歳児専用", "06-09 身体測定"]
-])("takes the terms in %s for no title", (row, expected) => {
+  ["6月9日(水) 身体測定 0歳児専用", "06-09 身体測定 0歳児専用"]
+])("finds one event in %s", (row, expected) => {
   expect(readPlainRows(row)).toEqual([expected]);
 });
 

@@ -155,3 +155,22 @@ test.each(["印鑑を押して", "はんこをおして"])("%s does not make the
 
   expect(candidates.at(-1)).toMatchObject({ title: "通知表の提出", items: ["通知表"] });
 });
+
+test.each([
+  ["6月9日(水)は終業式で、給食はなしです。", "06-09 終業式"],
+  ["6月9日(水)は運動会ですが、親子競技は中止します。", "06-09 運動会"],
+  ["6月9日(水)の遠足は公園へ行きます。雨天の場合は中止します。", "06-09 遠足"],
+  ["6月9日(水)に調査票を配りますので、6月11日(金)までに早めにご提出ください。", "06-09 調査票配布"],
+  ["6月9日(水) 給食試食会1年生対象", "06-09 給食試食会1年生対象"],
+  ["6月12日土曜日参観", "06-12 参観"],
+  ["お知らせします。今月の行事は\n6月9日(水) 遠足\n6月11日(金) 参観", "06-09 遠足"]
+])("keeps the event of %j checked", (text, expected) => {
+  expect(readPlainRows(text)).toContain(expected);
+});
+
+test.each([
+  ["6月号\n15日に洗った上ばきを持たせてください。", "上ばき"],
+  ["6月9日(水)に、学校から配られた封筒を持たせてください。", "封筒"]
+])("keeps the item of %j", (text, item) => {
+  expect(readPlainText(text).candidates[0].items.join()).toContain(item);
+});

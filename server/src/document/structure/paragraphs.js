@@ -19,9 +19,10 @@ const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
-// A particle, a small kana, the end of a verb or of a date, or of a bracket that opened above
-const CANNOT_START_LINE =
-  /^(?:[をっゃゅょ、。ー]|が(?:あ[りる]|な[いくり]|ござ)|は、|\(〜\d|(?:した|す|せん)[。が]|0?日[(〜にの]|\([月火水木金土日]\)|[^(\d]+\))/;
+// A particle, a small kana, the end of a verb, or the end of a bracket that opened on the line above
+const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん]|(?:した|す|せん)[。が]|[^(\d]+\))/;
+// The line break is inside a date or a range, or after a topic that looks like a heading.
+const BROKEN_PHRASE = /[月/]\d\n\d日|\d\n日[(〜]|日\n\([月火水木金土日]\)|\n(?:は、|\(〜\d)/;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと]|。[^。 ※]*[ぁ-ん])$/;
 
@@ -51,11 +52,13 @@ function wrapsInto(lines, nextLine, isProse) {
   const [text, nextText] = [line.text, nextLine.text];
   if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return false;
   if (BULLET.test(nextText) || parseLabel(nextText)) return false;
-  if (CANNOT_START_LINE.test(nextText)) return true;
+  if (BROKEN_PHRASE.test(`${text}\n${nextText}`)) return true;
   const maskedText = maskWords(text);
   const isFull = isProse && isFullLine(line, nextLine);
-  if (UNFINISHED_ENDING.test(maskedText))
-    return (isProse || !isListRow(nextText)) && (isFull || !isHeadingText(text));
+  if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText)) {
+    const isClause = isProse && (isSentence(nextText) || UNFINISHED_ENDING.test(nextText));
+    return (isClause || !isListRow(nextText)) && (isFull || !isHeadingText(text));
+  }
   if (isListRow(text) && startsWithDate(nextText)) return false;
   if (endsWithDate(text) && !isSentence(nextText)) return false;
   const hasClause = /[、を]/.test(maskedText.split(/[。!?]/).at(-1));

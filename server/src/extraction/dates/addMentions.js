@@ -60,13 +60,14 @@ const REPLACED = combinePatterns([
 ]);
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが)[^§。]){0,60}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|は(?:なし|ナシ)(?:です|にな)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが|ですが.*[^年回]は)[^§。]){0,60}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)|^の[^、。は]{2,12}は(?:なし|ナシ)/;
 export const CONDITION =
   /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
-// The first verb is in the past tense: "に遠足へ行きました", "に植えた苗".
-const PAST_REPORT =
-  /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)|^に[^、。を]{1,8}た[^ぁ-ん、。]/;
+// The first verb is in the past tense: "に遠足へ行きました".
+const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
+// "に植えた苗"
+const PAST_MODIFIER = /^に[^、。を]{1,8}た[^ぁ-ん、。]/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
 const MAX_UPCOMING_DAYS = 150;
 const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:\d+年)?|19\d\d年)[の、(]?$/;
@@ -90,7 +91,7 @@ const BIRTH = /^(?:(?:まで)?[ にの]?(?:間に)?(?:生|う)まれ|生(?![\p{L
 const FALLBACK = /(?:忘れ|欠席|でき|難し|都合|休み).{0,8}場合/;
 // "15時にお約束していた面談ですが"
 const FORMER_PLAN =
-  /^[^、。§]{0,10}(?:予定|計画|お約束|はず)(?:(?:され|し)て(?:い|おりまし)?|だっ)た/;
+  /^[^、。§]{0,10}(?:予定|計画|お約束|お知らせ|ご案内|はず)(?:(?:され|し)て(?:い|おりまし)?|だっ)た/;
 // The text after a date that the reader already knows: "の遠足は", "にお知らせしていた"
 const OLD_PLAN =
   /^の[^、。]{2,16}(?:[はがを]|ですが|、$|につ)|^に(?:実施|開催)?予定の|^に[^、。]{2,8}ていた/;
@@ -127,7 +128,9 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
   const { type, section, page, label } = statement;
   const isBare = !printedDay.date.isRelative && isBareDay(printedDay.date);
   const isDuration =
-    (type === "sentence" && !BARE_DAY_PARTICLE.test(after)) || DURATION_CONTEXT.test(before);
+    type === "sentence"
+      ? !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before)
+      : /あと$|\(週$/.test(before);
   const daysAhead = getDaysAhead(days, page);
   // The past tense about a day that is soon to come is a correction or a decision.
   const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;
@@ -135,6 +138,7 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
     pastReport:
       PAST_PREFIX.test(before) ||
       (CONTEST_RESULT.test(after) && !isUpcoming) ||
+      (PAST_MODIFIER.test(rest) && !isBare && !isUpcoming) ||
       (type === "sentence" && PAST_REPORT.test(rest) && !isUpcoming),
     reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
     duration: (isBare && isDuration) || MEASURE.test(before),
@@ -149,7 +153,7 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
 /** Tells whether the sentence or one of the next two calls something off or moves it. */
 const announcesChange = (statement) =>
   [statement, statement.next, statement.next?.next].some(
-    (other) => other && CHANGE_WORD.test(other.text)
+    (other) => other && CHANGE_WORD.test(other.text) && !CONDITION.test(other.text)
   );
 
 function listDateFeatures({ before, after, statement, role, days }, { date }, nextMention) {

@@ -70,7 +70,7 @@ const LEAD_PATTERNS = {
 };
 // The text before the verb: "おやつは園で用意します"
 const BY_SCHOOL =
-  /(?:学校|園|こち?ら|こっち|[^食示]会|PTA|主催者|[区側館])(?:で|から)、?[^、。]{0,10}$/;
+  /(?:学校|園|こち?ら|こっち|[^食示]会|PTA|主催者|[区側館])(?:で、?[^、。]{0,10}|から)$/;
 
 export const startsModifier = (text) => MODIFYING_CLAUSE.test(maskWords(text.slice(0, 12)));
 

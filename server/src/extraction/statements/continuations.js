@@ -42,7 +42,8 @@ export function findContinuedLabel(block, previous) {
   if (!previous || parseLabel(block.text)) return null;
   if (block.text.startsWith("□") && isItemList(block.text)) return ITEMS_LABEL;
   if (previous.label) return continuesField(block, previous) ? previous.label : null;
-  return LIST_INTRODUCTION.test(previous.text) && !containsDate(block.text) ? ITEMS_LABEL : null;
+  const isList = (getBullet(block.text) && !containsDate(block.text)) || isItemList(block.text);
+  return isList && LIST_INTRODUCTION.test(previous.text) ? ITEMS_LABEL : null;
 }
 
 /**

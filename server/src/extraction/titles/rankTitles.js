@@ -1,4 +1,5 @@
 import { calculateSum } from "../../collections.js";
+import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { areOverlapping } from "../../japanese/eventNames.js";
 import { sumWeights } from "../scoring.js";
 import { TITLE_WEIGHTS } from "../weights.js";
@@ -7,6 +8,8 @@ import { addFeatures } from "./wording.js";
 // The odds of a title are divided by this, so that the app, which checks a row from a confidence of
 // 0.7, does so from a probability of 0.75.
 const ERROR_COST = 1.3;
+// The same from 0.85. A row has no rival title, so nothing else shows that it is misread.
+const RECOGNIZED_ROW_ERROR_COST = 2.5;
 
 /**
  * Scores the `proposals` for a mention in its `context`, which is a feature of them all. They
@@ -39,8 +42,12 @@ export function rankTitles(ownProposals, mention, context) {
       areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
   );
   const probability = calculateSum(agreeingTitles, (title) => title.probability);
+  const isRecognizedRow =
+    context === "inSchedule" &&
+    mention.statement.confidences.some((value) => value < CERTAIN_CONFIDENCE);
+  const errorCost = isRecognizedRow ? RECOGNIZED_ROW_ERROR_COST : ERROR_COST;
   const confidence = Math.min(
-    probability / (probability + ERROR_COST * (1 - probability)),
+    probability / (probability + errorCost * (1 - probability)),
     titles[0]?.maxConfidence ?? 1
   );
   return { context, proposals, titles, eventProbability: 1 - 1 / totalOdds, confidence };
