@@ -61,7 +61,7 @@ export const TITLE_WEIGHTS = {
   sheetTitle: 0.1,
   posterType: 1.1,
   topicSuffix: 0.2, // "遠足のお知らせ"
-  insideArticle: -0.1, // A plain line amid the text of another event
+  insideArticle: -0.1, // A plain line directly under a field
   exclamation: -1.7,
   gapAbove: 0.8,
   otherSentence: -3.2,
@@ -81,7 +81,7 @@ export const TITLE_WEIGHTS = {
   directlyAbove: 0.4,
   directlyBelow: 2.3,
   below: -2.5,
-  beyondBullet: -0.7,
+  beyondParagraph: -0.7,
   beyondDate: -2,
   ofOtherDate: -2.8,
   alreadyUsed: -1, // An earlier event has this name.

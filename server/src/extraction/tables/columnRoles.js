@@ -7,10 +7,10 @@ const TIMES_ONLY = /^[\d:〜]+$/;
 
 /** Returns the header above the left end of a cell, which may span several columns. */
 function findHeader(cell, dayCell, headerCells) {
-  return headerCells.findLast(({ box, text }) => {
+  return headerCells.findLast(({ box }) => {
     const isTableTitle = containsCenterX(box, dayCell.box);
     const leftEnd = { x: cell.box.x, width: Math.min(cell.box.width, box.width) };
-    return !isTableTitle && containsCenterX(box, leftEnd) && getHeaderRole(text);
+    return !isTableTitle && containsCenterX(box, leftEnd);
   });
 }
 

@@ -10,7 +10,6 @@ import { findWeekColumns, isDateRow, readWeekdayRow } from "./weekColumns.js";
 
 // Like the lessons, a 連絡 row mixes events and items with other text.
 const ROW_ROLES = { note: "lessons", time: "dismissal" };
-const MIN_CELLS_PER_ROW = 3;
 const MIN_LAST_DAY_OF_MONTH = 28;
 // In column widths.
 const MAX_DAY_CELL_WIDTH = 2.5;
@@ -73,12 +72,11 @@ function addDateInWeek({ reading, ...day }, weekDate) {
 
 /** Reads a table with one column a day: a month calendar, or a weekly plan with labeled rows. */
 export function readWeekTable(cells, { weekDate }) {
-  const allRows = groupCells(cells, "rowIndex").filter((row) => row.length >= MIN_CELLS_PER_ROW);
-  const { columns, hasLabels } = findWeekColumns(allRows) ?? {};
+  const { columns, hasLabels } = findWeekColumns(groupCells(cells, "rowIndex")) ?? {};
   if (!columns) return null;
   const isNote = ({ box, text }) =>
     box.width > MAX_DAY_CELL_WIDTH * columns[0].box.width && isSentence(text);
-  const usedCells = allRows.flat().filter((cell) => !isNote(cell));
+  const usedCells = cells.filter((cell) => !isNote(cell));
   const rows = groupCells(usedCells, "rowIndex").filter((row) => !readWeekdayRow(row));
   if (!rows.some(isDateRow)) {
     const week = readWeek([], listLabeledFields(rows, columns), columns);

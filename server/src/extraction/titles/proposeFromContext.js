@@ -4,7 +4,6 @@ import { areOverlapping, containsEventName } from "../../japanese/eventNames.js"
 import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { SUBJECT } from "../../japanese/rows.js";
-import { LIST_MARK } from "../../japanese/sentences.js";
 import { BRING_REQUEST } from "../details/describeRequest.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
@@ -48,11 +47,9 @@ function proposeFromPhrases(statement) {
   });
 }
 
-/** A plain line amid another event's text is as often a catch phrase or a remark as a title. */
-function isInsideArticle({ type, text, section, paragraph, previous }) {
-  if (type === "line") return section.topic !== null;
-  return Boolean(previous?.label) && !paragraph.block.hasGapAbove && /^\p{L}/u.test(text);
-}
+/** A plain heading directly under an event's fields is as often a remark as a title. */
+const isInsideArticle = ({ text, paragraph, previous }) =>
+  Boolean(previous?.label) && !paragraph.block.hasGapAbove && /^\p{L}/u.test(text);
 
 function proposeFromLine(statement) {
   const { type, label, text, paragraph, page, box } = statement;
@@ -125,7 +122,6 @@ function listSources(statement) {
 /** Lists how the statement `source` lies in relation to the `statement` of a date. */
 function listPositionFeatures(source, statement) {
   const { article, section } = statement;
-  const isInBullet = article.type === "sentence" && LIST_MARK.test(article.sourceText);
   return listFeatures({
     below: source.index > statement.index,
     directlyBelow: source === statement.next && source.type !== "sentence",
@@ -135,7 +131,8 @@ function listPositionFeatures(source, statement) {
     ownHeading: source.section === section && source.type === "heading",
     sharedHeading:
       source.section === section && source.type === "heading" && section.eventDateCount > 1,
-    beyondBullet: isInBullet && source.article !== article && source.type !== "heading",
+    beyondParagraph:
+      article.type === "sentence" && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     ofOtherDate: source.mentions.length > 0
   });
