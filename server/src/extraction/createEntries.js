@@ -42,7 +42,10 @@ function isEvent({ titles: [bestTitle], eventProbability }, { statement }) {
 
 /** A description has the title `proposals` of one event, and what else its own words say. */
 function createMentionEntries(mention, description) {
-  const { proposals, context, startTime = null, endTime = null } = description;
+  const { proposals, context } = description;
+  // "解散 4日17時" is no start.
+  const isStart = mention.statement.type !== "line" || mention.statement.label?.name !== "other";
+  const { startTime = null, endTime = null } = isStart ? description : {};
   const ranking = rankTitles(proposals, mention, context);
   const [bestTitle = { name: "", title: "", features: [] }] = ranking.titles;
   const doubts = [...mention.doubts, ...(description.doubts ?? [])];

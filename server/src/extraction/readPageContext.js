@@ -39,7 +39,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
 
 // Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
 const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
-const NOT_AN_ISSUE = /改[訂定]|現在|施行|生|まで|から|より|締|〆/;
+const NOT_AN_ISSUE = /改[訂定]|現在|施行|^生|まで|から|より|締|〆/;
 const TIMESTAMP = /[配送]信|^\d\d?:\d\d(?![〜か])/;
 // Days from the scan date. A sheet can be dated a little ahead.
 const MAX_DAYS_AHEAD = 7;
@@ -76,7 +76,10 @@ function parseIssue(block, scanDate) {
   const otherText = trimSymbols(removeDates(block.text));
   const daysAhead = differenceInCalendarDays(date, scanDate);
   const isTimestamp = daysAhead <= 0 && TIMESTAMP.test(otherText);
-  const isEvent = isEventName(otherText) || (containsStartTime(otherText) && !isTimestamp);
+  // An issuer is named like an event too: 厚生委員会.
+  const isJustPast = daysAhead <= 0 && -daysAhead <= MAX_DAYS_AHEAD && printedDate.weekday === null;
+  const isEvent =
+    (isEventName(otherText) && !isJustPast) || (containsStartTime(otherText) && !isTimestamp);
   if (isEvent || NOT_AN_ISSUE.test(otherText)) return null;
   // A coming day with its weekday is an event's, unless the text says that it is the issue's.
   const mayBeAhead = printedDate.weekday === null || ISSUE_NUMBER.test(block.text);

@@ -167,7 +167,7 @@ export const ITEM_WEIGHTS = {
   object: 0,
   topic: -1.1,
   besideObject: -1.4, // "封筒に300円を入れて"
-  destination: -3.8, // "玄関の箱へ"
+  otherRole: -3.8, // "玄関の箱へ", "衣装として"
   unmarked: -1.7,
   inModifier: -2.7, // "通知表を入れる袋"
   directlyBeforeVerb: 0.6,

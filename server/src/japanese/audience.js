@@ -8,7 +8,7 @@ const NAMED_GROUP =
 const ABBREVIATED_GROUP = /\(([少中長](?:・[少中長]){0,2})\)/g;
 // Words that can accompany grades without making a title: "全校", "希望者のみ", "1歳〜3歳".
 const AUDIENCE_FILLER =
-  /全(?:校|学年|園児|員|クラス)|希望者|該当者|保護者|のみ|以外|対象|専用|終日|[小中]学|各学年の?|[\d・]+組|\d+(?:[才歳]半?|[かカヵヶ]月)|[組児生]|[()・、〜 -]/g;
+  /全(?:校|学年|園児|員|クラス)|希望者|該当者|保護者|園児|児童|のみ|以外|対象|専用|終日|[小中]学|各学年の?|[\d・]+組|\d+(?:[才歳]半?|[かカヵヶ]月)|[組児生]|[()・、〜 -]/g;
 
 const NURSERY_GRADE = /年[少中長][組児]?/g;
 // The row is also for others than the grades that it names: "6年生を送る会", "(6年以外)",

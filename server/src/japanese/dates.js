@@ -34,7 +34,7 @@ const DATE = new RegExp(
 );
 // What follows a number that is no day: "円", "校時", "cm".
 const QUANTITY_UNIT =
-  /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|学[期年]|ページ|の[大量]|程度)/;
+  /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|学[期年]|泊|ページ|の[大量]|程度)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
 /** The verbs that move an event to another day. */
 export const MOVE_VERB =

@@ -2,7 +2,7 @@ const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』①-⑳]/u;
 // A polite or a spoken ending: "行います", "ください", "だよ", but not the ます of ますく.
 const PREDICATE =
-  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[^、。を]{0,5}(?:持参|用意|準備|着用)|(?:持参|着用)。|お願い[しい致]|(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|お忘れなく|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
+  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[^、。を]{0,5}(?:持参|用意|準備|着用)|(?:持参|着用|用意を|準備を)。|お願い[しい致]|(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|お忘れなく|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
 // A full stop inside brackets or quotation marks ends no sentence. The bounds keep the work for one
 // sentence constant, also when the text has no full stop.
 const SENTENCE =

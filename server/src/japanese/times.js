@@ -10,7 +10,7 @@ const OTHER_TIME_WORD =
   "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";
 const DISMISSAL_WORD = /下校|降園|お迎え/;
 // "下校は", "〜"
-const PREFIX = `(?<prefix>${OTHER_TIME_WORD}(?:[はが]、?|[: (を])?|〜)`;
+const PREFIX = `(?<prefix>${OTHER_TIME_WORD}(?:[はが]、?|[: (を】])?|〜)`;
 // In "10:20→10:00", the second time holds.
 const START = `(?:${CLOCK}→)?(?<start>${CLOCK})${APPROXIMATELY}`;
 // "〜11:00頃まで", or an open "から"

@@ -254,3 +254,19 @@ test("does not continue the items of the last row below the table", () => {
 
   expect(readPages([createPage(lines, [table])]).at(-1).items).toEqual(["はさみ"]);
 });
+
+test("dates the rows of a timetable from the week in its title", () => {
+  const rows = ["|もちもの", "月|うわばき", "火|えのぐ", "水|ものさし"];
+
+  expect(readTableRows("よてい 6月7日〜6月11日", rows, [2, 8])).toEqual([
+    "06-07 もちもの [うわばき]",
+    "06-08 もちもの [えのぐ]",
+    "06-09 もちもの [ものさし]"
+  ]);
+});
+
+test("reads a table of one day", () => {
+  expect(readTableRows("6月の予定", ["9日(水)|育児相談|5組"], [6, 8, 3])).toEqual([
+    "06-09 育児相談"
+  ]);
+});

@@ -130,7 +130,7 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
   const isDuration =
     type === "sentence"
       ? !BARE_DAY_PARTICLE.test(after) || DURATION_CONTEXT.test(before)
-      : /あと$|\(週$/.test(before);
+      : /あと$|(?<![今来])週$/.test(before);
   const daysAhead = getDaysAhead(days, page);
   // The past tense about a day that is soon to come is a correction or a decision.
   const isUpcoming = !isBare && daysAhead > 0 && daysAhead < MAX_UPCOMING_DAYS;

@@ -22,7 +22,7 @@ const VERB = new RegExp(
   "g"
 );
 export const BRING_REQUEST = VERBS.bring;
-export const STANDING_REQUEST = /毎[日週朝]|のある日|日頃/;
+export const STANDING_REQUEST = /毎[日週朝](?!の)|のある日|日頃/;
 
 // Each matches the masked text after a list of nouns.
 const MARKERS = {
@@ -34,13 +34,13 @@ const MARKERS = {
     /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い|行いま|受けま|作業|活動)/
   ]),
   topic: /^(?:など|等)?(?:について)?は/,
-  destination: /^へ/,
+  otherRole: /^へ|^として/,
   // The verb has another object, and this list goes with it.
   besideObject: combinePatterns([
     // "封筒に300円を入れて", "申込書にご記入のうえ"
     /^に、?(?:[^を、]{0,14}を)?(?:入れ|書[いき]|[添そ]え|ご?(?:記入|記名|押印|署名|サイン))/,
     // "リボンなどの飾りを", "水筒のほかに"
-    /^など(?![をはがも、])|^、?の?(?:ほか|他)に|^と(?:、|ともに|あわせ|合わせ|一緒に)/
+    /^など(?![をはがも、])|^に加え|^、?の?(?:ほか|他)に|^と(?:、|ともに|あわせ|合わせ|一緒に)/
   ])
 };
 // The list is part of a clause that modifies another noun: "通知表を入れる袋"
@@ -117,7 +117,7 @@ export function describeRequest({ maskedText }, start, end) {
       inModifier: startsModifier(tail),
       unmarked: markers.length === 0,
       negated: NEGATED_ITEM.test(tail),
-      bySchool: BY_SCHOOL.test(maskedText.slice(0, verbStart))
+      bySchool: BY_SCHOOL.test(maskedText.slice(0, verbStart)) || /(?:用意|準備)してあ/.test(tail)
     })
   ];
   return { features, start, verbStart };

@@ -29,7 +29,7 @@ const NON_ITEM_PATTERNS = {
   person: PERSON,
   // "なお", "以下のもの", and the end of a verb: "記入し、"
   fragment:
-    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度)$|こと$|けど$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
+    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度|OK)$|こと$|けど$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
 };
 const MONEY = /.[料費代金]$/;
 const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック)$/;
@@ -169,7 +169,7 @@ export function proposeItems(statement) {
 /** Proposes the thing that the title of an entry names: 申込書の提出, はさみ・のり. */
 export function proposeTitleObject(proposal) {
   const { title, passage } = proposal;
-  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切|期限)+日?$/, "");
+  const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切|しめきり|期限)+日?$/, "");
   const isHandedIn = /(?:提出|返却)(?:期限|日)?$/.test(title);
   if (!isHandedIn && !isKnownItem(name) && !FORM.test(name)) return [];
   return proposeList(parseItemList(name), passage, {

@@ -1,8 +1,10 @@
+import { format, setDay } from "date-fns";
 import { applyRule } from "../../document/passages.js";
 import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
 import { findDates } from "../../japanese/dates.js";
 import { parseMonthHeading } from "../../japanese/headings.js";
 import { isLabelOnly } from "../../japanese/labels.js";
+import { isWeekday, parseWeekday } from "../../japanese/weekdays.js";
 import { alignDays } from "../dates/alignDays.js";
 import { createDayBlocks } from "./createDayBlocks.js";
 import { groupCells, parseMonthCell } from "./dayCell.js";
@@ -46,22 +48,32 @@ function isFieldTable(cells) {
 }
 
 /**
- * Returns the `days` of a table in calendar order, and the `usedCells`. A day is `{ reading,
+ * Returns the `days` of a table in calendar order, and the `usedCells`, or null. A day is `{ reading,
  * dayPassage, fieldRows }`: its reading for alignDays, its printed number, and for each of its rows
  * a list of `{ cell, role, header }`.
  */
-function readLayout(cells, page) {
-  const layout = !isFieldTable(cells) && (readWeekTable(cells, page) ?? readDayTable(cells));
-  return layout || { days: [], usedCells: [] };
+function readLayout(cells) {
+  return isFieldTable(cells) ? null : (readWeekTable(cells) ?? readDayTable(cells));
+}
+
+/** A timetable may name its days by weekday only, and print the week's dates in its title. */
+function addDateInWeek(cell, weekDate) {
+  if (!isWeekday(cell.text)) return cell;
+  const date = setDay(weekDate, parseWeekday(cell.text), { weekStartsOn: 1 });
+  const datedCell = applyRule(cell, [/.+/g, format(date, "M/d")]);
+  return { ...datedCell, rows: [{ ...datedCell, box: cell.rows[0].box }] };
 }
 
 /** Rewrites a table as the blocks of a list: a dated row for each event, followed by its fields. */
-export function flattenTable({ cells }, section, page) {
+export function flattenTable(table, section, page) {
+  const ownLayout = readLayout(table.cells);
+  const needsDates = !ownLayout && page.weekDate;
+  const cells = table.cells.map((cell) => (needsDates ? addDateInWeek(cell, page.weekDate) : cell));
+  const { days = [], usedCells = [] } = (needsDates ? readLayout(cells) : ownLayout) ?? {};
   const titleMonths = cells
     .filter((cell) => cell.rowIndex === 0)
     .flatMap((cell) => parseMonthHeading(cell.text) ?? []);
   const headingMonth = titleMonths.length === 1 ? titleMonths[0] : section.month;
-  const { days, usedCells } = readLayout(cells, page);
   const readings = days.map(({ reading }) => ({
     ...reading,
     headingMonth: reading.headingMonth ?? headingMonth

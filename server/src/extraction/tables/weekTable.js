@@ -1,4 +1,3 @@
-import { setDay } from "date-fns";
 import { countMatches, splitSequence } from "../../collections.js";
 import { joinTexts } from "../../document/passages.js";
 import { containsCenterX, getCenterX, getRight } from "../../document/structure/boxes.js";
@@ -64,24 +63,15 @@ function readWeek(dayCells, fields, columns) {
   });
 }
 
-/** A timetable may head its columns with weekdays only, and print the week's dates in its title. */
-function addDateInWeek({ reading, ...day }, weekDate) {
-  const date = setDay(weekDate, reading.weekday, { weekStartsOn: 1 });
-  return { ...day, reading: { ...reading, month: date.getMonth() + 1, day: date.getDate() } };
-}
-
 /** Reads a table with one column a day: a month calendar, or a weekly plan with labeled rows. */
-export function readWeekTable(cells, { weekDate }) {
+export function readWeekTable(cells) {
   const { columns, hasLabels } = findWeekColumns(groupCells(cells, "rowIndex")) ?? {};
   if (!columns) return null;
   const isNote = ({ box, text }) =>
     box.width > MAX_DAY_CELL_WIDTH * columns[0].box.width && isSentence(text);
   const usedCells = cells.filter((cell) => !isNote(cell));
   const rows = groupCells(usedCells, "rowIndex").filter((row) => !readWeekdayRow(row));
-  if (!rows.some(isDateRow)) {
-    const week = readWeek([], listLabeledFields(rows, columns), columns);
-    return weekDate && { days: week.map((day) => addDateInWeek(day, weekDate)), usedCells };
-  }
+  if (!rows.some(isDateRow)) return null;
   const startsWeek = (row) => (hasLabels ? isDateRow(row) : startsCalendarWeek(row, columns));
   const days = splitSequence(rows, (_week, row) => startsWeek(row)).flatMap((week) =>
     hasLabels

@@ -131,9 +131,7 @@ function describeUntitledDate(mention, { text, isRoutine, times }, clauses, even
   ];
   // A time printed once after several sessions applies to them all.
   const sessionTimes = times.startTime ? times : clauses.at(-1).times;
-  // "帰着 4日17時" is no start.
-  const isStart = statement.label?.name !== "other";
-  return { context: "inLine", proposals, ...(isStart && sessionTimes), audienceText: text };
+  return { context: "inLine", proposals, ...sessionTimes, audienceText: text };
 }
 
 /** Each title of a row has the time after it, or before it when the row starts with a time. */
