@@ -10,7 +10,11 @@ const TERSE_CANCELLATION =
 
 /** Returns the name of the event that a statement without a date calls off, or undefined. */
 function findCancelledName({ text, maskedText, phrases, mentions }) {
-  if (mentions.length > 0 || !/中止|取りやめ|見送り(?!まし)/.test(text) || CONDITION.test(text))
+  if (
+    mentions.length > 0 ||
+    !/中止|(?<!を)取りやめ|見送り(?!まし)/.test(text) ||
+    CONDITION.test(text)
+  )
     return undefined;
   const isCalledOff = ({ end }) =>
     /^(?:[はを]|につ)/.test(maskedText.slice(end)) && CANCELLATION.test(maskedText.slice(end));

@@ -68,8 +68,8 @@ function createMentionEntries(mention, description) {
 }
 
 /** The old date of a postponed event still names it. */
-const isNamedEvent = ({ kind, isCandidate, isCancelled }) =>
-  kind === "event" && (isCandidate || isCancelled);
+const isNamedEvent = ({ kind, isCandidate, isCancelled, titles }) =>
+  kind === "event" && (isCandidate || (isCancelled && titles[0].name !== ""));
 
 /** Proposes and ranks the titles of every date. Returns the entries in reading order. */
 export function createEntries(statements) {

@@ -4,6 +4,8 @@ import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js"
 import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./thresholds.js";
 
+// "2学期" and "第3回" have a digit, but make no variant of an event.
+const ORDINAL = /第?\d学期|第\d+回/;
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
 const MIN_MISREAD_RATIO = 0.7;
@@ -14,11 +16,12 @@ const MAX_COMPARED_ENTRY_COUNT = 20;
 
 const getStatement = (entry) => entry.mentions[0].statement;
 
-/** Sheets use several words for a day off and for the first day of a term. */
+/** Sheets use several words for a day off, a checkup and the first day of a term. */
 const getComparedName = (name) =>
   getBaseName(name)
     .replace(/お休み|休[園校所業]日?/, "休み")
     .replace(/\d?[学前後]期開始/, "始業式")
+    .replace("検診", "健診")
     .replace(/の?予備日/, "");
 
 /** 秋の遠足 is 遠足, but 運動会練習 is not 運動会. */
@@ -30,7 +33,7 @@ function isSameName(first, second) {
   const ending = shorter.slice(-MIN_SHARED_ENDING_LENGTH);
   if (ending.length === MIN_SHARED_ENDING_LENGTH && longer.endsWith(ending)) return true;
   if (shorter.length < MIN_SHARED_LENGTH || !longer.includes(shorter)) return false;
-  return !VARIANT_WORD.test(longer.replace(shorter, ""));
+  return !VARIANT_WORD.test(longer.replace(shorter, "").replace(ORDINAL, ""));
 }
 
 /** Returns the share of the longer title's characters that the other title has too. */

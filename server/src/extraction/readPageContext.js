@@ -39,6 +39,8 @@ import { parseMonthCell } from "./tables/dayCell.js";
 
 // Beside these, an issue date may omit its year: "第3号 5月31日", "5月31日発行"
 const ISSUE_NUMBER = /\d(?:号(?![棟室館線車])|ごう)|発行/;
+// The issuer or the name of a newsletter
+const MASTHEAD_TEXT = /(?:学校|[育稚も]園|だより|通信)$/;
 const NOT_AN_ISSUE = /改[訂定]|現在|施行|^生|まで|から|より|締|〆/;
 const TIMESTAMP = /[配送]信|^\d\d?:\d\d(?![〜か])/;
 // Days from the scan date. A sheet can be dated a little ahead.
@@ -82,7 +84,8 @@ function parseIssue(block, scanDate) {
     (isEventName(otherText) && !isJustPast) || (containsStartTime(otherText) && !isTimestamp);
   if (isEvent || NOT_AN_ISSUE.test(otherText)) return null;
   // A coming day with its weekday is an event's, unless the text says that it is the issue's.
-  const mayBeAhead = printedDate.weekday === null || ISSUE_NUMBER.test(block.text);
+  const mayBeAhead =
+    printedDate.weekday === null || ISSUE_NUMBER.test(block.text) || MASTHEAD_TEXT.test(otherText);
   return daysAhead <= (mayBeAhead ? MAX_DAYS_AHEAD : 0) ? { printedDate, date } : null;
 }
 

@@ -14,6 +14,7 @@ export const TITLE_WEIGHTS = {
   onIssueDay: -3.6,
   beforeIssue: -6.5,
   farAhead: -3, // A sentence about last spring, which the year rule would move to next spring
+  asUsual: -1.7, // "21日は通常どおり登校"
   fallback: -2.9, // "忘れた場合は9日に提出"
   formerPlan: -3.9, // "6/9に予定していた面談ですが"
   mayBeReplaced: -3.9, // "6/9の遠足", before another date or the words of a change
@@ -21,6 +22,7 @@ export const TITLE_WEIGHTS = {
 
   // The words of the date's row.
   row: 1.8, // "6/9 遠足"
+  otherDateInRow: 1, // "6/9 遠足、6/10"
   leadingName: 2.7, // "出欠票(6/9までに提出)"
   inTable: 0.5,
   isolatedRow: -0.6, // Outside a list, and not the name of an event
@@ -61,7 +63,7 @@ export const TITLE_WEIGHTS = {
   sheetTitle: 0.1,
   posterType: 1.1,
   topicSuffix: 0.2, // "遠足のお知らせ"
-  insideArticle: -0.1, // A plain line directly under a field
+  insideArticle: -0.1, // A plain heading directly under a field
   exclamation: -1.7,
   gapAbove: 0.8,
   otherSentence: -3.2,
@@ -87,7 +89,7 @@ export const TITLE_WEIGHTS = {
   alreadyUsed: -1, // An earlier event has this name.
   besideOwnEvent: -0.4, // The date's own sentence names an event.
   sharedBesideOwnEvent: -1.5, // And the heading is shared.
-  besideOwnItem: -0.1, // The deadline's own sentence names what is due.
+  besideOwnItem: -0.1, // The date's own sentence asks for an item.
 
   // The title of an earlier event.
   sameDayEvent: 3.8, // For a date outside a sentence
@@ -134,7 +136,7 @@ export const TITLE_WEIGHTS = {
   hasSeparator: -1,
   malformed: -1.5,
   recognizedUnknown: -0.2, // Read by OCR, and no event
-  partlyIllegible: -0.2, // One character is unclear.
+  partlyIllegible: -0.2, // An unlisted name with an unclear character
   illegible: -1.1
 };
 

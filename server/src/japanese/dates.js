@@ -18,7 +18,7 @@ const BRACKETED_WEEKDAY =
 // "(水)", "水曜日", ":水"
 const WEEKDAY = combinePatterns([
   new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
-  / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|参観|授業|保育|学級)))/,
+  / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級))))/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
 // Excludes 3日間, 2日目 and 4日分.
@@ -36,11 +36,11 @@ const DATE = new RegExp(
 const QUANTITY_UNIT =
   /^(?:[日時分円年才歳名人回号個本枚組%:/-]|[a-z]|校時|学[期年]|泊|ページ|の[大量]|程度)/;
 const RANGE_CONNECTOR = /^ ?(?:〜|から|より)、? ?(?:翌日?の?)?$/;
-/** The verbs that move an event to another day. */
-export const MOVE_VERB =
-  /延期|変更|順延|振り?替(?![休日])|繰り?[上下]|ず[られ]|移[しす]|移動させ|延[ばび]|動かし|改め(?!て)|早(?:め(?![にの])|ま)|前倒し|日延べ/;
+/** The text after the day that an event is moved to: "に延期", "へ1日繰り上げ". */
+export const MOVE_PHRASE =
+  /[にへ](?:日程を|[^をが]{0,4}?)(?:延期|変更|順延|振り?替(?![休日])|繰り?[上下]|ず[られ]|移[しす]|移動させ|延[ばび]|動かし|改め(?!て)|早(?:め(?![にの])|ま)|前倒し(?!で)|日延べ)/;
 // "9日から16日に変更" is no range.
-const CHANGE = new RegExp(String.raw`^(?: ?[\d:時分半]{2,6})?[にへ].{0,4}(?:${MOVE_VERB.source})`);
+const CHANGE = new RegExp(String.raw`^(?: ?[\d:時分半]{2,6})?${MOVE_PHRASE.source}`);
 const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|又は) ?)$/;
 
 // A bullet or a number may precede the date that starts a row.

@@ -14,8 +14,8 @@ export const TITLE_SUFFIX = combinePatterns([
   // A bracket, or one character
   /^\(|^.$/,
   // "申込締切", "申し込み"
-  /^(?:.{0,4}(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
-  /^(?:予備日|教室|訓練|検査|[検健]診|大会|練習|リハーサル|予行|準備|開始|終了|最終日|配[布付]|提出|週間|中止|延期|休[園所校館]|お休み)$/
+  /^(?:(?:申し?込み?|提出|受付|応募|注文|回答|清書|原稿)?(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
+  /^(?:予備日|教室|訓練|検査|[検健]診|大会|記録会|大作戦|練習|リハーサル|予行|準備|開始|終了|最終日|配[布付]|提出|週間|中止|延期|休[園所校館]|お休み)$/
 ]);
 // Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
 const FILLER =
@@ -114,10 +114,10 @@ function splitEventList(text, isExact) {
 
 function isRemark(segment) {
   const text = removeBrackets(segment);
-  const isSession = SESSION_NAME.test(
+  const isSessionName = SESSION_NAME.test(
     text.replace(/ .+/, (rest) => (isAudienceOnly(rest) ? "" : rest))
   );
-  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || isSession;
+  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || isSessionName;
 }
 
 /** Among lessons and dishes, only a listed event or a clear ending is believed. */

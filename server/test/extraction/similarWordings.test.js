@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readPlainRows, readPlainText } from "./pageFixtures.js";
+import { readPlainRows, readPlainText, readTableRows, readTextRows } from "./pageFixtures.js";
 
 // Each text resembles a form that has another meaning.
 const readTitles = (...lines) =>
@@ -173,4 +173,96 @@ test.each([
   ["6月9日(水)に、学校から配られた封筒を持たせてください。", "封筒"]
 ])("keeps the item of %j", (text, item) => {
   expect(readPlainText(text).candidates[0].items.join()).toContain(item);
+});
+
+test("returns a postponement that names no event as other dates", () => {
+  const { candidates, otherDates } = readPlainText("6月9日(水)を6月16日(水)に延期します。");
+
+  expect(candidates).toEqual([]);
+  expect(otherDates.map(({ date }) => date)).toContain("2027-06-16");
+});
+
+test.each([
+  ["6月12日(土)9時から12時まで、運動会を行います。", "06-12 運動会 09:00"],
+  ["6月9日(水)の遠足は8時30分までに学校に集合してください。", "06-09 遠足"],
+  ["6月9日(水)の授業参観は14時までです。", "06-09 授業参観"],
+  ["個人面談は6月15日(火)、希望調査票は6月4日(金)までに提出してください。", "06-15 個人面談"]
+])("takes the event of %j for no deadline", (text, expected) => {
+  expect(readPlainRows(text)).toContain(expected);
+});
+
+test.each([
+  "6月9日(水) 遠足\nおやつを取りやめ、遠足は予定どおり行います。",
+  "6月9日(水)の遠足ですが、おやつの持参を中止します。",
+  "6月9日(水)の駐車場はなしです。"
+])("does not mark the day of %j as cancelled", (text) => {
+  expect(readPlainText(text).candidates[0].warnings).toEqual([]);
+});
+
+test.each([
+  ["1月12日(水)にかるた大会を行います。", ["01-12 かるた大会"]],
+  ["6月9日(水) 遠足 集金締切", ["06-09 遠足", "06-09 集金締切"]],
+  ["6月9日(水) 歯科検診\n6月9日(水)に歯科健診を行います。", ["06-09 歯科検診"]],
+  ["6月9日(水) 第2回 保護者会\n6月9日(水)に保護者会を行います。", ["06-09 第2回 保護者会"]],
+  ["水泳 6月9日(水) 6月16日(水)", ["06-09 水泳", "06-16 水泳"]],
+  ["■夏祭り実行委員会\n日時 6月9日(水) 19時", ["06-09 夏祭り実行委員会"]],
+  ["6月9日水曜授業参観", ["06-09 授業参観"]],
+  ["6月9日(水)の練習は9時に始まります。", ["06-09 練習"]],
+  ["6月9日(水)の授業は14時に終わります。", []],
+  ["6月21日(月)は通常どおり登校します。", []],
+  ["6月9日(水) 参観(1年生・2年生・3年生のみ)", ["06-09 参観(1年生・2年生・3年生のみ)"]]
+])("reads the titles of %j", (text, expected) => {
+  expect(readTitles(text)).toEqual(expected);
+});
+
+test.each([
+  ["6月9日(水) 遠足\nお弁当を忘れずに\n6月10日(木) 参観があります。", ["お弁当"]],
+  ["6月9日(水)に遠足を行います。持ち物(裏面参照)を確認してください。", []],
+  ["6月9日(水) 遠足\n備考 水筒、帽子", ["水筒", "帽子"]],
+  ["6月9日(水) 遠足\n持ち物 水筒、500円", ["水筒", "500円"]],
+  ["6月9日(水) 遠足\n持ち物(毎日) ハンカチ、ティッシュ", []],
+  ["6月9日(水)の参観で作品をお見せします。", []]
+])("reads the items of %j", (text, expected) => {
+  expect(readPlainText(text).candidates[0].items).toEqual(expected);
+});
+
+test("asks for what was taken home when a later sentence says to hand it in", () => {
+  const text = "6月9日(水)に体操服を持ち帰ります。14日(月)に提出してください。";
+
+  expect(readPlainRows(text)).toContain("06-14 体操服の提出 [体操服]");
+});
+
+test("takes a coming day beside the school's name for the issue date", () => {
+  const lines = ["桜小学校 令和9年6月1日(火)", "遠足のお知らせ", "6月9日(水)に遠足を行います。"];
+
+  expect(readTextRows(...lines)).toEqual(["06-09 遠足"]);
+});
+
+describe("a table", () => {
+  test.each([
+    ["歯科検診\n父母会", ["06-09 歯科検診", "06-09 父母会"]],
+    ["★遠足\n歯科検診", ["06-09 遠足", "06-09 歯科検診"]]
+  ])("keeps the two events of the cell %j apart", (cell, expected) => {
+    const rows = ["日|曜|行事", "8|火|朝会", `9|水|${cell}`];
+
+    expect(readTableRows("6月の予定", rows, [2, 2, 16])).toEqual(["06-08 朝会", ...expected]);
+  });
+
+  test("has items under a header that is not listed", () => {
+    const rows = ["日|曜|行事|必要な物", "8|火|朝会|", "9|水|遠足|水筒、帽子"];
+
+    expect(readTableRows("6月の予定", rows, [2, 2, 8, 8])).toContain("06-09 遠足 [水筒,帽子]");
+  });
+
+  test("has its title under 内容 when the cell under 行事 is empty", () => {
+    const rows = ["日|曜|行事|内容", "8|火||朝会", "9|水||遠足"];
+
+    expect(readTableRows("6月の予定", rows, [2, 2, 8, 8])).toContain("06-09 遠足");
+  });
+
+  test("of a course may have two sessions in one week", () => {
+    const rows = ["日|メニュー", "6/2(水)|カレー", "6/5(土)|サラダうどん", "6/16(水)|手打ちそば"];
+
+    expect(readTableRows("料理教室", rows, [10, 10])).toHaveLength(3);
+  });
 });

@@ -18,7 +18,7 @@ const MAX_TITLE_ENDING_LENGTH = 6;
 const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
-const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい)[ねよ]?\)?$/;
+const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい|忘れずに)[ねよ]?\)?$/;
 // A particle, a small kana, the end of a verb, or the end of a bracket that opened on the line above
 const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん]|(?:した|す|せん)[。が]|[^(\d]+\))/;
 // The line break is inside a date or a range, or after a topic that looks like a heading.
@@ -56,7 +56,8 @@ function wrapsInto(lines, nextLine, isProse) {
   const maskedText = maskWords(text);
   const isFull = isProse && isFullLine(line, nextLine);
   if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText)) {
-    const isClause = isProse && (isSentence(nextText) || UNFINISHED_ENDING.test(nextText));
+    const isClause =
+      isProse && !isListRow(text) && (isSentence(nextText) || UNFINISHED_ENDING.test(nextText));
     return (isClause || !isListRow(nextText)) && (isFull || !isHeadingText(text));
   }
   if (isListRow(text) && startsWithDate(nextText)) return false;

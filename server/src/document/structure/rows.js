@@ -11,7 +11,7 @@ const MIN_WEEKDAY_ROW_COUNT = 3;
 const MAX_DATE_HEIGHT_RATIO = 1.4;
 const MAX_FIELD_LENGTH = 20;
 // "1", "2.", or the first character of a letter-spaced label: "3 場", "【日"
-const ROW_NUMBER = /^\d{1,2}(?:[.)] ?.?| .)?$|^[【〈《].$|^と$/;
+const ROW_PREFIX = /^\d{1,2}(?:[.)] ?.?| .)?$|^[【〈《].$|^と$/;
 const DAY_AND_WEEKDAY = /^(\d{1,2}) ([月火水木金土日])$/;
 
 /** A date, a time, a label or a bullet says nothing without the text to its right. */
@@ -36,7 +36,7 @@ function introducesDate(text, dateText) {
 function continuesRow(row, right) {
   const left = row.at(-1);
   const rowText = joinTexts(row, " ");
-  if (ROW_NUMBER.test(rowText)) return true;
+  if (ROW_PREFIX.test(rowText)) return true;
   if (isSentence(left.text) || parseLabel(right.text)) return false;
   if (containsDate(rowText) && containsDate(right.text)) return /^[〜(]/.test(right.text);
   if (startsWithDate(right.text)) return introducesDate(joinRow(row).text, right.text);

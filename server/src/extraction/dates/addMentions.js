@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from "date-fns";
 import { countMatches } from "../../collections.js";
-import { MOVE_VERB, findDates, isBareDay } from "../../japanese/dates.js";
+import { MOVE_PHRASE, findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
@@ -35,13 +35,13 @@ const DEADLINE_BEFORE = /(?:締め?切|〆切|しめ[切き]|期限|期日は).{
 const DEADLINE_AFTER = combinePatterns([
   // "までに", "17時必着", but not "は9時までに登園"
   /^[^、。を]{0,10}?(?:まで ?(?:に|と|です|で[おす、大構結]|、|!|。|持|集め|受け付|ご?提出|お?申)|迄|必着|厳守)(?!(?:登[園校]|集合|お越し|来))/,
-  // "の朝に担任へ提出"
-  /^(?:[^、。を]{0,3}に|必ず)[^、。]{0,14}(?:提出|出し[てま])/,
+  // "の朝に担任へ提出", and "17時までに出して", since the mask of a time covers its まで
+  /^(?:[^、。を]{0,3}¤*に|必ず)[^、。]{0,14}(?:提出|申し?込|出し[てま])/,
   // "が申込締切です"
   /^ ?[がをは]?(?:提出|申し?込み?)?の?(?:締め?切|〆切|期限|提出日)(?!.{0,3}§)/
 ]);
-// "のりは9日、はさみは11日までに": the first date shares the まで of the second.
-const SHARED_DEADLINE = /^、[^§。]{2,24}は§+まで/;
+// "のりは9日、はさみは11日までに持たせて": the first date shares the まで of the second.
+const SHARED_DEADLINE = /^、[^§。]{2,24}は§+まで.*(?:持たせ|持参|お持ち)/;
 // Makes a range a period for handing something in, and not the days of an event.
 const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
 const OPENING = /^ ?¤*(?:〜|から|より)/;
@@ -56,11 +56,11 @@ const REPLACED = combinePatterns([
   /^[^§]{0,14}→ ?§+(?!§|代休|振替)|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§/,
   // "の遠足は6/16に", "の遠足を6/16に延期"
   /^の[^、。§]{2,16}は、?§+[^、。§]{0,3}に/,
-  new RegExp(`^[^§]{0,60}§+[^§。をは]{0,16}[にへ].{0,4}?(?:${MOVE_VERB.source})`)
+  new RegExp(`^[^§]{0,60}§+[^§。をは]{0,16}${MOVE_PHRASE.source}`)
 ]);
 /** The text after an event's name that calls it off, unless it is under a condition. */
 export const CANCELLATION =
-  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが|ですが.*[^年回]は)[^§。]){0,60}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)|^の[^、。は]{2,12}は(?:なし|ナシ)/;
+  /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが|ですが.*(?:[^年回]は|を))[^§。]){0,40}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)|^の(?!.*(?:持ち物|駐|変更|費))[^、。は]{2,12}は(?:なし|ナシ)/;
 export const CONDITION =
   /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
@@ -95,26 +95,25 @@ const FORMER_PLAN =
 // The text after a date that the reader already knows: "の遠足は", "にお知らせしていた"
 const OLD_PLAN =
   /^の[^、。]{2,16}(?:[はがを]|ですが|、$|につ)|^に(?:実施|開催)?予定の|^に[^、。]{2,8}ていた/;
-const CHANGE_WORD = combinePatterns([
-  MOVE_VERB,
-  /中止|取りやめ|でき(?:なく|ません|そうに)|見送|見合わせ|待つこと|白紙|を変え/
-]);
+const CHANGE_WORD =
+  /変更|延期|中止|取りやめ|でき(?:なく|ません|そうに)|[を日]改め|振り?替え|ずら|動かし|延ば|見送|見合わせ|待つこと|白紙|日延べ|繰り[上下]げ|を変え|移動させ/;
+// "21日は通常どおり登校"
+const AS_USUAL = /^[はも]?、?(?:[通平]常|いつも|時間割)(?:[どと]おり|通り|の)/;
 
 function getRole({ before, after, rest, statement }, { endDate }) {
   const labelName = statement.label?.name;
   const isConditional = RAIN_CONDITION.test(rest.split("§")[0]);
   if (labelName === "oldDate" || (REPLACED.test(rest) && !isConditional)) return "superseded";
   const isRainDate =
-    RAIN_CONDITION.test(before.slice(-RAIN_CONDITION_REACH)) || RAIN_DATE_AFTER.test(rest);
+    (RAIN_CONDITION.test(before.slice(-RAIN_CONDITION_REACH)) && !after.startsWith("まで")) ||
+    RAIN_DATE_AFTER.test(rest);
   if (labelName === "rainDate" || isRainDate) return "rainDate";
   if (labelName === "deadline" || (DEADLINE_BEFORE.test(before) && statement.type === "sentence"))
     return "deadline";
   if (DEADLINE_TOPIC.test(before)) return "deadline";
   if (labelName === "items" && DEADLINE_AFTER.test(after)) return "deadline";
   if (statement.type === "sentence") {
-    // The mask of a time covers its まで.
-    const ownText = statement.text.slice(-rest.length).slice(0, after.length);
-    const isDue = DEADLINE_AFTER.test(ownText) || SHARED_DEADLINE.test(rest);
+    const isDue = DEADLINE_AFTER.test(after) || SHARED_DEADLINE.test(rest);
     return isDue && (!endDate || SUBMISSION.test(rest)) ? "deadline" : "event";
   }
   if (hasOpenBracket(before) && DEADLINE_BEFORE.test(before)) return "deadline";
@@ -138,9 +137,13 @@ function listDoubts({ before, after, rest, statement, role, days }, printedDay) 
     pastReport:
       PAST_PREFIX.test(before) ||
       (CONTEST_RESULT.test(after) && !isUpcoming) ||
-      (PAST_MODIFIER.test(rest) && !isBare && !isUpcoming) ||
+      (PAST_MODIFIER.test(rest) && !isBare && !isUpcoming && printedDay.date.weekday === null) ||
       (type === "sentence" && PAST_REPORT.test(rest) && !isUpcoming),
-    reference: REFERENCE.test(after) || label?.name === "issueDate" || role === "periodEnd",
+    reference:
+      REFERENCE.test(after) ||
+      /『[^』]*$/.test(before) ||
+      label?.name === "issueDate" ||
+      role === "periodEnd",
     duration: (isBare && isDuration) || MEASURE.test(before),
     anyWeek: printedDay.date.isWeekOpen && !WEEK_HEADING.test(section.heading?.text ?? ""),
     superseded: role === "superseded",
@@ -166,6 +169,7 @@ function listDateFeatures({ before, after, statement, role, days }, { date }, ne
     beforeIssue: daysAhead < 0,
     onIssueDay: daysAhead === 0,
     farAhead: isSentence && date.weekday === null && daysAhead >= MAX_UPCOMING_DAYS,
+    asUsual: AS_USUAL.test(after),
     formerPlan: FORMER_PLAN.test(after),
     fallback: role !== "rainDate" && FALLBACK.test(before),
     mayBeReplaced: isSentence && OLD_PLAN.test(after) && isChanged,

@@ -19,7 +19,8 @@ const haveOneTitle = (entries) => new Set(selectEvents(entries).map(getTitle)).s
 export const sharesScope = (entry, statement, scope) =>
   entry.mentions.some((mention) => mention.statement[scope] === statement[scope]);
 
-function listPair(entries, { namedInHeading, nextEntry }) {
+/** Returns the two events that 両日 refers to. */
+function listEventPair(entries, { namedInHeading, nextEntry }) {
   if (namedInHeading.length > 1) return namedInHeading;
   const end = entries.includes(nextEntry) ? entries.indexOf(nextEntry) : entries.length;
   return selectEvents(entries.slice(0, end)).slice(-2);
@@ -37,11 +38,11 @@ export function describeLinks(statement, entries, linkContext) {
   const isUnderEventHeading =
     section.topic && hasTopicSuffix(section.heading.text) && containsEventName(section.topic);
   const hasOneEvent = haveOneTitle(entries);
-  const isSaid = (pattern) =>
+  const matchesContext = (pattern) =>
     named.length === 0 &&
     [sourceText, article.text, section.heading?.text ?? ""].some((text) => pattern.test(text));
-  const isForEveryEvent = isSaid(EVERY_EVENT);
-  const pair = isSaid(BOTH_EVENTS) ? listPair(entries, linkContext) : [];
+  const isForEveryEvent = matchesContext(EVERY_EVENT);
+  const pair = matchesContext(BOTH_EVENTS) ? listEventPair(entries, linkContext) : [];
   return entries.map((entry) => {
     const isEvent = entry.kind === "event";
     const [sameSection, sameArticle] = [inSection.includes(entry), inArticle.includes(entry)];

@@ -89,14 +89,14 @@ function proposeFromSentence(statement) {
 }
 
 /** Beside a total, an amount in brackets is a part of it. */
-function proposeAmounts({ text }) {
+function proposeAmounts({ text, label }) {
   const findAmounts = (part) => part.match(new RegExp(AMOUNT, "g"));
   const amounts = findAmounts(removeBrackets(text)) ?? findAmounts(text) ?? [];
   return amounts.map((name) => {
     const start = text.indexOf(name);
     const features = listFeatures({
       amount: true,
-      payment: PAYMENT.test(text),
+      payment: PAYMENT.test(text) || label?.name === "amount" || label?.name === "items",
       noPayment: NO_PAYMENT.test(text),
       severalAmounts: amounts.length > 1
     });
@@ -109,8 +109,9 @@ function proposeFromLine(statement) {
   const { maskedText, label, article, previous } = statement;
   if (label?.name === "items") {
     const names = parseItemList(maskedText.replace(/§+[^、 ]*|¤/g, " "));
+    const standing = STANDING_REQUEST.test(statement.paragraph.block.text.split(":")[0]);
     return proposeList(names, statement, {
-      features: ["itemsField"]
+      features: listFeatures({ itemsField: true, standing })
     });
   }
   const text = maskedText.replace(/[§¤]/g, " ");
@@ -125,7 +126,7 @@ function proposeFromLine(statement) {
       besideDate:
         maskedText.includes("§") ||
         (!label && article === previous?.article && previous.maskedText.includes("§")),
-      inOtherField: label
+      inOtherField: label && !/その他|備考/.test(label.word)
     });
     const start = Math.max(0, maskedText.indexOf(list));
     return proposeList(parseItemList(list), statement, { features, start });
@@ -137,7 +138,7 @@ function proposeStatedItems(statement) {
   if (type !== "sentence") return type === "line" ? proposeFromLine(statement) : [];
   // "持ち物(水筒、帽子)に変更はありません"
   const [, list = ""] = text.match(/持ち物[^()]{0,10}\(([^()]+)\)/) ?? [];
-  const names = parseItemList(list);
+  const names = isItemList(list) ? parseItemList(list) : [];
   return [
     ...proposeFromSentence(statement),
     ...proposeList(names, statement, { features: ["itemsField"] })
@@ -147,7 +148,7 @@ function proposeStatedItems(statement) {
 /** The parent may prefer 写真 to 赤ちゃんのころの写真. */
 function listHeadNouns({ name, start }) {
   const [, word] = name.match(/.[のたる]([^ぁ-ん].+)$/u) ?? [];
-  return word && isKnownItem(word) ? { word, index: start } : [];
+  return word && isKnownItem(word) ? [{ word, index: start }] : [];
 }
 
 /** Proposes the things that a statement may ask the family to bring. */
@@ -178,7 +179,9 @@ export function proposeTitleObject(proposal) {
       handedIn: isHandedIn,
       formTitle: FORM.test(name),
       dueTitle: hasFeature(proposal, "deadline") && hasFeature(proposal, "ownPhrase"),
-      possibleObjectTitle: hasFeature(proposal, "possibleObject")
+      possibleObjectTitle:
+        hasFeature(proposal, "possibleObject") ||
+        (hasFeature(proposal, "lastEvent") && isHandedIn && isKnownItem(name))
     })
   });
 }

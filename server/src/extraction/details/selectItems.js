@@ -47,12 +47,13 @@ function createItemOption(proposal, link, entry) {
     handedInAtEvent: isHandedIn && kind === "event",
     paymentDay
   });
+  // On an event of several days, 毎日 means each of them.
+  const isForEachDay = entry.day.endDate && /毎[日朝]/.test(statement.paragraph.block.text);
   return {
     name: proposal.name,
     passage: statement,
-    // On an event of several days, 毎日 means each of them.
     itemFeatures: [...proposal.features, ...itemFeatures].filter(
-      (feature) => feature !== "standing" || !entry.day.endDate
+      (feature) => feature !== "standing" || !isForEachDay
     ),
     linkFeatures: [...features, ...linkFeatures]
   };

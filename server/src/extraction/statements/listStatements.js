@@ -23,14 +23,14 @@ import { isProse, splitBlock } from "./splitBlock.js";
  * @property {object[]} itemProposals See proposeItems.
  * @property {number} index In the page.
  * @property {number} dateCountAbove See addMentions.
- * @property {Statement} article The first statement after the last heading, bullet or gap.
+ * @property {Statement} article The statement that starts its subject. See startsArticle.
  * @property {{ block: object, statements: Statement[], datedLineCount: number }} paragraph
  * @property {Section} section
  * @property {import("../readPageContext.js").PageContext} page
  * @property {Statement | undefined} previous
  * @property {Statement | undefined} next
  *
- * @typedef {object} Section The text from one heading to the next.
+ * @typedef {object} Section The text from one heading to the next. See isSubheading.
  * @property {object | null} heading Its block.
  * @property {Statement} firstStatement
  * @property {string | null} topic The event that the heading names.
@@ -69,7 +69,8 @@ const isDatedRow = (statement) =>
   statement?.type === "line" && !statement.label && statement.maskedText.includes("§");
 
 /**
- * A heading, a gap, a bullet or a dated row starts a new subject. A field belongs to the text above it, and a heading keeps its first text.
+ * A section, a gap, a bullet or a dated row starts a new subject. A field belongs to the text above
+ * it, and a heading keeps its first text.
  */
 function startsArticle(statement) {
   const { label, paragraph, section, previous, maskedText } = statement;
@@ -138,9 +139,10 @@ export function listStatements({ blocks }, page) {
 
   function addBlock(block) {
     // Nothing continues the last row of a table.
-    const previous = statements.at(-1)?.paragraph.block.dayLines ? undefined : statements.at(-1);
-    const datedBlock = !block.dayLines && addDateOfRowAbove(block, previous);
-    const label = findContinuedLabel(block, previous);
+    const last = statements.at(-1);
+    const textAbove = last?.paragraph.block.dayLines ? undefined : last;
+    const datedBlock = !block.dayLines && addDateOfRowAbove(block, textAbove);
+    const label = findContinuedLabel(block, textAbove);
     const paragraph = {
       block,
       statements: [],
@@ -149,11 +151,11 @@ export function listStatements({ blocks }, page) {
     if (block.dayLines) {
       addPassages(block.dayLines.flatMap(splitBlock), paragraph);
     } else if (label) {
-      addPassages(splitBlock(block), previous.paragraph, { label });
+      addPassages(splitBlock(block), textAbove.paragraph, { label });
     } else if (datedBlock) {
-      addPassages(splitBlock(datedBlock), previous.paragraph);
+      addPassages(splitBlock(datedBlock), textAbove.paragraph);
     } else if (block.type === "heading") {
-      if (!isSubheading(block, previous)) section = createSection(block, section, page);
+      if (!isSubheading(block, textAbove)) section = createSection(block, section, page);
       addPassages([block], paragraph, { type: "heading" });
     } else {
       addPassages(splitBlock(block), paragraph);

@@ -3,14 +3,15 @@ import { getHeaderRole } from "../../japanese/tableHeaders.js";
 
 // In line heights.
 const MIN_TITLE_WIDTH = 4.5;
+const NAME_HEADER = /(?:行事|講座|イベント|事業)名?$/;
 const TIMES_ONLY = /^[\d:〜]+$/;
 
 /** Returns the header above the left end of a cell, which may span several columns. */
 function findHeader(cell, dayCell, headerCells) {
-  return headerCells.findLast(({ box }) => {
+  return headerCells.findLast(({ box, text }) => {
     const isTableTitle = containsCenterX(box, dayCell.box);
     const leftEnd = { x: cell.box.x, width: Math.min(cell.box.width, box.width) };
-    return !isTableTitle && containsCenterX(box, leftEnd);
+    return !isTableTitle && containsCenterX(box, leftEnd) && getHeaderRole(text);
   });
 }
 
@@ -22,7 +23,7 @@ export function assignColumnRoles(contentCells, dayCell, headerCells, lineHeight
   });
   // Beside 行事名, the 内容 only describes the event.
   const isDescription = ({ header }) => header?.text === "内容";
-  if (fields.some((field) => field.role === "title" && !isDescription(field)))
+  if (fields.some(({ header, cell }) => NAME_HEADER.test(header?.text) && cell.text !== ""))
     return fields.map((field) => (isDescription(field) ? { ...field, role: "note" } : field));
   if (fields.some(({ role }) => role === "title" || role === "menu")) return fields;
   const options = fields.filter(

@@ -9,9 +9,9 @@ import { parseLabel } from "../../japanese/labels.js";
 import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { hasPredicate } from "../../japanese/sentences.js";
 import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
-import { DAYS_PER_WEEK } from "../../japanese/weekdays.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
+const MIN_COURSE_INTERVAL_DAYS = 5;
 const TITLE_ROLES = ["title", "menu", "lessons"];
 // "○" or "要" in a 弁当 column
 const CIRCLE = /^[○〇◯Oo0要]$/;
@@ -48,9 +48,9 @@ const createDatedLine = (day, title) =>
   joinPassages([replaceText(day.dayPassage, formatDays(day)), title], " ");
 
 /** Returns the lines of a field that is no title, each with a label that says what it is. */
-function listDetailLines({ cell, role, header }, dismissalCount) {
+function listDetailLines({ cell, role, header }, dismissalCount, isMenu) {
   const line = joinPassages(cell.rows, " ");
-  if (role === "items") {
+  if (role === "items" || (role === null && !isMenu && isItemList(line.text))) {
     const label = parseLabel(header?.text ?? "");
     return joinItemRows(cell.rows, cell.box).map((row) =>
       addLabel(label?.name === "items" ? label.word : "持ち物", removeRemarkMark(row))
@@ -106,9 +106,10 @@ function createDayBlock(day, allFields, table) {
   const dismissalCount = new Set(
     fields.filter(({ role }) => role === "dismissal").map(({ cell }) => cell.text)
   ).size;
+  const isMenu = table.isMenu || fields.some(({ role }) => role === "menu");
   const detailLines = fields
     .filter(({ role }) => !TITLE_ROLES.includes(role))
-    .flatMap((field) => listDetailLines(field, dismissalCount));
+    .flatMap((field) => listDetailLines(field, dismissalCount, isMenu));
   const isItems = ({ text }) => parseLabel(text)?.name === "items";
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
   const remainder = replaceText(day.dayPassage, day.reading.remainder ?? "");
@@ -122,16 +123,30 @@ function createDayBlock(day, allFields, table) {
     ...details,
     ...laterTitles.flatMap((title) => [createDatedLine(day, title), ...details.filter(isDismissal)])
   ];
-  const isSession =
+  const isCourseSession =
     table.isCourse && fields.some(({ header }) => /内容|テーマ|講座/.test(header?.text));
   return [
-    { ...dayLines[0], dayLines, isSession, hasGapAbove: true, isDateUncertain: !day.isCertain }
+    {
+      ...dayLines[0],
+      dayLines,
+      isCourseSession,
+      hasGapAbove: true,
+      isDateUncertain: !day.isCertain
+    }
   ];
+}
+
+/** Returns the approximate number of days from one day of a table to the next. */
+function getMeanInterval(days) {
+  const [first, last] = [days[0].date, days.at(-1).date];
+  const monthCount = (last.month - first.month + 12) % 12;
+  return (30 * monthCount + last.day - first.day) / (days.length - 1);
 }
 
 /**
  * Writes the aligned days of a table as blocks. Each has `dayLines`, which are worded as a list
- * would print them, and `isDateUncertain`.
+ * would print them, `isDateUncertain`, and `isCourseSession`, which says that its titles are the
+ * topics of one session. See joinTitleRows for `proseText`.
  */
 export function createDayBlocks(days, headingText, proseText) {
   const titleCells = days
@@ -145,12 +160,7 @@ export function createDayBlocks(days, headingText, proseText) {
     isMenu,
     proseText,
     // The lessons and dishes of a monthly class are its events.
-    isCourse:
-      days.length > 1 &&
-      days.slice(1).every(({ date }, index) => {
-        const dayCount = date.day - days[index].date.day;
-        return dayCount >= DAYS_PER_WEEK || date.month !== days[index].date.month;
-      }),
+    isCourse: days.length > 1 && getMeanInterval(days) >= MIN_COURSE_INTERVAL_DAYS,
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,
     // A column of 第1回 and 第2回 names nothing.
     hasTitles:

@@ -5,6 +5,7 @@ import { isWeekday } from "../../japanese/weekdays.js";
 import { EVENT_WORDS } from "../../japanese/words.js";
 import { groupCells, parseMonthCell, readDay } from "./dayCell.js";
 
+const MIN_DAY_COUNT = 2;
 const MAX_LESSON_NUMBER = 14;
 // Relative to the median day cell.
 const MAX_DAY_WIDTH = 1.5;
@@ -50,7 +51,7 @@ function isDayColumn(column, cells) {
   const filledCount = countMatches(column, (cell) => cell.text !== "" && !parseMonthCell(cell));
   const readings = dayCells.map(readDay);
   const dayCount = new Set(readings.map(({ month, day }) => `${month}/${day}`)).size;
-  if (dayCount === 0 || dayCells.length < filledCount / 2) return false;
+  if (dayCount < MIN_DAY_COUNT || dayCells.length < filledCount / 2) return false;
   return (
     coversHalf(readings.filter((reading) => reading.expression || reading.weekday)) ||
     coversHalf(dayCells.filter((cell) => findWeekdayCell(cell, cells))) ||

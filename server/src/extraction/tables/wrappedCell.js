@@ -23,14 +23,13 @@ const BULLET = /^[□■◇◆○〇●◎・※*☆★]/;
 
 const isTimeOnly = (text) => removeTimes(text).trim() === "";
 
-/** "大会", "開始(1月分)" and "記録会" name nothing alone. */
+/** "大会" and "開始(1月分)" name nothing alone. */
 const isTitleEnding = (text) =>
   TITLE_SUFFIX.test(
     removeTimes(text)
       .replace(/(?<=.)\(.+\)$/, "")
       .trim()
-  ) ||
-  (/^[一-龠]{2}会$/.test(text) && !EVENT_WORDS.has(text));
+  );
 
 const reachesBorder = (row, cellBox) =>
   getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
@@ -46,13 +45,11 @@ function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text) || TITLE_PREFIX.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (isTitleEnding(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
-  // Where each event has a bullet, a line without one is a continuation.
-  if (/^\p{So}/u.test(text) && !/[)」]$/.test(text)) return true;
   if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
   // Authors also break a long title early, before the word that makes it an event.
   const endsTitle = hasEventEnding(nextText) || DEADLINE_WORD.test(nextText);
   const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
-  if (splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
+  if (/^\p{So}/u.test(text) || splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
   return isFull && !EVENT_WORDS.has(nextText);
 }
 
@@ -85,8 +82,8 @@ export function joinItemRows(rows, cellBox) {
 }
 
 /**
- * Returns one line for each event of a cell, and one for its items. A line break is no boundary,
- * least of all in a name that the `proseText` of the page prints whole.
+ * Returns one line for each event of a cell, and one for its items. Two rows are always joined when
+ * the `proseText` of the page contains them as one name.
  */
 export function joinTitleRows(rows, cellBox, proseText) {
   const continues = (text, nextText, isFull) =>

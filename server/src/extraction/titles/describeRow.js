@@ -1,4 +1,5 @@
 import { CERTAIN_CONFIDENCE } from "../../document/document.js";
+import { isAudienceOnly } from "../../japanese/audience.js";
 import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
 import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { removeBrackets, unquote } from "../../japanese/sentences.js";
@@ -19,7 +20,7 @@ const BARE_DEADLINE_TITLE = /^(?:申し?込み?|提出|回答)?(?:締め?切り?
 const CANCELLED_SUFFIX =
   /(?<=..)(?<![雨荒]天時?は?\(?)[(はの]?(?:中止|延期)\)?$|(?<=教室|クラブ|指導)\(?(?:は?お?休み|なし)\)?$/;
 // "懇談会(各教室で担任と話します)"
-const LONG_BRACKET = /(?<=..)\((?!\d)([^()]{11,})\)$/;
+const LONG_BRACKET = /(?<=..)\(([^()]{11,})\)$/;
 
 const REPLACED_TITLE = /^ *([^ →]+)→(?=[^ \d]*(?:練習|試合|会|式))/;
 
@@ -27,14 +28,11 @@ const MIN_LIST_LENGTH = 3;
 
 /** Separates the `name` in a printed title from a `remark` in brackets and a cancellation. */
 function parseTitle(printedTitle) {
-  const [, remark] = printedTitle.match(LONG_BRACKET) ?? [];
-  const text = printedTitle.replace(LONG_BRACKET, "");
+  const [, bracket] = printedTitle.match(LONG_BRACKET) ?? [];
+  const remark = bracket && !isAudienceOnly(bracket) && bracket;
+  const text = remark ? printedTitle.replace(LONG_BRACKET, "") : printedTitle;
   const name = unquote(text.replace(CANCELLED_SUFFIX, ""));
-  return {
-    name,
-    remark,
-    isCancelled: CANCELLED_SUFFIX.test(text)
-  };
+  return { name, remark, isCancelled: CANCELLED_SUFFIX.test(text) };
 }
 
 function proposeRowTitle(name, rowFeatures, mention, events) {
@@ -64,7 +62,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     inTable,
     isolatedRow: !inList && !isEventName(name),
     ...rowFeatures,
-    laterInSession: rowFeatures.laterInRow && paragraph.block.isSession,
+    laterInSession: rowFeatures.laterInRow && paragraph.block.isCourseSession,
     namesDeadline: DEADLINE_WORD.test(name)
   });
   const proposal = createProposal(name, statement, features);
@@ -124,7 +122,10 @@ function describeUntitledDate(mention, { text, isRoutine, times }, clauses, even
   // In a table, a day with only items or a dismissal time is named after those.
   if (statement.paragraph.block.dayLines && fallbacks.length > 0)
     return { context: "inSchedule", proposals: fallbacks };
+  const [name] =
+    (!statement.label && clauses.find(({ titles }) => titles.length > 0)?.titles) || [];
   const proposals = [
+    ...(name ? [createProposal(name, statement, ["otherDateInRow"])] : []),
     ...fallbacks,
     ...proposeFromNextSentence(mention),
     ...proposeFromContext(mention, events)

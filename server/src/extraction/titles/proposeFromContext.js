@@ -4,7 +4,7 @@ import { areOverlapping, containsEventName } from "../../japanese/eventNames.js"
 import { canBeHeading, getHeadingTopic, hasTopicSuffix } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { SUBJECT } from "../../japanese/rows.js";
-import { BRING_REQUEST } from "../details/describeRequest.js";
+import { BRING_REQUEST, SUBMIT_REQUEST } from "../details/describeRequest.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
 import { PHRASE_ROLES, getPhraseName } from "./proposeFromSentence.js";
 import { addFeatures, createGeneratedProposal, createProposal, isGenericName } from "./wording.js";
@@ -138,7 +138,7 @@ function listPositionFeatures(source, statement) {
   });
 }
 
-/** A line with only a time does not part two sessions. */
+/** A line with only a time does not separate two sessions. */
 const findPreviousParagraph = ({ previous }) =>
   (/^¤+$/.test(previous?.maskedText) ? previous.previous : previous)?.paragraph;
 
@@ -160,7 +160,8 @@ function proposeEvent(entry, statement, feature) {
     doubtfulEvent: entry.isDoubtful && !isReplaced
   });
   // "体操服を持ち帰ります。14日に持たせてください" does not repeat the action.
-  const title = BRING_REQUEST.test(statement.text) ? bestTitle.name : bestTitle.title;
+  const isRequest = [BRING_REQUEST, SUBMIT_REQUEST].some((verb) => verb.test(statement.text));
+  const title = isRequest ? bestTitle.name : bestTitle.title;
   const proposal = createGeneratedProposal(title, bestTitle.passage, features);
   // Repeating a title for each session of a series adds no evidence for it.
   return otherSession ? { ...proposal, maxConfidence: entry.confidence } : proposal;

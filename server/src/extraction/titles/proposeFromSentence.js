@@ -34,7 +34,7 @@ const MODIFIER =
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|始ま|からです|終了|終わり|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|始ま|からです|終了|終わり(?=ます)|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   集めま: "回収",
@@ -65,11 +65,13 @@ export const getPhraseName = ({ text }) =>
 function findAction(phrase, tail, isBeforeDate) {
   const [clause, action] = tail.match(ACTION) ?? [];
   if (!action || (isBeforeDate && !clause.includes("§"))) return "";
+  // "15時に終わります" gives a time, and not the last day.
+  const isTimeOfDay = /^[^。]*¤[^、。]{0,3}(?:終わ|始ま|です)/.test(tail);
   const isRedundant =
     isEventName(phrase.text) && !MILESTONE.test(action) && !DAILY_SERVICE.test(phrase.text);
   // 集金はありません and 変更はありません call nothing off.
   const isIdle = action.endsWith("りません") && !DAILY_SERVICE.test(phrase.text);
-  return isRedundant || isIdle ? "" : (ACTION_NOUNS[action] ?? action);
+  return isRedundant || isIdle || isTimeOfDay ? "" : (ACTION_NOUNS[action] ?? action);
 }
 
 function listNearPhrases({ statement: { phrases }, start }) {

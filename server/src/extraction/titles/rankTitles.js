@@ -8,7 +8,8 @@ import { addFeatures } from "./wording.js";
 // The odds of a title are divided by this, so that the app, which checks a row from a confidence of
 // 0.7, does so from a probability of 0.75.
 const ERROR_COST = 1.3;
-// The same from 0.85. A row has no rival title, so nothing else shows that it is misread.
+// A recognized row is checked from a probability of 0.85, since it has no rival title that would
+// show that it is misread.
 const RECOGNIZED_ROW_ERROR_COST = 2.5;
 
 /**
