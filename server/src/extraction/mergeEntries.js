@@ -1,11 +1,11 @@
 import { haveSameAudience } from "../candidates/mergeRepeats.js";
 import { countMatches } from "../collections.js";
-import { TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
+import { CLOSURE, TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
 import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./thresholds.js";
 
-// "2学期" and "第3回" have a digit, but make no variant of an event.
-const ORDINAL = /第?\d学期|第\d+回/;
+// "2学期", "第3回" and "6月生まれ" have a digit, but make no variant of an event.
+const ORDINAL = /第?\d学期|第\d+回|\d+月生まれ/;
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
 const MIN_MISREAD_RATIO = 0.7;
@@ -108,7 +108,7 @@ function mergeInto(target, entry) {
     target.isCandidate = false;
   target.isCancelled ||= entry.isCancelled;
   target.dismissalTime ??= entry.dismissalTime;
-  if (target.startTime) return;
+  if (target.startTime || CLOSURE.test(target.titles[0].title)) return;
   target.startTime = entry.startTime;
   target.endTime = entry.endTime;
 }

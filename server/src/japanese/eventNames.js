@@ -7,6 +7,8 @@ export const RAIN_DATE_WORD = /予備日|順延日|延期日/;
 /** "短縮日課", "5時間授業", "給食なし": a note, when the same row has an event. */
 export const TIMETABLE =
   /^(?:全校|全学年)?(?:[A-Z月火水木金]曜?|短縮|特別|通常|平常)(?:日課|時程)$|^.時間(?:.業)?$|^[通平]常(?:登[校園]|授業|保育)$|^給食(?:なし|あり)$/;
+/** The end of a title that says that there is no school. */
+export const CLOSURE = /(?:休[業校園所館]日?|閉鎖|閉[所園庁館]日?)$/;
 /** Words that make a variant of an event: 運動会練習 is not 運動会. */
 export const VARIANT_WORD = /予備|練習|準備|予行|リハーサル|代休|振替|説明|撮影|前|\d/;
 

@@ -266,3 +266,16 @@ describe("a table", () => {
     expect(readTableRows("料理教室", rows, [10, 10])).toHaveLength(3);
   });
 });
+
+test.each([
+  "6月9日(水) 臨時休業\n学童は、6月9日は11時から開室します。",
+  "6月9日(水)は臨時休業とします。学童は11時から開室します。"
+])("gives a closure no start time from the other sentence of %j", (text) => {
+  expect(readPlainText(text).candidates[0]).toMatchObject({ title: "臨時休業", startTime: null });
+});
+
+test("merges a birthday party with the article about its month", () => {
+  const lines = ["6月9日(水) お誕生会", "", "■6月生まれさんのお誕生会", "日時 6月9日(水) 11:30"];
+
+  expect(readPlainText(...lines).candidates).toMatchObject([{ startTime: "11:30" }]);
+});

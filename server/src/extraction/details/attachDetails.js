@@ -1,4 +1,5 @@
 import { findAudience } from "../../japanese/audience.js";
+import { CLOSURE } from "../../japanese/eventNames.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
 import { isLinked } from "./describeLinks.js";
 import { linkStatements } from "./linkStatements.js";
@@ -22,7 +23,8 @@ function findStartTimes({ type, label, text, box }, entry) {
 
 function attachFields(entry, statement) {
   const { label, text, sourceText } = statement;
-  const times = entry.kind === "event" && !entry.startTime && findStartTimes(statement, entry);
+  const hasStart = entry.kind === "event" && !CLOSURE.test(entry.titles[0].title);
+  const times = hasStart && !entry.startTime && findStartTimes(statement, entry);
   if (times.startTime) Object.assign(entry, times);
   entry.dismissalTime ??= findDismissalTime(label?.name === "dismissal" ? `下校${text}` : text);
   if (label?.name === "audience" && entry.audience.length === 0)
