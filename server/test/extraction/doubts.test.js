@@ -92,3 +92,10 @@ test.each([
 ])("finds no event in %s", (text) => {
   expect(readPlainText(text).candidates).toEqual([]);
 });
+
+test.each(["午前)パパサンデー", "腹話術ショー(元気な人形"])(
+  "leaves the garbled title %s unchecked",
+  (title) => {
+    expect(readPlainRows("6月8日(火) 朝会", `6月9日(水) ${title}`).at(-1)).toMatch(/ \?$/);
+  }
+);

@@ -32,9 +32,12 @@ const NAME_PATTERNS = {
     /^全?\d+回|無料|歓迎|募集中?$|OK$|プレゼント$|予約|決行|着用$|持参$|集合$|スタート$|開[会式演]$|あり$/,
   staffOnly: /職員|教員|^(?:校内|園内)研|月末統計|運営協議会|評議員/
 };
-// Cut off at a particle, starting inside a word, or with a misread symbol: "学年の", "ール開き"
-const MALFORMED_NAME =
-  /[^ぁ-ん][のをはが]$|^[はへの][^ぁ-ん]|^[をんー々ぁぃぅぇぉっゃゅょ]|[|[\]<>=_@#$;。]|ーー/;
+const MALFORMED_NAME = combinePatterns([
+  // Cut at a particle or inside a word: "学年の", "ール開き"
+  /[^ぁ-ん][のをはが]$|^[はへの][^ぁ-ん]|^[をんー々ぁぃぅぇぉっゃゅょ]/,
+  // With a misread symbol, or a bracket without its pair
+  /[|[\]<>=_@#$;。]|ーー|^[^(]*\)|\([^)]*$/
+]);
 // Only for a name that is neither an event nor an item.
 const UNKNOWN_NAME_PATTERNS = { twoCharacters: /^.{0,2}$/, onlyKana: /^[ぁ-んー]+$/ };
 
