@@ -1,4 +1,5 @@
 import { hasArtwork } from "../display/hasArtwork.js";
+import { removeEmphasis } from "../emphasis/removeEmphasis.js";
 import { flattenSheet } from "../flatten/flattenSheet.js";
 import { createOutlineWarp } from "../outline/createOutlineWarp.js";
 import { findSheetOutlines } from "../outline/findSheetOutlines.js";
@@ -78,6 +79,9 @@ export async function normalizePage(jpeg, quarterTurnCount = 0, sheetIndex = 0) 
   // the decoded image, and not the level one, gives every orientation the upright page's pixels.
   const sheet = turnCount === 0 ? unturnedSheet : levelSheet(decodedImage, sheetIndex, turnCount);
   const { image, fields, isBent } = flattenSheet(sheet.image, sheet.components);
+  const components =
+    image === sheet.image ? sheet.components : findComponents(image, sheet.inkThreshold);
+  removeEmphasis(image, sheet.inkThreshold, components);
   invertDarkBands(image);
   return {
     image,
