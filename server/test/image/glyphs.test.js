@@ -63,6 +63,31 @@ describe("glyph matching", () => {
   });
 });
 
+describe("styled type", () => {
+  test.each([
+    ["italic", "translate(20 0) skewX(-17)"],
+    ["expanded", "scale(1.7 1)"],
+    ["condensed", "scale(0.9 2)"]
+  ])("is read when %s", async (_, transform) => {
+    const text = await printText("11月の体験教室", 10, 10);
+
+    const line = await recognizeShape(`<g transform="${transform}">${text}</g>`);
+
+    expect(line.text).toBe("11月の体験教室");
+  });
+
+  test("is read when outlined", async () => {
+    const outline = await Promise.all(
+      [18, 20, 22].flatMap((x) =>
+        [18, 20, 22].map((y) => printText("行事予定", x, y, { size: 60 }))
+      )
+    );
+    const fill = await printText("行事予定", 20, 20, { size: 60, color: "white" });
+
+    expect((await recognizeShape(outline.join("") + fill)).text).toBe("行事予定");
+  });
+});
+
 test("a pair of the dictionary costs less than a look-alike", () => {
   expect(getTransitionCost("郵", "便")).toBeLessThan(getTransitionCost("郵", "使"));
 });

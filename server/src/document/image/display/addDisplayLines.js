@@ -1,15 +1,9 @@
-import { calculateSum } from "../../../collections.js";
 import { compareLines, getMeanConfidence, listLines, mapLineLists } from "../pageLines.js";
-import { areRivals, getArea, measureOverlap, scoreLine } from "./rivalLines.js";
+import { outscores } from "../recognize/scoreLine.js";
+import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
 
-const BASELINE_CONFIDENCE = 0.55;
-// A legible character scores about 0.4.
-const MIN_SCORE = 0.7;
-const MIN_GAIN = 0.3;
 const MIN_KEPT_CONFIDENCE = 0.75;
 const MIN_SHARE_IN_CELL = 0.9;
-
-const getScore = (line) => scoreLine(line, BASELINE_CONFIDENCE);
 
 /** Replacing a legible line by a part of it could lose the month of a date. */
 function isTruncated(rival, line) {
@@ -18,13 +12,9 @@ function isTruncated(rival, line) {
   return getMeanConfidence(rival) >= MIN_KEPT_CONFIDENCE && width - sharedWidth > height;
 }
 
-function outscoresRivals(line, pageLines) {
+function canReplaceRivals(line, pageLines) {
   const rivals = pageLines.filter((other) => areRivals(line, other));
-  const rivalScore = calculateSum(rivals, (rival) => Math.max(0, getScore(rival)));
-  return (
-    getScore(line) >= Math.max(MIN_SCORE, rivalScore + MIN_GAIN) &&
-    !rivals.some((rival) => isTruncated(rival, line))
-  );
+  return outscores(line, rivals) && !rivals.some((rival) => isTruncated(rival, line));
 }
 
 /** Adds the recognized `displayLines` to `page`, in place of the lines that read the same print worse. */
@@ -39,7 +29,7 @@ export function addDisplayLines(page, displayLines) {
   const crossesRule = (line) =>
     !findCellBox(line) && page.tables.some((table) => areRivals(table, line));
   const winners = displayLines.filter(
-    (line) => !crossesRule(line) && outscoresRivals(line, pageLines)
+    (line) => !crossesRule(line) && canReplaceRivals(line, pageLines)
   );
 
   return mapLineLists(page, (lines, cell) => {

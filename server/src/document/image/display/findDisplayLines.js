@@ -6,9 +6,10 @@ import { composeHomographies, createScaling, transformPoint } from "../raster/ho
 import { resampleImage } from "../raster/resampleImage.js";
 import { mapToBentImage } from "../raster/shiftField.js";
 import { matchLine } from "../recognize/recognizeLine.js";
+import { scoreLine } from "../recognize/scoreLine.js";
 import { findRows } from "./findRows.js";
 import { isolateRow } from "./isolateRow.js";
-import { areRivals, getArea, measureOverlap, scoreLine } from "./rivalLines.js";
+import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
 
 // Display text is white on a tile, outlined, or on a picture, so whitening the page loses it. It
 // is searched for in the gray page, as dark and as light shapes.

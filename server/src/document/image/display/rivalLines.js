@@ -1,10 +1,5 @@
-import { calculateSum } from "../../../collections.js";
-
 // Of the smaller box.
 const MIN_RIVAL_OVERLAP = 0.4;
-// Pieces of pictures match bullets, dashes and simple strokes well.
-const INFORMATIVE_CHARACTER =
-  /(?![一ー二ニ口ロノ])[\d\p{sc=Han}\p{sc=Hira}\p{sc=Kana}A-HJ-Za-hk-z]/u;
 
 export const getArea = ({ width, height }) => width * height;
 
@@ -18,12 +13,3 @@ export function measureOverlap(a, b) {
 /** Tells whether two lines are readings of the same print. */
 export const areRivals = ({ box: a }, { box: b }) =>
   measureOverlap(a, b) > MIN_RIVAL_OVERLAP * Math.min(getArea(a), getArea(b));
-
-/** Sums the confidences above `baseline`, so that a longer reading wins only if it is legible. */
-export function scoreLine({ text, characterConfidences }, baseline) {
-  return calculateSum([...characterConfidences.entries()], ([index, confidence]) =>
-    INFORMATIVE_CHARACTER.test(text[index])
-      ? confidence - baseline
-      : Math.min(0, confidence - baseline)
-  );
-}

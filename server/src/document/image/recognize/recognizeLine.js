@@ -1,21 +1,41 @@
+import { findMaximum } from "../../../collections.js";
 import { createPhraseMatcher } from "../glyphs/matchPhrase.js";
 import { respellLoanwords } from "../glyphs/respellLoanwords.js";
+import { getMeanConfidence } from "../pageLines.js";
 import { mergeReadings } from "./mergeReadings.js";
 import { removeDoubledSymbols } from "./removeDoubledSymbols.js";
+import { restylePhrase } from "./restylePhrase.js";
 import { scalePhrase, TEXT_HEIGHT } from "./scalePhrase.js";
+import { outscores, scoreLine } from "./scoreLine.js";
 
 const MIN_ACCEPTED_CONFIDENCE = 0.7;
+// Mean confidences. A phrase under the first is restyled, and the result must reach the second.
+const MIN_PLAIN_CONFIDENCE = 0.82;
+const MIN_RESTYLED_CONFIDENCE = 0.75;
 
-function createInput({ image, textHeight }) {
-  return scalePhrase(image, TEXT_HEIGHT / textHeight, TEXT_HEIGHT / textHeight);
+function matchGlyphs({ image: cropped, textHeight }) {
+  const image = scalePhrase(cropped, TEXT_HEIGHT / textHeight, TEXT_HEIGHT / textHeight);
+  const matchPhrase = createPhraseMatcher(image);
+  const symbols = matchPhrase();
+  return { image, matchPhrase, symbols, ...joinSymbols(symbols) };
+}
+
+/** Matches a phrase as it is printed and, when that reads badly, as each other style of type. */
+function matchBestStyle(phrase) {
+  const plain = matchGlyphs(phrase);
+  if (getMeanConfidence(plain) >= MIN_PLAIN_CONFIDENCE) return plain;
+  const rivals = restylePhrase(phrase)
+    .map(matchGlyphs)
+    .filter(
+      (rival) => getMeanConfidence(rival) >= MIN_RESTYLED_CONFIDENCE && outscores(rival, [plain])
+    );
+  return rivals.length > 0 ? findMaximum(rivals, (rival) => scoreLine(rival)) : plain;
 }
 
 /** Matches the glyphs of a phrase. Tesseract is several times slower, and only settles doubts. */
 async function recognizePhrase(phrase, readSymbols) {
-  const image = createInput(phrase);
-  const matchPhrase = createPhraseMatcher(image);
-  const matched = matchPhrase();
-  if (matched.every(({ confidence }) => confidence >= MIN_ACCEPTED_CONFIDENCE)) return matched;
+  const { image, matchPhrase, symbols, confidence } = matchBestStyle(phrase);
+  if (confidence >= MIN_ACCEPTED_CONFIDENCE) return symbols;
 
   const read = removeDoubledSymbols((await readSymbols(image)).filter(({ text }) => text));
   return respellLoanwords(mergeReadings(matchPhrase(read), read));
@@ -42,9 +62,7 @@ export async function recognizeLine(parts, readSymbols) {
   return joinSymbols(symbols);
 }
 
-/** Like `recognizeLine`, but without Tesseract: enough to tell text from a picture. */
+/** Like `recognizeLine`, but without restyling or Tesseract: enough to tell text from a picture. */
 export function matchLine(parts) {
-  return joinSymbols(
-    parts.flatMap((part) => (part.image ? createPhraseMatcher(createInput(part))() : part))
-  );
+  return joinSymbols(parts.flatMap((part) => (part.image ? matchGlyphs(part).symbols : part)));
 }
