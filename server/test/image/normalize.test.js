@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { SeededRandom } from "../../bench/renderer/random.js";
 import { getHeight } from "../../src/document/image/raster/bounds.js";
 import { transformPoint } from "../../src/document/image/raster/homography.js";
 import { warpImage } from "../../src/document/image/raster/resampleImage.js";
@@ -129,6 +130,18 @@ describe("leveling", () => {
     ["a blank page", ""]
   ])("leaves %s as it is", async (_, shape) => {
     expect(findLevelingWarp(await createImage([shape]), INK_THRESHOLD)).toBeNull();
+  });
+
+  test("does not tilt a picture that has no rows", async () => {
+    const random = new SeededRandom(1);
+    const rings = Array.from({ length: 60 }, () => {
+      const [x, y] = [random.pickNumber(0, 1414), random.pickNumber(0, 2000)];
+      const radius = random.pickNumber(40, 120);
+      return `<circle cx="${x}" cy="${y}" r="${radius}" fill="none" stroke="black" stroke-width="9"/>`;
+    });
+    const image = await createImage(rings, { width: 1414, height: 2000 });
+
+    expect(findLevelingWarp(image, INK_THRESHOLD)).toBeNull();
   });
 
   test("does not tilt level text to the stripes beside it", async () => {

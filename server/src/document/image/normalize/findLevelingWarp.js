@@ -31,6 +31,8 @@ const FIT_SEARCHES = [
 // A correction must improve alignment by this factor. Prose has rows but no columns to align.
 const MIN_ALIGNMENT_GAIN = 1.4;
 const MIN_PERSPECTIVE_GAIN = 1.25;
+// Scattered points score 4 to 6 each at their best angle, and the rows of a page 8 or more.
+const MIN_SCORE_PER_POINT = 7;
 const MIN_WEAKER_AXIS_SHARE = 0.08;
 
 /** Samples the edges of the ink. Any regular sampling grid would add rows of its own. */
@@ -122,6 +124,7 @@ function fitAxes(points) {
   );
   const fits = axes.map((axis) => fitRows(axis, skew));
   const stronger = findMaximum(fits, ({ score }) => score);
+  if (stronger.score < MIN_SCORE_PER_POINT * points.xs.length) return null;
   const improvesOn = (fit, angle) =>
     fit.score > MIN_ALIGNMENT_GAIN * measureAlignment(fit.points, { angle }) &&
     (fit === stronger || fit.points.xs.length >= MIN_PERSPECTIVE_POINT_COUNT) &&
