@@ -90,6 +90,12 @@ describe("merging two readings", () => {
     expect(joinSymbols(mergeReadings(matched, read))).toBe("水の筒");
   });
 
+  test("keeps a doubtful match when Tesseract only guesses", () => {
+    const merged = mergeReadings(createReading("難", [0.2]), createReading("馴", [0.4]));
+
+    expect(joinSymbols(merged)).toBe("難");
+  });
+
   test("lowers the confidence where they differ", () => {
     const [symbol] = mergeReadings(createReading("筒", [0.8]), createReading("箇", [0.4]));
 

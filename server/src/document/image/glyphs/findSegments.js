@@ -8,7 +8,7 @@ import { matchGlyph } from "./matchGlyph.js";
  * @property {number} left
  * @property {number} right
  * @property {number} width
- * @property {{ text: string, distance: number }[]} matches
+ * @property {{ text: string, distance: number, textureDistance: number }[]} matches
  */
 
 // Pixels of the scaled phrase.

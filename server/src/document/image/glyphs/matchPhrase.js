@@ -21,6 +21,9 @@ const BEAM_WIDTH = 10;
 // At this distance a match is as likely wrong as right.
 const DOUBTFUL_DISTANCE = 4;
 const FIT_EXPONENT = 4;
+// The same, for the distance as a share of the distance from a texture.
+const DOUBTFUL_TEXTURE_RATIO = 0.9;
+const TEXTURE_EXPONENT = 8;
 // Pixels.
 const FULL_WIDTH = 28;
 // `lag` is the pixels by which Tesseract may place a character after its right edge. It is often
@@ -117,7 +120,10 @@ function measureConfidence({ match, rivals, previous }, next) {
     getTransitionCost(previous.match.text, text) +
     (next ? getTransitionCost(text, next.match.text) : 0);
   const rivalry = calculateSum(rivals, (rival) => Math.exp(getCost(match) - getCost(rival)));
-  const misfit = 1 + (match.distance / DOUBTFUL_DISTANCE) ** FIT_EXPONENT;
+  const misfit =
+    1 +
+    (match.distance / DOUBTFUL_DISTANCE) ** FIT_EXPONENT +
+    (match.distance / match.textureDistance / DOUBTFUL_TEXTURE_RATIO) ** TEXTURE_EXPONENT;
   return MAX_CONFIDENCE / (rivalry * misfit);
 }
 

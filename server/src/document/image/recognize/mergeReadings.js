@@ -4,6 +4,8 @@ import { MAX_CONFIDENCE } from "../glyphs/matchPhrase.js";
 
 // Tesseract is confident of many characters that it misreads.
 const TESSERACT_WEIGHT = 0.75;
+// Below this, after weighting, Tesseract is wrong more often than even a doubtful match.
+const MIN_READ_SCORE = 0.33;
 // Reading nothing counts as this confidence. Tesseract both drops and invents characters.
 const OMISSION_CONFIDENCES = { matched: 0.8, read: 0.4 };
 // Taking the better of two readings would otherwise overstate the confidence.
@@ -46,7 +48,9 @@ function chooseStretch(matched, read) {
     matched.length > 0 ? getMeanConfidence(matched) : OMISSION_CONFIDENCES.matched;
   const readScore =
     read.length > 0 ? TESSERACT_WEIGHT * getMeanConfidence(read) : OMISSION_CONFIDENCES.read;
-  return (matchedScore >= readScore || matched.some(isMark) ? matched : read).map((symbol) => ({
+  const isGuess = read.length > 0 && readScore < MIN_READ_SCORE;
+  const keepsMatch = matchedScore >= readScore || isGuess || matched.some(isMark);
+  return (keepsMatch ? matched : read).map((symbol) => ({
     ...symbol,
     confidence: symbol.confidence * DISAGREEMENT_PENALTY
   }));
