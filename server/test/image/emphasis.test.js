@@ -26,12 +26,17 @@ describe("emphasized text", () => {
   test.each([
     ["a straight underline", "M98 126h170"],
     ["a wavy underline", `M98 127q3 -4 6 0${"t6 0".repeat(27)}`],
-    ["an underline of two characters", "M98 126h58"],
     ["a box", "M99 98h167v28h-167z"]
   ])("is read when it touches %s", async (_, path) => {
     const text = await printText("上着と三角巾", 100, 100);
 
     expect(await readFirstLine([text, drawPath(path)])).toBe("上着と三角巾");
+  });
+
+  test("is read when its underline is too short to be a rule", async () => {
+    const text = await printText("雨天中止です", 100, 100);
+
+    expect(await readFirstLine([text, drawPath("M98 126h114")])).toBe("雨天中止です");
   });
 
   test("is read when it is white on a strip inside its line", async () => {

@@ -1,10 +1,11 @@
 import { describe, expect, test, vi } from "vitest";
+import { SeededRandom } from "../../bench/renderer/random.js";
 import { getTransitionCost } from "../../src/document/image/glyphs/languageModel.js";
 import { respellLoanwords } from "../../src/document/image/glyphs/respellLoanwords.js";
 import { uniteBounds } from "../../src/document/image/raster/bounds.js";
 import { cropLine } from "../../src/document/image/recognize/cropLine.js";
 import { recognizeLine } from "../../src/document/image/recognize/recognizeLine.js";
-import { createImage, drawPath, findInk } from "./drawing.js";
+import { createImage, drawPath, drawRectangle, findInk } from "./drawing.js";
 import { printText } from "./printing.js";
 
 async function recognizeShape(shape, readSymbols = async () => []) {
@@ -44,6 +45,51 @@ describe("glyph matching", () => {
     expect(line.text).toBe("8/25(火)");
   });
 
+  test("reads a weekday on an oval disc", async () => {
+    const disc = `<ellipse cx="172" cy="44" rx="27" ry="23.5"/>`;
+    const weekday = await printText("火", 158, 30, { size: 30, color: "white" });
+
+    const line = await recognizeShape(
+      (await printText("8/25", 20, 20, { size: 56 })) + disc + weekday
+    );
+
+    expect(line.text).toBe("8/25(火)");
+  });
+
+  test("does not take the bars of a heavy ニ for circles", async () => {
+    const bars = drawRectangle(78, 30, 40, 10, "black") + drawRectangle(72, 58, 52, 10, "black");
+    const others = [
+      await printText("テ", 16, 22, { size: 56 }),
+      await printText("ス", 134, 24, { size: 56 })
+    ];
+
+    expect((await recognizeShape(others.join("") + bars)).text).toBe("テニス");
+  });
+
+  test("reads a date whose month is raised over the slash", async () => {
+    const month = await printText("8", 24, 8, { size: 52 });
+    const day = await printText("25", 62, 46, { size: 52 });
+
+    const line = await recognizeShape(month + drawPath("M82 10L30 86") + day);
+
+    expect(line.text).toBe("8/25");
+  });
+
+  test("reads no kanji in a texture", async () => {
+    const random = new SeededRandom(1);
+    const modules = Array.from({ length: 21 * 21 }, (_, index) =>
+      drawRectangle(
+        20 + 3 * (index % 21),
+        20 + 3 * Math.floor(index / 21),
+        3,
+        3,
+        random.pick(["black", "white"])
+      )
+    );
+
+    expect((await recognizeShape(modules.join(""))).text).toBe("");
+  });
+
   test("does not call Tesseract for clear print", async () => {
     const readSymbols = vi.fn();
 
@@ -76,15 +122,26 @@ describe("styled type", () => {
     expect(line.text).toBe("11月の体験教室");
   });
 
-  test("is read when outlined", async () => {
-    const outline = await Promise.all(
-      [18, 20, 22].flatMap((x) =>
-        [18, 20, 22].map((y) => printText("行事予定", x, y, { size: 60 }))
+  test("is read when it grows along the line", async () => {
+    const characters = await Promise.all(
+      [..."なつやすみ"].map((text, index) =>
+        printText(text, 20 + 30 * index + 6 * index ** 2, 62 - 11 * index, {
+          size: 30 + 12 * index
+        })
       )
     );
-    const fill = await printText("行事予定", 20, 20, { size: 60, color: "white" });
 
-    expect((await recognizeShape(outline.join("") + fill)).text).toBe("行事予定");
+    expect((await recognizeShape(characters.join(""))).text).toBe("なつやすみ");
+  });
+
+  test("is read when outlined", async () => {
+    const printAt = ([x, y], color) => printText("10時30分", 20 + x, 20 + y, { size: 60, color });
+    const offsets = [-2, 0, 2].flatMap((x) => [-2, 0, 2].map((y) => [x, y]));
+    const outline = await Promise.all(offsets.map((offset) => printAt(offset, "black")));
+
+    const line = await recognizeShape(outline.join("") + (await printAt([0, 0], "white")));
+
+    expect(line.text).toBe("10時30分");
   });
 });
 

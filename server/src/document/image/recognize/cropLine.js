@@ -2,6 +2,7 @@ import { getCenterY, getHeight, getWidth, uniteBounds } from "../raster/bounds.j
 import { calculateMedian, splitSequence } from "../../../collections.js";
 import { createWhiteImage } from "../raster/grayImage.js";
 import { splitCircledGlyph } from "./splitCircledGlyph.js";
+import { splitDiagonalDate } from "./splitDiagonalDate.js";
 
 /**
  * A stretch of a line that is read at one scale.
@@ -115,10 +116,7 @@ function cropPhrase(page, { glyphs, textHeight }) {
   return { image, textHeight };
 }
 
-/**
- * Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between.
- */
-export function cropLine(page, line, characterSize = 0) {
+function cropLevelLine(page, line, characterSize = 0) {
   const glyphs = findGlyphs(line.components);
   const { textHeight, tops } = trackLine(line, glyphs);
   // A line of digits is lower than its type size, and full-width digits stand far apart.
@@ -137,4 +135,24 @@ export function cropLine(page, line, characterSize = 0) {
     if (first.isEnclosed) return cropPhrase(page, { glyphs, textHeight: getHeight(first) });
     return splitAtEnlargedDigits(glyphs, textHeight).map((phrase) => cropPhrase(page, phrase));
   });
+}
+
+/** Crops `components` alone, without the ink of others that lies between them. */
+function cropComponents(components) {
+  const bounds = uniteBounds(components);
+  const image = createWhiteImage(bounds.right + INK_MARGIN, bounds.bottom + INK_MARGIN);
+  for (const { y, left, right } of components.flatMap(({ runs }) => runs)) {
+    image.data.fill(0, y * image.width + left, y * image.width + right);
+  }
+  return cropLine(image, { ...bounds, components });
+}
+
+/**
+ * Cuts a line into parts: phrases to recognize, and `{ text }` for the spaces and marks between.
+ */
+export function cropLine(page, line, characterSize = 0) {
+  const dateSides = splitDiagonalDate(line);
+  if (!dateSides) return cropLevelLine(page, line, characterSize);
+  const [month, day] = dateSides.map(cropComponents);
+  return [...month, { text: "/" }, ...day];
 }

@@ -1,3 +1,4 @@
+import { countMatches } from "../../../collections.js";
 import { WHITE } from "../raster/grayImage.js";
 
 // From the darkest pixel to white. A gap in an outline would join its fill to the ground.
@@ -5,6 +6,10 @@ const OUTLINE_LEVEL = 0.6;
 // From the outside in, the regions repeat: ground, outline, fill, and the outline of a hole.
 const REGION_CYCLE = 4;
 const FILL_DEPTH = 2;
+// Of the area of the outlines. The holes of solid characters are smaller.
+const MIN_FILL_RATIO = 0.3;
+
+const isDark = (depth) => depth % 2 === 1;
 
 /** Returns, for each pixel, the least number of light and dark regions between it and the top row. */
 function measureDepths({ data, width }, threshold) {
@@ -15,8 +20,8 @@ function measureDepths({ data, width }, threshold) {
     while (stack.length > 0) {
       const offset = stack.pop();
       if (depths[offset] !== -1) continue;
-      const isInRegion = data[offset] < threshold === (depth % 2 === 1);
-      if (isInRegion) {
+      const isInk = data[offset] < threshold;
+      if (isInk === isDark(depth)) {
         depths[offset] = depth;
         stack.push(offset - 1, offset + 1, offset - width, offset + width);
       } else nextSeeds.push(offset);
@@ -26,12 +31,11 @@ function measureDepths({ data, width }, threshold) {
   return depths;
 }
 
-/** Returns the insides of outlined characters as solid ink, without their outlines. */
+/** Returns the insides of outlined characters as solid ink, or null when `image` has few. */
 export function fillOutlines(image) {
   const darkest = image.data.reduce((a, b) => Math.min(a, b));
   const depths = measureDepths(image, darkest + OUTLINE_LEVEL * (WHITE - darkest));
-  const data = Uint8Array.from(depths, (depth) =>
-    depth % REGION_CYCLE === FILL_DEPTH ? 0 : WHITE
-  );
-  return { ...image, data };
+  const isFill = (depth) => depth % REGION_CYCLE === FILL_DEPTH;
+  if (countMatches(depths, isFill) < MIN_FILL_RATIO * countMatches(depths, isDark)) return null;
+  return { ...image, data: new Uint8Array(depths.map((depth) => (isFill(depth) ? 0 : WHITE))) };
 }

@@ -12,6 +12,8 @@ const MIN_ACCEPTED_CONFIDENCE = 0.7;
 // Mean confidences. A phrase under the first is restyled, and the result must reach the second.
 const MIN_PLAIN_CONFIDENCE = 0.82;
 const MIN_RESTYLED_CONFIDENCE = 0.75;
+// Tesseract does not find text in what matches this badly.
+const MAX_PICTURE_CONFIDENCE = 0.25;
 
 function matchGlyphs({ image: cropped, textHeight }) {
   const image = scalePhrase(cropped, TEXT_HEIGHT / textHeight, TEXT_HEIGHT / textHeight);
@@ -23,8 +25,9 @@ function matchGlyphs({ image: cropped, textHeight }) {
 /** Matches a phrase as it is printed and, when that reads badly, as each other style of type. */
 function matchBestStyle(phrase) {
   const plain = matchGlyphs(phrase);
-  if (getMeanConfidence(plain) >= MIN_PLAIN_CONFIDENCE) return plain;
-  const rivals = restylePhrase(phrase)
+  const confidence = getMeanConfidence(plain);
+  if (confidence >= MIN_PLAIN_CONFIDENCE) return plain;
+  const rivals = restylePhrase(phrase, confidence)
     .map(matchGlyphs)
     .filter(
       (rival) => getMeanConfidence(rival) >= MIN_RESTYLED_CONFIDENCE && outscores(rival, [plain])
@@ -34,8 +37,10 @@ function matchBestStyle(phrase) {
 
 /** Matches the glyphs of a phrase. Tesseract is several times slower, and only settles doubts. */
 async function recognizePhrase(phrase, readSymbols) {
-  const { image, matchPhrase, symbols, confidence } = matchBestStyle(phrase);
-  if (confidence >= MIN_ACCEPTED_CONFIDENCE) return symbols;
+  const match = matchBestStyle(phrase);
+  const { image, matchPhrase, symbols } = match;
+  const isPicture = symbols.length > 1 && getMeanConfidence(match) < MAX_PICTURE_CONFIDENCE;
+  if (match.confidence >= MIN_ACCEPTED_CONFIDENCE || isPicture) return symbols;
 
   const read = removeDoubledSymbols((await readSymbols(image)).filter(({ text }) => text));
   return respellLoanwords(mergeReadings(matchPhrase(read), read));

@@ -20,6 +20,8 @@ const MIN_DISC_DENSITY = 0.5;
 const DISC_RIM_RADIUS = 0.9;
 const RIM_ANGLES = Array.from({ length: 32 }, (_, index) => (index * Math.PI) / 16);
 const DISC_THRESHOLD = 128;
+// The ends of a bar, as in a heavy ニ, lie on a circle too.
+const MIN_ASPECT_RATIO = 0.8;
 const MAX_RING_RADIUS_VARIATION = 0.14;
 
 function listRows({ runs, top, bottom }) {
@@ -31,12 +33,13 @@ function listRows({ runs, top, bottom }) {
 /** Tells the circle of ①, ㊏ or ◎ by its outer edge, which holds whatever touches it inside. */
 function isRound(component) {
   const radius = getSize(component) / 2;
+  const shorterSide = Math.min(getWidth(component), getHeight(component));
   const rows = listRows(component);
   const isOnCircle = (x, y) =>
     Math.abs(Math.hypot(x - getCenterX(component), y + 0.5 - getCenterY(component)) / radius - 1) <
     MAX_RING_RADIUS_VARIATION;
   return (
-    Math.min(getWidth(component), getHeight(component)) >= MIN_CIRCLE_SIZE &&
+    shorterSide >= Math.max(MIN_CIRCLE_SIZE, MIN_ASPECT_RATIO * getSize(component)) &&
     rows.every(
       (row) =>
         row.length > 0 &&
@@ -48,10 +51,11 @@ function isRound(component) {
 
 /** A heavy の is round and dense too, but its rim is open. */
 function isDisc(circle) {
-  const radius = (DISC_RIM_RADIUS * getSize(circle)) / 2;
   const isInk = (angle) => {
-    const x = getCenterX(circle) + radius * Math.cos(angle);
-    const y = Math.floor(getCenterY(circle) + radius * Math.sin(angle));
+    const x = getCenterX(circle) + (DISC_RIM_RADIUS * getWidth(circle) * Math.cos(angle)) / 2;
+    const y = Math.floor(
+      getCenterY(circle) + (DISC_RIM_RADIUS * getHeight(circle) * Math.sin(angle)) / 2
+    );
     return circle.runs.some((run) => run.y === y && run.left <= x && x < run.right);
   };
   return (
