@@ -70,6 +70,20 @@ describe("adding display text", () => {
     expect(listTexts(result)).toEqual(["3月 11日 ひな祭り"]);
   });
 
+  test("replaces a line with all of its phrases, so that none is lost", () => {
+    const page = { lines: [createLine("3月 11日 ひ鬱祭", 0, 0.7)], tables: [] };
+
+    const result = addDisplayLines(page, [createLine("3月", 0), createLine("11日 ひな祭", 120)]);
+
+    expect(listTexts(result)).toEqual(["3月 11日 ひな祭"]);
+  });
+
+  test("keeps a legible line to which it only adds a piece of a rule", () => {
+    const page = { lines: [createLine("受付開始", 40)], tables: [] };
+
+    expect(listTexts(addDisplayLines(page, [createLine("1受付開始", 0)]))).toEqual(["受付開始"]);
+  });
+
   test("puts a line in the cell that holds it", () => {
     const page = addDisplayLines({ lines: [], tables: [createTable()] }, [
       createLine("運動会", 320)

@@ -22,6 +22,7 @@ const UPRIGHT_LEGIBILITY = 0.6;
 const MIN_SHEET_LEGIBILITY = 0.12;
 const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
+const MIN_CHARACTER_CONFIDENCE = 0.3;
 
 const getLength = ({ box }) => box.width / box.height;
 
@@ -93,10 +94,13 @@ export async function recognizePageLines(page, runTask, knownResults = new Map()
   return mapLineLists(page, (lines) => lines.map(addText).filter(isText));
 }
 
+const isLegible = (line) =>
+  getMeanConfidence(line) >= LEGIBLE_CONFIDENCE && line.confidence >= MIN_CHARACTER_CONFIDENCE;
+
 /** Adds display text to the recognized `page`, when it has artwork or an illegible heading. */
 async function recognizeDisplayText(page, { jpeg, analyzedPage }, runTask) {
   const knownBoxes = listLines(page)
-    .filter((line) => getMeanConfidence(line) >= LEGIBLE_CONFIDENCE)
+    .filter(isLegible)
     .map(({ box }) => box);
   const isIllegibleHeading = (line) =>
     line.box.height >= MIN_HEADING_HEIGHT &&

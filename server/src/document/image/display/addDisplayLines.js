@@ -1,5 +1,6 @@
 import { compareLines, getMeanConfidence, listLines, mapLineLists } from "../pageLines.js";
-import { outscores } from "../recognize/scoreLine.js";
+import { outscores, scoreLine } from "../recognize/scoreLine.js";
+import { joinPhrases } from "./joinPhrases.js";
 import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
 
 const MIN_KEPT_CONFIDENCE = 0.75;
@@ -12,9 +13,20 @@ function isTruncated(rival, line) {
   return getMeanConfidence(rival) >= MIN_KEPT_CONFIDENCE && width - sharedWidth > height;
 }
 
+/** The gray page still has its rules, and a piece of one beside a line is read as 1. */
+function includesRule(rival, line) {
+  return (
+    line.text.startsWith(`1${rival.text.slice(0, 2)}`) ||
+    line.text.endsWith(`${rival.text.slice(-2)}1`)
+  );
+}
+
 function canReplaceRivals(line, pageLines) {
   const rivals = pageLines.filter((other) => areRivals(line, other));
-  return outscores(line, rivals) && !rivals.some((rival) => isTruncated(rival, line));
+  return (
+    outscores(line, rivals) &&
+    !rivals.some((rival) => isTruncated(rival, line) || includesRule(rival, line))
+  );
 }
 
 /** Adds the recognized `displayLines` to `page`, in place of the lines that read the same print worse. */
@@ -28,8 +40,10 @@ export function addDisplayLines(page, displayLines) {
     cells.find((cell) => measureOverlap(cell.box, box) >= MIN_SHARE_IN_CELL * getArea(box))?.box;
   const crossesRule = (line) =>
     !findCellBox(line) && page.tables.some((table) => areRivals(table, line));
-  const winners = displayLines.filter(
-    (line) => !crossesRule(line) && canReplaceRivals(line, pageLines)
+  const phrases = displayLines.filter((line) => scoreLine(line) > 0 && !crossesRule(line));
+  const areInSameCell = (a, b) => findCellBox(a) === findCellBox(b);
+  const winners = joinPhrases(phrases, areInSameCell).filter((line) =>
+    canReplaceRivals(line, pageLines)
   );
 
   return mapLineLists(page, (lines, cell) => {

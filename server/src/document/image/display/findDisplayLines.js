@@ -21,8 +21,6 @@ const BASELINE_CONFIDENCE = 0.45;
 // In row heights, for each threshold. This bounds the time spent on a texture.
 const MAX_TOTAL_LENGTH = 300;
 
-const getScore = (line) => scoreLine(line, BASELINE_CONFIDENCE);
-
 function takeTallestRows(rows) {
   let totalLength = 0;
   return rows
@@ -30,23 +28,29 @@ function takeTallestRows(rows) {
     .filter((row) => (totalLength += getWidth(row) / getHeight(row)) <= MAX_TOTAL_LENGTH);
 }
 
+const measureKnownShare = (box, knownBoxes) =>
+  calculateSum(knownBoxes, (knownBox) => measureOverlap(box, knownBox)) / getArea(box);
+
+/** Characters that are already read add nothing to the `score`, or they would hide their neighbors. */
 function matchRows(image, threshold, knownBoxes) {
-  const isUnknown = (row) => {
-    const box = convertToBox(row);
-    const knownArea = calculateSum(knownBoxes, (knownBox) => measureOverlap(box, knownBox));
-    return knownArea <= MAX_KNOWN_SHARE * getArea(box);
-  };
+  const isUnknown = (row) => measureKnownShare(convertToBox(row), knownBoxes) <= MAX_KNOWN_SHARE;
+  const addScore = (line) => ({
+    ...line,
+    score:
+      scoreLine(matchLine(line.parts), BASELINE_CONFIDENCE) *
+      Math.max(0, 1 - measureKnownShare(line.box, knownBoxes))
+  });
   return takeTallestRows(findRows(image, threshold).filter(isUnknown))
     .flatMap((row) => isolateRow(image, row, threshold) ?? [])
-    .map((line) => ({ ...line, ...matchLine(line.parts) }));
+    .map(addScore);
 }
 
 /** Returns the `{ box, parts }` of each row of text in a gray `image`, outside the `knownBoxes`. */
 export function findDisplayLines(image, knownBoxes) {
   const candidates = [image, invertImage(image)]
     .flatMap((page) => THRESHOLDS.flatMap((threshold) => matchRows(page, threshold, knownBoxes)))
-    .filter((line) => getScore(line) > 0)
-    .sort((a, b) => getScore(b) - getScore(a));
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score);
   const lines = [];
   for (const { box, parts } of candidates) {
     if (!lines.some((line) => areRivals(line, { box }))) lines.push({ box, parts });
