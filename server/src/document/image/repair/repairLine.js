@@ -1,6 +1,7 @@
 import { calculateSum } from "../../../collections.js";
 import { CERTAIN_CONFIDENCE, ILLEGIBLE_CONFIDENCE } from "../../document.js";
 import { applyRule, normalizeSpelling, normalizeWidth } from "../../passages.js";
+import { removeTrailingPicture } from "./removeTrailingPicture.js";
 import { repairMarks } from "./repairMarks.js";
 import { repairWords } from "./repairWords.js";
 
@@ -8,11 +9,11 @@ import { repairWords } from "./repairWords.js";
 const MISREAD_WEEKDAYS = [
   "日曰目旦昌晶H",
   "月用有朋肌",
-  "火炎人大灭",
+  "火炎人大丈灭",
   "水氷永求",
   "木本未末森",
   "金全侖釜",
-  "土士寺圭上二+±"
+  "土士寺圭上二十+±"
 ];
 const WEEKDAY_RULES = MISREAD_WEEKDAYS.map(([weekday, ...misreadings]) => [
   new RegExp(`(?<=\\d日? ?\\()[${misreadings.join("")}](?=\\))|^[${misreadings.join("")}]$`, "g"),
@@ -22,7 +23,6 @@ const WEEKDAY_RULES = MISREAD_WEEKDAYS.map(([weekday, ...misreadings]) => [
 // Each rule rewrites text that no sheet prints. They apply in order.
 const BRACKET_RULES = [
   [/\{|[〈《]\(|[〈《]{2}(?=.\))|(?<!\([^)]*)〈(?=[^()〈〉》>]{2,40}\)[^〉》>]*$)/g, "("],
-  [/\}|(?<=\([^()〈《<]{1,40})[〉》](?![^(]{0,40}\))/g, ")"],
   [/(?<=\d日?) ?[([<〈【Cて]([月火水木金土日])[)\]>〉】」!]/g, "($1)"],
   [/(?<=^【[^()]{2,30})\)$/g, "】"],
   // A lost bracket: "9日(水", then "9日水)"
@@ -32,61 +32,41 @@ const BRACKET_RULES = [
 const WORD_RULES = [
   [/[今合念信叙](?=和 ?\d{1,2} ?年)/g, "令"],
   [/(?<=[年時期週])[問聞閒](?![題い合])/g, "間"],
-  [/(?<=\d)和年/g, "年"],
   [/^(?:\/\/|′′|["ガヶ])$/g, "〃"],
-  [/(?<=\d ?下)[槻枚核検桜]/g, "校"],
   [/(?<![ァ-ヶー])[メルンヌXx×/ゞ乄](?=切(?![れっら手符]))/g, "〆"],
-  [/(?<![ァ-ヶー])[ー―-](?=斉|輪車|年生)/g, "一"],
-  [/[特待侍](?=ち[物牧])/g, "持"],
-  [/(?<=持ち)牧/g, "物"],
-  [/□(?=[ーッ]|グ)/g, "ロ"],
-  [/(?<=[おこそとぼもろ]う)[1l]$/g, "!"],
-  [/(?<=^(?:日時|場所|持ち物))[ノプ]/g, "/"],
   [/(?<=[A-Z])l(?![a-z])|(?<![a-z])l(?=[A-Z])/g, "I"],
   // A bold o, taken for a disc
   [/(?<=[A-Za-z])\(●\)(?=[A-Za-z])/g, "o"],
-  [/(?<=図)エ/g, "工"],
   [/(?<=水泳|ニット|赤白|紅白|体育|通学|カラー)[帆幅峠坊]|[帆幅](?=子)/g, "帽"],
   [/(?<![令昭平])和(?=[糸白缶下])/g, ""],
-  [/(?<=たこ|毛|縫い)系/g, "糸"],
   [/(?<=\d)\.(?=\d{3}円)/g, ","]
 ];
 const DIGIT_RULES = [
   // A 1 read as a stroke, before a unit or another digit of a date: l2月
   [
-    /(?<![A-Za-z])[lIj|!](?= ?[lI|!\dOo]{0,2} ?(?:[月日年]|学[期年]|[:/] ?[\dlI|]|\([月火水木金土日]))/g,
+    /(?<![A-Za-z])(?:[lIj|]|(?<![ぁ-ん])!)(?= ?[lI|!\dOo]{0,2} ?(?:[月日年]|学[期年]|[:/] ?[\dlI|]|\([月火水木金土日]))/g,
     "1"
   ],
   [/(?<![^\d月/ ])[』】](?=\d?[月日])/g, "1"],
-  // The same after a digit, or in a number that stands alone: 2l日, l4
-  [/(?<=\d ?|\d ?[月/:] ?)[lI|](?![A-Za-z])|^[lI|!](?=\d$)/g, "1"],
   [/(?<=\d[:/ ]?)[Oo〇]{1,3}(?![A-Za-z])/g, (letters) => "0".repeat(letters.length)],
   [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
   // A round digit read twice: 6@月
   [/(?<=\d)[@&$]+(?=[月日])/g, ""],
-  [/(?<=\d);(?=\d\d)/g, ":"],
   // Small 月 and 日 between the large digits of a poster: 6且12g
   [/(?<!\d)(1[0-2]|[1-9])[且』]([123]?\d)(?![\d日(])[^\d ]{0,4}/g, "$1月$2日"],
   // A slash read as kana, read as 7, or lost: 9ノ13, 1/712(水), 1119(金)
   [/(?<=\d)(?:[ノンプメ/]{2,3}|[ノンプメ])(?=\d)/g, "/"],
   [/(?<![\d/月:])(1[0-2]|[1-9])(?:\/?7)?([12]\d|3[01])(?=\([月火水木金土日]\))/g, "$1/$2"],
-  // A dismissal time without its colon, as in 1340下校
-  [/(?<!\d)(1\d)['.・]?([0-5]\d)(?= ?下校)/g, "$1:$2"],
-  // A dismissal time with a digit lost is removed, so that it is not read as a day: 13:4下校
-  [/(?<![\d:])(?!\d{1,2}:\d\d ?下校)\d[\d:'.]{1,5} ?下校/g, " 下校 "],
   // A circled number before a date, read as a digit: ①6月3日
   [
     /(?<=^|[ )])(?:[2-9](?=[1-9]月\d)|1(?=[3-9]月\d)|[1-9](?=1[0-2]月\d|令和))/g,
     (digit) => "①②③④⑤⑥⑦⑧⑨"[digit - 1]
-  ],
-  [/(?<=\([月火水木金土日]\) ?)[の@](?=\d{1,2}月)/g, "②"]
+  ]
 ];
 const RANGE_RULES = [
-  // A wave dash read as a kana or dots: "9日へ11日", then "9:00ー"
+  // A wave dash read as a kana or dots: "9日へ11日"
   [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー一へ.~-]{1,4} ?(?=\d|午[前後])(?<!\d\.)/g, "〜"],
-  [/(?<=:\d\d)(?:[ー一へ]|\.{2,4})(?= |$)|(?<=\d)\.{3}(?=\d)/g, "〜"],
-  // A lost wave dash: 9:0011:00, then 9日(水)11日(金)
-  [/(?<=:\d\d)(?=\d{1,2}:\d\d)/g, "〜"],
+  // A lost wave dash: 9日(水)11日(金)
   [/(?<=\([月火水木金土日]\))(?=\d{1,2}日?\([月火水木金土日]\))/g, "〜"]
 ];
 const RULES = [...BRACKET_RULES, ...WEEKDAY_RULES, ...WORD_RULES, ...DIGIT_RULES, ...RANGE_RULES];
@@ -106,7 +86,7 @@ export function repairLine(line) {
     (result, rule) => applyRule(result, rule, CERTAIN_CONFIDENCE),
     repairMarks(passage)
   );
-  return repairWords(normalizeSpelling(repaired));
+  return removeTrailingPicture(repairWords(normalizeSpelling(repaired)));
 }
 
 /** Tells whether a repaired line is probably an illustration or a stain read as characters. */

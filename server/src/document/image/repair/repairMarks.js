@@ -23,9 +23,9 @@ const MARK_RULES = [
 ];
 // Characters that ★, ◆ and ■ are read as even with some confidence.
 const BULLET_LOOKALIKE = /[文支友女丈六央凛去多金全傘争命倒包画圏回還量息曽置衣和哀太ぐりゆeoOQ]/;
-// "全6月9日", but not 本日6月9日 or 至6月9日
+// "全6月9日", but not 本日6月9日, 至6月9日 or a misread 1, as in l2月9日
 const BULLET_BEFORE_DATE =
-  /^(?![明本翌前当]日|[今来]月|期間|日時|[至自~〜]|[締〆]切)[^\d\s(R【]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/g;
+  /^(?![明本翌前当]日|[今来]月|期間|日時|[至自~〜]|[締〆]切)[^\d\s(R【lIj|]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/g;
 const NO_WORD_START = /[●ッっゃゅょをんー]/;
 const MAX_MARK_LENGTH = 3;
 const MIN_MARKED_TEXT_LENGTH = 4;

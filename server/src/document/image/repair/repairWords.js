@@ -10,8 +10,6 @@ const MAX_COST = { alone: 0.41, inText: 0.25, certain: 0.2 };
 const MAX_CONFUSABLE_CONFIDENCE = 0.95;
 // A guessed word is neither legible nor illegible.
 const GUESS_CONFIDENCE = 0.6;
-// The recognizer tends to insert these beside a character that it finds difficult.
-const SPURIOUS_CHARACTER = /[和人]/;
 const LETTER = /\p{L}/u;
 const SHORT_KANA_WORD = /^[ぁ-ん]{2,3}$/;
 
@@ -38,9 +36,7 @@ function describeCharacters({ text, confidences }) {
       isWordPart,
       discardCost: isUncertain ? uncertainCost : Infinity,
       isConfusable,
-      isDuplicate:
-        isConfusable &&
-        (SPURIOUS_CHARACTER.test(value) || neighbors.some((other) => areConfusable(value, other)))
+      isDuplicate: isConfusable && neighbors.some((other) => areConfusable(value, other))
     };
   });
 }

@@ -1,0 +1,32 @@
+import { describe, expect, test } from "vitest";
+import { repairLine } from "../../src/document/image/repair/repairLine.js";
+
+/** Repairs a line of legible `text` that is followed by an `illegibleEnd`. */
+function repairText(text, illegibleEnd = "") {
+  const confidences = [...Array(text.length).fill(0.9), ...Array(illegibleEnd.length).fill(0.1)];
+  return repairLine({ text: text + illegibleEnd, confidences }).text;
+}
+
+describe("illegible kanji at the end of a line", () => {
+  test("are removed after a closing mark", () => {
+    expect(repairText("写生大会(雨天中止)", "鬱轟")).toBe("写生大会(雨天中止)");
+  });
+
+  test("are kept when they may complete a word", () => {
+    expect(repairText("親子で楽しむ陶", "轟")).toBe("親子で楽しむ陶轟");
+  });
+});
+
+test("an exclamation mark before a month is not a digit", () => {
+  expect(repairText("お待たせしました!2月から")).toBe("お待たせしました!2月から");
+});
+
+test("(十) after a day is Saturday", () => {
+  expect(repairText("12日(十)")).toBe("12日(土)");
+});
+
+test("a doubtful stroke before a month is its first digit, not a bullet", () => {
+  const line = { text: "j0月3日", confidences: [0.6, 0.9, 0.9, 0.9, 0.9] };
+
+  expect(repairLine(line).text).toBe("10月3日");
+});
