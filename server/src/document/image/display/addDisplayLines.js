@@ -1,15 +1,10 @@
-import { calculateSum } from "../../../collections.js";
 import { compareLines, getMeanConfidence, listLines, mapLineLists } from "../pageLines.js";
-import { areRivals, getArea, measureOverlap, scoreLine } from "./rivalLines.js";
+import { outscores, scoreLine } from "../recognize/scoreLine.js";
+import { joinPhrases } from "./joinPhrases.js";
+import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
 
-const BASELINE_CONFIDENCE = 0.55;
-// A legible character scores about 0.4.
-const MIN_SCORE = 0.7;
-const MIN_GAIN = 0.3;
 const MIN_KEPT_CONFIDENCE = 0.75;
 const MIN_SHARE_IN_CELL = 0.9;
-
-const getScore = (line) => scoreLine(line, BASELINE_CONFIDENCE);
 
 /** Replacing a legible line by a part of it could lose the month of a date. */
 function isTruncated(rival, line) {
@@ -18,12 +13,19 @@ function isTruncated(rival, line) {
   return getMeanConfidence(rival) >= MIN_KEPT_CONFIDENCE && width - sharedWidth > height;
 }
 
-function outscoresRivals(line, pageLines) {
-  const rivals = pageLines.filter((other) => areRivals(line, other));
-  const rivalScore = calculateSum(rivals, (rival) => Math.max(0, getScore(rival)));
+/** The gray page still has its rules, and a piece of one beside a line is read as 1. */
+function includesRule(rival, line) {
   return (
-    getScore(line) >= Math.max(MIN_SCORE, rivalScore + MIN_GAIN) &&
-    !rivals.some((rival) => isTruncated(rival, line))
+    line.text.startsWith(`1${rival.text.slice(0, 2)}`) ||
+    line.text.endsWith(`${rival.text.slice(-2)}1`)
+  );
+}
+
+function canReplaceRivals(line, pageLines) {
+  const rivals = pageLines.filter((other) => areRivals(line, other));
+  return (
+    outscores(line, rivals) &&
+    !rivals.some((rival) => isTruncated(rival, line) || includesRule(rival, line))
   );
 }
 
@@ -38,8 +40,10 @@ export function addDisplayLines(page, displayLines) {
     cells.find((cell) => measureOverlap(cell.box, box) >= MIN_SHARE_IN_CELL * getArea(box))?.box;
   const crossesRule = (line) =>
     !findCellBox(line) && page.tables.some((table) => areRivals(table, line));
-  const winners = displayLines.filter(
-    (line) => !crossesRule(line) && outscoresRivals(line, pageLines)
+  const phrases = displayLines.filter((line) => scoreLine(line) > 0 && !crossesRule(line));
+  const areInSameCell = (a, b) => findCellBox(a) === findCellBox(b);
+  const winners = joinPhrases(phrases, areInSameCell).filter((line) =>
+    canReplaceRivals(line, pageLines)
   );
 
   return mapLineLists(page, (lines, cell) => {
