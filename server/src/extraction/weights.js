@@ -184,6 +184,7 @@ export const ITEM_WEIGHTS = {
   // An unlabeled list, an amount, or a title.
   besideDate: 1.5,
   inOtherField: -3.4,
+  notBrought: -2.2, // "水着不要"
   payment: 2.8, // "500円を集めます"
   noPayment: -2.2, // "積立金から支出します"
   severalAmounts: -2.8,
@@ -226,6 +227,7 @@ export const LINK_WEIGHTS = {
   lastInArticle: 3.5,
   nextInArticle: 1.8,
   otherArticle: -0.3,
+  underCondition: -2.5, // "雨天中止の場合"
   underOtherHeading: -4.3, // "書き初めの準備について"
   startsArticle: 0.7,
   onlyEventOfPage: 1.5,

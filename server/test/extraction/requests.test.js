@@ -95,3 +95,19 @@ test("takes the time of a dismissal for no start", () => {
     { startTime: null, dismissalTime: "15:30" }
   ]);
 });
+
+test("only suggests what is asked for under the heading of a condition", () => {
+  const lines = [
+    "■夏祭り",
+    "日時 6月9日(水)",
+    "",
+    "【雨天中止の場合】",
+    "前売り券をご持参ください。"
+  ];
+
+  expect(readCandidates(...lines)).toMatchObject([{ items: [], itemSuggestions: ["前売り券"] }]);
+});
+
+test("does not ask for what a remark says is provided", () => {
+  expect(readCandidates("6月9日(水) 遠足", "備考 おやつ・お茶あり")[0].items).toEqual([]);
+});

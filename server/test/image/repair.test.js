@@ -30,3 +30,12 @@ test("a doubtful stroke before a month is its first digit, not a bullet", () => 
 
   expect(repairLine(line).text).toBe("10月3日");
 });
+
+test.each([
+  ["ー年生テスト", "一年生テスト"],
+  ["図エ室", "図工室"],
+  ["親子エコ工作", "親子エコ工作"],
+  ["スキー学期末合宿", "スキー学期末合宿"]
+])("a katakana that stands alone in %s is a kanji", (text, expected) => {
+  expect(repairText(text)).toBe(expected);
+});

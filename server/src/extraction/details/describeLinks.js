@@ -9,6 +9,8 @@ const EVERY_EVENT =
   /毎回|各回|全日程|全回|いずれ(?:の.{1,4})?も|どの.{1,8}も|共通|各日|(?:すべて|全て)(?:で|の.{1,3}[でに、])|日は、?(?:すべて|全て)|(?<!両)[日回つ間]とも|いつも(?!.{0,3}[よのどと使])/;
 // These mean the last two days, and not a whole schedule.
 const BOTH_EVENTS = /両日|どちら(?:の.{1,4})?も/;
+// "【雨天中止の場合】"
+const CONDITION_HEADING = /(?:場合|の際|[のた]とき)は?\P{L}*$/u;
 const DAY_OFF = /休|閉[所園庁館]/;
 
 export const isLinked = (features) => getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
@@ -80,6 +82,7 @@ export function describeLinks(statement, entries, linkContext) {
         inSection.length === 0 &&
         entry.context !== "inSchedule" &&
         !isUnderEventHeading,
+      underCondition: !sameSection && CONDITION_HEADING.test(section.heading?.text ?? ""),
       otherSession: isOtherSession,
       sharedField: isOtherSession && label,
       fieldOfSeries:

@@ -37,6 +37,8 @@ const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|払[いっ]|徴収|必要|が[い要]ります|渡し|届け|未納/;
 const NO_PAYMENT =
   /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
+// "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
+const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 
 function listNonItemFeatures(name) {
   if (isKnownItem(name) || AMOUNT.test(name)) return [];
@@ -126,7 +128,8 @@ function proposeFromLine(statement) {
       besideDate:
         maskedText.includes("§") ||
         (!label && article === previous?.article && previous.maskedText.includes("§")),
-      inOtherField: label && !/その他|備考/.test(label.word)
+      inOtherField: label && !/その他|備考/.test(label.word),
+      notBrought: NOT_BROUGHT.test(removeBrackets(list))
     });
     const start = Math.max(0, maskedText.indexOf(list));
     return proposeList(parseItemList(list), statement, { features, start });
