@@ -8,6 +8,7 @@ const MAX_CONFIDENCE = 0.98;
 const DOUBTFUL_FEATURES = [
   "illegible",
   "malformed",
+  "restriction",
   "insideArticle",
   "staffOnly",
   "fallback",

@@ -131,6 +131,7 @@ export const TITLE_WEIGHTS = {
   long: -1.1,
   mediumLength: 0.6,
   clause: -1, // "見学だけでも大丈夫"
+  restriction: -0.5, // "午前行事のみ"
   terms: -2.1, // "参加無料"
   hasDigit: -0.8,
   hasSeparator: -1,

@@ -21,8 +21,8 @@ const WEEKDAY = combinePatterns([
   / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級))))/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
-// Excludes 3日間, 2日目 and 4日分.
-const NOT_A_DURATION = String.raw`(?![間目分課程時頃])`;
+// Excludes 3日間, 2日目, 4日分 and 1日入園.
+const NOT_A_DURATION = String.raw`(?![間目分課程時頃]|(?<=(?<![\d月/])1日)(?:入[園学](?!式)|体験|だけ))`;
 // "6月", "6がつ", "6/". A dot separates the month only after a year, as in 2027.6.9.
 const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?:月|がつ|/|(?<=(?:[R和]|20\d)\d{1,2}\.\d{1,2})\.)`;
 const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-]|第\d[・、])`;

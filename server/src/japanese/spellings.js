@@ -78,8 +78,9 @@ const PADDING_RULES = [
   ],
   // A letter-spaced label that touches its value: "対 象小学生", "と き6月9日"
   [/(?<=^\P{L}{0,3})(?:対 象|場 所|会 場|と き)/gu, (label) => `${label.replace(" ", "")} `],
-  // Between the two digits of a full-width number: "1 2月", then "6月1 5日" and "9:3 0"
-  [/(?<![\d/:])([123]) (\d)(?= ?(?:[月日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
+  // Between the two digits of a full-width number: "1 2月", "1 5日", then "6月1 5" and "9:3 0"
+  [/(?<=(?<![\d/:])1) (?=[0-2] ?月)/g, ""],
+  [/(?<![\d/:])([123]) (\d)(?= ?(?:[日時]|[:/] ?\d|\([月火水木金土日]))(?! ?日[時程])/g, "$1$2"],
   [/(?<=\d ?[月/] ?[123]) (?=\d ?(?:[日(〜]|$))|(?<=:\d) (?=\d(?![\d:]))/g, ""],
   // Day and weekday columns without rules: "9 水 歯科健診"
   [/^(\d{1,2})日? ([火水木金土]|月(?! ?(?:\d{1,2} ?日|の|行事|予定|号)))(?= )/g, "$1日($2)"],

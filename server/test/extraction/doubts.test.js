@@ -99,3 +99,9 @@ test.each(["午前)パパサンデー", "腹話術ショー(元気な人形"])(
     expect(readPlainRows("6月8日(火) 朝会", `6月9日(水) ${title}`).at(-1)).toMatch(/ \?$/);
   }
 );
+
+test("leaves a restriction on the opening hours unchecked", () => {
+  expect(readPlainRows("6月8日(火) 朝会", "6月9日(水) 午前行事のみ")).toContain(
+    "06-09 午前行事のみ ?"
+  );
+});

@@ -279,3 +279,19 @@ test("merges a birthday party with the article about its month", () => {
 
   expect(readPlainText(...lines).candidates).toMatchObject([{ startTime: "11:30" }]);
 });
+
+test.each([
+  ["3月28日(火) 1日入園", ["03-28 1日入園"]],
+  ["6月1日入園説明会", ["06-01 入園説明会"]],
+  ["修学旅行のお知らせ\n1 旅行日 6月9日(水)", ["06-09 修学旅行"]],
+  ["2 6月9日(水) 授業参観", ["06-09 授業参観"]],
+  ["6月9日(水) ミニ遠足(雨天時は館内)", ["06-09 ミニ遠足"]]
+])("reads the date and the title of %j", (text, expected) => {
+  expect(readTitles(text)).toEqual(expected);
+});
+
+test("returns an item once when it is also named without its quantity", () => {
+  const text = "6月9日(水)は大掃除でぞうきんを使います。ぞうきん1枚を持たせてください。";
+
+  expect(readPlainText(text).candidates[0].items).toHaveLength(1);
+});

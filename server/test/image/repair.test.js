@@ -39,3 +39,10 @@ test.each([
 ])("a katakana that stands alone in %s is a kanji", (text, expected) => {
   expect(repairText(text)).toBe(expected);
 });
+
+test.each([
+  ["びよびよ広場", "ぴよぴよ広場"],
+  ["第12ロ歴史ウォーク", "第12回歴史ウォーク"]
+])("%s is repaired to %s", (text, expected) => {
+  expect(repairText(text)).toBe(expected);
+});

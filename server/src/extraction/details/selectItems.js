@@ -1,5 +1,5 @@
 import { areOverlapping } from "../../japanese/eventNames.js";
-import { AMOUNT } from "../../japanese/itemLists.js";
+import { AMOUNT, removeQuantity } from "../../japanese/itemLists.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
 import { THRESHOLDS } from "../thresholds.js";
 import { ITEM_WEIGHTS, LINK_WEIGHTS } from "../weights.js";
@@ -91,8 +91,8 @@ function isSuggested({ itemFeatures, probability }) {
   return probability >= (isKnown ? THRESHOLDS.knownItemSuggestion : THRESHOLDS.itemSuggestion);
 }
 
-/** お弁当 and 弁当 are one item. */
-const getKey = ({ name }) => name.replace(/^お/, "");
+/** お弁当 and 弁当 are one item, and so are ぞうきん and ぞうきん1枚. */
+const getKey = ({ name }) => removeQuantity(name).replace(/^お/, "");
 
 /**
  * Returns the likely options as `items`, in their order, and the next best as `itemSuggestions`. An
