@@ -93,7 +93,7 @@ test.each([
   expect(readPlainText(text).candidates).toEqual([]);
 });
 
-test.each(["午前)パパサンデー", "腹話術ショー(元気な人形"])(
+test.each(["午前)パパサンデー", "午前1●発達相談", "腹話術ショー(元気な人形"])(
   "leaves the garbled title %s unchecked",
   (title) => {
     expect(readPlainRows("6月8日(火) 朝会", `6月9日(水) ${title}`).at(-1)).toMatch(/ \?$/);
@@ -104,4 +104,10 @@ test("leaves a restriction on the opening hours unchecked", () => {
   expect(readPlainRows("6月8日(火) 朝会", "6月9日(水) 午前行事のみ")).toContain(
     "06-09 午前行事のみ ?"
   );
+});
+
+test("offers the date of a row whose text is all in an unclosed bracket", () => {
+  const { otherDates } = readPlainText("6月8日(火) 朝会", "6月9日(水) (午前パパサンデー");
+
+  expect(otherDates).toMatchObject([{ date: "2027-06-09" }]);
 });

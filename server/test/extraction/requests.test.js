@@ -108,6 +108,9 @@ test("only suggests what is asked for under the heading of a condition", () => {
   expect(readCandidates(...lines)).toMatchObject([{ items: [], itemSuggestions: ["前売り券"] }]);
 });
 
-test("does not ask for what a remark says is provided", () => {
-  expect(readCandidates("6月9日(水) 遠足", "備考 おやつ・お茶あり")[0].items).toEqual([]);
-});
+test.each(["おやつ・お茶あり", "お弁当(ドリンク、おやつ)あり"])(
+  "does not ask for what the remark %s says is provided",
+  (remark) => {
+    expect(readCandidates("6月9日(水) 遠足", `備考 ${remark}`)[0].items).toEqual([]);
+  }
+);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { readPlainRows, readPlainText, readTableRows, readTextRows } from "./pageFixtures.js";
+import { readPlainRows, readPlainText, readTextRows } from "./pageFixtures.js";
 
 // Each text resembles a form that has another meaning.
 const readTitles = (...lines) =>
@@ -93,19 +93,6 @@ test("takes no start time from a sentence about the return", () => {
   ]);
 });
 
-test("gives the items of 当日 to the event, and not to its deadline", () => {
-  const text =
-    "6月9日(水)に遠足に行きます。6月8日(火)までに同意書を提出してください。当日は水筒を持たせてください。";
-
-  expect(readPlainRows(text)).toEqual(["06-08 同意書の提出 [同意書]", "06-09 遠足 [水筒]"]);
-});
-
-test("does not give an event the list of what is brought every day", () => {
-  expect(readPlainRows("6月9日(水) 遠足", "毎日持ってくる物：ハンカチ、ティッシュ")).toEqual([
-    "06-09 遠足"
-  ]);
-});
-
 test("takes the new time of a row that changes it", () => {
   expect(readPlainRows("6月9日(水) 参観 時間変更 10:20→10:00")).toEqual(["06-09 参観 10:00"]);
 });
@@ -148,14 +135,6 @@ test("a later session is no more certain than the first, whose title it repeats"
   expect(others).toHaveLength(2);
 });
 
-test.each(["印鑑を押して", "はんこをおして"])("%s does not make the seal an item", (action) => {
-  const { candidates } = readPlainText(
-    `6月9日に通知表を配布します。${action}、14日(月)までに提出をお願いします。`
-  );
-
-  expect(candidates.at(-1)).toMatchObject({ title: "通知表の提出", items: ["通知表"] });
-});
-
 test.each([
   ["6月9日(水)は終業式で、給食はなしです。", "06-09 終業式"],
   ["6月9日(水)は運動会ですが、親子競技は中止します。", "06-09 運動会"],
@@ -166,13 +145,6 @@ test.each([
   ["お知らせします。今月の行事は\n6月9日(水) 遠足\n6月11日(金) 参観", "06-09 遠足"]
 ])("keeps the event of %j checked", (text, expected) => {
   expect(readPlainRows(text)).toContain(expected);
-});
-
-test.each([
-  ["6月号\n15日に洗った上ばきを持たせてください。", "上ばき"],
-  ["6月9日(水)に、学校から配られた封筒を持たせてください。", "封筒"]
-])("keeps the item of %j", (text, item) => {
-  expect(readPlainText(text).candidates[0].items.join()).toContain(item);
 });
 
 test("returns a postponement that names no event as other dates", () => {
@@ -215,56 +187,10 @@ test.each([
   expect(readTitles(text)).toEqual(expected);
 });
 
-test.each([
-  ["6月9日(水) 遠足\nお弁当を忘れずに\n6月10日(木) 参観があります。", ["お弁当"]],
-  ["6月9日(水)に遠足を行います。持ち物(裏面参照)を確認してください。", []],
-  ["6月9日(水) 遠足\n備考 水筒、帽子", ["水筒", "帽子"]],
-  ["6月9日(水) 遠足\n持ち物 水筒、500円", ["水筒", "500円"]],
-  ["6月9日(水) 遠足\n持ち物(毎日) ハンカチ、ティッシュ", []],
-  ["6月9日(水)の参観で作品をお見せします。", []]
-])("reads the items of %j", (text, expected) => {
-  expect(readPlainText(text).candidates[0].items).toEqual(expected);
-});
-
-test("asks for what was taken home when a later sentence says to hand it in", () => {
-  const text = "6月9日(水)に体操服を持ち帰ります。14日(月)に提出してください。";
-
-  expect(readPlainRows(text)).toContain("06-14 体操服の提出 [体操服]");
-});
-
 test("takes a coming day beside the school's name for the issue date", () => {
   const lines = ["桜小学校 令和9年6月1日(火)", "遠足のお知らせ", "6月9日(水)に遠足を行います。"];
 
   expect(readTextRows(...lines)).toEqual(["06-09 遠足"]);
-});
-
-describe("a table", () => {
-  test.each([
-    ["歯科検診\n父母会", ["06-09 歯科検診", "06-09 父母会"]],
-    ["★遠足\n歯科検診", ["06-09 遠足", "06-09 歯科検診"]]
-  ])("keeps the two events of the cell %j apart", (cell, expected) => {
-    const rows = ["日|曜|行事", "8|火|朝会", `9|水|${cell}`];
-
-    expect(readTableRows("6月の予定", rows, [2, 2, 16])).toEqual(["06-08 朝会", ...expected]);
-  });
-
-  test("has items under a header that is not listed", () => {
-    const rows = ["日|曜|行事|必要な物", "8|火|朝会|", "9|水|遠足|水筒、帽子"];
-
-    expect(readTableRows("6月の予定", rows, [2, 2, 8, 8])).toContain("06-09 遠足 [水筒,帽子]");
-  });
-
-  test("has its title under 内容 when the cell under 行事 is empty", () => {
-    const rows = ["日|曜|行事|内容", "8|火||朝会", "9|水||遠足"];
-
-    expect(readTableRows("6月の予定", rows, [2, 2, 8, 8])).toContain("06-09 遠足");
-  });
-
-  test("of a course may have two sessions in one week", () => {
-    const rows = ["日|メニュー", "6/2(水)|カレー", "6/5(土)|サラダうどん", "6/16(水)|手打ちそば"];
-
-    expect(readTableRows("料理教室", rows, [10, 10])).toHaveLength(3);
-  });
 });
 
 test.each([
@@ -288,10 +214,4 @@ test.each([
   ["6月9日(水) ミニ遠足(雨天時は館内)", ["06-09 ミニ遠足"]]
 ])("reads the date and the title of %j", (text, expected) => {
   expect(readTitles(text)).toEqual(expected);
-});
-
-test("returns an item once when it is also named without its quantity", () => {
-  const text = "6月9日(水)は大掃除でぞうきんを使います。ぞうきん1枚を持たせてください。";
-
-  expect(readPlainText(text).candidates[0].items).toHaveLength(1);
 });

@@ -20,10 +20,16 @@ export function uniteBoxes(boxes) {
   };
 }
 
+/** Negative when there is a gap between the boxes, as is `getSharedHeight`. */
+export const getSharedWidth = (first, second) =>
+  Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
+
+export const getSharedHeight = (first, second) =>
+  Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
+
 function isOnSameRow(first, second) {
-  const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
   const [minHeight, maxHeight] = [first.height, second.height].sort((a, b) => a - b);
-  return overlap > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
+  return getSharedHeight(first, second) > minHeight / 2 && maxHeight < MAX_HEIGHT_RATIO * minHeight;
 }
 
 export function containsCenterX(outer, inner) {

@@ -39,6 +39,8 @@ const NO_PAYMENT =
   /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
+// "図工(空き箱・のり)", but not "お弁当(お茶、おやつ)あり"
+const BRACKETED_LIST = new RegExp(String.raw`\(([^()]{2,40})\)(?!${NOT_BROUGHT.source})`, "g");
 
 function listNonItemFeatures(name) {
   if (isKnownItem(name) || AMOUNT.test(name)) return [];
@@ -117,7 +119,7 @@ function proposeFromLine(statement) {
     });
   }
   const text = maskedText.replace(/[§¤]/g, " ");
-  const bracketedLists = [...text.matchAll(/\(([^()]{2,40})\)/g)]
+  const bracketedLists = [...text.matchAll(BRACKETED_LIST)]
     .map(([, contents]) => removeAudience(contents))
     .filter((contents) => isItemList(contents));
   const { itemLists } = parseRow(text, { followsTitle: !maskedText.includes("§") });

@@ -8,7 +8,7 @@ import { addFeatures } from "./wording.js";
 // The odds of a title are divided by this, so that the app, which checks a row from a confidence of
 // 0.7, does so from a probability of 0.75.
 const ERROR_COST = 1.3;
-// A recognized row is checked from a probability of 0.85, since it has no rival title that would
+// A recognized row is checked from a probability of 0.85, since it has no alternative title that would
 // show that it is misread.
 const RECOGNIZED_ROW_ERROR_COST = 2.5;
 

@@ -37,7 +37,7 @@ const MALFORMED_NAME = combinePatterns([
   // Cut at a particle or inside a word: "学年の", "ール開き"
   /[^ぁ-ん][のをはが]$|^[はへの][^ぁ-ん]|^[をんー々ぁぃぅぇぉっゃゅょ]/,
   // With a misread symbol, or a bracket without its pair
-  /[|[\]<>=_@#$;。]|ーー|^[^(]*\)|\([^)]*$/
+  /[|[\]<>=_@#$;。]|.●|ーー|^[^(]*\)|\([^)]*$/
 ]);
 // Only for a name that is neither an event nor an item.
 const UNKNOWN_NAME_PATTERNS = { twoCharacters: /^.{0,2}$/, onlyKana: /^[ぁ-んー]+$/ };

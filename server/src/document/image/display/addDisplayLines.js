@@ -1,31 +1,32 @@
+import { getSharedWidth } from "../../structure/boxes.js";
 import { compareLines, getMeanConfidence, listLines, mapLineLists } from "../pageLines.js";
-import { outscores, scoreLine } from "../recognize/scoreLine.js";
+import { hasHigherScore, scoreLine } from "../recognize/scoreLine.js";
 import { joinPhrases } from "./joinPhrases.js";
-import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
+import { areOverlapping, getArea, measureOverlap } from "./lineOverlap.js";
 
 const MIN_KEPT_CONFIDENCE = 0.75;
 const MIN_SHARE_IN_CELL = 0.9;
 
 /** Replacing a legible line by a part of it could lose the month of a date. */
-function isTruncated(rival, line) {
-  const { x, width, height } = rival.box;
-  const sharedWidth = Math.min(x + width, line.box.x + line.box.width) - Math.max(x, line.box.x);
-  return getMeanConfidence(rival) >= MIN_KEPT_CONFIDENCE && width - sharedWidth > height;
+function isTruncated(oldLine, line) {
+  const { width, height } = oldLine.box;
+  const sharedWidth = getSharedWidth(oldLine.box, line.box);
+  return getMeanConfidence(oldLine) >= MIN_KEPT_CONFIDENCE && width - sharedWidth > height;
 }
 
 /** The gray page still has its rules, and a piece of one beside a line is read as 1. */
-function includesRule(rival, line) {
+function includesRule(oldLine, line) {
   return (
-    line.text.startsWith(`1${rival.text.slice(0, 2)}`) ||
-    line.text.endsWith(`${rival.text.slice(-2)}1`)
+    line.text.startsWith(`1${oldLine.text.slice(0, 2)}`) ||
+    line.text.endsWith(`${oldLine.text.slice(-2)}1`)
   );
 }
 
-function canReplaceRivals(line, pageLines) {
-  const rivals = pageLines.filter((other) => areRivals(line, other));
+function canReplaceLines(line, pageLines) {
+  const oldLines = pageLines.filter((other) => areOverlapping(line, other));
   return (
-    outscores(line, rivals) &&
-    !rivals.some((rival) => isTruncated(rival, line) || includesRule(rival, line))
+    hasHigherScore(line, oldLines) &&
+    !oldLines.some((oldLine) => isTruncated(oldLine, line) || includesRule(oldLine, line))
   );
 }
 
@@ -39,16 +40,18 @@ export function addDisplayLines(page, displayLines) {
   const findCellBox = ({ box }) =>
     cells.find((cell) => measureOverlap(cell.box, box) >= MIN_SHARE_IN_CELL * getArea(box))?.box;
   const crossesRule = (line) =>
-    !findCellBox(line) && page.tables.some((table) => areRivals(table, line));
+    !findCellBox(line) && page.tables.some((table) => areOverlapping(table, line));
   const phrases = displayLines.filter((line) => scoreLine(line) > 0 && !crossesRule(line));
   const areInSameCell = (a, b) => findCellBox(a) === findCellBox(b);
-  const winners = joinPhrases(phrases, areInSameCell).filter((line) =>
-    canReplaceRivals(line, pageLines)
+  const newLines = joinPhrases(phrases, areInSameCell).filter((line) =>
+    canReplaceLines(line, pageLines)
   );
 
   return mapLineLists(page, (lines, cell) => {
-    const keptLines = lines.filter((line) => !winners.some((winner) => areRivals(line, winner)));
-    const addedLines = winners.filter((winner) => findCellBox(winner) === cell?.box);
+    const keptLines = lines.filter(
+      (line) => !newLines.some((newLine) => areOverlapping(line, newLine))
+    );
+    const addedLines = newLines.filter((newLine) => findCellBox(newLine) === cell?.box);
     return addedLines.length > 0 ? [...keptLines, ...addedLines].sort(compareLines) : keptLines;
   });
 }

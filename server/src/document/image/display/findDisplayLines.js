@@ -9,7 +9,7 @@ import { matchLine } from "../recognize/recognizeLine.js";
 import { scoreLine } from "../recognize/scoreLine.js";
 import { findRows } from "./findRows.js";
 import { isolateRow } from "./isolateRow.js";
-import { areRivals, getArea, measureOverlap } from "./rivalLines.js";
+import { areOverlapping, getArea, measureOverlap } from "./lineOverlap.js";
 
 // Display text is white on a tile, outlined, or on a picture, so whitening the page loses it. It
 // is searched for in the gray page, as dark and as light shapes.
@@ -53,7 +53,7 @@ export function findDisplayLines(image, knownBoxes) {
     .sort((a, b) => b.score - a.score);
   const lines = [];
   for (const { box, parts } of candidates) {
-    if (!lines.some((line) => areRivals(line, { box }))) lines.push({ box, parts });
+    if (!lines.some((line) => areOverlapping(line, { box }))) lines.push({ box, parts });
   }
   return lines;
 }

@@ -1,4 +1,4 @@
-import { uniteBoxes } from "../../structure/boxes.js";
+import { getSharedHeight, uniteBoxes } from "../../structure/boxes.js";
 
 // In heights of the taller line.
 const MAX_GAP = 1.45;
@@ -9,9 +9,8 @@ const measureGap = ({ box: a }, { box: b }) => (b.x - a.x - a.width) / Math.max(
 
 function areInLine(first, second) {
   const [a, b] = [first.box, second.box];
-  const overlap = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
   return (
-    overlap >= MIN_VERTICAL_OVERLAP * Math.max(a.height, b.height) &&
+    getSharedHeight(a, b) >= MIN_VERTICAL_OVERLAP * Math.max(a.height, b.height) &&
     measureGap(first, second) < MAX_GAP
   );
 }

@@ -25,7 +25,7 @@ const MAX_PIECE_COUNT = 6;
 const CLEAR_DISTANCE = 1.3;
 
 /** Blur joins neighboring characters, but by less ink than either has. */
-function isThinSpot(columns, x) {
+function isInkMinimum(columns, x) {
   const { ink } = columns[x];
   return (
     ink < MAX_CUT_INK &&
@@ -34,14 +34,14 @@ function isThinSpot(columns, x) {
   );
 }
 
-/** Cuts a phrase at each gap and thin spot. A character is one piece, or several in a row. */
+/** Cuts a phrase at each gap and local minimum of ink. A character is one piece, or several in a row. */
 export function findPieces(columns) {
   const pieces = [];
   columns.forEach(({ ink }, x) => {
     if (ink < BLANK_INK) return;
     const piece = pieces.at(-1);
     const isJoined =
-      piece?.right === x && (x - piece.left <= CUT_RADIUS || !isThinSpot(columns, x));
+      piece?.right === x && (x - piece.left <= CUT_RADIUS || !isInkMinimum(columns, x));
     if (isJoined) piece.right++;
     else pieces.push({ left: x, right: x + 1 });
   });

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { LISTED_WORDS } from "../../../japanese/words.js";
 
-// A bigram model: the chance that two characters are neighbors in a word, mixed with the chance
+// A bigram model: the probability that two characters are neighbors in a word, mixed with the probability
 // of one script after another.
 
 // `transitions` are the percentages of the next character's script, in the order of this list.
@@ -16,13 +16,13 @@ const SCRIPTS = [
   // Bullets and rare marks, and the start of a phrase.
   { pattern: /.?/, size: 30, transitions: [42, 14, 9, 22, 2, 3, 8] }
 ];
-// The chance that a character continues a word.
+// The probability that a character continues a word.
 const WORD_SHARE = 0.5;
-// Added to the count of a character's pairs, so that a rare kanji does not insist on its one word.
+// Added to the count of a character's pairs, so that a rare kanji is not overfitted to its one word.
 const SMOOTHING_COUNT = 10;
 // A word of school life counts as this many words of the dictionary.
 const LISTED_WORD_COUNT = 5;
-// What notices are full of: pairs, as [first characters, second characters], and words.
+// Frequent in notices: pairs, as [first characters, second characters], and words.
 const NOTICE_PAIRS = [
   ["0123456789", "月日時分年円組回校名:/(-"],
   ["(", "月火水木金土日祝"],
@@ -78,14 +78,15 @@ for (const particle of [...PARTICLES].map(getEntry)) {
   particle.count += PARTICLE_SHARE * scriptCounts[particle.scriptIndex];
 }
 
-/** Returns −ln of the chance of `character` after `previous`, which is "" at a phrase's start. */
+/** Returns −ln of the probability of `character` after `previous`, which is "" at a phrase's start. */
 export function getTransitionCost(previous, character) {
   const [first, second] = [getEntry(previous), getEntry(character)];
   const { size } = SCRIPTS[second.scriptIndex];
   const share = size ? 1 / size : second.count / scriptCounts[second.scriptIndex];
-  const scriptChance = (share * SCRIPTS[first.scriptIndex].transitions[second.scriptIndex]) / 100;
-  const wordChance =
+  const scriptProbability =
+    (share * SCRIPTS[first.scriptIndex].transitions[second.scriptIndex]) / 100;
+  const wordProbability =
     (first.countsByFollower.get(second) ?? 0) / (first.pairCount + SMOOTHING_COUNT);
   const wordShare = first.pairCount > 0 ? WORD_SHARE : 0;
-  return -Math.log(wordShare * wordChance + (1 - wordShare) * scriptChance);
+  return -Math.log(wordShare * wordProbability + (1 - wordShare) * scriptProbability);
 }

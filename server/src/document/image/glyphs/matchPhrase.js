@@ -16,7 +16,7 @@ const DISTANCE_OFFSET = 0.9;
 // Offsets the language model's preference for few characters.
 const CHARACTER_BONUS = 1;
 const MAX_HOMOGLYPH_COST = 2;
-// A step that costs this much more than its best rival is not continued.
+// A step that costs this much more than its best alternative is not continued.
 const BEAM_WIDTH = 10;
 // At this distance a match is as likely wrong as right.
 const DOUBTFUL_DISTANCE = 4;
@@ -64,7 +64,7 @@ function getHintBonus(match, { left, right }, hints) {
 /** Returns the matches of `segment`, each with the `cost` of its shape and of the `hints`. */
 function scoreMatches(segment, hints) {
   const { width, matches } = segment;
-  // The best match pays by its width, so that paths of few and of many segments are comparable.
+  // The cost of the best match is proportional to its width, so that paths of few and of many segments are comparable.
   const widthCost = getShapeCost(matches[0]) * (width / FULL_WIDTH - 1) - CHARACTER_BONUS;
   const scoredMatches = matches.map((match) => {
     const cost = getShapeCost(match) + widthCost - getHintBonus(match, segment, hints);
@@ -75,12 +75,12 @@ function scoreMatches(segment, hints) {
 
 /** Returns the cheapest way to reach each match of `segment` from one of `previousSteps`. */
 function extendSteps(previousSteps, segment, hints) {
-  const rivals = scoreMatches(segment, hints);
-  return rivals.map((match) =>
+  const alternatives = scoreMatches(segment, hints);
+  return alternatives.map((match) =>
     findCheapest(
       previousSteps.map((previous) => ({
         match,
-        rivals,
+        alternatives,
         previous,
         x: (segment.left + segment.right) / 2,
         cost: previous.cost + getTransitionCost(previous.match.text, match.text) + match.cost
@@ -113,18 +113,20 @@ function findBestPath(pieceCount, getSegments, hints) {
   return path;
 }
 
-/** A character is doubtful when a rival fits its context too, or when its shape matches badly. */
-function measureConfidence({ match, rivals, previous }, next) {
+/** A character is doubtful when an alternative fits its context too, or when its shape matches badly. */
+function measureConfidence({ match, alternatives, previous }, next) {
   const getCost = ({ text, cost }) =>
     cost +
     getTransitionCost(previous.match.text, text) +
     (next ? getTransitionCost(text, next.match.text) : 0);
-  const rivalry = calculateSum(rivals, (rival) => Math.exp(getCost(match) - getCost(rival)));
-  const misfit =
+  const ambiguity = calculateSum(alternatives, (alternative) =>
+    Math.exp(getCost(match) - getCost(alternative))
+  );
+  const shapePenalty =
     1 +
     (match.distance / DOUBTFUL_DISTANCE) ** FIT_EXPONENT +
     (match.distance / match.textureDistance / DOUBTFUL_TEXTURE_RATIO) ** TEXTURE_EXPONENT;
-  return MAX_CONFIDENCE / (rivalry * misfit);
+  return MAX_CONFIDENCE / (ambiguity * shapePenalty);
 }
 
 /**

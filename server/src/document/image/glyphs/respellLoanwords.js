@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { LISTED_WORDS } from "../../../japanese/words.js";
 
-// In small print the circle of パ and the two strokes of バ are the same blot.
+// In small print the circle of パ and the two strokes of バ have the same pixels.
 
 const B_SOUNDS = "バビブベボ";
 const P_SOUNDS = "パピプペポ";

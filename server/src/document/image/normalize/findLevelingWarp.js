@@ -1,7 +1,6 @@
 import { findMaximum } from "../../../collections.js";
 import { getSize } from "../raster/bounds.js";
-import { findComponents } from "../raster/components.js";
-import { createWhiteImage } from "../raster/grayImage.js";
+import { drawComponents, findComponents } from "../raster/components.js";
 import {
   composeHomographies,
   createTranslation,
@@ -138,14 +137,10 @@ function fitAxes(points) {
 
 /** Samples the characters of the page, without its rules and pictures. */
 function sampleGlyphs(image, inkThreshold) {
-  const glyphImage = createWhiteImage(image.width, image.height);
   const glyphs = findComponents(image, inkThreshold).filter(
     (component) => getSize(component) <= MAX_GLYPH_SIZE
   );
-  for (const { y, left, right } of glyphs.flatMap(({ runs }) => runs)) {
-    glyphImage.data.fill(0, y * image.width + left, y * image.width + right);
-  }
-  return sampleInk(glyphImage, inkThreshold);
+  return sampleInk(drawComponents(glyphs, image), inkThreshold);
 }
 
 /** Rules give the most exact fit, but the stripes of a cloth or a picture can outweigh the text. */

@@ -1,4 +1,5 @@
 import { getHeight, getSize, getWidth } from "./bounds.js";
+import { createWhiteImage } from "./grayImage.js";
 import { calculateQuantile, createDisjointSets } from "../../../collections.js";
 
 /**
@@ -82,4 +83,13 @@ export function estimateCharacterSize(components) {
     .map(getSize)
     .filter((size) => size >= MIN_CHARACTER_SIZE && size <= MAX_CHARACTER_SIZE);
   return sizes.length > 0 ? calculateQuantile(sizes, CHARACTER_SIZE_QUANTILE) : null;
+}
+
+/** Draws `components` in black on a white image of the given size. */
+export function drawComponents(components, { width, height }) {
+  const image = createWhiteImage(width, height);
+  for (const { y, left, right } of components.flatMap(({ runs }) => runs)) {
+    image.data.fill(0, y * width + left, y * width + right);
+  }
+  return image;
 }

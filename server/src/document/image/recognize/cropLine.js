@@ -1,5 +1,6 @@
 import { getCenterY, getHeight, getWidth, uniteBounds } from "../raster/bounds.js";
 import { calculateMedian, splitSequence } from "../../../collections.js";
+import { drawComponents } from "../raster/components.js";
 import { createWhiteImage } from "../raster/grayImage.js";
 import { splitCircledGlyph } from "./splitCircledGlyph.js";
 import { splitDiagonalDate } from "./splitDiagonalDate.js";
@@ -140,10 +141,10 @@ function cropLevelLine(page, line, characterSize = 0) {
 /** Crops `components` alone, without the ink of others that lies between them. */
 function cropComponents(components) {
   const bounds = uniteBounds(components);
-  const image = createWhiteImage(bounds.right + INK_MARGIN, bounds.bottom + INK_MARGIN);
-  for (const { y, left, right } of components.flatMap(({ runs }) => runs)) {
-    image.data.fill(0, y * image.width + left, y * image.width + right);
-  }
+  const image = drawComponents(components, {
+    width: bounds.right + INK_MARGIN,
+    height: bounds.bottom + INK_MARGIN
+  });
   return cropLine(image, { ...bounds, components });
 }
 

@@ -6,7 +6,7 @@ import { mergeReadings } from "./mergeReadings.js";
 import { removeDoubledSymbols } from "./removeDoubledSymbols.js";
 import { restylePhrase } from "./restylePhrase.js";
 import { scalePhrase, TEXT_HEIGHT } from "./scalePhrase.js";
-import { outscores, scoreLine } from "./scoreLine.js";
+import { hasHigherScore, scoreLine } from "./scoreLine.js";
 
 const MIN_ACCEPTED_CONFIDENCE = 0.7;
 // Mean confidences. A phrase under the first is restyled, and the result must reach the second.
@@ -27,15 +27,19 @@ function matchBestStyle(phrase) {
   const plain = matchGlyphs(phrase);
   const confidence = getMeanConfidence(plain);
   if (confidence >= MIN_PLAIN_CONFIDENCE) return plain;
-  const rivals = restylePhrase(phrase, confidence)
+  const alternatives = restylePhrase(phrase, confidence)
     .map(matchGlyphs)
     .filter(
-      (rival) => getMeanConfidence(rival) >= MIN_RESTYLED_CONFIDENCE && outscores(rival, [plain])
+      (alternative) =>
+        getMeanConfidence(alternative) >= MIN_RESTYLED_CONFIDENCE &&
+        hasHigherScore(alternative, [plain])
     );
-  return rivals.length > 0 ? findMaximum(rivals, (rival) => scoreLine(rival)) : plain;
+  return alternatives.length > 0
+    ? findMaximum(alternatives, (alternative) => scoreLine(alternative))
+    : plain;
 }
 
-/** Matches the glyphs of a phrase. Tesseract is several times slower, and only settles doubts. */
+/** Matches the glyphs of a phrase. Tesseract is several times slower, and reads only phrases of low confidence. */
 async function recognizePhrase(phrase, readSymbols) {
   const match = matchBestStyle(phrase);
   const { image, matchPhrase, symbols } = match;

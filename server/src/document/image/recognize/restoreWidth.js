@@ -2,8 +2,8 @@ import { calculateMedian } from "../../../collections.js";
 import { getHeight, getWidth } from "../raster/bounds.js";
 import { findComponents } from "../raster/components.js";
 import { resizeImage } from "../raster/grayImage.js";
+import { PHRASE_INK_THRESHOLD } from "./scalePhrase.js";
 
-const INK_THRESHOLD = 170;
 // In heights of the phrase.
 const MIN_GLYPH_HEIGHT = 0.45;
 // Of width to height, for the median glyph. Plain type has about 0.8.
@@ -15,7 +15,7 @@ const MIN_CONDENSED_GLYPH_COUNT = 4;
 
 /** Returns expanded or condensed type at the usual width, or null when `image` is neither. */
 export function restoreWidth(image) {
-  const glyphs = findComponents(image, INK_THRESHOLD).filter(
+  const glyphs = findComponents(image, PHRASE_INK_THRESHOLD).filter(
     (component) => getHeight(component) >= MIN_GLYPH_HEIGHT * image.height
   );
   const aspectRatio = calculateMedian(glyphs.map((glyph) => getWidth(glyph) / getHeight(glyph)));

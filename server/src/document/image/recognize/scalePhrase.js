@@ -4,6 +4,8 @@ import { cv, filterImage } from "../raster/opencv.js";
 
 // Pixels. Time is proportional to the height, and accuracy falls quickly below this one.
 export const TEXT_HEIGHT = 27;
+/** The gray level under which a pixel of a cropped phrase is ink. */
+export const PHRASE_INK_THRESHOLD = 170;
 export const SIDE_PADDING = 2;
 // Tesseract scales any line to this height; giving it that size avoids a second resampling.
 const NETWORK_INPUT_HEIGHT = 48;

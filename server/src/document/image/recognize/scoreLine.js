@@ -8,7 +8,7 @@ const BASELINE_CONFIDENCE = 0.55;
 const MIN_SCORE = 0.7;
 const MIN_GAIN = 0.3;
 
-/** Sums the confidences above `baseline`, so that a longer reading wins only if it is legible. */
+/** Sums the confidences above `baseline`, so that a longer reading scores higher only if it is legible. */
 export function scoreLine({ text, characterConfidences }, baseline = BASELINE_CONFIDENCE) {
   return calculateSum([...characterConfidences.entries()], ([index, confidence]) =>
     INFORMATIVE_CHARACTER.test(text[index])
@@ -17,8 +17,10 @@ export function scoreLine({ text, characterConfidences }, baseline = BASELINE_CO
   );
 }
 
-/** Tells whether `line` is text, and clearly better than the `rivals` that read the same print. */
-export function outscores(line, rivals) {
-  const rivalScore = calculateSum(rivals, (rival) => Math.max(0, scoreLine(rival)));
-  return scoreLine(line) >= Math.max(MIN_SCORE, rivalScore + MIN_GAIN);
+/** Tells whether `line` is text, and clearly better than the `alternatives` that read the same print. */
+export function hasHigherScore(line, alternatives) {
+  const alternativeScore = calculateSum(alternatives, (alternative) =>
+    Math.max(0, scoreLine(alternative))
+  );
+  return scoreLine(line) >= Math.max(MIN_SCORE, alternativeScore + MIN_GAIN);
 }

@@ -1,8 +1,8 @@
 import { calculateSum } from "../../../collections.js";
 import { findComponents } from "../raster/components.js";
 import { createWhiteImage, resizeImage, WHITE } from "../raster/grayImage.js";
+import { PHRASE_INK_THRESHOLD } from "./scalePhrase.js";
 
-const INK_THRESHOLD = 170;
 // Pixels. The phrase is scaled down again for matching, which smooths the resampling.
 const HEIGHT = 64;
 const MARGIN = 6;
@@ -29,7 +29,7 @@ function traceEnvelope(values) {
 function traceBand(image) {
   const tops = Array(image.width).fill(image.height);
   const bottoms = Array(image.width).fill(0);
-  const runs = findComponents(image, INK_THRESHOLD).flatMap((component) => component.runs);
+  const runs = findComponents(image, PHRASE_INK_THRESHOLD).flatMap((component) => component.runs);
   for (const { y, left, right } of runs) {
     for (let x = left; x < right; x++) {
       tops[x] = Math.min(tops[x], y);

@@ -34,6 +34,7 @@ const WORD_RULES = [
   [/(?<=[年時期週])[問聞閒](?![題い合])/g, "間"],
   [/^(?:\/\/|′′|["ガヶ])$/g, "〃"],
   [/(?<![ァ-ヶー])[メルンヌXx×/ゞ乄](?=切(?![れっら手符]))/g, "〆"],
+  // A common name of toddlers' groups, whose small marks are misread with high confidence
   [/[びぴ][よょ][びぴ][よょ]/g, "ぴよぴよ"],
   [/(?<=第\d{1,3})[口ロ□]/g, "回"],
   // Katakana that stand alone among kanji: ー年生, 図エ室
