@@ -180,3 +180,45 @@ test("drops a stroke that is too low to be a 1", async () => {
 
   expect(lines).toHaveLength(1);
 });
+
+describe("marks that are no text", () => {
+  test("leaves the bar before a heading out of its line", async () => {
+    const { lines } = await findLayoutOf([
+      drawRectangle(100, 94, 10, 36, "black"),
+      drawText(120, 100, 6)
+    ]);
+
+    expect(describeLines(lines)).toEqual([[120, 100, 284]]);
+  });
+
+  test("ignores the pieces of the sheet's edge", async () => {
+    const { lines } = await findLayoutOf([
+      drawRectangle(2, 300, 4, 24, "black"),
+      drawText(120, 100, 6)
+    ]);
+
+    expect(lines).toHaveLength(1);
+  });
+});
+
+test("keeps apart two columns that are closer than two words", async () => {
+  const { lines } = await findLayoutOf([
+    drawParagraph(100, 100, 3, 12),
+    drawParagraph(462, 100, 3, 12)
+  ]);
+
+  expect(lines.map(({ left }) => left)).toEqual([100, 462, 100, 462, 100, 462]);
+});
+
+test("does not move a table's rule toward a short stroke beside it", async () => {
+  const stroke = drawPath("M288 200V300");
+  const { tables } = await findLayoutOf([
+    FRAME,
+    COLUMN_RULE,
+    ROW_RULES,
+    stroke,
+    TEXT_IN_SECOND_ROW
+  ]);
+
+  expect(tables[0].cells[0].right).toBe(300);
+});

@@ -46,3 +46,21 @@ test.each([
 ])("%s is repaired to %s", (text, expected) => {
   expect(repairText(text)).toBe(expected);
 });
+
+test.each([
+  ["8月3旧(月)", "8月31日(月)"],
+  ["ll月11日", "11月11日"],
+  ["10時11時", "10時〜11時"],
+  ["10時ン11時", "10時〜11時"],
+  ["3,5□0円", "3,500円"],
+  ["|Cカード", "ICカード"],
+  ["卒業式にっぃて", "卒業式について"],
+  ["お申し込みくださいo", "お申し込みください。"],
+  ["マ日時 6月9日", "●日時 6月9日"]
+])("%s is %s", (text, expected) => {
+  expect(repairText(text)).toBe(expected);
+});
+
+test.each(["ょうだいの物でも", "10時と11時", "10時1時間"])("%s is kept", (text) => {
+  expect(repairText(text)).toBe(text);
+});

@@ -8,6 +8,7 @@ import { stackSheets } from "./stackSheets.js";
 // Normalization makes lines horizontal, so a page that is not upright is most likely upside down.
 const QUARTER_TURN_COUNTS = [0, 2, 1, 3];
 const PROBE_LINE_COUNT = 6;
+const EXTRA_LINE_COUNT = 24;
 // Fewer characters than this can be legible by chance.
 const MIN_PROBE_CHARACTER_COUNT = 6;
 const HEIGHT_DEVIATION_WEIGHT = 2;
@@ -19,10 +20,13 @@ const MIN_HEADING_LENGTH = 3;
 const MIN_HEADING_HEIGHT = 40;
 // Legibility is the share of letters that are read with LEGIBLE_CONFIDENCE.
 const UPRIGHT_LEGIBILITY = 0.6;
+const MIN_DECISIVE_LEGIBILITY = 0.3;
 const MIN_SHEET_LEGIBILITY = 0.12;
 const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
 const MIN_CHARACTER_CONFIDENCE = 0.3;
+
+const JAPANESE_LETTER = /[ぁ-んァ-ヶ一-龠]/;
 
 const getLength = ({ box }) => box.width / box.height;
 
@@ -41,13 +45,13 @@ async function recognizeLines(lines, runTask) {
   );
 }
 
-/** Returns the share of letters read with confidence. Digits can be read upside down too. */
+/** Returns the share of Japanese letters read with confidence. An inverted 1 or 2 reads as L or Z. */
 function measureLegibility(results) {
   const characters = results
     .flatMap(({ text, characterConfidences }) =>
       characterConfidences.map((confidence, index) => ({ text: text[index], confidence }))
     )
-    .filter(({ text }) => /\p{L}/u.test(text));
+    .filter(({ text }) => JAPANESE_LETTER.test(text));
   const legible = characters.filter(({ confidence }) => confidence >= LEGIBLE_CONFIDENCE);
   return legible.length / Math.max(MIN_PROBE_CHARACTER_COUNT, characters.length);
 }
@@ -61,23 +65,31 @@ function sortForProbing(lines) {
   return lines.toSorted((a, b) => getDeviation(a) - getDeviation(b));
 }
 
-/** Analyzes the page in one orientation, and reads a few of its lines to score that orientation. */
-async function probeOrientation(sheet, quarterTurnCount, runTask) {
-  const page = await runTask("analyzePage", { ...sheet, quarterTurnCount });
-  const lines = sortForProbing(listLines(page));
-  const results = await recognizeLines(lines.slice(0, PROBE_LINE_COUNT), runTask);
-  const legibility = measureLegibility([...results.values()]);
-  return { page, results, legibility };
+/** Reads `lineCount` more lines of a page in one orientation, to score that orientation. */
+async function probePage({ page, results: knownResults = new Map() }, lineCount, runTask) {
+  const lines = sortForProbing(listLines(page)).filter((line) => !knownResults.has(line));
+  const newResults = await recognizeLines(lines.slice(0, lineCount), runTask);
+  const results = new Map([...knownResults, ...newResults]);
+  return { page, results, legibility: measureLegibility([...results.values()]) };
 }
+
+const findMostLegible = (probes) => findMaximum(probes, ({ legibility }) => legibility);
 
 async function findUprightPage(sheet, runTask) {
   const probes = [];
   for (const quarterTurnCount of QUARTER_TURN_COUNTS) {
-    const probe = await probeOrientation(sheet, quarterTurnCount, runTask);
+    const page = await runTask("analyzePage", { ...sheet, quarterTurnCount });
+    const probe = await probePage({ page }, PROBE_LINE_COUNT, runTask);
     probes.push(probe);
     if (probe.legibility >= UPRIGHT_LEGIBILITY || probe.results.size === 0) break;
   }
-  return findMaximum(probes, ({ legibility }) => legibility);
+  const bestProbe = findMostLegible(probes);
+  if (bestProbe.legibility >= MIN_DECISIVE_LEGIBILITY) return bestProbe;
+  // The first lines may all have been clock times, or pieces of a photograph.
+  const widerProbes = probes
+    .slice(0, 2)
+    .map((probe) => probePage(probe, EXTRA_LINE_COUNT, runTask));
+  return findMostLegible([...(await Promise.all(widerProbes)), ...probes.slice(2)]);
 }
 
 /** Pieces of pictures are read as a few characters, none with any confidence. */

@@ -1,5 +1,5 @@
-import { getCenterY, getHeight, transposeBounds, uniteBounds } from "../raster/bounds.js";
-import { calculateSum, splitSequence } from "../../../collections.js";
+import { getCenterY, getHeight, getWidth, transposeBounds, uniteBounds } from "../raster/bounds.js";
+import { calculateSum, findMaximum, splitSequence } from "../../../collections.js";
 
 // In character sizes: no text fits between closer rules, so they are one (double or broken) line.
 const MIN_CELL_SIZE = 0.7;
@@ -30,7 +30,8 @@ function findGridLines(rules, crossingRules, characterSize) {
   const sorted = [...rules, ...openSides].sort((a, b) => getCenterY(a) - getCenterY(b));
   const isNextLine = (cluster, rule) => getCenterY(rule) - getCenterY(cluster.at(-1)) > minDistance;
   return splitSequence(sorted, isNextLine).map((cluster) => ({
-    position: calculateSum(cluster, getCenterY) / cluster.length,
+    // The stroke of a digit in a shaded cell can pass for a short rule, and must not move the line.
+    position: getCenterY(findMaximum(cluster, getWidth)),
     rules: cluster
   }));
 }

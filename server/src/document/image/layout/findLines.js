@@ -7,17 +7,23 @@ import {
 } from "../raster/bounds.js";
 import { calculateSum, groupBounds } from "../../../collections.js";
 import { separateAbsorbedRows } from "./separateAbsorbedRows.js";
+import { getDensity } from "../raster/components.js";
+import { findGutters } from "./findGutters.js";
 import { splitTouchingLines } from "./splitTouchingLines.js";
 
 /** @typedef {import("../raster/bounds.js").Bounds & { components: object[] }} Line */
 
 const MAX_MERGE_PASS_COUNT = 6;
 const MAX_STROKE_COUNT = 4;
+const MIN_HEADING_STROKE_COUNT = 3;
+const MIN_BAR_DENSITY = 0.8;
 // Pixels. Text just above a taller line is a subtitle.
 const MAX_RUBY_BASE_HEIGHT = 45;
 // In line heights.
 const MAX_CHARACTER_GAP = 0.5;
+const MAX_PUNCTUATION_GAP = 0.9;
 const MAX_WORD_GAP = 1.45;
+const MIN_BAR_HEIGHT = 1.15;
 const MAX_LINE_LENGTH = 100;
 const MAX_MEAN_RUN_LENGTH = 0.85;
 const MAX_STROKE_GAP = 0.7;
@@ -107,19 +113,29 @@ function isRuby(line, lines) {
   );
 }
 
+/** The bar that decorates a heading is taller than its text, and would be read as 1. */
+function removeLeadingBar(line) {
+  const [first, ...others] = line.components.toSorted((a, b) => a.left - b.left);
+  const isBar =
+    others.length >= MIN_HEADING_STROKE_COUNT &&
+    getDensity(first) >= MIN_BAR_DENSITY &&
+    getHeight(first) >= MIN_BAR_HEIGHT * getHeight(uniteBounds(others));
+  return isBar ? createLine(others) : line;
+}
+
 function groupLines(components, characterSize, verticalRules) {
   // Gaps are measured by the shorter piece, so that a picture does not reach the text beside it.
-  const areInRow = (maxGap) => (a, b) => {
-    const height = Math.min(getHeight(a), getHeight(b));
-    return (
-      getHorizontalGap(a, b) < maxGap * Math.max(height, characterSize) &&
-      -getVerticalGap(a, b) >= MIN_VERTICAL_OVERLAP * height &&
-      haveMatchingSizes(a, b, characterSize) &&
-      !isRuledBetween(a, b, verticalRules)
-    );
-  };
-  const areInLine = areInRow(MAX_WORD_GAP);
-  const areInHeadline = (a, b) => areInLine(a, b) || isStrokeOf(a, b) || isStrokeOf(b, a);
+  const areInRow =
+    (maxGap, separators = verticalRules) =>
+    (a, b) => {
+      const height = Math.min(getHeight(a), getHeight(b));
+      return (
+        getHorizontalGap(a, b) < maxGap * Math.max(height, characterSize) &&
+        -getVerticalGap(a, b) >= MIN_VERTICAL_OVERLAP * height &&
+        haveMatchingSizes(a, b, characterSize) &&
+        !isRuledBetween(a, b, separators)
+      );
+    };
   // The strokes of 三 or こ have no neighbor in their row when the character stands alone.
   const areStackedStrokes = (a, b) =>
     getHorizontalGap(a, b) < 0 &&
@@ -132,6 +148,9 @@ function groupLines(components, characterSize, verticalRules) {
   lines = lines
     .flatMap((line) => splitTouchingLines(line.components, characterSize))
     .map(createLine);
+  const gutters = findGutters(mergeLines(lines, areInRow(MAX_PUNCTUATION_GAP)), characterSize);
+  const areInLine = areInRow(MAX_WORD_GAP, [...verticalRules, ...gutters]);
+  const areInHeadline = (a, b) => areInLine(a, b) || isStrokeOf(a, b) || isStrokeOf(b, a);
   lines = mergeLines(lines, areInLine);
   // Last, when body text has formed lines that are too long to be taken for strokes.
   return mergeLines(lines, areInHeadline);
@@ -140,10 +159,12 @@ function groupLines(components, characterSize, verticalRules) {
 /** Groups the components of one cell, or of the page outside its tables, into lines of text. */
 export function findLines(components, characterSize, verticalRules) {
   const regroup = (group) => groupLines(group, characterSize, verticalRules);
-  const lines = regroup(components).flatMap((line) => {
-    const groups = separateAbsorbedRows(line, characterSize);
-    return groups.length > 1 ? groups.flatMap(regroup) : [line];
-  });
+  const lines = regroup(components)
+    .flatMap((line) => {
+      const groups = separateAbsorbedRows(line, characterSize);
+      return groups.length > 1 ? groups.flatMap(regroup) : [line];
+    })
+    .map(removeLeadingBar);
   return lines
     .filter((line) => hasTextShape(line, characterSize) && hasStrokes(line) && !isRuby(line, lines))
     .sort((a, b) => (getVerticalGap(a, b) < -getHeight(a) / 2 ? a.left - b.left : a.top - b.top));

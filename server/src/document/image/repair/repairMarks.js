@@ -1,3 +1,4 @@
+import { parseLabel } from "../../../japanese/labels.js";
 import { findWords } from "../../../japanese/words.js";
 import { CERTAIN_CONFIDENCE, ILLEGIBLE_CONFIDENCE, LEGIBLE_CONFIDENCE } from "../../document.js";
 import { applyRule, slicePassage } from "../../passages.js";
@@ -15,17 +16,21 @@ const MARK_RULES = [
   // "く持ち物>"
   [/^[くぐ](?=.{2,14}[>〉》≫]|持ってくる)/g, "〈"],
   // "ゅ水泳教室ゅ" for ♪水泳教室♪
-  [/^[ゅょ》〉](?=..)|(?<=[ァ-ヶ一-龠う])[ゅょ]$/g, "♪"],
+  [/^[ゅょ》〉](?=[^ぁ-ん].|お.)|(?<=[ァ-ヶ一-龠う])[ゅょ]$/g, "♪"],
   // One bullet read twice: "の○遠足"
   [/^[^\d(]{1,2}(?=[〇○●◎◆■★☆] ?[^\d〇○])/g, ""],
+  // A bullet read as one letter before a label: "マ日時 6月9日" for ▽
+  [/^[ァ-ヶA-Za-z](?=(.+))/g, (letter, rest) => (parseLabel(rest) ? "●" : letter)],
   // A bullet read as a symbol
-  [/^[$@&%#*]*[$@&%#]+[ッゃる]?|^る+[ッマ]?(?=[ァ-ヶ一-龠お])/g, "●"]
+  [/^[$@&%#*]*[$@&%#]+[ッゃる]?/g, "●"]
 ];
 // Characters that ★, ◆ and ■ are read as even with some confidence.
 const BULLET_LOOKALIKE = /[文支友女丈六央凛去多金全傘争命倒包画圏回還量息曽置衣和哀太ぐりゆeoOQ]/;
 // "全6月9日", but not 本日6月9日, 至6月9日 or a misread 1, as in l2月9日
 const BULLET_BEFORE_DATE =
   /^(?![明本翌前当]日|[今来]月|期間|日時|[至自~〜]|[締〆]切)[^\d\s(R【lIj|]{1,2} ?(?=\d{1,2} ?(?:[月/] ?\d|日))/g;
+// A legible る is the end of the verb on the line above.
+const BULLET_AS_KANA = /^る+[ッマ]?(?=[ァ-ヶ一-龠お])/g;
 const NO_WORD_START = /[●ッっゃゅょをんー]/;
 const MAX_MARK_LENGTH = 3;
 const MIN_MARKED_TEXT_LENGTH = 4;
@@ -70,7 +75,10 @@ export function repairMarks(line) {
     (result, rule) => applyRule(result, rule, CERTAIN_CONFIDENCE),
     line
   );
-  const marked = applyRule(passage, [BULLET_BEFORE_DATE, "●"], LEGIBLE_CONFIDENCE);
+  const marked = [BULLET_BEFORE_DATE, BULLET_AS_KANA].reduce(
+    (result, pattern) => applyRule(result, [pattern, "●"], LEGIBLE_CONFIDENCE),
+    passage
+  );
   if (marked.text.length < MIN_MARKED_TEXT_LENGTH) return marked;
   const isStray = markStrayCharacters(marked);
   return repairBullet(removeClosingMark(marked, isStray), isStray);
