@@ -1,6 +1,7 @@
 import { haveSameAudience } from "../candidates/mergeRepeats.js";
 import { countMatches } from "../collections.js";
 import { CLOSURE, TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
+import { SUBJECT } from "../japanese/rows.js";
 import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./thresholds.js";
 
@@ -14,6 +15,7 @@ const ROW_PRIORITY = 1;
 // Bounds the comparisons on a page that has many entries on one day.
 const MAX_COMPARED_ENTRY_COUNT = 20;
 
+const getTitle = (entry) => entry.titles[0].title;
 const getStatement = (entry) => entry.mentions[0].statement;
 
 /** Sheets use several words for a day off, a checkup and the first day of a term. */
@@ -72,7 +74,10 @@ function haveSameName(entry, target) {
 /** A sentence that names no event of its own is about the event of its day. */
 function isUnnamedSentence(entry) {
   const { kind, isDoubtful, doubts, isCancelled, titles } = entry;
-  const namesNoEvent = isDoubtful || hasFeature(titles[0], "requested", "itemList", "dismissal");
+  const namesNoEvent =
+    isDoubtful ||
+    hasFeature(titles[0], "requested", "itemList", "dismissal") ||
+    SUBJECT.test(titles[0].name);
   const isCurrent = !isCancelled && doubts.length === 0;
   return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
 }
@@ -141,6 +146,11 @@ export function mergeEntries(entries) {
     } else if (targets.length < MAX_COMPARED_ENTRY_COUNT) {
       for (const other of targets.filter((candidate) => isSimilarElsewhere(entry, candidate)))
         (hasFeature(entry.titles[0], "inTable") ? other : entry).mayBeDuplicate = true;
+      // The rows of a schedule already give the first days of this range, under another title.
+      entry.mayBeDuplicate ||= targets.some(
+        (other) =>
+          haveSameName(entry, other) && getTitle(entry) !== getTitle(other) && !isWithin(other)
+      );
       targetsByDay.set(key, [...targets, entry]);
     }
   }

@@ -5,7 +5,7 @@ import {
   getPrintedYear,
   resolveDate
 } from "../candidates/resolveDate.js";
-import { findMaximum } from "../collections.js";
+import { countMatches, findMaximum } from "../collections.js";
 import { LEGIBLE_CONFIDENCE } from "../document/document.js";
 import { getMinConfidence, joinTexts, slicePassage } from "../document/passages.js";
 import { POSTER_TEXT_SIZE } from "../document/structure/headings.js";
@@ -34,6 +34,7 @@ import { parseMonthCell } from "./tables/dayCell.js";
  * @property {Date | null} weekDate A day of the week that a timetable is for.
  * @property {string} proseText The text outside the tables.
  * @property {object | null} title The block that heads the sheet.
+ * @property {number} posterTextSize Of a poster's largest heading; 0 on any other page.
  * @property {object[]} [mainStatements] Added by listStatements; see listMainStatements.
  */
 
@@ -60,6 +61,7 @@ const MONTHS_BEFORE_MARCH = 2;
 const NEWSLETTER_TITLE = /だより|便り|通信|月号|予定|よてい|献立/;
 const WEEK_TITLE = /(?:予定|よてい|時間割|じかんわり).*〜|〜.*(?:予定|よてい|時間割|じかんわり)/;
 const MASTHEAD_BLOCK_COUNT = 12;
+const MAX_POSTER_DATE_COUNT = 2;
 const WORD = /[ぁ-ヶー一-龠]{3}|[一-龠]{2}/;
 
 /** Returns `{ printedDate, date }` when the block is only an issue date: "令和9年5月31日発行". */
@@ -148,6 +150,17 @@ function findTitle(blocks, issueBlocks) {
   return newsletter ?? (options.length > 0 ? findMaximum(options, scoreTitle) : null);
 }
 
+/** A poster has few dates, and prints the name of its event in its largest type. */
+function findPosterTextSize(blocks, issueBlocks) {
+  const dateCount = countMatches(
+    blocks,
+    (block) => containsDate(block.text) && !issueBlocks.has(block)
+  );
+  const headings = blocks.filter(({ type, text }) => type === "heading" && getHeadingTopic(text));
+  const textSize = Math.max(0, ...headings.map((heading) => heading.textSize));
+  return dateCount <= MAX_POSTER_DATE_COUNT && textSize >= POSTER_TEXT_SIZE ? textSize : 0;
+}
+
 /**
  * Reads the masthead of a page. A page with an issue date starts a new sheet, and a back page
  * continues the one before it.
@@ -183,6 +196,7 @@ export function readPageContext(page, previousContext, scanDate) {
     month: mastheadMonths.find(Boolean) ?? inherited.month ?? null,
     weekDate: findWeekDate(textBlocks, { referenceDate }),
     proseText: joinTexts(textBlocks, "\n"),
-    title: findTitle(textBlocks, issueBlocks)
+    title: findTitle(textBlocks, issueBlocks),
+    posterTextSize: findPosterTextSize(blocks, issueBlocks)
   };
 }

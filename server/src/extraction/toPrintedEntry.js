@@ -10,6 +10,7 @@ const DOUBTFUL_FEATURES = [
   "malformed",
   "restriction",
   "insideArticle",
+  "smallerThanPosterTitle",
   "staffOnly",
   "fallback",
   "exception",

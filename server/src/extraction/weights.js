@@ -26,6 +26,8 @@ export const TITLE_WEIGHTS = {
   leadingName: 2.7, // "出欠票(6/9までに提出)"
   inTable: 0.5,
   isolatedRow: -0.6, // Outside a list, and not the name of an event
+  venue: -2.8, // Among rows that name only a venue
+  caption: -3.1, // "作業日 6/9"
   oneOfSeveral: -1.5,
   laterInRow: -2,
   laterInSession: -1.9, // The second topic of a course's session
@@ -42,6 +44,8 @@ export const TITLE_WEIGHTS = {
   object: 0.9, // "遠足を"
   modifiedByDate: 3, // "6/9の遠足"
   purpose: 0.6, // "図工で使うので6/9までに"
+  feeBesideForm: -2.8, // "申込書と参加費500円を"
+  container: -2.4, // "封筒に入れて"
   inModifier: -2.7, // "切手を貼ったはがき"
   besideDate: 0.6,
   otherClause: -2.3, // Beyond another date
@@ -61,7 +65,7 @@ export const TITLE_WEIGHTS = {
   partOfLine: -1.2, // The ヨガ of 親子講座「ヨガ」
   leadingPart: -2.1, // The 春休み of "春休み 映画会"
   sheetTitle: 0.1,
-  posterType: 1.1,
+  posterType: 0.8,
   topicSuffix: 0.2, // "遠足のお知らせ"
   insideArticle: -0.1, // A plain heading directly under a field
   exclamation: -1.7,
@@ -85,6 +89,7 @@ export const TITLE_WEIGHTS = {
   below: -2.5,
   beyondParagraph: -0.7,
   beyondDate: -2,
+  smallerThanPosterTitle: -2.1,
   ofOtherDate: -2.8,
   alreadyUsed: -1, // An earlier event has this name.
   besideOwnEvent: -0.4, // The date's own sentence names an event.
@@ -130,7 +135,7 @@ export const TITLE_WEIGHTS = {
   onlyKana: -1.7,
   long: -1.1,
   mediumLength: 0.6,
-  clause: -1, // "見学だけでも大丈夫"
+  clause: -1.8, // "見学だけでも大丈夫"
   restriction: -0.5, // "午前行事のみ"
   terms: -2.1, // "参加無料"
   hasDigit: -0.8,
@@ -157,7 +162,8 @@ export const ITEM_WEIGHTS = {
   wear: 2.3, // "帽子をかぶって"
   use: 2.3, // "のりを使います"
   need: 4.5, // "軍手が必要です"
-  ask: 4.1, // "お弁当をお願いします"
+  ask: 3.1, // "お弁当をお願いします"
+  collect: 4.1, // "ノートを集めます"
   enclose: 2.4, // "袋に入れて"
   handOut: -0.2, // "調査票を配りました"
   takeHome: -1.2, // "上ばきを持ち帰ります"
@@ -202,7 +208,7 @@ export const ITEM_WEIGHTS = {
   knownItem: 1.8, // It ends like an item.
   listedItem: 1.1,
   besideKnownItem: 1.6,
-  bareContainer: -1.8, // 袋
+  bareContainer: -1.9, // 袋
   besideAmount: -2.8, // The 教材費 of "教材費500円"
   twoKanji: -1.7,
   eventName: -2.2,
@@ -232,7 +238,7 @@ export const LINK_WEIGHTS = {
   underOtherHeading: -4.3, // "書き初めの準備について"
   startsArticle: 0.7,
   onlyEventOfPage: 1.5,
-  fieldOfOnlyEvent: 0.1,
+  fieldOfOnlyEvent: 0.6,
   sheetEvent: 1, // The sheet's title names it.
   onlyOptionAbove: 0.1, // The last event, above a section without dates
   afterSchedule: -0.4, // A row of a schedule that the statement does not name
@@ -254,7 +260,7 @@ export const LINK_WEIGHTS = {
   fieldOfLastEvent: 1,
   fieldOfSeries: 0.2, // One field for a list of sessions, and not of a month's events
   fieldUnderName: 2.5,
-  sharedField: 2.1, // One field after several sessions
+  sharedField: 2.6, // One field after several sessions
   deadline: -2,
   handedInAtDeadline: 0.1,
   handedInAtEvent: -3.9,

@@ -18,11 +18,11 @@ const BRACKETED_WEEKDAY =
 // "(水)", "水曜日", ":水"
 const WEEKDAY = combinePatterns([
   new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
-  / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級))))/,
+  / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級|学[習校]|公開))))/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
-// Excludes 3日間, 2日目, 4日分 and 1日入園.
-const NOT_A_DURATION = String.raw`(?![間目分課程時頃]|(?<=(?<![\d月/])1日)(?:入[園学](?!式)|体験|だけ))`;
+// Excludes 3日間, 2日目, 4日分, 1日入園 and the 日 of 日本.
+const NOT_A_DURATION = String.raw`(?![間目分課程時頃]|(?<![月/]\d\d?日)本(?!番)|(?<=(?<![\d月/])1日)(?:入[園学](?!式)|体験|だけ|開催|で[^す]))`;
 // "6月", "6がつ", "6/". A dot separates the month only after a year, as in 2027.6.9.
 const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?:月|がつ|/|(?<=(?:[R和]|20\d)\d{1,2}\.\d{1,2})\.)`;
 const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-]|第\d[・、])`;
@@ -45,6 +45,7 @@ const LIST_CONNECTOR = /^(?:[・、.]|と|及び|および|、? ?(?:または|�
 
 // A bullet or a number may precede the date that starts a row.
 const MAX_BULLET_LENGTH = 3;
+const SESSION_NUMBER = /^第\d{1,2}回 /;
 
 export const createPrintedDate = (parts) => ({
   year: null,
@@ -142,7 +143,7 @@ export function findDates(text) {
 export const containsDate = (text) => findDates(text).length > 0;
 
 export function startsWithDate(text) {
-  return findDates(text)[0]?.start <= MAX_BULLET_LENGTH;
+  return findDates(text.replace(SESSION_NUMBER, ""))[0]?.start <= MAX_BULLET_LENGTH;
 }
 
 export const removeDates = (text) => maskSpans(text, findDates(text), " ");

@@ -12,11 +12,11 @@ export const CLOSURE = /(?:休[業校園所館]日?|閉鎖|閉[所園庁館]日?
 /** Words that make a variant of an event: 運動会練習 is not 運動会. */
 export const VARIANT_WORD = /予備|練習|準備|予行|リハーサル|代休|振替|説明|撮影|前|\d/;
 
-/** Returns a title without its brackets, audience and year: 3年遠足(午前) gives 遠足. */
+/** Returns a title without its brackets, audience, year and number: 3年遠足(午前) gives 遠足. */
 export const getBaseName = (title) =>
   trimSymbols(
     removeAudience(removeBrackets(title)).replace(
-      /[「」『』]| ?20\d\d(?: ?in.+)?$|(?:対象|専用)$/g,
+      /[「」『』]| ?20\d\d(?: ?in.+)?$|(?:対象|専用)$|(?<=[一-龠])\d(?:日目|回目|次)?$/g,
       ""
     )
   );

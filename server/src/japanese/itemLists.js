@@ -1,5 +1,6 @@
 import { countMatches } from "../collections.js";
 import { maskWords } from "./nounPhrases.js";
+import { combinePatterns } from "./patterns.js";
 import { hasPredicate, trimSymbols, unquote } from "./sentences.js";
 import { THINGS, hasItemEnding } from "./words.js";
 
@@ -15,9 +16,17 @@ const INSTRUCTION = /[。はを]|ため|場合/;
 // "特になし", "水筒不要", the person who brings what follows, or text without a letter
 const NOT_AN_ITEM =
   /^(?:特に|とくに)?(?:なし|無し|ありません)$|不要|いりません|^(?:保護者(?:の方へ?)?|児童|園児|[子こ]ども|お子さ[んま]|全員|各自|以上|その他|など|下校|降園|参加費)$|^[^\p{L}]*$|^[\d一二三]+[つ枚本個人回].{0,2}$/u;
-// "保護者:" before an item, and "など" or "持参" after it
-const ITEM_AFFIX =
-  /^[^:]{1,8}:|^(?:お子(?:様|さん|さま)|自分)の|^(?:参加者)?全員|^[み皆]な?さん(?=..)|^(?:\d+月分?|\d学期|[前後]期|記入済み)の(?=..)|^この(?=..)|(?:など|等|のみ|だけ|の(?:両方|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/g;
+// Where things are handed in: "玄関の箱", "回収ボックス"
+const DROP_BOX = /(?:(?:玄関|廊下|昇降口|室|前)の.{0,3}|回収)(?:箱|かご|ポスト|ボックス)$/;
+const ITEM_AFFIX = combinePatterns(
+  [
+    // Whose or which one it is: "保護者:", "いつもの", "6月分の"
+    /^[^:]{1,8}:|^(?:参加者)?全員|^[み皆]な?さん(?=..)/,
+    /^(?:お子(?:様|さん|さま)|自分|ご家庭|いつも|\d+月分?|\d学期|[前後]期|記入済み|こ)の(?=..)/,
+    /(?:など|等|(?<!湯)のみ|だけ|の(?:両方|すべて|\d[点つ])|を?ご?(?:持参|着用)で?|必要)$/
+  ],
+  "g"
+);
 // The end of a verb that was cut at a kana which looks like a particle: "ふくガーゼ"
 const VERB_FRAGMENT = /^[ぁ-ん]{0,2}[いくたる]([^ぁ-ん].{2,})$/;
 // "2枚", "8色組", "各1本"
@@ -26,7 +35,7 @@ const QUANTITY =
 
 /** The end of the name of a paper to hand in. */
 export const FORM =
-  /(?:[^図科辞]書|[票届状]|(?<!お)願|(?:希望|予定|出欠|指導|チェック)表|用紙|カレンダー|調査|調べ|名簿|アンケート)$/;
+  /(?:[^図科辞]書|[票届状]|(?<!お)願|(?:希望|予定|計画|出欠|指導|チェック)表|用紙|カレンダー|調査|調べ|名簿|アンケート)$/;
 /** An amount of money: "1,500円". */
 export const AMOUNT = /\d[\d,]{0,6}円/;
 
@@ -37,7 +46,8 @@ export const isKnownItem = (text) => hasItemEnding(removeQuantity(text));
 export const isPlausibleItem = (text) =>
   (text.length >= MIN_ITEM_LENGTH || isKnownItem(text)) &&
   text.length <= MAX_ITEM_LENGTH &&
-  !NOT_AN_ITEM.test(removeQuantity(text));
+  !NOT_AN_ITEM.test(removeQuantity(text)) &&
+  !DROP_BOX.test(text);
 
 /** An item that names money is its amount: バス代260円 gives 260円. */
 export function getItemName(text) {

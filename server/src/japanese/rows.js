@@ -14,12 +14,12 @@ export const TITLE_SUFFIX = combinePatterns([
   // A bracket, or one character
   /^\(|^.$/,
   // "申込締切", "申し込み"
-  /^(?:(?:申し?込み?|提出|受付|応募|注文|回答|清書|原稿)?(?:締め?切り?|〆切|期限)日?|申し?込み?)$/,
+  /^(?:(?:申し?込み?|提出|受付|応募|注文|回答|清書|原稿|校内)?(?:締め?切り?|〆切|期限)日?|申し?込み?|提出日)$/,
   /^(?:予備日|教室|訓練|検査|[検健]診|大会|記録会|大作戦|練習会?|試走|活動|リハーサル|予行|準備|開始|終了|最終日|配[布付]|提出|週間|中止|延期|休[園所校館]|お休み)$/
 ]);
 // Words that are no title alone: "午前中", "下校時刻", "2日目", symbols, one character.
 const FILLER =
-  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日(?:とも)?|どちらも|いずれも|同時刻|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|.{0,2}初回|必着|予備|時間変更|各?戸配布|来月の予告|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|の?\d日間|[IVX]+|\P{L}*|.)$/u;
+  /^(?:午[前後]中?|[AP]M|終日|[本翌当]日|毎[朝日]|明日|両日(?:とも)?|どちらも|いずれも|同時刻|平日|全日程|(?:児童の?|通常)?(?:下校|降園)(?:時[間刻])?|予定|日時|について|終了後|第[\d・]+.曜日?|.{0,2}初回|必着|予備|時間変更|各?戸配布|来月の予告|より|から|まで|[迄頃]|\d.{0,4}目|\d泊\d日|の?\d日間|[IVX]+|\P{L}*|.)$/u;
 // One letter may be the first of a letter-spaced title, and digits may be grades.
 const TITLE_FRAGMENT = /^(?:[1-6]+|\p{L})$/u;
 // One of several sessions of an event: "第2回", "後半", "午前の部"
@@ -33,11 +33,10 @@ export const PERSON =
   /(?:[方者人様達氏]|(?<![や屋])さん|さま|たち|先生|担任|生徒|児童|園児|子ども|きょうだい|家庭|学校|本[校園]|年生|[組園]|(?:児童|生徒|子ども|自治|会.{1,4}委員)会)$/;
 /** "於公民館", "体育館", "図書室" */
 export const LOCATION =
-  /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|集会所|神社|境内|広場|グラウンド|窓口|[小中]学校|[育稚]園|[^教休]室|各教室|集合)$/;
+  /^(?:場所|会場)|(?:にて|体育館|校庭|園庭|運動場|ホール|公園|センター|ハウス|会館|公民館|集会所|庁舎|事務所|役[所場]|球場|神社|境内|広場|グラウ?ンド|スタジアム|窓口|[小中]学校|[育稚]園|[^教休]室|各教室|集合)$/;
 /** "国語", "図工「はこをつかって」" */
 export const SUBJECT =
   /^.?(?:国語|算数|数学|理科|社会|生活科?|音楽|図工|体育|家庭科?|道徳|書写|英語|外国語|総合|学活|図書|こくご|さんすう|せいかつ|おんがく|ずこう|たいいく|どうとく|しょしゃ|がっかつ|朝の会|帰りの会|朝学習|朝読書|学級活動|[昼中]休み)(?:$|[ (「:・])/;
-export const MENU_HEADING = /献立|こんだて|メニュー/;
 const DISH =
   /ご[は飯]|パン|牛乳|汁|スープ|サラダ|カレー|うどん|ライス|[煮丼麺]|和え|揚げ|炒め|焼き/g;
 const SPECIAL_ENDING =
@@ -117,7 +116,12 @@ function isRemark(segment) {
   const isSessionName = SESSION_NAME.test(
     text.replace(/ .+/, (rest) => (isAudienceOnly(rest) ? "" : rest))
   );
-  return isAudienceOnly(text) || hasPredicate(text) || REMARK.test(text) || isSessionName;
+  return (
+    isAudienceOnly(text) ||
+    hasPredicate(text) ||
+    REMARK.test(text) ||
+    (isSessionName && !isEventName(text))
+  );
 }
 
 /** Among lessons and dishes, only a listed event or a clear ending is believed. */
@@ -125,6 +129,13 @@ function isSpecialEvent(title) {
   const name = getBaseName(title);
   return !SUBJECT.test(name) && (SPECIAL_ENDING.test(name) || EVENT_WORDS.has(name));
 }
+
+/** Tells whether a masked row is only a date, a time and a venue. */
+export const namesOnlyVenue = (maskedText) =>
+  /^\P{L}*¤ ?[^ ]+$/u.test(maskedText) && LOCATION.test(maskedText);
+
+/** A quoted menu is the theme of an event: 「冬のメニュー」調理実習. */
+export const isMenuHeading = (text) => /(?:献立|こんだて|メニュー)(?![^「]*」.)/.test(text);
 
 /** Tells whether the text lists lessons or dishes, which every day has. */
 export function listsRoutine(text) {

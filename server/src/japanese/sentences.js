@@ -1,8 +1,16 @@
+import { combinePatterns } from "./patterns.js";
+
 const LEADING_SYMBOLS = /^[^\p{L}\d(「『]+/u;
 const TRAILING_SYMBOL = /[^\p{L}\d)」』①-⑳]/u;
 // A polite or a spoken ending: "行います", "ください", "だよ", but not the ます of ますく.
-const PREDICATE =
-  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|忘れずに|を[^、。を]{0,5}(?:持参|用意|準備|着用)|(?:持参|着用|用意を|準備を)。|お願い[しい致]|(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|お忘れなく|てね|よろしく|こと。|とする|までに.{0,8}。)(?![ぁ-ん])/;
+const PREDICATE = combinePatterns([
+  /[まで]す(?![くぐ])|ません|ました|でした|ましょう|くださ|下さ|お願い[しい致]/,
+  /(?:だよ?[よね]|んだ(?:って|けど)|だって|らしい|どうぞ|てあげて|てね|よろしく|とする)(?![ぁ-ん])/,
+  // A request without a polite ending
+  /を[^、。を]{0,6}(?:持参|用意|準備|着用|提出|担任(?:へ|まで))|(?:持参|着用|用意を|準備を|こと|までに.{0,8})。/,
+  /(?:忘|わす)れ(?:ずに|ないように|なく)|いる(?:よ|って)(?![ぁ-ん])/,
+  /(?:持参(?:で|のこと)|[持も]って(?:おいで|[く来]る(?:こと)?))(?:とのこと)?[。!]*$/
+]);
 // A full stop inside brackets or quotation marks ends no sentence. The bounds keep the work for one
 // sentence constant, also when the text has no full stop.
 const SENTENCE =
@@ -12,7 +20,7 @@ const BRACKETED_TEXT = /\([^()□]{0,80}(?:\)|$|(?=□))/g;
 
 /** A bullet or a number at the start of a line: "●", "(1)", "2.", "③", but not the 1 of 1.5倍. */
 export const LIST_MARK =
-  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|(?:その|ステップ)\d(?= )|\([ア-オ]\)|[A-F](?= \S{4}|「)|[IVX]{1,4}\.?(?= )|[アイウエオカキクケコ](?= )|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= (?![\d(]))) ?/;
+  /^(?:[◆◇■□●○〇◎★☆♪▼▽▶→※*・①-⑳-]+|(?:その|ステップ|No\.?)\d(?= )|\([ア-オ]\)|[A-F](?= \S{4}|「)|[IVX]{1,4}\.?(?= )|[アイウエオカキクケコ](?= )|\(?\d{1,2}\)|\d{1,2}[.、](?!\d{1,2}(?![\d月/]))|\d{1,2}(?= (?![\d(]))) ?/;
 
 export const removeBrackets = (text) => text.replace(BRACKETED_TEXT, "");
 

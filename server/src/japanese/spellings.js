@@ -23,6 +23,7 @@ const PUNCTUATION_RULES = [
   [/[⇒➡⇨]|->|=>/g, "→"],
   // A comma, except in 1,200
   [/(?<!\d),|,(?!\d{3})/g, "、"],
+  [/(?<=\d)、(?=\d{3}円)/g, ","],
   // Some letters are punctuated with ，and ．
   [/(?<=[ぁ-ん])\.(?!\.)|(?<=.[ァ-ヶー一-龠]\)?)\.(?![.\d])/g, "。"],
   [/^(?![◆◇■□○◎★☆♪▼〒])\p{So}/gu, "●"],
@@ -76,6 +77,8 @@ const PADDING_RULES = [
     (word) =>
       /^[月火水木金土日 ]+$/.test(word) && word !== "月 日" ? word : word.replaceAll(" ", "")
   ],
+  // A letter-spaced title: も ち つ き 大会
+  [/(?<![\p{L}\d])(?:[ぁ-ヶー] ){3,}(?=\p{L})/gu, (word) => word.replaceAll(" ", "")],
   // A letter-spaced label that touches its value: "対 象小学生", "と き6月9日"
   [/(?<=^\P{L}{0,3})(?:対 象|場 所|会 場|と き)/gu, (label) => `${label.replace(" ", "")} `],
   // Between the two digits of a full-width number: "1 2月", "1 5日", then "6月1 5" and "9:3 0"
@@ -116,10 +119,18 @@ const DATE_RULES = [
   [/(?<=\d[日時分]|\(.\)|[:/]\d\d?) ?[ー―−–—▶►-] ?(?=\d|午[前後])/g, "〜"],
   // Hours with one unit: 10〜12時
   [/(?<![\d:/月])(\d{1,2})[〜-](?=\d{1,2}時(?![間限]))/g, "$1時〜"],
+  // A month that labels its days: 2月:10日
+  [/(?<=\d月):(?=\d{1,2}日)/g, ""],
   // A leader
   [/ ?[.・]{2,} ?/g, " "],
+  // Numbered sessions: ①6/12(土)②6/19(土)
+  [/(?<=\([月火水木金土日]\))[、 ]?(?:\([2-9]\)|[②-⑳]) ?(?=\d{1,2}[月/日])/g, "・"],
   // Days listed with slashes: 6/12(土)/13(日)
   [/(?<=\([月火水木金土日]\))\/(?=\d{1,2}日?\()/g, "・"],
+  // The columns of a row: 6月9日(水)/遠足/水筒
+  [/(?<=\([月火水木金土日]\)(?:[/|].{0,60})?)(?:\||\/(?!\d))/g, " "],
+  // The number of a line that starts with its day: 2.20日(月)
+  [/^(\d)\.(?=\d{1,2}日)/g, "$1. "],
   // Days listed with dots: 6.13.20日
   [/(?<![\d.R和])\d{1,2}(?:\.\d{1,2})+(?=日)/g, (days) => days.replaceAll(".", "・")],
   [/^同上$/g, "〃"]

@@ -33,6 +33,14 @@ export function findWords(text, words = LISTED_WORDS) {
   return matches;
 }
 
+/** Tells whether a listed word starts in `first` and ends in `second`. */
+export function splitsWord(first, second) {
+  const ending = first.slice(-MAX_WORD_LENGTH);
+  return findWords(ending + second.slice(0, MAX_WORD_LENGTH), NOUNS).some(
+    ({ word, index }) => index < ending.length && index + word.length > ending.length
+  );
+}
+
 /** Lists the suffixes of `text`, longest first, up to the length of the longest word. */
 function listSuffixes(text) {
   const ending = text.slice(-MAX_WORD_LENGTH);

@@ -1,5 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { formatCandidates, readPlainText, readTexts } from "./pageFixtures.js";
+import {
+  formatCandidates,
+  readPlainRows,
+  readPlainText,
+  readTableRows,
+  readTexts
+} from "./pageFixtures.js";
 
 const listOtherDates = (...lines) => readPlainText(...lines).otherDates.map(({ date }) => date);
 
@@ -138,4 +144,22 @@ test("reads the day for when an event cannot be held as its rain date", () => {
   const lines = ["6月9日(水) 着衣水泳", "入水できないときは6月11日(金)に実施します。"];
 
   expect(readPlainText(...lines).candidates[1].kind).toBe("rainDate");
+});
+
+test("reads the new column of a table of changes", () => {
+  const rows = ["|変更前|変更後", "期日|6月9日(水)|6月16日(水)", "時間|午前8時|午前9時"];
+
+  expect(readTableRows("バス旅行の日程変更について", rows, [4, 8, 8])).toEqual([
+    "06-16 バス旅行 09:00"
+  ]);
+});
+
+test("replaces the date that としていた follows", () => {
+  expect(readPlainRows("6月9日(水)としていた離任式を、6月16日(水)に行います。")).toEqual([
+    "06-16 離任式"
+  ]);
+});
+
+test("calls nothing off for the days on which an alert is issued", () => {
+  expect(readPlainRows("警報が出た日は、外あそびを中止します。")).toEqual([]);
 });

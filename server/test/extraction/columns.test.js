@@ -48,3 +48,12 @@ test("does not join the fields of a sidebar to the list beside it", () => {
 
   expect(readLines(sidebar, list)).toEqual(["06-08 人形劇", "07-06 七夕会"]);
 });
+
+test("ends two columns at a wide gap above a heading", () => {
+  const left = createLines(["◆粘土教室", "日時:6月8日(火)", "場所:工作室"]);
+  const right = createLines(["◆将棋大会", "日時:6月19日(土)", "場所:和室"], { x: 700 });
+  const heading = createLine("◆紙すき体験", { y: 800 });
+  const date = createLine("6月26日(土)", { x: 700, y: 840 });
+
+  expect(readLines(left, right, heading, date).at(-1)).toBe("06-26 紙すき体験");
+});

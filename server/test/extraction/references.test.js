@@ -89,3 +89,25 @@ test("does not give いつも使っている things to every event", () => {
 
   expect(readPlainRows(...lines)[0]).toBe("06-02 誕生会");
 });
+
+test.each([
+  ["調理実習", "【家庭科】", "9日は青菜をゆでます。エプロンを持たせてください。"],
+  ["林間学校1日目", "【林間学校について】", "9日はエプロンを持たせてください。"]
+])("gives the row %s the items under %s", (title, heading, sentence) => {
+  expect(readPlainRows("6月の予定", `9日(水) ${title}`, heading, sentence)).toEqual([
+    `06-09 ${title} [エプロン]`
+  ]);
+});
+
+test("does not check a range whose days the schedule lists under other titles", () => {
+  const rows = readPlainRows(
+    "6月8日(火) 個人面談(1)",
+    "6月9日(水) 個人面談(2)",
+    "個人面談は6月8日(火)〜9日(水)に行います。"
+  );
+
+  expect(rows.filter((row) => !row.endsWith("?"))).toEqual([
+    "06-08 個人面談(1)",
+    "06-09 個人面談(2)"
+  ]);
+});

@@ -53,3 +53,45 @@ test("returns an item once when it is also named without its quantity", () => {
 
   expect(readPlainText(text).candidates[0].items).toHaveLength(1);
 });
+
+test.each([
+  ["新聞紙を使いますので、忘れずに持たせてください。", ["新聞紙"]],
+  ["長靴と、おいもを入れるビニール袋を持たせてください。", ["長靴", "ビニール袋"]],
+  ["当日の朝、牛乳パックを持ってきてください。", ["牛乳パック"]],
+  ["手ぶくろがあるとよいです。", ["手ぶくろ"]],
+  ["湯のみを持たせてください。", ["湯のみ"]],
+  ["ガーゼだけお願いします。", ["ガーゼ"]],
+  ["軍手持参で!", ["軍手"]],
+  ["すね当てと水筒を必ず持ってくること", ["すね当て", "水筒"]],
+  ["当日持参するもの:上ばき", ["上ばき"]],
+  ["道具:スコップ、長靴", ["スコップ", "長靴"]],
+  ["持ち物:1、450円", ["1,450円"]]
+])("reads the items of %s", (request, items) => {
+  expect(readPlainText("6月9日(水)に体験会を行います。", request).candidates).toMatchObject([
+    { items }
+  ]);
+});
+
+test("does not take the box for handing in for an item", () => {
+  const { candidates } = readPlainText("申込用紙を6月9日(水)までに玄関の箱に入れてください。");
+
+  expect(candidates).toMatchObject([{ title: "申込用紙の提出", items: ["申込用紙"] }]);
+});
+
+test("does not repeat the subject of a form that the title names", () => {
+  expect(readPlainRows("夏休みの利用申込書は6月9日(水)が締切です。")).toEqual([
+    "06-09 夏休みの利用申込書の提出 [利用申込書]"
+  ]);
+});
+
+test.each([
+  ["マウスガード必須です。", ["マウスガード"]],
+  ["持ちものは、リュックとおやつです。", ["リュック", "おやつ"]],
+  ["体育館ばきがいります。", ["体育館ばき"]],
+  ["二十歳の自分への手紙を持たせてください。", ["二十歳の自分への手紙"]],
+  ["[持ち物]ゼッケン\n[種目]マット、とび箱", ["ゼッケン"]]
+])("gives only the things that %j asks for", (request, items) => {
+  expect(readPlainText("6月9日(水)に体験会を行います。", request).candidates).toMatchObject([
+    { items }
+  ]);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createLine, createLines, readLines, readTextRows } from "./pageFixtures.js";
+import { createLine, createLines, readLines, readPlainText, readTextRows } from "./pageFixtures.js";
 
 test("reads an indented outline from top to bottom", () => {
   const headings = [createLine("草取り", { y: 600 }), createLine("運動会", { y: 700 })];
@@ -57,4 +57,59 @@ test("flags a title with an illegible character, even when it forms a word", () 
   line.characterConfidences[11] = 0.4;
 
   expect(readLines(line)).toEqual(["06-09 地域半日 ?"]);
+});
+
+test.each(["お申込み", "荒天中止", "先着順"])("%s does not name the date below it", (line) => {
+  expect(readPlainText("◆和太鼓体験会", "", line, "6月9日(水)").candidates).toMatchObject([
+    { title: "和太鼓体験会" }
+  ]);
+});
+
+test("標記大会 is the event of the heading", () => {
+  const { candidates } = readPlainText("綱引き大会のお知らせ", "標記大会を6月9日(水)に行います。");
+
+  expect(candidates).toMatchObject([{ title: "綱引き大会" }]);
+});
+
+test("an event that is not held does not name the next date", () => {
+  const text = "部活動は行いません。期末テストの2日目は、6月9日(水)に実施します。";
+
+  expect(readPlainText(text).candidates[0].title).not.toBe("部活動");
+});
+
+test("the hour from which applications are taken is no deadline", () => {
+  const { candidates } = readPlainText("申込:6月9日(水)9時から電話受付");
+
+  expect(candidates).toMatchObject([{ kind: "event", title: expect.stringMatching(/受付開始$/) }]);
+});
+
+test.each(["作業日:6月9日(水)", "試験日 6月9日(水)", "6月9日(水) 午前9時 訓練開始"])(
+  "%s leaves the title to its heading",
+  (line) => {
+    expect(readPlainText("公園の草取り作業について", line).candidates).toMatchObject([
+      { title: "公園の草取り作業" }
+    ]);
+  }
+);
+
+test.each([
+  ["◆平日練習の実施日", "平日練習"],
+  ["行事名 手持ち花火の夕べ", "手持ち花火の夕べ"],
+  ["No.3 あいさつ回り", "あいさつ回り"],
+  ["(霊)デイキャンプ", "デイキャンプ"]
+])("the heading %s names %s", (heading, title) => {
+  expect(readPlainText(heading, "日時 6月9日(水)").candidates).toMatchObject([{ title }]);
+});
+
+test("a poster is named by its largest heading", () => {
+  const title = createLine("障がい者美術展", { y: 100, size: 96 });
+  const body = createLines(["令和6年度の作品「永遠の海」", "日時 6月9日(水)", "場所 県立美術館"]);
+
+  expect(readLines(title, body)).toEqual([expect.stringMatching(/^06-09 障がい者美術展/)]);
+});
+
+test("names a deadline after its form, and not after the fee beside it", () => {
+  const text = "審査申込書と審査料3,000円を6月9日(水)までに提出してください。";
+
+  expect(readPlainText(text).candidates).toMatchObject([{ title: "審査申込書の提出" }]);
 });

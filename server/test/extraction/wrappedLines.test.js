@@ -39,3 +39,35 @@ test("joins the end of a range on the next line", () => {
     "06-10 修学旅行"
   ]);
 });
+
+test.each([
+  [["持ち物:水筒、ぞうきん2", "枚"], "[水筒,ぞうきん2枚]"],
+  [["持ち物:水筒、おし", "ぼり"], "[水筒,おしぼり]"],
+  [["持ち物:水筒、帽", "子"], "[水筒,帽子]"],
+  [["持ち物:書き初め用", "紙、新聞紙"], "[書き初め用紙,新聞紙]"]
+])("joins the item that the lines %j split", (lines, items) => {
+  expect(readTextRows("6月9日(水) 体験会", ...lines)).toEqual([`06-09 体験会 ${items}`]);
+});
+
+test("joins a listed title that a line break splits", () => {
+  expect(readTextRows("6月9日(水) 避難", "訓練")).toEqual(["06-09 避難訓練"]);
+});
+
+test("joins a day that a line break splits after its first digit", () => {
+  expect(readTextRows("6月号", "○口座振替依頼書は1", "6日(水)が締切です。")).toEqual([
+    "06-16 口座振替依頼書の提出 [口座振替依頼書]"
+  ]);
+});
+
+test("joins a sentence that starts in a field", () => {
+  const lines = ["その他 班長の方は、6月9日(水)に地区の集会", "所で事前説明会を行います。"];
+
+  expect(readTextRows(...lines)).toEqual(["06-09 事前説明会"]);
+});
+
+test.each([
+  [["調査票は6月9日(水)までにお願いし", "ます。"], "06-09 調査票の提出 [調査票]"],
+  [["6月9日(水)に1年生を迎え", "る会を行います。"], "06-09 1年生を迎える会"]
+])("joins the verb that the lines %j split", (lines, expected) => {
+  expect(readTextRows(...lines)).toEqual([expected]);
+});

@@ -4,7 +4,9 @@ import { isEventName } from "../../japanese/eventNames.js";
 import { canBeHeading, getHeadingTopic, isHeadingText } from "../../japanese/headings.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { maskWords } from "../../japanese/nounPhrases.js";
+import { combinePatterns } from "../../japanese/patterns.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
+import { hasEventEnding, hasItemEnding, splitsWord } from "../../japanese/words.js";
 import { joinPassages, joinTexts, normalizeSpelling } from "../passages.js";
 import { getRight, isDirectlyBelow } from "./boxes.js";
 import { POSTER_TEXT_SIZE } from "./headings.js";
@@ -19,10 +21,18 @@ const MAX_PARAGRAPH_LINE_COUNT = 20;
 const BULLET = /^(?:[◆◇■□●○〇◎★☆▼→※*・【①-⑳]|\(?\d{1,2}\)|\d{1,2}\. )/;
 // Messages often have no full stop.
 const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい|忘れずに)[ねよ]?\)?$/;
+// Continues a clause that ends like a sentence.
+const CONJUNCTION = /^(?:が|ので)、/;
 // A particle, a small kana, the end of a verb, or the end of a bracket that opened on the line above
-const CANNOT_START_LINE = /^(?:[をっゃゅょ、。ー]|が[ぁ-ん]|(?:した|す|せん)[。が]|[^(\d]+\))/;
-// The line break is inside a date or a range, or after a topic that looks like a heading.
-const BROKEN_PHRASE = /[月/]\d\n\d日|\d\n日[(〜]|日\n\([月火水木金土日]\)|\n(?:は、|\(〜\d)/;
+const CANNOT_START_LINE =
+  /^(?:[をっゃゅょるん、。ー]|が[ぁ-ん、]|ま?(?:した|す|せん)[。が]|ら(?:です|$)|[^(\d]+\))/;
+// The line break is inside a date, a range or a quantity, or after a topic that looks like a heading.
+const BROKEN_PHRASE = combinePatterns([
+  /[月/]\d\n\d日|\D[123]\n\d日(?:\(.\))?[がはにのま]|\d\n日[(〜]|日\n\([月火水木金土日]\)/,
+  /\d\n[枚本個冊円](?![一-龠])|\n(?:は、|\(?〜\d)/
+]);
+// In a field, one character alone is the end of the word above it.
+const ORPHAN = /^\p{L}(?:、|$)/u;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと]|。[^。 ※]*[ぁ-ん])$/;
 
@@ -43,6 +53,13 @@ const isListRow = (text) =>
 
 const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 
+/** A narrow column breaks its lines inside a word: "水筒、おし", "ぼり". */
+function endsInsideWord(text, nextText) {
+  const isComplete = hasEventEnding(text) || hasItemEnding(text);
+  const isOrphan = parseLabel(text)?.name === "items" && ORPHAN.test(nextText);
+  return splitsWord(text, nextText) ? !isComplete || isOrphan : isOrphan && !isComplete;
+}
+
 /**
  * Tells whether `nextLine` continues `lines`. With `isProse`, the caller keeps the result only when
  * it is a sentence.
@@ -50,9 +67,9 @@ const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 function wrapsInto(lines, nextLine, isProse) {
   const line = lines.at(-1);
   const [text, nextText] = [line.text, nextLine.text];
-  if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return false;
+  if (SENTENCE_END.test(text) && !hasOpenBracket(text)) return CONJUNCTION.test(nextText);
   if (BULLET.test(nextText) || parseLabel(nextText)) return false;
-  if (BROKEN_PHRASE.test(`${text}\n${nextText}`)) return true;
+  if (BROKEN_PHRASE.test(`${text}\n${nextText}`) || endsInsideWord(text, nextText)) return true;
   const maskedText = maskWords(text);
   const isFull = isProse && isFullLine(line, nextLine);
   if (UNFINISHED_ENDING.test(maskedText) || CANNOT_START_LINE.test(nextText)) {
@@ -63,7 +80,9 @@ function wrapsInto(lines, nextLine, isProse) {
   if (isListRow(text) && startsWithDate(nextText)) return false;
   if (endsWithDate(text) && !isSentence(nextText)) return false;
   const hasClause = /[、を]/.test(maskedText.split(/[。!?]/).at(-1));
-  if (parseLabel(text) && !isSentence(text) && !hasOpenBracket(text)) return false;
+  const startsSentence =
+    isSentence(text) || (/[^ぁ-ん]は/.test(maskedText) && isSentence(nextText));
+  if (parseLabel(text) && !startsSentence && !hasOpenBracket(text)) return false;
   if (!isFull) return hasClause && !isHeadingText(text) && /^[ぁ-ん]/.test(nextText);
   if (lines.length > 1 || isSentence(text) || hasOpenBracket(text)) return true;
   if (isHeadingText(text) || startsWithDate(nextText)) return hasClause && isSentence(nextText);

@@ -7,6 +7,7 @@ import { isTabStop, joinRowFragments } from "./rows.js";
 
 // In line heights.
 const MIN_CHANNEL_WIDTH = 0.5;
+const MIN_BAND_GAP = 2;
 
 /** Returns the index after the widest vertical gap between `blocks[start]` and `blocks[end]`. */
 function findWidestGap(blocks, start, end) {
@@ -59,12 +60,25 @@ function listChannels(blocks) {
 const sumHeights = (blocks) => calculateSum(blocks, ({ box }) => box.height);
 const measureChannel = ({ left, right }) => Math.min(sumHeights(left), sumHeights(right));
 
+/** Columns end where a wide gap crosses them all, and a line stands alone below it. */
+function findBandStart(blocks) {
+  let bottom = Infinity;
+  return blocks.findIndex(({ box, lineHeight }, index) => {
+    const isBelowGap = box.y - bottom > MIN_BAND_GAP * lineHeight;
+    bottom = index === 0 ? getBottom(box) : Math.max(bottom, getBottom(box));
+    return isBelowGap && !blocks.slice(index + 1).some((other) => isBeside(box, other.box));
+  });
+}
+
 /**
  * Sorts fragments of text and tables into reading order, and joins the fragments of each row. The
  * longest gutter divides them into four regions, which are sorted in the same way.
  */
 export function sortInReadingOrder(unsortedBlocks) {
   const blocks = unsortedBlocks.toSorted((a, b) => getCenterY(a.box) - getCenterY(b.box));
+  const bandStart = findBandStart(blocks);
+  if (bandStart !== -1)
+    return [blocks.slice(0, bandStart), blocks.slice(bandStart)].flatMap(sortInReadingOrder);
   const gutter = listChannels(blocks)
     .sort((a, b) => measureChannel(b) - measureChannel(a))
     .find((channel) => !isTabStop(channel));

@@ -12,11 +12,16 @@ const MAX_DATE_HEIGHT_RATIO = 1.4;
 const MAX_FIELD_LENGTH = 20;
 // "1", "2.", or the first character of a letter-spaced label: "3 場", "【日"
 const ROW_PREFIX = /^\d{1,2}(?:[.)] ?.?| .)?$|^[【〈《].$|^と$/;
+// "2.願書配布"
+const NUMBERED_NAME = /^\d[. ] ?[一-龠]{2,4}$/;
 const DAY_AND_WEEKDAY = /^(\d{1,2}) ([月火水木金土日])$/;
 
 /** A date, a time, a label or a bullet says nothing without the text to its right. */
 const needsValue = (text) =>
-  trimSymbols(removeTimes(text)).length <= 1 || isDateOnly(text) || isLabelOnly(text);
+  trimSymbols(removeTimes(text)).length <= 1 ||
+  isDateOnly(text) ||
+  isLabelOnly(text) ||
+  NUMBERED_NAME.test(text);
 
 const isField = (text) =>
   text.length <= MAX_FIELD_LENGTH &&

@@ -3,6 +3,7 @@ import { countMatches } from "../../collections.js";
 import { MOVE_PHRASE, findDates, isBareDay } from "../../japanese/dates.js";
 import { BIRTHDAY_HEADING } from "../../japanese/headings.js";
 import { combinePatterns } from "../../japanese/patterns.js";
+import { namesOnlyVenue } from "../../japanese/rows.js";
 import { hasOpenBracket } from "../../japanese/sentences.js";
 import { listFeatures } from "../scoring.js";
 import { createDayResolver } from "./createDayResolver.js";
@@ -44,14 +45,15 @@ const DEADLINE_AFTER = combinePatterns([
 const SHARED_DEADLINE = /^、[^§。]{2,24}は§+まで.*(?:持たせ|持参|お持ち)/;
 // Makes a range a period for handing something in, and not the days of an event.
 const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
-const OPENING = /^ ?¤*(?:〜|から|より)/;
+// In printed text, since the mask of a time covers its から: "9時から"
+const OPENING = /^ ?(?:午[前後])?[\d:時分半]*(?:〜|から|より)/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one.
 const REPLACED = combinePatterns([
   // "に予定していた遠足は6/16", "としましたが、6/16"
   /^[にと]?(?:実施|開催)?(?:予定|計画|お知らせ|ご案内|行う(?:はず|予定))(?:(?:され|し)て(?:い|おりまし)?|だっ)た[^§]{0,40}§/,
-  /^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§/,
+  /^としていた[^§]{0,40}§|^[^§]{0,16}(?:まし|でし)たが、[^§]{0,20}§/,
   // "→6/16", "ではなく6/16"
   /^[^§]{0,14}→ ?§+(?!§|代休|振替)|^(?:ではなく|じゃなくて?|を改め|だったものを)、?§/,
   // "の遠足は6/16に", "の遠足を6/16に延期"
@@ -62,7 +64,7 @@ const REPLACED = combinePatterns([
 export const CANCELLATION =
   /^(?!の?¤*(?:から)?[にへ](?:延期|変更))(?:(?!ますが|ですが.*(?:[^年回]は|を))[^§。]){0,40}?(?:(?:中止|延期|先送り|休止|休講)(?:[とにが]?(?:し|いたし|致し|な[りっる]|させ|決)|です|[。!]|$)|できなくなり|見合わせ|見送[りらるっ]|取りやめ|(?:行[いえ]|(?:実施|開催)(?:し|でき))ません)|^の(?!.*(?:持ち物|駐|変更|費))[^、。は]{2,12}は(?:なし|ナシ)/;
 export const CONDITION =
-  /場合|(?:とき|時)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
+  /場合|(?:とき|時|[出れ]た日)は|[雨荒]天|[たな]ら|際は|可能性|ことが|ことも|によって|により.{0,6}変更/;
 
 // The first verb is in the past tense: "に遠足へ行きました".
 const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,120}?(?:ました|でした)/;
@@ -73,7 +75,7 @@ const MAX_UPCOMING_DAYS = 150;
 const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:\d+年)?|19\d\d年)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
-  /^ ?(?:以[降前後]|現在|時点|付|号|あたり|改[訂定]|制定|.{0,3}済|施行|発行|分|実施\))/,
+  /^ ?(?:以[降前後]|現在|時点|[付号分](?![一-龠きか])|の週(?![一-龠])|あたり|改[訂定]|制定|.{0,3}済|施行|発行|実施\))/,
   /^に?(?:配[布付]|お配り|お渡し|お知らせ)(?:した|しました|する|の|済)/,
   /^に(?:行われた|行った|実施した)/
 ]);
@@ -194,7 +196,7 @@ function listMentions(statement, resolveDays) {
       rest: maskedText.slice(end)
     };
     const role = index > 0 && isPeriodEnd(words, days[0]) ? "periodEnd" : getRole(words, days[0]);
-    const isOpening = role === "deadline" && !days[0].endDate && OPENING.test(words.after);
+    const isOpening = role === "deadline" && !days[0].endDate && OPENING.test(text.slice(end));
     const isCancelled =
       role === "superseded" ||
       (statement.type === "sentence" && CANCELLATION.test(words.rest) && !CONDITION.test(text));
@@ -222,5 +224,6 @@ export function addMentions(statements) {
     if (type !== "line" || mentions.length === 0) continue;
     paragraph.datedLineCount++;
     section.datedLineCount++;
+    if (namesOnlyVenue(statement.maskedText)) section.venueLineCount++;
   }
 }

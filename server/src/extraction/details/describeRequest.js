@@ -13,7 +13,8 @@ const VERBS = {
   enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
   need: /必要(?![なに事])|必要にな|必須|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
-  ask: /お預かり|どうぞ|お願い|おねがい|集めて?い?ま/
+  collect: /集めて?い?ま/,
+  ask: /お預かり|どうぞ|お願い|おねがい/
 };
 const VERB = new RegExp(
   Object.entries(VERBS)
@@ -21,16 +22,17 @@ const VERB = new RegExp(
     .join("|"),
   "g"
 );
+const WEAK_VERBS = ["enclose", "collect", "ask", "handOut"];
 export const BRING_REQUEST = VERBS.bring;
 export const SUBMIT_REQUEST = VERBS.submit;
-export const STANDING_REQUEST = /毎[日週朝](?!の)|のある日|日頃/;
+export const STANDING_REQUEST = /毎[日週朝](?!の)|まいにち|のある日|日頃/;
 
 // Each matches the masked text after a list of nouns.
 const MARKERS = {
   object: combinePatterns([
     /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが])|^[、とや]/,
     // "のご用意", and speech without a particle
-    /^の?[ご御]?(?=用意|準備|持参|着用|提出|返却|締|〆|持って|持たせ|お願いし|あると|いる)/,
+    /^の?[ご御]?(?=用意|準備|持参|着用|必須|提出|返却|締|〆|持って|持たせ|お願いし|あると|いる)/,
     // "体操服で登校"
     /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い|行いま|受けま|作業|活動)/
   ]),
@@ -39,7 +41,7 @@ const MARKERS = {
   // The verb has another object, and this list goes with it.
   besideObject: combinePatterns([
     // "封筒に300円を入れて", "申込書にご記入のうえ"
-    /^に、?(?:[^を、]{0,14}を)?(?:入れ|書[いき]|[添そ]え|ご?(?:記入|記名|押印|署名|サイン))/,
+    /^に、?(?:[^を、]{0,14}を)?(?:入れ|まとめ|書[いき]|[添そ]え|ご?(?:記入|記名|押印|署名|サイン))/,
     // "リボンなどの飾りを", "水筒のほかに"
     /^など(?![をはがも、])|^に加え|^、?の?(?:ほか|他)に|^と(?:、|ともに|あわせ|合わせ|一緒に)/
   ])
@@ -55,17 +57,18 @@ const GAP_PATTERNS = {
 // Each matches the text after the verb.
 const ENDING_PATTERNS = {
   politeRequest: /^.{0,12}(?:くださ|下さ|お願い|ましょう|てね|ように)/,
-  pastTense: /^.{0,5}(?:ました|ありがと)/,
-  // "用意します", "入れてあります": the school does it.
-  supplied: /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^が?(?:あり|ござい)/
+  pastTense: /^.{0,5}(?:ました|ありがと)/
 };
-const NEGATED_VERB = /^.{0,7}?(?:ないで|(?<!かまい|構い)ません|なくて|不要|必要は|ず[、に]|遠慮)/;
+// The end of "用意します" and "入れてあります": the school does it.
+const SUPPLIED = /^(?:し|いたし|致し)(?:ます|てい[まる]|てお[りる]|てあ)|^が?(?:あり|ござい)/;
+const NEGATED_VERB =
+  /^.{0,7}?(?:ないで|(?<!かまい|構い)ません|なくて|不要|必要は|(?<!忘れ|わすれ|必)ず[、に]|遠慮)/;
 const NEGATED_ITEM =
   /^(?:など)?(?:の.{2,3})?[はも]、?(?:特に)?(?:[い要]りません|不要|禁止|必要(?:あり|ござい)ません)/;
 // Each matches the text before the list.
 const LEAD_PATTERNS = {
   statedItems:
-    /(?:持ち物|もちもの|準備物|服装|必要な(?:物|もの)|(?:持ってくる|提出する)(?:物|もの)|提出物)(?:として)?は、?(?:.{2,8}(?:[どと]おり|とも)、?)?$/,
+    /(?:持ち(?:物|もの)|もちもの|準備物|服装|必要な(?:物|もの)|(?:持ってくる|提出する)(?:物|もの)|提出物)(?:として)?は、?(?:.{2,8}(?:[どと]おり|とも)、?)?$/,
   standing: STANDING_REQUEST,
   conditional: /[方人]は|場合|なら|れば/
 };
@@ -79,10 +82,7 @@ export const startsModifier = (text) => MODIFYING_CLAUSE.test(maskWords(text.sli
 function findMainVerb(tail) {
   const verbs = [...tail.matchAll(VERB)];
   const isMain = ({ groups, index }) =>
-    !groups.enclose &&
-    !groups.ask &&
-    !groups.handOut &&
-    !tail.slice(verbs[0].index, index).includes("を");
+    !WEAK_VERBS.some((name) => groups[name]) && !tail.slice(verbs[0].index, index).includes("を");
   return verbs.find(isMain) ?? verbs[0];
 }
 
@@ -93,6 +93,7 @@ function listVerbFeatures(verb, tail, markers) {
     ...listFeatures({
       ...verb.groups,
       negated: NEGATED_VERB.test(ending) && !/^(?:忘|わす|ないと)/.test(verb[0]),
+      supplied: SUPPLIED.test(ending) && !verb.groups.ask,
       otherObject: gap.includes("を") && !markers.includes("besideObject")
     }),
     ...matchFeatures(GAP_PATTERNS, gap),

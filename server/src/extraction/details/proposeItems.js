@@ -14,7 +14,7 @@ import { PERSON, parseRow } from "../../japanese/rows.js";
 import { removeBrackets } from "../../japanese/sentences.js";
 import { THINGS, findWords, isAbstractNoun } from "../../japanese/words.js";
 import { hasFeature, listFeatures, matchFeatures } from "../scoring.js";
-import { STANDING_REQUEST, describeRequest } from "./describeRequest.js";
+import { STANDING_REQUEST, describeRequest, startsModifier } from "./describeRequest.js";
 
 // An item proposal is `{ name, features, start, verbStart }`. The offsets are those of the item and
 // of its verb in the statement.
@@ -23,20 +23,20 @@ import { STANDING_REQUEST, describeRequest } from "./describeRequest.js";
 const CONJUNCTION =
   /^(?:など|等)?(?:[、 とや]|と、|および|及び|または|か|、(?:および|または|あと|それから|そして)、?)$/;
 const VERBAL_NOUN =
-  /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$|(?<=..)(?:持参|着用)$/;
+  /の[ご御]?(?:用意|準備|持参|着用|提出|返却|締め?切り?|〆切|提出期限|ほか|他)$|(?<=..)(?:持参|着用|必須)$/;
 // Each marks a word that is no thing.
 const NON_ITEM_PATTERNS = {
   person: PERSON,
   // "なお", "以下のもの", and the end of a verb: "記入し、"
   fragment:
-    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度|OK)$|こと$|けど$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
+    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度|OK)$|こと$|けど$|[朝子]$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
 };
 const MONEY = /.[料費代金]$/;
-const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック)$/;
+const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック|ランドセル)$/;
 const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|払[いっ]|徴収|必要|が[い要]ります|渡し|届け|未納/;
 const NO_PAYMENT =
-  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)の/;
+  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで|分)[の)]/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 // "図工(空き箱・のり)", but not "お弁当(お茶、おやつ)あり"
@@ -74,10 +74,25 @@ function proposeList(names, { text }, { features, start = 0, verbStart = start }
 
 /** Groups the phrases of a sentence into lists: "水筒、帽子とタオル". */
 function findNounLists({ phrases, maskedText }) {
-  const isListed = (previous, phrase) =>
-    CONJUNCTION.test(maskedText.slice(previous.end, phrase.start)) &&
-    listNonItemFeatures(previous.text).length === 0;
-  return splitSequence(phrases, (list, phrase) => !isListed(list.at(-1), phrase));
+  // In "長靴と、おいもを入れる袋", the list goes on after the clause that modifies 袋.
+  const modifiers = phrases.filter(
+    ({ text, start, end }) =>
+      startsModifier(maskedText.slice(end)) &&
+      (maskedText[start - 1] === "、" || !isKnownItem(text))
+  );
+  const isListed = (previous, phrase) => {
+    const { start } =
+      modifiers.find((other) => phrases.indexOf(other) === phrases.indexOf(phrase) - 1) ?? phrase;
+    return (
+      CONJUNCTION.test(maskedText.slice(previous.end, start)) &&
+      listNonItemFeatures(previous.text).length === 0
+    );
+  };
+  const nouns = phrases.filter((phrase) => !modifiers.includes(phrase));
+  return [
+    ...splitSequence(nouns, (list, phrase) => !isListed(list.at(-1), phrase)),
+    ...modifiers.map((phrase) => [phrase])
+  ];
 }
 
 function proposeFromSentence(statement) {

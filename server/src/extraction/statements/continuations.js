@@ -1,6 +1,12 @@
 import { joinPassages, slicePassage } from "../../document/passages.js";
 import { isBeside } from "../../document/structure/boxes.js";
-import { containsDate, findDates, isDateOnly, startsWithDate } from "../../japanese/dates.js";
+import {
+  containsDate,
+  findDates,
+  isDateOnly,
+  removeDates,
+  startsWithDate
+} from "../../japanese/dates.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
 import { parseRow } from "../../japanese/rows.js";
@@ -33,14 +39,22 @@ function continuesField(block, { label, text, maskedText, paragraph }) {
   if (isIndentedUnder(block, paragraph.block)) return true;
   if (label.name === "date")
     return maskedText.startsWith("§") && startsWithDate(block.text) && !isProse(block.text);
-  if (!isItems || containsDate(block.text)) return false;
+  if (!isItems) return false;
+  // The items of several days: "8日 水着", "9日 タブレット"
+  if (containsDate(block.text))
+    return (
+      maskedText.startsWith("§") &&
+      startsWithDate(block.text) &&
+      isItemList(removeDates(block.text))
+    );
   return isNextBullet || isItemList(block.text);
 }
 
 /** Returns the label whose value `block` continues after the statement `previous`, or null. */
 export function findContinuedLabel(block, previous) {
   if (!previous || parseLabel(block.text)) return null;
-  if (block.text.startsWith("□") && isItemList(block.text)) return ITEMS_LABEL;
+  const isCheckBox = block.type !== "heading" && block.text.startsWith("□");
+  if (isCheckBox && isItemList(block.text)) return ITEMS_LABEL;
   if (previous.label) return continuesField(block, previous) ? previous.label : null;
   const isList = (getBullet(block.text) && !containsDate(block.text)) || isItemList(block.text);
   return isList && LIST_INTRODUCTION.test(previous.text) ? ITEMS_LABEL : null;

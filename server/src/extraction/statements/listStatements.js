@@ -36,12 +36,14 @@ import { isProse, splitBlock } from "./splitBlock.js";
  * @property {string | null} topic The event that the heading names.
  * @property {number | null} month The month that this heading or an earlier one prints.
  * @property {number} datedLineCount
+ * @property {number} venueLineCount Those of the dated lines that name only a venue.
  * @property {number} eventDateCount
  * @property {boolean} isReplySlip True below the line along which the sheet is cut.
  */
 
 const BULLET = /^(?:[●◆■★☆○〇◎・◇□①-⑳]|\(?\d[.) ]|\([ア-オ]\)|\d回目|(?:その|ステップ)\d)/;
 const MAX_STATEMENT_LENGTH = 200;
+const EMPTY_COUNTS = { datedLineCount: 0, venueLineCount: 0, eventDateCount: 0 };
 
 function createSection(heading, previousSection, page) {
   const topic = getHeadingTopic(heading.text.slice(parseLabel(heading.text)?.valueStart));
@@ -51,8 +53,7 @@ function createSection(heading, previousSection, page) {
     heading,
     topic,
     month: parseMonthHeading(heading.text) ?? inheritedMonth,
-    datedLineCount: 0,
-    eventDateCount: 0,
+    ...EMPTY_COUNTS,
     isReplySlip: previousSection.isReplySlip || CUT_LINE.test(heading.text)
   };
 }
@@ -118,14 +119,7 @@ function createStatement(passage, { type, label }, { paragraph, section, page, p
 /** Lists the statements of a page in reading order. A table becomes dated rows and fields. */
 export function listStatements({ blocks }, page) {
   const statements = [];
-  let section = {
-    heading: null,
-    topic: null,
-    month: null,
-    datedLineCount: 0,
-    eventDateCount: 0,
-    isReplySlip: false
-  };
+  let section = { heading: null, topic: null, month: null, ...EMPTY_COUNTS, isReplySlip: false };
 
   function addPassages(passages, paragraph, fields = {}) {
     for (const passage of passages) {

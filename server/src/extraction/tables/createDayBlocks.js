@@ -6,9 +6,10 @@ import { removeDates } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import { isItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
+import { isMenuHeading, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { hasPredicate } from "../../japanese/sentences.js";
 import { containsStartTime, findDismissalTime } from "../../japanese/times.js";
+import { EVENT_WORDS } from "../../japanese/words.js";
 import { joinItemRows, joinTitleRows } from "./wrappedCell.js";
 
 const MIN_COURSE_INTERVAL_DAYS = 5;
@@ -24,6 +25,12 @@ const replaceText = (passage, text) => ({
 });
 
 const addLabel = (label, passage) => joinPassages([replaceText(passage, label), passage], ":");
+
+/** A club's schedule prints the school's events among its remarks. */
+const isTitleField = ({ role, cell }) =>
+  TITLE_ROLES.includes(role) || (role === "note" && EVENT_WORDS.has(cell.text));
+
+const isStarred = ({ text }) => /^[※*]/.test(text);
 
 /** In a cell, ※ is also a bullet. */
 const removeRemarkMark = (line) => applyRule(line, [/^[※*]/g, ""]);
@@ -77,9 +84,9 @@ function removeRoutine(line, isMenu) {
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */
-function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse, proseText }) {
+function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse, hasStarBullets, proseText }) {
   const lines = fields
-    .filter(({ role }) => TITLE_ROLES.includes(role))
+    .filter(isTitleField)
     .flatMap(({ cell, role }) =>
       joinTitleRows(cell.rows, cell.box, proseText).flatMap((line) =>
         isRoutineTable || (role !== "title" && !isCourse)
@@ -91,11 +98,17 @@ function sortTitleLines(fields, { isRoutineTable, isMenu, isCourse, proseText })
   const otherLines = [];
   for (const line of lines) {
     const { titles } = parseRow(removeDates(line.text), { followsTitle: titleLines.length > 0 });
-    const isRemark = /^[※*]/.test(line.text) && !titles.some(isEventName);
+    const isRemark = !hasStarBullets && isStarred(line) && !titles.some(isEventName);
     if (titles.length === 0 || isRemark || parseLabel(line.text)) otherLines.push(line);
     else titleLines.push(removeRemarkMark(line));
   }
   return { titleLines, otherLines };
+}
+
+/** A number that touches its title is known only after the alignment: the 26 of "266年生を送る会". */
+function removeDayNumber(line, { date, reading, dayPassage }) {
+  const isInTitle = reading.day === null && line.text.startsWith(dayPassage.text);
+  return isInTitle ? applyRule(line, [new RegExp(`^${date.day}(?!年)`, "g"), ""]) : line;
 }
 
 const isDismissal = ({ text }) => findDismissalTime(text) || parseLabel(text)?.name === "dismissal";
@@ -108,7 +121,7 @@ function createDayBlock(day, allFields, table) {
   ).size;
   const isMenu = table.isMenu || fields.some(({ role }) => role === "menu");
   const detailLines = fields
-    .filter(({ role }) => !TITLE_ROLES.includes(role))
+    .filter((field) => !isTitleField(field))
     .flatMap((field) => listDetailLines(field, dismissalCount, isMenu));
   const isItems = ({ text }) => parseLabel(text)?.name === "items";
   const details = [...otherLines, ...detailLines].sort((a, b) => isItems(b) - isItems(a));
@@ -116,10 +129,11 @@ function createDayBlock(day, allFields, table) {
 
   const dismissal = table.isDismissalDaily ? undefined : otherLines.find(isDismissal);
   const isUntitled = !table.hasTitles && day.reading.expression;
-  if (titleLines.length === 0 && !isUntitled && !dismissal && !details.some(isItems)) return [];
+  const hasRequest = details.some(isItems) || otherLines.some(({ text }) => hasPredicate(text));
+  if (titleLines.length === 0 && !isUntitled && !dismissal && !hasRequest) return [];
   const [firstTitle = dismissal ?? replaceText(day.dayPassage, ""), ...laterTitles] = titleLines;
   const dayLines = [
-    createDatedLine(day, joinPassages([firstTitle, remainder], " ")),
+    createDatedLine(day, joinPassages([removeDayNumber(firstTitle, day), remainder], " ")),
     ...details,
     ...laterTitles.flatMap((title) => [createDatedLine(day, title), ...details.filter(isDismissal)])
   ];
@@ -155,10 +169,11 @@ export function createDayBlocks(days, headingText, proseText) {
   const routineCount = countMatches(titleCells, ({ cell }) =>
     listsRoutine(joinTexts(cell.rows, " "))
   );
-  const isMenu = MENU_HEADING.test(headingText) && routineCount > 0;
+  const isMenu = isMenuHeading(headingText) && routineCount > 0;
   const table = {
     isMenu,
     proseText,
+    hasStarBullets: countMatches(titleCells, ({ cell }) => isStarred(cell)) > titleCells.length / 2,
     // The lessons and dishes of a monthly class are its events.
     isCourse: days.length > 1 && getMeanInterval(days) >= MIN_COURSE_INTERVAL_DAYS,
     isRoutineTable: isMenu || routineCount > titleCells.length / 2,

@@ -3,7 +3,7 @@ import { applyRule } from "../../document/passages.js";
 import { containsCenterX, sharesRow } from "../../document/structure/boxes.js";
 import { findDates } from "../../japanese/dates.js";
 import { parseMonthHeading } from "../../japanese/headings.js";
-import { isLabelOnly } from "../../japanese/labels.js";
+import { isLabelOnly, parseLabel } from "../../japanese/labels.js";
 import { isWeekday, parseWeekday } from "../../japanese/weekdays.js";
 import { alignDays } from "../dates/alignDays.js";
 import { createDayBlocks } from "./createDayBlocks.js";
@@ -64,8 +64,24 @@ function addDateInWeek(cell, weekDate) {
   return { ...datedCell, rows: [{ ...datedCell, box: cell.rows[0].box }] };
 }
 
+/** Rewrites a table with columns 変更前 and 変更後 as the new fields, and then the old values. */
+function flattenChanges(cells, oldHeader) {
+  const isOld = ({ columnIndex }) => columnIndex === oldHeader.columnIndex;
+  const bodyCells = cells.filter(({ rowIndex }) => rowIndex > oldHeader.rowIndex);
+  const addLabel = (block) => applyRule(block, [/^/g, `${oldHeader.text}:`]);
+  return [
+    ...listTextBlocks(bodyCells.filter((cell) => !isOld(cell))),
+    ...listTextBlocks(bodyCells.filter(isOld)).map(addLabel)
+  ];
+}
+
 /** Rewrites a table as the blocks of a list: a dated row for each event, followed by its fields. */
 export function flattenTable(table, section, page) {
+  const oldHeader = table.cells.find(
+    ({ rowIndex, columnIndex, text }) =>
+      rowIndex === 0 && columnIndex > 0 && isLabelOnly(text) && parseLabel(text).name === "oldDate"
+  );
+  if (oldHeader) return flattenChanges(table.cells, oldHeader);
   const ownLayout = readLayout(table.cells);
   const needsDates = !ownLayout && page.weekDate;
   const cells = table.cells.map((cell) => (needsDates ? addDateInWeek(cell, page.weekDate) : cell));

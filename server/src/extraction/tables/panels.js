@@ -68,5 +68,6 @@ export function getContentCells(dayCell, panel) {
   const maxRowSpan = Math.max(dayCell.rowSpan, MAX_MERGED_ROW_COUNT);
   return panel.cells
     .filter((cell) => cell !== dayCell && sharesRow(cell, dayCell) && cell.rowSpan <= maxRowSpan)
-    .filter((cell) => !parseMonthCell(cell));
+    .filter((cell) => !parseMonthCell(cell))
+    .sort((a, b) => a.columnIndex - b.columnIndex);
 }

@@ -7,7 +7,7 @@ import { parseLabel } from "../../japanese/labels.js";
 import { TITLE_PREFIX, TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket, trimSymbols } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
-import { EVENT_WORDS, ITEM_WORDS, findWords, hasEventEnding } from "../../japanese/words.js";
+import { EVENT_WORDS, hasEventEnding, splitsWord } from "../../japanese/words.js";
 
 // In line heights: a line that ends this close to the border had no room for another character.
 const MAX_WRAP_MARGIN = 2;
@@ -34,18 +34,11 @@ const isTitleEnding = (text) =>
 const reachesBorder = (row, cellBox) =>
   getRight(cellBox) - getRight(row.box) < MAX_WRAP_MARGIN * row.box.height;
 
-/** Tells whether a listed item starts in `first` and ends in `second`. */
-function splitsItem(first, second) {
-  return findWords(first + second, ITEM_WORDS).some(
-    ({ word, index }) => index < first.length && index + word.length > first.length
-  );
-}
-
 function continuesTitle(text, nextText, isFull) {
   if (hasOpenBracket(text) || UNFINISHED_TITLE.test(text) || TITLE_PREFIX.test(text)) return true;
   if (BULLET.test(nextText) || LESSON_COUNT.test(nextText) || isTimeOnly(nextText)) return false;
   if (isTitleEnding(nextText) || (isTimeOnly(text) && containsStartTime(text))) return true;
-  if (hasEventEnding(text) || /[)」]$/.test(text)) return false;
+  if (hasEventEnding(text) || /[)」○①-⑳]$/.test(text)) return false;
   // Authors also break a long title early, before the word that makes it an event.
   const endsTitle = hasEventEnding(nextText) || DEADLINE_WORD.test(nextText);
   const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
@@ -56,7 +49,7 @@ function continuesTitle(text, nextText, isFull) {
 function continuesItem(text, nextText, isFull) {
   if (BULLET.test(nextText)) return false;
   if (CANNOT_START_ITEM.test(nextText) || hasOpenBracket(text)) return true;
-  return !isKnownItem(text) && (isFull || splitsItem(text, nextText));
+  return !isKnownItem(text) && (isFull || splitsWord(text, nextText));
 }
 
 function joinRows(rows, cellBox, continues) {

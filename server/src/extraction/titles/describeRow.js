@@ -1,7 +1,7 @@
 import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { isAudienceOnly } from "../../japanese/audience.js";
 import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
-import { MENU_HEADING, listsRoutine, parseRow } from "../../japanese/rows.js";
+import { isMenuHeading, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { removeBrackets, unquote } from "../../japanese/sentences.js";
 import {
   containsStartTime,
@@ -9,6 +9,7 @@ import {
   findOtherTimes,
   findTimes
 } from "../../japanese/times.js";
+import { EVENT_WORDS, isEventSuffix } from "../../japanese/words.js";
 import { listFeatures } from "../scoring.js";
 import { proposeFromContext } from "./proposeFromContext.js";
 import { proposeFallbacks, proposeFromNextSentence } from "./proposeFromSentence.js";
@@ -25,6 +26,7 @@ const LONG_BRACKET = /(?<=..)\(([^()]{11,}|雨天?(?:時|の場合)は?[^()]+)\)
 const REPLACED_TITLE = /^ *([^ →]+)→(?=[^ \d]*(?:練習|試合|会|式))/;
 
 const MIN_LIST_LENGTH = 3;
+const MIN_VENUE_SHARE = 0.3;
 
 /** Separates the `name` in a printed title from a `remark` in brackets and a cancellation. */
 function parseTitle(printedTitle) {
@@ -33,6 +35,13 @@ function parseTitle(printedTitle) {
   const text = remark ? printedTitle.replace(LONG_BRACKET, "") : printedTitle;
   const name = unquote(text.replace(CANCELLED_SUFFIX, ""));
   return { name, remark, isCancelled: CANCELLED_SUFFIX.test(text) };
+}
+
+/** "作業日 6/9" and "9時 訓練開始" say what the date or the time is, and leave the name to a heading. */
+function isDateCaption(name, { before, after }) {
+  if (EVENT_WORDS.has(name)) return false;
+  const isStart = name.endsWith("開始") && isEventSuffix(name.slice(0, -2)) && after.includes("¤");
+  return isStart || (/^..日$/.test(name) && before.includes(name));
 }
 
 function proposeRowTitle(name, rowFeatures, mention, events) {
@@ -47,7 +56,8 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     return { context: "deadline", proposals: [...topics, proposal] };
   }
   // Under 日時, a list of dates may give each its own title.
-  const isField = label !== null && paragraph.datedLineCount < MIN_LIST_LENGTH;
+  const isCaption = isDateCaption(name, mention);
+  const isField = (label !== null || isCaption) && paragraph.datedLineCount < MIN_LIST_LENGTH;
   const inTable = paragraph.block.dayLines !== undefined;
   // Where each date has a title above it, the words beside the date are a remark.
   const hasTitleAbove =
@@ -55,11 +65,17 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     previous?.mentions.length === 0 &&
     previous.article === statement.article &&
     previous.names.length > 0;
+  // The sessions of one event list only their venues, of which some are unknown or misread.
+  const listsVenues = section.venueLineCount > MIN_VENUE_SHARE * section.datedLineCount;
+  const isVenue = listsVenues && !isEventName(name);
   const inList =
-    inTable || (!isField && !hasTitleAbove && section.datedLineCount >= MIN_LIST_LENGTH);
+    !isVenue &&
+    (inTable || (!isField && !hasTitleAbove && section.datedLineCount >= MIN_LIST_LENGTH));
   const features = listFeatures({
     row: true,
     inTable,
+    venue: isVenue,
+    caption: isCaption,
     isolatedRow: !inList && !isEventName(name),
     ...rowFeatures,
     laterInSession: rowFeatures.laterInRow && paragraph.block.isCourseSession,
@@ -73,9 +89,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
 
 /** A table has already removed its dishes and lessons. */
 function isRoutineRow(text, { section, page, paragraph }) {
-  const isMenu = [section.heading, page.title].some((block) =>
-    MENU_HEADING.test(block?.text ?? "")
-  );
+  const isMenu = [section.heading, page.title].some((block) => isMenuHeading(block?.text ?? ""));
   return !paragraph.block.dayLines && (isMenu || listsRoutine(text));
 }
 

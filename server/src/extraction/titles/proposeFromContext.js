@@ -15,6 +15,7 @@ const MAX_STATEMENT_COUNT_BELOW = 2;
 const MAX_PHRASE_COUNT = 8;
 const MAX_EVENT_COUNT = 60;
 const MAX_USED_NAME_COUNT = 12;
+const SMALL_TYPE_RATIO = 0.7;
 // Each pattern matches the masked text after a phrase.
 const CONTEXT_ROLES = {
   announced: combinePatterns([PHRASE_ROLES.held, PHRASE_ROLES.exists, PHRASE_ROLES.predicate]),
@@ -121,7 +122,7 @@ function listSources(statement) {
 
 /** Lists how the statement `source` lies in relation to the `statement` of a date. */
 function listPositionFeatures(source, statement) {
-  const { article, section } = statement;
+  const { article, section, page } = statement;
   return listFeatures({
     below: source.index > statement.index,
     directlyBelow: source === statement.next && source.type !== "sentence",
@@ -134,6 +135,9 @@ function listPositionFeatures(source, statement) {
     beyondParagraph:
       article.type === "sentence" && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
+    smallerThanPosterTitle:
+      source.type !== "sentence" &&
+      source.paragraph.block.textSize < SMALL_TYPE_RATIO * page.posterTextSize,
     ofOtherDate: source.mentions.length > 0
   });
 }
@@ -182,9 +186,8 @@ export function proposeFromContext(mention, events) {
   const isNextRow =
     role === "event" &&
     statement.type === "line" &&
-    !statement.label &&
-    events.length > 0 &&
-    hasFeature(events.at(-1).titles[0], "row");
+    (statement.label?.name === "items" ||
+      (!statement.label && events.length > 0 && hasFeature(events.at(-1).titles[0], "row")));
   const earlierEvents = {
     sameDayEvent:
       role === "event" && statement.type === "line" && findSameDayEvent(mention, events),

@@ -1,6 +1,6 @@
 import { isEventName } from "../../japanese/eventNames.js";
 import { removeTopicSuffix } from "../../japanese/headings.js";
-import { AMOUNT, removeQuantity } from "../../japanese/itemLists.js";
+import { AMOUNT, FORM, removeQuantity } from "../../japanese/itemLists.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { findDismissalTime, findOtherTimes, findTimes } from "../../japanese/times.js";
 import { startsModifier } from "../details/describeRequest.js";
@@ -12,7 +12,7 @@ import { addFeatures, createGeneratedProposal, createProposal, isGenericName } f
 export const PHRASE_ROLES = {
   held: combinePatterns([
     // "を行います", "を、下記のとおり実施します"
-    /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
+    /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])(?!ません|しません)/,
     /^を、?(?:§+[にはのら]*)?(?:し(?:ます|たい)|いたします|致します|する)/,
     // "が始まります", "は6/9から始まります"
     /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま(?!りました)|はじま|スタート|予定)(?!ません)/,
@@ -32,14 +32,17 @@ const MODIFIER =
   /^(?:まで)?の(?:¤+の)?$|^(?:に|から)?(?:予定|実施|開催|行われ|行う|始まる)[^、。]{0,10}$/;
 // What the things are for: "図工で", "リース作りのため", "収穫を行いますので"
 const PURPOSE = /^(?:で(?!す)|の?ため|に使|[をが][^、。]{1,6}ので)/;
+// What the things are put in: "封筒に入れて", "袋にまとめて"
+const CONTAINER = /^[にへ]お?(?:入れ|まとめ|はさ[んみ]|包[んみ])/;
 // A verb that names the event together with its object: 教材を配布します is 教材配布.
 const ACTION =
-  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|始ま|からです|終了|終わり(?=ます)|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
+  /^[をはが](?:[^を。§]*§+)?[^を。§]{0,12}?(配[布付り]|回収|集めま|販売|売りま|撮影|展示|返却|受付|開始|始ま|スタート|からです|終了|終わり(?=ます)|再開|持ち帰|引き落と|返金|お休み|(?:あ|い|要)りません(?!ので|から|が))/;
 const ACTION_NOUNS = {
   配り: "配布",
   集めま: "回収",
   売りま: "販売",
   始ま: "開始",
+  スタート: "開始",
   からです: "開始",
   終わり: "終了",
   持ち帰: "の持ち帰り",
@@ -53,7 +56,7 @@ const DAILY_SERVICE = /給食|弁当|バス|保育|授業$|[学前後]期$|活�
 const MILESTONE = /終了|終わり|再開|お休み|りません/;
 // The end of "参観の日程" and "作品展の申込締切"
 const ASPECT =
-  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日)$|の折$|(?<=[書票届表])の(?:提出日|返送)$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)(?:用?(?:封筒|袋))?$/;
+  /(?:の|(?<=[^ぁ-ん]))(?:日程|日時|詳細|当日|(?:開催|実施)(?:予定)?日)$|の折$|(?<=[書票届表])の(?:提出日|返送)$|(?<=[診査会式観練])の日$|(?<=.)の?(?:(?:ご?(?:提出|回答|返却|納入|注文)|お?申し?込み?|受付)の?)?(?:締め?切り?|〆切|しめきり|期限)日?$|(?<=..)の(?:お?申し?込み?|ご?参加|ご?注文|ご?提出)(?:用?(?:封筒|袋))?$/;
 // In phrases. Bounds the work on a sentence that has many dates.
 const MAX_PHRASE_DISTANCE = 6;
 const MAX_ITEM_COUNT_IN_TITLE = 2;
@@ -103,6 +106,9 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
     continuative: /[しちりげい]$/.test(name) && /^[、§]/.test(tail) && !isEventName(name),
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
+    feeBesideForm:
+      AMOUNT.test(phrase.text) && statement.phrases.some(({ text }) => FORM.test(text)),
+    container: CONTAINER.test(tail),
     inModifier: startsModifier(tail),
     requested: items.includes(phrase.text),
     oneOfItems: items.length > 1 && items.includes(phrase.text),
@@ -156,7 +162,7 @@ export function proposeFromNextSentence({ statement: { next, section } }) {
 }
 
 /** A day may be named after its dismissal time, its payment, its list of items or its label. */
-export function proposeFallbacks({ statement, role, after }, text) {
+export function proposeFallbacks({ statement, role, after, isOpening }, text) {
   const { next, label, type, paragraph, section, sourceText } = statement;
   const isItemsDay =
     !label &&
@@ -172,7 +178,10 @@ export function proposeFallbacks({ statement, role, after }, text) {
       /閉鎖|休[校園業]/.test(section.heading?.text ?? "") &&
       after.match(/^からは?.{0,8}(登[校園])/)?.[1].concat("再開"),
     itemsLabel: isItemsDay && next.label.word,
-    anyApplication: role === "deadline" && /申し?込|応募/.test(sourceText) && "申込締切",
+    anyApplication:
+      role === "deadline" &&
+      /申し?込|応募/.test(sourceText) &&
+      (isOpening ? "受付開始" : "申込締切"),
     placeholder: { date: "行事", deadline: label?.word }[label?.name]
   };
   return listFeatures(names).map((feature) => ({

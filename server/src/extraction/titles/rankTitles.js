@@ -1,16 +1,15 @@
 import { calculateSum } from "../../collections.js";
-import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { areOverlapping } from "../../japanese/eventNames.js";
-import { sumWeights } from "../scoring.js";
+import { hasFeature, sumWeights } from "../scoring.js";
 import { TITLE_WEIGHTS } from "../weights.js";
 import { addFeatures } from "./wording.js";
 
 // The odds of a title are divided by this, so that the app, which checks a row from a confidence of
 // 0.7, does so from a probability of 0.75.
 const ERROR_COST = 1.3;
-// A recognized row is checked from a probability of 0.85, since it has no alternative title that would
-// show that it is misread.
-const RECOGNIZED_ROW_ERROR_COST = 2.5;
+// A recognized title that ends like no event is often misread, or is not the page's title, which could
+// not be read. It is checked from a probability of 0.9.
+const UNVERIFIED_ERROR_COST = 4;
 
 /**
  * Scores the `proposals` for a mention in its `context`, which is a feature of them all. They
@@ -43,10 +42,8 @@ export function rankTitles(ownProposals, mention, context) {
       areOverlapping(name, titles[0].name) || areOverlapping(title, titles[0].title)
   );
   const probability = calculateSum(agreeingTitles, (title) => title.probability);
-  const isRecognizedRow =
-    context === "inSchedule" &&
-    mention.statement.confidences.some((value) => value < CERTAIN_CONFIDENCE);
-  const errorCost = isRecognizedRow ? RECOGNIZED_ROW_ERROR_COST : ERROR_COST;
+  const isUnverified = titles.length > 0 && hasFeature(titles[0], "recognizedUnknown");
+  const errorCost = isUnverified ? UNVERIFIED_ERROR_COST : ERROR_COST;
   const confidence = Math.min(
     probability / (probability + errorCost * (1 - probability)),
     titles[0]?.maxConfidence ?? 1
