@@ -10,7 +10,6 @@ export const TITLE_WEIGHTS = {
 
   // The date.
   printedWeekday: 1.2, // In a sentence
-  withTime: 0.5,
   onIssueDay: -3.6,
   beforeIssue: -6.5,
   farAhead: -3, // A sentence about last spring, which the year rule would move to next spring
@@ -73,7 +72,6 @@ export const TITLE_WEIGHTS = {
   otherSentence: -3.2,
   announced: 1.8, // "下記のとおり遠足を行います"
   introduced: 1.8, // "遠足は"
-  used: 0.2, // "空き箱を", "図工で"
   offered: 2, // "申込書を配布"
   planned: 1.1, // "予定していた遠足"
   possibleObject: 1.9, // A thing, and the date's request has no object
@@ -87,14 +85,12 @@ export const TITLE_WEIGHTS = {
   directlyAbove: 0.4,
   directlyBelow: 2.3,
   below: -2.5,
-  beyondParagraph: -0.7,
   beyondDate: -2,
   smallerThanPosterTitle: -2.1,
   ofOtherDate: -2.8,
   alreadyUsed: -1, // An earlier event has this name.
   besideOwnEvent: -0.4, // The date's own sentence names an event.
   sharedBesideOwnEvent: -1.5, // And the heading is shared.
-  besideOwnItem: -0.1, // The date's own sentence asks for an item.
 
   // The title of an earlier event.
   sameDayEvent: 3.8, // For a date outside a sentence
@@ -180,11 +176,9 @@ export const ITEM_WEIGHTS = {
   unmarked: -1.7,
   inModifier: -2.7, // "通知表を入れる袋"
   directlyBeforeVerb: 0.6,
-  farFromVerb: -0.3,
   otherObject: -1.4,
   otherClause: -1.9,
   statedItems: 5.3, // "持ち物は水筒です"
-  conditional: 0.8, // "お持ちの方は"
   standing: -2.6, // "毎日"
   bySchool: -4.1, // "園で"
 
@@ -228,20 +222,16 @@ export const LINK_WEIGHTS = {
   lastEvent: 1.5,
   next: -0.8,
   directlyAbove: 1,
-  directlyBelow: 0.1,
   sameRow: 3.6,
   sameParagraph: 2.8,
   lastInArticle: 3.5,
   nextInArticle: 1.8,
-  otherArticle: -0.3,
   underCondition: -2.5, // "雨天中止の場合"
   underOtherHeading: -4.3, // "書き初めの準備について"
   startsArticle: 0.7,
   onlyEventOfPage: 1.5,
   fieldOfOnlyEvent: 0.6,
   sheetEvent: 1, // The sheet's title names it.
-  onlyOptionAbove: 0.1, // The last event, above a section without dates
-  afterSchedule: -0.4, // A row of a schedule that the statement does not name
   otherSession: -2.3, // An earlier date of the last event
   laterInRow: -1.5,
 
@@ -258,11 +248,9 @@ export const LINK_WEIGHTS = {
   // The kinds of the statement and of the entry.
   fieldOfEvent: 1.2,
   fieldOfLastEvent: 1,
-  fieldOfSeries: 0.2, // One field for a list of sessions, and not of a month's events
   fieldUnderName: 2.5,
   sharedField: 2.6, // One field after several sessions
   deadline: -2,
-  handedInAtDeadline: 0.1,
   handedInAtEvent: -3.9,
   paymentDay: 7.1,
   dayOff: -2

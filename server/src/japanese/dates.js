@@ -18,7 +18,7 @@ const BRACKETED_WEEKDAY =
 // "(水)", "水曜日", ":水"
 const WEEKDAY = combinePatterns([
   new RegExp(String.raw`\((?<weekday>${BRACKETED_WEEKDAY})\)`),
-  / ?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級|学[習校]|公開))))/,
+  /[ の]?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級|学[習校]|公開))))/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
 // Excludes 3日間, 2日目, 4日分, 1日入園 and the 日 of 日本.

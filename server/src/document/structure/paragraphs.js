@@ -2,7 +2,7 @@ import { splitSequence } from "../../collections.js";
 import { findDates, startsWithDate } from "../../japanese/dates.js";
 import { isEventName } from "../../japanese/eventNames.js";
 import { canBeHeading, getHeadingTopic, isHeadingText } from "../../japanese/headings.js";
-import { parseLabel } from "../../japanese/labels.js";
+import { findInlineLabels, parseLabel } from "../../japanese/labels.js";
 import { maskWords } from "../../japanese/nounPhrases.js";
 import { combinePatterns } from "../../japanese/patterns.js";
 import { hasOpenBracket, isSentence } from "../../japanese/sentences.js";
@@ -77,7 +77,8 @@ function wrapsInto(lines, nextLine, isProse) {
       isProse && !isListRow(text) && (isSentence(nextText) || UNFINISHED_ENDING.test(nextText));
     return (isClause || !isListRow(nextText)) && (isFull || !isHeadingText(text));
   }
-  if (isListRow(text) && startsWithDate(nextText)) return false;
+  const endsWithField = findInlineLabels(text).length > 0 && isListRow(nextText);
+  if (endsWithField || (isListRow(text) && startsWithDate(nextText))) return false;
   if (endsWithDate(text) && !isSentence(nextText)) return false;
   const hasClause = /[、を]/.test(maskedText.split(/[。!?]/).at(-1));
   const startsSentence =

@@ -72,7 +72,8 @@ const PAST_REPORT = /^(?:(?!ます|です|ください(?!ました)|予定).){0,
 const PAST_MODIFIER = /^に[^、。を]{1,8}た[^ぁ-ん、。]/;
 const CONTEST_RESULT = /\d位|優勝|[金銀銅]賞/;
 const MAX_UPCOMING_DAYS = 150;
-const PAST_PREFIX = /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:\d+年)?|19\d\d年)[の、(]?$/;
+const PAST_PREFIX =
+  /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:.{1,3}年)?|19\d\d年)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
   /^ ?(?:以[降前後]|現在|時点|[付号分](?![一-龠きか])|の週(?![一-龠])|あたり|改[訂定]|制定|.{0,3}済|施行|発行|実施\))/,
@@ -167,7 +168,6 @@ function listDateFeatures({ before, after, statement, role, days }, { date }, ne
   const isChanged = announcesChange(statement) || nextMention?.role === "event";
   return listFeatures({
     printedWeekday: isSentence && !date.isRelative && date.weekday !== null,
-    withTime: after.includes("¤"),
     beforeIssue: daysAhead < 0,
     onIssueDay: daysAhead === 0,
     farAhead: isSentence && date.weekday === null && daysAhead >= MAX_UPCOMING_DAYS,

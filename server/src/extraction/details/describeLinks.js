@@ -33,12 +33,13 @@ function listEventPair(entries, { namedInHeading, nextEntry }) {
  * the `linkContext`.
  */
 export function describeLinks(statement, entries, linkContext) {
-  const { label, sourceText, article, section, previous, next } = statement;
+  const { label, sourceText, article, section, previous } = statement;
   const { last, lastEvents, nextEntry, named, namedAbove, namedInHeading } = linkContext;
   const inSection = entries.filter((entry) => sharesScope(entry, statement, "section"));
   const inArticle = inSection.filter((entry) => sharesScope(entry, statement, "article"));
   const isUnderEventHeading =
     section.topic && hasTopicSuffix(section.heading.text) && containsEventName(section.topic);
+  const followsEvent = lastEvents.some((event) => inArticle.includes(event));
   const hasOneEvent = haveOneTitle(entries);
   const matchesContext = (pattern) =>
     named.length === 0 &&
@@ -62,34 +63,16 @@ export function describeLinks(statement, entries, linkContext) {
       next: isNext,
       directlyAbove:
         sameArticle && entry.mentions.some((mention) => mention.statement === previous),
-      directlyBelow: entry.mentions.some((mention) => mention.statement === next),
       sameParagraph,
       sameRow: sameParagraph && isEvent && statement.paragraph.block.dayLines,
-      afterSchedule:
-        entry.context === "inSchedule" &&
-        !sameArticle &&
-        !isNamed &&
-        !isForEveryEvent &&
-        !hasOneEvent,
       lastInArticle: sameArticle && last.includes(entry),
-      nextInArticle: sameArticle && isNext,
-      otherArticle: !sameArticle && inArticle.length > 0,
+      nextInArticle: sameArticle && isNext && !(isEvent && followsEvent),
       onlyEventOfPage: isEvent && hasOneEvent,
       fieldOfOnlyEvent: label && isEvent && hasOneEvent,
       sheetEvent: isEvent && hasFeature(entry.titles[0], "sheetTitle") && inArticle.length === 0,
-      onlyOptionAbove:
-        isLastEvent &&
-        inSection.length === 0 &&
-        entry.context !== "inSchedule" &&
-        !isUnderEventHeading,
       underCondition: !sameSection && CONDITION_HEADING.test(section.heading?.text ?? ""),
       otherSession: isOtherSession,
       sharedField: isOtherSession && label,
-      fieldOfSeries:
-        label &&
-        entry.context === "inSchedule" &&
-        inArticle.length === 0 &&
-        !entry.mentions[0].statement.section.month,
       fieldUnderName: label && namedInHeading.includes(entry),
       named: named.includes(entry),
       namedAbove: namedAbove.includes(entry),

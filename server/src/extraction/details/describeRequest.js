@@ -12,7 +12,7 @@ const VERBS = {
   handOut: /配[布付り]|お渡し/,
   enclose: /入れ[てたま、]|[添そ]えて/,
   use: /使[いうっわ用]|つか[いう]|あると/,
-  need: /必要(?![なに事])|必要にな|必須|(?<!ま)[い要]りま|いる(?:らしい|そう|みたい|って|よ)|ないと/,
+  need: /必要(?![なに事])|必要にな|必須|(?<!ま)[い要]りま|いる(?:らしい|んだ|そう|みたい|って|よ)|ないと/,
   collect: /集めて?い?ま/,
   ask: /お預かり|どうぞ|お願い|おねがい/
 };
@@ -32,7 +32,7 @@ const MARKERS = {
   object: combinePatterns([
     /^(?:など|等)?(?:(?:だけ|のみ)を?|[をもが])|^[、とや]/,
     // "のご用意", and speech without a particle
-    /^の?[ご御]?(?=用意|準備|持参|着用|必須|提出|返却|締|〆|持って|持たせ|お願いし|あると|いる)/,
+    /^の?[ご御]?(?=用意|準備|持参|着用|必須|提出|返却|締|〆|持って|持たせ|お願いし|お?忘れ|あると|いる)/,
     // "体操服で登校"
     /^で、?(?:登[園校]|来|お越し|ご?参加|集合|お願い|行いま|受けま|作業|活動)/
   ]),
@@ -51,8 +51,7 @@ const MODIFYING_CLAUSE = /^[をがにで][^、。をてでと]{1,4}[るうむた
 // Each matches the text between the marker and the verb.
 const GAP_PATTERNS = {
   otherClause: /[人方]は|場合|ないよう|ま(?:す|せん|した)|ため|ので|関係で|都合上/,
-  directlyBeforeVerb: /^[^、。]{0,3}$/,
-  farFromVerb: /[^§¤]{16}/
+  directlyBeforeVerb: /^[^、。]{0,3}$/
 };
 // Each matches the text after the verb.
 const ENDING_PATTERNS = {
@@ -69,8 +68,7 @@ const NEGATED_ITEM =
 const LEAD_PATTERNS = {
   statedItems:
     /(?:持ち(?:物|もの)|もちもの|準備物|服装|必要な(?:物|もの)|(?:持ってくる|提出する)(?:物|もの)|提出物)(?:として)?は、?(?:.{2,8}(?:[どと]おり|とも)、?)?$/,
-  standing: STANDING_REQUEST,
-  conditional: /[方人]は|場合|なら|れば/
+  standing: STANDING_REQUEST
 };
 // The text before the verb: "おやつは園で用意します"
 const BY_SCHOOL =

@@ -191,7 +191,7 @@ export function proposeItems(statement) {
 export function proposeTitleObject(proposal) {
   const { title, passage } = proposal;
   const name = title.replace(/[の ]?(?:提出|返却|回収|締め?切り?|〆切|しめきり|期限)+日?$/, "");
-  const isHandedIn = /(?:提出|返却)(?:期限|日)?$/.test(title);
+  const isHandedIn = /(?:提出|返却)(?:期限|締切|日)?$/.test(title);
   if (!isHandedIn && !isKnownItem(name) && !FORM.test(name)) return [];
   return proposeList(parseItemList(name), passage, {
     features: listFeatures({

@@ -22,7 +22,6 @@ function createItemOption(proposal, link, entry) {
   const [{ statement: source, before }] = mentions;
   const isOwn = isOwnLink(link);
   const isAmount = hasFeature(proposal, "amount");
-  const isHandedIn = !isOwn && hasFeature(proposal, "submit");
   // "申込書に参加費を添えて" asks for the amount that the 参加費 field prints.
   const isFeeNamed = statement.label && source.text.includes(statement.label.word);
   const isCollected = statement.article === source.article && /集めま/.test(source.text);
@@ -43,8 +42,7 @@ function createItemOption(proposal, link, entry) {
       before.includes("以上") &&
       statement.paragraph === source.paragraph &&
       statement.index <= source.index,
-    handedInAtDeadline: isHandedIn && kind === "deadline",
-    handedInAtEvent: isHandedIn && kind === "event",
+    handedInAtEvent: !isOwn && hasFeature(proposal, "submit") && kind === "event",
     paymentDay
   });
   // On an event of several days, 毎日 means each of them.

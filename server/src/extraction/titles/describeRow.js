@@ -1,12 +1,13 @@
 import { CERTAIN_CONFIDENCE } from "../../document/document.js";
 import { isAudienceOnly } from "../../japanese/audience.js";
-import { DEADLINE_WORD, isEventName } from "../../japanese/eventNames.js";
+import { DEADLINE_WORD, containsEventName, isEventName } from "../../japanese/eventNames.js";
 import { isMenuHeading, listsRoutine, parseRow } from "../../japanese/rows.js";
 import { removeBrackets, unquote } from "../../japanese/sentences.js";
 import {
   containsStartTime,
   findDismissalTime,
   findOtherTimes,
+  findTimeSpans,
   findTimes
 } from "../../japanese/times.js";
 import { EVENT_WORDS, isEventSuffix } from "../../japanese/words.js";
@@ -67,14 +68,14 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     previous.names.length > 0;
   // The sessions of one event list only their venues, of which some are unknown or misread.
   const listsVenues = section.venueLineCount > MIN_VENUE_SHARE * section.datedLineCount;
-  const isVenue = listsVenues && !isEventName(name);
+  const isListedVenue = listsVenues && !isEventName(name);
   const inList =
-    !isVenue &&
+    !isListedVenue &&
     (inTable || (!isField && !hasTitleAbove && section.datedLineCount >= MIN_LIST_LENGTH));
   const features = listFeatures({
     row: true,
     inTable,
-    venue: isVenue,
+    venue: isListedVenue,
     caption: isCaption,
     isolatedRow: !inList && !isEventName(name),
     ...rowFeatures,
@@ -93,6 +94,13 @@ function isRoutineRow(text, { section, page, paragraph }) {
   return !paragraph.block.dayLines && (isMenu || listsRoutine(text));
 }
 
+/** In "必勝祈願 8:30 神社の鳥居前", the last words follow the row's only time, and name no event. */
+function isVenue(title, text) {
+  const spans = findTimeSpans(text);
+  const followsTime = spans.length === 1 && text.slice(spans[0].end).trim() === title;
+  return followsTime && containsStartTime(text) && !containsEventName(title);
+}
+
 function parseClause(text, statement, events) {
   const { label, confidences } = statement;
   const titleAbove = removeBrackets(events.at(-1)?.titles[0].title ?? "");
@@ -106,8 +114,10 @@ function parseClause(text, statement, events) {
     isRoutine,
     isExact: confidences.every((confidence) => confidence >= CERTAIN_CONFIDENCE)
   });
+  const venues = row.titles.filter((title, index) => index > 0 && isVenue(title, text));
   return {
-    ...row,
+    titles: row.titles.filter((title) => !venues.includes(title)),
+    remarks: [...row.remarks, ...venues],
     text,
     isRoutine,
     times: findTimes(text)

@@ -25,7 +25,6 @@ function proposeLeadingName({ statement, start }) {
 
 function proposeAroundSentence(mention, ownProposals, events) {
   const besideOwnEvent = ownProposals.some(namesEvent);
-  const besideOwnItem = ownProposals.some((proposal) => hasFeature(proposal, "requested"));
   const isObjectMissing = lacksObject(mention);
   const hasItemList = ownProposals.some((proposal) => hasFeature(proposal, "itemList"));
   return proposeFromContext(mention, events).map((proposal) => {
@@ -35,7 +34,6 @@ function proposeAroundSentence(mention, ownProposals, events) {
       listFeatures({
         besideOwnEvent,
         sharedBesideOwnEvent: besideOwnEvent && hasFeature(proposal, "sharedHeading"),
-        besideOwnItem,
         possibleObject: isObjectMissing && isInArticle && hasFeature(proposal, "knownItem"),
         collectiveName: hasItemList && isInArticle && COLLECTIVE_NAME.test(proposal.name)
       })

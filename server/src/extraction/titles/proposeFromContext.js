@@ -20,7 +20,6 @@ const SMALL_TYPE_RATIO = 0.7;
 const CONTEXT_ROLES = {
   announced: combinePatterns([PHRASE_ROLES.held, PHRASE_ROLES.exists, PHRASE_ROLES.predicate]),
   introduced: PHRASE_ROLES.topic,
-  used: /^(?:を|で(?!す))/,
   // "作品展に出品", "申込書を配布"
   offered: /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集|集め))/
 };
@@ -132,8 +131,6 @@ function listPositionFeatures(source, statement) {
     ownHeading: source.section === section && source.type === "heading",
     sharedHeading:
       source.section === section && source.type === "heading" && section.eventDateCount > 1,
-    beyondParagraph:
-      article.type === "sentence" && source.article !== article && source.type !== "heading",
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     smallerThanPosterTitle:
       source.type !== "sentence" &&

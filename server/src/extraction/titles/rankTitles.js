@@ -48,5 +48,5 @@ export function rankTitles(ownProposals, mention, context) {
     probability / (probability + errorCost * (1 - probability)),
     titles[0]?.maxConfidence ?? 1
   );
-  return { context, proposals, titles, eventProbability: 1 - 1 / totalOdds, confidence };
+  return { proposals, titles, eventProbability: 1 - 1 / totalOdds, confidence };
 }
