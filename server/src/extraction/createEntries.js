@@ -50,8 +50,9 @@ function createMentionEntries(mention, description) {
   const [bestTitle = { name: "", title: "", features: [] }] = ranking.titles;
   const doubts = [...mention.doubts, ...(description.doubts ?? [])];
   return mention.days.map((day) => ({
-    ...ranking,
     titles: [bestTitle, ...ranking.titles.slice(1)],
+    proposals: ranking.proposals,
+    confidence: ranking.confidence,
     mentions: [mention],
     day,
     doubts,

@@ -7,6 +7,8 @@ import { THRESHOLDS } from "./thresholds.js";
 
 // "2学期", "第3回" and "6月生まれ" have a digit, but make no variant of an event.
 const ORDINAL = /第?\d学期|第\d+回|\d+月生まれ/;
+// "説明会2回目"
+const SESSION_NUMBER = /\d(?=(?:回目|次)?$)/;
 const MIN_SHARED_LENGTH = 2;
 const MIN_SHARED_ENDING_LENGTH = 5;
 const MIN_MISREAD_RATIO = 0.7;
@@ -28,6 +30,8 @@ const getComparedName = (name) =>
 
 /** 秋の遠足 is 遠足, but 運動会練習 is not 運動会. */
 function isSameName(first, second) {
+  const sessionNumbers = [first, second].flatMap((name) => name.match(SESSION_NUMBER) ?? []);
+  if (new Set(sessionNumbers).size > 1) return false;
   const [shorter, longer] = [first, second]
     .map(getComparedName)
     .sort((a, b) => a.length - b.length);
@@ -77,7 +81,7 @@ function isUnnamedSentence(entry) {
   const namesNoEvent =
     isDoubtful ||
     hasFeature(titles[0], "requested", "itemList", "dismissal") ||
-    SUBJECT.test(titles[0].name);
+    (hasFeature(titles[0], "heading") && SUBJECT.test(titles[0].name));
   const isCurrent = !isCancelled && doubts.length === 0;
   return getStatement(entry).type === "sentence" && kind === "event" && namesNoEvent && isCurrent;
 }
@@ -146,10 +150,9 @@ export function mergeEntries(entries) {
     } else if (targets.length < MAX_COMPARED_ENTRY_COUNT) {
       for (const other of targets.filter((candidate) => isSimilarElsewhere(entry, candidate)))
         (hasFeature(entry.titles[0], "inTable") ? other : entry).mayBeDuplicate = true;
-      // The rows of a schedule already give the first days of this range, under another title.
+      // A range that starts like a row, such as 面談(1), would repeat it under another title.
       entry.mayBeDuplicate ||= targets.some(
-        (other) =>
-          haveSameName(entry, other) && getTitle(entry) !== getTitle(other) && !isWithin(other)
+        (other) => getTitle(entry) !== getTitle(other) && describesSameEvent(entry, other)
       );
       targetsByDay.set(key, [...targets, entry]);
     }

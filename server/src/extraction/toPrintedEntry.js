@@ -10,7 +10,6 @@ const DOUBTFUL_FEATURES = [
   "malformed",
   "restriction",
   "insideArticle",
-  "smallerThanPosterTitle",
   "staffOnly",
   "fallback",
   "exception",

@@ -21,8 +21,8 @@ const WEEKDAY = combinePatterns([
   /[ の]?(?<longWeekday>[月火水木金土日]曜(?:日(?!課)|(?!日|課|(?<=[土日]曜)(?:参観|授業|保育|学級|学[習校]|公開))))/,
   /:(?<colonWeekday>[月火水木金土日])/
 ]).source;
-// Excludes 3日間, 2日目, 4日分, 1日入園 and the 日 of 日本.
-const NOT_A_DURATION = String.raw`(?![間目分課程時頃]|(?<![月/]\d\d?日)本(?!番)|(?<=(?<![\d月/])1日)(?:入[園学](?!式)|体験|だけ|開催|で[^す]))`;
+// Excludes 3日間, 2日目, 4日分, the 日 of 日本, and "one day": 1日入園, 1日開催.
+const NOT_A_DURATION = String.raw`(?![間目分課程時頃]|(?<![月/]\d\d?日)本(?![番校園部読])|(?<=(?<![\d月/])1日)(?:入[園学](?!式)|体験|だけ|開催|で[^す]))`;
 // "6月", "6がつ", "6/". A dot separates the month only after a year, as in 2027.6.9.
 const YEAR_AND_MONTH = String.raw`(?:${YEAR})?(?<month>${MONTH})(?:月|がつ|/|(?<=(?:[R和]|20\d)\d{1,2}\.\d{1,2})\.)`;
 const NOT_INSIDE_A_NUMBER = String.raw`(?<![\d:,./泊第-]|第\d[・、])`;

@@ -15,7 +15,7 @@ const WEEK_OFFSETS = { 今週: 0, 今週末: 0, 来週: 1, 週明け: 1, 再来�
 // A weekday alone is a date only as a deadline ("金曜日までに"), or as the start of a row.
 const RELATIVE_DATE = new RegExp(
   [
-    `(?<![説発証照])(?<dayWord>${Object.keys(DAY_OFFSETS).join("|")})(?![香へ])`,
+    `(?<![説発証照])(?<dayWord>${Object.keys(DAY_OFFSETS).join("|")})(?!香|へ(?![順延変振]))`,
     `(?<weekWord>${Object.keys(WEEK_OFFSETS).join("|")}|今度|次)の?、? ?(?<weekday>[月火水木金土日])曜日?`,
     `(?<![週第\\d〜・、]|から|[週第\\d]の?.?)(?<bareWeekday>[月火水木金土日])曜日?(?=までに|に(?:持たせ|持って|お持ち))`,
     `(?<=^[・●]?)(?<rowWeekday>[月火水木金土日])曜日?(?=[ :][^\\d〜午]{2})`

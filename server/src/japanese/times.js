@@ -6,8 +6,9 @@ const CLOCK_PARTS =
   /(?<period>午[前後]|[AP]M|朝|夕方|夜)? ?(?<hour>\d{1,2})[:時](?<minute>\d{1,2}|半)?/;
 const APPROXIMATELY = "(?:頃|ごろ|[くぐ]らい)?";
 // Words that make a clock time something other than the start of an event: "完全下校", "受付開始".
+// 給食終了 is a title.
 const OTHER_TIME_WORD =
-  "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|(?<![食育期業])終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";
+  "(?:完全|一斉|最終|全校|全学年)?(?:下校|降園|解散|受付|開場|(?<!給食)終了|帰着|帰校|お迎え|応対|対応)(?:予定|目安|時刻|時間|開始){0,2}";
 const DISMISSAL_WORD = /下校|降園|お迎え/;
 // "下校は", "〜"
 const PREFIX = `(?<prefix>${OTHER_TIME_WORD}(?:[はが]、?|[: (を】])?|〜)`;

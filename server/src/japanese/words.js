@@ -44,7 +44,7 @@ export function splitsWord(first, second) {
 /** Lists the suffixes of `text`, longest first, up to the length of the longest word. */
 function listSuffixes(text) {
   const ending = text.slice(-MAX_WORD_LENGTH);
-  return Array.from({ length: ending.length }, (_, index) => ending.slice(index));
+  return ending.split("").map((_, index) => ending.slice(index));
 }
 
 /** The longest ending decides: 着替え一式 is no ceremony. */

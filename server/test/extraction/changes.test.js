@@ -3,6 +3,7 @@ import {
   formatCandidates,
   readPlainRows,
   readPlainText,
+  readTable,
   readTableRows,
   readTexts
 } from "./pageFixtures.js";
@@ -162,4 +163,20 @@ test("replaces the date that としていた follows", () => {
 
 test("calls nothing off for the days on which an alert is issued", () => {
   expect(readPlainRows("警報が出た日は、外あそびを中止します。")).toEqual([]);
+});
+
+test("finds the new column of a table of changes when it comes first", () => {
+  const rows = ["変更後|変更前|行事", "6月16日(水)|6月9日(水)|遠足"];
+
+  expect(readTable("日程変更のお知らせ", rows, [8, 8, 8])).toMatchObject([
+    { date: "2027-06-16", title: "遠足" }
+  ]);
+});
+
+test("keeps the items that a table of changes leaves as they were", () => {
+  const rows = ["|変更前|変更後", "日時|6月9日(水)|6月16日(水)", "持ち物|水筒、弁当|同左"];
+
+  expect(readTableRows("遠足の日程変更のお知らせ", rows, [4, 8, 8])).toEqual([
+    "06-16 遠足 [水筒,弁当]"
+  ]);
 });

@@ -156,3 +156,16 @@ test("finds a day off in a menu", () => {
 
   expect(readTableRows("6月の献立", rows, [2, 2, 10])).toEqual(["06-07 ふりかえ休業日"]);
 });
+
+test("finds an event in kana among the lessons of a weekly plan", () => {
+  const rows = [
+    "|7日(月)|8日(火)|9日(水)",
+    "1|こくご|さんすう|こくご",
+    "2|さんすう|しりょくけんさ|たいいく",
+    "3|せいかつ|こくご|おんがく"
+  ];
+
+  expect(readTable("6月 じかんわり", rows, [2, 8, 8, 8])).toMatchObject([
+    { date: "2027-06-08", title: "しりょくけんさ" }
+  ]);
+});

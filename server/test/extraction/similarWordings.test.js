@@ -215,3 +215,48 @@ test.each([
 ])("reads the date and the title of %j", (text, expected) => {
   expect(readTitles(text)).toEqual(expected);
 });
+
+test("keeps the numbered sessions of one day apart", () => {
+  expect(readPlainRows("6月9日(水) 9:00 説明会1回目", "6月9日(水) 14:00 説明会2回目")).toEqual([
+    "06-09 説明会1回目 09:00",
+    "06-09 説明会2回目 14:00"
+  ]);
+});
+
+test.each(["9日本読み会", "9日本校創立記念日"])("finds the day in %s, which has 日本", (row) => {
+  expect(readTitles("6月の予定", row)).toEqual([`06-09 ${row.slice(2)}`]);
+});
+
+test("does not join a title's last digit to the day below it", () => {
+  expect(readTitles("6月の予定", "2日(水) 個人面談1", "7日(月)は歯科検診です。")).toEqual([
+    "06-02 個人面談1",
+    "06-07 歯科検診"
+  ]);
+});
+
+test("does not join numbered rows into the sessions of one event", () => {
+  expect(readTitles("①運動会 6/12(土) ②6/14(月)振替休業日")).toEqual([
+    "06-12 運動会",
+    "06-14 振替休業日"
+  ]);
+});
+
+test("keeps a word that ends in 日 as the title when its heading is about another thing", () => {
+  expect(readTitles("夏休みについて", "登校日 8月6日(金)")).toEqual(["08-06 登校日"]);
+});
+
+test("keeps a deadline whose hours start with から", () => {
+  expect(readPlainText("申込締切 6月9日(水)9時から17時まで").candidates).toMatchObject([
+    { kind: "deadline" }
+  ]);
+});
+
+test("reads a 広場 after a time as an event", () => {
+  const rows = ["6月2日(水) 9:00 なかよし広場", "6月9日(水) 10:00 リトミック"];
+
+  expect(readPlainRows("6月の予定", ...rows)[0]).toBe("06-02 なかよし広場 09:00");
+});
+
+test("does not take the date of an earlier letter for an event", () => {
+  expect(readTitles("5月31日付文書でお知らせした遠足は6月9日(水)です。")).toEqual(["06-09 遠足"]);
+});

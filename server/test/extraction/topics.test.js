@@ -83,14 +83,13 @@ test("the hour from which applications are taken is no deadline", () => {
   expect(candidates).toMatchObject([{ kind: "event", title: expect.stringMatching(/受付開始$/) }]);
 });
 
-test.each(["作業日:6月9日(水)", "試験日 6月9日(水)", "6月9日(水) 午前9時 訓練開始"])(
-  "%s leaves the title to its heading",
-  (line) => {
-    expect(readPlainText("公園の草取り作業について", line).candidates).toMatchObject([
-      { title: "公園の草取り作業" }
-    ]);
-  }
-);
+test.each([
+  ["公園の草取り作業", "作業日:6月9日(水)"],
+  ["英語検定", "試験日 6月9日(水)"],
+  ["津波避難訓練", "6月9日(水) 午前9時 訓練開始"]
+])("%s names the date of %s", (title, line) => {
+  expect(readPlainText(`${title}について`, line).candidates).toMatchObject([{ title }]);
+});
 
 test.each([
   ["◆平日練習の実施日", "平日練習"],

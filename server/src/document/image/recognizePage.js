@@ -26,7 +26,8 @@ const LEGIBLE_CONFIDENCE = 0.85;
 const MIN_LINE_CONFIDENCE = 0.45;
 const MIN_CHARACTER_CONFIDENCE = 0.3;
 
-const JAPANESE_LETTER = /[ぁ-んァ-ヶ一-龠]/;
+// An inverted 1, 2 or 5 is read with confidence as a capital: L, Z, S.
+const PROBE_LETTER = /[ぁ-んァ-ヶ一-龠a-z]/;
 
 const getLength = ({ box }) => box.width / box.height;
 
@@ -45,13 +46,13 @@ async function recognizeLines(lines, runTask) {
   );
 }
 
-/** Returns the share of Japanese letters read with confidence. An inverted 1 or 2 reads as L or Z. */
+/** Returns the share of letters read with confidence. Digits can be read upside down too. */
 function measureLegibility(results) {
   const characters = results
     .flatMap(({ text, characterConfidences }) =>
       characterConfidences.map((confidence, index) => ({ text: text[index], confidence }))
     )
-    .filter(({ text }) => JAPANESE_LETTER.test(text));
+    .filter(({ text }) => PROBE_LETTER.test(text));
   const legible = characters.filter(({ confidence }) => confidence >= LEGIBLE_CONFIDENCE);
   return legible.length / Math.max(MIN_PROBE_CHARACTER_COUNT, characters.length);
 }
@@ -84,12 +85,13 @@ async function findUprightPage(sheet, runTask) {
     if (probe.legibility >= UPRIGHT_LEGIBILITY || probe.results.size === 0) break;
   }
   const bestProbe = findMostLegible(probes);
-  if (bestProbe.legibility >= MIN_DECISIVE_LEGIBILITY) return bestProbe;
+  if (bestProbe.legibility >= MIN_DECISIVE_LEGIBILITY || probes.length === 1) return bestProbe;
   // The first lines may all have been clock times, or pieces of a photograph.
-  const widerProbes = probes
-    .slice(0, 2)
-    .map((probe) => probePage(probe, EXTRA_LINE_COUNT, runTask));
-  return findMostLegible([...(await Promise.all(widerProbes)), ...probes.slice(2)]);
+  const [upright, inverted, ...sideways] = probes;
+  const widerProbes = [upright, inverted].map((probe) =>
+    probePage(probe, EXTRA_LINE_COUNT, runTask)
+  );
+  return findMostLegible([...(await Promise.all(widerProbes)), ...sideways]);
 }
 
 /** Pieces of pictures are read as a few characters, none with any confidence. */

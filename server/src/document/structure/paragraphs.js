@@ -25,14 +25,13 @@ const SENTENCE_END = /(?:[。!?]|[まで]す|ません|した|さい|忘れず�
 const CONJUNCTION = /^(?:が|ので)、/;
 // A particle, a small kana, the end of a verb, or the end of a bracket that opened on the line above
 const CANNOT_START_LINE =
-  /^(?:[をっゃゅょるん、。ー]|が[ぁ-ん、]|ま?(?:した|す|せん)[。が]|ら(?:です|$)|[^(\d]+\))/;
+  /^(?:[をっゃゅょん、。ー]|る[^ぁ-ん]|が[ぁ-ん、]|ま?(?:した|す|せん)[。が]|ら(?:です|$)|[^(\d]+\))/;
 // The line break is inside a date, a range or a quantity, or after a topic that looks like a heading.
 const BROKEN_PHRASE = combinePatterns([
-  /[月/]\d\n\d日|\D[123]\n\d日(?:\(.\))?[がはにのま]|\d\n日[(〜]|日\n\([月火水木金土日]\)/,
-  /\d\n[枚本個冊円](?![一-龠])|\n(?:は、|\(?〜\d)/
+  /[月/]\d\n\d日|[はがを、][123]\n\d日|\d\n日[(〜]|日\n\([月火水木金土日]\)/,
+  /\d\n[枚本個冊円合](?![一-龠])|\n(?:は、|\(〜\d)/
 ]);
-// In a field, one character alone is the end of the word above it.
-const ORPHAN = /^\p{L}(?:、|$)/u;
+const LONE_CHARACTER = /^\p{L}(?:、|$)/u;
 const PARTICLE = /[をはがにで]/;
 const UNFINISHED_ENDING = /(?:[、・をはがに]|(?<!も)の|[^ぁ-ん][でと]|。[^。 ※]*[ぁ-ん])$/;
 
@@ -56,8 +55,8 @@ const endsWithDate = (text) => findDates(text).at(-1)?.end === text.length;
 /** A narrow column breaks its lines inside a word: "水筒、おし", "ぼり". */
 function endsInsideWord(text, nextText) {
   const isComplete = hasEventEnding(text) || hasItemEnding(text);
-  const isOrphan = parseLabel(text)?.name === "items" && ORPHAN.test(nextText);
-  return splitsWord(text, nextText) ? !isComplete || isOrphan : isOrphan && !isComplete;
+  // 帽 is an item too, but 子 is nothing alone.
+  return splitsWord(text, nextText) && (!isComplete || LONE_CHARACTER.test(nextText));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { calculateSum, findMaximum } from "../../collections.js";
+import { isHeadingText } from "../../japanese/headings.js";
 import { getBottom, getCenterY, getRight, isBeside } from "./boxes.js";
 import { isTabStop, joinRowFragments } from "./rows.js";
 
@@ -60,13 +61,17 @@ function listChannels(blocks) {
 const sumHeights = (blocks) => calculateSum(blocks, ({ box }) => box.height);
 const measureChannel = ({ left, right }) => Math.min(sumHeights(left), sumHeights(right));
 
-/** Columns end where a wide gap crosses them all, and a line stands alone below it. */
+/** Columns end where a wide gap crosses them all, and a heading stands alone below it. */
 function findBandStart(blocks) {
   let bottom = Infinity;
-  return blocks.findIndex(({ box, lineHeight }, index) => {
+  return blocks.findIndex(({ box, lineHeight, text }, index) => {
     const isBelowGap = box.y - bottom > MIN_BAND_GAP * lineHeight;
     bottom = index === 0 ? getBottom(box) : Math.max(bottom, getBottom(box));
-    return isBelowGap && !blocks.slice(index + 1).some((other) => isBeside(box, other.box));
+    return (
+      isBelowGap &&
+      isHeadingText(text) &&
+      !blocks.slice(index + 1).some((other) => isBeside(box, other.box))
+    );
   });
 }
 

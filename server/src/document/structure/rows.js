@@ -5,10 +5,12 @@ import { isLabelOnly, parseLabel } from "../../japanese/labels.js";
 import { LIST_MARK, isSentence, trimSymbols } from "../../japanese/sentences.js";
 import { removeTimes } from "../../japanese/times.js";
 import { applyRule, joinRow, joinTexts } from "../passages.js";
-import { groupByRow, isBeside } from "./boxes.js";
+import { getRight, groupByRow, isBeside } from "./boxes.js";
 
 const MIN_WEEKDAY_ROW_COUNT = 3;
 const MAX_DATE_HEIGHT_RATIO = 1.4;
+// In line heights.
+const MAX_WORD_GAP = 1.5;
 const MAX_FIELD_LENGTH = 20;
 // "1", "2.", or the first character of a letter-spaced label: "3 場", "【日"
 const ROW_PREFIX = /^\d{1,2}(?:[.)] ?.?| .)?$|^[【〈《].$|^と$/;
@@ -48,6 +50,8 @@ function continuesRow(row, right) {
   // A poster's large date stands alone, whatever small text is beside it.
   if (isDateOnly(left.text) && left.lineHeight > MAX_DATE_HEIGHT_RATIO * right.lineHeight)
     return false;
+  const isAdjacent = right.box.x - getRight(left.box) < MAX_WORD_GAP * left.lineHeight;
+  if (isAdjacent && startsWithDate(rowText)) return true;
   return needsValue(left.text) || (containsDate(rowText) && isField(right.text));
 }
 

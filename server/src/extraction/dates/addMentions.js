@@ -45,8 +45,8 @@ const DEADLINE_AFTER = combinePatterns([
 const SHARED_DEADLINE = /^、[^§。]{2,24}は§+まで.*(?:持たせ|持参|お持ち)/;
 // Makes a range a period for handing something in, and not the days of an event.
 const SUBMISSION = /申し?込|提出|応募|回答|持たせ|持参|お持ち/;
-// In printed text, since the mask of a time covers its から: "9時から"
-const OPENING = /^ ?(?:午[前後])?[\d:時分半]*(?:〜|から|より)/;
+// In printed text, since the mask of a time covers its から: "9時から", but not "9時から17時"
+const OPENING = /^ ?(?:午[前後])?[\d:時分半]*(?:〜|から|より)(?!(?:午[前後])?\d\d?[:時])/;
 // "申込は6/9まで"
 const DEADLINE_TOPIC = /(?:申し?込み?|提出|回答|受付|返却|応募)(?:期間)?は、? ?$/;
 // A later date in the statement replaces this one.
@@ -76,7 +76,7 @@ const PAST_PREFIX =
   /(?:先日|去る|さる|昨年|前回|(?:明治|大正|昭和)(?:.{1,3}年)?|19\d\d年)[の、(]?$/;
 // A date that only locates something else: "以降", "に配布した", "に行われた".
 const REFERENCE = combinePatterns([
-  /^ ?(?:以[降前後]|現在|時点|[付号分](?![一-龠きか])|の週(?![一-龠])|あたり|改[訂定]|制定|.{0,3}済|施行|発行|実施\))/,
+  /^ ?(?:以[降前後]|現在|時点|付(?![き属])|号|分(?![館散団校科])|あたり|改[訂定]|制定|.{0,3}済|施行|発行|実施\))/,
   /^に?(?:配[布付]|お配り|お渡し|お知らせ)(?:した|しました|する|の|済)/,
   /^に(?:行われた|行った|実施した)/
 ]);
@@ -200,7 +200,7 @@ function listMentions(statement, resolveDays) {
     const isCancelled =
       role === "superseded" ||
       (statement.type === "sentence" && CANCELLATION.test(words.rest) && !CONDITION.test(text));
-    return { ...words, start, end, role, isOpening, isCancelled };
+    return { start, end, role, isOpening, isCancelled, ...words };
   });
   for (const [index, mention] of mentions.entries()) {
     const [firstDay, ...otherDays] = expressions[index].days;

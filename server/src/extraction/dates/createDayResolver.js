@@ -1,5 +1,5 @@
 import { daysInWeek } from "date-fns/constants";
-import { resolveDate, shiftMonth } from "../../candidates/resolveDate.js";
+import { hasWeekdayMismatch, resolveDate, shiftMonth } from "../../candidates/resolveDate.js";
 import { resolveRange } from "../../candidates/resolveRange.js";
 import {
   CERTAIN_CONFIDENCE,
@@ -18,8 +18,18 @@ const MONTH_OFFSETS = { 今月: 0, 来月: 1 };
 const MIN_MONTH_CHANGE_DROP = 21;
 const MIN_WEEKLY_LIST_LENGTH = 4;
 
-/** A row continues the month of the row above it, or else of its heading. */
-function completeRowDate(date, previousDate, { section, page }) {
+/** A list whose heading was not read may be for the month after the last one that the page prints. */
+function guessRowDate(date, printedMonths, page) {
+  const nearestDate = resolveDate(date, page).date;
+  const isNear = page.month || !nearestDate || !hasWeekdayMismatch(nearestDate, date);
+  if (isNear || printedMonths.length === 0) return completeImpliedDate(date, [page.month], page);
+  const nextMonth = shiftMonth(printedMonths.at(-1), 1);
+  return { ...completeImpliedDate(date, [nextMonth], page), isUncertain: true };
+}
+
+/** A row continues the month of the row above it, with its doubt, or else that of its heading. */
+function completeRowDate(date, previous, { section, page }) {
+  const { date: previousDate, isUncertain } = previous ?? {};
   const month = previousDate?.month ?? section.month;
   const fits = (other) => matchesWeekday({ ...date, month: other }, page);
   const drop = (previousDate?.day ?? 0) - date.day;
@@ -27,25 +37,20 @@ function completeRowDate(date, previousDate, { section, page }) {
     date.weekday === null
       ? drop >= MIN_MONTH_CHANGE_DROP
       : drop > 0 && !fits(month) && fits(shiftMonth(month, 1));
-  return {
-    date: { ...date, month: shiftMonth(month, Number(entersNextMonth)) },
-    isUncertain: previousDate?.isMonthGuessed
-  };
+  return { date: { ...date, month: shiftMonth(month, Number(entersNextMonth)) }, isUncertain };
 }
 
 /**
- * Takes the first of the likely `months` that the weekday allows. The month beside the masthead's,
- * or else after the last of them, is a guess. Otherwise the month is left to the rules for every engine.
+ * Takes the first of the likely `months` that the weekday allows. The month beside the masthead's
+ * is a guess. Without a masthead, the month is left to the rules for every engine.
  */
 function completeImpliedDate(date, months, page) {
   const fits = (month) =>
     month && (date.weekday === null || matchesWeekday({ ...date, month }, page));
   const month = months.find(fits);
-  const baseMonth = page.month ?? months.at(-1);
-  if (month || !baseMonth) return { date: { ...date, month: month ?? null } };
-  const offsets = page.month ? [1, -1] : [1];
-  const guess = offsets.map((offset) => shiftMonth(baseMonth, offset)).find(fits) ?? page.month;
-  return { date: { ...date, month: guess }, isUncertain: guess !== null };
+  if (month || !page.month) return { date: { ...date, month: month ?? null } };
+  const neighbor = [1, -1].map((offset) => shiftMonth(page.month, offset)).find(fits);
+  return { date: { ...date, month: neighbor ?? page.month }, isUncertain: true };
 }
 
 /**
@@ -94,17 +99,6 @@ function listEarlierMonths(textsByMonth = {}, { names }) {
   return namedMonths.length > 0 ? namedMonths : months;
 }
 
-/**
- * Lists the printed `months` in which `date` is still to come. They matter only when it has a
- * weekday, and that does not tell its month.
- */
-function listUpcomingMonths(date, months = [], page) {
-  if (date.weekday === null || !resolveDate(date, page).isUncertain) return [];
-  return [...months].filter(
-    (month) => resolveDate({ ...date, month }, page).date > page.referenceDate
-  );
-}
-
 /** A period for applications is due on its last day. */
 function keepLastDay(day) {
   const { endDate, lastDay } = day;
@@ -122,9 +116,9 @@ function keepLastDay(day) {
  * It adds `isUncertain`, and the `firstDay` and `lastDay` as Dates (null when impossible).
  */
 export function createDayResolver() {
-  // The last date with a month, by paragraph, and for rows also by section.
+  // The last `{ date, isUncertain }` with a month, by paragraph, and for rows also by section.
   const lastDates = new Map();
-  const pageMonths = new Map();
+  const monthsByPage = new Map();
   // For each day number, the text that first printed it in each month: "16日の参観" repeats a row.
   const textsByDay = new Map();
 
@@ -150,28 +144,26 @@ export function createDayResolver() {
         page
       );
     }
-    const sheetMonths = [page.month, ...listUpcomingMonths(date, pageMonths.get(page), page)];
+    const printedMonths = [...(monthsByPage.get(page) ?? [])];
     if (type === "line") {
-      const previousDate = lastDates.get(paragraph) ?? lastDates.get(section);
-      return previousDate || section.month
-        ? completeRowDate(date, previousDate, statement)
-        : completeImpliedDate(date, sheetMonths, page);
+      const previous = lastDates.get(paragraph) ?? lastDates.get(section);
+      return previous || section.month
+        ? completeRowDate(date, previous, statement)
+        : guessRowDate(date, printedMonths, page);
     }
+    // February and March have the same weekdays, and the text above may have recalled a past day.
+    const isCurrent = (month) =>
+      date.weekday === null || resolveDate({ ...date, month }, page).date >= page.referenceDate;
     const earlierMonths = listEarlierMonths(textsByDay.get(date.day), statement);
     const months = [
       ...earlierMonths,
-      lastDates.get(paragraph)?.month,
+      ...[lastDates.get(paragraph)?.date.month].filter(isCurrent),
       section.month,
-      ...sheetMonths
+      page.month,
+      ...(date.weekday === null ? [] : printedMonths.filter(isCurrent))
     ];
-    // February and March have the same weekdays, and the paragraph may have recalled a past day.
-    const likelyMonths = months.filter(Boolean).flatMap((month) => [month, shiftMonth(month, 1)]);
-    const upcomingMonths = listUpcomingMonths(date, likelyMonths, page);
     const isAmbiguous = earlierMonths.length > 1 && date.weekday === null;
-    return {
-      isUncertain: isAmbiguous,
-      ...completeImpliedDate(date, [...upcomingMonths, ...months], page)
-    };
+    return { isUncertain: isAmbiguous, ...completeImpliedDate(date, months, page) };
   }
 
   return (printedDays, mention) =>
@@ -188,9 +180,9 @@ export function createDayResolver() {
       const { endDate } = printedDay;
       const range = resolveRange({ date, endDate }, page);
       if (date.month) {
-        const lastDate = { ...date, isMonthGuessed: completed.isUncertain };
+        const lastDate = { date, isUncertain: completed.isUncertain };
         lastDates.set(paragraph, lastDate);
-        pageMonths.set(page, new Set(pageMonths.get(page)).add(date.month));
+        monthsByPage.set(page, new Set(monthsByPage.get(page)).add(date.month));
         textsByDay.set(date.day, {
           [date.month]: mention.statement.text,
           ...textsByDay.get(date.day)

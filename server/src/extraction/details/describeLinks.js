@@ -40,7 +40,10 @@ export function describeLinks(statement, entries, linkContext) {
   const isUnderEventHeading =
     section.topic && hasTopicSuffix(section.heading.text) && containsEventName(section.topic);
   const followsEvent = lastEvents.some((event) => inArticle.includes(event));
-  const hasOneEvent = haveOneTitle(entries);
+  // "6/9 持ち物:水着" is not for the other rows, although they have the same title.
+  const isInOwnRow =
+    previous?.paragraph === statement.paragraph && previous.mentions.length > 0 && label;
+  const hasOneEvent = !isInOwnRow && haveOneTitle(entries);
   const matchesContext = (pattern) =>
     named.length === 0 &&
     [sourceText, article.text, section.heading?.text ?? ""].some((text) => pattern.test(text));
@@ -55,7 +58,9 @@ export function describeLinks(statement, entries, linkContext) {
     const isLastEvent = lastEvents.includes(entry);
     const isNamed = [named, namedAbove, namedInHeading].some((list) => list.includes(entry));
     const isOtherSession =
-      !isLastEvent && lastEvents.some((event) => getTitle(event) === getTitle(entry));
+      !isLastEvent &&
+      !isInOwnRow &&
+      lastEvents.some((event) => getTitle(event) === getTitle(entry));
     const features = listFeatures({
       anyLink: true,
       hasOwnDate: linkContext.hasOwnDate,

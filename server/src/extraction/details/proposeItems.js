@@ -27,16 +27,16 @@ const VERBAL_NOUN =
 // Each marks a word that is no thing.
 const NON_ITEM_PATTERNS = {
   person: PERSON,
-  // "なお", "以下のもの", and the end of a verb: "記入し、"
+  // "なお", "以下のもの", "当日の朝", "受けたい子", and the end of a verb: "記入し、"
   fragment:
-    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度|OK)$|こと$|けど$|[朝子]$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
+    /^(?:(?:以下|次)の.+|[ぁ-ん]{2}|もう一度|OK)$|こと$|けど$|朝$|[いるた]子$|の(?:もの|物)$|[一-龠](?:[しきりいみびえ]|か?く)$|[あかさたなはまらわるすくむてでずよの]$/
 };
 const MONEY = /.[料費代金]$/;
 const BARE_CONTAINER = /^(?:袋|ケース|かばん|箱|容器|パック|リュック|ランドセル)$/;
 const PAYMENT =
   /集金|集め|持たせ|持参|お持ち(?!帰|の)|[持も]って|入れて|[添そ]えて|用意|準備|納入|納め|提出|払[いっ]|徴収|必要|が[い要]ります|渡し|届け|未納/;
 const NO_PAYMENT =
-  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで|分)[の)]/;
+  /集金(?:は|し)(?:あり)?ません|支出|負担|返金|でした|お返しします|無料|円(?:[くぐ]らい|程度|以内|相当|まで)[の)]|円分の/;
 // "体操教室(体操服持参)", but not "水着不要" or "教科書配布"
 const NOT_BROUGHT = /なし|あり|不要|配[布付]|回収|持ち帰/;
 // "図工(空き箱・のり)", but not "お弁当(お茶、おやつ)あり"
@@ -81,12 +81,9 @@ function findNounLists({ phrases, maskedText }) {
       (maskedText[start - 1] === "、" || !isKnownItem(text))
   );
   const isListed = (previous, phrase) => {
-    const { start } =
-      modifiers.find((other) => phrases.indexOf(other) === phrases.indexOf(phrase) - 1) ?? phrase;
-    return (
-      CONJUNCTION.test(maskedText.slice(previous.end, start)) &&
-      listNonItemFeatures(previous.text).length === 0
-    );
+    const modifier = modifiers.find(({ start }) => start >= previous.end && start < phrase.start);
+    const separator = maskedText.slice(previous.end, (modifier ?? phrase).start);
+    return CONJUNCTION.test(separator) && listNonItemFeatures(previous.text).length === 0;
   };
   const nouns = phrases.filter((phrase) => !modifiers.includes(phrase));
   return [

@@ -1,5 +1,5 @@
 import { areOverlapping } from "../../japanese/eventNames.js";
-import { AMOUNT, FORM, removeQuantity } from "../../japanese/itemLists.js";
+import { AMOUNT, removeQuantity } from "../../japanese/itemLists.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
 import { THRESHOLDS } from "../thresholds.js";
 import { ITEM_WEIGHTS, LINK_WEIGHTS } from "../weights.js";
@@ -57,13 +57,6 @@ function createItemOption(proposal, link, entry) {
   };
 }
 
-/** Under the title 冬休みの利用申込書の提出, the item is 利用申込書. */
-function shortenFormName(name, title) {
-  return FORM.test(name) && title.includes(name)
-    ? name.replace(/^.{3,}の(?=[一-龠]{3,}$)/, "")
-    : name;
-}
-
 /** Lists every item that the `links` of an entry propose, those of its own statement first. */
 export function listItemOptions(entry) {
   const [title] = entry.titles;
@@ -80,7 +73,7 @@ export function listItemOptions(entry) {
       itemFeatures: features,
       linkFeatures: ["own"]
     }))
-  ].map((option) => ({ ...option, name: shortenFormName(option.name, title.title) }));
+  ];
 }
 
 function getItemProbability({ itemFeatures, linkFeatures }) {

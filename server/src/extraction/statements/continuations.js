@@ -69,7 +69,7 @@ export function addDateOfRowAbove(block, previous) {
   if (row?.type !== "line" || row.label || !row.maskedText.includes("§")) return null;
   if (containsDate(block.text) || parseLabel(block.text)) return null;
   if (!isIndentedUnder(block, row.paragraph.block) || isDateOnly(row.text)) return null;
-  const isTitle = !isProse(block.text) && !/^[※*(]|。$/.test(block.text);
+  const isTitle = !isProse(block.text) && !/^[※*(]|。$|を.*提出$/.test(block.text);
   if (!isTitle || parseRow(block.text, { followsTitle: true }).titles.length === 0) return null;
   const [{ start, end }] = findDates(row.text);
   return joinPassages([slicePassage(row, start, end), block], " ");

@@ -16,6 +16,7 @@ const MIN_COURSE_INTERVAL_DAYS = 5;
 const TITLE_ROLES = ["title", "menu", "lessons"];
 // "○" or "要" in a 弁当 column
 const CIRCLE = /^[○〇◯Oo0要]$/;
+const PERIOD_NUMBER = /\([1-6]\)|[①-⑥]/g;
 
 /** Returns `passage` with a text that was not recognized, and so is certain. */
 const replaceText = (passage, text) => ({
@@ -77,10 +78,11 @@ function listDetailLines({ cell, role, header }, dismissalCount, isMenu) {
 
 /** Of lessons and dishes, only a special event and a lesson's items are kept. */
 function removeRoutine(line, isMenu) {
-  const { titles, itemLists, remarks } = parseRow(removeDates(line.text), { isRoutine: true });
+  const text = removeDates(line.text).replace(PERIOD_NUMBER, " ");
+  const { titles, itemLists, remarks } = parseRow(text, { isRoutine: true });
   const itemTexts = isMenu ? [] : itemLists.map((list) => `持ち物:${list}`);
   const texts = [...titles, ...remarks.filter(hasPredicate), ...itemTexts];
-  return texts.map((text) => replaceText(line, text));
+  return texts.map((other) => replaceText(line, other));
 }
 
 /** Sorts the lines of a day's title cells into those that name an event and the `otherLines`. */

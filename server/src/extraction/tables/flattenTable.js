@@ -11,6 +11,8 @@ import { groupCells, parseMonthCell } from "./dayCell.js";
 import { readDayTable } from "./dayTable.js";
 import { readWeekTable } from "./weekTable.js";
 
+const UNCHANGED = /^(?:同左|同じ|〃|変更(?:なし|ありません)|)$/;
+
 /** In an annual plan, the month is in the cell to the left of its dated lines, or above them. */
 function findMonthCell(cell, monthCells) {
   return (
@@ -64,23 +66,29 @@ function addDateInWeek(cell, weekDate) {
   return { ...datedCell, rows: [{ ...datedCell, box: cell.rows[0].box }] };
 }
 
-/** Rewrites a table with columns 変更前 and 変更後 as the new fields, and then the old values. */
+/** Returns the header 変更前 of a table whose rows are the fields of one event. */
+function findOldHeader(cells) {
+  const hasLabel = ({ text }, name) => isLabelOnly(text) && parseLabel(text).name === name;
+  const hasDateField = cells.some((cell) => cell.columnIndex === 0 && hasLabel(cell, "date"));
+  const header = cells.find((cell) => cell.rowIndex === 0 && hasLabel(cell, "oldDate"));
+  return hasDateField && header?.columnIndex === 1 ? header : null;
+}
+
+/** Rewrites a table of changes as the fields that hold now, and then the replaced values. */
 function flattenChanges(cells, oldHeader) {
-  const isOld = ({ columnIndex }) => columnIndex === oldHeader.columnIndex;
-  const bodyCells = cells.filter(({ rowIndex }) => rowIndex > oldHeader.rowIndex);
+  const rows = groupCells(cells, "rowIndex").slice(1);
+  const isChanged = (row) => row.length > 2 && !UNCHANGED.test(row[2].text);
+  const currentCells = rows.flatMap((row) =>
+    isChanged(row) ? row.toSpliced(1, 1) : row.slice(0, 2)
+  );
+  const oldCells = rows.filter(isChanged).map((row) => row[1]);
   const addLabel = (block) => applyRule(block, [/^/g, `${oldHeader.text}:`]);
-  return [
-    ...listTextBlocks(bodyCells.filter((cell) => !isOld(cell))),
-    ...listTextBlocks(bodyCells.filter(isOld)).map(addLabel)
-  ];
+  return [...listTextBlocks(currentCells), ...listTextBlocks(oldCells).map(addLabel)];
 }
 
 /** Rewrites a table as the blocks of a list: a dated row for each event, followed by its fields. */
 export function flattenTable(table, section, page) {
-  const oldHeader = table.cells.find(
-    ({ rowIndex, columnIndex, text }) =>
-      rowIndex === 0 && columnIndex > 0 && isLabelOnly(text) && parseLabel(text).name === "oldDate"
-  );
+  const oldHeader = findOldHeader(table.cells);
   if (oldHeader) return flattenChanges(table.cells, oldHeader);
   const ownLayout = readLayout(table.cells);
   const needsDates = !ownLayout && page.weekDate;

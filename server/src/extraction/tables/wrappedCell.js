@@ -4,7 +4,7 @@ import { getRight } from "../../document/structure/boxes.js";
 import { DEADLINE_WORD } from "../../japanese/eventNames.js";
 import { isKnownItem, parseItemList } from "../../japanese/itemLists.js";
 import { parseLabel } from "../../japanese/labels.js";
-import { TITLE_PREFIX, TITLE_SUFFIX } from "../../japanese/rows.js";
+import { PERSON, TITLE_PREFIX, TITLE_SUFFIX } from "../../japanese/rows.js";
 import { hasOpenBracket, trimSymbols } from "../../japanese/sentences.js";
 import { containsStartTime, removeTimes } from "../../japanese/times.js";
 import { EVENT_WORDS, hasEventEnding, splitsWord } from "../../japanese/words.js";
@@ -41,8 +41,9 @@ function continuesTitle(text, nextText, isFull) {
   if (hasEventEnding(text) || /[)」○①-⑳]$/.test(text)) return false;
   // Authors also break a long title early, before the word that makes it an event.
   const endsTitle = hasEventEnding(nextText) || DEADLINE_WORD.test(nextText);
+  const startsTitle = FIRST_WORD.test(text) || PERSON.test(text);
   const splitsKatakana = /[ァ-ヶー]\n[ァ-ヶ]/.test(`${text}\n${nextText}`);
-  if (/^\p{So}/u.test(text) || splitsKatakana || (endsTitle && FIRST_WORD.test(text))) return true;
+  if (/^\p{So}/u.test(text) || splitsKatakana || (endsTitle && startsTitle)) return true;
   return isFull && !EVENT_WORDS.has(nextText);
 }
 

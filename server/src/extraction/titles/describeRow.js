@@ -10,7 +10,7 @@ import {
   findTimeSpans,
   findTimes
 } from "../../japanese/times.js";
-import { EVENT_WORDS, isEventSuffix } from "../../japanese/words.js";
+import { EVENT_WORDS } from "../../japanese/words.js";
 import { listFeatures } from "../scoring.js";
 import { proposeFromContext } from "./proposeFromContext.js";
 import { proposeFallbacks, proposeFromNextSentence } from "./proposeFromSentence.js";
@@ -38,11 +38,11 @@ function parseTitle(printedTitle) {
   return { name, remark, isCancelled: CANCELLED_SUFFIX.test(text) };
 }
 
-/** "作業日 6/9" and "9時 訓練開始" say what the date or the time is, and leave the name to a heading. */
-function isDateCaption(name, { before, after }) {
-  if (EVENT_WORDS.has(name)) return false;
-  const isStart = name.endsWith("開始") && isEventSuffix(name.slice(0, -2)) && after.includes("¤");
-  return isStart || (/^..日$/.test(name) && before.includes(name));
+/** Under 除草作業, "作業日 6/9" and "9時 作業開始" only say what the date or the time is. */
+function isDateCaption(name, { section, page }) {
+  const [, noun] = name.match(/^([一-龠]{2})(?:日|開始)$/) ?? [];
+  const headings = [section.heading, page.title];
+  return noun && !EVENT_WORDS.has(name) && headings.some((block) => block?.text.includes(noun));
 }
 
 function proposeRowTitle(name, rowFeatures, mention, events) {
@@ -57,7 +57,7 @@ function proposeRowTitle(name, rowFeatures, mention, events) {
     return { context: "deadline", proposals: [...topics, proposal] };
   }
   // Under 日時, a list of dates may give each its own title.
-  const isCaption = isDateCaption(name, mention);
+  const isCaption = isDateCaption(name, statement);
   const isField = (label !== null || isCaption) && paragraph.datedLineCount < MIN_LIST_LENGTH;
   const inTable = paragraph.block.dayLines !== undefined;
   // Where each date has a title above it, the words beside the date are a remark.

@@ -23,6 +23,8 @@ const CONTEXT_ROLES = {
   // "作品展に出品", "申込書を配布"
   offered: /^(?:[にへ](?:出品|応募|参加)|を(?:配[布付]|お?配り|お渡し|購入|注文|販売|募集|集め))/
 };
+// "部活動も行いません"
+const NOT_HELD = /^[はも](?:行い|実施し)ません/;
 // The text before the event that a notice of a change is about
 const PLANNED = /(?:予定|計画|お知らせ)(?:して(?:い|おりまし)|だっ)た$|予定の$/;
 // "おやじの会の山田です"
@@ -37,7 +39,8 @@ function proposeFromPhrases(statement) {
   return statement.phrases.slice(-MAX_PHRASE_COUNT).flatMap((phrase) => {
     const name = getPhraseName(phrase);
     if (isGenericName(name)) return [];
-    const roles = matchFeatures(CONTEXT_ROLES, statement.maskedText.slice(phrase.end));
+    const tail = statement.maskedText.slice(phrase.end);
+    const roles = NOT_HELD.test(tail) ? [] : matchFeatures(CONTEXT_ROLES, tail);
     const features = listFeatures({
       otherSentence: true,
       planned: PLANNED.test(statement.text.slice(0, phrase.start)),
@@ -134,6 +137,7 @@ function listPositionFeatures(source, statement) {
     beyondDate: statement.dateCountAbove > source.dateCountAbove + source.mentions.length,
     smallerThanPosterTitle:
       source.type !== "sentence" &&
+      !hasTopicSuffix(source.text) &&
       source.paragraph.block.textSize < SMALL_TYPE_RATIO * page.posterTextSize,
     ofOtherDate: source.mentions.length > 0
   });

@@ -12,7 +12,7 @@ import { addFeatures, createGeneratedProposal, createProposal, isGenericName } f
 export const PHRASE_ROLES = {
   held: combinePatterns([
     // "を行います", "を、下記のとおり実施します"
-    /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])(?!ません|しません)/,
+    /^[をも]、?(?:(?![しっい]て|し、)[^を。]){0,30}?(?:行[いうわなっ]|おこな|実施|開催|挙行|予定|[計企]画|迎え|開[きく]|ひら[きく])/,
     /^を、?(?:§+[にはのら]*)?(?:し(?:ます|たい)|いたします|致します|する)/,
     // "が始まります", "は6/9から始まります"
     /^[がも]、?(?:[§¤]+.{0,3})?(?:行われ|おこなわれ|開催|実施|開かれ|始ま(?!りました)|はじま|スタート|予定)(?!ません)/,
@@ -106,8 +106,7 @@ function proposePhrase(phrase, { statement, role, start, end, before, after }, i
     continuative: /[しちりげい]$/.test(name) && /^[、§]/.test(tail) && !isEventName(name),
     afterOtherDate: isBefore && /§[^、。§はを]*$|§は$/.test(maskedText.slice(0, phrase.start)),
     purpose,
-    feeBesideForm:
-      AMOUNT.test(phrase.text) && statement.phrases.some(({ text }) => FORM.test(text)),
+    feeBesideForm: AMOUNT.test(phrase.text) && items.some((item) => FORM.test(item)),
     container: CONTAINER.test(tail),
     inModifier: startsModifier(tail),
     requested: items.includes(phrase.text),

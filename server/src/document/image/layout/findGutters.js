@@ -5,7 +5,8 @@ import { getVerticalGap, getWidth } from "../raster/bounds.js";
 const MIN_COLUMN_WIDTH = 10;
 const MAX_MISALIGNMENT = 0.4;
 const MAX_NEIGHBOR_DISTANCE = 5;
-const MIN_ALIGNED_COUNT = 3;
+
+const MIN_ALIGNED_PIECE_COUNT = 2;
 
 /**
  * Two columns of prose can be closer than two words of a line. Returns the left edge of each of the
@@ -22,7 +23,7 @@ export function findGutters(pieces, characterSize) {
     .filter(hasColumnToLeft)
     .filter(
       (piece) =>
-        countMatches(longPieces, (other) => areAligned(piece, other)) >= MIN_ALIGNED_COUNT - 1
+        countMatches(longPieces, (other) => areAligned(piece, other)) >= MIN_ALIGNED_PIECE_COUNT
     )
     .map(({ left, top, bottom }) => ({ left, right: left, top, bottom }));
 }

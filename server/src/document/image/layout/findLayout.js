@@ -12,7 +12,6 @@ import { markUncertainRows } from "./markUncertainRows.js";
 const MIN_GLYPH_AREA_PER_SIZE = 0.16;
 // In character sizes. Display type is larger, but denser than a frame or a line drawing.
 const MAX_BODY_GLYPH_SIZE = 2;
-const MAX_EDGE_WIDTH = 0.75;
 const MAX_GLYPH_ASPECT_RATIO = 7;
 const MIN_DISPLAY_TYPE_DENSITY = 0.14;
 const MAX_DISPLAY_TYPE_HEIGHT = 240;
@@ -20,10 +19,6 @@ const MAX_DISPLAY_TYPE_HEIGHT = 240;
 const MAX_SHEET_RUN_COUNT = 180_000;
 
 const getArea = (bounds) => getWidth(bounds) * getHeight(bounds);
-
-/** The edge of a scanned sheet leaves a broken line, whose pieces would be read as 1. */
-const isInMargin = ({ left, right }, { width }, characterSize) =>
-  Math.min(right, width - left) < MAX_EDGE_WIDTH * characterSize;
 
 /** Tells a character, or several that touch, from noise, a border or a picture. */
 function isGlyph(component, characterSize) {
@@ -89,7 +84,6 @@ export function findLayout(page) {
   const componentsByCell = new Map(cells.map((cell) => [cell, []]));
   for (const component of findComponents(image, page.inkThreshold)) {
     if (!isGlyph(component, characterSize) || isFrameCorner(component, freeEnds)) continue;
-    if (isInMargin(component, image, characterSize)) continue;
     const cell = cells.find((candidate) => containsCenter(candidate, component));
     (cell ? componentsByCell.get(cell) : looseComponents).push(component);
   }

@@ -41,9 +41,6 @@ const WORD_RULES = [
   [/(?<![ァ-ヶー])ー(?=斉|輪車|年生|学期)/g, "一"],
   [/(?<=[一-龠])エ(?![ァ-ヶー])/g, "工"],
   [/(?<=[A-Z])l(?![a-z])|(?<![a-z])[l|](?=[A-Z])/g, "I"],
-  // In a bold heading, full-size kana are taken for small ones: にっぃて
-  [/ぃ/g, "い"],
-  [/にっいて/g, "について"],
   // A bold o, taken for a disc
   [/(?<=[A-Za-z])\(●\)(?=[A-Za-z])/g, "o"],
   [/(?<=水泳|ニット|赤白|紅白|体育|通学|カラー)[帆幅峠坊]|[帆幅](?=子)/g, "帽"],
@@ -52,14 +49,14 @@ const WORD_RULES = [
   [/(?<=ください|[まで]す)o/g, "。"]
 ];
 const DIGIT_RULES = [
-  // A 1 read as a stroke, before a unit or another digit of a date: l2月
+  // A 1 read as a stroke, before a unit or another digit of a date: l2月, ll月, but not April
   [
     /(?<![A-Za-z]{2}|[A-HJ-Za-km-z])(?:[lIj|]|(?<![ぁ-ん])!)(?= ?[lI|!\dOo]{0,2} ?(?:[月日年]|学[期年]|[:/] ?[\dlI|]|\([月火水木金土日]))/g,
     "1"
   ],
   [/(?<![^\d月/ ])[』】](?=\d?[月日])/g, "1"],
   [
-    /(?<=\d[:/ ]?)(?:[Oo〇]{1,3}(?![A-Za-z])|[ロ□]{1,2}(?![ァ-ヶー]))/g,
+    /(?<=\d[:/ ]?)[Oo〇]{1,3}(?![A-Za-z])|(?<=\d:\d?)[ロ□]{1,2}|(?<=\d)[ロ□](?=\d*円)/g,
     (letters) => "0".repeat(letters.length)
   ],
   [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
@@ -84,7 +81,7 @@ const RANGE_RULES = [
   // A lost wave dash: 9日(水)11日(金)
   [/(?<=\([月火水木金土日]\))(?=\d{1,2}日?\([月火水木金土日]\))/g, "〜"],
   // Between two hours, as is any one letter but a conjunction: 10時ン11時
-  [/(?<=\d時)(?![とやか半])\p{L}?(?=\d\d?時(?!間))/gu, "〜"]
+  [/(?<=\d時)(?![とやか半限間])\p{L}?(?=\d\d?時(?!間))/gu, "〜"]
 ];
 const RULES = [...BRACKET_RULES, ...WEEKDAY_RULES, ...WORD_RULES, ...DIGIT_RULES, ...RANGE_RULES];
 
