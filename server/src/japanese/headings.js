@@ -94,11 +94,12 @@ export function getHeadingTopic(text) {
   return GENERIC_TOPIC.test(topic) || CUT_LINE.test(text) || hasPredicate(topic) ? null : topic;
 }
 
-/** Returns the month of a heading such as 6月号, 7月の予定 or a lone 8月, otherwise null. */
+/** Returns the month of a heading such as 6月号, 7月の予定, 園庭開放(7月) or a lone 8月, otherwise null. */
 export function parseMonthHeading(text) {
   const match = text.match(MONTH_HEADING);
   if (!match || text.length > MAX_HEADING_LENGTH || isSentence(text)) return null;
   const otherText = trimSymbols(text.replace(match[0], "").replace(HEADING_YEAR, ""));
-  if (otherText !== "" && !SCHEDULE_WORD.test(otherText)) return null;
+  const isBracketed = text.endsWith(`(${match[0]})`);
+  if (otherText !== "" && !isBracketed && !SCHEDULE_WORD.test(otherText)) return null;
   return Number(match.groups.firstMonth ?? match.groups.month);
 }

@@ -29,3 +29,7 @@ test("does not take the month of a past date in the paragraph", () => {
 
   expect(readRowsOn("2027-02-26", text).at(-1)).toMatch(/^03-05/);
 });
+
+test("takes the month from the brackets that end a heading", () => {
+  expect(readRowsOn("2027-06-20", "■園庭開放(7月)", "26日 10:00〜11:00")[0]).toMatch(/^07-26/);
+});

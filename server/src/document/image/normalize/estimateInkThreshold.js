@@ -25,9 +25,12 @@ function sampleStrokeLevels({ data, width, height }) {
   return levels;
 }
 
+/** Returns the darkest level of a typical stroke, or 0 for a blank page. */
+export const measureStrokeLevel = (image) => calculateMedian(sampleStrokeLevels(image)) ?? 0;
+
 /** Returns the level below which a pixel of a shadow-free page is ink: higher for faint print. */
 export function estimateInkThreshold(image) {
-  const strokeLevel = calculateMedian(sampleStrokeLevels(image)) ?? 0;
+  const strokeLevel = measureStrokeLevel(image);
   const threshold = Math.round(WHITE - EDGE_DARKNESS * (WHITE - strokeLevel));
   return Math.min(MAX_INK_THRESHOLD, Math.max(MIN_INK_THRESHOLD, threshold));
 }

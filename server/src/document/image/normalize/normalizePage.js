@@ -9,6 +9,7 @@ import { clearBorder } from "../raster/grayImage.js";
 import { composeHomographies, createScaling, transformPoint } from "../raster/homography.js";
 import { warpImage } from "../raster/resampleImage.js";
 import { hasScreenProportions } from "../screenshots.js";
+import { darkenFaintPrint } from "./darkenFaintPrint.js";
 import { decodePage } from "./decodePage.js";
 import { estimateInkThreshold } from "./estimateInkThreshold.js";
 import { findLevelingWarp } from "./findLevelingWarp.js";
@@ -52,7 +53,7 @@ function levelSheet(decodedImage, sheetIndex, quarterTurnCount) {
 
   const isScreenshot = !outline && (hasScreenProportions(image) || hasDarkGround(image));
   const isIllustrated = hasArtwork(image);
-  image = whitenGround(image);
+  image = darkenFaintPrint(whitenGround(image));
   if (outline) clearBorder(image, SLIVER_WIDTH);
   const inkThreshold = estimateInkThreshold(image);
 

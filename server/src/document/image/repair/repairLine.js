@@ -60,6 +60,8 @@ const DIGIT_RULES = [
     (letters) => "0".repeat(letters.length)
   ],
   [/(?<=\d ?)[曰目白晶昌旦自百](?=\(.\))|(?<=\d ?)曰/g, "日"],
+  // A 日 that has lost its thin horizontal strokes: 5月1611(土)
+  [/(?<=月\d\d?)11(?=\()/g, "日"],
   // A 1 that touches its 日: 3旧(月)
   [/旧(?=\([月火水木金土日]\))/g, "1日"],
   // A round digit read twice: 6@月
