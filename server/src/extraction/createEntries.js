@@ -68,6 +68,9 @@ function createMentionEntries(mention, description) {
   }));
 }
 
+/** Returns the likeliest title of an entry. */
+export const getTitle = (entry) => entry.titles[0].title;
+
 /** The old date of a postponed event still names it. */
 const isNamedEvent = ({ kind, isCandidate, isCancelled, titles }) =>
   kind === "event" && (isCandidate || (isCancelled && titles[0].name !== ""));

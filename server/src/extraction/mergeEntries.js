@@ -2,6 +2,7 @@ import { haveSameAudience } from "../candidates/mergeRepeats.js";
 import { countMatches } from "../collections.js";
 import { CLOSURE, TIMETABLE, VARIANT_WORD, getBaseName } from "../japanese/eventNames.js";
 import { SUBJECT } from "../japanese/rows.js";
+import { getTitle } from "./createEntries.js";
 import { hasFeature } from "./scoring.js";
 import { THRESHOLDS } from "./thresholds.js";
 
@@ -17,7 +18,6 @@ const ROW_PRIORITY = 1;
 // Bounds the comparisons on a page that has many entries on one day.
 const MAX_COMPARED_ENTRY_COUNT = 20;
 
-const getTitle = (entry) => entry.titles[0].title;
 const getStatement = (entry) => entry.mentions[0].statement;
 
 /** Sheets use several words for a day off, a checkup and the first day of a term. */
@@ -45,7 +45,7 @@ function isSameName(first, second) {
 /** Returns the share of the longer title's characters that the other title has too. */
 function getSharedRatio(...entries) {
   const [shorter, longer] = entries
-    .map(({ titles }) => getBaseName(titles[0].title))
+    .map((entry) => getBaseName(getTitle(entry)))
     .sort((a, b) => a.length - b.length);
   return countMatches([...longer], (character) => shorter.includes(character)) / longer.length;
 }
@@ -89,10 +89,10 @@ function isUnnamedSentence(entry) {
 /** Tells whether `entry` only says more about `target`, which has at least its priority. */
 function describesSameEvent(entry, target) {
   const { type, paragraph, section } = getStatement(entry);
-  const [{ title }] = entry.titles;
+  const title = getTitle(entry);
   // One row lists different events, however alike their names are.
   if (type === "line" && paragraph === getStatement(target).paragraph) {
-    return title === target.titles[0].title || TIMETABLE.test(title);
+    return title === getTitle(target) || TIMETABLE.test(title);
   }
   // A reply slip repeats the letter above it.
   if (section.isReplySlip) return entry.kind === target.kind;
@@ -105,19 +105,19 @@ function describesSameEvent(entry, target) {
 }
 
 function mergeInto(target, entry) {
-  const [{ title }] = entry.titles;
+  const title = getTitle(entry);
   target.mentions.push(...entry.mentions);
   target.remarks.push(...entry.remarks, ...(TIMETABLE.test(title) ? [title] : []));
   // The sentence that explains a change of date is not about an event on the old day.
   if (
     entry.doubts.includes("superseded") &&
     getStatement(target).type === "sentence" &&
-    isSameName(title, target.titles[0].title)
+    isSameName(title, getTitle(target))
   )
     target.isCandidate = false;
   target.isCancelled ||= entry.isCancelled;
   target.dismissalTime ??= entry.dismissalTime;
-  if (target.startTime || CLOSURE.test(target.titles[0].title)) return;
+  if (target.startTime || CLOSURE.test(getTitle(target))) return;
   target.startTime = entry.startTime;
   target.endTime = entry.endTime;
 }

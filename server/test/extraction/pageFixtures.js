@@ -107,3 +107,6 @@ export const readLines = (...lines) => formatCandidates(readPages([createPage(li
 export const readTextRows = (...texts) => formatCandidates(readTexts(...texts));
 
 export const readPlainRows = (...lines) => formatCandidates(readPlainText(...lines).candidates);
+
+export const readPlainTitles = (...lines) =>
+  readPlainText(...lines).candidates.map(({ date, title }) => `${date.slice(5)} ${title}`);

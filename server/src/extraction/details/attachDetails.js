@@ -1,6 +1,7 @@
 import { findAudience } from "../../japanese/audience.js";
 import { CLOSURE } from "../../japanese/eventNames.js";
 import { findDismissalTime, findTimes } from "../../japanese/times.js";
+import { getTitle } from "../createEntries.js";
 import { isLinked } from "./describeLinks.js";
 import { linkStatements } from "./linkStatements.js";
 import { listItemOptions, selectItems } from "./selectItems.js";
@@ -23,7 +24,7 @@ function findStartTimes({ type, label, text, box }, entry) {
 
 function attachFields(entry, statement) {
   const { label, text, sourceText } = statement;
-  const hasStart = entry.kind === "event" && !CLOSURE.test(entry.titles[0].title);
+  const hasStart = entry.kind === "event" && !CLOSURE.test(getTitle(entry));
   const times = hasStart && !entry.startTime && findStartTimes(statement, entry);
   if (times.startTime) Object.assign(entry, times);
   entry.dismissalTime ??= findDismissalTime(label?.name === "dismissal" ? `下校${text}` : text);

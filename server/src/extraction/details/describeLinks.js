@@ -1,5 +1,6 @@
 import { containsEventName } from "../../japanese/eventNames.js";
 import { hasTopicSuffix } from "../../japanese/headings.js";
+import { getTitle } from "../createEntries.js";
 import { getProbability, hasFeature, listFeatures } from "../scoring.js";
 import { THRESHOLDS } from "../thresholds.js";
 import { LINK_WEIGHTS } from "../weights.js";
@@ -15,7 +16,6 @@ const DAY_OFF = /休|閉[所園庁館]/;
 
 export const isLinked = (features) => getProbability(features, LINK_WEIGHTS) >= THRESHOLDS.link;
 
-const getTitle = (entry) => entry.titles[0].title;
 export const selectEvents = (entries) => entries.filter(({ kind }) => kind === "event");
 const haveOneTitle = (entries) => new Set(selectEvents(entries).map(getTitle)).size === 1;
 export const sharesScope = (entry, statement, scope) =>

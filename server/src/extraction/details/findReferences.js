@@ -1,4 +1,5 @@
 import { getBaseName } from "../../japanese/eventNames.js";
+import { getTitle } from "../createEntries.js";
 import { isGenericName } from "../titles/wording.js";
 
 // Bounds the work for each statement.
@@ -28,7 +29,7 @@ export function createReferenceFinder(entries) {
     .slice(0, MAX_EVENT_COUNT)
     .map((entry) => ({
       entry,
-      name: getBaseName(entry.titles[0].title).replace(/(?<=..)(?:開始|終了)$/, ""),
+      name: getBaseName(getTitle(entry)).replace(/(?<=..)(?:開始|終了)$/, ""),
       number: entry.mentions[0].statement.article.sourceText.match(LIST_NUMBER)?.[1]
     }))
     .filter(({ name }) => !isGenericName(name));
